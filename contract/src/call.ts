@@ -1,0 +1,58 @@
+import type { z } from 'zod';
+
+/** Who may make a call. Every level but `ingest` also needs a valid integrity token. */
+export type Access = 'build' | 'member' | 'admin' | 'ingest';
+
+/** A `locked` write is refused while its sender is muted or runs an ad blocker. */
+export type WriteLock = 'locked' | 'open';
+
+interface CallBase {
+  summary: string;
+  access: Access;
+  answer: z.ZodType;
+}
+
+interface HttpBase extends CallBase {
+  /** Under `/api`, or under `/ingest` for the `ingest` level. */
+  path: string;
+  params?: z.ZodType;
+  query?: z.ZodType;
+  body?: z.ZodType;
+}
+
+export type HttpCall = HttpBase &
+  (
+    | { method: 'GET'; lock?: never }
+    | { method: 'POST' | 'PUT' | 'PATCH' | 'DELETE'; lock: WriteLock }
+  );
+
+export interface SocketCall extends CallBase {
+  event: string;
+  access: 'member' | 'admin';
+  lock: WriteLock;
+  body: z.ZodType;
+}
+
+export type Call = HttpCall | SocketCall;
+
+export const httpCall = <const C extends HttpCall>(call: C): C => call;
+export const socketCall = <const C extends SocketCall>(call: C): C => call;
+
+type Part = 'params' | 'query' | 'body';
+
+/** What a client passes to a call. */
+export type CallInput<C extends Call> = { [P in Part & keyof C]: z.input<C[P]> };
+/** The same after parsing, as the server's handler sees it. */
+export type ParsedInput<C extends Call> = { [P in Part & keyof C]: z.output<C[P]> };
+export type Answer<C extends Call> = z.output<C['answer']>;
+
+export const fullPath = (call: HttpCall): string =>
+  `${call.access === 'ingest' ? '/ingest' : '/api'}${call.path}`;
+
+/** An event that the server sends to the app. `payload` exists only as a type. */
+export interface ServerEvent<Payload> {
+  name: string;
+  payload?: Payload;
+}
+
+export const serverEvent = <Payload = null>(name: string): ServerEvent<Payload> => ({ name });

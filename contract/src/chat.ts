@@ -1,0 +1,79 @@
+import { z } from 'zod';
+
+import { httpCall, serverEvent, socketCall } from './call';
+import { clientKeySchema, listOf, pageQuery, serialIdSchema, timeSchema } from './shapes';
+import { TEXT_LIMITS, textSchema } from './text';
+
+export const CHAT_PAGE_SIZE = 50;
+
+export const channelSchema = z.enum(['public', 'admin']);
+export type Channel = z.infer<typeof channelSchema>;
+
+export const chatMessageSchema = z.object({
+  id: z.string(),
+  channel: channelSchema,
+  authorId: z.string(),
+  authorName: z.string(),
+  /** Empty for players once the message is blocked. */
+  text: z.string(),
+  createdAt: timeSchema,
+  status: z.enum(['visible', 'blocked']),
+  /** Only admins learn who blocked it. */
+  blockedBy: z.string().optional(),
+  blockedByName: z.string().optional(),
+});
+
+export type ChatMessage = z.infer<typeof chatMessageSchema>;
+
+export const listChat = httpCall({
+  summary: 'A page of a chatbox, newest first',
+  method: 'GET',
+  path: '/chat/:channel/messages',
+  access: 'member',
+  params: z.object({ channel: channelSchema }),
+  query: pageQuery,
+  answer: listOf(chatMessageSchema),
+});
+
+export const sendChat = socketCall({
+  summary: 'Write in a chatbox',
+  event: 'message.send',
+  access: 'member',
+  lock: 'locked',
+  body: z.object({
+    channel: channelSchema,
+    text: textSchema(TEXT_LIMITS.chat),
+    clientKey: clientKeySchema,
+  }),
+  answer: chatMessageSchema,
+});
+
+const moderation = {
+  access: 'admin',
+  lock: 'open',
+  body: z.object({ id: serialIdSchema }),
+  answer: chatMessageSchema,
+} as const;
+
+export const blockChat = socketCall({
+  summary: 'Block a public message',
+  event: 'message.block',
+  ...moderation,
+});
+
+export const unblockChat = socketCall({
+  summary: 'Undo a block',
+  event: 'message.unblock',
+  ...moderation,
+});
+
+/** Oldest first within one event. Events from different instances may cross. */
+export const chatArrived = serverEvent<ChatMessage[]>('message.new');
+
+/** Admins' copies also say who blocked it. */
+export const chatBlocked =
+  serverEvent<Pick<ChatMessage, 'id' | 'channel' | 'blockedBy' | 'blockedByName'>>(
+    'message.blocked',
+  );
+
+export const chatRestored = serverEvent<ChatMessage>('message.restored');

@@ -1,0 +1,80 @@
+import { z } from 'zod';
+
+export interface TextLimit {
+  min: number;
+  max: number;
+}
+
+export const TEXT_LIMITS = {
+  username: { min: 1, max: 100 },
+  chat: { min: 1, max: 300 },
+  privateMessage: { min: 1, max: 1000 },
+  threadTitle: { min: 3, max: 100 },
+  post: { min: 1, max: 5000 },
+  feedbackSubject: { min: 1, max: 100 },
+  feedbackText: { min: 10, max: 2000 },
+  pushTitle: { min: 1, max: 100 },
+  pushBody: { min: 1, max: 500 },
+  reason: { min: 1, max: 300 },
+} as const satisfies Record<string, TextLimit>;
+
+// With the u flag a surrogate pair is one code point, so the range matches lone halves only.
+// eslint-disable-next-line no-control-regex
+const UNSTORABLE = /[\u0000\uD800-\uDFFF]/u;
+// U+2800, the blank Braille cell, is a symbol to Unicode but draws nothing.
+const VISIBLE = /[^\s\p{Cc}\p{Cf}\p{M}\p{Default_Ignorable_Code_Point}\u2800]/u;
+// Normalising shrinks text by a small factor at most, so anything longer is refused unread.
+const RAW_UNITS_PER_CHARACTER = 16;
+
+export const cleanText = (raw: string): string => raw.normalize('NFC').trim();
+
+/** The length that counters show and limits apply to. */
+export const textLength = (raw: string): number => Array.from(cleanText(raw)).length;
+
+export const isStorable = (raw: string): boolean => !UNSTORABLE.test(raw);
+
+/** Why the text cannot be sent, in words for its writer, or null. */
+export function textProblem(raw: string, { min, max }: TextLimit): string | null {
+  const tooLong = `Use at most ${max} characters.`;
+  if (raw.length > max * RAW_UNITS_PER_CHARACTER) return tooLong;
+  if (!isStorable(raw)) return 'The text holds a character that cannot be stored.';
+  if (!VISIBLE.test(raw)) return 'Write something first.';
+  const length = textLength(raw);
+  if (length < min) return `Use at least ${min} characters.`;
+  return length > max ? tooLong : null;
+}
+
+export const textSchema = (limit: TextLimit) =>
+  z
+    .string()
+    .superRefine((raw, context) => {
+      const message = textProblem(raw, limit);
+      if (message) context.addIssue({ code: 'custom', message, continue: false });
+    })
+    .overwrite(cleanText)
+    .describe(`${limit.min} to ${limit.max} code points after NFC and trimming`);
+
+/** The form under which usernames match. Upper case comes between so that ß, ẞ and ς fold too. */
+export const nameKey = (name: string): string =>
+  cleanText(name)
+    .toLowerCase()
+    .toUpperCase()
+    .toLowerCase()
+    .replace(/i\u0307/g, 'i')
+    .normalize('NFC');
+
+/** Looser than `nameKey`: search also ignores accents, strokes included. */
+export const searchKey = (name: string): string =>
+  nameKey(name)
+    .normalize('NFKD')
+    .replace(/\p{M}/gu, '')
+    .replace(/[łøđħς]/g, (letter) => 'lodhσ'.charAt('łøđħς'.indexOf(letter)));
+
+/** One line of at most `max` code points, for previews. */
+export function excerpt(text: string, max = 140): string {
+  const line = text.slice(0, max * 4).replace(/\s+/g, ' ');
+  if (line.length <= max && text.length <= max * 4) return line;
+  const points = Array.from(line);
+  if (points.length <= max && text.length <= max * 4) return line;
+  return `${points.slice(0, Math.min(max, points.length) - 1).join('')}…`;
+}

@@ -1,0 +1,24 @@
+import { z } from 'zod';
+
+import { timeSchema } from './shapes';
+
+export const roleSchema = z.enum(['player', 'admin']);
+export type Role = z.infer<typeof roleSchema>;
+
+export const userSchema = z.object({
+  id: z.string(),
+  username: z.string(),
+  role: roleSchema,
+  rank: z.string().nullable(),
+  registeredAt: timeSchema.nullable(),
+  lastLoginAt: timeSchema.nullable(),
+  /** Whether a ban is in force now. */
+  banned: z.boolean(),
+  banReason: z.string().nullable(),
+  banUntil: timeSchema.nullable(),
+  adblockFlag: z.boolean(),
+});
+
+export type User = z.infer<typeof userSchema>;
+
+export const DELETED_MEMBER_NAME = 'Deleted member';
