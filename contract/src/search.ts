@@ -1,0 +1,40 @@
+import { z } from 'zod';
+
+import { httpCall } from './call';
+import { listOf, pageQuery, storableSchema } from './shapes';
+import { userSchema } from './user';
+
+export const SEARCH_PAGE_SIZE = 30;
+export const SEARCH_MAX_LENGTH = 200;
+
+export const MEMBER_FILTERS = ['admins', 'banned', 'muted', 'adLocked', 'online'] as const;
+export type MemberFilter = (typeof MEMBER_FILTERS)[number];
+
+const memberHitSchema = userSchema.extend({
+  online: z.boolean(),
+  muted: z.boolean(),
+  /** False once the account has disappeared from its source. */
+  active: z.boolean(),
+  /** What matched, when it was not the present username. */
+  match: z
+    .object({
+      kind: z.enum(['id', 'username', 'character']),
+      text: z.string(),
+      former: z.boolean(),
+    })
+    .nullable(),
+});
+
+export type MemberHit = z.infer<typeof memberHitSchema>;
+
+export const searchMembers = httpCall({
+  summary: 'Find members by id, or by any part of a present or former username or character name',
+  method: 'GET',
+  path: '/admin/users',
+  access: 'admin',
+  query: pageQuery.extend({
+    q: storableSchema(SEARCH_MAX_LENGTH).default(''),
+    filter: z.enum(MEMBER_FILTERS).optional(),
+  }),
+  answer: listOf(memberHitSchema),
+});
