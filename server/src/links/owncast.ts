@@ -1,0 +1,32 @@
+import { z } from 'zod';
+
+const TIMEOUT_MS = 10_000;
+
+const statusSchema = z.discriminatedUnion('online', [
+  z.object({ online: z.literal(false) }),
+  z.object({
+    online: z.literal(true),
+    lastConnectTime: z.iso.datetime({ offset: true }),
+    streamTitle: z.string().nullish(),
+  }),
+]);
+
+export interface Broadcast {
+  startedAt: number;
+  title: string;
+}
+
+/** The running broadcast, or null when off the air. Throws when the answer tells neither. */
+export async function readBroadcast(address: string): Promise<Broadcast | null> {
+  const response = await fetch(`${address.replace(/\/+$/, '')}/api/status`, {
+    signal: AbortSignal.timeout(TIMEOUT_MS),
+  });
+  if (!response.ok) throw new Error(`Owncast answered with status ${response.status}.`);
+  const status = statusSchema.safeParse(await response.json());
+  if (!status.success) throw new Error('The answer is not an Owncast status.');
+  if (!status.data.online) return null;
+  return {
+    startedAt: Date.parse(status.data.lastConnectTime),
+    title: status.data.streamTitle ?? '',
+  };
+}
