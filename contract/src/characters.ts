@@ -1,0 +1,229 @@
+import { z } from 'zod';
+
+import { httpCall, serverEvent } from './call';
+import { INGEST_BATCH_LIMIT, ingestRecordsSchema, ingestResultSchema } from './ingest';
+import {
+  externalIdSchema,
+  externalParams,
+  listOf,
+  pageQuery,
+  storableSchema,
+  timeInputSchema,
+  timeSchema,
+} from './shapes';
+import { TEXT_LIMITS, textSchema } from './text';
+
+const DAY_MS = 86_400_000;
+const DETAILS_MAX_LENGTH = 8000;
+
+export const HISTORY_PAGE_SIZE = 100;
+export const MOVERS_PER_SIDE = 20;
+
+export const WINDOW_MS = { day: DAY_MS, week: 7 * DAY_MS, month: 30 * DAY_MS } as const;
+export type ChangeWindow = keyof typeof WINDOW_MS;
+
+export const moverWindowSchema = z.enum(['day', 'week']);
+export type MoverWindow = z.infer<typeof moverWindowSchema>;
+
+const detailSchema = z.union([storableSchema(1000), z.number(), z.boolean(), z.null()]);
+const detailsSchema = z.record(
+  storableSchema(100).min(1),
+  z.union([detailSchema, z.array(detailSchema)], {
+    error: 'Use text of up to 1,000 characters, a number, true, false or a list of those.',
+  }),
+);
+
+export type CharacterDetails = z.infer<typeof detailsSchema>;
+
+const countSchema = z.int32().min(0);
+
+/** A record is whole: what it leaves out becomes unknown. */
+export const characterRecordSchema = z.object({
+  id: externalIdSchema,
+  userId: externalIdSchema,
+  name: textSchema(TEXT_LIMITS.username),
+  money: z.int('Use a whole number between -9007199254740991 and 9007199254740991.'),
+  level: countSchema.nullish(),
+  playMinutes: countSchema.nullish(),
+  createdAt: timeInputSchema.nullish(),
+  // PHP and Lua write an empty map as `[]`.
+  details: z
+    .preprocess(
+      (details) => (Array.isArray(details) && details.length === 0 ? {} : details),
+      detailsSchema.refine(
+        (details) => JSON.stringify(details).length <= DETAILS_MAX_LENGTH,
+        `Use at most ${DETAILS_MAX_LENGTH} characters of JSON.`,
+      ),
+    )
+    .nullish(),
+});
+
+export type CharacterRecord = z.infer<typeof characterRecordSchema>;
+
+const figures = {
+  level: z.number().nullable(),
+  money: z.number(),
+  playMinutes: z.number().nullable(),
+};
+
+export const characterSchema = z.object({
+  id: z.string(),
+  userId: z.string(),
+  name: z.string(),
+  ...figures,
+  createdAt: timeSchema.nullable(),
+  details: detailsSchema,
+  /** When the game last reported it, changed or not. */
+  asOf: timeSchema,
+  /** Only admins are shown removed characters. */
+  removedAt: timeSchema.nullable(),
+});
+
+const pointSchema = z.object({ at: timeSchema, ...figures });
+
+/** Differences between two reports. One is null where either report lacked the figure. */
+const changeSchema = z.object({ from: timeSchema, to: timeSchema, ...figures });
+
+const eventSchema = z.object({
+  id: z.string(),
+  at: timeSchema,
+  kind: z.enum(['seen', 'level', 'rename', 'transfer', 'removal', 'return']),
+  /** Levels or names; for a transfer, usernames, or the id where the account is unknown. */
+  from: z.string().nullable(),
+  to: z.string().nullable(),
+});
+
+const storySchema = z.object({
+  character: characterSchema,
+  /** The server's time, at which the windows and the chart end. */
+  now: timeSchema,
+  /** Oldest first, and thinned to what a chart can show. */
+  points: z.array(pointSchema),
+  /** Each from the last report before its window, or from the first one where none is older. */
+  changes: z.object({ day: changeSchema, week: changeSchema, month: changeSchema }),
+  /** Newest first. */
+  events: z.array(eventSchema),
+});
+
+/** `username` is null while the character's account has not arrived. */
+const ownerSchema = z.object({ id: z.string(), username: z.string().nullable() });
+
+const dossierSchema = storySchema.extend({
+  owner: ownerSchema,
+  /** The largest changes of money between two reports in the last 30 days. */
+  jumps: z.array(changeSchema),
+});
+
+const moverSchema = z.object({
+  characterId: z.string(),
+  name: z.string(),
+  owner: ownerSchema,
+  money: z.number(),
+  change: z.number(),
+  minutesPlayed: z.number().nullable(),
+});
+
+export type Character = z.infer<typeof characterSchema>;
+export type HistoryPoint = z.infer<typeof pointSchema>;
+export type FigureChange = z.infer<typeof changeSchema>;
+export type CharacterEvent = z.infer<typeof eventSchema>;
+export type CharacterStory = z.infer<typeof storySchema>;
+export type CharacterDossier = z.infer<typeof dossierSchema>;
+export type CharacterOwner = z.infer<typeof ownerSchema>;
+export type Mover = z.infer<typeof moverSchema>;
+export type Figures = Omit<HistoryPoint, 'at'>;
+
+const difference = (before: number | null, after: number | null): number | null =>
+  before === null || after === null ? null : after - before;
+
+export const figuresGained = (before: Figures, after: Figures): Figures => ({
+  level: difference(before.level, after.level),
+  money: after.money - before.money,
+  playMinutes: difference(before.playMinutes, after.playMinutes),
+});
+
+export const ingestCharacters = httpCall({
+  summary: "Mirror the game's characters",
+  method: 'PUT',
+  path: '/characters',
+  access: 'ingest',
+  lock: 'open',
+  body: z.object({
+    asOf: timeInputSchema,
+    characters: ingestRecordsSchema(characterRecordSchema).default([]),
+    removed: ingestRecordsSchema(externalIdSchema)
+      .describe(`Up to ${INGEST_BATCH_LIMIT} ids. In \`refused\`, they count on from the records.`)
+      .default([]),
+  }),
+  answer: ingestResultSchema,
+});
+
+export const listCharacters = httpCall({
+  summary: "The caller's characters",
+  method: 'GET',
+  path: '/characters',
+  access: 'member',
+  answer: listOf(characterSchema),
+});
+
+export const readCharacter = httpCall({
+  summary: "One of the caller's characters; for an admin, any",
+  method: 'GET',
+  path: '/characters/:id',
+  access: 'member',
+  params: externalParams,
+  answer: characterSchema,
+});
+
+const history = {
+  method: 'GET',
+  params: externalParams,
+  query: pageQuery,
+  answer: listOf(pointSchema),
+} as const;
+
+export const listCharacterHistory = httpCall({
+  summary: "A character's figures under its present owner, newest first",
+  path: '/characters/:id/history',
+  access: 'member',
+  ...history,
+});
+
+export const readCharacterStory = httpCall({
+  summary: "One of the caller's own characters with its changes, chart points and timeline",
+  method: 'GET',
+  path: '/characters/:id/story',
+  access: 'member',
+  params: externalParams,
+  answer: storySchema,
+});
+
+export const readCharacterDossier = httpCall({
+  summary: 'Any character with its owner, whole history, transfers and removals',
+  method: 'GET',
+  path: '/admin/characters/:id',
+  access: 'admin',
+  params: externalParams,
+  answer: dossierSchema,
+});
+
+export const listWholeCharacterHistory = httpCall({
+  summary: "A character's figures under all its owners, newest first",
+  path: '/admin/characters/:id/history',
+  access: 'admin',
+  ...history,
+});
+
+export const readMovers = httpCall({
+  summary: 'The largest gains and losses of money over 24 hours or 7 days',
+  method: 'GET',
+  path: '/admin/movers',
+  access: 'admin',
+  query: z.object({ window: moverWindowSchema.default('day') }),
+  answer: z.object({ now: timeSchema, gains: z.array(moverSchema), losses: z.array(moverSchema) }),
+});
+
+/** To members one of whose characters changed, arrived or left. */
+export const charactersChanged = serverEvent('characters.changed');
+/** To admins, after a batch that changed anyone's characters. */
+export const characterFeedMoved = serverEvent('admin.characters');
