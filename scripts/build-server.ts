@@ -1,0 +1,25 @@
+import { build } from 'esbuild';
+
+import manifest from '../package.json' with { type: 'json' };
+import type { BuildTarget } from './build-target';
+import { ROOT } from './checkout';
+
+export const serverTarget: BuildTarget = {
+  name: 'server',
+  inputs: ['server/src', 'contract/src', 'package.json', 'scripts/build-server.ts'],
+  async write(outdir) {
+    await build({
+      absWorkingDir: ROOT,
+      entryPoints: ['server/src/cli/main.ts'],
+      outdir,
+      bundle: true,
+      // Each command then loads only its own code.
+      splitting: true,
+      format: 'esm',
+      platform: 'node',
+      target: 'node20',
+      external: Object.keys(manifest.dependencies),
+      logLevel: 'warning',
+    });
+  },
+};

@@ -1,0 +1,54 @@
+import { execFile } from 'node:child_process';
+import { readdir, readFile, writeFile } from 'node:fs/promises';
+import { join } from 'node:path';
+import { promisify } from 'node:util';
+import { brotliCompress, constants, gzip } from 'node:zlib';
+
+import type { BuildTarget } from './build-target';
+import { APP_DIR, expoCli } from './checkout';
+
+// index.html is left out because the server writes the integrity token into it.
+const COMPRESSIBLE = /\.(js|css|json|svg|ttf|ico)$/;
+// The top level, 11, is much slower for little gain.
+const BROTLI = { params: { [constants.BROTLI_PARAM_QUALITY]: 10 } };
+
+async function precompress(file: string): Promise<void> {
+  const content = await readFile(file);
+  await Promise.all([
+    promisify(brotliCompress)(content, BROTLI).then((bytes) => writeFile(`${file}.br`, bytes)),
+    promisify(gzip)(content, { level: 9 }).then((bytes) => writeFile(`${file}.gz`, bytes)),
+  ]);
+}
+
+/** One web build serves every community, so a phone build's settings must stay out of it. */
+function exportEnvironment(): NodeJS.ProcessEnv {
+  const inherited = Object.entries(process.env).filter(
+    ([name]) => !name.startsWith('EXPO_PUBLIC_'),
+  );
+  return {
+    ...Object.fromEntries(inherited),
+    NODE_ENV: 'production',
+    EXPO_NO_DOTENV: '1',
+    EXPO_NO_TELEMETRY: '1',
+    EXPO_OFFLINE: '1',
+  };
+}
+
+export const webTarget: BuildTarget = {
+  name: 'web',
+  inputs: ['app', 'contract/src', 'package-lock.json', 'scripts/build-web.ts'],
+  async write(outDir) {
+    const command = [expoCli(), 'export', '--platform', 'web', '--output-dir', outDir];
+    await promisify(execFile)(process.execPath, command, {
+      cwd: APP_DIR,
+      env: exportEnvironment(),
+      maxBuffer: Infinity,
+    });
+    const files = await readdir(outDir, { recursive: true });
+    await Promise.all(
+      files
+        .filter((file) => COMPRESSIBLE.test(file))
+        .map((file) => precompress(join(outDir, file))),
+    );
+  },
+};
