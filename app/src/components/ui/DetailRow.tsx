@@ -1,0 +1,78 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { UNKNOWN } from '@/lib/format/number';
+import { space } from '@/theme/tokens';
+
+import { AppText } from './AppText';
+import { Glyph, type GlyphName } from './Glyph';
+import { IconSquare } from './IconSquare';
+import { Touchable } from './Touchable';
+
+interface DetailRowProps {
+  label: string;
+  value?: ReactNode;
+  icon?: GlyphName;
+  hint?: string;
+  onPress?: () => void;
+  danger?: boolean;
+}
+
+export function DetailRow({ label, value, icon, hint, onPress, danger }: DetailRowProps) {
+  const shown = value === null ? UNKNOWN : value;
+  const isText = typeof shown === 'string' || typeof shown === 'number';
+  const content = (
+    <>
+      {icon && <IconSquare icon={icon} size={32} tone={danger ? 'danger' : 'accent'} />}
+      <View style={styles.pair}>
+        <View style={styles.part}>
+          <AppText tone={danger ? 'danger' : isText && !onPress ? 'muted' : 'text'}>
+            {label}
+          </AppText>
+          {!!hint && (
+            <AppText variant="meta" tone="muted">
+              {hint}
+            </AppText>
+          )}
+        </View>
+        {isText ? (
+          <AppText bold style={styles.part}>
+            {shown}
+          </AppText>
+        ) : (
+          shown
+        )}
+      </View>
+    </>
+  );
+
+  return onPress ? (
+    <Touchable onPress={() => onPress()} style={styles.row}>
+      {content}
+      <Glyph name="chevron-forward" size={18} />
+    </Touchable>
+  ) : (
+    <View style={styles.row}>{content}</View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    minHeight: 52,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.md,
+    paddingHorizontal: space.lg,
+    paddingVertical: space.md,
+  },
+  // A value that does not fit beside its label goes under it.
+  pair: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    columnGap: space.lg,
+  },
+  part: { maxWidth: '100%' },
+});

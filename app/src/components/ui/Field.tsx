@@ -1,0 +1,110 @@
+import { textLength, type TextLimit } from '@rpg/contract/text';
+import { useState, type Ref } from 'react';
+import { TextInput, View, type TextInputProps } from 'react-native';
+
+import { formatNumber } from '@/lib/format/number';
+import { themedStyles, usePalette } from '@/theme/themed-styles';
+import { radius, space, typeScale } from '@/theme/tokens';
+
+import { AppText } from './AppText';
+import { IconButton } from './IconButton';
+
+interface FieldProps extends TextInputProps {
+  label: string;
+  value: string;
+  error?: string | null;
+  hint?: string;
+  /** Shows a counter. Text over the limit is marked, never cut off. */
+  limit?: TextLimit;
+  secret?: boolean;
+  ref?: Ref<TextInput>;
+}
+
+export function Field({ label, error, hint, limit, secret, style, ...input }: FieldProps) {
+  const styles = useStyles();
+  const palette = usePalette();
+  const [focused, setFocused] = useState(false);
+  const [revealed, setRevealed] = useState(false);
+  const length = limit ? textLength(input.value) : 0;
+  const note = error || hint;
+
+  return (
+    <View style={styles.field}>
+      <AppText variant="small" bold>
+        {label}
+      </AppText>
+      <View style={[styles.well, focused && styles.focused, !!error && styles.wrong]}>
+        <TextInput
+          aria-label={label}
+          aria-invalid={!!error}
+          placeholderTextColor={palette.muted}
+          secureTextEntry={secret && !revealed}
+          {...(secret && { autoCapitalize: 'none', autoCorrect: false })}
+          {...input}
+          onFocus={(event) => {
+            setFocused(true);
+            input.onFocus?.(event);
+          }}
+          onBlur={(event) => {
+            setFocused(false);
+            input.onBlur?.(event);
+          }}
+          style={[styles.input, input.multiline && styles.long, style]}
+        />
+        {secret && (
+          <IconButton
+            icon={revealed ? 'eye-off-outline' : 'eye-outline'}
+            label={revealed ? 'Hide password' : 'Show password'}
+            onPress={() => setRevealed(!revealed)}
+          />
+        )}
+      </View>
+      {(!!note || limit) && (
+        <View style={styles.foot}>
+          <AppText
+            role={error ? 'alert' : undefined}
+            aria-live="polite"
+            variant="meta"
+            tone={error ? 'danger' : 'muted'}
+            style={styles.note}
+          >
+            {note}
+          </AppText>
+          {limit && (
+            <AppText variant="meta" tone={length > limit.max ? 'danger' : 'muted'}>
+              {`${formatNumber(length)} / ${formatNumber(limit.max)}`}
+            </AppText>
+          )}
+        </View>
+      )}
+    </View>
+  );
+}
+
+const useStyles = themedStyles((palette) => ({
+  field: { gap: space.xs + space.xxs },
+  well: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    borderRadius: radius.md,
+    borderWidth: 1.5,
+    borderColor: palette.border,
+    backgroundColor: palette.sunken,
+  },
+  focused: { borderColor: palette.accent },
+  wrong: { borderColor: palette.danger },
+  input: {
+    flex: 1,
+    minWidth: 0,
+    minHeight: 48,
+    padding: space.md,
+    fontSize: typeScale.body.fontSize,
+    color: palette.text,
+    // The well's border shows the focus.
+    outlineWidth: 0,
+    outlineStyle: 'solid',
+  },
+  long: { minHeight: 120, textAlignVertical: 'top' },
+  foot: { flexDirection: 'row', gap: space.md },
+  note: { flex: 1 },
+}));

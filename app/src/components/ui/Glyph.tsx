@@ -1,0 +1,23 @@
+import Ionicons from '@expo/vector-icons/Ionicons';
+import type { ComponentProps } from 'react';
+import { View } from 'react-native';
+
+import { usePalette } from '@/theme/themed-styles';
+
+export type GlyphName = ComponentProps<typeof Ionicons>['name'];
+
+interface GlyphProps {
+  name: GlyphName;
+  size?: number;
+  color?: string;
+}
+
+export function Glyph({ name, size = 20, color }: GlyphProps) {
+  const palette = usePalette();
+  // The box holds the icon's place while its font loads.
+  return (
+    <View aria-hidden style={{ width: size, height: size, justifyContent: 'center' }}>
+      <Ionicons name={name} size={size} color={color ?? palette.muted} />
+    </View>
+  );
+}

@@ -1,0 +1,71 @@
+import type { ReactElement, ReactNode } from 'react';
+import { FlatList, StyleSheet, View } from 'react-native';
+
+import { queryPhase, type QueryLike } from '@/lib/query-phase';
+import { space } from '@/theme/tokens';
+
+import type { EmptyStateProps } from './EmptyState';
+import { PageFrame, type PageFrameProps } from './PageFrame';
+import { PillButton } from './PillButton';
+import { QueryView } from './QueryView';
+
+interface ListPageProps<Item> extends PageFrameProps {
+  query: QueryLike;
+  items: readonly Item[] | undefined;
+  renderItem: (item: Item) => ReactElement | null;
+  keyOf: (item: Item) => string;
+  empty: EmptyStateProps;
+  header?: ReactNode;
+  trailer?: ReactNode;
+}
+
+export function ListPage<Item>(props: ListPageProps<Item>) {
+  const { query, items = [], renderItem, keyOf, empty, header, trailer, ...frame } = props;
+  const hasState = items.length === 0 || queryPhase(query) !== 'fresh';
+  const loadMore = () => void query.fetchNextPage?.();
+  // After a failure only the button asks again, or the end of the list would ask for ever.
+  const pagesByItself =
+    query.hasNextPage && query.fetchStatus === 'idle' && !query.isFetchNextPageError;
+
+  const top = (!!header || hasState) && (
+    <View style={styles.stack}>
+      {header}
+      <QueryView query={query} isEmpty={() => items.length === 0} empty={empty}>
+        {() => null}
+      </QueryView>
+    </View>
+  );
+  const end = (!!trailer || query.hasNextPage) && (
+    <View style={styles.stack}>
+      {query.hasNextPage && (
+        <PillButton
+          variant="quiet"
+          label={query.isFetchNextPageError ? 'Could not load more. Retry' : 'Load more'}
+          busy={query.isFetchingNextPage}
+          onPress={loadMore}
+        />
+      )}
+      {trailer}
+    </View>
+  );
+
+  return (
+    <PageFrame onRefresh={() => query.refetch()} {...frame}>
+      {(scrolling) => (
+        <FlatList
+          {...scrolling}
+          data={items}
+          keyExtractor={(item) => keyOf(item)}
+          renderItem={({ item }) => renderItem(item)}
+          initialNumToRender={20}
+          onEndReached={pagesByItself ? loadMore : undefined}
+          onEndReachedThreshold={0.5}
+          ListHeaderComponent={top || null}
+          ListFooterComponent={end || null}
+        />
+      )}
+    </PageFrame>
+  );
+}
+
+const styles = StyleSheet.create({ stack: { gap: space.md } });

@@ -1,0 +1,77 @@
+import { router, useNavigation, type Href } from 'expo-router';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { CARD_OVERLAP, contentColumn, radius, space, TOUCH_SIZE } from '@/theme/tokens';
+
+import { AppText } from './AppText';
+import { Gradient } from './Gradient';
+import { IconButton, type IconButtonProps } from './IconButton';
+import { MastheadCounters, type Counter } from './MastheadCounters';
+import { SearchBox, type SearchBoxProps } from './SearchBox';
+
+export interface MastheadProps {
+  title: string;
+  subtitle?: string;
+  /** Where Back leads when there is no history, as after a tap on a notification. */
+  back?: Href;
+  /** Neither the drawer button nor Back. */
+  bare?: boolean;
+  action?: Omit<IconButtonProps, 'variant' | 'size'>;
+  search?: SearchBoxProps;
+  counters?: Counter[];
+  /** Leaves room at the bottom for a card to reach into. */
+  overlap?: boolean;
+  children?: ReactNode;
+}
+
+function DrawerButton() {
+  const navigation = useNavigation();
+  const open = () => navigation.dispatch({ type: 'OPEN_DRAWER' });
+  return <IconButton icon="menu" label="Open menu" variant="onBrand" onPress={open} />;
+}
+
+function BackButton({ fallback }: { fallback: Href }) {
+  const leave = () => (router.canGoBack() ? router.back() : router.replace(fallback));
+  return <IconButton icon="chevron-back" label="Back" variant="onBrand" onPress={leave} />;
+}
+
+export function Masthead(props: MastheadProps) {
+  const { title, subtitle, back, bare, action, search, counters, overlap, children } = props;
+  const insets = useSafeAreaInsets();
+  const padding = {
+    paddingTop: insets.top + space.md,
+    paddingBottom: overlap ? space.md + CARD_OVERLAP : space.lg,
+  };
+  return (
+    <Gradient style={[styles.band, padding]}>
+      <View style={styles.column}>
+        <View style={styles.bar}>
+          {!bare && (back ? <BackButton fallback={back} /> : <DrawerButton />)}
+          <View style={styles.titles}>
+            <AppText role="heading" variant="title" tone="onBrand" numberOfLines={2} chrome>
+              {title}
+            </AppText>
+            {!!subtitle && (
+              <AppText variant="meta" tone="onBrand" numberOfLines={1} chrome>
+                {subtitle}
+              </AppText>
+            )}
+          </View>
+          {action && <IconButton {...action} variant="onBrand" />}
+        </View>
+        {search && <SearchBox {...search} />}
+        {counters && <MastheadCounters counters={counters} />}
+        {children}
+      </View>
+    </Gradient>
+  );
+}
+
+const styles = StyleSheet.create({
+  band: { borderBottomLeftRadius: radius.xl, borderBottomRightRadius: radius.xl },
+  column: { ...contentColumn, paddingHorizontal: space.lg, gap: space.md },
+  bar: { minHeight: TOUCH_SIZE, flexDirection: 'row', alignItems: 'center', gap: space.md },
+  titles: { flex: 1 },
+});

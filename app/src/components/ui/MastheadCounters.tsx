@@ -1,0 +1,42 @@
+import { View } from 'react-native';
+
+import { formatNumber } from '@/lib/format/number';
+import { themedStyles } from '@/theme/themed-styles';
+import { radius, space } from '@/theme/tokens';
+
+import { AppText } from './AppText';
+
+export interface Counter {
+  label: string;
+  value: string | number | null | undefined;
+}
+
+export function MastheadCounters({ counters }: { counters: Counter[] }) {
+  const styles = useStyles();
+  return (
+    <View style={styles.row}>
+      {counters.map(({ label, value }) => (
+        <View key={label} accessible style={styles.counter}>
+          <AppText variant="title" tone="onBrand" numberOfLines={1} adjustsFontSizeToFit chrome>
+            {typeof value === 'string' ? value : formatNumber(value)}
+          </AppText>
+          <AppText variant="meta" tone="onBrand" chrome>
+            {label}
+          </AppText>
+        </View>
+      ))}
+    </View>
+  );
+}
+
+const useStyles = themedStyles((palette) => ({
+  row: { flexDirection: 'row', gap: space.sm },
+  counter: {
+    flexGrow: 1,
+    flexShrink: 1,
+    paddingHorizontal: space.md,
+    paddingVertical: space.sm,
+    borderRadius: radius.md,
+    backgroundColor: palette.onBrandWell,
+  },
+}));

@@ -1,0 +1,41 @@
+import type { ReactNode } from 'react';
+import { Modal, Pressable, StyleSheet, type ViewProps } from 'react-native';
+import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
+
+import { themedStyles } from '@/theme/themed-styles';
+
+import { ToastHost } from './ToastHost';
+
+interface OverlayProps {
+  visible: boolean;
+  label: string;
+  onClose: () => void;
+  style: ViewProps['style'];
+  children: ReactNode;
+}
+
+/** The dimmed layer under a sheet or a dialog. A tap on it, Back and Escape all close it. */
+export function Overlay({ visible, label, onClose, style, children }: OverlayProps) {
+  const styles = useStyles();
+  if (!visible) return null;
+  return (
+    <Modal
+      aria-label={label}
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      onRequestClose={onClose}
+    >
+      <KeyboardAvoidingView behavior="padding" style={[styles.scrim, style]}>
+        {children}
+        <Pressable accessible={false} tabIndex={-1} onPress={onClose} style={styles.outside} />
+      </KeyboardAvoidingView>
+      <ToastHost />
+    </Modal>
+  );
+}
+
+const useStyles = themedStyles((palette) => ({
+  scrim: { flex: 1, backgroundColor: palette.scrim },
+  outside: { ...StyleSheet.absoluteFill, zIndex: -1 },
+}));

@@ -1,0 +1,35 @@
+import type { ReactNode, Ref } from 'react';
+import { ScrollView } from 'react-native';
+import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
+
+import { PageFrame, type PageFrameProps } from './PageFrame';
+
+// Above the keyboard there is room for a field's error and, where there is one, the footer.
+const ROOM_FOR_ERROR = 48;
+const ROOM_FOR_FOOTER = 120;
+
+interface PageProps extends PageFrameProps {
+  children: ReactNode;
+  form?: boolean;
+  /** Only for a page that is not a form. */
+  scrollRef?: Ref<ScrollView>;
+}
+
+export function Page({ children, form, scrollRef, ...frame }: PageProps) {
+  const bottomOffset = frame.footer ? ROOM_FOR_FOOTER : ROOM_FOR_ERROR;
+  return (
+    <PageFrame {...frame}>
+      {(scrolling) =>
+        form ? (
+          <KeyboardAwareScrollView {...scrolling} bottomOffset={bottomOffset}>
+            {children}
+          </KeyboardAwareScrollView>
+        ) : (
+          <ScrollView {...scrolling} ref={scrollRef}>
+            {children}
+          </ScrollView>
+        )
+      }
+    </PageFrame>
+  );
+}

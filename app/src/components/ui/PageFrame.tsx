@@ -1,0 +1,94 @@
+import { useState, type ReactNode } from 'react';
+import { Platform, RefreshControl, StyleSheet, View, type ScrollViewProps } from 'react-native';
+import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { themedStyles, usePalette } from '@/theme/themed-styles';
+import { CARD_OVERLAP, contentColumn, space } from '@/theme/tokens';
+
+import { Masthead, type MastheadProps } from './Masthead';
+
+export interface PageFrameProps extends Omit<MastheadProps, 'children'> {
+  mastheadExtra?: ReactNode;
+  onRefresh?: () => unknown;
+  footer?: ReactNode;
+}
+
+interface Scroller {
+  children: (scrolling: ScrollViewProps) => ReactNode;
+}
+
+function usePullToRefresh(onRefresh: PageFrameProps['onRefresh']) {
+  const { accent, card } = usePalette();
+  const [refreshing, setRefreshing] = useState(false);
+  if (!onRefresh) return undefined;
+  const refresh = async () => {
+    setRefreshing(true);
+    await Promise.allSettled([onRefresh()]);
+    setRefreshing(false);
+  };
+  return (
+    <RefreshControl
+      refreshing={refreshing}
+      onRefresh={refresh}
+      tintColor={accent}
+      colors={[accent]}
+      progressBackgroundColor={card}
+    />
+  );
+}
+
+/** What Page and ListPage share: all that is around the scroll view, and the props for it. */
+export function PageFrame(props: PageFrameProps & Scroller) {
+  const { mastheadExtra, onRefresh, footer, overlap = true, children, ...masthead } = props;
+  const styles = useStyles();
+  const { bottom } = useSafeAreaInsets();
+  const scrolling: ScrollViewProps = {
+    refreshControl: usePullToRefresh(onRefresh),
+    keyboardShouldPersistTaps: 'handled',
+    // A browser scrolls by keyboard only what can take the focus.
+    tabIndex: Platform.OS === 'web' ? 0 : undefined,
+    contentContainerStyle: [
+      styles.content,
+      { paddingTop: overlap ? 0 : space.lg, paddingBottom: space.xl + (footer ? 0 : bottom) },
+    ],
+  };
+
+  return (
+    <KeyboardAvoidingView
+      enabled={!!footer}
+      behavior="padding"
+      keyboardVerticalOffset={-bottom}
+      style={styles.page}
+    >
+      <Masthead {...masthead} overlap={overlap}>
+        {mastheadExtra}
+      </Masthead>
+      {/* A scroll view would clip its first card's negative margin, so it moves up itself. */}
+      <View style={[styles.body, overlap && styles.raised]}>{children(scrolling)}</View>
+      {!!footer && (
+        <View style={[styles.footer, { paddingBottom: bottom }]}>
+          <View style={styles.footerColumn}>{footer}</View>
+        </View>
+      )}
+    </KeyboardAvoidingView>
+  );
+}
+
+const useStyles = themedStyles((palette) => ({
+  page: { flex: 1, backgroundColor: palette.page },
+  body: { flex: 1 },
+  raised: { marginTop: -CARD_OVERLAP },
+  content: { ...contentColumn, paddingHorizontal: space.lg, gap: space.md },
+  footer: {
+    backgroundColor: palette.card,
+    borderTopWidth: StyleSheet.hairlineWidth,
+    borderTopColor: palette.border,
+  },
+  footerColumn: {
+    ...contentColumn,
+    gap: space.sm,
+    paddingHorizontal: space.lg,
+    paddingVertical: space.md,
+  },
+}));

@@ -1,0 +1,45 @@
+import { Children, isValidElement, type ReactNode } from 'react';
+import { StyleSheet, View, type ViewProps } from 'react-native';
+
+import { themedStyles } from '@/theme/themed-styles';
+import { radius, space } from '@/theme/tokens';
+
+import { Touchable } from './Touchable';
+
+interface PanelProps {
+  children: ReactNode;
+  style?: ViewProps['style'];
+  /** The children are rows that bring their own padding, and get hairlines between them. */
+  rows?: boolean;
+  onPress?: () => void;
+  label?: string;
+  testID?: string;
+}
+
+export function Panel({ children, style, rows, onPress, label, testID }: PanelProps) {
+  const styles = useStyles();
+  const box = { testID, style: [styles.card, !rows && styles.padded, style] };
+  const content = rows
+    ? Children.toArray(children).map((row, index) => (
+        <View key={isValidElement(row) ? row.key : index} style={index > 0 && styles.divided}>
+          {row}
+        </View>
+      ))
+    : children;
+
+  return onPress ? (
+    <Touchable {...box} aria-label={label} onPress={() => onPress()}>
+      {content}
+    </Touchable>
+  ) : (
+    <View {...box} role={label ? 'group' : undefined} aria-label={label}>
+      {content}
+    </View>
+  );
+}
+
+const useStyles = themedStyles((palette) => ({
+  card: { backgroundColor: palette.card, borderRadius: radius.lg, boxShadow: palette.cardShadow },
+  padded: { padding: space.lg },
+  divided: { borderTopWidth: StyleSheet.hairlineWidth, borderTopColor: palette.border },
+}));

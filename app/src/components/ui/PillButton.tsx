@@ -1,0 +1,70 @@
+import { ActivityIndicator, type ViewProps } from 'react-native';
+
+import { themedStyles, usePalette } from '@/theme/themed-styles';
+import { radius, space } from '@/theme/tokens';
+
+import { AppText } from './AppText';
+import { Glyph, type GlyphName } from './Glyph';
+import { Touchable } from './Touchable';
+
+export interface LabelledAction {
+  label: string;
+  onPress: () => void;
+}
+
+interface PillButtonProps extends LabelledAction {
+  variant?: 'primary' | 'secondary' | 'danger' | 'quiet';
+  icon?: GlyphName;
+  busy?: boolean;
+  disabled?: boolean;
+  style?: ViewProps['style'];
+}
+
+const INK = {
+  primary: 'onBrand',
+  danger: 'onBrand',
+  secondary: 'accent',
+  quiet: 'accent',
+} as const;
+
+export function PillButton(props: PillButtonProps) {
+  const { label, onPress, variant = 'primary', icon, busy, disabled, style } = props;
+  const styles = useStyles();
+  const tone = disabled ? 'muted' : INK[variant];
+  const ink = usePalette()[tone];
+  const flat = disabled && variant !== 'quiet';
+  return (
+    <Touchable
+      aria-label={label}
+      aria-busy={busy}
+      disabled={disabled || busy}
+      onPress={() => onPress()}
+      style={[styles.pill, flat ? styles.flat : styles[variant], style]}
+    >
+      {busy && <ActivityIndicator aria-hidden color={ink} />}
+      {icon && !busy && <Glyph name={icon} color={ink} />}
+      <AppText variant="heading" tone={tone} center style={styles.label}>
+        {label}
+      </AppText>
+    </Touchable>
+  );
+}
+
+const useStyles = themedStyles((palette) => ({
+  pill: {
+    minHeight: 48,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: space.sm,
+    paddingHorizontal: space.xl,
+    paddingVertical: space.sm,
+    borderRadius: radius.pill,
+  },
+  primary: { backgroundColor: palette.brand, boxShadow: palette.buttonShadow },
+  secondary: { backgroundColor: palette.accentTint },
+  danger: { backgroundColor: palette.dangerFill },
+  quiet: { paddingHorizontal: space.md },
+  flat: { backgroundColor: palette.border },
+  label: { flexShrink: 1 },
+}));

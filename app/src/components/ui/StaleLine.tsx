@@ -1,0 +1,39 @@
+import { View } from 'react-native';
+
+import { formatAsOf } from '@/lib/format/time';
+import { queryPhase, type QueryLike } from '@/lib/query-phase';
+import { themedStyles, usePalette } from '@/theme/themed-styles';
+import { radius, space } from '@/theme/tokens';
+
+import { AppText } from './AppText';
+import { Glyph } from './Glyph';
+
+/** Draws nothing unless the query shows cached data that it could not refresh. */
+export function StaleLine({ query }: { query: QueryLike }) {
+  const styles = useStyles();
+  const { warning } = usePalette();
+  if (queryPhase(query) !== 'stale') return null;
+  const cause = query.fetchStatus === 'paused' ? 'You are offline' : 'Could not refresh';
+  return (
+    <View role="status" style={styles.line}>
+      <Glyph name="cloud-offline-outline" size={16} color={warning} />
+      <AppText variant="meta" tone="warning" style={styles.words}>
+        {`${cause}. Shown ${formatAsOf(query.dataUpdatedAt)}.`}
+      </AppText>
+    </View>
+  );
+}
+
+const useStyles = themedStyles((palette) => ({
+  line: {
+    minHeight: 36,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.sm,
+    paddingHorizontal: space.md,
+    paddingVertical: space.sm,
+    borderRadius: radius.md,
+    backgroundColor: palette.warningTint,
+  },
+  words: { flex: 1 },
+}));

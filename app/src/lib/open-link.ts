@@ -1,0 +1,16 @@
+import { openBrowserAsync } from 'expo-web-browser';
+import { Linking, Platform } from 'react-native';
+
+import { showToast } from './toast';
+
+export const isWebLink = (url: string): boolean => /^https?:\/\/\S/i.test(url);
+
+/** Opens an http(s) address in the browser, and ignores any other. */
+export function openLink(url: string): void {
+  if (!isWebLink(url)) return;
+  // On the web expo-web-browser opens a pop-up that keeps a handle on our window; Linking does not.
+  const opening = Platform.OS === 'web' ? Linking.openURL(url) : openBrowserAsync(url);
+  Promise.resolve(opening).catch(() =>
+    showToast('The link could not be opened.', { tone: 'danger' }),
+  );
+}

@@ -1,0 +1,24 @@
+import type { FetchStatus } from '@tanstack/react-query';
+
+/** What the screens need of a React Query result, plain or infinite. */
+export interface QueryLike<Data = unknown> {
+  data: Data | undefined;
+  error: Error | null;
+  fetchStatus: FetchStatus;
+  dataUpdatedAt: number;
+  refetch: () => Promise<unknown>;
+  hasNextPage?: boolean;
+  isFetchingNextPage?: boolean;
+  isFetchNextPageError?: boolean;
+  fetchNextPage?: () => Promise<unknown>;
+}
+
+export type QueryPhase = 'loading' | 'failed' | 'stale' | 'fresh';
+
+export function queryPhase(query: QueryLike): QueryPhase {
+  const offline = query.fetchStatus === 'paused';
+  if (query.data === undefined) {
+    return offline || (query.error && query.fetchStatus === 'idle') ? 'failed' : 'loading';
+  }
+  return offline || (query.error && !query.isFetchNextPageError) ? 'stale' : 'fresh';
+}
