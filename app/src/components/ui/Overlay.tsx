@@ -27,8 +27,8 @@ export function Overlay({ visible, label, onClose, style, children }: OverlayPro
       onRequestClose={onClose}
     >
       <KeyboardAvoidingView behavior="padding" style={[styles.scrim, style]}>
-        {children}
         <Pressable accessible={false} tabIndex={-1} onPress={onClose} style={styles.outside} />
+        {children}
       </KeyboardAvoidingView>
       <ToastHost />
     </Modal>
@@ -37,5 +37,5 @@ export function Overlay({ visible, label, onClose, style, children }: OverlayPro
 
 const useStyles = themedStyles((palette) => ({
   scrim: { flex: 1, backgroundColor: palette.scrim },
-  outside: { ...StyleSheet.absoluteFill, zIndex: -1 },
+  outside: { ...StyleSheet.absoluteFill, outlineWidth: 0, outlineStyle: 'solid' },
 }));
