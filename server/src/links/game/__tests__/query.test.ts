@@ -1,0 +1,68 @@
+import { createSocket } from 'node:dgram';
+import { once } from 'node:events';
+import { createServer } from 'node:http';
+import { describe, expect, it, onTestFinished } from 'vitest';
+
+import { startGameServer } from '../../../demo/game-server';
+import { queryGame } from '../query';
+
+const host = '127.0.0.1';
+const BUSY = { name: 'Harbour Roleplay', players: 545, maxPlayers: 1000, version: '0.3.7-R2' };
+
+async function sampPort(state) {
+  const game = await startGameServer(state);
+  onTestFinished(game.close);
+  return game.port;
+}
+
+describe('the game query', () => {
+  it('counts 545 of 1,000 on SA-MP, which then sends no player list', async () => {
+    const port = await sampPort(() => BUSY);
+    expect(await queryGame({ type: 'samp', host, port })).toEqual(BUSY);
+  });
+
+  it.each([1, 2])('still gets its answer when packet %i is lost', async (lost) => {
+    let packets = 0;
+    const port = await sampPort(() => (++packets === lost ? null : BUSY));
+    expect(await queryGame({ type: 'samp', host, port }, 500)).toEqual(BUSY);
+  });
+
+  it.each(['gtasam', 'SA-MP', 'open.mp'])('reads a small server as %s', async (type) => {
+    const port = await sampPort(() => ({ ...BUSY, players: 3 }));
+    expect(await queryGame({ type, host, port })).toMatchObject({ players: 3 });
+  });
+
+  it("reads a name in the game's code page", async () => {
+    const port = await sampPort(() => ({ ...BUSY, name: 'Гавань РП', encoding: 'cp1251' }));
+    const answer = await queryGame({ type: 'samp', host, port, encoding: 'cp1251' });
+    expect(answer.name).toBe('Гавань РП');
+  });
+
+  it("turns FiveM's strings into counts and drops its colour codes", async () => {
+    const web = createServer((request, response) =>
+      response.end(
+        request.url === '/info.json' ? '{"version":1234567,"server":"FXServer v1"}' : '[]',
+      ),
+    );
+    await once(web.listen(0, host), 'listening');
+    const { port } = web.address();
+    const info = '\\sv_maxclients\\64\\clients\\12\\hostname\\^1Red ^7City\\iv\\1234567';
+    const udp = createSocket('udp4', (_, sender) =>
+      udp.send(Buffer.from(`\xff\xff\xff\xffinfoResponse\n${info}`, 'latin1'), sender.port, host),
+    );
+    await once(udp.bind(port, host), 'listening');
+    onTestFinished(() => void (web.close(), udp.close()));
+
+    expect(await queryGame({ type: 'fivem', host, port })).toEqual({
+      name: 'Red City',
+      players: 12,
+      maxPlayers: 64,
+      version: 'FXServer v1',
+    });
+  });
+
+  it('answers null for a silent server', async () => {
+    const port = await sampPort(() => null);
+    expect(await queryGame({ type: 'samp', host, port }, 30)).toBeNull();
+  });
+});
