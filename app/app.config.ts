@@ -1,17 +1,70 @@
 import type { ExpoConfig } from 'expo/config';
+import { withEntitlementsPlist } from 'expo/config-plugins';
+
+const BRAND = '#0055c7';
+const BRAND_IN_THE_DARK = '#0c3577';
+
+// An owner's own build sets these two.
+const name = process.env.RPG_APP_NAME || 'RPG Community';
+const applicationId = process.env.RPG_APP_ID || 'community.rpg.app';
+
+/** Expo's template or a library asks for each of these, and the app needs none. */
+const UNUSED_PERMISSIONS = [
+  'android.permission.ACCESS_WIFI_STATE',
+  'android.permission.READ_EXTERNAL_STORAGE',
+  'android.permission.RECORD_AUDIO',
+  'android.permission.SYSTEM_ALERT_WINDOW',
+  'android.permission.WRITE_EXTERNAL_STORAGE',
+  'com.google.android.c2dm.permission.RECEIVE',
+  'com.google.android.finsky.permission.BIND_GET_INSTALL_REFERRER_SERVICE',
+];
 
 const config: ExpoConfig = {
-  name: 'RPG Community',
+  name,
   slug: 'rpg-community',
   scheme: 'rpgcommunity',
   version: '1.0.0',
   orientation: 'portrait',
   userInterfaceStyle: 'automatic',
-  ios: { bundleIdentifier: 'community.rpg.app' },
-  android: { package: 'community.rpg.app' },
-  web: { output: 'single' },
+  icon: './assets/icon.png',
+  primaryColor: BRAND,
+  ios: { bundleIdentifier: applicationId, config: { usesNonExemptEncryption: false } },
+  android: {
+    package: applicationId,
+    // The cache holds private messages.
+    allowBackup: false,
+    blockedPermissions: UNUSED_PERMISSIONS,
+    adaptiveIcon: {
+      foregroundImage: './assets/adaptive-foreground.png',
+      monochromeImage: './assets/adaptive-foreground.png',
+      backgroundImage: './assets/adaptive-background.png',
+    },
+  },
+  web: { output: 'single', favicon: './assets/favicon.png', themeColor: BRAND },
   experiments: { typedRoutes: true },
-  plugins: ['expo-router'],
+  plugins: [
+    'expo-router',
+    'expo-background-task',
+    [
+      'expo-audio',
+      { enableBackgroundPlayback: true, microphonePermission: false, recordAudioAndroid: false },
+    ],
+    ['expo-notifications', { icon: './assets/notification.png', color: BRAND }],
+    ['expo-secure-store', { faceIDPermission: false, configureAndroidBackup: false }],
+    [
+      'expo-splash-screen',
+      {
+        image: './assets/splash.png',
+        imageWidth: 128,
+        backgroundColor: BRAND,
+        dark: { image: './assets/splash.png', backgroundColor: BRAND_IN_THE_DARK },
+      },
+    ],
+  ],
 };
 
-export default config;
+// expo-notifications claims Apple's push service, but every notification here is a local one.
+export default withEntitlementsPlist(config, (entitled) => {
+  delete entitled.modResults['aps-environment'];
+  return entitled;
+});

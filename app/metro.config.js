@@ -1,0 +1,30 @@
+const { createHash } = require('node:crypto');
+
+const { getDefaultConfig } = require('expo/metro-config');
+
+const PHONE_SETTINGS = ['EXPO_PUBLIC_SERVER_URL', 'EXPO_PUBLIC_INTEGRITY_TOKEN'];
+
+const config = getDefaultConfig(__dirname);
+const settings = new Map(
+  Object.entries(process.env).filter(([name, value]) => name.startsWith('EXPO_PUBLIC_') && value),
+);
+
+// A release inlines these settings, so code cached under other values must not be reused.
+config.cacheVersion = createHash('sha256')
+  .update(JSON.stringify([...settings].sort()))
+  .digest('hex');
+
+// Every bundle passes through here with its platform, whether Gradle, Xcode or `expo export` asks.
+const { getTransformOptions } = config.transformer;
+config.transformer.getTransformOptions = async (entries, bundle, dependenciesOf) => {
+  const missing = PHONE_SETTINGS.filter((name) => !settings.has(name));
+  if (!bundle.dev && ['android', 'ios'].includes(bundle.platform) && missing.length > 0) {
+    throw new Error(
+      `A release build for ${bundle.platform} needs ${missing.join(' and ')}. The address is ` +
+        "your server's, and `rpg-community build-token` prints the token.",
+    );
+  }
+  return getTransformOptions(entries, bundle, dependenciesOf);
+};
+
+module.exports = config;

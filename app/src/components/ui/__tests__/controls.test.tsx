@@ -1,0 +1,56 @@
+import { TEXT_LIMITS } from '@rpg/contract/text';
+import { act, fireEvent, render, screen, within } from '@testing-library/react-native';
+import { Modal } from 'react-native';
+import { SafeAreaInsetsContext } from 'react-native-safe-area-context';
+
+import { showToast } from '@/lib/toast';
+
+import { Field } from '../Field';
+import { PillButton } from '../PillButton';
+import { Sheet } from '../Sheet';
+import { ToastHost } from '../ToastHost';
+
+const wrapper = ({ children }) => (
+  <SafeAreaInsetsContext value={{ top: 47, bottom: 34, left: 0, right: 0 }}>
+    {children}
+  </SafeAreaInsetsContext>
+);
+
+it('counts a field by code points, without the spaces around the text', () => {
+  render(<Field label="Message" value={` ${'😀'.repeat(300)} `} limit={TEXT_LIMITS.chat} />);
+  expect(screen.getByText('300 / 300')).toBeTruthy();
+});
+
+it('shows a password only after the eye is pressed', () => {
+  render(<Field label="Password" value="secret" secret />);
+  expect(screen.getByLabelText('Password').props.secureTextEntry).toBe(true);
+  fireEvent.press(screen.getByRole('button', { name: 'Show password' }));
+  expect(screen.getByLabelText('Password').props.secureTextEntry).toBe(false);
+});
+
+it('ignores a press on a busy button', () => {
+  const onPress = jest.fn();
+  render(<PillButton label="Send" busy onPress={onPress} />);
+  fireEvent.press(screen.getByRole('button', { name: 'Send' }));
+  expect(onPress).not.toHaveBeenCalled();
+});
+
+it('shows a toast once, above an open sheet, and keeps it when the sheet closes', () => {
+  const retry = jest.fn();
+  const app = (open) => (
+    <>
+      <Sheet visible={open} title="Report" onClose={() => {}} />
+      <ToastHost />
+    </>
+  );
+  render(app(false), { wrapper });
+  screen.rerender(app(true));
+  act(() => showToast('Not sent.', { retry }));
+  expect(screen.getAllByText('Not sent.')).toHaveLength(1);
+  expect(within(screen.UNSAFE_getByType(Modal)).getByText('Not sent.')).toBeTruthy();
+
+  screen.rerender(app(false));
+  fireEvent.press(screen.getByRole('button', { name: 'Retry' }));
+  expect(retry).toHaveBeenCalledTimes(1);
+  expect(screen.queryByText('Not sent.')).toBeNull();
+});
