@@ -1,0 +1,43 @@
+import type { RefusalBody, RefusalCode } from '@rpg/contract/refusal';
+
+const MESSAGES = {
+  offline: 'No connection. Check your network and try again.',
+  timeout: 'The server took too long to answer. Try again.',
+  server: 'The server is having trouble. Try again in a moment.',
+  unreadable: 'Something other than the server answered. This network may need a sign-in.',
+  dropped: 'The request was cancelled.',
+} as const;
+
+/** `unreadable` is typically a captive portal; `dropped` means cancelled, or signed out since. */
+export type FailureKind = 'refused' | keyof typeof MESSAGES;
+
+/** What every call rejects with. Its message is written for members. */
+export class CallFailure extends Error {
+  readonly kind: FailureKind;
+  readonly refusal: RefusalBody | null;
+
+  constructor(cause: RefusalBody | keyof typeof MESSAGES) {
+    super(typeof cause === 'string' ? MESSAGES[cause] : cause.message);
+    this.name = 'CallFailure';
+    this.kind = typeof cause === 'string' ? cause : 'refused';
+    this.refusal = typeof cause === 'string' ? null : cause;
+  }
+}
+
+export const refusalOf = (error: unknown): RefusalBody | null =>
+  error instanceof CallFailure ? error.refusal : null;
+
+export function isRefusal(error: unknown, ...codes: RefusalCode[]): boolean {
+  const refusal = refusalOf(error);
+  return refusal !== null && codes.includes(refusal.error);
+}
+
+export const isDropped = (error: unknown): boolean =>
+  error instanceof CallFailure && error.kind === 'dropped';
+
+/** Whether the very same call may succeed later. */
+export const isTemporary = (error: unknown): boolean =>
+  refusalOf(error) ? isRefusal(error, 'unavailable', 'rate_limited') : !isDropped(error);
+
+export const failureMessage = (error: unknown): string =>
+  error instanceof CallFailure ? error.message : 'Something went wrong. Try again.';

@@ -1,0 +1,69 @@
+import { type Answer, fullPath, type HttpCall } from '@rpg/contract/call';
+import { REFUSAL_STATUS, refusalSchema } from '@rpg/contract/refusal';
+import { BUILD_HEADER, INTEGRITY_HEADER } from '@rpg/contract/session';
+import axios, { type AxiosResponse } from 'axios';
+
+import { buildIdentity, integrityToken, serverUrl } from './build-settings';
+import { CallFailure } from './failure';
+import { noteServerDate } from './server-clock';
+
+export const CALL_TIMEOUT_MS = 15_000;
+
+export interface Exchange {
+  params?: unknown;
+  query?: unknown;
+  body?: unknown;
+  token?: string;
+  signal?: AbortSignal;
+}
+
+const pathOf = (call: HttpCall, params: unknown): string =>
+  fullPath(call).replace(/:(\w+)/g, (_, name: string) =>
+    encodeURIComponent(String((params as Record<string, unknown>)[name])),
+  );
+
+function unanswered(error: unknown): CallFailure {
+  if (axios.isCancel(error)) return new CallFailure('dropped');
+  const timedOut = axios.isAxiosError(error) && error.code === 'ETIMEDOUT';
+  return new CallFailure(timedOut ? 'timeout' : 'offline');
+}
+
+function interpret<C extends HttpCall>(call: C, { status, data, headers }: AxiosResponse) {
+  const answer = status < 300 ? call.answer.safeParse(data) : null;
+  if (answer?.success) {
+    noteServerDate(headers.date);
+    return answer.data as Answer<C>;
+  }
+  // A proxy's or a portal's 401 must not pass for ours, so the body has to agree with the status.
+  const refusal = refusalSchema.safeParse(data).data;
+  if (refusal && REFUSAL_STATUS[refusal.error] === status) throw new CallFailure(refusal);
+  const portal = status < 500 || status === 511;
+  throw new CallFailure(portal ? 'unreadable' : 'server');
+}
+
+/** One HTTP exchange that knows nothing of the session. Features use `request`. */
+export async function exchange<C extends HttpCall>(
+  call: C,
+  { params, query, body, token, signal }: Exchange = {},
+): Promise<Answer<C>> {
+  const response = await axios
+    .request({
+      method: call.method,
+      url: serverUrl() + pathOf(call, params),
+      params: query,
+      data: body,
+      headers: {
+        [INTEGRITY_HEADER]: integrityToken(),
+        [BUILD_HEADER]: buildIdentity(),
+        Authorization: token && `Bearer ${token}`,
+        // Axios would label an empty POST as a form.
+        'Content-Type': body === undefined ? false : 'application/json',
+      },
+      timeout: CALL_TIMEOUT_MS,
+      transitional: { clarifyTimeoutError: true },
+      validateStatus: null,
+      signal,
+    })
+    .catch((error: unknown) => Promise.reject(unanswered(error)));
+  return interpret(call, response);
+}

@@ -1,0 +1,58 @@
+import { useSyncExternalStore } from 'react';
+
+import { newClientKey } from './client-key';
+import { draftStore, putDraft } from './store';
+
+export interface Draft<Values extends object> {
+  values: Values;
+  /** Whether it differs from its initial values. */
+  dirty: boolean;
+  /** Changes with every edit. Null until the first edit or send. */
+  clientKey: string | null;
+  edit: (change: Partial<Values>) => void;
+  discard: () => void;
+  /** False once it has been sent, discarded or emptied. */
+  isHeld: () => boolean;
+  /** The content as it is now, with the key that makes sending it twice harmless. */
+  seal: () => { values: Values; clientKey: string };
+  /** Clears the draft, unless it was edited after `seal` gave this key. */
+  settle: (clientKey: string) => void;
+}
+
+const isSame = <Values extends object>(a: Values, b: Values) =>
+  (Object.keys(a) as (keyof Values)[]).every((field) => a[field] === b[field]);
+
+/** Text in the making, kept under `name` across screens and restarts until it is sent. */
+export function useDraft<Values extends object>(
+  name: string,
+  initial: Values,
+  { memoryOnly = false }: { memoryOnly?: boolean } = {},
+): Draft<Values> {
+  const held = () => draftStore.get().get(name);
+  const current = (): Values => ({ ...initial, ...held()?.values });
+  const hold = (values: Values) => {
+    const clientKey = newClientKey();
+    putDraft(name, { values: values as Record<string, unknown>, clientKey, memoryOnly });
+    return clientKey;
+  };
+
+  const shown = useSyncExternalStore(draftStore.subscribe, held);
+  const values = { ...initial, ...shown?.values };
+  return {
+    values,
+    dirty: !isSame(values, initial),
+    clientKey: shown?.clientKey ?? null,
+    edit(change) {
+      const next = { ...current(), ...change };
+      if (isSame(next, current())) return;
+      if (isSame(next, initial)) putDraft(name, null);
+      else hold(next);
+    },
+    discard: () => putDraft(name, null),
+    isHeld: () => held() !== undefined,
+    seal: () => ({ values: current(), clientKey: held()?.clientKey ?? hold(current()) }),
+    settle(clientKey) {
+      if (held()?.clientKey === clientKey) putDraft(name, null);
+    },
+  };
+}

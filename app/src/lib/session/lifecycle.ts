@@ -1,0 +1,122 @@
+import type { RefusalBody } from '@rpg/contract/refusal';
+import type { Grant, Me } from '@rpg/contract/session';
+import { replaceEqualDeep } from '@tanstack/react-query';
+
+import { closeDrafts, dropMemoryOnlyDrafts, eraseDrafts, openDrafts } from '../drafts/store';
+import { closeCache, eraseCache, openCache } from '../query/persistence';
+import { dropAdminData, queryClient } from '../query/query-client';
+import { retryRevocations, revoke } from './revocation';
+import { eraseSavedSession, readSavedSession, saveProfile } from './saved';
+import { activeSession, type Session, sessionStore } from './state';
+import { claimsOf } from './token';
+import { vault } from './vault';
+import { runWipers } from './wipe';
+
+let queue: Promise<unknown> = Promise.resolve();
+
+/** Storage work runs in order, so that a slow wipe cannot erase the next member's sign-in. */
+function inTurn<Result>(work: () => Promise<Result>): Promise<Result> {
+  const result = queue.then(work);
+  queue = result.catch(() => undefined);
+  return result;
+}
+
+async function enter(token: string, me: Me): Promise<void> {
+  await Promise.allSettled([openCache(me.id), openDrafts(me.id)]);
+  sessionStore.set({ status: 'signedIn', token, me, lifetime: new AbortController() });
+}
+
+/** Clears the screen and the memory at once. The promise is for the features' own wiping. */
+function leave(next: Session): Promise<unknown> {
+  const session = activeSession();
+  sessionStore.set(next);
+  session?.lifetime.abort();
+  closeCache();
+  closeDrafts();
+  return session ? runWipers() : Promise.resolve();
+}
+
+async function adoptSavedSession(): Promise<void> {
+  const saved = await readSavedSession();
+  const current = activeSession();
+  if (!saved) {
+    if (sessionStore.get().status !== 'signedOut') {
+      void leave({ status: 'signedOut', expired: false });
+    }
+  } else if ('ban' in saved) {
+    void leave({ status: 'banned', ban: saved.ban });
+  } else if (current && claimsOf(current.token)?.sid === claimsOf(saved.token)?.sid) {
+    sessionStore.set({ ...current, token: saved.token });
+  } else {
+    if (current) void leave({ status: 'loading' });
+    await enter(saved.token, saved.me);
+  }
+}
+
+/** Reads the saved session once, without the network. While the keychain is locked it stays `loading`. */
+export const restoreSession = (): Promise<void> =>
+  inTurn(async () => {
+    if (sessionStore.get().status === 'loading') await adoptSavedSession();
+  }).catch(() => undefined);
+
+/** Follows a sign-in, sign-out, ban or renewal made in another browser tab. */
+export const followOtherTab = (): Promise<void> => inTurn(adoptSavedSession).catch(() => undefined);
+
+export const acceptGrant = ({ token, user }: Grant): Promise<void> =>
+  inTurn(async () => {
+    if (activeSession()) void leave({ status: 'loading' });
+    retryRevocations();
+    // With no room to save it, the session still lasts until the app closes.
+    await Promise.allSettled([saveProfile(user), vault.write(token)]);
+    await enter(token, user);
+  });
+
+async function end(next: Session, { keepDrafts }: { keepDrafts: boolean }): Promise<void> {
+  const wiped = leave(next);
+  await inTurn(() =>
+    Promise.allSettled([
+      eraseSavedSession(next.status === 'banned' ? next.ban : null),
+      eraseCache(),
+      keepDrafts || eraseDrafts(),
+    ]),
+  );
+  await wiped;
+}
+
+/** Never waits for the network. */
+export function signOut(): Promise<void> {
+  const session = activeSession();
+  if (session) void revoke(session.token);
+  return end({ status: 'signedOut', expired: false }, { keepDrafts: false });
+}
+
+export async function endByRefusal({ error, banReason, banUntil }: RefusalBody): Promise<void> {
+  if (error === 'banned') {
+    const ban = { reason: banReason ?? null, until: banUntil ?? null };
+    await end({ status: 'banned', ban }, { keepDrafts: false });
+  } else if (activeSession()) {
+    await end({ status: 'signedOut', expired: true }, { keepDrafts: true });
+  }
+}
+
+/** Applies what the server has said about the signed-in member. */
+export function updateMe(change: Partial<Me>): void {
+  const session = activeSession();
+  if (!session) return;
+  const me = replaceEqualDeep(session.me, { ...session.me, ...change });
+  if (me === session.me) return;
+  sessionStore.set({ ...session, me });
+  void inTurn(async () => session.lifetime.signal.aborted || saveProfile(me));
+
+  if (me.role === session.me.role) return;
+  if (me.role === 'admin') return void queryClient.invalidateQueries();
+  dropMemoryOnlyDrafts();
+  dropAdminData();
+}
+
+export async function updateToken(token: string): Promise<void> {
+  const session = activeSession();
+  if (!session) return;
+  sessionStore.set({ ...session, token });
+  await inTurn(async () => session.lifetime.signal.aborted || vault.write(token));
+}

@@ -1,0 +1,39 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { type Me, meSchema } from '@rpg/contract/session';
+import { z } from 'zod';
+
+import { parseStored } from '../stored-json';
+import type { Ban } from './state';
+import { claimsOf } from './token';
+import { vault } from './vault';
+
+const KEY = 'rpg.account.v1';
+
+const accountSchema = z.union([
+  z.object({ me: meSchema }),
+  z.object({ ban: z.object({ reason: z.string().nullable(), until: z.string().nullable() }) }),
+]);
+
+export type SavedSession = { token: string; me: Me } | { ban: Ban } | null;
+
+/** Rejects while the keychain is locked. */
+export async function readSavedSession(): Promise<SavedSession> {
+  const account = parseStored(accountSchema, await AsyncStorage.getItem(KEY));
+  // iOS keeps the keychain when the app is deleted, so a token alone is not a session.
+  if (!account || 'ban' in account) return account;
+  const token = await vault.read();
+  const claims = token === null ? null : claimsOf(token);
+  if (token === null || claims?.sub !== account.me.id) return null;
+  const role = account.me.role === 'admin' ? claims.role : account.me.role;
+  return { token, me: { ...account.me, role } };
+}
+
+export const saveProfile = (me: Me) => AsyncStorage.setItem(KEY, JSON.stringify({ me }));
+
+export const eraseSavedSession = (ban: Ban | null) =>
+  Promise.allSettled([
+    ban ? AsyncStorage.setItem(KEY, JSON.stringify({ ban })) : AsyncStorage.removeItem(KEY),
+    vault.erase(),
+  ]);
+
+export const watchSavedSession = (onChange: () => void) => vault.watchOtherTabs([KEY], onChange);

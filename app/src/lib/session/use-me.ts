@@ -1,0 +1,14 @@
+import type { Me } from '@rpg/contract/session';
+import { createContext, useContext } from 'react';
+
+/** A context, so that screens on their way out after a sign-out still have a member to draw. */
+export const MeContext = createContext<Me | null>(null);
+
+/** The signed-in member, for anything under the `(member)` routes. */
+export function useMe(): Me {
+  const me = useContext(MeContext);
+  if (!me) throw new Error('useMe was called outside the signed-in routes.');
+  return me;
+}
+
+export const useIsAdmin = (): boolean => useMe().role === 'admin';

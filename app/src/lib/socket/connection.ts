@@ -1,0 +1,129 @@
+import type { Answer, CallInput, ServerEvent, SocketCall } from '@rpg/contract/call';
+import { refusalSchema } from '@rpg/contract/refusal';
+import { sessionEnded, type SocketAuth } from '@rpg/contract/session';
+import { onlineManager } from '@tanstack/react-query';
+import { io, type Socket } from 'socket.io-client';
+
+import { buildIdentity, integrityToken, serverUrl } from '../api/build-settings';
+import { heedRefusal } from '../api/client';
+import { CallFailure } from '../api/failure';
+import { CALL_TIMEOUT_MS } from '../api/transport';
+import { activeSession } from '../session/state';
+import { createStore } from '../store';
+import { reconnectDelay } from './backoff';
+
+/** `offline` means that the phone has no network; `connecting` covers the waits between tries. */
+export type Connection = 'connected' | 'connecting' | 'offline';
+
+export const connectionStore = createStore<Connection>('connecting');
+
+const handlers = new Map<string, Set<(payload: never) => void>>();
+let socket: Socket | null = null;
+let wanted = false;
+let failures = 0;
+let retryTimer: ReturnType<typeof setTimeout> | undefined;
+
+export function onServerEvent<Payload>(
+  { name }: ServerEvent<Payload>,
+  handler: (payload: Payload) => void,
+): () => void {
+  const listeners = handlers.get(name) ?? new Set();
+  handlers.set(name, listeners.add(handler));
+  return () => listeners.delete(handler);
+}
+
+function hangUp(): void {
+  clearTimeout(retryTimer);
+  socket?.offAny().off().disconnect();
+  socket = null;
+  connectionStore.set(onlineManager.isOnline() ? 'connecting' : 'offline');
+}
+
+// Socket.IO's own reconnection gives up on any refusal, a temporary one included.
+function retryLater(reason?: unknown): void {
+  hangUp();
+  retryTimer = setTimeout(dial, reconnectDelay(failures++));
+  const refusal = refusalSchema.safeParse(reason).data;
+  if (refusal) heedRefusal(refusal);
+}
+
+/** Each try gets a new socket, so it carries the newest token and no earlier send. */
+function dial(): void {
+  hangUp();
+  const session = activeSession();
+  if (!wanted || !session || !onlineManager.isOnline()) return;
+
+  const auth: SocketAuth = {
+    token: session.token,
+    integrity: integrityToken(),
+    build: buildIdentity(),
+  };
+  socket = io(serverUrl(), {
+    auth,
+    transports: ['websocket'],
+    forceNew: true,
+    reconnection: false,
+    timeout: CALL_TIMEOUT_MS,
+  })
+    .on('connect', () => {
+      failures = 0;
+      connectionStore.set('connected');
+    })
+    .on('connect_error', (error: Error & { data?: unknown }) => retryLater(error.data))
+    .on('disconnect', () => retryLater())
+    .on(sessionEnded.name, retryLater)
+    .onAny((name: string, payload: unknown) =>
+      handlers.get(name)?.forEach((handler) => handler(payload as never)),
+    );
+}
+
+/** Skips the wait, when there is reason to think that a try would succeed now. */
+export function reconnectNow(): void {
+  if (!socket) dial();
+}
+
+/** Keeps one socket open for the current session, until it ends or the result is called. */
+export function keepConnected(): () => void {
+  const signal = activeSession()?.lifetime.signal;
+  // A socket can look open for most of a minute after the network has gone.
+  const unsubscribe = onlineManager.subscribe(dial);
+  const stop = () => {
+    signal?.removeEventListener('abort', hangUp);
+    unsubscribe();
+    wanted = false;
+    hangUp();
+  };
+  signal?.addEventListener('abort', hangUp);
+  wanted = true;
+  failures = 0;
+  dial();
+  return stop;
+}
+
+/** Makes a socket call. While disconnected it fails at once: nothing is buffered. */
+export async function emitCall<C extends SocketCall>(
+  call: C,
+  body: CallInput<C>['body'],
+): Promise<Answer<C>> {
+  const line = socket;
+  const session = activeSession();
+  if (!session) throw new CallFailure('dropped');
+  if (!line?.connected) throw new CallFailure('offline');
+
+  const reply: unknown = await line
+    .timeout(CALL_TIMEOUT_MS)
+    .emitWithAck(call.event, body)
+    .catch(() => Promise.reject(new CallFailure(line.connected ? 'timeout' : 'offline')))
+    .finally(() => {
+      if (session.lifetime.signal.aborted) throw new CallFailure('dropped');
+    });
+
+  const refusal = refusalSchema.safeParse(reply).data;
+  if (refusal) {
+    heedRefusal(refusal);
+    throw new CallFailure(refusal);
+  }
+  const answer = call.answer.safeParse(reply);
+  if (!answer.success) throw new CallFailure('server');
+  return answer.data as Answer<C>;
+}

@@ -1,0 +1,26 @@
+import { useEffect, useState } from 'react';
+
+import { serverNow } from '../api/server-clock';
+import { useMe } from '../session/use-me';
+
+export type WriteLock = { kind: 'adblock' } | { kind: 'muted'; until: string; reason: string };
+
+const LONGEST_WAIT_MS = 60 * 60_000;
+
+/** Why the member cannot write in chat, messages or the forum now, or null. */
+export function useWriteLock(): WriteLock | null {
+  const { adLocked, mute } = useMe();
+  const [now, setNow] = useState(serverNow);
+  const mutedUntil = mute ? Date.parse(mute.until) : 0;
+  const muted = mutedUntil > now;
+
+  useEffect(() => {
+    if (!muted) return;
+    const wait = Math.min(mutedUntil - serverNow(), LONGEST_WAIT_MS);
+    const timer = setTimeout(() => setNow(serverNow()), wait + 1);
+    return () => clearTimeout(timer);
+  }, [muted, mutedUntil, now]);
+
+  if (mute && muted) return { kind: 'muted', ...mute };
+  return adLocked ? { kind: 'adblock' } : null;
+}
