@@ -16,7 +16,7 @@ import { TEXT_LIMITS, textSchema } from './text';
 
 export const MAX_MUTE_MINUTES = 365 * 24 * 60;
 /** One sweep takes the newest this many. A second one takes the rest. */
-export const SWEEP_LIMIT = 500;
+export const SWEEP_LIMIT = 200;
 
 export const REPORT_REASONS = ['spam', 'harassment', 'offensive', 'cheating', 'other'] as const;
 const reportReasonSchema = z.enum(REPORT_REASONS);
@@ -82,8 +82,8 @@ const caseSchema = z.object({
   author: personSchema.extend({ admin: z.boolean(), mutedUntil: timeSchema.nullable() }),
   /** A public subject as it stands now. */
   writing: writingSchema.nullable(),
-  reportCount: z.number(),
-  /** The newest few, newest first. */
+  reporterCount: z.number(),
+  /** The first twenty at most, oldest first. */
   reports: z.array(reportSchema),
   closed: z
     .object({
@@ -95,6 +95,9 @@ const caseSchema = z.object({
     .nullable(),
 });
 export type ReportCase = z.infer<typeof caseSchema>;
+
+const caseStatusSchema = z.enum(['open', 'closed']);
+export type CaseStatus = z.infer<typeof caseStatusSchema>;
 
 const muteOrderSchema = z.object({
   minutes: z.number().int().min(1).max(MAX_MUTE_MINUTES),
@@ -139,7 +142,10 @@ export const listCases = httpCall({
   method: 'GET',
   path: '/admin/reports',
   access: 'admin',
-  query: pageQuery.extend({ status: z.enum(['open', 'closed']).default('open') }),
+  query: pageQuery.extend({
+    status: caseStatusSchema.default('open'),
+    authorId: externalIdSchema.optional(),
+  }),
   answer: listOf(caseSchema),
 });
 
@@ -159,6 +165,33 @@ export const closeCase = httpCall({
   params: serialParams,
   body: verdictSchema.extend({ clientKey: clientKeySchema }),
   answer: caseSchema,
+});
+
+export const listWritings = httpCall({
+  summary: "A member's public chat messages or posts, hidden ones included, newest first",
+  method: 'GET',
+  path: '/admin/users/:id/writings',
+  access: 'admin',
+  params: externalParams,
+  query: pageQuery.extend({ kind: publicKindSchema }),
+  answer: listOf(writingSchema),
+});
+
+const recordSchema = z.object({
+  /** The latest twenty of each, newest first. */
+  mutes: z.array(muteSchema),
+  sweeps: z.array(sweepSchema),
+  reports: z.object({ open: z.number(), closed: z.number() }),
+});
+export type ModerationRecord = z.infer<typeof recordSchema>;
+
+export const readModerationRecord = httpCall({
+  summary: "A member's mutes and sweeps, and how often they were reported",
+  method: 'GET',
+  path: '/admin/users/:id/moderation',
+  access: 'admin',
+  params: externalParams,
+  answer: recordSchema,
 });
 
 export const setPostHidden = httpCall({

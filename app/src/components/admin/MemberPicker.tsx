@@ -1,0 +1,83 @@
+import type { Person } from '@rpg/contract/moderation';
+import { type MemberFilter, SEARCH_MAX_LENGTH } from '@rpg/contract/search';
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Field } from '@/components/ui/Field';
+import { PillButton } from '@/components/ui/PillButton';
+import { QueryView } from '@/components/ui/QueryView';
+import { Sheet } from '@/components/ui/Sheet';
+import { useMemberSearch } from '@/lib/admin/use-member-search';
+import { space } from '@/theme/tokens';
+
+import { MemberRow } from './MemberRow';
+
+interface MemberPickerProps {
+  visible: boolean;
+  onClose: () => void;
+  /** The sheet asks to be closed as well. */
+  onPick: (member: Person) => void;
+  title?: string;
+  filter?: MemberFilter;
+}
+
+function Results({ onPick, filter }: Pick<MemberPickerProps, 'onPick' | 'filter'>) {
+  const [text, setText] = useState('');
+  const { query, members } = useMemberSearch(text, filter);
+  return (
+    <>
+      <Field
+        label="Username, ID or character"
+        value={text}
+        onChangeText={setText}
+        maxLength={SEARCH_MAX_LENGTH}
+        autoFocus
+        autoCapitalize="none"
+        autoCorrect={false}
+        returnKeyType="search"
+      />
+      <View style={styles.results}>
+        <QueryView
+          query={query}
+          compact
+          isEmpty={() => members.length === 0}
+          empty={{ icon: 'search-outline', title: 'Nobody matches', hint: 'Try fewer letters.' }}
+        >
+          {() =>
+            members.map((member) => (
+              <MemberRow
+                key={member.id}
+                plain
+                member={member}
+                onPress={() => onPick({ id: member.id, name: member.username })}
+              />
+            ))
+          }
+        </QueryView>
+        {query.hasNextPage && (
+          <PillButton
+            variant="quiet"
+            label="Load more"
+            busy={query.isFetchingNextPage}
+            onPress={() => void query.fetchNextPage()}
+          />
+        )}
+      </View>
+    </>
+  );
+}
+
+export function MemberPicker({ visible, onClose, onPick, title, filter }: MemberPickerProps) {
+  const pick = (member: Person) => {
+    onPick(member);
+    onClose();
+  };
+  return (
+    <Sheet visible={visible} onClose={onClose} title={title ?? 'Choose a member'}>
+      <Results onPick={pick} filter={filter} />
+    </Sheet>
+  );
+}
+
+// Taller than any phone, so that the field stays at the top while the results change under it.
+const styles = StyleSheet.create({ results: { minHeight: 900, marginHorizontal: -space.lg } });

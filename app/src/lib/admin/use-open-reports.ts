@@ -1,0 +1,12 @@
+import { countOpenCases } from '@rpg/contract/moderation';
+import { useQuery } from '@tanstack/react-query';
+
+import { callQuery } from '../query/options';
+import { useIsAdmin } from '../session/use-me';
+
+/** Always 0 for players. */
+export function useOpenReportCount(): number {
+  const isAdmin = useIsAdmin();
+  const { data } = useQuery({ ...callQuery(countOpenCases, {}), enabled: isAdmin });
+  return isAdmin ? (data?.open ?? 0) : 0;
+}

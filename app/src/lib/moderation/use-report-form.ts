@@ -1,0 +1,43 @@
+import { fileReport, type ReportReason, type ReportSubject } from '@rpg/contract/moderation';
+import { TEXT_LIMITS, textProblem } from '@rpg/contract/text';
+import { useState } from 'react';
+
+import { request } from '../api/client';
+import { useDraft } from '../drafts/use-draft';
+import { useSubmitDraft } from '../drafts/use-submit-draft';
+import { showToast } from '../toast';
+
+const BLANK = { reason: null as ReportReason | null, note: '' };
+
+function noteProblem({ reason, note }: typeof BLANK): string | null {
+  if (note.trim() !== '') return textProblem(note, TEXT_LIMITS.reason);
+  return reason === 'other' ? 'Say what is wrong.' : null;
+}
+
+export function useReportForm(subject: ReportSubject, onSent: () => void) {
+  const draft = useDraft(`report:${subject.kind}:${subject.id}`, BLANK);
+  const [tried, setTried] = useState(false);
+  const { submit, sending, problem } = useSubmitDraft(draft, {
+    send: ({ reason, note, clientKey }) =>
+      request(fileReport, {
+        body: { subject, reason: reason ?? 'other', note: note.trim() || undefined, clientKey },
+      }),
+    onSent() {
+      onSent();
+      showToast('Report sent. An admin will look at it.', { tone: 'success' });
+    },
+    inline: ['invalid', 'not_found', 'rate_limited'],
+  });
+  const noteError = noteProblem(draft.values);
+
+  return {
+    draft,
+    sending,
+    problem,
+    noteError: tried ? noteError : null,
+    send() {
+      setTried(true);
+      if (!noteError) void submit();
+    },
+  };
+}
