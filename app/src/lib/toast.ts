@@ -1,4 +1,4 @@
-import { useSyncExternalStore } from 'react';
+import { createStore, useStore } from './store';
 
 export interface ToastOptions {
   tone?: 'success' | 'danger';
@@ -9,23 +9,12 @@ export interface Toast extends ToastOptions {
   message: string;
 }
 
-let current: Toast | null = null;
-const listeners = new Set<() => void>();
-
-function replaceToast(next: Toast | null): void {
-  current = next;
-  listeners.forEach((listener) => listener());
-}
-
-function subscribe(listener: () => void): () => void {
-  listeners.add(listener);
-  return () => listeners.delete(listener);
-}
+const toastStore = createStore<Toast | null>(null);
 
 /** One toast shows at a time: a new one replaces the last. */
 export const showToast = (message: string, options: ToastOptions = {}): void =>
-  replaceToast({ message, ...options });
+  toastStore.set({ message, ...options });
 
-export const dismissToast = (): void => replaceToast(null);
+export const dismissToast = (): void => toastStore.set(null);
 
-export const useToast = (): Toast | null => useSyncExternalStore(subscribe, () => current);
+export const useToast = (): Toast | null => useStore(toastStore);

@@ -1,0 +1,36 @@
+import type { PageKey } from '@rpg/contract/pages';
+
+import { Page } from '@/components/ui/Page';
+import { Panel } from '@/components/ui/Panel';
+import { QueryView } from '@/components/ui/QueryView';
+import { formatDate } from '@/lib/format/time';
+import { useInfoPage } from '@/lib/pages/use-pages';
+
+import { MarkdownText } from './MarkdownText';
+
+export function InfoPageView({ page, title }: { page: PageKey; title: string }) {
+  const query = useInfoPage(page);
+  return (
+    <Page
+      title={title}
+      subtitle={query.data && `Updated ${formatDate(query.data.updatedAt)}`}
+      onRefresh={query.refetch}
+    >
+      <QueryView
+        query={query}
+        isEmpty={({ body }) => body === ''}
+        empty={{
+          icon: 'document-text-outline',
+          title: 'Nothing here yet.',
+          hint: 'The team has not written this page. Check back later.',
+        }}
+      >
+        {({ body }) => (
+          <Panel>
+            <MarkdownText text={body} />
+          </Panel>
+        )}
+      </QueryView>
+    </Page>
+  );
+}

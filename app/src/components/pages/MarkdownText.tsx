@@ -1,0 +1,55 @@
+import { Text, View } from 'react-native';
+import Markdown, {
+  MarkdownIt,
+  type RenderFunction,
+  type RenderRules,
+} from 'react-native-markdown-display';
+
+import { AppText } from '@/components/ui/AppText';
+import { isWebLink, openLink } from '@/lib/open-link';
+
+import { useMarkdownStyles } from './markdown-styles';
+
+const parser = MarkdownIt({ linkify: true });
+parser.validateLink = isWebLink;
+
+const heading: RenderFunction = (node, children, _parents, styles) => (
+  <Text key={node.key} role="heading" style={node.index > 0 && styles.afterText}>
+    {children}
+  </Text>
+);
+
+const rules: RenderRules = {
+  ...Object.fromEntries([1, 2, 3, 4, 5, 6].map((level) => [`heading${level}`, heading])),
+  link: (node, children) => (
+    <Text key={node.key} role="link" onPress={() => openLink(node.attributes.href)}>
+      {children}
+    </Text>
+  ),
+  // A picture becomes a link to it: a page loads nothing by itself, and reads the same offline.
+  image: (node, _children, _parents, styles) => (
+    <AppText key={node.key} role="link" style={styles.link} onPress={() => openLink(node.attributes.src)}>
+      {`Picture: ${node.attributes.alt || node.attributes.src}`}
+    </AppText>
+  ),
+  // A link around a picture or a line break.
+  blocklink: (node, children, parents, styles) => rules.link?.(node, children, parents, styles),
+  hardbreak: () => null,
+  // The library's own rule draws a bullet for a numbered list inside a bulleted one.
+  list_item: (node, children, [list], styles) => (
+    <View key={node.key} style={styles._VIEW_SAFE_list_item}>
+      <AppText tone="muted" style={styles.marker}>
+        {list?.type === 'ordered_list' ? `${(list.attributes.start ?? 1) + node.index}.` : '•'}
+      </AppText>
+      <View style={styles.itemContent}>{children}</View>
+    </View>
+  ),
+};
+
+export function MarkdownText({ text }: { text: string }) {
+  return (
+    <Markdown markdownit={parser} rules={rules} style={useMarkdownStyles()} mergeStyle={false}>
+      {text}
+    </Markdown>
+  );
+}

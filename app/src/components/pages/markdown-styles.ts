@@ -1,0 +1,56 @@
+import { Platform, StyleSheet } from 'react-native';
+
+import { themedStyles } from '@/theme/themed-styles';
+import { radius, space, typeScale } from '@/theme/tokens';
+
+const MONOSPACE = Platform.select({ ios: 'Menlo', default: 'monospace' });
+
+/** Keyed by the names of react-native-markdown-display, and used in place of its own. */
+export const useMarkdownStyles = themedStyles((palette) => {
+  const code = { ...typeScale.small, fontFamily: MONOSPACE };
+  const codeBlock = {
+    ...code,
+    padding: space.md,
+    borderRadius: radius.md,
+    backgroundColor: palette.sunken,
+  };
+  const smallHeading = typeScale.heading;
+  const cell = { ...typeScale.small, flex: 1, padding: space.sm };
+  return {
+    body: { ...typeScale.body, lineHeight: 24, color: palette.text, gap: space.md },
+    heading1: typeScale.display,
+    heading2: typeScale.title,
+    heading3: smallHeading,
+    heading4: smallHeading,
+    heading5: smallHeading,
+    heading6: smallHeading,
+    afterText: { marginTop: space.md },
+    strong: { fontWeight: '700' },
+    em: { fontStyle: 'italic' },
+    s: { textDecorationLine: 'line-through' },
+    link: { color: palette.accent, textDecorationLine: 'underline' },
+    hr: { height: 1, backgroundColor: palette.border },
+    blockquote: {
+      gap: space.sm,
+      padding: space.md,
+      borderRadius: radius.md,
+      backgroundColor: palette.accentTint,
+    },
+    bullet_list: { gap: space.sm },
+    ordered_list: { gap: space.sm },
+    list_item: { flexDirection: 'row' },
+    marker: { minWidth: 24, paddingRight: space.xs, lineHeight: 24 },
+    itemContent: { flex: 1, gap: space.sm },
+    code_inline: { ...code, color: palette.accent, backgroundColor: palette.accentTint },
+    code_block: codeBlock,
+    fence: codeBlock,
+    thead: { fontWeight: '600', borderRadius: radius.sm, backgroundColor: palette.sunken },
+    tr: {
+      flexDirection: 'row',
+      borderBottomWidth: StyleSheet.hairlineWidth,
+      borderColor: palette.border,
+    },
+    th: cell,
+    td: cell,
+  };
+});
