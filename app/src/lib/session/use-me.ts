@@ -1,7 +1,6 @@
 import type { Me } from '@rpg/contract/session';
 import { createContext, useContext } from 'react';
 
-/** A context, so that screens on their way out after a sign-out still have a member to draw. */
 export const MeContext = createContext<Me | null>(null);
 
 /** The signed-in member, for anything under the `(member)` routes. */

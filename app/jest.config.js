@@ -1,0 +1,23 @@
+const { dirname, join } = require('node:path');
+
+const preset = require('jest-expo/jest-preset');
+
+// These are published as ES modules only.
+const ALSO_TRANSFORMED = 'd3-|internmap|@sentry|@shopify/flash-list';
+
+module.exports = {
+  preset: 'jest-expo',
+  resolver: 'react-native-worklets/jest/resolver.js',
+  testMatch: ['<rootDir>/src/**/__tests__/**/*.test.ts?(x)'],
+  testTimeout: 60_000,
+  setupFiles: ['<rootDir>/src/testing/native-mocks.ts'],
+  setupFilesAfterEnv: ['<rootDir>/src/testing/set-up.ts'],
+  moduleNameMapper: {
+    '^@/(.*)$': '<rootDir>/src/$1',
+    // Its Node build, so that screens talk to a real server.
+    '^axios$': join(dirname(require.resolve('axios/package.json')), 'dist/node/axios.cjs'),
+  },
+  transformIgnorePatterns: preset.transformIgnorePatterns.map((pattern) =>
+    pattern.replace('(?!(', `(?!(${ALSO_TRANSFORMED}|`),
+  ),
+};

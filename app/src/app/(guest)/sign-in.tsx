@@ -1,0 +1,12 @@
+import { LegalLinks } from '@/components/session/LegalLinks';
+import { SignInForm } from '@/components/session/SignInForm';
+import { WelcomePage } from '@/components/session/WelcomePage';
+
+export default function SignInScreen() {
+  return (
+    <WelcomePage>
+      <SignInForm />
+      <LegalLinks />
+    </WelcomePage>
+  );
+}

@@ -1,0 +1,20 @@
+import { Stack } from 'expo-router';
+
+import { AppStack } from '@/components/shell/AppStack';
+import { BackgroundWork } from '@/components/shell/BackgroundWork';
+import { claimsOf } from '@/lib/session/token';
+import { MeContext } from '@/lib/session/use-me';
+import { useSession } from '@/lib/session/use-session';
+
+export default function MemberLayout() {
+  const session = useSession();
+  if (session.status !== 'signedIn') return null;
+  return (
+    <MeContext key={claimsOf(session.token)?.sid} value={session.me}>
+      <BackgroundWork />
+      <AppStack>
+        <Stack.Screen name="(drawer)" />
+      </AppStack>
+    </MeContext>
+  );
+}

@@ -1,0 +1,42 @@
+import { readCommunity } from '@rpg/contract/community';
+import { useMutation } from '@tanstack/react-query';
+import { Platform } from 'react-native';
+
+import { EmptyState } from '@/components/ui/EmptyState';
+import { Notice } from '@/components/ui/Notice';
+import { Page } from '@/components/ui/Page';
+import { PillButton } from '@/components/ui/PillButton';
+import { request } from '@/lib/api/client';
+import { failureMessage, isRefusal } from '@/lib/api/failure';
+import { updateNotice } from '@/lib/session/state';
+
+export function UpdateNotice({ message }: { message: string }) {
+  const check = useMutation({
+    mutationFn: () => request(readCommunity),
+    onSuccess: () => updateNotice.set(null),
+  });
+  const stillRefused = isRefusal(check.error, 'update_required');
+
+  return (
+    <Page title="Update required" bare>
+      <EmptyState
+        icon="cloud-download-outline"
+        title={message}
+        hint="Updating does not sign you out, and your drafts are kept."
+      />
+      {check.isError && (
+        <Notice
+          tone="warning"
+          message={
+            stillRefused ? 'This version is still not accepted.' : failureMessage(check.error)
+          }
+        />
+      )}
+      {Platform.OS === 'web' ? (
+        <PillButton label="Reload" onPress={() => window.location.reload()} />
+      ) : (
+        <PillButton label="Check again" busy={check.isPending} onPress={() => check.mutate()} />
+      )}
+    </Page>
+  );
+}

@@ -1,0 +1,24 @@
+import type { ErrorBoundaryProps } from 'expo-router';
+import { hideAsync } from 'expo-splash-screen';
+import { useEffect } from 'react';
+
+import { EmptyState } from '@/components/ui/EmptyState';
+import { Page } from '@/components/ui/Page';
+
+export function CrashScreen({ error, retry }: ErrorBoundaryProps) {
+  useEffect(() => {
+    void hideAsync();
+  }, [error]);
+
+  return (
+    <Page title="Something went wrong" bare>
+      <EmptyState
+        icon="bug-outline"
+        tone="danger"
+        title="This screen could not be shown"
+        hint="Your drafts are safe. If it happens again, tell us through Contact."
+        action={{ label: 'Try again', onPress: () => void retry() }}
+      />
+    </Page>
+  );
+}

@@ -1,0 +1,98 @@
+import { type DrawerContentComponentProps, useDrawerStatus } from 'expo-router/drawer';
+import { useState } from 'react';
+import { Platform, ScrollView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { AppText } from '@/components/ui/AppText';
+import { ConfirmDialog } from '@/components/ui/ConfirmDialog';
+import { Gradient } from '@/components/ui/Gradient';
+import { Initial } from '@/components/ui/Initial';
+import { useCommunity } from '@/lib/community/use-community';
+import { signOut } from '@/lib/session/lifecycle';
+import { useMe } from '@/lib/session/use-me';
+import { radius, space } from '@/theme/tokens';
+
+import { DrawerRow } from './DrawerRow';
+import { SECTION_GROUPS } from './sections';
+
+export function DrawerMenu({ state, navigation }: DrawerContentComponentProps) {
+  const me = useMe();
+  const community = useCommunity();
+  const insets = useSafeAreaInsets();
+  const closed = useDrawerStatus() === 'closed';
+  const [leaving, setLeaving] = useState(false);
+  const counts: Record<string, number | null | undefined> = {};
+  const groups = SECTION_GROUPS.filter(({ adminOnly }) => !adminOnly || me.role === 'admin');
+
+  const open = (route: string) => {
+    navigation.navigate(route);
+    navigation.closeDrawer();
+  };
+
+  return (
+    <View role="navigation" aria-hidden={closed} style={[styles.menu, closed && styles.closed]}>
+      <Gradient style={[styles.head, { paddingTop: insets.top + space.lg }]}>
+        <Initial name={me.username} />
+        <View style={styles.names}>
+          <AppText variant="heading" tone="onBrand" numberOfLines={1} chrome>
+            {me.username}
+          </AppText>
+          <AppText variant="meta" tone="onBrand" numberOfLines={1} chrome>
+            {community.name}
+          </AppText>
+        </View>
+      </Gradient>
+      <ScrollView
+        contentContainerStyle={[styles.list, { paddingBottom: insets.bottom + space.lg }]}
+      >
+        {groups.map(({ title, sections }) => (
+          <View key={title}>
+            <AppText variant="meta" tone="muted" bold style={styles.title}>
+              {title}
+            </AppText>
+            {sections.map(({ route, label, icon }) => (
+              <DrawerRow
+                key={route}
+                label={label}
+                icon={icon}
+                count={counts[route]}
+                selected={state.routes[state.index]?.name === route}
+                onPress={() => open(route)}
+              />
+            ))}
+          </View>
+        ))}
+        <DrawerRow label="Sign out" icon="log-out" onPress={() => setLeaving(true)} />
+      </ScrollView>
+      <ConfirmDialog
+        visible={leaving}
+        title="Sign out?"
+        message="Your unsent drafts, and what is saved for reading offline, will be removed from this device."
+        yesLabel="Sign out"
+        noLabel="Stay"
+        danger
+        onYes={() => void signOut()}
+        onNo={() => setLeaving(false)}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  menu: { flex: 1 },
+  // A browser would let Tab walk through the closed drawer. The delay lets it slide out first.
+  closed: Platform.select<object>({
+    web: { visibility: 'hidden', transitionProperty: 'visibility', transitionDuration: '300ms' },
+    default: {},
+  }),
+  head: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.md,
+    padding: space.lg,
+    borderBottomRightRadius: radius.xl,
+  },
+  names: { flex: 1 },
+  list: { paddingHorizontal: space.sm },
+  title: { paddingHorizontal: space.md, paddingTop: space.lg, paddingBottom: space.xs },
+});

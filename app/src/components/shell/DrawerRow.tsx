@@ -1,0 +1,51 @@
+import { AppText } from '@/components/ui/AppText';
+import { CountPill } from '@/components/ui/CountPill';
+import { Glyph } from '@/components/ui/Glyph';
+import { Touchable } from '@/components/ui/Touchable';
+import { themedStyles, usePalette } from '@/theme/themed-styles';
+import { radius, space } from '@/theme/tokens';
+
+import type { Section } from './sections';
+
+interface DrawerRowProps extends Pick<Section, 'label' | 'icon'> {
+  selected?: boolean;
+  count?: number | null;
+  onPress: () => void;
+}
+
+export function DrawerRow({ label, icon, selected, count, onPress }: DrawerRowProps) {
+  const styles = useStyles();
+  const { accent, muted } = usePalette();
+  return (
+    <Touchable
+      aria-label={count ? `${label}, ${count} new` : label}
+      aria-current={selected ? 'page' : undefined}
+      accessibilityState={{ selected }}
+      onPress={onPress}
+      style={[styles.row, selected && styles.selected]}
+    >
+      <Glyph
+        name={selected ? icon : `${icon}-outline`}
+        size={22}
+        color={selected ? accent : muted}
+      />
+      <AppText tone={selected ? 'accent' : 'text'} bold={selected} style={styles.label}>
+        {label}
+      </AppText>
+      <CountPill count={count} />
+    </Touchable>
+  );
+}
+
+const useStyles = themedStyles((palette) => ({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.md,
+    paddingHorizontal: space.md,
+    paddingVertical: space.xs,
+    borderRadius: radius.md,
+  },
+  selected: { backgroundColor: palette.accentTint },
+  label: { flex: 1 },
+}));

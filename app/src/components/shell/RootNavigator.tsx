@@ -1,0 +1,39 @@
+import { Stack } from 'expo-router';
+import { hideAsync } from 'expo-splash-screen';
+import { useEffect } from 'react';
+
+import { UpdateNotice } from '@/components/session/UpdateNotice';
+import { updateNotice } from '@/lib/session/state';
+import { useSession } from '@/lib/session/use-session';
+import { useStore } from '@/lib/store';
+
+import { AppStack } from './AppStack';
+
+export function RootNavigator() {
+  const { status } = useSession();
+  const refusal = useStore(updateNotice);
+  const loading = status === 'loading';
+
+  useEffect(() => {
+    if (!loading) void hideAsync();
+  }, [loading]);
+
+  // With no navigator yet, the link that opened the app waits for the session.
+  if (loading) return null;
+  if (refusal !== null) return <UpdateNotice message={refusal} />;
+  return (
+    <AppStack>
+      <Stack.Protected guard={status === 'signedIn'}>
+        <Stack.Screen name="(member)" options={NO_SLIDE} />
+      </Stack.Protected>
+      <Stack.Protected guard={status === 'signedOut'}>
+        <Stack.Screen name="(guest)/sign-in" options={NO_SLIDE} />
+      </Stack.Protected>
+      <Stack.Protected guard={status === 'banned'}>
+        <Stack.Screen name="banned" options={NO_SLIDE} />
+      </Stack.Protected>
+    </AppStack>
+  );
+}
+
+const NO_SLIDE = { animation: 'none' } as const;

@@ -1,0 +1,9 @@
+import './api/no-eval';
+
+import { preventAutoHideAsync } from 'expo-splash-screen';
+
+import { onSessionWipe } from './session/wipe';
+import { dismissToast } from './toast';
+
+void preventAutoHideAsync();
+onSessionWipe(dismissToast);

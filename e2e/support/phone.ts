@@ -1,0 +1,94 @@
+import { join } from 'node:path';
+
+import { type Browser, type BrowserContextOptions, chromium, type Page } from 'playwright-core';
+import { afterAll, expect, onTestFinished } from 'vitest';
+
+import { PASSWORD } from '../../server/src/testing/community';
+import { findProgram } from './programs';
+
+export interface PhoneOptions extends BrowserContextOptions {
+  /** Where to open the app. */
+  path?: string;
+  /** Chromium's command-line arguments. */
+  args?: string[];
+  /** Uncaught errors that the test provokes on purpose. */
+  expectedErrors?: RegExp;
+  /** Runs before the first page loads, to install routes or scripts. */
+  prepare?: (page: Page) => unknown;
+}
+
+const PHONE = { viewport: { width: 390, height: 844 }, hasTouch: true, locale: 'en-US' };
+const browsers = new Map<string, Promise<Browser>>();
+
+function browserWith(args: string[]) {
+  const key = args.join(' ');
+  if (!browsers.has(key)) {
+    const executablePath = findProgram(['chromium', 'chromium-browser'], 'chromium');
+    browsers.set(key, chromium.launch({ executablePath, args }));
+  }
+  return browsers.get(key)!;
+}
+
+afterAll(() => Promise.allSettled([...browsers.values()].map(async (one) => (await one).close())));
+
+/** A fresh install at phone size. The test fails on an uncaught error or a policy violation. */
+export async function openPhone({ url }: { url: string }, options: PhoneOptions = {}) {
+  const { path = '/', args = [], expectedErrors, prepare, ...device } = options;
+  const context = await (await browserWith(args)).newContext({ ...PHONE, baseURL: url, ...device });
+  const faults: string[] = [];
+  context.on('weberror', (failure) => faults.push(String(failure.error().stack)));
+  await context.exposeFunction('reportViolation', (text: string) => faults.push(text));
+  await context.addInitScript(`addEventListener('securitypolicyviolation', (event) =>
+    reportViolation('CSP: ' + event.violatedDirective + ' refused ' + event.blockedURI))`);
+  onTestFinished(async () => {
+    const unexpected = faults.filter((fault) => !expectedErrors?.test(fault));
+    await context.close();
+    expect(unexpected).toEqual([]);
+  });
+
+  const page = await context.newPage();
+  await prepare?.(page);
+  await page.goto(path);
+  return page;
+}
+
+export const button = (page: Page, name: string | RegExp) =>
+  page.getByRole('button', { name, exact: true });
+
+/** Screens that were visited before stay in the page, hidden. */
+export const shown = (page: Page, text: string | RegExp) =>
+  page.getByText(text, { exact: true }).filter({ visible: true });
+
+export async function submitSignIn(page: Page, username: string, password = PASSWORD) {
+  await page.getByLabel('Username').fill(username);
+  await page.getByLabel('Password', { exact: true }).fill(password);
+  await button(page, 'Sign in').click();
+}
+
+/** A phone on which an existing account has signed in through the form. */
+export async function memberPhone(
+  community: { url: string },
+  username: string,
+  { path, password, ...options }: PhoneOptions & { password?: string } = {},
+) {
+  const page = await openPhone(community, options);
+  await submitSignIn(page, username, password);
+  await button(page, 'Open menu').waitFor();
+  if (path) await page.goto(path);
+  return page;
+}
+
+/** Goes through the drawer, by an entry's label. */
+export async function openSection(page: Page, label: string) {
+  await button(page, 'Open menu').click();
+  const menu = page.getByRole('navigation', { includeHidden: true });
+  await menu.getByRole('button', { name: new RegExp(`^${label}(,|$)`) }).click();
+  await menu.waitFor({ state: 'hidden' });
+}
+
+/** Writes e2e/shots/NAME.png. */
+export async function screenshot(page: Page, name: string) {
+  await page.evaluate('document.fonts.ready');
+  const path = join(import.meta.dirname, '../shots', `${name}.png`);
+  await page.screenshot({ path, animations: 'disabled' });
+}

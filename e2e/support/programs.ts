@@ -1,0 +1,13 @@
+import { existsSync } from 'node:fs';
+import { delimiter, join } from 'node:path';
+
+/** The first of `names` on the PATH. */
+export function findProgram(names: string[], debianPackage: string): string {
+  const folders = (process.env.PATH ?? '').split(delimiter);
+  const found = names
+    .flatMap((name) => folders.map((folder) => join(folder, name)))
+    .find(existsSync);
+  if (!found)
+    throw new Error(`${names[0]} is not on the PATH. Install the ${debianPackage} package.`);
+  return found;
+}
