@@ -28,7 +28,12 @@ const rules: RenderRules = {
   ),
   // A picture becomes a link to it: a page loads nothing by itself, and reads the same offline.
   image: (node, _children, _parents, styles) => (
-    <AppText key={node.key} role="link" style={styles.link} onPress={() => openLink(node.attributes.src)}>
+    <AppText
+      key={node.key}
+      role="link"
+      style={styles.link}
+      onPress={() => openLink(node.attributes.src)}
+    >
       {`Picture: ${node.attributes.alt || node.attributes.src}`}
     </AppText>
   ),

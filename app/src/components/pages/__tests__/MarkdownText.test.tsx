@@ -10,9 +10,14 @@ const pressEveryLink = () => screen.queryAllByRole('link').forEach((link) => fir
 beforeEach(() => openBrowserAsync.mockClear());
 
 it('opens links and pictures in the in-app browser, and loads no picture itself', () => {
-  render(<MarkdownText text={'[Shop](https://a.example/shop)\n\n![Map](https://a.example/map.png)'} />);
+  render(
+    <MarkdownText text={'[Shop](https://a.example/shop)\n\n![Map](https://a.example/map.png)'} />,
+  );
   pressEveryLink();
-  expect(openBrowserAsync.mock.calls).toEqual([['https://a.example/shop'], ['https://a.example/map.png']]);
+  expect(openBrowserAsync.mock.calls).toEqual([
+    ['https://a.example/shop'],
+    ['https://a.example/map.png'],
+  ]);
   expect(JSON.stringify(screen.toJSON())).not.toContain('"Image"');
 });
 
@@ -25,5 +30,9 @@ it('shows other schemes and HTML as typed', () => {
 
 it('numbers a list from its own start, also inside a bulleted one', () => {
   render(<MarkdownText text={'- Jobs\n\n  4. Taxi\n  5. Fishing'} />);
-  expect(screen.getAllByText(/^(•|\d\.)$/).map(({ children }) => children[0])).toEqual(['•', '4.', '5.']);
+  expect(screen.getAllByText(/^(•|\d\.)$/).map(({ children }) => children[0])).toEqual([
+    '•',
+    '4.',
+    '5.',
+  ]);
 });

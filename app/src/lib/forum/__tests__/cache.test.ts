@@ -9,11 +9,14 @@ beforeEach(() => {
   const thread = { id: '1', title: 'Rude title' };
   const items = [post('10', '1', 'rude words'), post('11', '1', 'a reply')];
   const other = { ...post('12', '2', 'elsewhere'), threadTitle: 'Other' };
-  const hold = ({ queryKey }, data) => queryClient.setQueryData(queryKey, data, { updatedAt: FETCHED_AT });
+  const hold = ({ queryKey }, data) =>
+    queryClient.setQueryData(queryKey, data, { updatedAt: FETCHED_AT });
   hold(threadPageQuery('1', { page: 1 }), { thread, items });
   hold(threadPageQuery('1', { post: '11' }), { thread, items });
   hold(threadsQuery('general'), { pages: [{ items: [thread] }], pageParams: [null] });
-  hold(recentPostsQuery, { items: [other, ...items.map((item) => ({ ...item, threadTitle: thread.title }))] });
+  hold(recentPostsQuery, {
+    items: [other, ...items.map((item) => ({ ...item, threadTitle: thread.title }))],
+  });
 });
 
 afterEach(() => queryClient.clear());

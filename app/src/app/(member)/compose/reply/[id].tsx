@@ -1,0 +1,21 @@
+import { router, useLocalSearchParams } from 'expo-router';
+
+import { PostEditor } from '@/components/forum/PostEditor';
+import { cachedPages } from '@/lib/forum/cache';
+import { postLink, threadLink } from '@/lib/forum/places';
+import { publishReply } from '@/lib/forum/writes';
+
+export default function ReplyScreen() {
+  const { id } = useLocalSearchParams<{ id: string }>();
+  return (
+    <PostEditor
+      heading="Reply"
+      context={cachedPages(id)[0]?.page.thread.title}
+      back={threadLink(id)}
+      submitLabel="Post reply"
+      draftName={`reply/${id}`}
+      send={({ body, clientKey }) => publishReply(id, { body, clientKey })}
+      onSent={(post) => router.dismissTo(postLink(post))}
+    />
+  );
+}

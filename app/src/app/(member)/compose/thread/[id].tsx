@@ -1,0 +1,22 @@
+import { router, useLocalSearchParams } from 'expo-router';
+
+import { PostEditor } from '@/components/forum/PostEditor';
+import { categoryLink, threadLink } from '@/lib/forum/places';
+import { useCategory } from '@/lib/forum/use-forum';
+import { publishThread } from '@/lib/forum/writes';
+
+export default function NewThreadScreen() {
+  const { id } = useLocalSearchParams<{ id: string }>();
+  return (
+    <PostEditor
+      heading="New thread"
+      context={useCategory(id)?.title}
+      back={categoryLink(id)}
+      submitLabel="Post thread"
+      draftName={`thread/${id}`}
+      withTitle
+      send={(post) => publishThread(id, post)}
+      onSent={(thread) => router.replace(threadLink(thread.id))}
+    />
+  );
+}

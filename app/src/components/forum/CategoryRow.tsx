@@ -1,0 +1,22 @@
+import type { ForumCategory } from '@rpg/contract/forum';
+
+import { CardRow } from '@/components/ui/CardRow';
+import { IconSquare } from '@/components/ui/IconSquare';
+import { formatCount } from '@/lib/format/number';
+
+interface CategoryRowProps {
+  category: ForumCategory;
+  onOpen: () => void;
+}
+
+export function CategoryRow({ category, onOpen }: CategoryRowProps) {
+  return (
+    <CardRow
+      leading={<IconSquare icon="albums-outline" />}
+      title={category.title}
+      subtitle={category.description}
+      meta={formatCount(category.threadCount, 'thread')}
+      onPress={onOpen}
+    />
+  );
+}

@@ -1,0 +1,65 @@
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { AppText } from '@/components/ui/AppText';
+import { Chip } from '@/components/ui/Chip';
+import { IconButton } from '@/components/ui/IconButton';
+import { Sheet } from '@/components/ui/Sheet';
+import { Touchable } from '@/components/ui/Touchable';
+import { pageChoices } from '@/lib/forum/places';
+import { space } from '@/theme/tokens';
+
+interface PagerProps {
+  page: number;
+  pageCount: number;
+  onTurn: (page: number) => void;
+}
+
+export function Pager({ page, pageCount, onTurn }: PagerProps) {
+  const [choosing, setChoosing] = useState(false);
+  const jump = (to: number) => {
+    setChoosing(false);
+    onTurn(to);
+  };
+  return (
+    <View style={styles.pager}>
+      <IconButton
+        icon="chevron-back"
+        label="Previous page"
+        variant="tinted"
+        disabled={page <= 1}
+        onPress={() => onTurn(page - 1)}
+      />
+      <Touchable onPress={() => setChoosing(true)} style={styles.position}>
+        <AppText variant="small" tone="accent" bold center chrome>
+          {`Page ${page} of ${pageCount}`}
+        </AppText>
+      </Touchable>
+      <IconButton
+        icon="chevron-forward"
+        label="Next page"
+        variant="tinted"
+        disabled={page >= pageCount}
+        onPress={() => onTurn(page + 1)}
+      />
+      <Sheet visible={choosing} title="Go to page" onClose={() => setChoosing(false)}>
+        <View style={styles.choices}>
+          {pageChoices(page, pageCount).map((choice) => (
+            <Chip
+              key={choice}
+              label={String(choice)}
+              selected={choice === page}
+              onPress={() => jump(choice)}
+            />
+          ))}
+        </View>
+      </Sheet>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  pager: { flex: 1, flexDirection: 'row', alignItems: 'center' },
+  position: { flex: 1, justifyContent: 'center' },
+  choices: { flexDirection: 'row', flexWrap: 'wrap', columnGap: space.sm },
+});

@@ -1,0 +1,36 @@
+import type { RecentPost } from '@rpg/contract/forum';
+import { excerpt } from '@rpg/contract/text';
+
+import { CardRow } from '@/components/ui/CardRow';
+import { Initial } from '@/components/ui/Initial';
+import type { EmptyStateProps } from '@/components/ui/EmptyState';
+import { formatRelative } from '@/lib/format/time';
+
+export const NO_RECENT_POSTS: EmptyStateProps = {
+  icon: 'newspaper-outline',
+  title: 'No posts yet.',
+  hint: 'Open the forum and start the first thread.',
+};
+
+interface RecentPostRowProps {
+  post: RecentPost;
+  now: number;
+  onOpen: () => void;
+  /** One of several in a card. */
+  compact?: boolean;
+}
+
+export function RecentPostRow({ post, now, onOpen, compact }: RecentPostRowProps) {
+  return (
+    <CardRow
+      plain={compact}
+      leading={<Initial name={post.authorName} size={compact ? 40 : 48} />}
+      title={post.threadTitle}
+      titleLines={compact ? 1 : 2}
+      subtitle={excerpt(post.body)}
+      subtitleLines={compact ? 1 : 2}
+      meta={`${post.authorName} · ${formatRelative(post.createdAt, now)}`}
+      onPress={onOpen}
+    />
+  );
+}
