@@ -1,0 +1,95 @@
+import { scaleLinear, scaleTime } from 'd3-scale';
+import { area, curveLinear, curveStepAfter, line } from 'd3-shape';
+
+export interface ChartPoint {
+  /** Milliseconds since 1970. */
+  at: number;
+  /** Null leaves a gap in the line. */
+  value: number | null;
+}
+
+export interface PlacedPoint {
+  at: number;
+  value: number;
+  x: number;
+  y: number;
+}
+
+export interface ChartFrame {
+  from: number;
+  to: number;
+  width: number;
+  height: number;
+  /** A `step` holds each value until the next point; `linear` joins them. */
+  curve: 'step' | 'linear';
+  fromZero?: boolean;
+}
+
+export interface ChartGeometry {
+  line: string;
+  area: string;
+  placed: PlacedPoint[];
+  valueTicks: { value: number; y: number }[];
+  timeTicks: { at: number; x: number }[];
+}
+
+/** Room for the stroke and the marker at the plot's edges. */
+export const PLOT_INSET = 6;
+const TICKS = 3;
+
+function valueDomain(values: number[], fromZero = false): [number, number] {
+  if (values.length === 0) return [0, 1];
+  const low = Math.min(...values, ...(fromZero ? [0] : []));
+  const high = Math.max(...values);
+  if (low !== high) return [low, high];
+  const margin = Math.max(1, Math.round(Math.abs(high) / 10));
+  return [low === 0 ? 0 : low - margin, high + margin];
+}
+
+/** Lays out whole-number values, given in time order. */
+export function chartGeometry(points: ChartPoint[], frame: ChartFrame): ChartGeometry {
+  const known = points.filter((point): point is PlacedPoint => point.value !== null);
+  const floor = frame.height - PLOT_INSET;
+  const x = scaleTime([frame.from, frame.to], [PLOT_INSET, frame.width - PLOT_INSET]);
+  const y = scaleLinear(
+    valueDomain(
+      known.map(({ value }) => value),
+      frame.fromZero,
+    ),
+    [floor, PLOT_INSET],
+  ).nice(TICKS);
+
+  const curve = frame.curve === 'step' ? curveStepAfter : curveLinear;
+  const isKnown = ({ value }: ChartPoint) => value !== null;
+  const xOf = ({ at }: ChartPoint) => x(at);
+  const yOf = ({ value }: ChartPoint) => y(value ?? 0);
+
+  return {
+    line: line(xOf, yOf).defined(isKnown).curve(curve)(points) ?? '',
+    area: area(xOf, floor, yOf).defined(isKnown).curve(curve)(points) ?? '',
+    placed: known.map((point) => ({ ...point, x: xOf(point), y: yOf(point) })),
+    valueTicks: y
+      .ticks(TICKS)
+      .filter(Number.isInteger)
+      .map((value) => ({ value, y: y(value) })),
+    timeTicks: x.ticks(TICKS).map((date) => ({ at: date.getTime(), x: x(date) })),
+  };
+}
+
+export function nearestPoint(placed: PlacedPoint[], x: number): PlacedPoint | undefined {
+  return placed.reduce<PlacedPoint | undefined>(
+    (best, point) => (!best || Math.abs(point.x - x) <= Math.abs(best.x - x) ? point : best),
+    undefined,
+  );
+}
+
+/** The points of a span, with the value that held at its start and the last one held to its end. */
+export function heldAcross(points: ChartPoint[], from: number, to: number): ChartPoint[] {
+  const before = points.filter(({ at }) => at <= from).at(-1);
+  const held = [
+    ...(before ? [{ at: from, value: before.value }] : []),
+    ...points.filter(({ at }) => at > from),
+  ];
+  const last = held.at(-1);
+  return last && last.at < to ? [...held, { at: to, value: last.value }] : held;
+}
