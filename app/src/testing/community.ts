@@ -12,6 +12,8 @@ export async function startCommunity(options = {}): Promise<any> {
   const child = fork(join(__dirname, 'community-process.mts'), {
     cwd: join(__dirname, '../../..'),
     execArgv: ['--import', 'tsx'],
+    // Unlike JSON, this keeps undefined arguments and buffers.
+    serialization: 'advanced',
   });
   const waiting = new Map();
   let lastId = 0;

@@ -1,11 +1,17 @@
 import { useEffect } from 'react';
 
+import { useAdminSync } from '@/lib/admin/use-admin-sync';
+import { useForumSync } from '@/lib/forum/use-forum-sync';
+import { useOfflineReading } from '@/lib/pages/use-offline-reading';
 import { useMeSync } from '@/lib/session/use-me-sync';
 import { keepConnected } from '@/lib/socket/connection';
 
 /** All that runs for as long as a member is signed in, whichever screen is open. */
 export function BackgroundWork() {
   useMeSync();
+  useForumSync();
+  useOfflineReading();
+  useAdminSync();
   useEffect(keepConnected, []);
   return null;
 }

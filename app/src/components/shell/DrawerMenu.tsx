@@ -7,6 +7,7 @@ import { AppText } from '@/components/ui/AppText';
 import { ConfirmDialog } from '@/components/ui/ConfirmDialog';
 import { Gradient } from '@/components/ui/Gradient';
 import { Initial } from '@/components/ui/Initial';
+import { useOpenReportCount } from '@/lib/admin/use-open-reports';
 import { useCommunity } from '@/lib/community/use-community';
 import { signOut } from '@/lib/session/lifecycle';
 import { useMe } from '@/lib/session/use-me';
@@ -21,7 +22,7 @@ export function DrawerMenu({ state, navigation }: DrawerContentComponentProps) {
   const insets = useSafeAreaInsets();
   const closed = useDrawerStatus() === 'closed';
   const [leaving, setLeaving] = useState(false);
-  const counts: Record<string, number | null | undefined> = {};
+  const counts: Record<string, number | null | undefined> = { admin: useOpenReportCount() };
   const groups = SECTION_GROUPS.filter(({ adminOnly }) => !adminOnly || me.role === 'admin');
 
   const open = (route: string) => {

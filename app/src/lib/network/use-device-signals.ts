@@ -2,7 +2,7 @@ import { focusManager, onlineManager } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import { AppState } from 'react-native';
 
-import { followOtherTab, restoreSession } from '../session/lifecycle';
+import { followOtherTab, restoreOrAskToSignIn, restoreSession } from '../session/lifecycle';
 import { retryRevocations } from '../session/revocation';
 import { watchSavedSession } from '../session/saved';
 import { reconnectNow } from '../socket/connection';
@@ -16,7 +16,7 @@ function catchUp(): void {
 /** Restores the session, and feeds the network, app focus and other tabs to what depends on them. */
 export function useDeviceSignals(): void {
   useEffect(() => {
-    void restoreSession();
+    void (AppState.currentState === 'background' ? restoreSession() : restoreOrAskToSignIn());
     const stopTabs = watchSavedSession(() => void followOtherTab());
     const stopNetwork = watchNetwork((online, serverInReach) => {
       onlineManager.setOnline(online);
@@ -26,7 +26,7 @@ export function useDeviceSignals(): void {
       focusManager.setFocused(state === 'active');
       if (state !== 'active') return;
       // A launch in the background may have found the keychain locked.
-      void restoreSession();
+      void restoreOrAskToSignIn();
       catchUp();
     });
     return () => {

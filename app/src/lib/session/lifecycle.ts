@@ -42,9 +42,12 @@ async function adoptSavedSession(): Promise<void> {
   if (!saved) {
     if (sessionStore.get().status !== 'signedOut') {
       void leave({ status: 'signedOut', expired: false });
+      // The app may have been closed halfway through a wipe, or this tab may have saved since.
+      await eraseCache();
     }
   } else if ('ban' in saved) {
     void leave({ status: 'banned', ban: saved.ban });
+    await Promise.all([eraseCache(), eraseDrafts()]);
   } else if (current && claimsOf(current.token)?.sid === claimsOf(saved.token)?.sid) {
     sessionStore.set({ ...current, token: saved.token });
   } else {
@@ -53,11 +56,19 @@ async function adoptSavedSession(): Promise<void> {
   }
 }
 
-/** Reads the saved session once, without the network. While the keychain is locked it stays `loading`. */
+/** Reads the saved session once, offline. While the keychain is locked it stays `loading`. */
 export const restoreSession = (): Promise<void> =>
   inTurn(async () => {
     if (sessionStore.get().status === 'loading') await adoptSavedSession();
   }).catch(() => undefined);
+
+/** With the app on screen, storage that cannot be read must not hold the splash for ever. */
+export async function restoreOrAskToSignIn(): Promise<void> {
+  await restoreSession();
+  if (sessionStore.get().status === 'loading') {
+    sessionStore.set({ status: 'signedOut', expired: false });
+  }
+}
 
 /** Follows a sign-in, sign-out, ban or renewal made in another browser tab. */
 export const followOtherTab = (): Promise<void> => inTurn(adoptSavedSession).catch(() => undefined);
