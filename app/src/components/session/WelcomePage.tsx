@@ -10,7 +10,6 @@ import { useCommunity } from '@/lib/community/use-community';
 import { themedStyles } from '@/theme/themed-styles';
 import { contentColumn, radius, space } from '@/theme/tokens';
 
-// eslint-disable-next-line @typescript-eslint/no-require-imports -- how Metro takes an image
 const MARK: number = require('../../../assets/splash.png');
 // Keeps the field's error and the button above the keyboard.
 const ROOM_BELOW_FIELD = 112;

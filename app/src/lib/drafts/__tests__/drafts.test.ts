@@ -1,0 +1,91 @@
+import { sendPrivateMessage } from '@rpg/contract/messages';
+import { act, renderHook } from '@testing-library/react-native';
+
+import { request } from '@/lib/api/client';
+import { CallFailure } from '@/lib/api/failure';
+import { restoreSession } from '@/lib/session/lifecycle';
+import { useToast } from '@/lib/toast';
+import { closeApp, diskContents, signInAs, testCommunity } from '@/testing/phone';
+
+import { useDraft } from '../use-draft';
+import { useSubmitDraft } from '../use-submit-draft';
+
+const deliver = (body) => request(sendPrivateMessage, { body });
+let community;
+let bob;
+
+function composer({ send = deliver, memoryOnly = false } = {}) {
+  const { result } = renderHook(() => {
+    const draft = useDraft('letter', { to: '', text: '' }, { memoryOnly });
+    return { draft, toast: useToast(), ...useSubmitDraft(draft, { send, inline: ['not_found'] }) };
+  });
+  return {
+    now: () => result.current,
+    edit: (change) => act(() => result.current.draft.edit(change)),
+    submit: () => act(() => result.current.submit()),
+  };
+}
+
+const bobsUnread = async () => (await bob.get('/conversations')).body.unread;
+
+async function relaunch() {
+  await closeApp();
+  await restoreSession();
+}
+
+beforeEach(async () => {
+  community = await testCommunity();
+  bob = await community.member('bob');
+  await community.account('ann');
+  await signInAs('ann');
+});
+
+it('offers Retry when the answer is lost, and sends one message in all, across a restart', async () => {
+  const lossy = composer({
+    send: (body) => deliver(body).then(() => Promise.reject(new CallFailure('timeout'))),
+  });
+  lossy.edit({ to: 'bob', text: 'Hello' });
+  await lossy.submit();
+  expect(lossy.now().toast).toMatchObject({ retry: expect.any(Function) });
+
+  await relaunch();
+  const again = composer();
+  expect(again.now().draft.values).toEqual({ to: 'bob', text: 'Hello' });
+  await again.submit();
+
+  expect(again.now().draft.dirty).toBe(false);
+  expect(await diskContents()).not.toContain('Hello');
+  expect(await bobsUnread()).toBe(1);
+});
+
+it('keeps what is typed during a send, under a new key, and ignores a double tap', async () => {
+  const send = jest.fn(deliver);
+  const form = composer({ send });
+  form.edit({ to: 'bob', text: 'One' });
+  await act(async () => {
+    const sends = [form.now().submit(), form.now().submit()];
+    form.now().draft.edit({ text: 'Two' });
+    await Promise.all(sends);
+  });
+  expect(send).toHaveBeenCalledTimes(1);
+  expect(form.now().draft.values.text).toBe('Two');
+
+  await form.submit();
+  expect(await bobsUnread()).toBe(2);
+});
+
+it('gives an inline refusal to the form until the next edit', async () => {
+  const form = composer();
+  form.edit({ to: 'nobody', text: 'Hello' });
+  await form.submit();
+  expect(form.now()).toMatchObject({ problem: expect.any(String), toast: null });
+  form.edit({ to: 'bob' });
+  expect(form.now().problem).toBeNull();
+});
+
+it('never writes a memory-only draft to the disk', async () => {
+  const form = composer({ memoryOnly: true });
+  form.edit({ text: 'Staff only' });
+  expect(form.now().draft.values.text).toBe('Staff only');
+  expect(await diskContents()).not.toContain('Staff only');
+});
