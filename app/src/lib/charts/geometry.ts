@@ -23,6 +23,8 @@ export interface ChartFrame {
   /** A `step` holds each value until the next point; `linear` joins them. */
   curve: 'step' | 'linear';
   fromZero?: boolean;
+  /** The axis counts in units of this many values, such as 60 for hours from minutes. */
+  unitSize?: number;
 }
 
 export interface ChartGeometry {
@@ -41,19 +43,20 @@ function valueDomain(values: number[], fromZero = false): [number, number] {
   if (values.length === 0) return [0, 1];
   const low = Math.min(...values, ...(fromZero ? [0] : []));
   const high = Math.max(...values);
-  if (low !== high) return [low, high];
+  if (low !== high) return [Math.floor(low), Math.ceil(high)];
   const margin = Math.max(1, Math.round(Math.abs(high) / 10));
-  return [low === 0 ? 0 : low - margin, high + margin];
+  return [low >= 0 ? Math.max(0, low - margin) : low - margin, high + margin];
 }
 
 /** Lays out whole-number values, given in time order. */
 export function chartGeometry(points: ChartPoint[], frame: ChartFrame): ChartGeometry {
   const known = points.filter((point): point is PlacedPoint => point.value !== null);
+  const { unitSize = 1 } = frame;
   const floor = frame.height - PLOT_INSET;
   const x = scaleTime([frame.from, frame.to], [PLOT_INSET, frame.width - PLOT_INSET]);
   const y = scaleLinear(
     valueDomain(
-      known.map(({ value }) => value),
+      known.map(({ value }) => value / unitSize),
       frame.fromZero,
     ),
     [floor, PLOT_INSET],
@@ -62,7 +65,7 @@ export function chartGeometry(points: ChartPoint[], frame: ChartFrame): ChartGeo
   const curve = frame.curve === 'step' ? curveStepAfter : curveLinear;
   const isKnown = ({ value }: ChartPoint) => value !== null;
   const xOf = ({ at }: ChartPoint) => x(at);
-  const yOf = ({ value }: ChartPoint) => y(value ?? 0);
+  const yOf = ({ value }: ChartPoint) => y((value ?? 0) / unitSize);
 
   return {
     line: line(xOf, yOf).defined(isKnown).curve(curve)(points) ?? '',
@@ -76,6 +79,7 @@ export function chartGeometry(points: ChartPoint[], frame: ChartFrame): ChartGeo
   };
 }
 
+/** Of points equally near, the latest; so `Infinity` finds the last. */
 export function nearestPoint(placed: PlacedPoint[], x: number): PlacedPoint | undefined {
   return placed.reduce<PlacedPoint | undefined>(
     (best, point) => (!best || Math.abs(point.x - x) <= Math.abs(best.x - x) ? point : best),

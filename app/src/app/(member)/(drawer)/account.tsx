@@ -1,0 +1,26 @@
+import { router } from 'expo-router';
+
+import { IdentityCard } from '@/components/account/IdentityCard';
+import { AppText } from '@/components/ui/AppText';
+import { DetailRow } from '@/components/ui/DetailRow';
+import { Page } from '@/components/ui/Page';
+import { Panel } from '@/components/ui/Panel';
+import { useMe } from '@/lib/session/use-me';
+
+export default function UserDataRoute() {
+  return (
+    <Page title="User data">
+      <IdentityCard user={useMe()} />
+      <Panel rows>
+        <DetailRow
+          icon="people-outline"
+          label="My characters"
+          onPress={() => router.navigate('/characters')}
+        />
+      </Panel>
+      <AppText variant="meta" tone="muted" center>
+        {"Your name and password are changed on the community's website."}
+      </AppText>
+    </Page>
+  );
+}

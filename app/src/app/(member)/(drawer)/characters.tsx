@@ -1,0 +1,31 @@
+import { router } from 'expo-router';
+
+import { CharacterList } from '@/components/characters/CharacterList';
+import { Page } from '@/components/ui/Page';
+import { QueryView } from '@/components/ui/QueryView';
+import { rosterTotals } from '@/lib/characters/roster';
+import { useOwnCharacters } from '@/lib/characters/use-characters';
+import { formatRelative } from '@/lib/format/time';
+import { useNow } from '@/lib/use-now';
+
+export default function CharactersRoute() {
+  const query = useOwnCharacters();
+  const now = useNow();
+  const { asOf } = rosterTotals(query.data?.items ?? []);
+  return (
+    <Page
+      title="Characters"
+      subtitle={asOf ? `The game last reported ${formatRelative(asOf, now)}` : undefined}
+      onRefresh={query.refetch}
+    >
+      <QueryView query={query}>
+        {({ items }) => (
+          <CharacterList
+            characters={items}
+            onOpen={({ id }) => router.push({ pathname: '/character/[id]', params: { id } })}
+          />
+        )}
+      </QueryView>
+    </Page>
+  );
+}

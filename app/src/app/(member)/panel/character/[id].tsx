@@ -1,0 +1,28 @@
+import { router, useLocalSearchParams } from 'expo-router';
+
+import { CharacterView } from '@/components/characters/CharacterView';
+import { Page } from '@/components/ui/Page';
+import { QueryView } from '@/components/ui/QueryView';
+import { ownerText } from '@/lib/characters/labels';
+import { useCharacterDossier } from '@/lib/characters/use-characters';
+
+export default function CharacterDossierRoute() {
+  const query = useCharacterDossier(useLocalSearchParams<{ id: string }>().id);
+  return (
+    <Page
+      title="Character"
+      subtitle={query.data && `Owned by ${ownerText(query.data.owner)}`}
+      back="/admin"
+      onRefresh={query.refetch}
+    >
+      <QueryView query={query}>
+        {(dossier) => (
+          <CharacterView
+            story={dossier}
+            onOpenOwner={({ id }) => router.push({ pathname: '/panel/member/[id]', params: { id } })}
+          />
+        )}
+      </QueryView>
+    </Page>
+  );
+}

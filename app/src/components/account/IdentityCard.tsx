@@ -1,0 +1,52 @@
+import type { User } from '@rpg/contract/user';
+import { StyleSheet, View } from 'react-native';
+
+import { formatDate, formatDateTime } from '@/lib/format/time';
+import { space } from '@/theme/tokens';
+
+import { AppText } from '../ui/AppText';
+import { Badge } from '../ui/Badge';
+import { DetailRow } from '../ui/DetailRow';
+import { Initial } from '../ui/Initial';
+import { Panel } from '../ui/Panel';
+
+function banText({ banned, banUntil }: User): string {
+  if (!banned) return 'Not banned';
+  return banUntil ? `Banned until ${formatDateTime(banUntil)}` : 'Banned with no end date';
+}
+
+export function IdentityCard({ user }: { user: User }) {
+  return (
+    <Panel rows>
+      <View style={styles.head}>
+        <Initial name={user.username} size={72} />
+        <AppText role="heading" variant="title" center selectable>
+          {user.username}
+        </AppText>
+        {!!user.rank && (
+          <View>
+            <Badge label={user.rank} tone="accent" icon="ribbon-outline" />
+          </View>
+        )}
+      </View>
+      <DetailRow
+        icon="person-outline"
+        label="Role"
+        value={user.role === 'admin' ? 'Admin' : 'Player'}
+      />
+      <DetailRow icon="calendar-outline" label="Registered" value={formatDate(user.registeredAt)} />
+      <DetailRow icon="time-outline" label="Last login" value={formatDateTime(user.lastLoginAt)} />
+      <DetailRow
+        icon={user.banned ? 'ban-outline' : 'shield-checkmark-outline'}
+        label="Ban status"
+        value={banText(user)}
+        hint={user.banReason ?? undefined}
+        danger={user.banned}
+      />
+    </Panel>
+  );
+}
+
+const styles = StyleSheet.create({
+  head: { alignItems: 'center', gap: space.sm, padding: space.xl },
+});

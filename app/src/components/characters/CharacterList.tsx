@@ -1,0 +1,95 @@
+import type { Character } from '@rpg/contract/characters';
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import {
+  type CharacterOrder,
+  FIGURE_LABELS,
+  reportedFigures,
+  rosterTotals,
+  sortCharacters,
+} from '@/lib/characters/roster';
+import { useCommunity } from '@/lib/community/use-community';
+import { formatCount, formatMoney } from '@/lib/format/number';
+import { formatPlayTime } from '@/lib/format/time';
+import { space } from '@/theme/tokens';
+
+import { AppText } from '../ui/AppText';
+import { EmptyState } from '../ui/EmptyState';
+import { Panel } from '../ui/Panel';
+import { PillButton } from '../ui/PillButton';
+import { SegmentedTabs } from '../ui/SegmentedTabs';
+import { CharacterCard } from './CharacterCard';
+
+const SHOWN_AT_ONCE = 20;
+const ORDER_LABELS = { name: 'Name', ...FIGURE_LABELS };
+
+interface CharacterListProps {
+  characters: Character[];
+  onOpen: (character: Character) => void;
+}
+
+export function CharacterList({ characters, onOpen }: CharacterListProps) {
+  const { currency } = useCommunity();
+  const [order, setOrder] = useState<CharacterOrder>('name');
+  const [limit, setLimit] = useState(SHOWN_AT_ONCE);
+  if (characters.length === 0) {
+    return (
+      <Panel>
+        <EmptyState
+          compact
+          icon="people-outline"
+          title="No characters yet."
+          hint="A character made in the game appears here after the game's next report."
+        />
+      </Panel>
+    );
+  }
+
+  const { count, money, playMinutes } = rosterTotals(characters);
+  const orders = ['name' as const, ...reportedFigures(characters)];
+  return (
+    <View style={styles.list}>
+      {count > 1 && (
+        <Panel label="Totals">
+          <AppText variant="small" tone="muted">
+            {`Total of ${formatCount(count, 'character')}`}
+          </AppText>
+          <AppText variant="display">{formatMoney(money, currency)}</AppText>
+          {playMinutes !== null && (
+            <AppText
+              variant="small"
+              tone="muted"
+            >{`${formatPlayTime(playMinutes)} played`}</AppText>
+          )}
+        </Panel>
+      )}
+      {count > 1 && (
+        <SegmentedTabs
+          label="Sort by"
+          options={orders.map((value) => ({ value, label: ORDER_LABELS[value] }))}
+          value={order}
+          onChange={setOrder}
+        />
+      )}
+      {sortCharacters(characters, order)
+        .slice(0, limit)
+        .map((character) => (
+          <CharacterCard
+            key={character.id}
+            character={character}
+            onPress={() => onOpen(character)}
+          />
+        ))}
+      {characters.length > limit && (
+        <PillButton
+          variant="quiet"
+          label="Show more"
+          onPress={() => setLimit(limit + SHOWN_AT_ONCE)}
+        />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ list: { gap: space.md } });

@@ -1,0 +1,41 @@
+import type { Figures } from '@rpg/contract/characters';
+import { View } from 'react-native';
+
+import { figureText } from '@/lib/characters/labels';
+import { FIGURE_KEYS, FIGURE_LABELS } from '@/lib/characters/roster';
+import { useCommunity } from '@/lib/community/use-community';
+import { themedStyles } from '@/theme/themed-styles';
+import { radius, space } from '@/theme/tokens';
+
+import { AppText } from '../ui/AppText';
+
+/** A tile grows, or takes a line of its own, sooner than cut a figure short. */
+export function FigureTiles({ figures }: { figures: Figures }) {
+  const styles = useStyles();
+  const { currency } = useCommunity();
+  return (
+    <View style={styles.tiles}>
+      {FIGURE_KEYS.map((key) => (
+        <View key={key} accessible style={styles.tile}>
+          <AppText variant="meta" tone="muted">
+            {FIGURE_LABELS[key]}
+          </AppText>
+          <AppText bold tone={(figures[key] ?? 0) < 0 ? 'danger' : 'text'}>
+            {figureText(key, figures[key], currency)}
+          </AppText>
+        </View>
+      ))}
+    </View>
+  );
+}
+
+const useStyles = themedStyles((palette) => ({
+  tiles: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
+  tile: {
+    flexGrow: 1,
+    maxWidth: '100%',
+    padding: space.sm,
+    borderRadius: radius.md,
+    backgroundColor: palette.sunken,
+  },
+}));

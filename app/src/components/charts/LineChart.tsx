@@ -1,0 +1,88 @@
+import { useMemo, useState } from 'react';
+import { type GestureResponderEvent, StyleSheet, View } from 'react-native';
+
+import { describeChart } from '@/lib/charts/describe';
+import { chartGeometry, type ChartPoint, nearestPoint } from '@/lib/charts/geometry';
+import { formatNumber } from '@/lib/format/number';
+import { formatMoment } from '@/lib/format/time';
+import { space } from '@/theme/tokens';
+
+import { AppText } from '../ui/AppText';
+import { ChartPlot } from './ChartPlot';
+
+const PLOT_HEIGHT = 168;
+
+interface LineChartProps {
+  /** What is drawn, such as "Players over 24 hours". */
+  label: string;
+  /** Whole numbers in time order. */
+  points: ChartPoint[];
+  from: number;
+  to: number;
+  curve?: 'step' | 'linear';
+  fromZero?: boolean;
+  formatValue?: (value: number) => string;
+  /** How many of the values make one unit of the axis, and that unit's suffix. */
+  axisUnit?: { size: number; suffix: string };
+}
+
+export function LineChart(props: LineChartProps) {
+  const { label, points, from, to, curve = 'linear', fromZero, axisUnit } = props;
+  const { formatValue = formatNumber } = props;
+  const [width, setWidth] = useState(0);
+  const [touchedX, setTouchedX] = useState(Infinity);
+  const unitSize = axisUnit?.size;
+  const geometry = useMemo(
+    () =>
+      chartGeometry(points, { from, to, width, height: PLOT_HEIGHT, curve, fromZero, unitSize }),
+    [points, from, to, width, curve, fromZero, unitSize],
+  );
+  const shown = nearestPoint(geometry.placed, touchedX);
+  const description = describeChart(points, formatValue);
+  if (!shown) return <AppText tone="muted">{description}</AppText>;
+
+  const follow = (event: GestureResponderEvent) => setTouchedX(event.nativeEvent.locationX);
+  return (
+    <View style={styles.chart}>
+      <View testID="chart-readout" style={styles.readout}>
+        <AppText variant="title">{formatValue(shown.value)}</AppText>
+        <AppText variant="meta" tone="muted">
+          {formatMoment(shown.at, to)}
+        </AppText>
+      </View>
+      <View
+        accessible
+        role="img"
+        aria-label={`${label}. ${description}`}
+        onLayout={(event) => setWidth(event.nativeEvent.layout.width)}
+        onStartShouldSetResponder={() => true}
+        onResponderGrant={follow}
+        onResponderMove={follow}
+        onResponderTerminate={() => setTouchedX(Infinity)}
+      >
+        <ChartPlot
+          geometry={geometry}
+          marked={shown}
+          width={width}
+          height={PLOT_HEIGHT}
+          span={to - from}
+          suffix={axisUnit?.suffix ?? ''}
+        />
+      </View>
+      <AppText aria-hidden variant="meta" tone="muted">
+        {description}
+      </AppText>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  chart: { gap: space.md },
+  readout: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'baseline',
+    justifyContent: 'space-between',
+    columnGap: space.md,
+  },
+});

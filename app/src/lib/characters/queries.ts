@@ -1,0 +1,21 @@
+import {
+  listCharacterHistory,
+  listCharacters,
+  listWholeCharacterHistory,
+  type MoverWindow,
+  readCharacterDossier,
+  readCharacterStory,
+  readMovers,
+} from '@rpg/contract/characters';
+
+import { callQuery, pagedQuery } from '../query/options';
+
+const KEPT = { persist: true } as const;
+
+export const ownCharactersQuery = callQuery(listCharacters, {}, KEPT);
+export const storyQuery = (id: string) => callQuery(readCharacterStory, { params: { id } }, KEPT);
+export const dossierQuery = (id: string) => callQuery(readCharacterDossier, { params: { id } });
+export const moversQuery = (window: MoverWindow) => callQuery(readMovers, { query: { window } });
+
+export const historyQuery = (id: string, whole: boolean) =>
+  pagedQuery(whole ? listWholeCharacterHistory : listCharacterHistory, { params: { id } });
