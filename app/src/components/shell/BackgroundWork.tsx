@@ -3,12 +3,14 @@ import { useEffect } from 'react';
 import { useAdminSync } from '@/lib/admin/use-admin-sync';
 import { useForumSync } from '@/lib/forum/use-forum-sync';
 import { useOfflineReading } from '@/lib/pages/use-offline-reading';
+import { useCharacterSync } from '@/lib/characters/use-character-sync';
 import { useMeSync } from '@/lib/session/use-me-sync';
 import { keepConnected } from '@/lib/socket/connection';
 
 /** All that runs for as long as a member is signed in, whichever screen is open. */
 export function BackgroundWork() {
   useMeSync();
+  useCharacterSync();
   useForumSync();
   useOfflineReading();
   useAdminSync();
