@@ -16,7 +16,7 @@ import { TEXT_LIMITS, textSchema } from './text';
 const DAY_MS = 86_400_000;
 const DETAILS_MAX_LENGTH = 8000;
 
-export const HISTORY_PAGE_SIZE = 100;
+export const POINTS_PER_PAGE = 100;
 export const MOVERS_PER_SIDE = 20;
 
 export const WINDOW_MS = { day: DAY_MS, week: 7 * DAY_MS, month: 30 * DAY_MS } as const;
