@@ -17,12 +17,14 @@ export interface Broadcast {
 }
 
 /** The running broadcast, or null when off the air. Throws when the answer tells neither. */
-export async function readBroadcast(address: string): Promise<Broadcast | null> {
+export async function readBroadcast(address: string, stopping: AbortSignal): Promise<Broadcast | null> {
   const response = await fetch(`${address.replace(/\/+$/, '')}/api/status`, {
-    signal: AbortSignal.timeout(TIMEOUT_MS),
+    signal: AbortSignal.any([stopping, AbortSignal.timeout(TIMEOUT_MS)]),
+  }).catch((cause: unknown) => {
+    throw new Error('Owncast did not answer.', { cause });
   });
   if (!response.ok) throw new Error(`Owncast answered with status ${response.status}.`);
-  const status = statusSchema.safeParse(await response.json());
+  const status = statusSchema.safeParse(await response.json().catch(() => null));
   if (!status.success) throw new Error('The answer is not an Owncast status.');
   if (!status.data.online) return null;
   return {

@@ -1,0 +1,38 @@
+import { router, useLocalSearchParams } from 'expo-router';
+
+import { PushFields } from '@/components/pushes/PushFields';
+import { ConfirmDialog } from '@/components/ui/ConfirmDialog';
+import { Page } from '@/components/ui/Page';
+import { PillButton } from '@/components/ui/PillButton';
+import { usePushForm } from '@/lib/pushes/use-push-form';
+import { describeReach } from '@/lib/pushes/wording';
+import { showToast } from '@/lib/toast';
+
+function showHistory() {
+  showToast('Push sent.', { tone: 'success' });
+  router.dismissTo('/panel/pushes');
+}
+
+export default function PushComposerScreen() {
+  const { to, name } = useLocalSearchParams<{ to?: string; name?: string }>();
+  const form = usePushForm(to ? { id: to, name: name ?? to } : null, showHistory);
+  return (
+    <Page
+      title="New push"
+      back="/panel/pushes"
+      form
+      footer={<PillButton label="Send push" icon="send-outline" busy={form.busy} onPress={form.start} />}
+    >
+      <PushFields form={form} />
+      <ConfirmDialog
+        visible={form.toConfirm !== null}
+        title="Send to everyone?"
+        message={form.toConfirm ? `${describeReach(form.toConfirm)} A push cannot be taken back.` : undefined}
+        yesLabel="Send"
+        noLabel="Cancel"
+        onYes={form.confirm}
+        onNo={form.cancel}
+      />
+    </Page>
+  );
+}

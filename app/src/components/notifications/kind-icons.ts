@@ -1,0 +1,13 @@
+import type { NotificationKind } from '@rpg/contract/notifications';
+
+import type { GlyphName } from '@/components/ui/Glyph';
+
+export const KIND_ICONS: Record<NotificationKind, GlyphName> = {
+  pm: 'mail-outline',
+  live: 'videocam-outline',
+  forumReply: 'chatbubble-ellipses-outline',
+  push: 'megaphone-outline',
+  sms: 'phone-portrait-outline',
+  payment: 'cash-outline',
+  restart: 'refresh-outline',
+};

@@ -1,0 +1,36 @@
+import { type PushMessage, sendPush } from '@rpg/contract/pushes';
+
+import { request } from '../api/client';
+import { newClientKey } from '../drafts/client-key';
+import { startBackgroundChecks } from './background-task';
+import { bookmarkFor } from './bookmark';
+import { type Arrival, arrivalHandlers } from './drain';
+
+export type PushTarget = 'global' | { userId: string };
+
+export interface PushGateway {
+  /** Makes this device receive the notifications of the session that `token` names. */
+  register(token: string): Promise<void>;
+  /** Returns the way to stop listening. */
+  onReceive(handler: (arrival: Arrival) => void): () => void;
+  /** For admins. Sending again with the same `clientKey` sends nothing new. */
+  send(target: PushTarget, title: string, body: string, clientKey?: string): Promise<PushMessage>;
+}
+
+/** The version with no vendor: the app reads the server's inbox and shows it locally. */
+export const pushGateway: PushGateway = {
+  async register(token) {
+    await Promise.all([bookmarkFor(token), startBackgroundChecks()]);
+  },
+
+  onReceive(handler) {
+    arrivalHandlers.add(handler);
+    return () => arrivalHandlers.delete(handler);
+  },
+
+  send(target, title, body, clientKey = newClientKey()) {
+    const address =
+      target === 'global' ? { target } : { target: 'user' as const, targetUserId: target.userId };
+    return request(sendPush, { body: { ...address, title, body, clientKey } });
+  },
+};

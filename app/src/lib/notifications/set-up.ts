@@ -1,0 +1,12 @@
+import { restoreSession } from '../session/lifecycle';
+import { onSessionWipe } from '../session/wipe';
+import { defineBackgroundCheck, stopBackgroundChecks } from './background-task';
+import { eraseBookmark } from './bookmark';
+import { drainInbox } from './drain';
+import { clearTray, prepareTray } from './tray';
+
+export function setUpNotifications(): void {
+  void prepareTray();
+  defineBackgroundCheck(() => restoreSession().then(drainInbox));
+  [clearTray, eraseBookmark, stopBackgroundChecks].forEach(onSessionWipe);
+}

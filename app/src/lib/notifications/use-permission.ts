@@ -1,0 +1,14 @@
+import { useQuery } from '@tanstack/react-query';
+
+import { queryClient } from '../query/query-client';
+import { askPermission, readPermission } from './permission';
+
+const queryKey = ['notification-permission'];
+
+const ask = async (): Promise<void> => void queryClient.setQueryData(queryKey, await askPermission());
+
+/** Read again whenever the app comes back, as from the system's settings. */
+export function usePermission() {
+  const { data } = useQuery({ queryKey, queryFn: readPermission, staleTime: 0, refetchOnWindowFocus: true });
+  return { permission: data, ask };
+}
