@@ -2,8 +2,10 @@ import './api/no-eval';
 
 import { preventAutoHideAsync } from 'expo-splash-screen';
 
+import { setUpNotifications } from './notifications/set-up';
 import { onSessionWipe } from './session/wipe';
 import { dismissToast } from './toast';
 
 void preventAutoHideAsync();
 onSessionWipe(dismissToast);
+setUpNotifications();

@@ -36,3 +36,7 @@ jest.mock('expo-secure-store', () => {
     deleteItemAsync: jest.fn(async (key) => void keychain.delete(key)),
   };
 });
+
+jest.mock('expo-notifications', () => require('./notification-system').notificationsModule);
+jest.mock('expo-task-manager', () => require('./notification-system').taskManagerModule);
+jest.mock('expo-background-task', () => require('./notification-system').backgroundTaskModule);

@@ -17,7 +17,10 @@ export interface Broadcast {
 }
 
 /** The running broadcast, or null when off the air. Throws when the answer tells neither. */
-export async function readBroadcast(address: string, stopping: AbortSignal): Promise<Broadcast | null> {
+export async function readBroadcast(
+  address: string,
+  stopping: AbortSignal,
+): Promise<Broadcast | null> {
   const response = await fetch(`${address.replace(/\/+$/, '')}/api/status`, {
     signal: AbortSignal.any([stopping, AbortSignal.timeout(TIMEOUT_MS)]),
   }).catch((cause: unknown) => {

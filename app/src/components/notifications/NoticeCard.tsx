@@ -25,7 +25,11 @@ export function NoticeCard({ kind, title, body, when, onPress }: NoticeCardProps
       <View style={styles.words}>
         <AppText variant="heading">{title}</AppText>
         {/* A card that can be pressed cannot hold links as well. */}
-        {onPress ? <AppText variant="small">{body}</AppText> : <UserText variant="small" text={body} />}
+        {onPress ? (
+          <AppText variant="small">{body}</AppText>
+        ) : (
+          <UserText variant="small" text={body} />
+        )}
         <AppText variant="meta" tone="muted">
           {KIND_WORDING[kind].label} · {when}
         </AppText>

@@ -27,7 +27,12 @@ export function PermissionPrimer({ onAllow, onDecline }: PermissionPrimerProps) 
       </View>
       <View style={styles.actions}>
         {onDecline && <PillButton variant="quiet" label="Not now" onPress={onDecline} />}
-        <PillButton variant="secondary" label="Allow notifications" onPress={onAllow} style={styles.wide} />
+        <PillButton
+          variant="secondary"
+          label="Allow notifications"
+          onPress={onAllow}
+          style={styles.wide}
+        />
       </View>
     </Panel>
   );

@@ -20,12 +20,20 @@ export function DeliveryFigures({ figures }: { figures: PushFigures }) {
     <>
       <View style={styles.bar}>
         {PARTS.map(({ figure, tone }) => (
-          <View key={figure} style={{ flexGrow: figures[figure], backgroundColor: palette[tone] }} />
+          <View
+            key={figure}
+            style={{ flexGrow: figures[figure], backgroundColor: palette[tone] }}
+          />
         ))}
       </View>
       <View style={styles.figures}>
         {PARTS.map(({ figure, label, tone }) => (
-          <View key={figure} accessible role="group" aria-label={`${label}: ${formatNumber(figures[figure])}`}>
+          <View
+            key={figure}
+            accessible
+            role="group"
+            aria-label={`${label}: ${formatNumber(figures[figure])}`}
+          >
             <AppText variant="heading" tone={figures[figure] > 0 ? tone : 'muted'}>
               {formatNumber(figures[figure])}
             </AppText>
@@ -47,5 +55,10 @@ const useStyles = themedStyles((palette) => ({
     overflow: 'hidden',
     backgroundColor: palette.sunken,
   },
-  figures: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between', gap: space.md },
+  figures: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
+    gap: space.md,
+  },
 }));

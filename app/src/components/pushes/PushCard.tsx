@@ -18,7 +18,8 @@ export function PushCard({ push }: { push: PushMessage }) {
         <View style={styles.words}>
           <AppText variant="heading">{push.title}</AppText>
           <AppText variant="meta" tone="muted">
-            To {push.targetName ?? 'everyone'} · by {push.sentByName} · {formatMoment(push.createdAt)}
+            To {push.targetName ?? 'everyone'} · by {push.sentByName} ·{' '}
+            {formatMoment(push.createdAt)}
           </AppText>
         </View>
       </View>

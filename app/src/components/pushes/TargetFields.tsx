@@ -16,7 +16,12 @@ export function TargetFields({ form }: { form: PushForm }) {
   const [picking, setPicking] = useState(false);
   return (
     <>
-      <PickerField label="Send to" options={TARGETS} value={values.target} onChange={(target) => edit({ target })} />
+      <PickerField
+        label="Send to"
+        options={TARGETS}
+        value={values.target}
+        onChange={(target) => edit({ target })}
+      />
       {values.target === 'user' && (
         <PillButton
           variant="secondary"

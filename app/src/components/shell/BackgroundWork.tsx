@@ -2,6 +2,7 @@ import { useEffect } from 'react';
 
 import { useAdminSync } from '@/lib/admin/use-admin-sync';
 import { useForumSync } from '@/lib/forum/use-forum-sync';
+import { useNotificationDelivery } from '@/lib/notifications/use-notification-delivery';
 import { useOfflineReading } from '@/lib/pages/use-offline-reading';
 import { useCharacterSync } from '@/lib/characters/use-character-sync';
 import { useMeSync } from '@/lib/session/use-me-sync';
@@ -14,6 +15,7 @@ export function BackgroundWork() {
   useForumSync();
   useOfflineReading();
   useAdminSync();
+  useNotificationDelivery();
   useEffect(keepConnected, []);
   return null;
 }

@@ -5,10 +5,16 @@ import { askPermission, readPermission } from './permission';
 
 const queryKey = ['notification-permission'];
 
-const ask = async (): Promise<void> => void queryClient.setQueryData(queryKey, await askPermission());
+const ask = async (): Promise<void> =>
+  void queryClient.setQueryData(queryKey, await askPermission());
 
 /** Read again whenever the app comes back, as from the system's settings. */
 export function usePermission() {
-  const { data } = useQuery({ queryKey, queryFn: readPermission, staleTime: 0, refetchOnWindowFocus: true });
+  const { data } = useQuery({
+    queryKey,
+    queryFn: readPermission,
+    staleTime: 0,
+    refetchOnWindowFocus: true,
+  });
   return { permission: data, ask };
 }

@@ -40,11 +40,21 @@ async function send(values: PushValues & { clientKey: string }): Promise<void> {
 export function usePushForm(preset: Person | null, onSent: () => void) {
   const draft = useDraft<PushValues>(
     `push:${preset?.id ?? ''}`,
-    { target: 'user', memberId: preset?.id ?? '', memberName: preset?.name ?? '', title: '', body: '' },
+    {
+      target: 'user',
+      memberId: preset?.id ?? '',
+      memberName: preset?.name ?? '',
+      title: '',
+      body: '',
+    },
     { memoryOnly: true },
   );
   const { values } = draft;
-  const { submit, sending, problem } = useSubmitDraft(draft, { send, onSent, inline: ['not_found'] });
+  const { submit, sending, problem } = useSubmitDraft(draft, {
+    send,
+    onSent,
+    inline: ['not_found'],
+  });
   const [tried, setTried] = useState(false);
   const [toConfirm, setToConfirm] = useState<PushAudience | null>(null);
 

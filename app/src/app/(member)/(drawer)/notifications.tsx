@@ -19,7 +19,11 @@ export default function NotificationTogglesScreen() {
         {(prefs) => <KindSwitches toggles={{ ...prefs, ...unsaved }} onChange={change} />}
       </QueryView>
       <Panel rows>
-        <DetailRow icon="time-outline" label="Latest notifications" onPress={() => router.push(LATEST_LINK)} />
+        <DetailRow
+          icon="time-outline"
+          label="Latest notifications"
+          onPress={() => router.push(LATEST_LINK)}
+        />
       </Panel>
       <AppText variant="meta" tone="muted" center>
         Notifications arrive at once while the app is open. While it is closed they can take 15

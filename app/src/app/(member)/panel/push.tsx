@@ -21,13 +21,19 @@ export default function PushComposerScreen() {
       title="New push"
       back="/panel/pushes"
       form
-      footer={<PillButton label="Send push" icon="send-outline" busy={form.busy} onPress={form.start} />}
+      footer={
+        <PillButton label="Send push" icon="send-outline" busy={form.busy} onPress={form.start} />
+      }
     >
       <PushFields form={form} />
       <ConfirmDialog
         visible={form.toConfirm !== null}
         title="Send to everyone?"
-        message={form.toConfirm ? `${describeReach(form.toConfirm)} A push cannot be taken back.` : undefined}
+        message={
+          form.toConfirm
+            ? `${describeReach(form.toConfirm)} A push cannot be taken back.`
+            : undefined
+        }
         yesLabel="Send"
         noLabel="Cancel"
         onYes={form.confirm}
