@@ -1,12 +1,20 @@
+import { LatestPosts } from '@/components/forum/LatestPosts';
 import { Page } from '@/components/ui/Page';
 import { useCommunity } from '@/lib/community/use-community';
+import { queryClient } from '@/lib/query/query-client';
 import { useMe } from '@/lib/session/use-me';
 
 export default function HomeScreen() {
+  const { name } = useCommunity();
   const { username } = useMe();
   return (
-    <Page title={useCommunity().name} subtitle={`Signed in as ${username}`}>
-      {null}
+    <Page
+      title={name}
+      subtitle={`Welcome, ${username}`}
+      overlap={false}
+      onRefresh={() => queryClient.refetchQueries({ type: 'active' })}
+    >
+      <LatestPosts />
     </Page>
   );
 }

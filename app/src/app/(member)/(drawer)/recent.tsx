@@ -1,0 +1,24 @@
+import { router } from 'expo-router';
+
+import { NO_RECENT_POSTS, RecentPostRow } from '@/components/forum/RecentPostRow';
+import { ListPage } from '@/components/ui/ListPage';
+import { postLink } from '@/lib/forum/places';
+import { useRecentPosts } from '@/lib/forum/use-forum';
+import { useNow } from '@/lib/use-now';
+
+export default function RecentPostsScreen() {
+  const recent = useRecentPosts();
+  const now = useNow();
+  return (
+    <ListPage
+      title="Recent posts"
+      query={recent}
+      items={recent.data?.items}
+      keyOf={({ id }) => id}
+      renderItem={(post) => (
+        <RecentPostRow post={post} now={now} onOpen={() => router.push(postLink(post))} />
+      )}
+      empty={NO_RECENT_POSTS}
+    />
+  );
+}

@@ -1,0 +1,47 @@
+import { router, useLocalSearchParams } from 'expo-router';
+
+import { ThreadRow } from '@/components/forum/ThreadRow';
+import { ListPage } from '@/components/ui/ListPage';
+import { PillButton } from '@/components/ui/PillButton';
+import { WriteLockNote } from '@/components/writing/WriteLockNote';
+import { formatCount } from '@/lib/format/number';
+import { threadLink } from '@/lib/forum/places';
+import { useCategory, useThreads } from '@/lib/forum/use-forum';
+import { itemsOf } from '@/lib/query/options';
+import { useNow } from '@/lib/use-now';
+import { useWriteLock } from '@/lib/writing/use-write-lock';
+
+export default function CategoryScreen() {
+  const { id } = useLocalSearchParams<{ id: string }>();
+  const category = useCategory(id);
+  const threads = useThreads(id);
+  const locked = useWriteLock() !== null;
+  const now = useNow();
+  const compose = () => router.push({ pathname: '/compose/thread/[id]', params: { id } });
+  return (
+    <ListPage
+      title={category?.title ?? 'Forum'}
+      subtitle={category && formatCount(category.threadCount, 'thread')}
+      back="/forum"
+      query={threads}
+      items={itemsOf(threads.data)}
+      keyOf={(thread) => thread.id}
+      renderItem={(thread) => (
+        <ThreadRow thread={thread} now={now} onOpen={() => router.push(threadLink(thread.id))} />
+      )}
+      empty={{
+        icon: 'chatbubbles-outline',
+        title: 'No threads yet.',
+        hint: 'Start the first one.',
+      }}
+      footer={
+        category && (
+          <>
+            <WriteLockNote />
+            <PillButton label="New thread" icon="add" disabled={locked} onPress={compose} />
+          </>
+        )
+      }
+    />
+  );
+}
