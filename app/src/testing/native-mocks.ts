@@ -40,3 +40,4 @@ jest.mock('expo-secure-store', () => {
 jest.mock('expo-notifications', () => require('./notification-system').notificationsModule);
 jest.mock('expo-task-manager', () => require('./notification-system').taskManagerModule);
 jest.mock('expo-background-task', () => require('./notification-system').backgroundTaskModule);
+jest.mock('expo-audio', () => require('./audio-system').audioModule);

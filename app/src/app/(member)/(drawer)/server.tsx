@@ -1,0 +1,17 @@
+import { ServerDetails } from '@/components/status/ServerDetails';
+import { Page } from '@/components/ui/Page';
+import { QueryView } from '@/components/ui/QueryView';
+import { useServerStatus } from '@/lib/status/use-server-status';
+
+export default function ServerDataScreen() {
+  const { query, view } = useServerStatus();
+  return (
+    <Page title="Server data" subtitle="Refreshes every minute" onRefresh={query.refetch}>
+      {query.data && view ? (
+        <ServerDetails status={query.data} view={view} />
+      ) : (
+        <QueryView query={query}>{() => null}</QueryView>
+      )}
+    </Page>
+  );
+}

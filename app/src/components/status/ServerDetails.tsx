@@ -1,0 +1,32 @@
+import type { ServerStatus } from '@rpg/contract/status';
+
+import { DetailRow } from '@/components/ui/DetailRow';
+import { Panel } from '@/components/ui/Panel';
+import { formatDuration, formatMoment } from '@/lib/format/time';
+import type { StatusView } from '@/lib/status/status-view';
+
+import { StatusSummary } from './StatusSummary';
+
+export function ServerDetails({ status, view }: { status: ServerStatus; view: StatusView }) {
+  return (
+    <>
+      <Panel>
+        <StatusSummary status={status} view={view} />
+      </Panel>
+      <Panel rows>
+        <DetailRow icon="timer-outline" label="Uptime" value={formatDuration(status.uptimeSec)} />
+        <DetailRow icon="pricetag-outline" label="Version" value={status.version} />
+        <DetailRow
+          icon="refresh-outline"
+          label="Last restart"
+          value={formatMoment(status.lastRestartAt)}
+        />
+        <DetailRow
+          icon="pulse-outline"
+          label="Last checked"
+          value={formatMoment(status.fetchedAt)}
+        />
+      </Panel>
+    </>
+  );
+}

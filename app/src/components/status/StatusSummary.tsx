@@ -1,0 +1,53 @@
+import type { ServerStatus } from '@rpg/contract/status';
+import { View } from 'react-native';
+
+import { AppText } from '@/components/ui/AppText';
+import { Badge } from '@/components/ui/Badge';
+import { formatNumber } from '@/lib/format/number';
+import { occupancy, type StatusView } from '@/lib/status/status-view';
+import { themedStyles } from '@/theme/themed-styles';
+import { radius, space } from '@/theme/tokens';
+
+interface StatusSummaryProps {
+  status: ServerStatus;
+  view: StatusView;
+}
+
+export function StatusSummary({ status, view }: StatusSummaryProps) {
+  const styles = useStyles();
+  const fill = { width: `${occupancy(status) * 100}%` } as const;
+  return (
+    <View style={styles.summary}>
+      <View style={styles.heading}>
+        <AppText variant="heading" numberOfLines={2} style={styles.name}>
+          {status.name}
+        </AppText>
+        <Badge label={view.label} tone={view.tone} icon="ellipse" />
+      </View>
+      <View style={styles.count}>
+        <AppText variant="display">{formatNumber(status.players)}</AppText>
+        <AppText variant="small" tone="muted">
+          {status.maxPlayers === null ? 'players' : `of ${formatNumber(status.maxPlayers)} players`}
+        </AppText>
+      </View>
+      <View aria-hidden style={styles.track}>
+        <View style={[styles.fill, view.note !== null && styles.outdated, fill]} />
+      </View>
+      {view.note !== null && (
+        <AppText variant="meta" tone="warning">
+          {view.note}
+        </AppText>
+      )}
+    </View>
+  );
+}
+
+const useStyles = themedStyles((palette) => ({
+  summary: { gap: space.sm },
+  heading: { flexDirection: 'row', alignItems: 'center', gap: space.md },
+  name: { flex: 1 },
+  count: { flexDirection: 'row', alignItems: 'baseline', flexWrap: 'wrap', gap: space.sm },
+  track: { height: 8, borderRadius: radius.pill, backgroundColor: palette.accentTint },
+  fill: { height: 8, borderRadius: radius.pill, backgroundColor: palette.accent },
+  outdated: { backgroundColor: palette.muted },
+}));

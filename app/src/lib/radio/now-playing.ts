@@ -1,0 +1,5 @@
+import type { RadioStation } from '@rpg/contract/radio';
+
+/** The two lines of the lock screen. */
+export const nowPlaying = ({ name, title }: RadioStation): { title: string; artist: string } =>
+  title ? { title, artist: name } : { title: name, artist: 'Live radio' };

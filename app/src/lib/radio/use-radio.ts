@@ -1,0 +1,29 @@
+import type { RadioStation } from '@rpg/contract/radio';
+import { useQuery } from '@tanstack/react-query';
+import { useIsFocused } from 'expo-router';
+
+import { useStore } from '@/lib/store';
+
+import { isOn, type PlaybackPhase } from './playback';
+import { playbackPhase, stationQuery } from './player';
+
+const IDLE_REFRESH_MS = 30_000;
+
+const PHASE_LINES: Partial<Record<PlaybackPhase, string>> = {
+  connecting: 'Connecting…',
+  retrying: 'Reconnecting…',
+  unavailable: 'Radio unavailable.',
+};
+
+export const usePlaybackPhase = (): PlaybackPhase => useStore(playbackPhase);
+
+/** Asks for the title only while its screen is in view. A running player asks by itself. */
+export function useStation() {
+  const inView = useIsFocused();
+  const playing = isOn(usePlaybackPhase());
+  return useQuery({ ...stationQuery, refetchInterval: inView && !playing && IDLE_REFRESH_MS });
+}
+
+/** The line under the station's name. */
+export const stationLine = ({ title }: RadioStation, phase: PlaybackPhase): string =>
+  PHASE_LINES[phase] ?? title ?? (phase === 'playing' ? 'Playing live' : 'Press play to listen');
