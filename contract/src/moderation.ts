@@ -33,6 +33,16 @@ const subjectSchema = z.discriminatedUnion('kind', [
 export type ReportSubject = z.infer<typeof subjectSchema>;
 export type SubjectKind = ReportSubject['kind'];
 
+export const isPublicKind = (kind: SubjectKind): kind is PublicKind =>
+  kind === 'chat' || kind === 'post';
+
+/** "3 days", in the largest unit that the length is a whole number of. */
+export function muteLength(minutes: number): string {
+  const [unit, size] =
+    minutes % 1440 === 0 ? ['day', 1440] : minutes % 60 === 0 ? ['hour', 60] : ['minute', 1];
+  return `${minutes / size} ${unit}${minutes === size ? '' : 's'}`;
+}
+
 export const personSchema = z.object({ id: z.string(), name: z.string() });
 export type Person = z.infer<typeof personSchema>;
 
@@ -79,7 +89,8 @@ export type Report = z.infer<typeof reportSchema>;
 const caseSchema = z.object({
   id: z.string(),
   subject: subjectSchema,
-  author: personSchema.extend({ admin: z.boolean(), mutedUntil: timeSchema.nullable() }),
+  /** Admins and erased members cannot be muted. */
+  author: personSchema.extend({ canBeMuted: z.boolean(), mutedUntil: timeSchema.nullable() }),
   /** A public subject as it stands now. */
   writing: writingSchema.nullable(),
   reporterCount: z.number(),

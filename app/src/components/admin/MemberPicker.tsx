@@ -1,16 +1,16 @@
 import type { Person } from '@rpg/contract/moderation';
-import { type MemberFilter, SEARCH_MAX_LENGTH } from '@rpg/contract/search';
+import { SEARCH_MAX_LENGTH } from '@rpg/contract/search';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Field } from '@/components/ui/Field';
-import { PillButton } from '@/components/ui/PillButton';
 import { QueryView } from '@/components/ui/QueryView';
 import { Sheet } from '@/components/ui/Sheet';
 import { useMemberSearch } from '@/lib/admin/use-member-search';
 import { space } from '@/theme/tokens';
 
 import { MemberRow } from './MemberRow';
+import { MoreButton } from './MoreButton';
 
 interface MemberPickerProps {
   visible: boolean;
@@ -18,12 +18,11 @@ interface MemberPickerProps {
   /** The sheet asks to be closed as well. */
   onPick: (member: Person) => void;
   title?: string;
-  filter?: MemberFilter;
 }
 
-function Results({ onPick, filter }: Pick<MemberPickerProps, 'onPick' | 'filter'>) {
+function Results({ onPick }: Pick<MemberPickerProps, 'onPick'>) {
   const [text, setText] = useState('');
-  const { query, members } = useMemberSearch(text, filter);
+  const { query, members } = useMemberSearch(text);
   return (
     <>
       <Field
@@ -54,27 +53,20 @@ function Results({ onPick, filter }: Pick<MemberPickerProps, 'onPick' | 'filter'
             ))
           }
         </QueryView>
-        {query.hasNextPage && (
-          <PillButton
-            variant="quiet"
-            label="Load more"
-            busy={query.isFetchingNextPage}
-            onPress={() => void query.fetchNextPage()}
-          />
-        )}
+        <MoreButton query={query} />
       </View>
     </>
   );
 }
 
-export function MemberPicker({ visible, onClose, onPick, title, filter }: MemberPickerProps) {
+export function MemberPicker({ visible, onClose, onPick, title }: MemberPickerProps) {
   const pick = (member: Person) => {
     onPick(member);
     onClose();
   };
   return (
     <Sheet visible={visible} onClose={onClose} title={title ?? 'Choose a member'}>
-      <Results onPick={pick} filter={filter} />
+      <Results onPick={pick} />
     </Sheet>
   );
 }

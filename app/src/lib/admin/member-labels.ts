@@ -1,6 +1,14 @@
-import type { MemberHit } from '@rpg/contract/search';
+import type { MemberFilter, MemberHit } from '@rpg/contract/search';
 
 import { formatRelative } from '../format/time';
+
+export const FILTER_LABELS: Record<MemberFilter, string> = {
+  online: 'Online',
+  banned: 'Banned',
+  muted: 'Muted',
+  adLocked: 'Ad-locked',
+  admins: 'Admins',
+};
 
 export function matchLine({ match }: MemberHit): string | null {
   if (!match) return null;

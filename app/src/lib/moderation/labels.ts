@@ -1,4 +1,6 @@
-import type { PublicKind, ReportReason, SubjectKind } from '@rpg/contract/moderation';
+import type { PublicKind, Report, ReportReason, SubjectKind } from '@rpg/contract/moderation';
+
+import { formatCount } from '../format/number';
 
 export const REASON_LABELS: Record<ReportReason, string> = {
   spam: 'Spam',
@@ -20,3 +22,14 @@ export const HIDING_WORDS = {
   chat: { hide: 'Block', hidden: 'Blocked', restore: 'Unblock', restored: 'Unblocked' },
   post: { hide: 'Hide', hidden: 'Hidden', restore: 'Restore', restored: 'Restored' },
 } as const satisfies Record<PublicKind, object>;
+
+export const countOf = (count: number, kind: PublicKind): string =>
+  formatCount(count, SUBJECT_NOUNS[kind]);
+
+/** The reason given most often, as the start of a mute's reason. */
+export function commonReason(reports: Pick<Report, 'reason'>[]): string {
+  const reasons = reports.map(({ reason }) => reason).filter((reason) => reason !== 'other');
+  const votes = (reason: ReportReason) => reasons.filter((given) => given === reason).length;
+  const [first] = [...reasons].sort((a, b) => votes(b) - votes(a));
+  return first ? REASON_LABELS[first] : '';
+}

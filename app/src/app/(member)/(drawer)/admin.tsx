@@ -1,0 +1,61 @@
+import { LinkHealth } from '@/components/admin/overview/LinkHealth';
+import { PanelMenu, TOOLS } from '@/components/admin/overview/PanelMenu';
+import { PlayersChart } from '@/components/admin/overview/PlayersChart';
+import { SearchDoor } from '@/components/admin/overview/SearchDoor';
+import { Notice } from '@/components/ui/Notice';
+import { Page } from '@/components/ui/Page';
+import { QueryView } from '@/components/ui/QueryView';
+import { SectionTitle } from '@/components/ui/SectionTitle';
+import { failingLinks } from '@/lib/admin/link-labels';
+import { useOverview } from '@/lib/admin/queries';
+import { useOpenReportCount } from '@/lib/admin/use-open-reports';
+
+export default function AdminOverviewScreen() {
+  const query = useOverview();
+  const overview = query.data;
+  const openReports = useOpenReportCount();
+  const failing = overview && failingLinks(overview.links);
+  return (
+    <Page
+      title="Admin panel"
+      counters={[
+        { label: 'Online', value: overview?.online },
+        { label: 'Muted', value: overview?.muted },
+        { label: 'Ad-locked', value: overview?.adLocked },
+      ]}
+      mastheadExtra={<SearchDoor />}
+      onRefresh={query.refetch}
+    >
+      <PanelMenu
+        entries={[
+          { label: 'Reports', icon: 'flag-outline', href: '/panel/reports', count: openReports },
+          {
+            label: 'Feedback',
+            icon: 'bulb-outline',
+            href: '/panel/feedback',
+            count: overview?.newFeedback,
+          },
+          {
+            label: 'Crashes',
+            hint: 'Counted over 24 hours',
+            icon: 'bug-outline',
+            href: '/panel/crashes',
+            count: overview?.recentCrashes,
+          },
+        ]}
+      />
+      {failing && <Notice tone="danger" message={failing} />}
+      <PanelMenu entries={TOOLS} />
+      <QueryView query={query} compact>
+        {(loaded) => (
+          <>
+            <SectionTitle title="Players in the last 24 hours" />
+            <PlayersChart overview={loaded} />
+            <SectionTitle title="Links" />
+            <LinkHealth links={loaded.links} now={Date.parse(loaded.now)} />
+          </>
+        )}
+      </QueryView>
+    </Page>
+  );
+}

@@ -1,0 +1,57 @@
+import type { CaseStatus, ReportCase } from '@rpg/contract/moderation';
+import { useLocalSearchParams } from 'expo-router';
+import { useState } from 'react';
+
+import { CaseCard } from '@/components/moderation/CaseCard';
+import { VerdictSheet } from '@/components/moderation/VerdictSheet';
+import { ListPage } from '@/components/ui/ListPage';
+import { SegmentedTabs } from '@/components/ui/SegmentedTabs';
+import { personIn } from '@/lib/admin/places';
+import { useOpenReportCount } from '@/lib/admin/use-open-reports';
+import { useCases } from '@/lib/moderation/queries';
+import { itemsOf } from '@/lib/query/options';
+
+const TABS = [
+  { value: 'open', label: 'Open' },
+  { value: 'closed', label: 'Closed' },
+] as const;
+
+const EMPTY = {
+  open: {
+    icon: 'checkmark-done-outline',
+    tone: 'success',
+    title: 'No open reports',
+    hint: 'New ones appear here as they arrive.',
+  },
+  closed: {
+    icon: 'archive-outline',
+    title: 'No closed reports',
+    hint: 'What you settle or dismiss is kept here.',
+  },
+} as const;
+
+export default function ReportsScreen() {
+  const about = personIn(useLocalSearchParams<{ about?: string; name?: string }>());
+  const [status, setStatus] = useState<CaseStatus>('open');
+  const [acting, setActing] = useState<ReportCase | null>(null);
+  const query = useCases(status, about?.id);
+  const open = useOpenReportCount();
+  return (
+    <>
+      <ListPage
+        title="Reports"
+        subtitle={about ? `About ${about.name}` : open > 0 ? `${open} waiting` : undefined}
+        back="/admin"
+        header={
+          <SegmentedTabs label="Reports" options={TABS} value={status} onChange={setStatus} />
+        }
+        query={query}
+        items={itemsOf(query.data)}
+        keyOf={({ id }) => id}
+        renderItem={(item) => <CaseCard reportCase={item} onAct={() => setActing(item)} />}
+        empty={EMPTY[status]}
+      />
+      {acting && <VerdictSheet reportCase={acting} onClose={() => setActing(null)} />}
+    </>
+  );
+}

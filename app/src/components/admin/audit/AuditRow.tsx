@@ -1,0 +1,41 @@
+import { AUDIT_TOPICS, type AuditEntry, type AuditTopic } from '@rpg/contract/audit';
+import { router } from 'expo-router';
+
+import { CardRow } from '@/components/ui/CardRow';
+import type { GlyphName } from '@/components/ui/Glyph';
+import { IconSquare } from '@/components/ui/IconSquare';
+import { auditSentence } from '@/lib/admin/audit-labels';
+import { memberLink } from '@/lib/admin/places';
+import { formatMoment } from '@/lib/format/time';
+
+const ICONS: Record<AuditTopic, GlyphName> = {
+  moderation: 'shield-outline',
+  reports: 'flag-outline',
+  views: 'eye-outline',
+  pushes: 'megaphone-outline',
+  exemptions: 'lock-open-outline',
+  feedback: 'bulb-outline',
+  erasures: 'trash-outline',
+};
+
+const topicOf = (action: string) =>
+  (Object.keys(AUDIT_TOPICS) as AuditTopic[]).find((topic) =>
+    AUDIT_TOPICS[topic].some((known) => known === action),
+  );
+
+export function AuditRow({ entry }: { entry: AuditEntry }) {
+  const { action, target, subject, detail, createdAt } = entry;
+  const topic = topicOf(action);
+  const tone = topic === 'moderation' ? 'warning' : topic === 'views' ? 'neutral' : 'accent';
+  return (
+    <CardRow
+      leading={<IconSquare icon={topic ? ICONS[topic] : 'receipt-outline'} tone={tone} />}
+      title={auditSentence(entry)}
+      titleLines={0}
+      subtitle={detail}
+      subtitleLines={0}
+      meta={[formatMoment(createdAt), subject?.replace(':', ' ')].filter(Boolean).join(' · ')}
+      onPress={target ? () => router.push(memberLink(target.id, 'record')) : undefined}
+    />
+  );
+}

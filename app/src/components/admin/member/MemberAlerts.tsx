@@ -1,0 +1,48 @@
+import type { MemberFile } from '@rpg/contract/admin';
+import type { Mute } from '@rpg/contract/moderation';
+
+import { Notice } from '@/components/ui/Notice';
+import { formatMoment } from '@/lib/format/time';
+import { useModerationRecord } from '@/lib/moderation/queries';
+import { liftMute, useDeed } from '@/lib/moderation/use-deed';
+
+const STATE_NOTES = {
+  deactivated: 'This account is no longer on the website, and cannot sign in.',
+  erased: 'This account was erased. Only its public writing remains.',
+};
+
+function MuteNotice({ mute }: { mute: Mute }) {
+  const { onPress } = useDeed(liftMute(mute));
+  return (
+    <Notice
+      tone="warning"
+      icon="volume-mute-outline"
+      title={`Muted until ${formatMoment(mute.until)}`}
+      message={mute.reason}
+      action={{ label: 'Unmute', onPress }}
+    />
+  );
+}
+
+/** What keeps the member from taking part, whichever tab is open. */
+export function MemberAlerts({ file: { user, state } }: { file: MemberFile }) {
+  const mute = useModerationRecord(user.id).data?.mutes.find(({ inForce }) => inForce);
+  return (
+    <>
+      {state !== 'active' && <Notice tone="neutral" message={STATE_NOTES[state]} />}
+      {user.banned && (
+        <Notice
+          tone="danger"
+          icon="ban-outline"
+          title={
+            user.banUntil
+              ? `Banned until ${formatMoment(user.banUntil)}`
+              : 'Banned with no end date'
+          }
+          message={`${user.banReason ?? 'No reason given'} · Bans are changed on the website.`}
+        />
+      )}
+      {mute && <MuteNotice mute={mute} />}
+    </>
+  );
+}

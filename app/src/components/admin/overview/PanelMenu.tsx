@@ -1,0 +1,37 @@
+import { type Href, router } from 'expo-router';
+
+import { CountPill } from '@/components/ui/CountPill';
+import { DetailRow } from '@/components/ui/DetailRow';
+import type { GlyphName } from '@/components/ui/Glyph';
+import { Panel } from '@/components/ui/Panel';
+
+export interface PanelEntry {
+  label: string;
+  icon: GlyphName;
+  href: Href;
+  hint?: string;
+  count?: number;
+}
+
+export const TOOLS: PanelEntry[] = [
+  { label: 'Send a push', icon: 'megaphone-outline', href: '/panel/push' },
+  { label: 'Push history', icon: 'paper-plane-outline', href: '/panel/pushes' },
+  { label: 'Gains and losses', icon: 'trending-up-outline', href: '/panel/movers' },
+  { label: 'Ad figures', icon: 'stats-chart-outline', href: '/panel/ads' },
+  { label: 'Audit log', icon: 'receipt-outline', href: '/panel/audit' },
+];
+
+export function PanelMenu({ entries }: { entries: PanelEntry[] }) {
+  return (
+    <Panel rows>
+      {entries.map(({ href, count = 0, ...row }) => (
+        <DetailRow
+          key={row.label}
+          {...row}
+          value={<CountPill count={count} />}
+          onPress={() => router.push(href)}
+        />
+      ))}
+    </Panel>
+  );
+}

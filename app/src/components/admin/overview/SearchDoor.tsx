@@ -1,0 +1,31 @@
+import { router } from 'expo-router';
+
+import { AppText } from '@/components/ui/AppText';
+import { Glyph } from '@/components/ui/Glyph';
+import { Touchable } from '@/components/ui/Touchable';
+import { themedStyles } from '@/theme/themed-styles';
+import { radius, space } from '@/theme/tokens';
+
+/** Looks like the search box that it opens. */
+export function SearchDoor() {
+  const styles = useStyles();
+  return (
+    <Touchable onPress={() => router.push('/panel/search')} style={styles.door}>
+      <Glyph name="search-outline" />
+      <AppText tone="muted" chrome>
+        Find a member or character
+      </AppText>
+    </Touchable>
+  );
+}
+
+const useStyles = themedStyles((palette) => ({
+  door: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.sm,
+    paddingHorizontal: space.lg,
+    borderRadius: radius.pill,
+    backgroundColor: palette.card,
+  },
+}));

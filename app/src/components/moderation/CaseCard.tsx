@@ -1,0 +1,101 @@
+import type { PublicWriting, ReportCase, SubjectKind } from '@rpg/contract/moderation';
+import { router } from 'expo-router';
+import { StyleSheet, View } from 'react-native';
+
+import { Wrap } from '@/components/admin/Wrap';
+import { AppText } from '@/components/ui/AppText';
+import { Badge } from '@/components/ui/Badge';
+import { CardRow } from '@/components/ui/CardRow';
+import { Initial } from '@/components/ui/Initial';
+import { Panel } from '@/components/ui/Panel';
+import { PillButton } from '@/components/ui/PillButton';
+import { memberLink } from '@/lib/admin/places';
+import { formatCount } from '@/lib/format/number';
+import { formatMoment } from '@/lib/format/time';
+import { HIDING_WORDS, SUBJECT_NOUNS } from '@/lib/moderation/labels';
+import { dismissCase, toggleHidden } from '@/lib/moderation/use-deed';
+import { space } from '@/theme/tokens';
+
+import { CaseEvidence } from './CaseEvidence';
+import { DeedButton } from './DeedButton';
+import { SanctionRow } from './SanctionRow';
+
+const PLACES: Record<SubjectKind, string> = {
+  chat: 'In the chatbox',
+  post: 'In the forum',
+  pm: 'In a private message',
+  member: 'Reported as a member',
+};
+
+function toggleLabel({ kind, hidden }: PublicWriting): string {
+  return `${HIDING_WORDS[kind][hidden ? 'restore' : 'hide']} ${SUBJECT_NOUNS[kind]}`;
+}
+
+interface CaseCardProps {
+  reportCase: ReportCase;
+  onAct: () => void;
+}
+
+export function CaseCard({ reportCase, onAct }: CaseCardProps) {
+  const { subject, author, writing, reporterCount, closed } = reportCase;
+  return (
+    <Panel rows label={`Report about ${author.name}`}>
+      <View>
+        <CardRow
+          plain
+          leading={<Initial name={author.name} size={40} />}
+          title={author.name}
+          meta={writing?.thread ? `In “${writing.thread.title}”` : PLACES[subject.kind]}
+          onPress={() => router.push(memberLink(author.id, 'activity'))}
+        />
+        <View style={styles.body}>
+          <Wrap>
+            <Badge
+              icon="flag-outline"
+              tone={closed ? 'neutral' : 'danger'}
+              label={formatCount(reporterCount, 'report')}
+            />
+            {writing?.hidden && (
+              <Badge
+                tone="neutral"
+                icon="eye-off-outline"
+                label={HIDING_WORDS[writing.kind].hidden}
+              />
+            )}
+            {author.mutedUntil && <Badge tone="warning" icon="volume-mute-outline" label="Muted" />}
+          </Wrap>
+          <CaseEvidence reportCase={reportCase} />
+          {!closed && (
+            <View style={styles.buttons}>
+              <DeedButton
+                variant="secondary"
+                label={writing?.hidden ? 'Close' : 'Dismiss'}
+                deed={dismissCase(reportCase)}
+                style={styles.button}
+              />
+              <PillButton label="Take action" onPress={onAct} style={styles.button} />
+            </View>
+          )}
+        </View>
+      </View>
+      {closed?.sweep && <SanctionRow sanction={closed.sweep} />}
+      {closed?.mute && <SanctionRow sanction={closed.mute} />}
+      {closed && (
+        <View style={styles.foot}>
+          <AppText variant="meta" tone="muted" style={styles.closer}>
+            {`Closed by ${closed.by.name}, ${formatMoment(closed.at)}`}
+          </AppText>
+          {writing && <DeedButton label={toggleLabel(writing)} deed={toggleHidden(writing)} />}
+        </View>
+      )}
+    </Panel>
+  );
+}
+
+const styles = StyleSheet.create({
+  body: { gap: space.md, paddingHorizontal: space.lg, paddingBottom: space.lg },
+  buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
+  button: { flexGrow: 1 },
+  foot: { minHeight: 48, flexDirection: 'row', alignItems: 'center', paddingHorizontal: space.lg },
+  closer: { flex: 1 },
+});

@@ -1,0 +1,26 @@
+import { Wrap } from '@/components/admin/Wrap';
+import { Chip } from '@/components/ui/Chip';
+import { SWEEP_CHOICES } from '@/lib/moderation/use-sanction-forms';
+
+interface SweepPeriodProps {
+  hours: number;
+  onChange: (hours: number) => void;
+}
+
+const periodLabel = (hours: number) =>
+  hours === 1 ? 'Last hour' : hours > 24 ? `Last ${hours / 24} days` : `Last ${hours} hours`;
+
+export function SweepPeriod({ hours, onChange }: SweepPeriodProps) {
+  return (
+    <Wrap label="Period">
+      {SWEEP_CHOICES.map((choice) => (
+        <Chip
+          key={choice}
+          label={periodLabel(choice)}
+          selected={choice === hours}
+          onPress={() => onChange(choice)}
+        />
+      ))}
+    </Wrap>
+  );
+}

@@ -1,0 +1,46 @@
+import { type Person, type PublicKind, SWEEP_LIMIT } from '@rpg/contract/moderation';
+
+import { AppText } from '@/components/ui/AppText';
+import { Notice } from '@/components/ui/Notice';
+import { PillButton } from '@/components/ui/PillButton';
+import { QueryView } from '@/components/ui/QueryView';
+import { Sheet } from '@/components/ui/Sheet';
+import { countOf, HIDING_WORDS, SUBJECT_NOUNS } from '@/lib/moderation/labels';
+import { useSweepForm } from '@/lib/moderation/use-sanction-forms';
+
+import { SweepPeriod } from './SweepPeriod';
+
+interface SweepSheetProps {
+  member: Person;
+  kind: PublicKind;
+  onClose: () => void;
+}
+
+export function SweepSheet({ member, kind, onClose }: SweepSheetProps) {
+  const { values, edit, preview, problem, sending, submit } = useSweepForm(
+    member.id,
+    kind,
+    onClose,
+  );
+  const { hide } = HIDING_WORDS[kind];
+  return (
+    <Sheet visible onClose={onClose} title={`${hide} recent ${SUBJECT_NOUNS[kind]}s`}>
+      <AppText variant="small" tone="muted">
+        {`What ${member.name} wrote in this period, up to ${SWEEP_LIMIT} at a time. You can undo it under Record.`}
+      </AppText>
+      <SweepPeriod hours={values.hours} onChange={(hours) => edit({ hours })} />
+      {problem && <Notice tone="danger" message={problem} />}
+      <QueryView query={preview} compact>
+        {({ count }) => (
+          <PillButton
+            variant="danger"
+            label={count === 0 ? 'Nothing in this period' : `${hide} ${countOf(count, kind)}`}
+            disabled={count === 0}
+            busy={sending}
+            onPress={submit}
+          />
+        )}
+      </QueryView>
+    </Sheet>
+  );
+}

@@ -1,0 +1,57 @@
+import type { PublicWriting } from '@rpg/contract/moderation';
+import { router } from 'expo-router';
+import { StyleSheet, View } from 'react-native';
+
+import { Wrap } from '@/components/admin/Wrap';
+import { AppText } from '@/components/ui/AppText';
+import { Badge } from '@/components/ui/Badge';
+import { Touchable } from '@/components/ui/Touchable';
+import { formatMoment } from '@/lib/format/time';
+import { postLink } from '@/lib/forum/places';
+import { HIDING_WORDS } from '@/lib/moderation/labels';
+import { toggleHidden } from '@/lib/moderation/use-deed';
+import { space } from '@/theme/tokens';
+
+import { DeedButton } from './DeedButton';
+import { Quote } from './Quote';
+
+export function WritingRow({ writing }: { writing: PublicWriting }) {
+  const { kind, id, text, hidden, thread, createdAt } = writing;
+  const words = HIDING_WORDS[kind];
+  return (
+    <View style={styles.row}>
+      {thread && (
+        <Touchable
+          role="link"
+          onPress={() => router.push(postLink({ id, threadId: thread.id }))}
+          style={styles.thread}
+        >
+          <AppText variant="small" tone="accent" bold numberOfLines={2}>
+            {thread.title}
+          </AppText>
+        </Touchable>
+      )}
+      <Quote text={text} />
+      <View style={styles.foot}>
+        <Wrap>
+          <AppText variant="meta" tone="muted">
+            {formatMoment(createdAt)}
+          </AppText>
+          {hidden && <Badge tone="neutral" icon="eye-off-outline" label={words.hidden} />}
+        </Wrap>
+        <DeedButton label={hidden ? words.restore : words.hide} deed={toggleHidden(writing)} />
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { paddingHorizontal: space.lg, paddingTop: space.md },
+  thread: { justifyContent: 'center', marginTop: -space.sm },
+  foot: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+  },
+});

@@ -1,0 +1,41 @@
+import type { AuditAction, AuditEntry, AuditTopic } from '@rpg/contract/audit';
+
+export const TOPIC_LABELS: Record<AuditTopic, string> = {
+  moderation: 'Moderation',
+  reports: 'Reports',
+  views: 'Views',
+  pushes: 'Pushes',
+  exemptions: 'Exemptions',
+  feedback: 'Feedback',
+  erasures: 'Erasures',
+};
+
+const DEEDS: Record<AuditAction, (whom: string) => string> = {
+  'chat.block': (whom) => `blocked a message by ${whom}`,
+  'chat.unblock': (whom) => `unblocked a message by ${whom}`,
+  'post.hide': (whom) => `hid a post by ${whom}`,
+  'post.restore': (whom) => `restored a post by ${whom}`,
+  'sweep.apply': (whom) => `removed what ${whom} recently wrote`,
+  'sweep.revoke': (whom) => `restored what ${whom} had written`,
+  'mute.apply': (whom) => `muted ${whom}`,
+  'mute.revoke': (whom) => `lifted the mute on ${whom}`,
+  'report.settle': (whom) => `acted on a report about ${whom}`,
+  'report.dismiss': (whom) => `closed a report about ${whom}`,
+  'member.view': (whom) => `opened the page of ${whom}`,
+  'character.view': (whom) => `opened a character of ${whom}`,
+  'push.send': (whom) => `sent a push to ${whom}`,
+  'exemption.grant': (whom) => `exempted ${whom} from the ad-block lock`,
+  'exemption.revoke': (whom) => `ended the exemption of ${whom}`,
+  'feedback.handle': (whom) => `handled feedback from ${whom}`,
+  'feedback.reopen': (whom) => `reopened feedback from ${whom}`,
+  'member.erase': () => 'erased an account',
+};
+
+/** A newer server may log actions that this build has no words for. */
+export function auditSentence({ actor, action, target }: AuditEntry): string {
+  const whom = target?.name ?? (action === 'push.send' ? 'everyone' : 'a member');
+  const deed = Object.hasOwn(DEEDS, action)
+    ? DEEDS[action as AuditAction](whom)
+    : `did ${action}${target ? ` to ${whom}` : ''}`;
+  return `${actor.name} ${deed}`;
+}

@@ -1,0 +1,130 @@
+import {
+  closeCase,
+  type MuteOrder,
+  muteMember,
+  type PublicKind,
+  type ReportCase,
+  sweepMember,
+  type SweepOrder,
+} from '@rpg/contract/moderation';
+import { TEXT_LIMITS, textProblem } from '@rpg/contract/text';
+import { useState } from 'react';
+
+import { request } from '../api/client';
+import { type Draft, useDraft } from '../drafts/use-draft';
+import { useSubmitDraft } from '../drafts/use-submit-draft';
+import { showToast } from '../toast';
+import { commonReason, countOf, HIDING_WORDS } from './labels';
+import { useSweepPreview } from './queries';
+import { refreshModeration } from './refresh';
+
+export const MUTE_CHOICES = [60, 24 * 60, 7 * 24 * 60, 30 * 24 * 60];
+export const SWEEP_CHOICES = [1, 24, 7 * 24];
+
+const USUAL_MUTE_MINUTES = 24 * 60;
+const USUAL_SWEEP_HOURS = 24;
+
+/** The count can move without an edit, and another count is another order. */
+const keyWith = (clientKey: string, order: SweepOrder | null | undefined) =>
+  order ? `${clientKey}:${order.fromId}-${order.throughId}` : clientKey;
+
+const IN_MEMORY = { memoryOnly: true };
+
+interface Sending<Values> {
+  /** Resolves with what to tell the admin. */
+  send: (values: Values & { clientKey: string }) => Promise<string>;
+  onDone: () => void;
+  /** The mute's reason, where the form gives one. */
+  reason?: string;
+}
+
+function useSending<Values extends object>(
+  draft: Draft<Values>,
+  { send, onDone, reason }: Sending<Values>,
+) {
+  const [tried, setTried] = useState(false);
+  const { submit, sending, problem } = useSubmitDraft(draft, {
+    async send(values) {
+      const outcome = await send(values).finally(() => void refreshModeration());
+      showToast(outcome, { tone: 'success' });
+    },
+    onSent: onDone,
+    inline: ['invalid', 'conflict', 'not_found'],
+  });
+  const reasonError = reason === undefined ? null : textProblem(reason, TEXT_LIMITS.reason);
+  return {
+    values: draft.values,
+    edit: draft.edit,
+    sending,
+    problem,
+    reasonError: tried ? reasonError : null,
+    submit() {
+      setTried(true);
+      if (!reasonError) void submit();
+    },
+  };
+}
+
+export function useMuteForm(id: string, onDone: () => void) {
+  const draft = useDraft<MuteOrder>(
+    `mute:${id}`,
+    { minutes: USUAL_MUTE_MINUTES, reason: '' },
+    IN_MEMORY,
+  );
+  return useSending(draft, {
+    send: (body) => request(muteMember, { params: { id }, body }).then(() => 'Muted.'),
+    onDone,
+    reason: draft.values.reason,
+  });
+}
+
+export function useSweepForm(id: string, kind: PublicKind, onDone: () => void) {
+  const draft = useDraft(`sweep:${kind}:${id}`, { hours: USUAL_SWEEP_HOURS }, IN_MEMORY);
+  const preview = useSweepPreview(id, kind, draft.values.hours);
+  const order = preview.data?.order;
+  const form = useSending(draft, {
+    async send({ clientKey }) {
+      if (!order) return 'Nothing was left to remove.';
+      const body = { ...order, clientKey: keyWith(clientKey, order) };
+      const { count } = await request(sweepMember, { params: { id }, body });
+      return `${HIDING_WORDS[kind].hidden}: ${countOf(count, kind)}.`;
+    },
+    onDone,
+  });
+  return { ...form, preview };
+}
+
+/** Starts from what most reports call for. Only a sweep, which takes unseen text, is opt-in. */
+export function useVerdictForm({ id, author, writing, reports }: ReportCase, onDone: () => void) {
+  const draft = useDraft(
+    `verdict:${id}`,
+    {
+      hide: true,
+      sweep: false,
+      hours: USUAL_SWEEP_HOURS,
+      mute: author.mutedUntil === null,
+      minutes: USUAL_MUTE_MINUTES,
+      reason: commonReason(reports),
+    },
+    IN_MEMORY,
+  );
+  const { values } = draft;
+  const kind = writing?.kind ?? 'chat';
+  const preview = useSweepPreview(author.id, kind, values.hours);
+  const hide = values.hide && writing?.hidden === false;
+  const sweep = (values.sweep && preview.data?.order) || undefined;
+  const mutes = values.mute && author.canBeMuted;
+
+  const form = useSending(draft, {
+    async send({ minutes, reason, clientKey }) {
+      const mute = mutes ? { minutes, reason } : undefined;
+      const body = { hide, sweep, mute, clientKey: keyWith(clientKey, sweep) };
+      await request(closeCase, { params: { id }, body });
+      return 'Done. You can undo it under Closed.';
+    },
+    onDone,
+    reason: mutes ? values.reason : undefined,
+  });
+  const counting = values.sweep && !preview.data;
+  return { ...form, kind, preview, ready: !counting && (hide || mutes || sweep !== undefined) };
+}

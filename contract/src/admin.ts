@@ -1,0 +1,76 @@
+import { z } from 'zod';
+
+import { httpCall } from './call';
+import { characterSchema } from './characters';
+import { externalParams, timeSchema } from './shapes';
+import { playerSampleSchema } from './status';
+import { userSchema } from './user';
+
+const linkSchema = z.object({
+  name: z.enum(['accounts', 'characters', 'game', 'radio', 'live', 'ads']),
+  /** `unused` until the link is first tried. */
+  state: z.enum(['working', 'failing', 'unused']),
+  lastSuccessAt: timeSchema.nullable(),
+  lastErrorAt: timeSchema.nullable(),
+  lastError: z.string().nullable(),
+});
+
+export type LinkReport = z.infer<typeof linkSchema>;
+
+const overviewSchema = z.object({
+  now: timeSchema,
+  online: z.number(),
+  openReports: z.number(),
+  newFeedback: z.number(),
+  /** In the last 24 hours. */
+  recentCrashes: z.number(),
+  adLocked: z.number(),
+  muted: z.number(),
+  /** The last 24 hours, oldest first. */
+  players: z.array(playerSampleSchema),
+  links: z.array(linkSchema),
+});
+
+export type Overview = z.infer<typeof overviewSchema>;
+
+export const readOverview = httpCall({
+  summary: 'What needs attention, the players of the last 24 hours and the health of each link',
+  method: 'GET',
+  path: '/admin/overview',
+  access: 'admin',
+  answer: overviewSchema,
+});
+
+const observedBanSchema = z.object({
+  id: z.string(),
+  reason: z.string().nullable(),
+  until: timeSchema.nullable(),
+  /** When this server first saw it, which may be after the website issued it. */
+  seenAt: timeSchema,
+  /** `lifted` also covers a ban whose terms were changed. */
+  state: z.enum(['inForce', 'expired', 'lifted']),
+  liftedAt: timeSchema.nullable(),
+});
+
+export type ObservedBan = z.infer<typeof observedBanSchema>;
+
+const memberFileSchema = z.object({
+  user: userSchema,
+  state: z.enum(['active', 'deactivated', 'erased']),
+  online: z.boolean(),
+  formerNames: z.array(z.string()),
+  characters: z.array(characterSchema),
+  /** Newest first. */
+  bans: z.array(observedBanSchema),
+});
+
+export type MemberFile = z.infer<typeof memberFileSchema>;
+
+export const readMemberFile = httpCall({
+  summary: "A member's user data, characters and bans. Each reading is entered in the audit log",
+  method: 'GET',
+  path: '/admin/users/:id',
+  access: 'admin',
+  params: externalParams,
+  answer: memberFileSchema,
+});

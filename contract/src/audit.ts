@@ -1,0 +1,58 @@
+import { z } from 'zod';
+
+import { httpCall } from './call';
+import { personSchema } from './moderation';
+import { externalIdSchema, listOf, pageQuery, timeSchema } from './shapes';
+
+/** Every action that the log records, under the topic by which it is filtered. */
+export const AUDIT_TOPICS = {
+  moderation: [
+    'chat.block',
+    'chat.unblock',
+    'post.hide',
+    'post.restore',
+    'sweep.apply',
+    'sweep.revoke',
+    'mute.apply',
+    'mute.revoke',
+  ],
+  reports: ['report.settle', 'report.dismiss'],
+  views: ['member.view', 'character.view'],
+  pushes: ['push.send'],
+  exemptions: ['exemption.grant', 'exemption.revoke'],
+  feedback: ['feedback.handle', 'feedback.reopen'],
+  erasures: ['member.erase'],
+} as const;
+
+export type AuditTopic = keyof typeof AUDIT_TOPICS;
+export type AuditAction = (typeof AUDIT_TOPICS)[AuditTopic][number];
+
+const auditEntrySchema = z.object({
+  id: z.string(),
+  createdAt: timeSchema,
+  actor: personSchema,
+  action: z.string(),
+  target: personSchema.nullable(),
+  /** Such as `chat:12`. */
+  subject: z.string().nullable(),
+  detail: z.string().nullable(),
+});
+
+export type AuditEntry = z.infer<typeof auditEntrySchema>;
+
+const auditFilterSchema = z.object({
+  topic: z.enum(Object.keys(AUDIT_TOPICS) as [AuditTopic, ...AuditTopic[]]).optional(),
+  actorId: externalIdSchema.optional(),
+  targetId: externalIdSchema.optional(),
+});
+
+export type AuditFilter = z.infer<typeof auditFilterSchema>;
+
+export const listAudit = httpCall({
+  summary: 'Who did what to whom and when, newest first',
+  method: 'GET',
+  path: '/admin/audit',
+  access: 'admin',
+  query: pageQuery.extend(auditFilterSchema.shape),
+  answer: listOf(auditEntrySchema),
+});
