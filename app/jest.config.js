@@ -17,6 +17,7 @@ module.exports = {
     // Its Node build, so that screens talk to a real server.
     '^axios$': join(dirname(require.resolve('axios/package.json')), 'dist/node/axios.cjs'),
   },
+  transform: { '\\.mjs$': preset.transform['\\.[jt]sx?$'] },
   transformIgnorePatterns: preset.transformIgnorePatterns.map((pattern) =>
     pattern.replace('(?!(', `(?!(${ALSO_TRANSFORMED}|`),
   ),

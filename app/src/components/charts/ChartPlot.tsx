@@ -1,11 +1,11 @@
 import { useId } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import Svg, { Circle, Defs, Line, LinearGradient, Path, Stop } from 'react-native-svg';
 
 import { timeLabel, valueLabels } from '@/lib/charts/axis';
 import type { ChartGeometry, PlacedPoint } from '@/lib/charts/geometry';
-import { themedStyles, usePalette } from '@/theme/themed-styles';
-import { radius, space } from '@/theme/tokens';
+import { usePalette } from '@/theme/themed-styles';
+import { space } from '@/theme/tokens';
 
 import { AppText } from '../ui/AppText';
 
@@ -24,7 +24,6 @@ interface ChartPlotProps {
 
 /** It takes no touches, so that their positions are always measured from its parent. */
 export function ChartPlot({ geometry, marked, width, height, span, suffix }: ChartPlotProps) {
-  const styles = useStyles();
   const { accent, border, card, muted } = usePalette();
   const fade = `fade${useId().replace(/\W/g, '')}`;
   const { valueTicks, timeTicks } = geometry;
@@ -83,14 +82,8 @@ export function ChartPlot({ geometry, marked, width, height, span, suffix }: Cha
   );
 }
 
-const useStyles = themedStyles((palette) => ({
+const styles = StyleSheet.create({
   plot: { marginTop: HEADROOM, pointerEvents: 'none', userSelect: 'none' },
-  value: {
-    position: 'absolute',
-    left: 0,
-    paddingRight: space.xxs,
-    borderRadius: radius.sm,
-    backgroundColor: palette.card,
-  },
+  value: { position: 'absolute', left: 0 },
   time: { position: 'absolute', bottom: 0, width: TIME_LABEL_WIDTH },
-}));
+});

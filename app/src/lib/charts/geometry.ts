@@ -37,7 +37,10 @@ export interface ChartGeometry {
 
 /** Room for the stroke and the marker at the plot's edges. */
 export const PLOT_INSET = 6;
+/** Room for the value labels, left of the line. */
+export const VALUE_GUTTER = 40;
 const TICKS = 3;
+const TIME_TICK_GAP = 56;
 
 function valueDomain(values: number[], fromZero = false): [number, number] {
   if (values.length === 0) return [0, 1];
@@ -53,7 +56,7 @@ export function chartGeometry(points: ChartPoint[], frame: ChartFrame): ChartGeo
   const known = points.filter((point): point is PlacedPoint => point.value !== null);
   const { unitSize = 1 } = frame;
   const floor = frame.height - PLOT_INSET;
-  const x = scaleTime([frame.from, frame.to], [PLOT_INSET, frame.width - PLOT_INSET]);
+  const x = scaleTime([frame.from, frame.to], [VALUE_GUTTER, frame.width - PLOT_INSET]);
   const y = scaleLinear(
     valueDomain(
       known.map(({ value }) => value / unitSize),
@@ -75,7 +78,11 @@ export function chartGeometry(points: ChartPoint[], frame: ChartFrame): ChartGeo
       .ticks(TICKS)
       .filter(Number.isInteger)
       .map((value) => ({ value, y: y(value) })),
-    timeTicks: x.ticks(TICKS).map((date) => ({ at: date.getTime(), x: x(date) })),
+    // At a month's end two ticks can fall a single day apart.
+    timeTicks: x
+      .ticks(TICKS)
+      .map((date) => ({ at: date.getTime(), x: x(date) }))
+      .filter((tick, index, all) => (all[index + 1]?.x ?? Infinity) - tick.x >= TIME_TICK_GAP),
   };
 }
 

@@ -3,13 +3,13 @@ import fc from 'fast-check';
 import { describeChart } from '../describe';
 import { chartGeometry, heldAcross, nearestPoint, PLOT_INSET } from '../geometry';
 
-const frame = { from: 0, to: 100, width: 112, height: 112, curve: 'step' } as const;
+const frame = { from: 0, to: 100, width: 146, height: 112, curve: 'step' } as const;
 const series = (...pairs) => pairs.map(([at, value]) => ({ at, value }));
 
 describe('chart geometry', () => {
   it('holds a value until the next point when drawing steps', () => {
     const { line } = chartGeometry(series([0, 0], [50, 100], [100, 100]), frame);
-    expect(line).toBe('M6,106L56,106L56,6L106,6L106,6');
+    expect(line).toBe('M40,106L90,106L90,6L140,6L140,6');
   });
 
   it('leaves a gap where a value is unknown', () => {
@@ -40,7 +40,7 @@ describe('chart geometry', () => {
 
   it('reads out the point nearest to a touch, also beyond the edges', () => {
     const { placed } = chartGeometry(series([0, 1], [50, 2], [100, 3]), frame);
-    expect([-40, 60, 500].map((x) => nearestPoint(placed, x).value)).toEqual([1, 2, 3]);
+    expect([-40, 95, 500].map((x) => nearestPoint(placed, x).value)).toEqual([1, 2, 3]);
     expect(nearestPoint([], 10)).toBeUndefined();
   });
 });

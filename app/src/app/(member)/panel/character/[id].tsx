@@ -19,7 +19,9 @@ export default function CharacterDossierRoute() {
         {(dossier) => (
           <CharacterView
             story={dossier}
-            onOpenOwner={({ id }) => router.push({ pathname: '/panel/member/[id]', params: { id } })}
+            onOpenOwner={({ id }) =>
+              router.push({ pathname: '/panel/member/[id]', params: { id } })
+            }
           />
         )}
       </QueryView>
