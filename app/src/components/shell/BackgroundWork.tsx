@@ -1,5 +1,6 @@
 import { useEffect } from 'react';
 
+import { AdCheck } from '@/components/ads/AdCheck';
 import { useAdminSync } from '@/lib/admin/use-admin-sync';
 import { useForumSync } from '@/lib/forum/use-forum-sync';
 import { useNotificationDelivery } from '@/lib/notifications/use-notification-delivery';
@@ -17,5 +18,5 @@ export function BackgroundWork() {
   useAdminSync();
   useNotificationDelivery();
   useEffect(keepConnected, []);
-  return null;
+  return <AdCheck />;
 }

@@ -1,5 +1,4 @@
-import { AD_LOCK_NOTE } from '@rpg/contract/refusal';
-
+import { AdLockNote } from '@/components/ads/AdLockNote';
 import { Notice } from '@/components/ui/Notice';
 import { formatMoment } from '@/lib/format/time';
 import { useWriteLock } from '@/lib/writing/use-write-lock';
@@ -12,5 +11,5 @@ export function WriteLockNote() {
     const title = `You are muted until ${formatMoment(lock.until)}.`;
     return <Notice tone="warning" icon="mic-off-outline" title={title} message={lock.reason} />;
   }
-  return <Notice tone="warning" icon="lock-closed-outline" message={AD_LOCK_NOTE} />;
+  return <AdLockNote />;
 }

@@ -20,10 +20,9 @@ export interface SlotLink {
   pause(ms: number): Promise<void>;
 }
 
-export type Finding =
-  | { verdict: 'loaded'; ad: Ad; uri: string }
-  | { verdict: 'blocked' }
-  | { verdict: 'inconclusive'; noAd: boolean };
+export type ShownAd = { verdict: 'loaded'; ad: Ad; uri: string };
+
+export type Finding = ShownAd | { verdict: 'blocked' } | { verdict: 'inconclusive'; noAd: boolean };
 
 interface CheckOptions {
   /** A single attempt, which can lift a lock and never sets one. */

@@ -1,6 +1,7 @@
 import NetInfo from '@react-native-community/netinfo';
 
 import { serverUrl } from '../api/build-settings';
+import { networkIdentity } from './identity';
 
 /** Reports whether the phone has a network, and again whenever the server comes into reach. */
 export function watchNetwork(report: (online: boolean, serverInReach: boolean) => void) {
@@ -13,7 +14,9 @@ export function watchNetwork(report: (online: boolean, serverInReach: boolean) =
     reachabilityLongTimeout: 5 * 60_000,
     useNativeReachability: false,
   });
-  return NetInfo.addEventListener(({ isConnected, isInternetReachable }) =>
-    report(isConnected !== false, isInternetReachable === true),
-  );
+  return NetInfo.addEventListener(({ type, details, isConnected, isInternetReachable }) => {
+    report(isConnected !== false, isInternetReachable === true);
+    const address = details && 'ipAddress' in details ? details.ipAddress : '';
+    networkIdentity.set(`${isConnected} ${type} ${address}`);
+  });
 }

@@ -1,0 +1,86 @@
+import { router } from 'expo-router';
+import { Platform, StyleSheet, View } from 'react-native';
+
+import { AppText } from '@/components/ui/AppText';
+import type { GlyphName } from '@/components/ui/Glyph';
+import { IconSquare } from '@/components/ui/IconSquare';
+import { Notice } from '@/components/ui/Notice';
+import { PillButton } from '@/components/ui/PillButton';
+import { Sheet } from '@/components/ui/Sheet';
+import { useCheckAgain } from '@/lib/ads/use-check-again';
+import { useMe } from '@/lib/session/use-me';
+import { space } from '@/theme/tokens';
+
+interface AdLockSheetProps {
+  visible: boolean;
+  onClose: () => void;
+}
+
+const CAUSES: { icon: GlyphName; title: string; advice: string }[] = [
+  {
+    icon: 'extension-puzzle-outline',
+    title: 'A browser extension or blocker app',
+    advice: 'Pause it for this community, on each of your devices.',
+  },
+  {
+    icon: 'globe-outline',
+    title: 'Private DNS',
+    advice: Platform.select({
+      android: 'In Settings, under Network, set Private DNS to Automatic.',
+      ios: 'In Settings, under General, VPN & Device Management, set DNS to Automatic.',
+      default: 'Turn off filtering DNS in your browser, system or router.',
+    }),
+  },
+  { icon: 'shield-outline', title: 'A VPN', advice: 'Turn off its ad filter, or disconnect it.' },
+  {
+    icon: 'business-outline',
+    title: 'A school or work network',
+    advice: 'Try mobile data, or ask the admins for an exemption.',
+  },
+];
+
+function Explanation({ onClose }: Pick<AdLockSheetProps, 'onClose'>) {
+  const { adLocked } = useMe();
+  const { check, checking, problem } = useCheckAgain(onClose);
+  const contact = () => {
+    onClose();
+    router.navigate('/contact');
+  };
+  return (
+    <>
+      <AppText variant="small" tone="muted">
+        Ads pay for this community, and something stopped ours from loading.
+        {adLocked && ' You can still read everything, and your drafts are kept.'} The likely causes:
+      </AppText>
+      {CAUSES.map(({ icon, title, advice }) => (
+        <View key={title} style={styles.cause}>
+          <IconSquare icon={icon} />
+          <View style={styles.words}>
+            <AppText variant="small" bold>
+              {title}
+            </AppText>
+            <AppText variant="small" tone="muted">
+              {advice}
+            </AppText>
+          </View>
+        </View>
+      ))}
+      {problem && <Notice tone="warning" message={problem} />}
+      <PillButton label="Check again" icon="refresh-outline" busy={checking} onPress={check} />
+      <PillButton label="Contact the admins" variant="quiet" onPress={contact} />
+    </>
+  );
+}
+
+export function AdLockSheet({ visible, onClose }: AdLockSheetProps) {
+  return (
+    <Sheet visible={visible} onClose={onClose} title="An ad blocker was detected">
+      <Explanation onClose={onClose} />
+    </Sheet>
+  );
+}
+
+const styles = StyleSheet.create({
+  cause: { flexDirection: 'row', alignItems: 'center', gap: space.md },
+  words: { flex: 1 },
+});

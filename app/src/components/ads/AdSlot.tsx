@@ -1,0 +1,75 @@
+import { BANNER } from '@rpg/contract/ads';
+import { Image } from 'expo-image';
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { AppText } from '@/components/ui/AppText';
+import { Touchable } from '@/components/ui/Touchable';
+import { openAd } from '@/lib/ads/slot';
+import { useSlot } from '@/lib/ads/use-slot';
+import { themedStyles } from '@/theme/themed-styles';
+import { radius, space } from '@/theme/tokens';
+
+import { AdLockSheet } from './AdLockSheet';
+
+/** Keeps one size whether the ad is loading, shown, blocked or out of reach. */
+export function AdSlot() {
+  const styles = useStyles();
+  const { finding, hasRoom } = useSlot();
+  const [explaining, setExplaining] = useState(false);
+  if (!hasRoom) return null;
+
+  return (
+    <View style={styles.slot}>
+      <AppText variant="tiny" tone="muted" chrome>
+        Ad · supports the community
+      </AppText>
+      <View testID="banner-frame" style={styles.frame}>
+        {finding?.verdict === 'loaded' && (
+          <Touchable
+            role="link"
+            aria-label={`Ad: ${finding.ad.alt}`}
+            onPress={() => openAd(finding.ad)}
+            style={styles.fill}
+          >
+            <Image
+              source={{ uri: finding.uri }}
+              accessibilityLabel=""
+              contentFit="contain"
+              cachePolicy="memory"
+              loading="eager"
+              style={StyleSheet.absoluteFill}
+            />
+          </Touchable>
+        )}
+        {finding?.verdict === 'blocked' && (
+          <Touchable onPress={() => setExplaining(true)} style={styles.fill}>
+            <AppText variant="small" tone="accent" chrome numberOfLines={1}>
+              The ad was blocked. See why
+            </AppText>
+          </Touchable>
+        )}
+        {finding?.verdict === 'inconclusive' && (
+          <View style={styles.fill}>
+            <AppText variant="small" tone="muted" chrome numberOfLines={1}>
+              No ad right now
+            </AppText>
+          </View>
+        )}
+      </View>
+      <AdLockSheet visible={explaining} onClose={() => setExplaining(false)} />
+    </View>
+  );
+}
+
+const useStyles = themedStyles((palette) => ({
+  slot: { gap: space.xs },
+  frame: {
+    width: '100%',
+    aspectRatio: BANNER.width / BANNER.height,
+    overflow: 'hidden',
+    borderRadius: radius.md,
+    backgroundColor: palette.card,
+  },
+  fill: { ...StyleSheet.absoluteFill, alignItems: 'center', justifyContent: 'center' },
+}));

@@ -1,0 +1,43 @@
+import { MAX_EXEMPTION_DAYS } from '@rpg/contract/ads';
+import { TEXT_LIMITS } from '@rpg/contract/text';
+
+import { Wrap } from '@/components/admin/Wrap';
+import { AppText } from '@/components/ui/AppText';
+import { Chip } from '@/components/ui/Chip';
+import { Field } from '@/components/ui/Field';
+import { PillButton } from '@/components/ui/PillButton';
+import { Sheet } from '@/components/ui/Sheet';
+import { useExemptionForm } from '@/lib/ads/use-lock-admin';
+import { formatCount } from '@/lib/format/number';
+
+const LENGTHS = [1, 7, 30, 90, MAX_EXEMPTION_DAYS];
+
+export function ExemptionSheet({ userId, onClose }: { userId: string; onClose: () => void }) {
+  const { draft, send, sending, error } = useExemptionForm(userId, onClose);
+  return (
+    <Sheet visible onClose={onClose} title="Exempt from the lock">
+      <AppText variant="small" tone="muted">
+        The member can write even while the ad is blocked. Only admins see the reason.
+      </AppText>
+      <Wrap label="Length">
+        {LENGTHS.map((days) => (
+          <Chip
+            key={days}
+            label={formatCount(days, 'day')}
+            selected={days === draft.values.days}
+            onPress={() => draft.edit({ days })}
+          />
+        ))}
+      </Wrap>
+      <Field
+        label="Reason"
+        value={draft.values.reason}
+        onChangeText={(reason) => draft.edit({ reason })}
+        limit={TEXT_LIMITS.reason}
+        error={error}
+        multiline
+      />
+      <PillButton label="Grant exemption" busy={sending} onPress={send} />
+    </Sheet>
+  );
+}

@@ -1,0 +1,28 @@
+import { focusManager } from '@tanstack/react-query';
+import { useEffect } from 'react';
+
+import { networkIdentity } from '../network/identity';
+import { callOffCheck, checkSlot, forgetSlot, retryIfUnsettled } from './slot';
+
+const RETRY_INTERVAL_MS = 60_000;
+
+/** Checks after sign-in, on return to the foreground and on a change of network. */
+export function useAdCheck(): void {
+  useEffect(() => {
+    // In the background the system may cut connections, which would pass for evidence.
+    const restart = () => (focusManager.isFocused() ? void checkSlot() : callOffCheck());
+    const stopFocus = focusManager.subscribe(restart);
+    const stopNetwork = networkIdentity.subscribe(restart);
+    const timer = setInterval(
+      () => focusManager.isFocused() && retryIfUnsettled(),
+      RETRY_INTERVAL_MS,
+    );
+    restart();
+    return () => {
+      stopFocus();
+      stopNetwork();
+      clearInterval(timer);
+      forgetSlot();
+    };
+  }, []);
+}

@@ -1,0 +1,72 @@
+import {
+  type FigurePeriod,
+  grantExemption,
+  listLockEvents,
+  type MemberLock,
+  readAdFigures,
+  readMemberLock,
+  revokeExemption,
+} from '@rpg/contract/ads';
+import { TEXT_LIMITS, textProblem } from '@rpg/contract/text';
+import { keepPreviousData, useInfiniteQuery, useMutation, useQuery } from '@tanstack/react-query';
+import { useState } from 'react';
+
+import { request } from '../api/client';
+import { toastFailure } from '../api/toast-failure';
+import { useDraft } from '../drafts/use-draft';
+import { useSubmitDraft } from '../drafts/use-submit-draft';
+import { callKey, callQuery, pagedQuery } from '../query/options';
+import { queryClient } from '../query/query-client';
+import { showToast } from '../toast';
+
+const lockQuery = (id: string) => callQuery(readMemberLock, { params: { id } });
+
+export const useAdFigures = (days: FigurePeriod) =>
+  useQuery({
+    ...callQuery(readAdFigures, { query: { days } }),
+    staleTime: 0,
+    placeholderData: keepPreviousData,
+  });
+
+export const useMemberLock = (id: string) => useQuery({ ...lockQuery(id), staleTime: 0 });
+
+export const useLockHistory = (id: string) =>
+  useInfiniteQuery({ ...pagedQuery(listLockEvents, { params: { id } }), staleTime: 0 });
+
+function accept(id: string, lock: MemberLock, message: string): void {
+  queryClient.setQueryData(lockQuery(id).queryKey, lock);
+  void queryClient.invalidateQueries({ queryKey: callKey(listLockEvents) });
+  showToast(message, { tone: 'success' });
+}
+
+const BLANK = { days: 30, reason: '' };
+
+export function useExemptionForm(id: string, onGranted: () => void) {
+  const draft = useDraft(`exemption:${id}`, BLANK, { memoryOnly: true });
+  const [tried, setTried] = useState(false);
+  const { submit, sending, problem } = useSubmitDraft(draft, {
+    send: async (body) =>
+      accept(id, await request(grantExemption, { params: { id }, body }), 'Exemption granted.'),
+    onSent: onGranted,
+    inline: ['invalid', 'not_found'],
+  });
+  const reasonError = textProblem(draft.values.reason, TEXT_LIMITS.reason);
+  return {
+    draft,
+    sending,
+    error: (tried ? reasonError : null) ?? problem,
+    send() {
+      setTried(true);
+      if (!reasonError) void submit();
+    },
+  };
+}
+
+export function useRevokeExemption(id: string) {
+  const { mutate, isPending } = useMutation({
+    mutationFn: () => request(revokeExemption, { params: { id } }),
+    onSuccess: (lock) => accept(id, lock, 'Exemption revoked.'),
+  });
+  const revoke = (): void => mutate(undefined, { onError: (error) => toastFailure(error, revoke) });
+  return { revoke, revoking: isPending };
+}
