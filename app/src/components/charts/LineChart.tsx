@@ -22,13 +22,14 @@ interface LineChartProps {
   curve?: 'step' | 'linear';
   fromZero?: boolean;
   formatValue?: (value: number) => string;
+  formatAt?: (at: number) => string;
   /** How many of the values make one unit of the axis, and that unit's suffix. */
   axisUnit?: { size: number; suffix: string };
 }
 
 export function LineChart(props: LineChartProps) {
   const { label, points, from, to, curve = 'linear', fromZero, axisUnit } = props;
-  const { formatValue = formatNumber } = props;
+  const { formatValue = formatNumber, formatAt = (at) => formatMoment(at, to) } = props;
   const [width, setWidth] = useState(0);
   const [touchedX, setTouchedX] = useState(Infinity);
   const unitSize = axisUnit?.size;
@@ -47,7 +48,7 @@ export function LineChart(props: LineChartProps) {
       <View testID="chart-readout" style={styles.readout}>
         <AppText variant="title">{formatValue(shown.value)}</AppText>
         <AppText variant="meta" tone="muted">
-          {formatMoment(shown.at, to)}
+          {formatAt(shown.at)}
         </AppText>
       </View>
       <View

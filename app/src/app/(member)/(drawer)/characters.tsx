@@ -1,5 +1,6 @@
 import { router } from 'expo-router';
 
+import { AdSlot } from '@/components/ads/AdSlot';
 import { CharacterList } from '@/components/characters/CharacterList';
 import { Page } from '@/components/ui/Page';
 import { QueryView } from '@/components/ui/QueryView';
@@ -26,6 +27,7 @@ export default function CharactersRoute() {
           />
         )}
       </QueryView>
+      <AdSlot />
     </Page>
   );
 }
