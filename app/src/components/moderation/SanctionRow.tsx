@@ -1,4 +1,5 @@
-import type { Mute, Sweep } from '@rpg/contract/moderation';
+import { type Mute, muteLength, type Sweep } from '@rpg/contract/moderation';
+import { differenceInMinutes } from 'date-fns/differenceInMinutes';
 
 import { CardRow } from '@/components/ui/CardRow';
 import { IconSquare } from '@/components/ui/IconSquare';
@@ -15,12 +16,12 @@ function history({ by, createdAt, revoked }: Mute | Sweep): string {
 
 export function SanctionRow({ sanction }: { sanction: Mute | Sweep }) {
   if ('until' in sanction) {
-    const { inForce, until, reason } = sanction;
+    const { inForce, until, reason, createdAt } = sanction;
     return (
       <CardRow
         plain
         leading={<IconSquare icon="volume-mute-outline" tone={inForce ? 'warning' : 'neutral'} />}
-        title={`${inForce ? 'Muted' : 'Was muted'} until ${formatMoment(until)}`}
+        title={`${inForce ? 'Muted' : 'Was muted'} for ${muteLength(differenceInMinutes(until, createdAt))}`}
         subtitle={reason}
         subtitleLines={0}
         meta={history(sanction)}

@@ -6,8 +6,8 @@ export const FILTER_LABELS: Record<MemberFilter, string> = {
   online: 'Online',
   banned: 'Banned',
   muted: 'Muted',
-  adLocked: 'Ad-locked',
   admins: 'Admins',
+  adLocked: 'Ad-locked',
 };
 
 export function matchLine({ match }: MemberHit): string | null {

@@ -34,7 +34,7 @@ export function AuditRow({ entry }: { entry: AuditEntry }) {
       titleLines={0}
       subtitle={detail}
       subtitleLines={0}
-      meta={[formatMoment(createdAt), subject?.replace(':', ' ')].filter(Boolean).join(' · ')}
+      meta={[formatMoment(createdAt), subject?.replace(':', ' #')].filter(Boolean).join(' · ')}
       onPress={target ? () => router.push(memberLink(target.id, 'record')) : undefined}
     />
   );

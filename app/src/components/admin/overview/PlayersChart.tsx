@@ -7,30 +7,30 @@ import { EmptyState } from '@/components/ui/EmptyState';
 import { Panel } from '@/components/ui/Panel';
 
 export function PlayersChart({ overview: { players, now } }: { overview: Overview }) {
-  // Nobody plays while the server is down.
   const points = useMemo(
-    () => players.map((sample) => ({ at: Date.parse(sample.at), value: sample.players ?? 0 })),
+    () => players.map((sample) => ({ at: Date.parse(sample.at), value: sample.players })),
     [players],
   );
   const to = Date.parse(now);
+  if (points.length === 0) {
+    return (
+      <EmptyState
+        compact
+        icon="pulse-outline"
+        title="No player counts yet"
+        hint="They are recorded once the game server answers."
+      />
+    );
+  }
   return (
     <Panel>
-      {points.length > 0 ? (
-        <LineChart
-          label="Players over 24 hours"
-          points={points}
-          from={to - WINDOW_MS.day}
-          to={to}
-          fromZero
-        />
-      ) : (
-        <EmptyState
-          compact
-          icon="pulse-outline"
-          title="No player counts yet"
-          hint="They are recorded once the game server answers."
-        />
-      )}
+      <LineChart
+        label="Players over 24 hours"
+        points={points}
+        from={to - WINDOW_MS.day}
+        to={to}
+        fromZero
+      />
     </Panel>
   );
 }
