@@ -5,7 +5,7 @@ import { unserialize } from 'php-serialize';
 import { z } from 'zod';
 
 import { hexDigest, isHex, sameHex, type BytesCheck } from './digests';
-import { argon2Check, bcryptCheck, bcryptLike, phpassCheck } from './slow-hashes';
+import { argon2Check, bcryptCheck, bcryptLike, phpassCheck, phpassLike } from './slow-hashes';
 
 export interface Attempt {
   password: string;
@@ -41,8 +41,20 @@ const phpTrim = (text: string) => text.replace(/^[ \t\n\r\0\v]+|[ \t\n\r\0\v]+$/
 
 const HTML_ESCAPES: Record<string, string> = { '&': 'amp', '<': 'lt', '>': 'gt', '"': 'quot' };
 
+const PHPBB_CHAIN = /^\$H\\(2[ay])\$([./\w]{9})\$(\d\d)\\([./\w]{22})\$([./\w]{31})$/;
+
+/** phpBB's clean-up job wraps the digest of an old phpass hash in bcrypt. */
+function phpbbChainCheck(hash: string): BytesCheck | null {
+  const [, version, setting, cost, salt, digest] = PHPBB_CHAIN.exec(hash) ?? [];
+  const inner = `$H$${setting}`;
+  if (!phpassCheck(inner.padEnd(34, '.'))) return null;
+  return prepared(bcryptCheck(`$${version}$${cost}$${salt}${digest}`), async (password) =>
+    (await phpassLike(inner, password)).slice(inner.length),
+  );
+}
+
 const phpbb: Scheme = (hash) =>
-  verifier(phpPasswordCheck(hash) ?? phpassCheck(hash), ({ password }) => [
+  verifier(phpPasswordCheck(hash) ?? phpassCheck(hash) ?? phpbbChainCheck(hash), ({ password }) => [
     phpTrim(password)
       .normalize('NFC')
       .replace(/[&<>"]/g, (sign) => `&${HTML_ESCAPES[sign]};`),

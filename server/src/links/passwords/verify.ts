@@ -1,6 +1,7 @@
 import type { StoredPassword } from '@rpg/contract/accounts';
 
 import { encoderFor } from './code-page';
+import { hashPassword } from './hash';
 import { SCHEMES, type Verifier } from './schemes';
 
 export interface PasswordContext {
@@ -25,6 +26,17 @@ export async function verifyPassword(
       if (bytes && (await check(bytes))) return true;
     }
   }
+  return false;
+}
+
+/** Where there is no hash to check, one is made all the same, so that the answer is no quicker. */
+export async function verifyOrStall(
+  password: string,
+  stored: StoredPassword | null,
+  context: PasswordContext,
+): Promise<boolean> {
+  if (stored) return verifyPassword(password, stored, context);
+  await hashPassword(password);
   return false;
 }
 

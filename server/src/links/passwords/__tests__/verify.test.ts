@@ -49,6 +49,12 @@ describe("a website's own preparation", () => {
     expect(await verifyPassword(' e\u0301& ', stored, someone)).toBe(true);
   });
 
+  it('reads a phpass hash that phpBB has wrapped in bcrypt', async () => {
+    const hash = '$H\\2y$9aB3./xYz$10\\wURsU./pvJzCZ0U3gzuQAO$gCHI05BZugqQbmml.LPNaF.x9KuhePa';
+    expect(await verifyPassword('Correct-Horse7', { scheme: 'phpbb', hash }, someone)).toBe(true);
+    expect(await verifyPassword('Correct-Horse8', { scheme: 'phpbb', hash }, someone)).toBe(false);
+  });
+
   it('takes a WordPress password with or without added backslashes', async () => {
     for (const hashed of ["it's", "it\\'s"]) {
       const stored = { scheme: 'wordpress', hash: await bcrypt(hashed, 4) };
