@@ -1,0 +1,28 @@
+/** Text columns with a binary collation, and BLOBs, arrive as bytes. */
+export const textOf = (cell: unknown): string | null =>
+  cell === null || cell === undefined ? null : String(cell);
+
+/** A BIT column arrives as bytes, and a DECIMAL as text. */
+export const flagOf = (cell: unknown): boolean =>
+  Buffer.isBuffer(cell) ? cell.some((byte) => byte > 0) : Number(cell) > 0;
+
+/** Fractions are dropped. What is not a number gives NaN, which the record's rules refuse. */
+export const wholeOf = (cell: unknown): number | null =>
+  cell === null || cell === undefined ? null : Math.trunc(Number(String(cell))) + 0;
+
+const DAY_MS = 86_400_000;
+const YEAR_9999_MS = Date.UTC(9999, 0, 1);
+const LARGEST_INTEGERS = [2 ** 31 - 1, 2 ** 32 - 1];
+const SQL_TIME = /^(\d{4}-\d\d-\d\d)(?: (\d\d:\d\d:\d\d))?/;
+
+/**
+ * Unix seconds, or a DATE or DATETIME on the database's clock. Null for the values that stand for
+ * "unknown" or "for ever": NULL, zero and below, a zero date, and the largest that a column holds.
+ */
+export function timeOf(cell: unknown, utcOffsetMs: number): string | null {
+  const text = textOf(cell) ?? '';
+  const [, date, time = '00:00:00'] = SQL_TIME.exec(text) ?? [];
+  const ms = date ? Date.parse(`${date}T${time}Z`) - utcOffsetMs : Number(text) * 1000;
+  const isReal = ms > DAY_MS && ms < YEAR_9999_MS && !LARGEST_INTEGERS.includes(ms / 1000);
+  return isReal ? new Date(ms).toISOString() : null;
+}

@@ -1,0 +1,52 @@
+/** Why a link does not work, in words for the owner. It never holds a secret. */
+export class LinkFailure extends Error {
+  constructor(
+    readonly setting: string,
+    readonly problem: string,
+    readonly fix: string,
+    /** The driver's own code, where it gave one. */
+    readonly errno?: number,
+  ) {
+    super(`${setting}: ${problem} ${fix}`);
+  }
+}
+
+interface DriverError extends Error {
+  code?: string;
+  errno?: number;
+}
+
+const ADDRESS_FIX = 'Check the host and port, and that the database is running and reachable.';
+const LOGIN_FIX = 'Check the user and password, and that the user may connect from this machine.';
+const NAME_FIX = 'Check the name of the database, and that the user has SELECT on it.';
+
+const CONNECTION_FIXES: Record<string, string> = {
+  ER_ACCESS_DENIED_ERROR: LOGIN_FIX,
+  ER_ACCESS_DENIED_NO_PASSWORD_ERROR: LOGIN_FIX,
+  ER_HOST_NOT_PRIVILEGED: LOGIN_FIX,
+  ER_BAD_DB_ERROR: NAME_FIX,
+  ER_DBACCESS_DENIED_ERROR: NAME_FIX,
+  HANDSHAKE_NO_SSL_SUPPORT: 'Turn on TLS in the database, or remove `tls`.',
+  HANDSHAKE_SSL_ERROR: "Have Node trust the database's certificate, with NODE_EXTRA_CA_CERTS.",
+};
+
+const QUERY_FIXES: Record<string, string> = {
+  ER_NO_SUCH_TABLE: "Check the table's name, the database's name and website.tablePrefix.",
+  ER_TABLEACCESS_DENIED_ERROR: "Check the table's name, and grant the user SELECT on it.",
+  ER_COLUMNACCESS_DENIED_ERROR: 'Grant the user SELECT on that column.',
+  ER_BAD_FIELD_ERROR: 'Correct the column, or add the missing one with AS.',
+  ER_CANT_EXECUTE_IN_READ_ONLY_TRANSACTION: 'The link only reads: use a SELECT.',
+};
+
+const causeOf = ({ message, code }: DriverError) => `${(message || code)?.replace(/\.$/, '')}.`;
+
+export const connectionFailure = (setting: string, error: DriverError) =>
+  new LinkFailure(setting, causeOf(error), CONNECTION_FIXES[error.code ?? ''] ?? ADDRESS_FIX);
+
+export const queryFailure = (setting: string, error: DriverError) =>
+  new LinkFailure(
+    setting,
+    causeOf(error),
+    QUERY_FIXES[error.code ?? ''] ?? 'Run the query in a database client and correct it.',
+    error.errno,
+  );
