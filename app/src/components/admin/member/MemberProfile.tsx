@@ -1,6 +1,7 @@
 import type { MemberFile, ObservedBan } from '@rpg/contract/admin';
 
 import { IdentityCard } from '@/components/account/IdentityCard';
+import { MemberAdLock } from '@/components/ads/MemberAdLock';
 import { Badge } from '@/components/ui/Badge';
 import { CardRow } from '@/components/ui/CardRow';
 import { DetailRow } from '@/components/ui/DetailRow';
@@ -53,6 +54,7 @@ export function MemberProfile({ file: { user, formerNames, bans } }: { file: Mem
           />
         ))}
       </Panel>
+      <MemberAdLock userId={user.id} />
     </>
   );
 }
