@@ -41,6 +41,7 @@ export const notificationsModule = {
   setNotificationHandler: (handler) => void (system.handler = handler),
   setNotificationChannelAsync: jest.fn(async () => null),
   setNotificationCategoryAsync: jest.fn(async () => null),
+  registerTaskAsync: jest.fn(async () => null),
   scheduleNotificationAsync: jest.fn(async (request) => {
     system.posted.push(request);
     system.tray.set(request.identifier, request);

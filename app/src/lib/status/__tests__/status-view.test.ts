@@ -1,0 +1,43 @@
+import { statusView } from '../status-view';
+
+const NOW = Date.parse('2027-01-05T12:00:00Z');
+const UP = { online: true, stale: false, fetchedAt: '2027-01-05T11:50:00Z' };
+const REACHED = { phoneOnline: true, refreshFailed: false };
+
+describe('the status', () => {
+  it.each([
+    ['a running server', {}, {}, 'Online', 'success', null],
+    ['a server that is down', { online: false }, {}, 'Offline', 'danger', null],
+    [
+      'an offline phone',
+      {},
+      { phoneOnline: false },
+      'Online',
+      'neutral',
+      /^You are offline.* as of /,
+    ],
+    [
+      'a failed refresh',
+      {},
+      { refreshFailed: true },
+      'Online',
+      'neutral',
+      /^Could not refresh.* as of /,
+    ],
+    ['a silent game', { stale: true }, {}, 'No recent answer', 'warning', /^Online as of /],
+    [
+      'a game never heard',
+      { online: false, fetchedAt: null },
+      {},
+      'Unknown',
+      'neutral',
+      /not reported/,
+    ],
+  ])('tells of %s', (_, status, reach, label, tone, note) => {
+    expect(statusView({ ...UP, ...status }, { ...REACHED, ...reach }, NOW)).toEqual({
+      label,
+      tone,
+      note: note && expect.stringMatching(note),
+    });
+  });
+});
