@@ -12,6 +12,7 @@ import { Panel } from '@/components/ui/Panel';
 import { SectionTitle } from '@/components/ui/SectionTitle';
 import { LOCK_STATES } from '@/lib/ads/labels';
 import { formatNumber } from '@/lib/format/number';
+import { formatDate } from '@/lib/format/time';
 import { space } from '@/theme/tokens';
 
 import { AdFigureCard } from './AdFigureCard';
@@ -45,6 +46,7 @@ export function AdFiguresView({ figures }: { figures: AdFigures }) {
           from={points[0]?.at ?? 0}
           to={points.at(-1)?.at ?? 0}
           fromZero
+          formatAt={formatDate}
         />
       </Panel>
       <SectionTitle title="Ads" />

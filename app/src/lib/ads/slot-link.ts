@@ -1,8 +1,8 @@
 import { echoNonce, readSlot, reportSlot } from '@rpg/contract/ads';
-import { randomUUID } from 'expo-crypto';
 
 import { serverUrl } from '../api/build-settings';
 import { request } from '../api/client';
+import { newClientKey } from '../drafts/client-key';
 import { updateMe } from '../session/lifecycle';
 import { type Load, LOAD_TIMEOUT_MS, type SlotLink } from './check';
 import { loadBanner } from './load-banner';
@@ -17,7 +17,9 @@ async function loadAfresh(url: string): Promise<Load> {
   const patience = new AbortController();
   const timer = setTimeout(() => patience.abort(), LOAD_TIMEOUT_MS);
   // No cache holds this address, and a cached picture would prove nothing.
-  return loadBanner(`${url}?r=${randomUUID()}`, patience.signal).finally(() => clearTimeout(timer));
+  return loadBanner(`${url}?r=${newClientKey()}`, patience.signal).finally(() =>
+    clearTimeout(timer),
+  );
 }
 
 /** The real network. Once `calledOff` is aborted, nothing more is loaded or reported. */
@@ -32,7 +34,7 @@ export function slotLink(calledOff: AbortSignal): SlotLink {
       return loadAfresh(absoluteUrl(ad.imageUrl));
     },
     async control() {
-      const nonce = randomUUID();
+      const nonce = newClientKey();
       const answer = await request(echoNonce, { query: { nonce } }).catch(() => null);
       return answer?.nonce === nonce;
     },
