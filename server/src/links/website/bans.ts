@@ -1,5 +1,4 @@
-import { textOf, timeOf } from './cells';
-import type { Row } from './mysql';
+import { type Row, textOf, timeOf } from './cells';
 
 export interface Ban {
   reason: string | null;

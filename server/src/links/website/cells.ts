@@ -1,3 +1,5 @@
+export type Row = Record<string, unknown>;
+
 /** Text columns with a binary collation, and BLOBs, arrive as bytes. */
 export const textOf = (cell: unknown): string | null =>
   cell === null || cell === undefined ? null : String(cell);
