@@ -5,7 +5,7 @@ import { radius, space, typeScale } from '@/theme/tokens';
 
 const MONOSPACE = Platform.select({ ios: 'Menlo', default: 'monospace' });
 
-/** Keyed by the names of react-native-markdown-display, and used in place of its own. */
+/** Keyed by the names of react-native-markdown-display, which keeps its own style for a name left out. */
 export const useMarkdownStyles = themedStyles((palette) => {
   const code = { ...typeScale.small, fontFamily: MONOSPACE };
   const codeBlock = {
@@ -24,6 +24,7 @@ export const useMarkdownStyles = themedStyles((palette) => {
     heading4: smallHeading,
     heading5: smallHeading,
     heading6: smallHeading,
+    paragraph: {},
     afterText: { marginTop: space.md },
     strong: { fontWeight: '700' },
     em: { fontStyle: 'italic' },
@@ -44,13 +45,14 @@ export const useMarkdownStyles = themedStyles((palette) => {
     code_inline: { ...code, color: palette.accent, backgroundColor: palette.accentTint },
     code_block: codeBlock,
     fence: codeBlock,
-    thead: { fontWeight: '600', borderRadius: radius.sm, backgroundColor: palette.sunken },
+    table: {},
+    thead: { borderRadius: radius.sm, backgroundColor: palette.sunken },
     tr: {
       flexDirection: 'row',
       borderBottomWidth: StyleSheet.hairlineWidth,
       borderColor: palette.border,
     },
-    th: cell,
+    th: { ...cell, fontWeight: '600' },
     td: cell,
   };
 });
