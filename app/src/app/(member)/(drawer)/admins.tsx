@@ -1,3 +1,4 @@
+import { AdSlot } from '@/components/ads/AdSlot';
 import { AdminRow } from '@/components/pages/AdminRow';
 import { ListPage } from '@/components/ui/ListPage';
 import { useAdmins } from '@/lib/pages/use-pages';
@@ -18,6 +19,7 @@ export default function AdminsScreen() {
         title: 'No admins yet.',
         hint: 'Use Contact to reach the team.',
       }}
+      trailer={<AdSlot />}
     />
   );
 }

@@ -1,5 +1,6 @@
 import { router } from 'expo-router';
 
+import { AdSlot } from '@/components/ads/AdSlot';
 import { CategoryRow } from '@/components/forum/CategoryRow';
 import { ListPage } from '@/components/ui/ListPage';
 import { categoryLink } from '@/lib/forum/places';
@@ -21,6 +22,7 @@ export default function ForumScreen() {
         title: 'No categories yet.',
         hint: 'The team has not opened the forum. Check back later.',
       }}
+      trailer={<AdSlot />}
     />
   );
 }

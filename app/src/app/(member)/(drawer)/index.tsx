@@ -1,4 +1,7 @@
+import { AdSlot } from '@/components/ads/AdSlot';
 import { LatestPosts } from '@/components/forum/LatestPosts';
+import { MiniPlayer } from '@/components/radio/MiniPlayer';
+import { StatusCard } from '@/components/status/StatusCard';
 import { Page } from '@/components/ui/Page';
 import { useCommunity } from '@/lib/community/use-community';
 import { queryClient } from '@/lib/query/query-client';
@@ -11,10 +14,12 @@ export default function HomeScreen() {
     <Page
       title={name}
       subtitle={`Welcome, ${username}`}
-      overlap={false}
       onRefresh={() => queryClient.refetchQueries({ type: 'active' })}
     >
+      <StatusCard />
+      <MiniPlayer />
       <LatestPosts />
+      <AdSlot />
     </Page>
   );
 }

@@ -1,5 +1,6 @@
 import { router } from 'expo-router';
 
+import { AdSlot } from '@/components/ads/AdSlot';
 import { NO_RECENT_POSTS, RecentPostRow } from '@/components/forum/RecentPostRow';
 import { ListPage } from '@/components/ui/ListPage';
 import { postLink } from '@/lib/forum/places';
@@ -19,6 +20,7 @@ export default function RecentPostsScreen() {
         <RecentPostRow post={post} now={now} onOpen={() => router.push(postLink(post))} />
       )}
       empty={NO_RECENT_POSTS}
+      trailer={<AdSlot />}
     />
   );
 }

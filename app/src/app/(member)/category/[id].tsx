@@ -1,5 +1,6 @@
 import { router, useLocalSearchParams } from 'expo-router';
 
+import { AdSlot } from '@/components/ads/AdSlot';
 import { ThreadRow } from '@/components/forum/ThreadRow';
 import { ListPage } from '@/components/ui/ListPage';
 import { PillButton } from '@/components/ui/PillButton';
@@ -34,6 +35,7 @@ export default function CategoryScreen() {
         title: 'No threads yet.',
         hint: 'Start the first one.',
       }}
+      trailer={<AdSlot />}
       footer={
         category && (
           <>
