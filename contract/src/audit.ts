@@ -17,7 +17,7 @@ export const AUDIT_TOPICS = {
     'mute.revoke',
   ],
   reports: ['report.settle', 'report.dismiss'],
-  views: ['member.view', 'character.view'],
+  views: ['member.view'],
   pushes: ['push.send'],
   exemptions: ['exemption.grant', 'exemption.revoke'],
   feedback: ['feedback.handle', 'feedback.reopen'],

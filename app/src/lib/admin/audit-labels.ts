@@ -22,7 +22,6 @@ const DEEDS: Record<AuditAction, (whom: string) => string> = {
   'report.settle': (whom) => `acted on a report about ${whom}`,
   'report.dismiss': (whom) => `closed a report about ${whom}`,
   'member.view': (whom) => `opened the page of ${whom}`,
-  'character.view': (whom) => `opened a character of ${whom}`,
   'push.send': (whom) => `sent a push to ${whom}`,
   'exemption.grant': (whom) => `exempted ${whom} from the ad-block lock`,
   'exemption.revoke': (whom) => `ended the exemption of ${whom}`,
