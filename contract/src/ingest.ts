@@ -6,7 +6,9 @@ export const INGEST_BATCH_LIMIT = 5000;
 export const ingestRecordsSchema = (record: z.ZodType) =>
   z
     .array(
-      z.unknown().meta(z.toJSONSchema(record, { io: 'input', target: 'openapi-3.0' }) as object),
+      z
+        .unknown()
+        .meta(z.toJSONSchema(record, { io: 'input', target: 'openapi-3.0' }) as z.core.GlobalMeta),
     )
     .max(INGEST_BATCH_LIMIT, `Send at most ${INGEST_BATCH_LIMIT} records in a batch.`);
 

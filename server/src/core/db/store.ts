@@ -1,0 +1,73 @@
+import type { Kysely } from 'kysely';
+
+import type { Clock } from '../clock';
+import type { Hub } from '../hub';
+import type { Log } from '../log';
+import { migrate } from './migrations';
+import type { Schema } from './schema';
+import { Writer } from './writer';
+
+export type Db = Kysely<Schema>;
+export type Dialect = 'sqlite' | 'postgres';
+
+/** One write. It commits whole or not at all, and no other write runs beside it. */
+export interface Tx {
+  db: Db;
+  now: number;
+  /** The only way to the hub from a write, so that no event tells of what never happened. */
+  afterCommit(publish: (hub: Hub) => void): void;
+}
+
+/** What differs between the two databases. */
+export interface Engine {
+  dialect: Dialect;
+  reader: Db;
+  /** Runs `work` in a transaction that excludes all others, on any instance. */
+  exclusively(work: (db: Db) => Promise<void>): Promise<void>;
+  isLeader(): Promise<boolean>;
+  close(): Promise<void>;
+}
+
+export interface Store extends Pick<Engine, 'dialect' | 'isLeader' | 'close'> {
+  /** For reads only. It sees what is committed. */
+  db: Db;
+  /** Resolves once the write is on disk. `work` must wait for nothing but `tx.db`. */
+  write<Result>(work: (tx: Tx) => Promise<Result>): Promise<Result>;
+}
+
+interface StoreOptions {
+  dir: string;
+  databaseUrl: string | undefined;
+  clock: Clock;
+  log: Log;
+  hub: Hub;
+}
+
+export async function openStore({
+  dir,
+  databaseUrl,
+  clock,
+  log,
+  hub,
+}: StoreOptions): Promise<Store> {
+  const engine = databaseUrl
+    ? (await import('./postgres')).openPostgres(databaseUrl, hub, log)
+    : (await import('./sqlite')).openSqlite(dir);
+  try {
+    await migrate(engine);
+  } catch (error) {
+    await engine.close();
+    throw error;
+  }
+  const writer = new Writer(engine, clock, hub, log);
+  return {
+    dialect: engine.dialect,
+    db: engine.reader,
+    write: (work) => writer.write(work),
+    isLeader: engine.isLeader,
+    async close() {
+      await writer.idle();
+      await engine.close();
+    },
+  };
+}

@@ -1,0 +1,5 @@
+import type { Ddl } from '../ddl';
+
+export interface ModerationTables {}
+
+export async function createModerationTables(_ddl: Ddl): Promise<void> {}

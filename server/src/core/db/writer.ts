@@ -1,0 +1,108 @@
+import { setImmediate as nextTurn } from 'node:timers/promises';
+
+import { CompiledQuery } from 'kysely';
+
+import type { Clock } from '../clock';
+import type { Hub } from '../hub';
+import type { Log } from '../log';
+import { isOutage } from './outage';
+import type { Db, Engine, Tx } from './store';
+
+/** A batch takes no new write after this long, so that reads get their turn. */
+const BATCH_BUDGET_MS = 10;
+
+const SAVEPOINT = CompiledQuery.raw('savepoint one_write');
+const RELEASE = CompiledQuery.raw('release savepoint one_write');
+const UNDO = CompiledQuery.raw('rollback to savepoint one_write');
+
+interface Write {
+  work(tx: Tx): Promise<unknown>;
+  resolve(result: unknown): void;
+  reject(error: unknown): void;
+}
+
+/**
+ * Group commit: waiting writes share one transaction and one flush to disk, each under its own
+ * savepoint. Transactions exclude each other, so sequence ids become visible in order.
+ */
+export class Writer {
+  private readonly waiting: Write[] = [];
+  private draining: Promise<void> | undefined;
+
+  constructor(
+    private readonly engine: Engine,
+    private readonly clock: Clock,
+    private readonly hub: Hub,
+    private readonly log: Log,
+  ) {}
+
+  write<Result>(work: (tx: Tx) => Promise<Result>): Promise<Result> {
+    return new Promise<Result>((resolve, reject) => {
+      this.waiting.push({ work, resolve, reject });
+      this.draining ??= this.drain();
+    });
+  }
+
+  async idle(): Promise<void> {
+    await this.draining;
+  }
+
+  private async drain(): Promise<void> {
+    while (this.waiting.length > 0) {
+      await nextTurn();
+      await this.commitBatch();
+    }
+    this.draining = undefined;
+  }
+
+  private async commitBatch(): Promise<void> {
+    const batch: Write[] = [];
+    const endings: (() => void)[] = [];
+    try {
+      await this.engine.exclusively(async (db) => {
+        const deadline = performance.now() + BATCH_BUDGET_MS;
+        do {
+          const write = this.waiting.shift()!;
+          batch.push(write);
+          endings.push(await this.attempt(db, write));
+        } while (this.waiting.length > 0 && performance.now() < deadline);
+      });
+    } catch (error) {
+      // With no transaction to be had, those waiting would only wait in vain, one after another.
+      for (const write of batch.length > 0 ? batch : this.waiting.splice(0)) write.reject(error);
+      return;
+    }
+    for (const ending of endings) ending();
+  }
+
+  /** Returns what to do once the batch is committed. */
+  private async attempt(db: Db, write: Write): Promise<() => void> {
+    const events: ((hub: Hub) => void)[] = [];
+    await db.executeQuery(SAVEPOINT);
+    try {
+      const result = await write.work({
+        db,
+        now: this.clock(),
+        afterCommit: (publish) => void events.push(publish),
+      });
+      await db.executeQuery(RELEASE);
+      return () => {
+        for (const publish of events) this.publish(publish);
+        write.resolve(result);
+      };
+    } catch (error) {
+      if (isOutage(error)) throw error;
+      await db.executeQuery(UNDO);
+      await db.executeQuery(RELEASE);
+      return () => write.reject(error);
+    }
+  }
+
+  private publish(event: (hub: Hub) => void): void {
+    try {
+      event(this.hub);
+    } catch (error) {
+      this.log.error({ err: error }, 'event failed');
+    }
+  }
+}

@@ -1,0 +1,64 @@
+import { EventEmitter } from 'node:events';
+
+import type { ServerEvent } from '@rpg/contract/call';
+import { Server } from 'socket.io';
+
+export const EVERYONE = 'members';
+export const ADMINS = 'admins';
+export const roomOf = (userId: string): string => `user:${userId}`;
+
+/** A message between server instances. `payload` exists only as a type, and travels as JSON. */
+export interface Signal<Payload> {
+  signal: string;
+  payload?: Payload;
+}
+
+export const signal = <Payload = null>(name: string): Signal<Payload> => ({ signal: name });
+
+/** Carries events to sockets, and signals to every instance that shares the database. */
+export class Hub {
+  readonly io = new Server({
+    transports: ['websocket'],
+    serveClient: false,
+    maxHttpBufferSize: 64 * 1024,
+    connectTimeout: 15_000,
+  });
+
+  private readonly listeners = new EventEmitter();
+  private clustered = false;
+
+  joinCluster(adapter: Parameters<Server['adapter']>[0]): void {
+    this.io.adapter(adapter);
+    this.io.on('signal', (name: string, payload: unknown) => this.listeners.emit(name, payload));
+    this.clustered = true;
+  }
+
+  emit<Payload>(
+    rooms: string | string[],
+    event: ServerEvent<Payload>,
+    payload: NoInfer<Payload>,
+    except: string[] = [],
+  ): void {
+    // To Socket.IO an empty list of rooms means everyone.
+    if (rooms.length > 0) this.io.to(rooms).except(except).emit(event.name, payload);
+  }
+
+  /** Reaches only this instance's sockets, for use in a signal's listener. */
+  emitHere<Payload>(
+    room: string,
+    event: ServerEvent<Payload>,
+    payload: NoInfer<Payload>,
+    except: string[] = [],
+  ): void {
+    this.io.local.to(room).except(except).emit(event.name, payload);
+  }
+
+  raise<Payload>({ signal: name }: Signal<Payload>, payload: NoInfer<Payload>): void {
+    this.listeners.emit(name, payload);
+    if (this.clustered) this.io.serverSideEmit('signal', name, payload);
+  }
+
+  on<Payload>({ signal: name }: Signal<Payload>, listener: (payload: Payload) => void): void {
+    this.listeners.on(name, listener);
+  }
+}

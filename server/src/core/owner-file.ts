@@ -1,0 +1,104 @@
+import { readFileSync, statSync } from 'node:fs';
+import { join } from 'node:path';
+
+import { SECOND } from './clock';
+import type { Log } from './log';
+import { OwnerError } from './refusal';
+
+/** Thrown by a parser to name the line at fault. */
+export class LineError extends Error {
+  constructor(
+    readonly line: number,
+    message: string,
+  ) {
+    super(message);
+  }
+}
+
+/** Gets the text without a BOM and with `\n` line ends. */
+export type OwnerParser<Value> = (text: string, modifiedAt: number) => Value;
+
+const READ_PROBLEMS: Record<string, string> = {
+  ENOENT: 'the file is missing. `rpg-community init DIR` makes a folder with every file.',
+  ERR_ENCODING_INVALID_ENCODED_DATA: 'the file is not UTF-8 text. Save it again as UTF-8.',
+};
+
+export function readOwnerFile<Value>(dir: string, name: string, parse: OwnerParser<Value>): Value {
+  const path = join(dir, name);
+  try {
+    const text = new TextDecoder('utf-8', { fatal: true }).decode(readFileSync(path));
+    return parse(text.replace(/\r\n?/g, '\n'), Math.floor(statSync(path).mtimeMs));
+  } catch (error) {
+    const { code = '', message } = error as NodeJS.ErrnoException;
+    const place = error instanceof LineError ? `${name}, line ${error.line}` : name;
+    throw new OwnerError(`${place}: ${READ_PROBLEMS[code] ?? message}`);
+  }
+}
+
+export interface OwnerFile<Value> {
+  /** The last good version. */
+  readonly current: Value;
+  onChange(listener: (value: Value) => void): void;
+}
+
+/** The files of the data folder, each read again soon after it is saved. */
+export class OwnerFiles {
+  private readonly refreshers: (() => void)[] = [];
+  private readonly failures = new Map<string, string>();
+  // Polling also sees editors that replace the file, and folders on network mounts.
+  private readonly timer = setInterval(() => this.refresh(), SECOND).unref();
+
+  constructor(
+    readonly dir: string,
+    private readonly log: Log,
+  ) {}
+
+  /** Throws an OwnerError when the file is bad from the start. */
+  watch<Value>(name: string, parse: OwnerParser<Value>): OwnerFile<Value> {
+    const listeners: ((value: Value) => void)[] = [];
+    let stamp = this.stampOf(name);
+    const file = {
+      current: readOwnerFile(this.dir, name, parse),
+      onChange: (listener: (value: Value) => void) => void listeners.push(listener),
+    };
+    this.refreshers.push(() => {
+      const latest = this.stampOf(name);
+      if (latest === stamp) return;
+      stamp = latest;
+      try {
+        file.current = readOwnerFile(this.dir, name, parse);
+      } catch (error) {
+        const { message } = error as OwnerError;
+        this.failures.set(name, message);
+        this.log.error(`${message} The last good version stays in service.`);
+        return;
+      }
+      this.failures.delete(name);
+      this.log.info({ file: name }, 'file reloaded');
+      for (const listener of listeners) listener(file.current);
+    });
+    return file;
+  }
+
+  /** The edits that are not in service, each naming its file and line. */
+  problems(): string[] {
+    return [...this.failures.values()];
+  }
+
+  refresh(): void {
+    for (const refresher of this.refreshers) refresher();
+  }
+
+  close(): void {
+    clearInterval(this.timer);
+  }
+
+  private stampOf(name: string): string {
+    try {
+      const { ctimeMs, size, ino } = statSync(join(this.dir, name));
+      return `${ctimeMs}/${size}/${ino}`;
+    } catch {
+      return 'unreadable';
+    }
+  }
+}

@@ -1,0 +1,53 @@
+import validVersion from 'semver/functions/valid.js';
+import { z } from 'zod';
+
+import { yamlParser } from '../owner-yaml';
+import { adSettings } from './ads';
+import { flag, looseText, webAddress, word } from './fields';
+import { gameSettings } from './game';
+import { liveSettings } from './live';
+import { radioSettings } from './radio';
+import { websiteSettings } from './website';
+
+export const SETTINGS_FILE = 'community.yaml';
+
+const VERSION_FORM = 'Write a version with three numbers, such as 1.2.0.';
+export const versionSchema = z.string(VERSION_FORM).refine(validVersion, VERSION_FORM);
+
+const settingsSchema = z.strictObject({
+  name: looseText,
+  currency: z
+    .string()
+    .includes('{amount}', {
+      error: 'Show where the figure goes, as in "${amount}" or "{amount} zł".',
+    })
+    .default('${amount}'),
+  termsUrl: webAddress.optional(),
+  privacyUrl: webAddress.optional(),
+  app: z
+    .strictObject({
+      id: looseText.default('community.rpg.app'),
+      minVersion: versionSchema.default('0.0.0'),
+      revokedBuilds: z.array(looseText).default([]),
+    })
+    .prefault({}),
+  web: z
+    .strictObject({ enabled: flag.default(true), tokenGeneration: z.int().min(1).default(1) })
+    .prefault({}),
+  server: z
+    .strictObject({
+      trustProxy: z.array(z.string()).default(['loopback']),
+      logLevel: word(['debug', 'info', 'warn', 'error', 'silent']).default('info'),
+    })
+    .prefault({}),
+  crashes: z.strictObject({ sentryDsn: webAddress.optional() }).prefault({}),
+  website: websiteSettings,
+  game: gameSettings,
+  radio: radioSettings,
+  live: liveSettings,
+  ads: adSettings,
+});
+
+export type Settings = z.output<typeof settingsSchema>;
+
+export const parseSettings = yamlParser(settingsSchema);

@@ -1,0 +1,48 @@
+import type { Feature } from './features/access/api';
+import { accessRoutes } from './features/access/routes';
+import { accountRoutes } from './features/accounts/routes';
+import { adminRoutes } from './features/admin/routes';
+import { adRoutes } from './features/ads/routes';
+import { characterRoutes } from './features/characters/routes';
+import { chatRoutes } from './features/chat/routes';
+import { communityRoutes } from './features/community/routes';
+import { crashRoutes } from './features/crashes/routes';
+import { erasureRoutes } from './features/erasure/routes';
+import { feedbackRoutes } from './features/feedback/routes';
+import { forumRoutes } from './features/forum/routes';
+import { ignoreRoutes } from './features/ignores/routes';
+import { liveRoutes } from './features/live/routes';
+import { messageRoutes } from './features/messages/routes';
+import { moderationRoutes } from './features/moderation/routes';
+import { notificationRoutes } from './features/notifications/routes';
+import { pageRoutes } from './features/pages/routes';
+import { presenceRoutes } from './features/presence/routes';
+import { pushRoutes } from './features/pushes/routes';
+import { radioRoutes } from './features/radio/routes';
+import { statusRoutes } from './features/status/routes';
+import { websiteRoutes } from './features/website/routes';
+
+export const FEATURES: Feature[] = [
+  accessRoutes,
+  accountRoutes,
+  communityRoutes,
+  presenceRoutes,
+  chatRoutes,
+  messageRoutes,
+  ignoreRoutes,
+  forumRoutes,
+  statusRoutes,
+  radioRoutes,
+  pageRoutes,
+  characterRoutes,
+  adRoutes,
+  notificationRoutes,
+  pushRoutes,
+  liveRoutes,
+  websiteRoutes,
+  moderationRoutes,
+  feedbackRoutes,
+  crashRoutes,
+  erasureRoutes,
+  adminRoutes,
+];

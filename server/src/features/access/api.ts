@@ -1,0 +1,26 @@
+import type { Answer, Call, HttpCall, ParsedInput, SocketCall } from '@rpg/contract/call';
+import type { FastifyInstance } from 'fastify';
+
+import type { Services } from '../../core/services';
+import type { Caller } from './caller';
+import type { Gate } from './gate';
+
+type Request<C extends Call> = ParsedInput<C> &
+  (C['access'] extends 'member' | 'admin' ? { caller: Caller } : { address: string });
+
+export type Handler<C extends Call> = (request: Request<C>) => Answer<C> | Promise<Answer<C>>;
+
+/** How a feature answers the contract's calls. Each passes the gate as its definition says. */
+export interface Api {
+  http<C extends HttpCall>(call: C, handle: Handler<C>): void;
+  socket<C extends SocketCall>(call: C, handle: Handler<C>): void;
+  /** For the few routes outside the contract, which pass no gate: files and crash reports. */
+  fastify: FastifyInstance;
+  gate: Gate;
+  /** Every call mounted so far. */
+  calls: Call[];
+  /** Passes this instance's sockets through the gate again, after a change that affects all. */
+  reviewSockets(): void;
+}
+
+export type Feature = (api: Api, services: Services) => void | Promise<void>;

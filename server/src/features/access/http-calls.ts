@@ -1,0 +1,122 @@
+import { fullPath, type HttpCall } from '@rpg/contract/call';
+import { refusalSchema } from '@rpg/contract/refusal';
+import { BUILD_HEADER, INTEGRITY_HEADER } from '@rpg/contract/session';
+import Fastify, { type FastifyInstance, type FastifyReply, type FastifyRequest } from 'fastify';
+import type { z } from 'zod';
+
+import { SECOND } from '../../core/clock';
+import { describeIssue, Refusal } from '../../core/refusal';
+import type { Services } from '../../core/services';
+import type { Handler } from './api';
+import type { Caller } from './caller';
+import { answerFailure } from './errors';
+import type { Gate } from './gate';
+import { bearerOf } from './tokens';
+
+declare module 'fastify' {
+  interface FastifyRequest {
+    caller: Caller | null;
+  }
+}
+
+const BODY_LIMIT = 128 * 1024;
+const INGEST_BODY_LIMIT = 16 * 1024 * 1024;
+
+export function createHttpServer({ settings, log }: Services): FastifyInstance {
+  function refuse(error: unknown, request: FastifyRequest, reply: FastifyReply): void {
+    const { status, body } = answerFailure(
+      error,
+      `${request.method} ${request.routeOptions.url}`,
+      log,
+    );
+    if (body.retryAfterSec) reply.header('retry-after', body.retryAfterSec);
+    void reply.code(status).send(body);
+  }
+
+  const fastify = Fastify({
+    bodyLimit: BODY_LIMIT,
+    requestTimeout: 60 * SECOND,
+    trustProxy: settings.current.server.trustProxy,
+    routerOptions: { maxParamLength: 1600 },
+    frameworkErrors: refuse,
+    return503OnClosing: false,
+  });
+  fastify.decorateRequest('caller', null);
+  fastify.setErrorHandler(refuse);
+
+  fastify.setValidatorCompiler<z.ZodType>(({ schema, httpPart }) => (input) => {
+    const result = schema.safeParse(input);
+    if (result.success) return { value: result.data };
+    return httpPart === 'params'
+      ? { error: new Refusal('not_found', 'Nothing has that id.') }
+      : { error: new Refusal('invalid', describeIssue(result.error)) };
+  });
+  // Parsing an answer strips whatever the contract does not declare.
+  fastify.setSerializerCompiler<z.ZodType>(
+    ({ schema }) =>
+      (answer) =>
+        JSON.stringify(schema.parse(answer)),
+  );
+
+  // Many clients name JSON on every request, with a body or without.
+  const parseJson = fastify.getDefaultJsonParser('error', 'error');
+  fastify.addContentTypeParser<string>(
+    'application/json',
+    { parseAs: 'string' },
+    (request, body, done) =>
+      body === '' ? done(null, undefined) : void parseJson(request, body, done),
+  );
+
+  if (log.isLevelEnabled('debug')) {
+    fastify.addHook('onResponse', async ({ method, routeOptions }, { statusCode, elapsedTime }) =>
+      log.debug(
+        { call: `${method} ${routeOptions.url}`, status: statusCode, ms: elapsedTime },
+        'call',
+      ),
+    );
+  }
+  return fastify;
+}
+
+function securityOf({ access }: HttpCall): Record<string, string[]> {
+  if (access === 'ingest') return { ingestKey: [] };
+  return access === 'build' ? { integrity: [] } : { integrity: [], session: [] };
+}
+
+export function mountHttpCall<C extends HttpCall>(
+  fastify: FastifyInstance,
+  gate: Gate,
+  call: C,
+  handle: Handler<C>,
+): void {
+  const { access, params, query, body } = call;
+  fastify.route({
+    method: call.method,
+    url: fullPath(call),
+    bodyLimit: access === 'ingest' ? INGEST_BODY_LIMIT : BODY_LIMIT,
+    schema: {
+      summary: call.summary,
+      security: [securityOf(call)],
+      ...(params && { params }),
+      ...(query && { querystring: query }),
+      ...(body && { body }),
+      response: { 200: call.answer, default: refusalSchema },
+    },
+    // Before the body is read, so that a stranger costs no parsing.
+    async onRequest(request, reply) {
+      const { headers } = request;
+      reply.header('cache-control', 'no-store');
+      if (access === 'ingest') return gate.checkIngestKey(bearerOf(headers.authorization));
+      gate.checkBuild(headers[INTEGRITY_HEADER], headers[BUILD_HEADER]);
+      if (access === 'build') return gate.limitSignedOut(request.ip);
+      request.caller = await gate.admit(gate.sessionOf(bearerOf(headers.authorization)), call);
+    },
+    async handler(request) {
+      const { caller } = request;
+      if (caller && call.lock === 'locked') await gate.checkWriteLock(caller, request.body ?? {});
+      const input = { params: request.params, query: request.query, body: request.body };
+      const sender = caller ? { caller } : { address: request.ip };
+      return handle(Object.assign(input, sender) as never);
+    },
+  });
+}

@@ -1,0 +1,122 @@
+import type { Insertable } from 'kysely';
+
+import { prepared, preparedOne } from '../../core/db/prepared';
+import type { Schema } from '../../core/db/schema';
+import type { Db } from '../../core/db/store';
+import { PROFILE_COLUMNS } from './caller';
+
+const PRUNE_BATCH = 1000;
+
+export const selectCaller = preparedOne(
+  (db, { sessionId, now }: { sessionId: string; now: number }) =>
+    db
+      .selectFrom('sessions')
+      .innerJoin('users', 'users.id', 'sessions.userId')
+      .select(PROFILE_COLUMNS)
+      .select([
+        'adExemptUntil',
+        'mutedUntil',
+        'muteReason',
+        'slotBlocked',
+        'sessions.id as sessionId',
+      ])
+      .where('sessions.id', '=', sessionId)
+      .where('expiresAt', '>', now)
+      .where('state', '=', 'active'),
+);
+
+export async function insertSession(
+  db: Db,
+  session: Insertable<Schema['sessions']>,
+): Promise<void> {
+  await db.insertInto('sessions').values(session).execute();
+  await db
+    .updateTable('users')
+    .set({ lastLoginAt: session.createdAt })
+    .where('id', '=', session.userId)
+    .execute();
+}
+
+export const extendSession = (db: Db, id: string, expiresAt: number) =>
+  db.updateTable('sessions').set({ expiresAt }).where('id', '=', id).execute();
+
+export const deleteSession = (db: Db, id: string) =>
+  db.deleteFrom('sessions').where('id', '=', id).execute();
+
+export const deleteSessionsOf = (db: Db, userIds: string[]) =>
+  db.deleteFrom('sessions').where('userId', 'in', userIds).execute();
+
+export const insertAccessChanges = (db: Db, userIds: string[], createdAt: number) =>
+  db
+    .insertInto('accessChanges')
+    .values(userIds.map((userId) => ({ userId, createdAt })))
+    .execute();
+
+export const selectAccessChanges = prepared((db, { after }: { after: number }) =>
+  db
+    .selectFrom('accessChanges')
+    .select(['id', 'userId'])
+    .where('id', '>', after)
+    .orderBy('id')
+    .limit(1000),
+);
+
+export async function selectLastAccessChange(db: Db): Promise<number> {
+  const row = await db
+    .selectFrom('accessChanges')
+    .select('id')
+    .orderBy('id', 'desc')
+    .limit(1)
+    .executeTakeFirst();
+  return row?.id ?? 0;
+}
+
+export const selectReceipt = preparedOne((db, key: { authorId: string; clientKey: string }) =>
+  db
+    .selectFrom('receipts')
+    .select(['digest', 'resultId'])
+    .where('authorId', '=', key.authorId)
+    .where('clientKey', '=', key.clientKey),
+);
+
+export const insertReceipt = prepared(
+  (db, { authorId, clientKey, digest, resultId, createdAt }: Schema['receipts']) =>
+    db.insertInto('receipts').values({ authorId, clientKey, digest, resultId, createdAt }),
+);
+
+export async function deleteExpiredSessions(db: Db, now: number): Promise<number> {
+  const some = db
+    .selectFrom('sessions')
+    .select('id')
+    .where('expiresAt', '<=', now)
+    .limit(PRUNE_BATCH);
+  return Number(
+    (await db.deleteFrom('sessions').where('id', 'in', some).executeTakeFirst()).numDeletedRows,
+  );
+}
+
+export async function deleteAccessChanges(db: Db, before: number): Promise<number> {
+  const some = db
+    .selectFrom('accessChanges')
+    .select('id')
+    .where('createdAt', '<', before)
+    .limit(PRUNE_BATCH);
+  return Number(
+    (await db.deleteFrom('accessChanges').where('id', 'in', some).executeTakeFirst())
+      .numDeletedRows,
+  );
+}
+
+export async function deleteReceipts(db: Db, before: number): Promise<number> {
+  const some = db
+    .selectFrom('receipts')
+    .select(['authorId', 'clientKey'])
+    .where('createdAt', '<', before)
+    .limit(PRUNE_BATCH)
+    .$asTuple('authorId', 'clientKey');
+  const { numDeletedRows } = await db
+    .deleteFrom('receipts')
+    .where((eb) => eb(eb.refTuple('authorId', 'clientKey'), 'in', some))
+    .executeTakeFirst();
+  return Number(numDeletedRows);
+}

@@ -1,0 +1,108 @@
+import { setImmediate as nextTurn } from 'node:timers/promises';
+import { isDeepStrictEqual } from 'node:util';
+
+import { type Me, meChanged, sessionEnded } from '@rpg/contract/session';
+import type { Socket } from 'socket.io';
+
+import { SECOND } from '../../core/clock';
+import { ADMINS, EVERYONE, roomOf } from '../../core/hub';
+import { Refusal } from '../../core/refusal';
+import type { Services } from '../../core/services';
+import { accessChangesWaiting } from './actions';
+import type { Gate } from './gate';
+import { selectAccessChanges, selectLastAccessChange } from './queries';
+
+interface SocketState {
+  integrity: string;
+  build: string | undefined;
+  sessionId: string;
+  me: Me;
+  reviewsBefore: number;
+}
+
+export const stateOf = (socket: Socket): SocketState => socket.data;
+
+const JOB = 'review sockets';
+const SOCKETS_PER_TURN = 200;
+
+/** Keeps open sockets in step with bans, roles, sessions and accepted builds. */
+export async function reviewSockets(services: Services, gate: Gate) {
+  const { hub, jobs, log, settings, store } = services;
+  const { sockets, adapter } = hub.io.sockets;
+  let lastChange = await selectLastAccessChange(store.db);
+  let reviews = 0;
+  let everyoneIsDue = false;
+
+  function seat(socket: Socket, { id, role }: Me): void {
+    void socket.join([EVERYONE, roomOf(id)]);
+    void (role === 'admin' ? socket.join(ADMINS) : socket.leave(ADMINS));
+  }
+
+  async function review(socket: Socket): Promise<void> {
+    const state = stateOf(socket);
+    try {
+      gate.checkBuild(state.integrity, state.build);
+      const me = gate.describe(await gate.loadCaller(state.sessionId));
+      if (!socket.connected || isDeepStrictEqual(me, state.me)) return;
+      state.me = me;
+      seat(socket, me);
+      socket.emit(meChanged.name, me);
+    } catch (error) {
+      if (error instanceof Refusal) {
+        socket.emit(sessionEnded.name, error.body);
+        socket.disconnect(true);
+      } else {
+        // Closing only the transport makes the app reconnect, and so pass the gate afresh.
+        log.error({ err: error }, 'socket review failed');
+        socket.conn.close();
+      }
+    }
+  }
+
+  async function reviewEach(socketIds: string[]): Promise<void> {
+    reviews++;
+    for (let start = 0; start < socketIds.length; start += SOCKETS_PER_TURN) {
+      if (start > 0) await nextTurn();
+      const some = socketIds.slice(start, start + SOCKETS_PER_TURN);
+      await Promise.all(some.flatMap((id) => sockets.get(id) ?? []).map(review));
+    }
+  }
+
+  async function catchUp(): Promise<void> {
+    for (;;) {
+      const changes = await selectAccessChanges(store.db, { after: lastChange });
+      if (changes.length === 0) break;
+      const userIds = new Set(changes.map(({ userId }) => userId));
+      await reviewEach(
+        [...userIds].flatMap((userId) => [...(adapter.rooms.get(roomOf(userId)) ?? [])]),
+      );
+      lastChange = changes.at(-1)!.id;
+    }
+    if (!everyoneIsDue) return;
+    everyoneIsDue = false;
+    await reviewEach([...sockets.keys()]);
+  }
+
+  function all(): void {
+    everyoneIsDue = true;
+    void jobs.run(JOB);
+  }
+
+  // The signal makes it immediate. The poll finds what a command in another process wrote.
+  jobs.every(JOB, SECOND / 2, catchUp, { onEveryInstance: true });
+  hub.on(accessChangesWaiting, () => void jobs.run(JOB));
+  settings.onChange(all);
+
+  return {
+    all,
+    count: () => reviews,
+    welcome(socket: Socket): void {
+      const { me, reviewsBefore } = stateOf(socket);
+      seat(socket, me);
+      // A review that ran during the handshake could not see this socket.
+      if (reviews !== reviewsBefore) void review(socket);
+    },
+  };
+}
+
+export type SocketReview = Awaited<ReturnType<typeof reviewSockets>>;

@@ -1,0 +1,17 @@
+import type { Tx } from '../../core/db/store';
+import { insertAuditEntry } from './queries';
+
+export interface AuditEntry {
+  actorId: string;
+  /** Such as `chat.block`. */
+  action: string;
+  targetUserId?: string;
+  /** Such as `chat:12`. */
+  subject?: string;
+  /** Never a member's own text: entries outlive erasure. */
+  detail?: string;
+}
+
+export async function recordAudit({ db, now }: Tx, entry: AuditEntry): Promise<void> {
+  await insertAuditEntry(db, { ...entry, createdAt: now });
+}

@@ -1,0 +1,3 @@
+import type { Feature } from '../access/api';
+
+export const ignoreRoutes: Feature = () => {};

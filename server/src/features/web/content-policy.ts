@@ -1,0 +1,23 @@
+import type { Settings } from '../../core/settings/settings';
+
+const originsOf = (...addresses: (string | undefined)[]): string[] =>
+  addresses.flatMap((address) => (address ? [new URL(address).origin] : []));
+
+export function contentPolicy({ ads, crashes }: Settings): string {
+  const directives = {
+    'default-src': ["'self'"],
+    // React Native for Web writes its styles into the page.
+    'style-src': ["'self'", "'unsafe-inline'"],
+    'img-src': ["'self'", 'data:', 'blob:', ...originsOf(ads.host)],
+    'connect-src': ["'self'", ...originsOf(ads.host, crashes.sentryDsn)],
+    // A station may redirect its listeners to any host.
+    'media-src': ['https:', 'http:'],
+    'object-src': ["'none'"],
+    'base-uri': ["'none'"],
+    'form-action': ["'self'"],
+    'frame-ancestors': ["'none'"],
+  };
+  return Object.entries(directives)
+    .map(([name, sources]) => `${name} ${sources.join(' ')}`)
+    .join('; ');
+}

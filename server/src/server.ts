@@ -1,0 +1,90 @@
+import type { AddressInfo } from 'node:net';
+
+import { SECOND } from './core/clock';
+import { packageFile } from './core/package-files';
+import { openServices, type ServiceOptions, type Services } from './core/services';
+import { FEATURES } from './feature-list';
+import type { Api } from './features/access/api';
+import { createGate } from './features/access/gate';
+import { createHttpServer, mountHttpCall } from './features/access/http-calls';
+import { publishOpenApi } from './features/access/open-api';
+import { serveSockets } from './features/access/socket-calls';
+import { reviewSockets } from './features/access/socket-review';
+import { serveWebApp } from './features/web/routes';
+
+const SHUTDOWN_GRACE = 5 * SECOND;
+
+export interface ServerOptions extends ServiceOptions {
+  /** Where the exported web app is. */
+  webRoot?: string;
+}
+
+export interface CommunityServer {
+  services: Services;
+  api: Api;
+  /** Starts the jobs too. Resolves to the port, which matters when 0 was asked for. */
+  listen(address: { port: number; host: string }): Promise<number>;
+  /** Finishes the calls and writes under way. */
+  close(): Promise<void>;
+}
+
+async function createApi(services: Services, webRoot: string): Promise<Api> {
+  const fastify = createHttpServer(services);
+  const gate = createGate(services);
+  const review = await reviewSockets(services, gate);
+  const mountSocketCall = serveSockets(services, gate, review);
+  const api: Api = {
+    fastify,
+    gate,
+    calls: [],
+    reviewSockets: review.all,
+    http(call, handle) {
+      api.calls.push(call);
+      mountHttpCall(fastify, gate, call, handle);
+    },
+    socket(call, handle) {
+      api.calls.push(call);
+      mountSocketCall(call, handle);
+    },
+  };
+
+  await publishOpenApi(fastify);
+  fastify.get('/health', async () => {
+    await services.store.db.selectFrom('migrations').select('version').execute();
+    return { ok: true };
+  });
+  for (const feature of FEATURES) await feature(api, services);
+  await serveWebApp(fastify, services, webRoot);
+  services.hub.io.attach(fastify.server);
+  return api;
+}
+
+export async function openServer(options: ServerOptions): Promise<CommunityServer> {
+  const services = await openServices(options);
+  const api = await createApi(services, options.webRoot ?? packageFile('dist', 'web')).catch(
+    async (error: unknown) => {
+      await services.close();
+      throw error;
+    },
+  );
+  const { fastify } = api;
+
+  return {
+    services,
+    api,
+    async listen(address) {
+      await fastify.listen(address);
+      services.jobs.start();
+      return (fastify.server.address() as AddressInfo).port;
+    },
+    async close() {
+      const impatience = setTimeout(() => fastify.server.closeAllConnections(), SHUTDOWN_GRACE);
+      // Closing the transports, unlike a disconnect, lets apps reconnect by themselves.
+      fastify.server.removeAllListeners('upgrade');
+      services.hub.io.engine.close();
+      await fastify.close();
+      clearTimeout(impatience);
+      await services.close();
+    },
+  };
+}

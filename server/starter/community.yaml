@@ -1,0 +1,39 @@
+# The settings of this community. Saved edits take effect within seconds, except under `server`.
+# A mistake is logged with its line, and the last good version stays in service.
+
+name: My Roleplay Community
+
+# How money is written. {amount} stands for the figure.
+currency: '${amount}'
+
+# Linked from the sign-in screen. The app stores require both.
+# termsUrl: https://example.com/terms
+# privacyUrl: https://example.com/privacy
+
+app:
+  # The phone app's application id. Integrity tokens are bound to it.
+  id: community.rpg.app
+  # Older phone builds are told to update.
+  minVersion: 0.0.0
+  # Builds to refuse, by the names that `rpg-community build-token` reported.
+  revokedBuilds: []
+
+web:
+  # Whether the same app is also served to browsers.
+  enabled: true
+  # Raise this to revoke the web app's integrity token. Open tabs must then reload.
+  tokenGeneration: 1
+
+server:
+  # Reverse proxies whose X-Forwarded-For is believed: addresses, ranges or `loopback`.
+  trustProxy: [loopback]
+  # `debug` adds a line for each call.
+  logLevel: info
+
+# Crash reports go to this server and show in the admin panel, unless you name a Sentry project.
+# crashes:
+#   sentryDsn: https://key@sentry.example.com/1
+
+ads:
+  # enforce: members with an ad blocker cannot write. observe: they are only flagged. off.
+  lock: enforce
