@@ -37,3 +37,8 @@ server:
 ads:
   # enforce: members with an ad blocker cannot write. observe: they are only flagged. off.
   lock: enforce
+
+# Announces the broadcasts of a self-hosted Owncast. Other channels report through ingest.
+# live:
+#   owncast: https://live.example.com
+#   pollSeconds: 60

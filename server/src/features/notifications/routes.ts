@@ -1,3 +1,36 @@
-import type { Feature } from '../access/api';
+import {
+  changeNotificationPrefs,
+  confirmDelivery,
+  readInbox,
+  readLatestNotifications,
+  readNotificationPrefs,
+  registerDevice,
+} from '@rpg/contract/notifications';
+import { DONE } from '@rpg/contract/shapes';
 
-export const notificationRoutes: Feature = () => {};
+import type { Feature } from '../access/api';
+import { confirmShown, inboxPage, latestItems } from './inbox';
+import { changePrefs, prefsOf } from './prefs';
+import { deleteExpired, selectConfirmedId } from './queries';
+
+export const notificationRoutes: Feature = (api, { clock, jobs, store }) => {
+  api.http(readInbox, ({ caller, query }) =>
+    inboxPage(store.db, caller, Number(query.after ?? 0), clock()),
+  );
+  api.http(readLatestNotifications, ({ caller }) => latestItems(store.db, caller, clock()));
+
+  api.http(registerDevice, async ({ caller }) => ({
+    confirmedId: String(await selectConfirmedId(store.db, caller.id)),
+  }));
+  api.http(confirmDelivery, async ({ caller, body }) => {
+    await store.write((tx) => confirmShown(tx, caller, Number(body.throughId)));
+    return DONE;
+  });
+
+  api.http(readNotificationPrefs, ({ caller }) => prefsOf(store.db, caller.id));
+  api.http(changeNotificationPrefs, ({ caller, body }) =>
+    store.write((tx) => changePrefs(tx, caller, body)),
+  );
+
+  jobs.prune('notifications', ({ db, now }) => deleteExpired(db, now));
+};

@@ -1,3 +1,10 @@
-import type { Feature } from '../access/api';
+import { listPushes, readPushAudience, sendPush } from '@rpg/contract/pushes';
 
-export const pushRoutes: Feature = () => {};
+import type { Feature } from '../access/api';
+import { audienceOf, createPush, pushHistory } from './actions';
+
+export const pushRoutes: Feature = (api, { clock, store }) => {
+  api.http(sendPush, ({ caller, body }) => store.write((tx) => createPush(tx, caller.id, body)));
+  api.http(listPushes, ({ query }) => pushHistory(store.db, query.before, clock()));
+  api.http(readPushAudience, ({ query }) => audienceOf(store.db, query.userId));
+};

@@ -1,0 +1,62 @@
+import { type EventOutcome, isKindAvailable, type OutsideEvent } from '@rpg/contract/notifications';
+import { excerpt } from '@rpg/contract/text';
+
+import type { Tx } from '../../core/db/store';
+import type { Broadcast } from '../../links/owncast';
+import { parseAsOf } from '../access/ingest';
+import {
+  type Audience,
+  type Notice,
+  notify,
+  withdrawNotifications,
+} from '../notifications/actions';
+import { claimEvent } from './queries';
+
+const OWNCAST_SUBJECT = 'owncast';
+
+async function notifyOnce(tx: Tx, eventId: string, notice: Notice): Promise<EventOutcome> {
+  if (!isKindAvailable(notice.kind)) return 'switched_off';
+  if (!(await claimEvent(tx.db, eventId, tx.now))) return 'repeated';
+  return (await notify(tx, notice)) === null ? 'too_old' : 'notified';
+}
+
+function addressOf({ kind, userId, url }: OutsideEvent): {
+  audience: Audience;
+  link: string | null;
+} {
+  switch (kind) {
+    case 'live':
+      return { audience: 'everyone', link: url ?? null };
+    case 'sms':
+      return { audience: { userId: userId! }, link: null };
+    case 'payment':
+      return { audience: 'admins', link: null };
+    case 'restart':
+      return { audience: 'everyone', link: '/server' };
+  }
+}
+
+export async function acceptEvent(tx: Tx, event: OutsideEvent): Promise<EventOutcome> {
+  const { kind, title, body } = event;
+  const subject = `event:${event.id}`;
+  const createdAt = parseAsOf(event.createdAt, tx.now, 'createdAt');
+  return notifyOnce(tx, subject, { kind, title, body, subject, createdAt, ...addressOf(event) });
+}
+
+/** A broadcast is known by its start, so no failed poll or restart announces it again. */
+export async function noteBroadcast(
+  tx: Tx,
+  broadcast: Broadcast | null,
+  channel: { name: string; address: string },
+): Promise<void> {
+  if (!broadcast) return withdrawNotifications(tx, [OWNCAST_SUBJECT]);
+  await notifyOnce(tx, `${OWNCAST_SUBJECT}:${broadcast.startedAt}`, {
+    kind: 'live',
+    audience: 'everyone',
+    title: `${channel.name} is live`,
+    body: excerpt(broadcast.title.replace(/\p{Cc}/gu, ' ').trim()) || 'Tap to watch the stream.',
+    link: channel.address,
+    subject: OWNCAST_SUBJECT,
+    createdAt: Math.min(broadcast.startedAt, tx.now),
+  });
+}

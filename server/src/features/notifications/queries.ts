@@ -1,0 +1,141 @@
+import { NOTIFICATION_MAX_AGE_MS, NOTIFICATION_PAGE_SIZE } from '@rpg/contract/notifications';
+import type { Role } from '@rpg/contract/user';
+import type { Insertable } from 'kysely';
+
+import { prepared, preparedOne } from '../../core/db/prepared';
+import type { Schema } from '../../core/db/schema';
+import type { Db } from '../../core/db/store';
+
+const PRUNE_BATCH = 1000;
+const ITEM_COLUMNS = ['n.id', 'n.kind', 'n.title', 'n.body', 'n.link', 'n.createdAt'] as const;
+
+export const recipientOf = (userId: string): string => `user:${userId}`;
+
+/** One member's view of the notifications after an id. */
+export const viewOf = ({ id, role }: { id: string; role: Role }, after: number, now: number) => ({
+  userId: id,
+  own: recipientOf(id),
+  group: role === 'admin' ? 'admins' : 'everyone',
+  after,
+  oldest: now - NOTIFICATION_MAX_AGE_MS,
+});
+
+type View = ReturnType<typeof viewOf>;
+
+const inbox = (db: Db, { userId, own, group, after, oldest }: View) =>
+  db
+    .selectFrom('notifications as n')
+    .leftJoin('notificationPrefs as pref', (join) =>
+      join.on('pref.userId', '=', userId).onRef('pref.kind', '=', 'n.kind'),
+    )
+    .where('n.recipient', 'in', [own, group, 'everyone'])
+    .where('n.id', '>', after)
+    .where('n.createdAt', '>=', oldest)
+    .where(
+      'n.storedAt',
+      '>=',
+      db.selectFrom('users').select('firstSeenAt').where('id', '=', userId),
+    )
+    .where((eb) =>
+      eb.or([
+        eb('pref.enabled', 'is', null),
+        eb.and([eb('pref.enabled', '=', 1), eb('n.id', '>', eb.ref('pref.sinceId'))]),
+      ]),
+    );
+
+const pageBy = (direction: 'asc' | 'desc') =>
+  prepared((db, view: View) =>
+    inbox(db, view)
+      .select(ITEM_COLUMNS)
+      .orderBy('n.id', direction)
+      .limit(NOTIFICATION_PAGE_SIZE + 1),
+  );
+
+export const selectOldestFirst = pageBy('asc');
+export const selectNewestFirst = pageBy('desc');
+
+export type ItemRow = Awaited<ReturnType<typeof selectOldestFirst>>[number];
+
+const countPushes = (figure: 'delivered' | 'optedOut') =>
+  prepared((db, view: View & { through: number }) =>
+    db
+      .updateTable('pushes')
+      .set((eb) => ({ [figure]: eb(figure, '+', 1) }))
+      .where(
+        'notificationId',
+        'in',
+        inbox(db, view).select('n.id').where('n.id', '<=', view.through),
+      ),
+  );
+
+export const countPushesDelivered = countPushes('delivered');
+export const countPushesOptedOut = countPushes('optedOut');
+
+export const insertNotification = preparedOne((db, row: Insertable<Schema['notifications']>) => {
+  const { recipient, kind, title, body, link, subject, createdAt, storedAt } = row;
+  return db
+    .insertInto('notifications')
+    .values({ recipient, kind, title, body, link, subject, createdAt, storedAt })
+    .returning('id');
+});
+
+export const deleteBySubjects = (db: Db, subjects: string[]) =>
+  db.deleteFrom('notifications').where('subject', 'in', subjects).returning('recipient').execute();
+
+const selectLatest = preparedOne((db) =>
+  db.selectFrom('notifications').select('id').orderBy('id', 'desc').limit(1),
+);
+
+export const selectLatestId = async (db: Db): Promise<number> =>
+  (await selectLatest(db, {}))?.id ?? 0;
+
+const selectCursor = preparedOne((db, { userId }: { userId: string }) =>
+  db.selectFrom('inboxCursors').select('confirmedId').where('userId', '=', userId),
+);
+
+export const selectConfirmedId = async (db: Db, userId: string): Promise<number> =>
+  (await selectCursor(db, { userId }))?.confirmedId ?? 0;
+
+export const upsertCursor = prepared((db, { userId, confirmedId }: Schema['inboxCursors']) =>
+  db
+    .insertInto('inboxCursors')
+    .values({ userId, confirmedId })
+    .onConflict((conflict) => conflict.column('userId').doUpdateSet({ confirmedId })),
+);
+
+export const selectSwitchedOff = (db: Db, userId: string) =>
+  db
+    .selectFrom('notificationPrefs')
+    .select('kind')
+    .where('userId', '=', userId)
+    .where('enabled', '=', 0)
+    .execute();
+
+export const upsertPref = (db: Db, row: Schema['notificationPrefs']) =>
+  db
+    .insertInto('notificationPrefs')
+    .values(row)
+    .onConflict((conflict) =>
+      conflict
+        .columns(['userId', 'kind'])
+        .doUpdateSet({ enabled: row.enabled, sinceId: row.sinceId }),
+    )
+    .execute();
+
+export async function deleteAllOf(db: Db, userId: string): Promise<void> {
+  await db.deleteFrom('notifications').where('recipient', '=', recipientOf(userId)).execute();
+  await db.deleteFrom('notificationPrefs').where('userId', '=', userId).execute();
+  await db.deleteFrom('inboxCursors').where('userId', '=', userId).execute();
+  await db.deleteFrom('pushes').where('targetUserId', '=', userId).execute();
+}
+
+/** Rows are stored in time order, so the old ones are among the first and need no index. */
+export async function deleteExpired(db: Db, now: number): Promise<number> {
+  const first = db.selectFrom('notifications').select('id').orderBy('id').limit(PRUNE_BATCH);
+  const { numDeletedRows } = await db
+    .deleteFrom('notifications')
+    .where('id', 'in', first)
+    .where('createdAt', '<', now - NOTIFICATION_MAX_AGE_MS)
+    .executeTakeFirst();
+  return Number(numDeletedRows);
+}
