@@ -1,0 +1,117 @@
+import { setImmediate as nextTurn } from 'node:timers/promises';
+
+import {
+  type Character,
+  characterFeedMoved,
+  characterRecordSchema,
+} from '@rpg/contract/characters';
+import type { IngestResult } from '@rpg/contract/ingest';
+import { externalIdSchema } from '@rpg/contract/shapes';
+import type { z } from 'zod';
+
+import type { Db, Tx } from '../../core/db/store';
+import type { FeedSource } from '../../core/db/tables/characters';
+import { ADMINS } from '../../core/hub';
+import { found } from '../../core/refusal';
+import type { Services } from '../../core/services';
+import type { Caller } from '../access/caller';
+import { applyBatch } from '../access/ingest';
+import { deleteCharactersOf, selectReportsAfter } from './feed/queries';
+import { applyWords, type Feed, type Word } from './feed/slice';
+import { reportedColumns } from './feed/transition';
+import { selectCharacter, selectCharactersOf } from './queries';
+import { type HeldCharacter, toCharacter, type Viewer } from './views';
+
+const SCAN_SIZE = 2000;
+/** A changed character writes to five tables, so its slices are smaller than an account's. */
+const WORDS_PER_WRITE = 50;
+
+const RECORD = characterRecordSchema.transform((record): Word => ({
+  id: record.id,
+  state: reportedColumns(record),
+}));
+const REMOVAL = externalIdSchema.transform((id): Word => ({ id, state: null }));
+
+export interface CharacterBatch extends Feed {
+  characters?: unknown[];
+  removed?: unknown[];
+}
+
+/** Checks and mirrors records from any source, a slice at a time, and then the removals. */
+export async function applyCharacters(
+  { store, hub }: Pick<Services, 'store' | 'hub'>,
+  { characters = [], removed = [], ...feed }: CharacterBatch,
+): Promise<IngestResult> {
+  const result: IngestResult = { accepted: 0, stale: 0, refused: [] };
+  let changed = 0;
+
+  async function applyAll(items: unknown[], shape: z.ZodType<Word>, firstIndex: number) {
+    for (let start = 0; start < items.length; start += WORDS_PER_WRITE) {
+      const slice = items.slice(start, start + WORDS_PER_WRITE);
+      const { accepted, stale, refused } = await applyBatch(
+        store,
+        slice,
+        shape,
+        async (tx, words) => {
+          const applied = await applyWords(tx, words, feed);
+          changed += applied.changed;
+          return applied.outcomes;
+        },
+      );
+      result.accepted += accepted;
+      result.stale += stale;
+      for (const { index, message } of refused) {
+        result.refused.push({ index: firstIndex + start + index, message });
+      }
+    }
+  }
+
+  await applyAll(characters, RECORD, 0);
+  await applyAll(removed, REMOVAL, characters.length);
+  if (changed > 0) hub.emit(ADMINS, characterFeedMoved, null);
+  return result;
+}
+
+/** Of the `total` characters held from a source, those that its complete read at `asOf` lacked. */
+export async function unseenCharacters(db: Db, source: FeedSource, asOf: number) {
+  const unseen = { ids: [] as string[], total: 0 };
+  for (let after: string | undefined = ''; after !== undefined; await nextTurn()) {
+    const reports = await selectReportsAfter(db, after, SCAN_SIZE);
+    const held = reports.filter((report) => report.source === source && report.digest !== null);
+    unseen.total += held.length;
+    unseen.ids.push(...held.filter((report) => report.asOf < asOf).map(({ id }) => id));
+    after = reports.at(-1)?.id;
+  }
+  return unseen;
+}
+
+export const charactersOf = async (
+  db: Db,
+  userId: string,
+  { withRemoved = false } = {},
+): Promise<Character[]> => (await selectCharactersOf(db, userId, withRemoved)).map(toCharacter);
+
+/** Later batches are held off by the account's own tombstone. */
+export const eraseCharacters = ({ db }: Tx, userId: string): Promise<void> =>
+  deleteCharactersOf(db, userId);
+
+/** The character as the first of the `viewers` that the caller is, or `not_found`. */
+export async function openCharacter(
+  db: Db,
+  id: string,
+  caller: Caller,
+  viewers: Viewer[],
+): Promise<{ held: HeldCharacter; viewer: Viewer }> {
+  const held = found(await selectCharacter(db, id), 'The character');
+  const is = {
+    owner: held.userId === caller.id && held.removedAt === null,
+    admin: caller.role === 'admin',
+  };
+  return {
+    held,
+    viewer: found(
+      viewers.find((viewer) => is[viewer]),
+      'The character',
+    ),
+  };
+}

@@ -1,0 +1,114 @@
+import { hash } from 'node:crypto';
+
+import { charactersChanged } from '@rpg/contract/characters';
+
+import type { Tx } from '../../../core/db/store';
+import type { FeedSource } from '../../../core/db/tables/characters';
+import { roomOf } from '../../../core/hub';
+import type { Outcome } from '../../access/ingest';
+import { reviewMoves } from '../movers/queries';
+import * as queries from './queries';
+import { afterRemoval, afterReport, type Reported, type Transition } from './transition';
+
+export interface Feed {
+  source: FeedSource;
+  asOf: number;
+}
+
+/** The game's word on one id: its present state, or null when it is gone. */
+export interface Word {
+  id: string;
+  state: Reported | null;
+}
+
+const DIGEST_LENGTH = 16;
+
+const digestOf = (state: Reported | null): string | null =>
+  state && hash('sha256', JSON.stringify(state), 'base64url').slice(0, DIGEST_LENGTH);
+
+const byId = <Row extends { id: string }>(rows: Row[]) => new Map(rows.map((row) => [row.id, row]));
+
+async function storeTransitions(tx: Tx, transitions: Transition[]): Promise<void> {
+  const { db, now } = tx;
+  await queries.upsertCharacters(
+    db,
+    transitions.map(({ row }) => row),
+  );
+  await queries.upsertPoints(
+    db,
+    transitions.flatMap(({ points }) => points),
+  );
+  await queries.insertEvents(
+    db,
+    transitions.flatMap(({ events }) => events),
+  );
+
+  const moved = transitions.filter(
+    ({ held, row }) => held && (held.money !== row.money || held.removedAt !== row.removedAt),
+  );
+  await reviewMoves(
+    db,
+    moved.map(({ row }) => row.id),
+    now,
+  );
+
+  const owners = transitions.flatMap(({ held, row }) => [row.userId, (held ?? row).userId]);
+  tx.afterCommit((hub) => hub.emit([...new Set(owners)].map(roomOf), charactersChanged, null));
+}
+
+/** Applies a slice with a fixed number of statements. `changed` counts the characters it altered. */
+export async function applyWords(
+  tx: Tx,
+  words: Word[],
+  { source, asOf }: Feed,
+): Promise<{ outcomes: Outcome[]; changed: number }> {
+  const { db } = tx;
+  // An equal time wins, so of two words on one id the later stands.
+  const latest = byId(words);
+  const reports = byId(await queries.selectReports(db, [...latest.keys()]));
+  const isStale = ({ id }: Word) => (reports.get(id)?.asOf ?? -Infinity) > asOf;
+
+  const unchanged: string[] = [];
+  const news: (Word & { digest: string | null })[] = [];
+  for (const word of latest.values()) {
+    if (isStale(word)) continue;
+    const digest = digestOf(word.state);
+    if (digest === reports.get(word.id)?.digest) unchanged.push(word.id);
+    else news.push({ ...word, digest });
+  }
+  await queries.touchReports(db, unchanged, asOf, source);
+
+  const erased = new Set(
+    await queries.selectErasedAmong(
+      db,
+      news.flatMap(({ state }) => state?.userId ?? []),
+    ),
+  );
+  const isErased = ({ state }: Word) => state !== null && erased.has(state.userId);
+  const known = news.filter(({ id }) => reports.has(id)).map(({ id }) => id);
+  const characters = byId(await queries.selectCharacters(db, known));
+
+  // A character that passes to an erased member leaves its present owner all the same.
+  const transitions = news.flatMap((word) => {
+    const held = characters.get(word.id);
+    if (word.state && !isErased(word)) return afterReport(held, word.state, asOf);
+    return held?.removedAt === null ? afterRemoval(held, asOf) : [];
+  });
+  await storeTransitions(tx, transitions);
+  await queries.upsertReports(
+    db,
+    news.map((word) => ({
+      id: word.id,
+      // What the SQL link has once read stays its to remove, though ingest may report in between.
+      source: reports.get(word.id)?.source === 'sql' ? 'sql' : source,
+      asOf,
+      digest: isErased(word) ? null : word.digest,
+    })),
+  );
+
+  const outcomes = words.map((word): Outcome => {
+    if (isStale(word)) return 'stale';
+    return isErased(word) ? { refused: 'userId: This account was erased.' } : 'accepted';
+  });
+  return { outcomes, changed: transitions.length };
+}

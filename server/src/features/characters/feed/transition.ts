@@ -1,0 +1,98 @@
+import type { CharacterEvent, CharacterRecord } from '@rpg/contract/characters';
+import { searchKey } from '@rpg/contract/text';
+import type { Insertable } from 'kysely';
+
+import { fromIsoOrNull } from '../../../core/clock';
+import type { CharacterRow, CharactersTables } from '../../../core/db/tables/characters';
+import { expiryOf } from '../thinning';
+
+export type PointRow = CharactersTables['characterPoints'];
+export type EventRow = Insertable<CharactersTables['characterEvents']>;
+
+/** What one report does to one character. */
+export interface Transition {
+  held: CharacterRow | undefined;
+  row: CharacterRow;
+  points: PointRow[];
+  events: EventRow[];
+}
+
+export const reportedColumns = (record: CharacterRecord) => ({
+  id: record.id,
+  userId: record.userId,
+  name: record.name,
+  level: record.level ?? null,
+  money: record.money,
+  playMinutes: record.playMinutes ?? null,
+  createdAt: fromIsoOrNull(record.createdAt),
+  details: JSON.stringify(record.details ?? {}),
+});
+
+export type Reported = ReturnType<typeof reportedColumns>;
+
+function pointOf(row: CharacterRow, expiresAt: number | null = null): PointRow {
+  const { id, changedAt, tenure, level, money, playMinutes } = row;
+  return { characterId: id, at: changedAt, tenure, level, money, playMinutes, expiresAt };
+}
+
+function eventOf(
+  { id, userId, tenure }: CharacterRow,
+  at: number,
+  kind: CharacterEvent['kind'],
+  from: string | null = null,
+  to: string | null = null,
+): EventRow {
+  return { characterId: id, userId, tenure, at, kind, from, to };
+}
+
+function eventsBetween(held: CharacterRow, next: Reported, at: number): EventRow[] {
+  const levelled = held.level !== null && next.level !== null && held.level !== next.level;
+  return [
+    held.removedAt !== null && eventOf(held, at, 'return'),
+    levelled && eventOf(held, at, 'level', String(held.level), String(next.level)),
+    held.name !== next.name && eventOf(held, at, 'rename', held.name, next.name),
+    held.userId !== next.userId && eventOf(held, at, 'transfer', held.userId, next.userId),
+  ].filter((event) => event !== false);
+}
+
+export function afterReport(
+  held: CharacterRow | undefined,
+  next: Reported,
+  at: number,
+): Transition {
+  const present = { ...next, searchKey: searchKey(next.name), removedAt: null };
+  const newTenure = { tenure: (held?.tenure ?? 0) + 1, ownedSince: at, changedAt: at };
+  const transferred = held?.userId !== next.userId;
+
+  // Games give a deleted character's id to the next one made in its slot.
+  if (!held || (held.removedAt !== null && (transferred || held.name !== next.name))) {
+    const row = { ...present, ...newTenure, trackedSince: at };
+    return { held, row, points: [pointOf(row)], events: [] };
+  }
+
+  const events = eventsBetween(held, next, at);
+  if (transferred) {
+    const row = { ...held, ...present, ...newTenure };
+    return { held, row, points: [pointOf(row)], events };
+  }
+  if (
+    held.money === next.money &&
+    held.level === next.level &&
+    held.playMinutes === next.playMinutes
+  ) {
+    return { held, row: { ...held, ...present }, points: [], events };
+  }
+
+  const row = { ...held, ...present, changedAt: at };
+  // A tenure's first point never expires, and a point with the same time is simply replaced.
+  const expires = held.changedAt > held.ownedSince && held.changedAt < at;
+  const outdated = expires ? [pointOf(held, expiryOf(held.changedAt, at))] : [];
+  return { held, row, points: [...outdated, pointOf(row)], events };
+}
+
+export const afterRemoval = (held: CharacterRow, at: number): Transition => ({
+  held,
+  row: { ...held, removedAt: at },
+  points: [],
+  events: [eventOf(held, at, 'removal')],
+});
