@@ -1,0 +1,108 @@
+import { spawn } from 'node:child_process';
+import { once } from 'node:events';
+import { existsSync, mkdtempSync, rmSync } from 'node:fs';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+import { describe, expect, it, onTestFinished } from 'vitest';
+
+import { httpClient } from '../../testing/client';
+
+const MAIN = join(import.meta.dirname, '../main.ts');
+const PATIENT = { timeout: 90_000 };
+
+function launch(args, input = '', env = {}) {
+  const child = spawn(process.execPath, ['--import', 'tsx', MAIN, ...args], {
+    env: { ...process.env, DATABASE_URL: '', ...env },
+  });
+  onTestFinished(() => void child.kill());
+  const output = { out: '', err: '' };
+  child.stdout.on('data', (text) => (output.out += text));
+  child.stderr.on('data', (text) => (output.err += text));
+  child.stdin.end(input);
+  const ended = once(child, 'close').then(([code]) => ({ code, ...output }));
+  async function printed(pattern) {
+    await expect.poll(() => output.out + output.err, PATIENT).toMatch(pattern);
+    return pattern.exec(output.out)[1];
+  }
+  return { ended, printed, stop: () => (child.kill('SIGTERM'), ended) };
+}
+
+const run = (args, input?) => launch(args, input).ended;
+const api = (url, token, headers = {}) =>
+  httpClient(() => `${url}/api`, { 'x-app-integrity': token, ...headers });
+const tokenOf = async (dir) => (await run(['build-token', dir, '--app-version', '1.0.0'])).out;
+
+async function freshFolder() {
+  const dir = mkdtempSync(join(tmpdir(), 'rpg-cli-'));
+  onTestFinished(() => rmSync(dir, { recursive: true, force: true }));
+  expect(await run(['init', dir])).toMatchObject({ code: 0 });
+  return dir;
+}
+
+describe('the commands', { timeout: 240_000 }, () => {
+  it('take an owner from an empty folder to managing members of a running server', async () => {
+    const dir = await freshFolder();
+    const server = launch(['serve', dir, '--port', '0']);
+    const url = await server.printed(/"url":"(.*?)"/);
+    const token = await tokenOf(dir);
+    expect(token).toMatch(/^[\w.-]+\n$/);
+    const signIn = async (password) =>
+      (await api(url, token.trim()).post('/session', { username: 'ann', password })).body;
+
+    await run(['user', 'add', dir, 'Ann'], 'first password\n');
+    expect((await signIn('first password')).user.role).toBe('player');
+    await run(['user', 'role', dir, 'ann', 'admin', '--rank', 'Owner']);
+    await run(['user', 'password', dir, 'ann'], 'second password');
+    expect((await signIn('first password')).error).toBe('bad_credentials');
+    await run(['user', 'ban', dir, 'ann', '--reason', 'Spam', '--until', '2999-01-31']);
+    expect(await signIn('second password')).toMatchObject({
+      banReason: 'Spam',
+      banUntil: '2999-01-31T00:00:00.000Z',
+    });
+    await run(['user', 'unban', dir, 'ann']);
+    expect((await signIn('second password')).user).toMatchObject({ role: 'admin', rank: 'Owner' });
+    expect(await server.stop()).toMatchObject({ code: 0, err: '' });
+  });
+
+  it('answer a mistake with one line', async () => {
+    const dir = await freshFolder();
+    for (const [args, problem] of [
+      [['init', dir], 'already holds a community'],
+      [['serve', join(dir, 'absent')], 'the file is missing'],
+      [['serve', dir, '--port', '70000'], 'from 0 to 65535'],
+      [['build-token', dir, '--app-version', 'one'], 'three numbers'],
+      [['user', 'add', dir, 'ann'], 'Give a password'],
+      [['user', 'unban', dir, 'nobody'], 'No account is named'],
+    ]) {
+      const { code, out, err } = await run(args);
+      expect({ code, out, lines: err.trim().split('\n') }).toEqual({
+        code: 1,
+        out: '',
+        lines: [expect.stringContaining(problem)],
+      });
+    }
+  });
+
+  it('run a demo that is full from its first answer, and leaves nothing behind', async () => {
+    const demo = launch(['demo'], '', { PORT: '0', DATABASE_URL: 'postgres://127.0.0.1:1/real' });
+    const dir = await demo.printed(/Data folder: (.*)/);
+    const url = await demo.printed(/ready at (\S+)/);
+    const password = await demo.printed(/Penny_Pretend +(\S+)/);
+    const token = (await tokenOf(dir)).trim();
+    const signIn = async (username) =>
+      (await api(url, token).post('/session', { username, password })).body;
+    const penny = api(url, token, {
+      authorization: `Bearer ${(await signIn('Penny_Pretend')).token}`,
+    });
+    const get = async (path) => (await penny.get(path)).body;
+
+    expect((await signIn('Rex_Rulebreak')).error).toBe('banned');
+    expect(await get('/status')).toMatchObject({ online: true, maxPlayers: 500, stale: false });
+    expect((await get('/radio')).title).toContain(' - ');
+    expect((await get('/chat/public/messages')).next).not.toBeNull();
+    expect((await get('/forum/recent')).items).toHaveLength(30);
+    expect((await get('/conversations')).unread).toBeGreaterThan(0);
+    expect(await demo.stop()).toMatchObject({ code: 0, err: '' });
+    expect(existsSync(dir)).toBe(false);
+  });
+});

@@ -1,0 +1,102 @@
+import { InvalidArgumentError, Option, program } from 'commander';
+
+import { packageVersion } from '../core/package-files';
+import { describeFailure } from './failure';
+
+function parsePort(text: string): number {
+  if (/^\d{1,5}$/.test(text) && Number(text) <= 65_535) return Number(text);
+  throw new InvalidArgumentError('Use a number from 0 to 65535.');
+}
+
+/** A command's code loads only when it runs. */
+const lazily =
+  <Args extends unknown[]>(load: () => Promise<(...args: Args) => unknown>) =>
+  async (...args: Args) =>
+    void (await (
+      await load()
+    )(...args));
+
+const DIR = ['<dir>', "the community's data folder"] as const;
+
+const listening = (name: string) =>
+  program
+    .command(name)
+    .addOption(
+      new Option('--port <port>', 'the port to listen on; 0 picks a free one')
+        .env('PORT')
+        .default(3000)
+        .argParser(parsePort),
+    )
+    .option('--host <host>', 'the address to listen on; 0.0.0.0 is every network', '127.0.0.1');
+
+program
+  .name('rpg-community')
+  .description("The backend and web app of a roleplay game server's community.")
+  .version(packageVersion());
+
+listening('demo')
+  .description('run a pretend community in a temporary folder, and print its accounts')
+  .action(lazily(async () => (await import('./demo')).demo));
+
+program
+  .command('init')
+  .description("make a real community's data folder, with fresh secrets and no accounts")
+  .argument(...DIR)
+  .action(lazily(async () => (await import('./init')).init));
+
+listening('serve')
+  .description('serve the API, the socket and the web app')
+  .argument(...DIR)
+  .addHelpText(
+    'after',
+    `
+Environment:
+  DATABASE_URL         use PostgreSQL instead of the SQLite file in the folder
+  RPG_INGEST_KEY       replaces the ingest key of secrets.json
+  RPG_RATE_LIMITS=off  for load tests`,
+  )
+  .action(lazily(async () => (await import('./serve')).serve));
+
+program
+  .command('build-token')
+  .description("print a phone build's integrity token, for EXPO_PUBLIC_INTEGRITY_TOKEN")
+  .argument(...DIR)
+  .requiredOption('--app-version <version>', 'the version in app.config.ts, such as 1.0.0')
+  .action(lazily(async () => (await import('./build-token')).buildToken));
+
+const user = program
+  .command('user')
+  .description('manage accounts that come from no website; works while the server runs');
+const userCommand = (name: string, description: string) =>
+  user
+    .command(name)
+    .description(description)
+    .argument(...DIR)
+    .argument('<username>');
+const PASSWORD_HELP =
+  '\nThe password is asked for, or read from standard input when that is a pipe.';
+const RANK = ['--rank <rank>', 'the title shown in the admin list'] as const;
+
+userCommand('add', 'add an account')
+  .option('--role <role>', 'player or admin', 'player')
+  .option(...RANK)
+  .addHelpText('after', PASSWORD_HELP)
+  .action(lazily(async () => (await import('./user')).addUser));
+
+userCommand('password', 'set a new password, which signs out every device')
+  .addHelpText('after', PASSWORD_HELP)
+  .action(lazily(async () => (await import('./user')).setPassword));
+
+userCommand('role', 'change the role')
+  .argument('<role>', 'player or admin')
+  .option(...RANK)
+  .action(lazily(async () => (await import('./user')).setRole));
+
+userCommand('ban', 'ban an account')
+  .option('--reason <text>', 'shown to the member')
+  .option('--until <time>', 'a day (2030-01-31, from midnight UTC) or an ISO 8601 time')
+  .action(lazily(async () => (await import('./user')).banUser));
+
+userCommand('unban', 'lift a ban').action(lazily(async () => (await import('./user')).unbanUser));
+
+await program.parseAsync().catch((error: unknown) => program.error(describeFailure(error)));

@@ -1,0 +1,15 @@
+import { createLog } from '../core/log';
+import { openServices, type Services } from '../core/services';
+
+/** Opens a data folder for one command, beside any server that is running on it. */
+export async function withServices<Result>(
+  dir: string,
+  work: (services: Services) => Promise<Result>,
+): Promise<Result> {
+  const services = await openServices({ dir, log: createLog('error', process.stderr) });
+  try {
+    return await work(services);
+  } finally {
+    await services.close();
+  }
+}

@@ -1,0 +1,72 @@
+import type { ServerStatus, StatusReport } from '@rpg/contract/status';
+
+import { fromIsoOrNull, MINUTE, SECOND, toIso, toIsoOrNull } from '../../core/clock';
+
+export const STALE_AFTER = 5 * MINUTE;
+
+export interface Observation extends Omit<
+  ServerStatus,
+  'name' | 'lastRestartAt' | 'fetchedAt' | 'stale'
+> {
+  name: string | null;
+  lastRestartAt: number | null;
+  at: number;
+}
+
+function restartTime(held: Observation | undefined, report: StatusReport, at: number) {
+  if (report.lastRestartAt) return fromIsoOrNull(report.lastRestartAt);
+  if (report.online && report.uptimeSec != null) return at - report.uptimeSec * SECOND;
+  // While nobody was watching, it may have restarted any number of times.
+  if (!held || at - held.at > STALE_AFTER) return null;
+  return report.online && !held.online ? at : held.lastRestartAt;
+}
+
+/** What is known after one more report. The name, slots and version outlast an outage. */
+export function observe(
+  held: Observation | undefined,
+  report: StatusReport,
+  at: number,
+): Observation {
+  const lastRestartAt = restartTime(held, report, at);
+  const sinceRestart =
+    report.online && lastRestartAt !== null
+      ? Math.max(0, Math.floor((at - lastRestartAt) / SECOND))
+      : null;
+  return {
+    name: report.name || (held?.name ?? null),
+    online: report.online,
+    players: report.players ?? null,
+    maxPlayers: report.maxPlayers ?? held?.maxPlayers ?? null,
+    uptimeSec: report.uptimeSec ?? sinceRestart,
+    version: report.version ?? held?.version ?? null,
+    lastRestartAt,
+    at,
+  };
+}
+
+const NOTHING_KNOWN = {
+  online: false,
+  players: null,
+  maxPlayers: null,
+  uptimeSec: null,
+  version: null,
+  lastRestartAt: null,
+  fetchedAt: null,
+  stale: true,
+};
+
+export function toStatus(
+  held: Observation | undefined,
+  communityName: string,
+  now: number,
+): ServerStatus {
+  if (!held) return { name: communityName, ...NOTHING_KNOWN };
+  const { at, name, lastRestartAt, ...figures } = held;
+  return {
+    ...figures,
+    name: name ?? communityName,
+    lastRestartAt: toIsoOrNull(lastRestartAt),
+    fetchedAt: toIso(at),
+    stale: now - at > STALE_AFTER,
+  };
+}
