@@ -1,3 +1,21 @@
-import type { Feature } from '../access/api';
+import { listAdmins } from '@rpg/contract/admin-list';
+import { PAGE_KEYS, readInfoPage } from '@rpg/contract/pages';
+import { listVehicles } from '@rpg/contract/vehicles';
 
-export const pageRoutes: Feature = () => {};
+import { found } from '../../core/refusal';
+import type { Feature } from '../access/api';
+import { adminList } from './actions';
+import { pageFileName, pageParser } from './page-file';
+import { parseVehicles, VEHICLES_FILE } from './vehicle-file';
+
+export const pageRoutes: Feature = (api, { files, store, clock }) => {
+  const pages = PAGE_KEYS.map((key) => files.watch(pageFileName(key), pageParser(key)));
+  const vehicles = files.watch(VEHICLES_FILE, parseVehicles);
+
+  api.http(readInfoPage, ({ params }) => {
+    const page = pages.find(({ current }) => current.key === params.key);
+    return found(page, 'The page').current;
+  });
+  api.http(listVehicles, () => ({ items: vehicles.current, next: null }));
+  api.http(listAdmins, async () => ({ items: await adminList(store.db, clock()), next: null }));
+};
