@@ -1,0 +1,59 @@
+import {
+  type Channel,
+  chatArrived,
+  chatBlocked,
+  type ChatMessage,
+  chatRestored,
+} from '@rpg/contract/chat';
+
+import { ADMINS, EVERYONE, type Hub, signal } from '../../core/hub';
+
+export const chatStored = signal<ChatMessage>('chat.stored');
+/** Carries the admins' view of the message. */
+export const chatModerated = signal<ChatMessage>('chat.moderated');
+
+const GATHER_MS = 50;
+
+/** Sends at once when the channel is quiet. In a rush, one event carries many messages. */
+function gatherer(hub: Hub, room: string) {
+  const waiting: ChatMessage[] = [];
+  let timer: NodeJS.Timeout | undefined;
+
+  function flush(): void {
+    clearTimeout(timer);
+    timer = undefined;
+    if (waiting.length === 0) return;
+    hub.emitHere(
+      room,
+      chatArrived,
+      waiting.splice(0).sort((a, b) => Number(a.id) - Number(b.id)),
+    );
+    timer = setTimeout(flush, GATHER_MS).unref();
+  }
+
+  function add(message: ChatMessage): void {
+    waiting.push(message);
+    if (!timer) flush();
+  }
+
+  return { add, flush };
+}
+
+/** Each instance gathers for its own sockets. */
+export function broadcastChat(hub: Hub): void {
+  const channels = {
+    public: gatherer(hub, EVERYONE),
+    admin: gatherer(hub, ADMINS),
+  } satisfies Record<Channel, unknown>;
+
+  hub.on(chatStored, (message) => channels[message.channel].add(message));
+
+  hub.on(chatModerated, (message) => {
+    const { id, channel, blockedBy, blockedByName } = message;
+    // A message still waiting must not arrive after the news of its block.
+    channels[channel].flush();
+    if (message.status === 'visible') return hub.emitHere(EVERYONE, chatRestored, message);
+    hub.emitHere(EVERYONE, chatBlocked, { id, channel }, [ADMINS]);
+    hub.emitHere(ADMINS, chatBlocked, { id, channel, blockedBy, blockedByName });
+  });
+}

@@ -1,0 +1,106 @@
+import { RECENT_POST_COUNT, THREADS_PER_PAGE } from '@rpg/contract/forum';
+import type { Insertable, Updateable } from 'kysely';
+
+import type { Flag } from '../../core/db/ddl';
+import { prepared, preparedOne } from '../../core/db/prepared';
+import type { Schema } from '../../core/db/schema';
+import type { Db } from '../../core/db/store';
+
+const threads = (db: Db) =>
+  db
+    .selectFrom('threads')
+    .innerJoin('users as author', 'author.id', 'threads.authorId')
+    .innerJoin('users as lastPoster', 'lastPoster.id', 'threads.lastPosterId')
+    .selectAll('threads')
+    .select(['author.username as authorName', 'lastPoster.username as lastPosterName']);
+
+const posts = (db: Db) =>
+  db
+    .selectFrom('posts')
+    .innerJoin('users', 'users.id', 'posts.authorId')
+    .selectAll('posts')
+    .select('users.username as authorName');
+
+export const selectThreads = prepared((db, args: { categoryId: string; before: number }) =>
+  threads(db)
+    .where('categoryId', '=', args.categoryId)
+    .where('lastPostId', '<', args.before)
+    .orderBy('lastPostId', 'desc')
+    .limit((eb) => eb.lit(THREADS_PER_PAGE + 1)),
+);
+
+export const selectThread = preparedOne((db, { id }: { id: number }) =>
+  threads(db).where('threads.id', '=', id),
+);
+
+export const selectPosts = prepared(
+  (db, args: { threadId: number; after: number; through: number }) =>
+    posts(db)
+      .where('threadId', '=', args.threadId)
+      .where('position', '>', args.after)
+      .where('position', '<=', args.through)
+      .orderBy('position'),
+);
+
+export const selectPost = preparedOne((db, { id }: { id: number }) =>
+  posts(db).where('posts.id', '=', id),
+);
+
+export const selectRecentPosts = prepared((db) =>
+  posts(db)
+    .innerJoin('threads', 'threads.id', 'posts.threadId')
+    .select(['title', 'titleHidden'])
+    .where('hiddenBy', 'is', null)
+    .orderBy('posts.id', 'desc')
+    .limit((eb) => eb.lit(RECENT_POST_COUNT)),
+);
+
+export type ThreadRow = Awaited<ReturnType<typeof selectThreads>>[number];
+export type PostRow = Awaited<ReturnType<typeof selectPosts>>[number];
+
+export const selectThreadCounts = prepared((db) => db.selectFrom('threadCounts').selectAll());
+
+export const selectPostIds = (db: Db, threadId: number) =>
+  db.selectFrom('posts').select('id').where('threadId', '=', threadId).execute();
+
+export async function insertThread(db: Db, thread: Insertable<Schema['threads']>): Promise<number> {
+  await db
+    .insertInto('threadCounts')
+    .values({ categoryId: thread.categoryId, threads: 1 })
+    .onConflict((conflict) =>
+      conflict
+        .column('categoryId')
+        .doUpdateSet((eb) => ({ threads: eb('threadCounts.threads', '+', 1) })),
+    )
+    .execute();
+  return (await db.insertInto('threads').values(thread).returning('id').executeTakeFirstOrThrow())
+    .id;
+}
+
+type NewPost = Pick<PostRow, 'threadId' | 'position' | 'authorId' | 'createdAt' | 'body'>;
+
+export const insertPost = preparedOne(
+  (db, { threadId, position, authorId, createdAt, body }: NewPost) =>
+    db
+      .insertInto('posts')
+      .values({ threadId, position, authorId, createdAt, body })
+      .returning('id'),
+);
+
+export const updateLastPost = prepared((db, post: NewPost & { id: number }) =>
+  db
+    .updateTable('threads')
+    .set({
+      lastPostId: post.id,
+      lastPosterId: post.authorId,
+      lastPostAt: post.createdAt,
+      postCount: post.position,
+    })
+    .where('id', '=', post.threadId),
+);
+
+export const updatePost = (db: Db, id: number, change: Updateable<Schema['posts']>) =>
+  db.updateTable('posts').set(change).where('id', '=', id).execute();
+
+export const updateTitleHidden = (db: Db, id: number, titleHidden: Flag) =>
+  db.updateTable('threads').set({ titleHidden }).where('id', '=', id).execute();
