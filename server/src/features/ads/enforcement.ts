@@ -1,0 +1,80 @@
+import type { LockState } from '@rpg/contract/ads';
+
+import { MINUTE, SECOND } from '../../core/clock';
+import { signal } from '../../core/hub';
+import { readLinkHealth, recordLinkResult } from '../../core/link-health';
+import type { OwnerFile } from '../../core/owner-file';
+import type { Services } from '../../core/services';
+import { probeAdHost } from '../../links/ad-host';
+import type { Api } from '../access/api';
+import { type Listing, runningAds, toAd } from './catalog';
+
+const PROBE_JOB = 'probe ad host';
+const FOLLOW_JOB = 'follow ad lock';
+const hostProbed = signal('ads.probed');
+
+/** Decides whether the lock is in force, and tells open sockets whenever that changes. */
+export async function superviseLock(api: Api, services: Services, catalog: OwnerFile<Listing[]>) {
+  const { clock, hub, jobs, settings, store } = services;
+  const readHostDown = async () => (await readLinkHealth(store.db, 'ads')).failing;
+  let hostDown = await readHostDown();
+  let announced = state();
+  let probing: Promise<void> | null = null;
+
+  function suspension(): LockState | null {
+    if (runningAds(catalog.current, clock()).length === 0) return 'no_ad';
+    return settings.current.ads.host && hostDown ? 'host_down' : null;
+  }
+
+  function state(): LockState {
+    const { lock } = settings.current.ads;
+    if (lock === 'off') return 'off';
+    return suspension() ?? (lock === 'enforce' ? 'enforced' : 'observing');
+  }
+
+  async function follow(): Promise<void> {
+    hostDown = await readHostDown();
+    if (announced === state()) return;
+    announced = state();
+    api.reviewSockets();
+  }
+
+  async function probeAndRecord(): Promise<void> {
+    const { host, probeUrl } = settings.current.ads;
+    const [listing] = runningAds(catalog.current, clock());
+    if (!listing) return;
+    const problem = host
+      ? await probeAdHost(probeUrl ?? toAd(listing, host).imageUrl, { expectImage: !probeUrl })
+      : null;
+    await store.write(async (tx) => {
+      await recordLinkResult(tx, 'ads', problem);
+      tx.afterCommit((hub) => hub.raise(hostProbed, null));
+    });
+    await jobs.run(FOLLOW_JOB);
+  }
+
+  const probe = () => (probing ??= probeAndRecord().finally(() => (probing = null)));
+
+  function reconsider(): void {
+    void jobs.run(FOLLOW_JOB);
+    void jobs.run(PROBE_JOB);
+  }
+
+  api.gate.enforceAdLockWhile(() => state() === 'enforced');
+  jobs.every(PROBE_JOB, MINUTE, probe);
+  // Polled too, since ads start and end at midnight with no event.
+  jobs.every(FOLLOW_JOB, 5 * SECOND, follow, { onEveryInstance: true });
+  hub.on(hostProbed, () => void jobs.run(FOLLOW_JOB));
+  catalog.onChange(reconsider);
+  settings.onChange(reconsider);
+
+  return {
+    state,
+    /** Whether "blocked" can mean a blocker. The host may have gone down since the last probe. */
+    async believesBlocked(): Promise<boolean> {
+      if (state() === 'off') return false;
+      if (settings.current.ads.host) await probe();
+      return suspension() === null;
+    },
+  };
+}
