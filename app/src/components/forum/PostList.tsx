@@ -2,6 +2,9 @@ import type { ForumPost, ThreadPage } from '@rpg/contract/forum';
 import { useRef, useState } from 'react';
 import { type LayoutChangeEvent, View } from 'react-native';
 
+import { MemberSheet } from '@/components/members/MemberSheet';
+import { useMe } from '@/lib/session/use-me';
+
 import { PostCard } from './PostCard';
 import { PostMenu } from './PostMenu';
 
@@ -16,7 +19,9 @@ interface PostListProps {
 }
 
 export function PostList({ page, markedId, onMarkPlaced }: PostListProps) {
+  const me = useMe();
   const [chosen, setChosen] = useState<ForumPost | null>(null);
+  const [author, setAuthor] = useState<{ id: string; name: string } | null>(null);
   const placed = useRef(false);
   const { title } = page.thread;
 
@@ -36,10 +41,16 @@ export function PostList({ page, markedId, onMarkPlaced }: PostListProps) {
             heading={post.position === 1 && title.length > LONGEST_HEADER_TITLE ? title : undefined}
             marked={post.id === markedId}
             onOpenMenu={() => setChosen(post)}
+            onOpenAuthor={
+              post.authorId === me.id
+                ? undefined
+                : () => setAuthor({ id: post.authorId, name: post.authorName })
+            }
           />
         </View>
       ))}
       <PostMenu post={chosen} onClose={() => setChosen(null)} />
+      <MemberSheet member={author} onClose={() => setAuthor(null)} />
     </>
   );
 }

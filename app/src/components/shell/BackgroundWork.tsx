@@ -3,6 +3,7 @@ import { useEffect } from 'react';
 import { AdCheck } from '@/components/ads/AdCheck';
 import { useAdminSync } from '@/lib/admin/use-admin-sync';
 import { useForumSync } from '@/lib/forum/use-forum-sync';
+import { useIgnoredSync } from '@/lib/ignores/use-ignored-sync';
 import { useNotificationDelivery } from '@/lib/notifications/use-notification-delivery';
 import { useOfflineReading } from '@/lib/pages/use-offline-reading';
 import { useCharacterSync } from '@/lib/characters/use-character-sync';
@@ -14,6 +15,7 @@ export function BackgroundWork() {
   useMeSync();
   useCharacterSync();
   useForumSync();
+  useIgnoredSync();
   useOfflineReading();
   useAdminSync();
   useNotificationDelivery();

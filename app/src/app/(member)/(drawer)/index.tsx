@@ -1,5 +1,6 @@
 import { AdSlot } from '@/components/ads/AdSlot';
 import { LatestPosts } from '@/components/forum/LatestPosts';
+import { NotificationInvitation } from '@/components/notifications/NotificationInvitation';
 import { MiniPlayer } from '@/components/radio/MiniPlayer';
 import { StatusCard } from '@/components/status/StatusCard';
 import { Page } from '@/components/ui/Page';
@@ -17,6 +18,7 @@ export default function HomeScreen() {
       onRefresh={() => queryClient.refetchQueries({ type: 'active' })}
     >
       <StatusCard />
+      <NotificationInvitation />
       <MiniPlayer />
       <LatestPosts />
       <AdSlot />

@@ -1,0 +1,67 @@
+import { router } from 'expo-router';
+import { useState } from 'react';
+
+import { ReportSheet } from '@/components/moderation/ReportSheet';
+import { ActionSheet, type SheetAction } from '@/components/ui/ActionSheet';
+import { setIgnored, useIgnoredIds } from '@/lib/ignores/use-ignored';
+import { useMe } from '@/lib/session/use-me';
+
+export interface NamedMember {
+  id: string;
+  name: string;
+}
+
+interface MemberSheetProps {
+  member: NamedMember | null;
+  onClose: () => void;
+  /** Opened from the conversation with this member, which it need not offer. */
+  inConversation?: boolean;
+}
+
+export function MemberSheet({ member, onClose, inConversation }: MemberSheetProps) {
+  const me = useMe();
+  const ignoredIds = useIgnoredIds();
+  const [reportedId, setReportedId] = useState<string | null>(null);
+
+  function actionsFor({ id, name }: NamedMember): SheetAction[] {
+    const other = id !== me.id;
+    const ignored = ignoredIds.has(id);
+    const offered: (SheetAction | false)[] = [
+      other &&
+        !inConversation && {
+          label: 'Send a private message',
+          icon: 'mail-outline',
+          onPress: () => router.push({ pathname: '/conversation/new', params: { to: name } }),
+        },
+      me.role === 'admin' && {
+        label: 'Open in the admin panel',
+        icon: 'shield-outline',
+        onPress: () => router.push({ pathname: '/panel/member/[id]', params: { id } }),
+      },
+      other && {
+        label: ignored ? 'Stop ignoring' : 'Ignore',
+        icon: ignored ? 'eye-outline' : 'eye-off-outline',
+        onPress: () => void setIgnored({ userId: id, username: name }, !ignored),
+      },
+      other && {
+        label: 'Report member',
+        icon: 'flag-outline',
+        danger: true,
+        onPress: () => setReportedId(id),
+      },
+    ];
+    return offered.filter((action) => action !== false);
+  }
+
+  return (
+    <>
+      {member && (
+        <ActionSheet visible title={member.name} actions={actionsFor(member)} onClose={onClose} />
+      )}
+      <ReportSheet
+        subject={reportedId ? { kind: 'member', id: reportedId } : null}
+        onClose={() => setReportedId(null)}
+      />
+    </>
+  );
+}
