@@ -34,8 +34,10 @@ export interface Caller
   slotBlocked: number;
 }
 
-export const isBanned = ({ banned, banUntil }: BanColumns, now: number): boolean =>
-  banned === 1 && (banUntil === null || banUntil > now);
+export const isBanned = (
+  { banned, banUntil }: Omit<BanColumns, 'banReason'>,
+  now: number,
+): boolean => banned === 1 && (banUntil === null || banUntil > now);
 
 export function refuseIfBanned(user: BanColumns, now: number): void {
   if (!isBanned(user, now)) return;

@@ -104,12 +104,10 @@ export async function insertMessage(
       { ...side, userId: recipientId, counterpartId: senderId, unread: 1 },
     ])
     .onConflict((conflict) =>
-      conflict
-        .columns(['conversationId', 'userId'])
-        .doUpdateSet((eb) => ({
-          lastId,
-          unread: eb('inboxes.unread', '+', eb.ref('excluded.unread')),
-        })),
+      conflict.columns(['conversationId', 'userId']).doUpdateSet((eb) => ({
+        lastId,
+        unread: eb('inboxes.unread', '+', eb.ref('excluded.unread')),
+      })),
     )
     .execute();
   return row;
