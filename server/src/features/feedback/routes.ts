@@ -1,3 +1,14 @@
-import type { Feature } from '../access/api';
+import { listFeedback, markFeedback, sendFeedback } from '@rpg/contract/feedback';
 
-export const feedbackRoutes: Feature = () => {};
+import type { Feature } from '../access/api';
+import { feedbackInbox, receiveFeedback, setFeedbackHandled } from './actions';
+
+export const feedbackRoutes: Feature = (api, { store }) => {
+  api.http(sendFeedback, ({ caller, body }) =>
+    store.write((tx) => receiveFeedback(tx, caller.id, body)),
+  );
+  api.http(listFeedback, ({ query }) => feedbackInbox(store.db, query.shelf, query.before));
+  api.http(markFeedback, ({ caller, params, body }) =>
+    store.write((tx) => setFeedbackHandled(tx, caller.id, Number(params.id), body.handled)),
+  );
+};

@@ -6,7 +6,7 @@ export interface CareTables {
   feedback: {
     id: Generated<number>;
     userId: string;
-    type: 'bug' | 'idea';
+    type: 'bug' | 'idea' | 'erasure';
     subject: string;
     text: string;
     deviceInfo: string | null;

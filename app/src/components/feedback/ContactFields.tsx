@@ -1,0 +1,62 @@
+import { TEXT_LIMITS } from '@rpg/contract/text';
+import { StyleSheet } from 'react-native';
+
+import { Field } from '@/components/ui/Field';
+import { Panel } from '@/components/ui/Panel';
+import { PickerField } from '@/components/ui/PickerField';
+import { SwitchRow } from '@/components/ui/SwitchRow';
+import { describeDevice } from '@/lib/feedback/device-info';
+import type { ContactForm } from '@/lib/feedback/use-contact-form';
+import { space } from '@/theme/tokens';
+
+const TYPES = [
+  { value: 'bug', label: 'Bug' },
+  { value: 'idea', label: 'Idea' },
+] as const;
+
+const PROMPTS = {
+  bug: 'What did you do, and what went wrong?',
+  idea: 'What would you like, and why?',
+};
+
+export function ContactFields({ form: { values, edit, problems } }: { form: ContactForm }) {
+  return (
+    <>
+      <Panel style={styles.fields}>
+        <PickerField
+          label="Type"
+          options={TYPES}
+          value={values.type}
+          onChange={(type) => edit({ type })}
+        />
+        <Field
+          label="Subject"
+          value={values.subject}
+          onChangeText={(subject) => edit({ subject })}
+          limit={TEXT_LIMITS.feedbackSubject}
+          error={problems?.subject}
+        />
+        <Field
+          label="Text"
+          placeholder={PROMPTS[values.type]}
+          value={values.text}
+          onChangeText={(text) => edit({ text })}
+          limit={TEXT_LIMITS.feedbackText}
+          error={problems?.text}
+          multiline
+        />
+      </Panel>
+      <Panel rows>
+        <SwitchRow
+          icon="phone-portrait-outline"
+          label="Attach device info"
+          hint={describeDevice()}
+          value={values.attachDevice}
+          onChange={(attachDevice) => edit({ attachDevice })}
+        />
+      </Panel>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({ fields: { gap: space.md } });

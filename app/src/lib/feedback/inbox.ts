@@ -1,0 +1,23 @@
+import { type FeedbackShelf, listFeedback, markFeedback } from '@rpg/contract/feedback';
+import { useInfiniteQuery, useMutation } from '@tanstack/react-query';
+
+import { request } from '../api/client';
+import { toastFailure } from '../api/toast-failure';
+import { callKey, pagedQuery } from '../query/options';
+import { queryClient } from '../query/query-client';
+import { showToast } from '../toast';
+
+export const useFeedbackInbox = (shelf: FeedbackShelf) =>
+  useInfiniteQuery({ ...pagedQuery(listFeedback, { query: { shelf } }), staleTime: 0, gcTime: 0 });
+
+export function useMarkFeedback(id: string) {
+  const marking = useMutation({
+    mutationFn: (handled: boolean) => request(markFeedback, { params: { id }, body: { handled } }),
+    onSuccess({ handled }) {
+      showToast(handled ? 'Marked as handled.' : 'Reopened.', { tone: 'success' });
+      return queryClient.invalidateQueries({ queryKey: callKey(listFeedback) });
+    },
+    onError: (error, handled): void => toastFailure(error, () => marking.mutate(handled)),
+  });
+  return marking;
+}

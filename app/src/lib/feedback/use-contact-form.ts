@@ -1,0 +1,42 @@
+import { type ContactType, sendFeedback } from '@rpg/contract/feedback';
+import { TEXT_LIMITS, textProblem } from '@rpg/contract/text';
+import { useState } from 'react';
+
+import { request } from '../api/client';
+import { useDraft } from '../drafts/use-draft';
+import { useSubmitDraft } from '../drafts/use-submit-draft';
+import { showToast } from '../toast';
+import { describeDevice } from './device-info';
+
+const BLANK = { type: 'bug' as ContactType, subject: '', text: '', attachDevice: false };
+
+export function useContactForm() {
+  const draft = useDraft('contact', BLANK);
+  const [tried, setTried] = useState(false);
+  const { submit, sending } = useSubmitDraft(draft, {
+    send: ({ attachDevice, ...values }) =>
+      request(sendFeedback, {
+        body: { ...values, deviceInfo: attachDevice ? describeDevice() : null },
+      }),
+    onSent: () => showToast('Sent to the team. Thank you!', { tone: 'success' }),
+  });
+
+  const { values } = draft;
+  const problems = {
+    subject: textProblem(values.subject, TEXT_LIMITS.feedbackSubject),
+    text: textProblem(values.text, TEXT_LIMITS.feedbackText),
+  };
+  return {
+    values,
+    edit: draft.edit,
+    problems: tried ? problems : null,
+    sending,
+    send() {
+      const isFaulty = Object.values(problems).some(Boolean);
+      setTried(isFaulty);
+      if (!isFaulty) void submit();
+    },
+  };
+}
+
+export type ContactForm = ReturnType<typeof useContactForm>;

@@ -1,0 +1,74 @@
+import { z } from 'zod';
+
+import { httpCall } from './call';
+import {
+  clientKeySchema,
+  listOf,
+  pageQuery,
+  serialParams,
+  storableSchema,
+  timeSchema,
+} from './shapes';
+import { TEXT_LIMITS, textSchema } from './text';
+
+export const FEEDBACK_PAGE_SIZE = 20;
+export const DEVICE_INFO_LIMIT = 1000;
+
+const contactTypeSchema = z.enum(['bug', 'idea']);
+const shelfSchema = z.enum(['open', 'handled']);
+
+const feedbackSchema = z.object({
+  id: z.string(),
+  userId: z.string(),
+  username: z.string(),
+  /** A request for erasure reaches the admins through the same inbox. */
+  type: z.enum([...contactTypeSchema.options, 'erasure']),
+  subject: z.string(),
+  text: z.string(),
+  deviceInfo: z.string().nullable(),
+  createdAt: timeSchema,
+  handled: z.object({ byName: z.string(), at: timeSchema }).nullable(),
+});
+
+const feedbackRequestSchema = z.object({
+  type: contactTypeSchema,
+  subject: textSchema(TEXT_LIMITS.feedbackSubject),
+  text: textSchema(TEXT_LIMITS.feedbackText),
+  deviceInfo: storableSchema(DEVICE_INFO_LIMIT).nullish(),
+  clientKey: clientKeySchema,
+});
+
+export type ContactType = z.infer<typeof contactTypeSchema>;
+export type FeedbackShelf = z.infer<typeof shelfSchema>;
+export type Feedback = z.infer<typeof feedbackSchema>;
+export type FeedbackRequest = z.infer<typeof feedbackRequestSchema>;
+
+export const sendFeedback = httpCall({
+  summary: 'Send a bug report or an idea to the admins',
+  method: 'POST',
+  path: '/feedback',
+  access: 'member',
+  lock: 'open',
+  body: feedbackRequestSchema,
+  answer: feedbackSchema.omit({ username: true, handled: true }),
+});
+
+export const listFeedback = httpCall({
+  summary: 'Open or handled feedback, newest first',
+  method: 'GET',
+  path: '/admin/feedback',
+  access: 'admin',
+  query: pageQuery.extend({ shelf: shelfSchema.default('open') }),
+  answer: listOf(feedbackSchema),
+});
+
+export const markFeedback = httpCall({
+  summary: 'Mark feedback as handled, or reopen it',
+  method: 'PATCH',
+  path: '/admin/feedback/:id',
+  access: 'admin',
+  lock: 'open',
+  params: serialParams,
+  body: z.object({ handled: z.boolean() }),
+  answer: feedbackSchema,
+});

@@ -1,0 +1,90 @@
+import type { ErasureRequest } from '@rpg/contract/erasure';
+import {
+  type Feedback,
+  FEEDBACK_PAGE_SIZE,
+  type FeedbackRequest,
+  type FeedbackShelf,
+} from '@rpg/contract/feedback';
+import type { List } from '@rpg/contract/shapes';
+
+import { toIso, toIsoOrNull } from '../../core/clock';
+import { cursorOf, toPage } from '../../core/db/paging';
+import type { Db, Tx } from '../../core/db/store';
+import { found } from '../../core/refusal';
+import { createOnce } from '../access/actions';
+import { recordAudit } from '../audit/actions';
+import * as queries from './queries';
+
+const toFeedback = ({ handledAt, handledByName, ...row }: queries.FeedbackRow): Feedback => ({
+  ...row,
+  id: String(row.id),
+  createdAt: toIso(row.createdAt),
+  handled: handledAt === null ? null : { byName: handledByName ?? '', at: toIso(handledAt) },
+});
+
+const loadFeedback = async (db: Db, id: number) =>
+  toFeedback(found(await queries.selectFeedback(db, id), 'The feedback'));
+
+export function receiveFeedback(
+  tx: Tx,
+  userId: string,
+  { clientKey, type, subject, text, deviceInfo }: FeedbackRequest,
+): Promise<Feedback> {
+  const row = { userId, type, subject, text, deviceInfo: deviceInfo || null, createdAt: tx.now };
+  // Without the device info, which an update may change between a send and its retry.
+  const content = ['feedback', type, subject, text];
+  return createOnce(
+    tx,
+    { authorId: userId, clientKey, content },
+    async () => loadFeedback(tx.db, (await queries.insertFeedback(tx.db, row)).id),
+    (id) => loadFeedback(tx.db, id),
+  );
+}
+
+export async function feedbackInbox(
+  db: Db,
+  shelf: FeedbackShelf,
+  before: string | undefined,
+): Promise<List<Feedback>> {
+  const rows = await queries.selectShelf(db, shelf, cursorOf(before));
+  return toPage(rows, FEEDBACK_PAGE_SIZE, toFeedback, ({ id }) => id);
+}
+
+export async function setFeedbackHandled(
+  tx: Tx,
+  adminId: string,
+  id: number,
+  handled: boolean,
+): Promise<Feedback> {
+  const held = await loadFeedback(tx.db, id);
+  if ((held.handled !== null) === handled) return held;
+  await queries.updateFeedback(tx.db, id, {
+    handledAt: handled ? tx.now : null,
+    handledBy: handled ? adminId : null,
+  });
+  await recordAudit(tx, {
+    actorId: adminId,
+    action: handled ? 'feedback.handle' : 'feedback.reopen',
+    targetUserId: held.userId,
+    subject: `feedback:${id}`,
+  });
+  return loadFeedback(tx.db, id);
+}
+
+export async function erasureRequestOf(db: Db, userId: string): Promise<ErasureRequest> {
+  const open = await queries.selectOpenErasureRequest(db, userId);
+  return { requestedAt: toIsoOrNull(open?.createdAt ?? null) };
+}
+
+export async function fileErasureRequest({ db, now }: Tx, userId: string): Promise<ErasureRequest> {
+  const open = await erasureRequestOf(db, userId);
+  if (open.requestedAt) return open;
+  await queries.insertFeedback(db, {
+    userId,
+    type: 'erasure',
+    subject: 'Request for erasure',
+    text: 'This member asks for their personal data to be erased.',
+    createdAt: now,
+  });
+  return { requestedAt: toIso(now) };
+}

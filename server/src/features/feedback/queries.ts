@@ -1,0 +1,41 @@
+import { FEEDBACK_PAGE_SIZE, type FeedbackShelf } from '@rpg/contract/feedback';
+import type { Insertable, Updateable } from 'kysely';
+
+import type { Schema } from '../../core/db/schema';
+import type { Db } from '../../core/db/store';
+
+const feedback = (db: Db) =>
+  db
+    .selectFrom('feedback')
+    .innerJoin('users as sender', 'sender.id', 'feedback.userId')
+    .leftJoin('users as handler', 'handler.id', 'feedback.handledBy')
+    .selectAll('feedback')
+    .select(['sender.username', 'handler.username as handledByName']);
+
+export const selectFeedback = (db: Db, id: number) =>
+  feedback(db).where('feedback.id', '=', id).executeTakeFirst();
+
+export const selectShelf = (db: Db, shelf: FeedbackShelf, before: number) =>
+  feedback(db)
+    .where('feedback.handledAt', shelf === 'open' ? 'is' : 'is not', null)
+    .where('feedback.id', '<', before)
+    .orderBy('feedback.id', 'desc')
+    .limit(FEEDBACK_PAGE_SIZE + 1)
+    .execute();
+
+export type FeedbackRow = Awaited<ReturnType<typeof selectShelf>>[number];
+
+export const selectOpenErasureRequest = (db: Db, userId: string) =>
+  db
+    .selectFrom('feedback')
+    .select('createdAt')
+    .where('userId', '=', userId)
+    .where('type', '=', 'erasure')
+    .where('handledAt', 'is', null)
+    .executeTakeFirst();
+
+export const insertFeedback = (db: Db, row: Insertable<Schema['feedback']>) =>
+  db.insertInto('feedback').values(row).returning('id').executeTakeFirstOrThrow();
+
+export const updateFeedback = (db: Db, id: number, change: Updateable<Schema['feedback']>) =>
+  db.updateTable('feedback').set(change).where('id', '=', id).execute();
