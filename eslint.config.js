@@ -52,7 +52,10 @@ export default defineConfig([
       'import/no-named-as-default-member': 'off',
     },
   },
-  { files: ['{server,bench,scripts,e2e}/**'], rules: { 'expo/no-dynamic-env-var': 'off' } },
+  {
+    files: ['{server,bench,scripts,e2e}/**'],
+    rules: { 'expo/no-dynamic-env-var': 'off', 'expo/no-env-var-destructuring': 'off' },
+  },
   {
     files: TESTS,
     rules: {

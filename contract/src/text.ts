@@ -19,7 +19,6 @@ export const TEXT_LIMITS = {
 } as const satisfies Record<string, TextLimit>;
 
 // With the u flag a surrogate pair is one code point, so the range matches lone halves only.
-// eslint-disable-next-line no-control-regex
 const UNSTORABLE = /[\u0000\uD800-\uDFFF]/u;
 // U+2800, the blank Braille cell, is a symbol to Unicode but draws nothing.
 const VISIBLE = /[^\s\p{Cc}\p{Cf}\p{M}\p{Default_Ignorable_Code_Point}\u2800]/u;

@@ -6,7 +6,6 @@ import { meaningOf } from './player-status';
 
 // Longer than the gap between two tries. While it plays, iOS does not suspend the app, and
 // Android keeps sending status events.
-// eslint-disable-next-line @typescript-eslint/no-require-imports
 const SILENCE: AudioSource = require('./silence.mp3');
 
 export const openOutput: OpenOutput = (station, events) => {
