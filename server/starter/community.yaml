@@ -42,3 +42,18 @@ ads:
 # live:
 #   owncast: https://live.example.com
 #   pollSeconds: 60
+
+# Where accounts and characters come from. docs/connect.md has every key, and
+# `rpg-community check DIR` tries them. The server only reads: give it a user with SELECT alone.
+# website:
+#   preset: phpbb # or mybb, smf, samp
+#   database:
+#     host: 127.0.0.1
+#     port: 3306
+#     user: app_reader
+#     password: 'choose-a-password'
+#     name: forum
+#   characters:
+#     preset: qbcore # or qbox, esx, samp
+#     database: { user: app_reader, password: 'choose-a-password', name: fivem }
+#     owners: SELECT licence, user_id AS account_id FROM linked_licences

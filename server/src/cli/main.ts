@@ -64,6 +64,18 @@ program
   .requiredOption('--app-version <version>', 'the version in app.config.ts, such as 1.0.0')
   .action(lazily(async () => (await import('./build-token')).buildToken));
 
+program
+  .command('check')
+  .description('try each link in community.yaml, and say what is wrong and how to mend it')
+  .argument(...DIR)
+  .action(lazily(async () => (await import('./check')).check));
+
+program
+  .command('accept-purge')
+  .description('let a halted sync remove the accounts or characters that it found missing')
+  .argument(...DIR)
+  .action(lazily(async () => (await import('./accept-purge')).acceptHaltedPurge));
+
 const user = program
   .command('user')
   .description('manage accounts that come from no website; works while the server runs');

@@ -1,3 +1,96 @@
+import { PASSWORD_SCHEMES } from '@rpg/contract/accounts';
 import { z } from 'zod';
 
-export const websiteSettings = z.strictObject({}).optional();
+import { flag, looseText, webAddress, word } from './fields';
+
+const sql = z.string().trim().min(1);
+// As a number, 007 or 1e5 would silently become another secret.
+const secret = z.string('Put this in quotes.');
+const scheme = word(PASSWORD_SCHEMES);
+const schemes = z.union([scheme, z.array(scheme).min(1)], {
+  error: `Use one of ${PASSWORD_SCHEMES.join(', ')}, or a list of them.`,
+});
+const cycleSeconds = z.int().min(1).max(86_400).default(300);
+
+const databaseSchema = z.strictObject({
+  host: looseText.default('127.0.0.1'),
+  port: z.int().min(1).max(65_535).default(3306),
+  socket: looseText.optional(),
+  user: looseText,
+  password: secret.optional(),
+  name: looseText,
+  tls: flag.default(false),
+});
+
+const hookSchema = z.strictObject({
+  url: webAddress,
+  secret: secret.regex(/^[!-~]{16,}$/, 'Use 16 or more ASCII letters, digits or signs.'),
+  timeoutSec: z.number().positive().max(10).default(5),
+});
+
+/** What a preset supplies, and the owner may set or override under the same names. */
+const presetFields = {
+  tablePrefix: z.string().regex(/^\w*$/, 'Use letters, digits and _.').optional(),
+  htmlEscaped: flag.optional(),
+  passwordScheme: schemes.optional(),
+  passwordEncoding: looseText.optional(),
+};
+
+const accountQueries = z.strictObject({ accounts: sql, bans: sql, signIn: sql }).partial();
+
+export const presetSchema = z.strictObject({
+  ...presetFields,
+  queries: accountQueries.extend({ characters: sql.optional() }),
+});
+
+const charactersSchema = z.strictObject({
+  database: databaseSchema.optional(),
+  preset: word(['esx', 'qbcore', 'qbox', 'samp']).optional(),
+  query: sql.optional(),
+  owners: sql.optional(),
+  ownersFrom: word(['website', 'game']).default('website'),
+  syncEverySec: cycleSeconds,
+});
+
+const websiteSchema = z.strictObject({
+  database: databaseSchema.optional(),
+  preset: word(['phpbb', 'mybb', 'smf', 'samp']).optional(),
+  ...presetFields,
+  pepper: secret.optional(),
+  queries: accountQueries.optional(),
+  syncEverySec: cycleSeconds,
+  hook: hookSchema.optional(),
+  characters: charactersSchema.optional(),
+});
+
+export type WebsiteSettings = z.output<typeof websiteSchema>;
+export type DatabaseSettings = z.output<typeof databaseSchema>;
+export type HookSettings = z.output<typeof hookSchema>;
+
+/** The first key that the others call for, or rule out, with what to do about it. */
+function mismatch(website: WebsiteSettings): [path: string, message: string] | null {
+  const { database, preset, queries, hook, characters: game } = website;
+  const readsAccounts = preset ?? queries?.accounts;
+  if (readsAccounts && hook) return ['hook', 'Use either the hook or accounts by SQL, not both.'];
+  if (readsAccounts && !database) return ['database', "Name the website's database."];
+  if (readsAccounts && !preset && !website.passwordScheme) {
+    return ['passwordScheme', 'Say how the passwords are hashed.'];
+  }
+  if (!readsAccounts && (queries || (database && !game))) {
+    return ['preset', 'Choose a preset, or write queries.accounts.'];
+  }
+  if (!game) return null;
+  if (!game.database && !database) return ['characters.database', "Name the game's database."];
+  if (!game.preset && !game.query) return ['characters.preset', 'Choose one, or write a query.'];
+  if (game.preset !== 'samp' && !game.query && !game.owners) {
+    return ['characters.owners', 'Write the query that gives each licence its account_id.'];
+  }
+  return null;
+}
+
+export const websiteSettings = websiteSchema
+  .superRefine((website, context) => {
+    const [path, message] = mismatch(website) ?? [];
+    if (path) context.addIssue({ code: 'custom', path: path.split('.'), message });
+  })
+  .prefault({});

@@ -27,9 +27,6 @@ export const updateUser = (db: Db, id: string, change: Updateable<Schema['users'
 export const touchUsers = (db: Db, ids: string[], asOf: number) =>
   db.updateTable('users').set({ asOf }).where('id', 'in', ids).execute();
 
-export const insertFormerUsername = (db: Db, row: Insertable<Schema['formerUsernames']>) =>
-  db.insertInto('formerUsernames').values(row).execute();
-
 export const insertObservedBan = (db: Db, row: Insertable<Schema['observedBans']>) =>
   db.insertInto('observedBans').values(row).execute();
 
@@ -39,4 +36,14 @@ export const liftObservedBans = (db: Db, userId: string, liftedAt: number) =>
     .set({ liftedAt })
     .where('userId', '=', userId)
     .where('liftedAt', 'is', null)
+    .execute();
+
+export const deactivateUsers = (db: Db, ids: string[], asOf: number) =>
+  db
+    .updateTable('users')
+    .set({ state: 'deactivated', asOf })
+    .where('id', 'in', ids)
+    .where('state', '=', 'active')
+    .where('asOf', '<=', asOf)
+    .returning('id')
     .execute();

@@ -1,65 +1,83 @@
-import { randomUUID } from 'node:crypto';
-
-import type { StoredPassword } from '@rpg/contract/accounts';
 import type { Credentials } from '@rpg/contract/session';
 import { nameKey } from '@rpg/contract/text';
-import pLimit from 'p-limit';
 
 import type { UserRow } from '../../core/db/tables/accounts';
 import { Refusal } from '../../core/refusal';
 import type { Services } from '../../core/services';
-import { hashPassword } from '../../links/passwords/hash';
-import { verifyPassword } from '../../links/passwords/verify';
+import { verifyOrStall } from '../../links/passwords/verify';
 import { openSession } from '../access/actions';
 import { refuseIfBanned } from '../access/caller';
 import { rateLimit } from '../access/rate-limit';
-import { findByName } from './actions';
+import { claimantsOf } from './actions';
 import { selectUsers } from './queries';
 
-/** Half of Node's thread pool, which leaves the rest for files and name look-ups. */
-const HASHES_AT_ONCE = 2;
-const HASHES_WAITING = 200;
+/** The account whose password was right, and the fingerprint of that password. */
+export type Identity = Pick<UserRow, 'id' | 'source' | 'fingerprint'>;
+
+/** Null for wrong credentials. `claimants` are the accounts known to bear the name. */
+export type LiveCheck = (given: Credentials, claimants: UserRow[]) => Promise<Identity | null>;
+
+const MAX_SIGN_INS_AT_ONCE = 200;
 
 const wrongCredentials = () => new Refusal('bad_credentials', 'Wrong username or password.');
 
-/** Returns the function that turns credentials into a session's id. */
-export function createSignIn(services: Services) {
-  const { store } = services;
-  const hashing = pLimit(HASHES_AT_ONCE);
+/**
+ * Returns the function that turns credentials into a session's id. `liveCheck` gives the way to
+ * ask the website, where one is linked.
+ */
+export function createSignIn(services: Services, liveCheck: () => LiveCheck | null) {
+  const { settings, store } = services;
   // Both keys hold the address, so that nobody can lock another member out.
   const failuresByName = rateLimit(services, 10, 300);
   const failuresByAddress = rateLimit(services, 100, 300);
-  let decoy: Promise<StoredPassword> | undefined;
+  let underWay = 0;
 
-  async function identify({ username, password }: Credentials): Promise<UserRow | undefined> {
-    const user = await findByName(store.db, username);
-    // An unknown name costs a hash too, so that the time taken tells nothing.
-    const stored: StoredPassword = user?.password
-      ? JSON.parse(user.password)
-      : await (decoy ??= hashPassword(randomUUID()));
-    return (await verifyPassword(password, stored, { username: user?.username ?? username }))
-      ? user
-      : undefined;
+  async function identify(credentials: Credentials): Promise<Identity | null> {
+    const claimants = await claimantsOf(store.db, credentials.username);
+    const [user] = claimants;
+    const askWebsite = liveCheck();
+    if (askWebsite && !user?.password) return askWebsite(credentials, claimants);
+    const right = await verifyOrStall(credentials.password, JSON.parse(user?.password ?? 'null'), {
+      username: user?.username ?? '',
+      pepper: user?.source === 'ingest' ? settings.current.website.pepper : undefined,
+    });
+    return right && user ? user : null;
   }
 
-  return async function signIn(credentials: Credentials, address: string): Promise<string> {
-    if (hashing.pendingCount >= HASHES_WAITING)
-      throw new Refusal('unavailable', 'Sign-in is busy. Try again in a moment.');
+  /** Only wrong credentials count against the limits: an outage does not. */
+  async function identifyWithinLimits(credentials: Credentials, address: string) {
     const attempt = `${address} ${nameKey(credentials.username)}`;
     await failuresByName.spend(attempt);
     await failuresByAddress.spend(address);
-    const user = await hashing(identify, credentials);
-    if (!user) throw wrongCredentials();
-    await failuresByName.refund(attempt);
-    await failuresByAddress.refund(address);
+    let identity: Identity | null | undefined;
+    try {
+      identity = await identify(credentials);
+      return identity;
+    } finally {
+      if (identity !== null) {
+        await failuresByName.refund(attempt);
+        await failuresByAddress.refund(address);
+      }
+    }
+  }
+
+  return async function signIn(credentials: Credentials, address: string): Promise<string> {
+    if (underWay >= MAX_SIGN_INS_AT_ONCE) {
+      throw new Refusal('unavailable', 'Sign-in is busy. Try again in a moment.');
+    }
+    underWay++;
+    const identity = await identifyWithinLimits(credentials, address).finally(() => underWay--);
+    if (!identity) throw wrongCredentials();
 
     return store.write(async (tx) => {
+      const [latest] = await selectUsers(tx.db, [identity.id]);
+      if (latest?.state !== 'active' || latest.source !== identity.source) throw wrongCredentials();
       // The password may have changed while the old one was being checked.
-      const [latest] = await selectUsers(tx.db, [user.id]);
-      if (latest?.state !== 'active' || latest.fingerprint !== user.fingerprint)
+      if (identity.fingerprint && latest.fingerprint !== identity.fingerprint) {
         throw wrongCredentials();
+      }
       refuseIfBanned(latest, tx.now);
-      return openSession(tx, user.id);
+      return openSession(tx, identity.id);
     });
   };
 }

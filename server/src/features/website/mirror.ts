@@ -1,0 +1,76 @@
+import { setImmediate as nextTurn } from 'node:timers/promises';
+
+import { externalIdSchema } from '@rpg/contract/shapes';
+import { excerpt, isStorable } from '@rpg/contract/text';
+
+import type { Services } from '../../core/services';
+import type { SiteAccount } from '../../links/website/site-account';
+import { type Outcome, SLICE_SIZE } from '../access/ingest';
+import { applyAccounts, deactivateAccounts, type Feed, planAccounts } from '../accounts/actions';
+import { type Disappearance, haltOnMassDisappearance } from './halt';
+
+const BAD_ID = { refused: 'id: use 1 to 128 characters.' };
+
+/** An overlong rank or reason is cut, so that it cannot hold up a ban. */
+function fitted(text: string | null | undefined, max: number): string | null {
+  if (!text || !isStorable(text)) return null;
+  return text.length > max ? excerpt(text, max) : text;
+}
+
+export const feedOf = ({ clock, secrets }: Services, source: 'sql' | 'hook'): Feed => ({
+  source,
+  asOf: clock(),
+  fingerprintKey: secrets.fingerprintKey,
+});
+
+/** Writes only the accounts that changed. Returns one outcome for each. */
+export async function mirrorAccounts(
+  { store }: Services,
+  accounts: SiteAccount[],
+  feed: Feed,
+): Promise<Outcome[]> {
+  const outcomes: Outcome[] = [];
+  for (let start = 0; start < accounts.length; start += SLICE_SIZE) {
+    const slice = accounts.slice(start, start + SLICE_SIZE);
+    const hasId = slice.map(({ id }) => externalIdSchema.safeParse(id).success);
+    const records = slice
+      .filter((_, index) => hasId[index])
+      .map((account) => ({
+        ...account,
+        rank: fitted(account.rank, 100),
+        banReason: fitted(account.banReason, 2000),
+      }));
+    const plan = await planAccounts(store.db, records, feed);
+    const changed = plan.writes.map(({ record }) => record);
+    if (changed.length > 0) await store.write((tx) => applyAccounts(tx, changed, feed));
+    outcomes.push(...hasId.map((good) => (good ? plan.outcomes.shift()! : BAD_ID)));
+    // SQLite answers without a turn of the event loop, and chat needs one.
+    await nextTurn();
+  }
+  return outcomes;
+}
+
+/** Deactivates the missing, unless they are too many. Returns the reason for a halt, or null. */
+export async function deactivateMissing(
+  { store }: Services,
+  ids: string[],
+  { asOf, total, empty }: Omit<Disappearance, 'missing'> & { asOf: number },
+): Promise<string | null> {
+  const gone = { missing: ids.length, total, empty };
+  const halt = await store.write((tx) => haltOnMassDisappearance(tx, 'accounts', gone));
+  for (let start = 0; !halt && start < ids.length; start += SLICE_SIZE) {
+    await store.write((tx) => deactivateAccounts(tx, ids.slice(start, start + SLICE_SIZE), asOf));
+  }
+  return halt;
+}
+
+/** Every row of a query that pages by id, with a turn for other work after each page. */
+export async function walk<Row extends { id: string }>(
+  pageAfter: (id: string) => Promise<Row[]>,
+  visit: (row: Row) => void,
+): Promise<void> {
+  for (let page = await pageAfter(''); page.length > 0; page = await pageAfter(page.at(-1)!.id)) {
+    page.forEach(visit);
+    await nextTurn();
+  }
+}

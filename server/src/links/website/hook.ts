@@ -1,0 +1,97 @@
+import { accountRecordSchema } from '@rpg/contract/accounts';
+import { z } from 'zod';
+
+import type { HookSettings } from '../../core/settings/website';
+import { LinkFailure } from './failure';
+import type { Recheck, SiteAccount } from './site-account';
+
+const SHAPE_FIX = 'Have the hook answer as docs/connect.md shows.';
+
+/** PHP writes a numeric key as a number. */
+const idSchema = z.union([z.string(), z.int().transform(String)]);
+
+// The name and texts are judged by the mirror, so that a bad one cannot hold up a ban.
+const accountSchema = accountRecordSchema
+  .omit({ password: true })
+  .extend({
+    id: idSchema,
+    username: z.string(),
+    rank: z.string().nullish(),
+    banReason: z.string().nullish(),
+    registeredAt: accountRecordSchema.shape.registeredAt.default(null),
+    passwordStamp: idSchema.nullish(),
+  })
+  .transform(({ passwordStamp, ...account }) => ({
+    ...account,
+    passwordMark: passwordStamp ?? null,
+  }));
+
+const signInAnswer = z.object({ account: accountSchema.nullable() });
+const recheckAnswer = z.object({
+  accounts: z.array(accountSchema),
+  gone: z.array(idSchema).default([]),
+});
+
+function transportFailure(hook: HookSettings, error: Error): LinkFailure {
+  if (error.name === 'TimeoutError') {
+    const problem = `The hook did not answer within ${hook.timeoutSec} s.`;
+    return new LinkFailure('website.hook.timeoutSec', problem, 'Speed it up, or allow longer.');
+  }
+  if (error instanceof SyntaxError) {
+    return new LinkFailure('website.hook.url', "The hook's answer is not JSON.", SHAPE_FIX);
+  }
+  const code = (error.cause as NodeJS.ErrnoException | undefined)?.code ?? error.name;
+  const fix = 'Check the address, and that the website is up.';
+  return new LinkFailure('website.hook.url', `The hook cannot be reached (${code}).`, fix);
+}
+
+function statusFailure(status: number): LinkFailure {
+  const problem = `The hook answered with status ${status}.`;
+  return status === 401 || status === 403
+    ? new LinkFailure('website.hook.secret', problem, 'Use the same secret here and in the hook.')
+    : new LinkFailure('website.hook.url', problem, 'It must answer 200, without a redirect.');
+}
+
+async function ask<Answer>(hook: HookSettings, question: object, shape: z.ZodType<Answer>) {
+  let body: unknown;
+  try {
+    const response = await fetch(hook.url, {
+      method: 'POST',
+      headers: { 'content-type': 'application/json', 'x-hook-secret': hook.secret },
+      body: JSON.stringify(question),
+      // Following one would hand the password to another address.
+      redirect: 'manual',
+      signal: AbortSignal.timeout(hook.timeoutSec * 1000),
+    });
+    if (response.status !== 200) {
+      await response.body?.cancel();
+      throw statusFailure(response.status);
+    }
+    body = await response.json();
+  } catch (error) {
+    throw error instanceof LinkFailure ? error : transportFailure(hook, error as Error);
+  }
+  const answer = shape.safeParse(body);
+  if (answer.success) return answer.data;
+  const [issue] = answer.error.issues;
+  const problem = `The hook's answer is wrong at "${issue?.path.join('.')}" (${issue?.message}).`;
+  throw new LinkFailure('website.hook.url', problem, SHAPE_FIX);
+}
+
+/** The account, or null where the website does not accept the name and password. */
+export const signInByHook = async (
+  hook: HookSettings,
+  username: string,
+  password: string,
+): Promise<SiteAccount | null> =>
+  (await ask(hook, { action: 'sign-in', username, password }, signInAnswer)).account;
+
+/** Only an id that the hook lists as gone is missing: one that it leaves out stays as it is. */
+export async function recheckByHook(hook: HookSettings, ids: string[]): Promise<Recheck> {
+  const { accounts, gone } = await ask(hook, { action: 'recheck', ids }, recheckAnswer);
+  const asked = new Set(ids);
+  return {
+    accounts: accounts.filter(({ id }) => asked.has(id)),
+    missing: gone.filter((id) => asked.has(id)),
+  };
+}

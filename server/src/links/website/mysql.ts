@@ -1,0 +1,131 @@
+import { connect } from 'node:net';
+import { addAbortSignal } from 'node:stream';
+import { setImmediate as nextTurn } from 'node:timers/promises';
+
+import type { Connection } from 'mysql2';
+
+import type { DatabaseSettings } from '../../core/settings/website';
+import type { Row } from './cells';
+import { connectionFailure, LinkFailure, queryFailure } from './failure';
+
+/** A database or a query, with the setting to name when it fails. */
+export type Database = DatabaseSettings & { setting: string };
+export interface Query {
+  setting: string;
+  sql: string;
+  /** Those that it must return. */
+  columns: readonly string[];
+}
+
+type Values = string[] | Record<string, string>;
+
+export interface Reader {
+  /** The rows in slices. The database waits while a slice is handled. */
+  slices(query: Query, values?: Values): AsyncGenerator<Row[]>;
+  rows(query: Query, values?: Values): Promise<Row[]>;
+  /** How far the database's clock is ahead of UTC, by which to read its DATETIME values. */
+  utcOffsetMs: number;
+}
+
+const SLICE_ROWS = 100;
+const CONNECT_TIMEOUT_MS = 5000;
+const SILENCE_TIMEOUT_MS = 120_000;
+
+const SESSION_SETUP = [
+  'SET SESSION TRANSACTION READ ONLY',
+  // Buffering frees table locks at once. A slow reader would block writes to a MyISAM forum.
+  'SET SESSION sql_buffer_result = 1, net_write_timeout = 600',
+  'SELECT TIMESTAMPDIFF(MINUTE, UTC_TIMESTAMP(), NOW()) AS minutes',
+];
+
+function requireColumns({ setting, columns }: Query, row: Row): void {
+  const missing = columns.filter((column) => !(column in row)).join(', ');
+  if (!missing) return;
+  const fix = `Name the columns with AS, in lower case: ${columns.join(', ')}.`;
+  throw new LinkFailure(setting, `The query does not return ${missing}.`, fix);
+}
+
+async function* slicesOf(
+  connection: Connection,
+  broken: AbortSignal,
+  query: Query,
+  values?: Values,
+): AsyncGenerator<Row[]> {
+  try {
+    broken.throwIfAborted();
+    const command = values ? connection.execute(query.sql, values) : connection.query(query.sql);
+    let slice: Row[] = [];
+    for await (const row of addAbortSignal(broken, command.stream({ highWaterMark: SLICE_ROWS }))) {
+      if (slice.length === 0) requireColumns(query, row as Row);
+      if (slice.push(row as Row) < SLICE_ROWS) continue;
+      yield slice;
+      slice = [];
+      // A fast database fills the socket with far more than one slice, and chat needs its turn.
+      await nextTurn();
+    }
+    // The driver ends a cut-off stream as if it were complete.
+    broken.throwIfAborted();
+    if (slice.length > 0) yield slice;
+  } catch (error) {
+    broken.throwIfAborted();
+    throw error instanceof LinkFailure ? error : queryFailure(query.setting, error as Error);
+  }
+}
+
+/**
+ * Runs `work` on a read-only connection of its own, which `signal` cuts off. Connecting costs
+ * little beside a password hash, and leaves no idle connection to go stale.
+ */
+export async function withDatabase<Result>(
+  database: Database,
+  signal: AbortSignal,
+  work: (reader: Reader) => Promise<Result>,
+): Promise<Result> {
+  const { createConnection } = await import('mysql2');
+  const { host, port, user, password, name, tls, setting } = database;
+  const socket = database.socket
+    ? connect(database.socket)
+    : connect({ host, port, noDelay: true });
+  const connection = createConnection({
+    stream: socket,
+    host,
+    user,
+    password,
+    database: name,
+    ssl: tls ? { verifyIdentity: true } : undefined,
+    connectTimeout: CONNECT_TIMEOUT_MS,
+    flags: ['-LOCAL_FILES'],
+    namedPlaceholders: true,
+    supportBigNumbers: true,
+    dateStrings: true,
+  });
+
+  // A lost connection is reported on the connection alone, not on the query that it cut off.
+  const broken = new AbortController();
+  const breakOff = (error: Error) => broken.abort(connectionFailure(setting, error));
+  const giveUp = () => breakOff(new Error('The database did not answer in time'));
+  connection.on('error', breakOff);
+  socket.setTimeout(SILENCE_TIMEOUT_MS, giveUp);
+  signal.addEventListener('abort', giveUp);
+  if (signal.aborted) giveUp();
+
+  const slices: Reader['slices'] = (...asked) => slicesOf(connection, broken.signal, ...asked);
+  const rows: Reader['rows'] = async (...asked) => {
+    const all: Row[] = [];
+    for await (const slice of slices(...asked)) all.push(...slice);
+    return all;
+  };
+
+  try {
+    let answer: Row | undefined;
+    for (const sql of SESSION_SETUP) [answer] = await rows({ setting, sql, columns: [] });
+    const result = await work({ slices, rows, utcOffsetMs: Number(answer?.minutes) * 60_000 });
+    connection.end();
+    return result;
+  } catch (error) {
+    socket.destroy();
+    throw error;
+  } finally {
+    signal.removeEventListener('abort', giveUp);
+  }
+}
