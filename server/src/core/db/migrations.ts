@@ -10,6 +10,7 @@ import { createAdsTables } from './tables/ads';
 import { createModerationTables } from './tables/moderation';
 import { createNotificationsTables } from './tables/notifications';
 import { createStatusTables } from './tables/status';
+import { createSearchTables } from './tables/search';
 
 async function firstRelease(ddl: Ddl): Promise<void> {
   await ddl.table('sharedValues', { key: 'text not null', value: 'text not null' }, ['key']);
@@ -22,6 +23,7 @@ async function firstRelease(ddl: Ddl): Promise<void> {
   await createModerationTables(ddl);
   await createNotificationsTables(ddl);
   await createStatusTables(ddl);
+  await createSearchTables(ddl);
   if (ddl.dialect === 'postgres') {
     // Without this table Socket.IO's adapter silently loses large events.
     await ddl.table('socket_io_attachments', {

@@ -6,6 +6,7 @@ import type { CharactersTables } from './tables/characters';
 import type { AdsTables } from './tables/ads';
 import type { ModerationTables } from './tables/moderation';
 import type { NotificationsTables } from './tables/notifications';
+import type { SearchTables } from './tables/search';
 import type { StatusTables } from './tables/status';
 
 export interface Schema
@@ -18,6 +19,7 @@ export interface Schema
     AdsTables,
     ModerationTables,
     NotificationsTables,
+    SearchTables,
     StatusTables {
   migrations: { version: number };
   sharedValues: { key: string; value: string };

@@ -1,3 +1,18 @@
-import type { Feature } from '../access/api';
+import { readMemberFile, readOverview } from '@rpg/contract/admin';
+import { listAudit } from '@rpg/contract/audit';
+import { searchMembers } from '@rpg/contract/search';
 
-export const adminRoutes: Feature = () => {};
+import type { Feature } from '../access/api';
+import { readAuditLog } from '../audit/log';
+import { findMembers } from '../search/actions';
+import { openMemberFile } from './member-file';
+import { overviewOf } from './overview';
+
+export const adminRoutes: Feature = (api, { store, clock }) => {
+  api.http(readOverview, () => overviewOf(store.db, clock()));
+  api.http(searchMembers, ({ query }) => findMembers(store, query, clock()));
+  api.http(readMemberFile, ({ caller, params }) =>
+    openMemberFile(store, caller.id, params.id, clock()),
+  );
+  api.http(listAudit, ({ query }) => readAuditLog(store.db, query));
+};

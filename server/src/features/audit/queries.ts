@@ -1,3 +1,4 @@
+import type { AuditFilter } from '@rpg/contract/audit';
 import type { Insertable } from 'kysely';
 
 import type { Schema } from '../../core/db/schema';
@@ -5,3 +6,20 @@ import type { Db } from '../../core/db/store';
 
 export const insertAuditEntry = (db: Db, entry: Insertable<Schema['auditEntries']>) =>
   db.insertInto('auditEntries').values(entry).execute();
+
+interface Slice extends Omit<AuditFilter, 'topic'> {
+  action: string | undefined;
+  before: number;
+  limit: number;
+}
+
+export function selectAuditEntries(db: Db, { actorId, targetId, action, before, limit }: Slice) {
+  let query = db.selectFrom('auditEntries').selectAll().where('id', '<', before);
+  if (targetId !== undefined) query = query.where('targetUserId', '=', targetId);
+  if (actorId !== undefined) query = query.where('actorId', '=', actorId);
+  if (action !== undefined) query = query.where('action', '=', action);
+  return query.orderBy('id', 'desc').limit(limit).execute();
+}
+
+export const selectUsernames = (db: Db, ids: string[]) =>
+  db.selectFrom('users').select(['id', 'username']).where('id', 'in', ids).execute();

@@ -1,0 +1,44 @@
+import { AUDIT_TOPICS, type AuditEntry, type AuditFilter } from '@rpg/contract/audit';
+import type { List } from '@rpg/contract/shapes';
+
+import { toIso } from '../../core/clock';
+import { cursorOf, toPage } from '../../core/db/paging';
+import type { Db } from '../../core/db/store';
+import { peopleOf } from './people';
+import { selectAuditEntries } from './queries';
+
+const PAGE_SIZE = 50;
+
+export async function readAuditLog(
+  db: Db,
+  { topic, before, ...people }: AuditFilter & { before?: string },
+): Promise<List<AuditEntry>> {
+  const slice = { ...people, before: cursorOf(before), limit: PAGE_SIZE + 1 };
+  // A page of each action, merged: `action in (...)` would sort every entry of the topic.
+  const actions = topic ? AUDIT_TOPICS[topic] : [undefined];
+  const slices = await Promise.all(
+    actions.map((action) => selectAuditEntries(db, { ...slice, action })),
+  );
+  const rows = slices
+    .flat()
+    .sort((a, b) => b.id - a.id)
+    .slice(0, slice.limit);
+  const person = await peopleOf(
+    db,
+    rows.flatMap((row) => [row.actorId, row.targetUserId]),
+  );
+  return toPage(
+    rows,
+    PAGE_SIZE,
+    ({ id, actorId, targetUserId, createdAt, action, subject, detail }) => ({
+      id: String(id),
+      createdAt: toIso(createdAt),
+      actor: person(actorId),
+      target: targetUserId === null ? null : person(targetUserId),
+      action,
+      subject,
+      detail,
+    }),
+    ({ id }) => id,
+  );
+}

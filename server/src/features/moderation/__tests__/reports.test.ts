@@ -1,0 +1,151 @@
+import { expect, test } from 'vitest';
+
+import { eraseModeration } from '../actions';
+import { keyed, moderationScene } from './scene';
+
+test('reports about one subject make one case, of which only admins hear', async () => {
+  const { community, admin, sockets, say, report, cases } = await moderationScene();
+  const spam = await say('Cheap gold');
+  await report('chat', spam.id);
+  await report('chat', spam.id);
+  await report('chat', spam.id, await community.member('Bea'), { reason: 'other', note: 'A scam' });
+  await report('member', 'id-Troll');
+
+  expect(await cases()).toMatchObject([
+    { subject: { kind: 'member' }, writing: null },
+    {
+      author: { name: 'Troll' },
+      reporterCount: 2,
+      reports: [{ by: { name: 'Ann' }, text: 'Cheap gold' }, { note: 'A scam' }],
+    },
+  ]);
+  expect((await admin.get('/admin/reports/count')).body).toEqual({ open: 2 });
+  await expect.poll(() => sockets.admin.heard('moderation.changed')).toHaveLength(3);
+  expect(sockets.troll.heard('moderation.changed')).toEqual([]);
+});
+
+test('a report keeps the text as it was, whatever its author does next', async () => {
+  const { troll, startThread, report, cases } = await moderationScene();
+  const post = await startThread('Free money', 'Send me your password');
+  await report('post', post.id);
+  await troll.patch(`/forum/posts/${post.id}`, { body: 'Hello everyone' });
+  expect(await cases()).toMatchObject([
+    {
+      reports: [{ text: 'Free money\n\nSend me your password' }],
+      writing: { text: 'Hello everyone' },
+    },
+  ]);
+});
+
+test('only its recipient can report a private message, and admins read only that one', async () => {
+  const { admin, troll, report, cases } = await moderationScene();
+  await troll.post('/messages', keyed({ to: 'Ann', text: 'Between us' }));
+  const threat = (await troll.post('/messages', keyed({ to: 'Ann', text: 'Pay or else' }))).body;
+  expect((await report('pm', threat.id, admin)).status).toBe(404);
+  expect((await report('pm', threat.id, troll)).status).toBe(404);
+  await report('pm', threat.id);
+
+  const shown = JSON.stringify(await cases());
+  expect(shown).toContain('Pay or else');
+  expect(shown).not.toContain('Between us');
+  expect((await admin.get(`/conversations/${threat.conversationId}/messages`)).status).toBe(404);
+});
+
+test('nobody reports themselves, the admin chatbox or what does not exist', async () => {
+  const { sockets, say, report, cases } = await moderationScene();
+  const secret = await say('Among admins', sockets.admin, 'admin');
+  const statuses = [
+    await report('member', 'id-Ann'),
+    await report('chat', secret.id),
+    await report('post', '999'),
+    await report('chat', 'abc'),
+    await report('member', 'nobody'),
+  ];
+  expect(statuses.map(({ status }) => status)).toEqual([400, 404, 404, 400, 404]);
+  expect(await cases()).toEqual([]);
+});
+
+test('a muted member can still report, within the rate limit', async () => {
+  const { admin, report } = await moderationScene({ rateLimits: true });
+  await admin.post('/admin/users/id-Ann/mutes', keyed({ minutes: 5, reason: 'Calm down' }));
+  for (let sent = 0; sent < 30; sent++)
+    expect((await report('member', 'id-Troll')).status).toBe(200);
+  expect((await report('member', 'id-Troll')).body.error).toBe('rate_limited');
+});
+
+test('one verdict hides, sweeps, mutes and closes, and its retry changes nothing', async () => {
+  const { admin, troll, say, report, cases, chat, audit } = await moderationScene();
+  await say('Gold');
+  await report('chat', (await say('More gold')).id);
+  const [{ id }] = await cases();
+  const { order } = (await admin.get('/admin/users/id-Troll/sweep?kind=chat&hours=1')).body;
+  const verdict = keyed({ hide: true, sweep: order, mute: { minutes: 60, reason: 'Spam' } });
+
+  const first = await admin.post(`/admin/reports/${id}/close`, verdict);
+  const entries = await audit();
+  expect(first.body.closed).toMatchObject({
+    by: { name: 'Ada' },
+    sweep: { count: 2 },
+    mute: { inForce: true },
+  });
+  expect((await admin.post(`/admin/reports/${id}/close`, verdict)).body).toEqual(first.body);
+  expect(await audit()).toEqual(entries);
+  expect(await chat()).toEqual(['', '']);
+  expect((await troll.get('/me')).body.mute.reason).toBe('Spam');
+  expect([await cases(), await cases('status=closed')]).toEqual([[], [first.body]]);
+});
+
+test('a verdict of which a part is refused leaves everything as it was', async () => {
+  const { community, admin, say, report, cases, chat } = await moderationScene();
+  await report('chat', (await say('Gold')).id);
+  await community.account('Troll', { role: 'admin' });
+  const [{ id }] = await cases();
+  const verdict = keyed({ hide: true, mute: { minutes: 60, reason: 'Spam' } });
+  expect((await admin.post(`/admin/reports/${id}/close`, verdict)).status).toBe(400);
+  expect(await chat()).toEqual(['Gold']);
+  expect(await cases()).toHaveLength(1);
+});
+
+test('of two admins closing one case the second is told, and a later report opens a new one', async () => {
+  const { community, admin, report, cases } = await moderationScene();
+  const other = await community.admin('Max');
+  await report('member', 'id-Troll');
+  const [{ id }] = await cases();
+  await admin.post(`/admin/reports/${id}/close`, keyed({}));
+  expect((await other.post(`/admin/reports/${id}/close`, keyed({}))).body).toEqual({
+    error: 'conflict',
+    message: 'Ada has already closed this report.',
+  });
+  await report('member', 'id-Troll');
+  expect((await admin.get('/admin/users/id-Troll/moderation')).body.reports).toEqual({
+    open: 1,
+    closed: 1,
+  });
+});
+
+test('open cases page by arrival and closed ones by closing', async () => {
+  const { admin, say, report } = await moderationScene();
+  async function everyId(status) {
+    const first = (await admin.get(`/admin/reports?status=${status}`)).body;
+    const second = (await admin.get(`/admin/reports?status=${status}&before=${first.next}`)).body;
+    return [...first.items, ...second.items].map(({ id }) => Number(id));
+  }
+  for (let sent = 0; sent < 23; sent++) await report('chat', (await say(`Gold ${sent}`)).id);
+  const newestFirst = await everyId('open');
+  expect(newestFirst).toEqual(Array.from({ length: 23 }, (_, index) => 23 - index));
+  for (const id of newestFirst) await admin.post(`/admin/reports/${id}/close`, keyed({}));
+  expect(await everyId('closed')).toEqual(newestFirst.toReversed());
+});
+
+test("erasure takes the reports by and about a member, and leaves other members' reports", async () => {
+  const { community, admin, troll, report, cases } = await moderationScene();
+  const message = (await troll.post('/messages', keyed({ to: 'Ann', text: 'Private' }))).body;
+  await report('pm', message.id);
+  await report('member', 'id-Ann', troll);
+  await report('member', 'id-Troll');
+  await report('member', 'id-Troll', admin);
+  await community.services.store.write((tx) => eraseModeration(tx, 'id-Ann'));
+  expect(await cases()).toMatchObject([
+    { subject: { id: 'id-Troll' }, reports: [{ by: { name: 'Ada' } }] },
+  ]);
+});

@@ -1,0 +1,49 @@
+import type { ParsedInput } from '@rpg/contract/call';
+import type { fileReport, ReportSubject } from '@rpg/contract/moderation';
+
+import type { Db, Tx } from '../../../core/db/store';
+import { found, Refusal } from '../../../core/refusal';
+import { tellAdmins } from '../announce';
+import { selectMember } from '../sanctions/queries';
+import { selectWriting } from '../writings/queries';
+import * as queries from './queries';
+
+type Complaint = Omit<ParsedInput<typeof fileReport>['body'], 'clientKey'>;
+
+/** The subject's author and text now, if it is something that the reporter can see. */
+async function evidenceOf(db: Db, { kind, id }: ReportSubject, reporterId: string) {
+  if (kind === 'member') {
+    const member = await selectMember(db, id);
+    return member && { authorId: member.id, text: member.username };
+  }
+  if (kind === 'pm') return queries.selectReceivedMessage(db, Number(id), reporterId);
+  const row = await selectWriting(db, kind, Number(id));
+  // The title belongs to the opening post, and is hidden with it.
+  return row?.position === 1 ? { ...row, text: `${row.title}\n\n${row.text}` } : row;
+}
+
+/** Returns the id of the case that the report joined. */
+export async function recordReport(
+  tx: Tx,
+  reporterId: string,
+  complaint: Complaint,
+): Promise<{ id: string }> {
+  const { db, now } = tx;
+  const { subject, reason, note = null } = complaint;
+  const { authorId, text } = found(
+    await evidenceOf(db, subject, reporterId),
+    'What you are reporting',
+  );
+  if (authorId === reporterId) throw new Refusal('invalid', 'You cannot report yourself.');
+
+  const caseId = await queries.openCaseFor(db, subject, authorId);
+  const report = { caseId, reporterId, reason, note, text, createdAt: now };
+  const saysNothingNew = (await queries.selectOwnReports(db, report)).some(
+    (earlier) => earlier.reason === reason && earlier.note === note && earlier.text === text,
+  );
+  if (!saysNothingNew) {
+    await queries.insertReport(db, report);
+    tellAdmins(tx);
+  }
+  return { id: String(caseId) };
+}

@@ -1,0 +1,139 @@
+import type { CaseStatus, ReportSubject } from '@rpg/contract/moderation';
+import type { Insertable, Updateable } from 'kysely';
+
+import type { Schema } from '../../../core/db/schema';
+import type { Db } from '../../../core/db/store';
+
+const REPORTS_SHOWN = 20;
+
+type NewReport = Insertable<Schema['reports']>;
+
+/** Finds it only for the participant who did not send it. */
+export const selectReceivedMessage = (db: Db, id: number, recipientId: string) =>
+  db
+    .selectFrom('privateMessages')
+    .innerJoin('inboxes', 'inboxes.conversationId', 'privateMessages.conversationId')
+    .select(['senderId as authorId', 'text'])
+    .where('id', '=', id)
+    .where('inboxes.userId', '=', recipientId)
+    .where('senderId', '!=', recipientId)
+    .executeTakeFirst();
+
+export async function openCaseFor(
+  db: Db,
+  { kind, id }: ReportSubject,
+  authorId: string,
+): Promise<number> {
+  const open = await db
+    .selectFrom('reportCases')
+    .select('id')
+    .where('kind', '=', kind)
+    .where('subjectId', '=', id)
+    .where('closing', 'is', null)
+    .executeTakeFirst();
+  if (open) return open.id;
+  const opened = await db
+    .insertInto('reportCases')
+    .values({ kind, subjectId: id, authorId })
+    .returning('id')
+    .executeTakeFirstOrThrow();
+  return opened.id;
+}
+
+export const selectOwnReports = (db: Db, { caseId, reporterId }: NewReport) =>
+  db
+    .selectFrom('reports')
+    .select(['reason', 'note', 'text'])
+    .where('reporterId', '=', reporterId)
+    .where('caseId', '=', caseId)
+    .execute();
+
+export const insertReport = (db: Db, report: NewReport) =>
+  db.insertInto('reports').values(report).execute();
+
+export const selectCase = (db: Db, id: number) =>
+  db.selectFrom('reportCases').selectAll().where('id', '=', id).executeTakeFirst();
+
+function casesWith(db: Db, status: CaseStatus, authorId: string | undefined) {
+  const cases = db
+    .selectFrom('reportCases')
+    .where('closing', status === 'open' ? 'is' : 'is not', null);
+  return authorId === undefined ? cases : cases.where('authorId', '=', authorId);
+}
+
+interface CaseSlice {
+  status: CaseStatus;
+  authorId: string | undefined;
+  before: number;
+  limit: number;
+}
+
+export const selectCases = (db: Db, { status, authorId, before, limit }: CaseSlice) =>
+  casesWith(db, status, authorId)
+    .selectAll()
+    .where(status === 'open' ? 'id' : 'closing', '<', before)
+    .orderBy('closing', 'desc')
+    .orderBy('id', 'desc')
+    .limit(limit)
+    .execute();
+
+export async function countCases(db: Db, status: CaseStatus, authorId?: string): Promise<number> {
+  const counted = casesWith(db, status, authorId).select(db.fn.countAll<number>().as('count'));
+  return (await counted.executeTakeFirstOrThrow()).count;
+}
+
+export const selectReports = (db: Db, caseId: number) =>
+  db
+    .selectFrom('reports')
+    .selectAll()
+    .where('caseId', '=', caseId)
+    .orderBy('id')
+    .limit(REPORTS_SHOWN)
+    .execute();
+
+export async function countReporters(db: Db, caseId: number): Promise<number> {
+  const { count } = await db
+    .selectFrom('reports')
+    .select((eb) => eb.fn.count<number>('reporterId').distinct().as('count'))
+    .where('caseId', '=', caseId)
+    .executeTakeFirstOrThrow();
+  return count;
+}
+
+export async function markClosed(
+  db: Db,
+  id: number,
+  outcome: Updateable<Schema['reportCases']>,
+): Promise<void> {
+  const { last } = await db
+    .selectFrom('reportCases')
+    .select((eb) => eb.fn.max<number | null>('closing').as('last'))
+    .executeTakeFirstOrThrow();
+  await db
+    .updateTable('reportCases')
+    .set({ ...outcome, closing: (last ?? 0) + 1 })
+    .where('id', '=', id)
+    .execute();
+}
+
+/** The cases about the member, the reports by them, and the cases that had no other reporter. */
+export async function deleteReportsOf(db: Db, userId: string): Promise<void> {
+  const about = db.selectFrom('reportCases').select('id').where('authorId', '=', userId);
+  await db.deleteFrom('reports').where('caseId', 'in', about).execute();
+  await db.deleteFrom('reportCases').where('authorId', '=', userId).execute();
+  await db
+    .deleteFrom('reportCases')
+    .where('id', 'in', db.selectFrom('reports').select('caseId').where('reporterId', '=', userId))
+    .where(({ not, exists, selectFrom }) =>
+      not(
+        exists(
+          selectFrom('reports')
+            .select('reports.id')
+            .whereRef('caseId', '=', 'reportCases.id')
+            .where('reporterId', '!=', userId),
+        ),
+      ),
+    )
+    .execute();
+  await db.deleteFrom('reports').where('reporterId', '=', userId).execute();
+}

@@ -1,0 +1,92 @@
+import type { Insertable } from 'kysely';
+
+import type { Schema } from '../../../core/db/schema';
+import type { Db } from '../../../core/db/store';
+
+const RECORD_LENGTH = 20;
+
+export const selectMember = (db: Db, id: string) =>
+  db
+    .selectFrom('users')
+    .select(['id', 'username', 'role', 'mutedUntil'])
+    .where('id', '=', id)
+    .where('state', '!=', 'erased')
+    .executeTakeFirst();
+
+export const updateMuted = (
+  db: Db,
+  id: string,
+  mutedUntil: number | null,
+  muteReason: string | null,
+) => db.updateTable('users').set({ mutedUntil, muteReason }).where('id', '=', id).execute();
+
+export const insertMute = (db: Db, mute: Insertable<Schema['mutes']>) =>
+  db.insertInto('mutes').values(mute).returningAll().executeTakeFirstOrThrow();
+
+export const selectMute = (db: Db, id: number) =>
+  db.selectFrom('mutes').selectAll().where('id', '=', id).executeTakeFirst();
+
+export const selectMutesOf = (db: Db, userId: string) =>
+  db
+    .selectFrom('mutes')
+    .selectAll()
+    .where('userId', '=', userId)
+    .orderBy('id', 'desc')
+    .limit(RECORD_LENGTH)
+    .execute();
+
+export const revokeMutesOf = (db: Db, userId: string, revokedBy: string, now: number) =>
+  db
+    .updateTable('mutes')
+    .set({ revokedBy, revokedAt: now })
+    .where('userId', '=', userId)
+    .where('revokedAt', 'is', null)
+    .where('until', '>', now)
+    .execute();
+
+export async function insertSweep(
+  db: Db,
+  sweep: Omit<Insertable<Schema['sweeps']>, 'count'>,
+  itemIds: number[],
+) {
+  const row = await db
+    .insertInto('sweeps')
+    .values({ ...sweep, count: itemIds.length })
+    .returningAll()
+    .executeTakeFirstOrThrow();
+  await db
+    .insertInto('sweptItems')
+    .values(itemIds.map((itemId) => ({ sweepId: row.id, itemId })))
+    .execute();
+  return row;
+}
+
+export const selectSweep = (db: Db, id: number) =>
+  db.selectFrom('sweeps').selectAll().where('id', '=', id).executeTakeFirst();
+
+export const selectSweepsOf = (db: Db, userId: string) =>
+  db
+    .selectFrom('sweeps')
+    .selectAll()
+    .where('userId', '=', userId)
+    .orderBy('id', 'desc')
+    .limit(RECORD_LENGTH)
+    .execute();
+
+export const selectSweptItems = (db: Db, sweepId: number) =>
+  db
+    .selectFrom('sweptItems')
+    .select('itemId')
+    .where('sweepId', '=', sweepId)
+    .orderBy('itemId')
+    .execute();
+
+export const markSweepRevoked = (db: Db, id: number, revokedBy: string, revokedAt: number) =>
+  db.updateTable('sweeps').set({ revokedBy, revokedAt }).where('id', '=', id).execute();
+
+export async function deleteSanctionsOf(db: Db, userId: string): Promise<void> {
+  const sweeps = db.selectFrom('sweeps').select('id').where('userId', '=', userId);
+  await db.deleteFrom('sweptItems').where('sweepId', 'in', sweeps).execute();
+  await db.deleteFrom('sweeps').where('userId', '=', userId).execute();
+  await db.deleteFrom('mutes').where('userId', '=', userId).execute();
+}

@@ -1,0 +1,53 @@
+import { setImmediate as nextTurn } from 'node:timers/promises';
+
+import { STANDING } from '../../core/db/tables/search';
+import { type Search, selectMatchingNames, selectTier } from './queries';
+import { bestOfEachMember, byRank, type Name, tierOf, TIERS } from './ranking';
+
+/** Up to this many members, reading all their names beats walking the index past everyone else. */
+const FEW_MEMBERS = 1500;
+const FIRST_READ = 48;
+const LARGEST_READ = 1536;
+
+async function* tierByTier(search: Search, start: Name | undefined): AsyncGenerator<Name> {
+  const { wanted } = search;
+  const first = start ? tierOf(start, wanted) : 0;
+  for (const [index, tier] of TIERS.entries()) {
+    const listsUsernames = tier.match === 'start' && tier.standing === STANDING.username;
+    if (index < first || (wanted === '' && !listsUsernames)) continue;
+
+    let after = index === first ? start : undefined;
+    for (let limit = FIRST_READ; ; limit = Math.min(limit * 2, LARGEST_READ)) {
+      const read = await selectTier(search, tier, after, limit);
+      const passing = read.filter(({ passes }) => passes);
+      if (passing.length > 0) {
+        const names = await selectMatchingNames(
+          search,
+          passing.map(({ userId }) => userId),
+        );
+        const best = new Set(bestOfEachMember(names, wanted).map(({ id }) => id));
+        yield* passing.filter(({ id }) => best.has(id));
+      }
+      if (read.length < limit) break;
+      after = read.at(-1);
+      // SQLite answers without leaving the event loop's turn.
+      await nextTurn();
+    }
+  }
+}
+
+/** Each matching member's best name, in the order of the results, from after `start`. */
+export async function* matchingNames(search: Search, start?: Name): AsyncGenerator<Name> {
+  const members = await search.among?.limit(FEW_MEMBERS + 1).execute();
+  if (!members || members.length > FEW_MEMBERS) return yield* tierByTier(search, start);
+  if (members.length === 0) return;
+
+  const { wanted } = search;
+  const names = await selectMatchingNames(
+    search,
+    members.map(({ id }) => id),
+  );
+  yield* bestOfEachMember(names, wanted).filter(
+    (name) => !start || byRank(wanted)(name, start) > 0,
+  );
+}

@@ -1,0 +1,153 @@
+import type { MemberFilter } from '@rpg/contract/search';
+import { type SelectQueryBuilder, sql, type SqlBool } from 'kysely';
+
+import type { Schema } from '../../core/db/schema';
+import type { Db, Dialect } from '../../core/db/store';
+import { PIECE_SIZES, STANDING } from '../../core/db/tables/search';
+import { PROFILE_COLUMNS } from '../access/caller';
+import { onlineSince } from '../presence/queries';
+import type { Name, Tier } from './ranking';
+
+const LAST_CHARACTER = '\u{10FFFF}';
+const NAME_COLUMNS = ['n.id', 'n.userId', 'n.standing', 'n.key'] as const;
+
+export type MemberSet = SelectQueryBuilder<Schema, never, { id: string }>;
+
+export interface Search {
+  db: Db;
+  dialect: Dialect;
+  /** A `searchKey`. Empty, it lists every username. */
+  wanted: string;
+  among: MemberSet | undefined;
+}
+
+/** Each reads a partial index, whose condition must be a literal for the planner to see it. */
+export function memberSet(db: Db, filter: MemberFilter, now: number): MemberSet {
+  if (filter === 'online') {
+    return db.selectFrom('presence').select('userId as id').where('seenAt', '>', onlineSince(now));
+  }
+  const conditions = {
+    admins: sql<SqlBool>`"role" = 'admin'`,
+    banned: sql<SqlBool>`"banned" = 1 and coalesce("banUntil", ${now + 1}) > ${now}`,
+    muted: sql<SqlBool>`"mutedUntil" > ${now}`,
+    adLocked: sql<SqlBool>`"adblockFlag" = 1 and coalesce("adExemptUntil", 0) <= ${now}`,
+  };
+  return db.selectFrom('users').select('id').where(conditions[filter]);
+}
+
+export async function countMembers(db: Db, members: MemberSet): Promise<number> {
+  const counted = db.selectFrom(members.as('m')).select(db.fn.countAll<number>().as('count'));
+  return (await counted.executeTakeFirstOrThrow()).count;
+}
+
+/** Not LIKE, so that `%` and `_` are ordinary characters. */
+function matches({ dialect, wanted }: Search, comparison: '> 0' | '> 1' = '> 0') {
+  if (wanted === '') return sql<SqlBool>`"n"."standing" = ${sql.lit(STANDING.username)}`;
+  const position = sql.raw(dialect === 'sqlite' ? 'instr' : 'strpos');
+  return sql<SqlBool>`${position}("n"."key", ${wanted}) ${sql.raw(comparison)}`;
+}
+
+/** The longest indexed runs of characters, all of which a matching name holds. */
+function piecesOf(wanted: string): string[] {
+  const points = Array.from(wanted);
+  const size = PIECE_SIZES.findLast((length) => length <= points.length) ?? 1;
+  const pieces = points.slice(size - 1).map((_, at) => points.slice(at, at + size).join(''));
+  return [...new Set(pieces)];
+}
+
+function namesInside(search: Search, after: Name | undefined) {
+  const { db, dialect, wanted } = search;
+  const pieces = piecesOf(wanted);
+  if (dialect === 'postgres') {
+    return db
+      .selectFrom('searchNames as n')
+      .where(matches(search, '> 1'))
+      .where(sql<SqlBool>`"piecesOf"("n"."key") @> ${pieces}::text[]`)
+      .where('n.id', '>', after?.id ?? 0)
+      .orderBy('n.id');
+  }
+  const terms = pieces.map((piece) => Buffer.from(piece).toString('hex')).join(' ');
+  // To SQLite a cross join fixes the order of the loops.
+  return db
+    .selectFrom(sql<{ rowid: number }>`"searchPieces"(${terms})`.as('p'))
+    .crossJoin('searchNames as n')
+    .whereRef('n.id', '=', 'p.rowid')
+    .where(matches(search, '> 1'))
+    .where('p.rowid', '>', sql<number>`cast(${after?.id ?? 0} as integer)`)
+    .orderBy('p.rowid') as unknown as ReturnType<typeof namesStarting>;
+}
+
+function namesStarting(
+  { db, wanted }: Search,
+  { match, standing }: Exclude<Tier, { match: 'inside' }>,
+  after: Name | undefined,
+) {
+  const names = db.selectFrom('searchNames as n').where('n.standing', '=', standing);
+  if (match === 'whole') {
+    return names
+      .where('n.key', '=', wanted)
+      .where('n.id', '>', after?.id ?? 0)
+      .orderBy('n.id');
+  }
+  const { key, id } = after ?? { key: wanted, id: Number.MAX_SAFE_INTEGER };
+  return names
+    .where(sql<SqlBool>`("n"."key", "n"."id") > (${key}, ${id})`)
+    .where('n.key', '<', wanted + LAST_CHARACTER)
+    .orderBy('n.key')
+    .orderBy('n.id');
+}
+
+/** The filter only marks the rows, so that `limit` bounds the work however few of them pass. */
+export function selectTier(search: Search, tier: Tier, after: Name | undefined, limit: number) {
+  const { among } = search;
+  // Not `exists`, for which PostgreSQL would hash the whole set on every read.
+  const passes = among
+    ? sql<SqlBool>`(select 1 from ${among} as "m" where "m"."id" = "n"."userId") is not null`
+    : sql<SqlBool>`true`;
+  const names =
+    tier.match === 'inside' ? namesInside(search, after) : namesStarting(search, tier, after);
+  return names.select(NAME_COLUMNS).select(passes.as('passes')).limit(limit).execute();
+}
+
+/** A character whose account has not arrived belongs to nobody who could be listed. */
+export const selectMatchingNames = (search: Search, userIds: string[]): Promise<Name[]> =>
+  search.db
+    .selectFrom('users')
+    .crossJoin('searchNames as n')
+    .select(NAME_COLUMNS)
+    .whereRef('n.userId', '=', 'users.id')
+    .where('users.id', 'in', userIds)
+    .where('users.state', '!=', 'erased')
+    .where(matches(search))
+    .execute();
+
+export const selectNames = (db: Db, ids: number[]) =>
+  db.selectFrom('searchNames').selectAll().where('id', 'in', ids).execute();
+
+export const selectFormerUsernames = (db: Db, userId: string) =>
+  db
+    .selectFrom('searchNames')
+    .select(['id', 'name', 'standing'])
+    .where('userId', '=', userId)
+    .where('characterId', '=', '')
+    .execute()
+    .then((rows) => rows.filter(({ standing }) => standing === STANDING.formerUsername))
+    .then((rows) => rows.sort((a, b) => b.id - a.id).map(({ name }) => name));
+
+export const selectProfiles = (db: Db, userIds: string[]) =>
+  db
+    .selectFrom('users')
+    .leftJoin('presence', 'presence.userId', 'users.id')
+    .select(PROFILE_COLUMNS)
+    .select(['users.state', 'users.searchKey', 'users.mutedUntil', 'presence.seenAt'])
+    .where('users.id', 'in', userIds)
+    .execute();
+
+export async function isMember({ db, among }: Search, id: string): Promise<boolean> {
+  let query = db.selectFrom('users').select('id').where('id', '=', id);
+  if (among)
+    query = query.where((eb) =>
+      eb.exists(eb.selectFrom(among.as('m')).select('m.id').where('m.id', '=', id)),
+    );
+  return (await query.where('state', '!=', 'erased').executeTakeFirst()) !== undefined;
+}
