@@ -111,4 +111,9 @@ userCommand('ban', 'ban an account')
 
 userCommand('unban', 'lift a ban').action(lazily(async () => (await import('./user')).unbanUser));
 
+userCommand('erase', "erase a member's personal data for good, wherever the account comes from")
+  .option('--id', "read <username> as the account's id")
+  .option('--yes', 'go ahead; without it nothing is erased')
+  .action(lazily(async () => (await import('./erase')).eraseUser));
+
 await program.parseAsync().catch((error: unknown) => program.error(describeFailure(error)));

@@ -41,7 +41,7 @@ export function FeedbackCard({ feedback }: { feedback: Feedback }) {
       )}
       {feedback.type === 'erasure' && !handled && (
         <Notice
-          message={`Ask the owner to run "rpg-community user erase" with the id ${userId}. This request then goes with the rest of the data.`}
+          message={`Ask the server's owner to erase the account with the id ${userId}. The request then disappears. Marking it as handled erases nothing.`}
         />
       )}
       <Wrap>

@@ -1,3 +1,19 @@
-import type { Feature } from '../access/api';
+import { eraseAccount, readErasureRequest, requestErasure } from '@rpg/contract/erasure';
+import { DONE } from '@rpg/contract/shapes';
 
-export const erasureRoutes: Feature = () => {};
+import type { Feature } from '../access/api';
+import { erasureRequestOf, fileErasureRequest } from '../feedback/actions';
+import { eraseMember } from './actions';
+import { deletePresenceOfErased } from './queries';
+
+export const erasureRoutes: Feature = (api, { jobs, store }) => {
+  api.http(readErasureRequest, ({ caller }) => erasureRequestOf(store.db, caller.id));
+  api.http(requestErasure, ({ caller }) => store.write((tx) => fileErasureRequest(tx, caller.id)));
+  api.http(eraseAccount, async ({ params }) => {
+    await eraseMember(store, params.id, 'ingest');
+    return DONE;
+  });
+
+  // A socket that erasure closes is noted as seen once more.
+  jobs.prune('presence of the erased', ({ db }) => deletePresenceOfErased(db));
+};

@@ -17,6 +17,12 @@ export default function UserDataRoute() {
           label="My characters"
           onPress={() => router.navigate('/characters')}
         />
+        <DetailRow
+          icon="trash-outline"
+          label="Erase my data"
+          danger
+          onPress={() => router.push('/erasure')}
+        />
       </Panel>
       <AppText variant="meta" tone="muted" center>
         {"Your name and password are changed on the community's website."}

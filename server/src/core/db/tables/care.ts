@@ -43,6 +43,8 @@ export async function createCareTables({ table, index, serial }: Ddl): Promise<v
   });
   await index('feedback', ['id'], { where: '"handledAt" is null' });
   await index('feedback', ['userId']);
+  // Erasure alone looks this way.
+  await index('ignores', ['ignoredId']);
 
   await table('crashReports', {
     id: serial,

@@ -1,0 +1,105 @@
+import { conversationRemoved } from '@rpg/contract/messages';
+import { NOTIFICATION_MAX_AGE_MS } from '@rpg/contract/notifications';
+import { DELETED_MEMBER_NAME } from '@rpg/contract/user';
+
+import type { Store, Tx } from '../../core/db/store';
+import type { UserRow } from '../../core/db/tables/accounts';
+import { roomOf } from '../../core/hub';
+import { closeAllSessions } from '../access/actions';
+import { selectUsers } from '../accounts/queries';
+import { eraseLockHistory } from '../ads/actions';
+import { recordAudit } from '../audit/actions';
+import { eraseCharacters } from '../characters/actions';
+import { eraseModeration } from '../moderation/actions';
+import { eraseNotificationsOf, withdrawNotifications } from '../notifications/actions';
+import * as queries from './queries';
+
+const MESSAGES_PER_WRITE = 500;
+/** The audit log shows an actor who is no member by this id. */
+const OWNER = 'The owner';
+
+type Source = 'ingest' | 'command';
+
+/** Every column, so that a new one does not compile until its erasure is decided. */
+const tombstone = (id: string, source: Source, now: number): UserRow => ({
+  id,
+  source,
+  state: 'erased',
+  username: DELETED_MEMBER_NAME,
+  nameKey: '',
+  searchKey: '',
+  claimedAt: now,
+  role: 'player',
+  rank: null,
+  registeredAt: null,
+  banned: 0,
+  banReason: null,
+  banUntil: null,
+  password: null,
+  fingerprint: null,
+  asOf: now,
+  firstSeenAt: 0,
+  lastLoginAt: null,
+  adblockFlag: 0,
+  adExemptUntil: null,
+  mutedUntil: null,
+  muteReason: null,
+});
+
+/** Answers false once the member has no conversation left. */
+async function eraseSomeMessages(tx: Tx, userId: string): Promise<boolean> {
+  const side = await queries.selectAnyConversation(tx.db, userId);
+  if (!side) return false;
+  const gone = await queries.deleteSomeMessages(tx.db, side.conversationId, MESSAGES_PER_WRITE);
+  await withdrawNotifications(
+    tx,
+    gone.map(({ id }) => `pm:${id}`),
+  );
+  if (gone.length < MESSAGES_PER_WRITE) {
+    await queries.deleteConversation(tx.db, side.conversationId);
+    const removed = { conversationId: String(side.conversationId) };
+    tx.afterCommit((hub) => hub.emit(roomOf(side.counterpartId), conversationRemoved, removed));
+  }
+  return true;
+}
+
+/** A reply stays, but its notification names the author. */
+async function withdrawReplyNotifications(tx: Tx, userId: string): Promise<void> {
+  const posts = await queries.selectPostsSince(tx.db, userId, tx.now - NOTIFICATION_MAX_AGE_MS);
+  await withdrawNotifications(
+    tx,
+    posts.map(({ id }) => `post:${id}`),
+  );
+}
+
+async function eraseProfile(tx: Tx, userId: string, source: Source): Promise<void> {
+  const [held] = await selectUsers(tx.db, [userId]);
+  if (held?.state === 'erased') return;
+  await queries.upsertTombstone(tx.db, tombstone(userId, source, tx.now));
+  await closeAllSessions(tx, [userId]);
+  await queries.deleteTracesOf(tx.db, userId);
+  await withdrawReplyNotifications(tx, userId);
+  for (const erase of [eraseCharacters, eraseModeration, eraseNotificationsOf, eraseLockHistory]) {
+    await erase(tx, userId);
+  }
+  await recordAudit(tx, {
+    actorId: OWNER,
+    action: 'member.erase',
+    targetUserId: userId,
+    detail: `By ${source}`,
+  });
+}
+
+/**
+ * Private messages go first, in slices. The profile goes in the write that finds none left, so an
+ * interrupted erasure can be run again under the same name.
+ */
+export async function eraseMember(store: Store, userId: string, source: Source): Promise<void> {
+  async function step(tx: Tx): Promise<boolean> {
+    if (await eraseSomeMessages(tx, userId)) return false;
+    await eraseProfile(tx, userId, source);
+    return true;
+  }
+  let finished = false;
+  while (!finished) finished = await store.write(step);
+}
