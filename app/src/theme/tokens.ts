@@ -1,4 +1,4 @@
-import type { TextStyle, ViewStyle } from 'react-native';
+import { Platform, type TextStyle, type ViewStyle } from 'react-native';
 
 export const space = { xxs: 2, xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 32 } as const;
 export const radius = { sm: 6, md: 10, lg: 16, xl: 24, pill: 999 } as const;
@@ -32,3 +32,5 @@ export const contentColumn = {
   maxWidth: CONTENT_WIDTH,
   alignSelf: 'center',
 } as const satisfies ViewStyle;
+
+export const MONOSPACE = Platform.select({ ios: 'Menlo', default: 'monospace' });

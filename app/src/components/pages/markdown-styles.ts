@@ -1,9 +1,7 @@
-import { Platform, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { themedStyles } from '@/theme/themed-styles';
-import { radius, space, typeScale } from '@/theme/tokens';
-
-const MONOSPACE = Platform.select({ ios: 'Menlo', default: 'monospace' });
+import { MONOSPACE, radius, space, typeScale } from '@/theme/tokens';
 
 /** Keyed by the names of react-native-markdown-display, which keeps its own style for a name left out. */
 export const useMarkdownStyles = themedStyles((palette) => {

@@ -1,0 +1,48 @@
+import type { Insertable } from 'kysely';
+
+import type { Schema } from '../../core/db/schema';
+import type { Db } from '../../core/db/store';
+
+const PRUNE_SLICE = 500;
+
+export const insertReportOnce = (db: Db, report: Insertable<Schema['crashReports']>) =>
+  db
+    .insertInto('crashReports')
+    .values(report)
+    .onConflict((conflict) => conflict.column('eventId').doNothing())
+    .execute();
+
+/** Reads the whole table, which retention keeps small. */
+export function selectGroups(db: Db, before: number, limit: number) {
+  const groups = db
+    .selectFrom('crashReports')
+    .select(({ fn }) => [
+      fn.max('id').as('latestId'),
+      fn.min('createdAt').as('firstAt'),
+      fn.max('fatal').as('anyFatal'),
+      fn.countAll<number>().as('count'),
+      fn.count<number>('device').distinct().as('deviceCount'),
+    ])
+    .groupBy('groupKey');
+  return db
+    .selectFrom(groups.as('grouped'))
+    .innerJoin('crashReports', 'id', 'latestId')
+    .select(['id', 'groupKey', 'appVersion', 'device', 'stack', 'createdAt'])
+    .select(['firstAt', 'anyFatal', 'count', 'deviceCount'])
+    .where('id', '<', before)
+    .orderBy('id', 'desc')
+    .limit(limit)
+    .execute();
+}
+
+/** Deletes some reports that are older than `cutoff` or not among the newest `kept`. */
+export async function deleteSurplus(db: Db, cutoff: number, kept: number): Promise<number> {
+  const ids = db.selectFrom('crashReports').select('id');
+  const old = ids.where('createdAt', '<', cutoff).limit(PRUNE_SLICE);
+  const beyond = ids.orderBy('id', 'desc').limit(PRUNE_SLICE).offset(kept);
+  const { numDeletedRows } = await db
+    .deleteFrom('crashReports')
+    .where((where) => where.or([where('id', 'in', old), where('id', 'in', beyond)]))
+    .executeTakeFirstOrThrow();
+  return Number(numDeletedRows);
+}
