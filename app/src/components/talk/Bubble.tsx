@@ -1,0 +1,112 @@
+import { Pressable, View } from 'react-native';
+
+import { AppText } from '@/components/ui/AppText';
+import { Gradient } from '@/components/ui/Gradient';
+import { IconButton } from '@/components/ui/IconButton';
+import { Initial } from '@/components/ui/Initial';
+import { Touchable } from '@/components/ui/Touchable';
+import { UserText } from '@/components/ui/UserText';
+import { formatTime } from '@/lib/format/time';
+import { splitLinks } from '@/lib/split-links';
+import { themedStyles } from '@/theme/themed-styles';
+import { PRESSED_OPACITY, radius, space, TOUCH_SIZE } from '@/theme/tokens';
+
+interface BubbleProps {
+  text: string;
+  at: string;
+  own: boolean;
+  /** Shown on the messages of others, where more than two people talk. */
+  author?: { name: string; onPress: () => void };
+  /** Follows the time, such as "Read". */
+  note?: string;
+  removed?: boolean;
+  onPress?: () => void;
+}
+
+export function Bubble({ text, at, own, author, note, removed, onPress }: BubbleProps) {
+  const styles = useStyles();
+  const filled = own && !removed;
+  const Ground = filled ? Gradient : View;
+  const named = own ? undefined : author;
+  // A link may not sit inside a button, so such a bubble gets a button beside it.
+  const hasLink = !removed && splitLinks(text).some((piece) => piece.isLink);
+  const isButton = !!onPress && !hasLink;
+
+  return (
+    <View style={[styles.row, own && styles.ownRow]}>
+      {named && (
+        <Touchable aria-label={named.name} onPress={named.onPress} style={styles.face}>
+          <Initial name={named.name} size={34} />
+        </Touchable>
+      )}
+      <View style={[styles.column, own && styles.ownColumn]}>
+        {named && (
+          <Pressable aria-hidden tabIndex={-1} onPress={named.onPress} style={styles.name}>
+            <AppText variant="meta" tone="accent" bold numberOfLines={1}>
+              {named.name}
+            </AppText>
+          </Pressable>
+        )}
+        <Pressable
+          role={isButton ? 'button' : undefined}
+          accessible={!hasLink}
+          tabIndex={isButton ? 0 : -1}
+          onPress={onPress}
+          style={({ pressed }) => [styles.holder, pressed && !!onPress && styles.pressed]}
+        >
+          <Ground
+            style={[
+              styles.bubble,
+              own ? styles.ownTail : styles.tail,
+              removed ? styles.hollow : !own && styles.card,
+            ]}
+          >
+            {removed ? (
+              <AppText tone="muted" style={[styles.words, styles.italic]}>
+                {text}
+              </AppText>
+            ) : (
+              <UserText text={text} tone={filled ? 'onBrand' : 'text'} style={styles.words} />
+            )}
+            <AppText variant="tiny" tone={filled ? 'onBrand' : 'muted'} style={styles.time}>
+              {note ? `${formatTime(at)} · ${note}` : formatTime(at)}
+            </AppText>
+          </Ground>
+        </Pressable>
+      </View>
+      {onPress && hasLink && (
+        <IconButton icon="ellipsis-vertical" label="Options for this message" onPress={onPress} />
+      )}
+    </View>
+  );
+}
+
+const useStyles = themedStyles((palette) => ({
+  row: { flexDirection: 'row', alignItems: 'flex-end', paddingVertical: space.xs },
+  ownRow: { flexDirection: 'row-reverse' },
+  face: { width: TOUCH_SIZE, justifyContent: 'flex-end' },
+  column: { flexShrink: 1, maxWidth: '84%', alignItems: 'flex-start', gap: space.xxs },
+  ownColumn: { alignItems: 'flex-end' },
+  name: { maxWidth: '100%', paddingHorizontal: space.md },
+  holder: { maxWidth: '100%' },
+  pressed: { opacity: PRESSED_OPACITY },
+  bubble: {
+    minHeight: TOUCH_SIZE,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'flex-end',
+    alignContent: 'center',
+    columnGap: space.sm,
+    paddingHorizontal: space.md,
+    paddingVertical: space.sm,
+    borderRadius: radius.lg,
+    overflow: 'hidden',
+  },
+  tail: { borderBottomLeftRadius: radius.sm },
+  ownTail: { borderBottomRightRadius: radius.sm },
+  card: { backgroundColor: palette.card, boxShadow: palette.cardShadow },
+  hollow: { borderWidth: 1, borderColor: palette.border, backgroundColor: palette.sunken },
+  words: { flexShrink: 1, maxWidth: '100%' },
+  italic: { fontStyle: 'italic' },
+  time: { flexShrink: 1, marginLeft: 'auto' },
+}));

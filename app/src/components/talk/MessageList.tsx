@@ -1,0 +1,101 @@
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { type ReactElement, useEffect, useEffectEvent, useMemo, useRef, useState } from 'react';
+import { type NativeScrollEvent, Platform, StyleSheet, View } from 'react-native';
+
+import { IconButton } from '@/components/ui/IconButton';
+import type { QueryLike } from '@/lib/query-phase';
+import { type Spoken, type TranscriptRow, transcriptRows } from '@/lib/talk/transcript-rows';
+import { contentColumn, space } from '@/theme/tokens';
+
+import { DaySeparator } from './DaySeparator';
+import { OlderMessages } from './OlderMessages';
+
+export interface MessageListProps<Item> {
+  query: QueryLike;
+  /** Newest first, as the server pages them. */
+  items: readonly Item[];
+  /** Rows are recycled, so they hold no state of their own. */
+  renderItem: (item: Item) => ReactElement;
+  /** One's own new message brings the list back to its end. */
+  isOwn?: (item: Item) => boolean;
+  /** Told whether the member has scrolled away from the newest messages. */
+  onAway?: (away: boolean) => void;
+}
+
+/** Within this share of a screen from the end, the list follows new messages. */
+const FOLLOW_WITHIN = 0.25;
+const ANCHORING = {
+  startRenderingFromBottom: true,
+  autoscrollToBottomThreshold: FOLLOW_WITHIN,
+  animateAutoScrollToBottom: false,
+};
+
+const isAway = ({ contentOffset, contentSize, layoutMeasurement }: NativeScrollEvent) =>
+  contentSize.height - contentOffset.y > layoutMeasurement.height * (1 + FOLLOW_WITHIN);
+
+export function MessageList<Item extends Spoken>(props: MessageListProps<Item>) {
+  const { query, items, renderItem, isOwn, onAway } = props;
+  const list = useRef<FlashListRef<TranscriptRow<Item>>>(null);
+  const [away, setAway] = useState(false);
+  const hasOlder = !!query.hasNextPage;
+  const rows = useMemo(() => transcriptRows(items, hasOlder), [items, hasOlder]);
+  const showNewest = () => void list.current?.scrollToEnd({ animated: false });
+
+  const newest = items[0];
+  const ownNewestId = newest && isOwn?.(newest) ? newest.id : null;
+  const returnIfAway = useEffectEvent(() => away && showNewest());
+  useEffect(() => void (ownNewestId && returnIfAway()), [ownNewestId]);
+  useEffect(() => {
+    onAway?.(away);
+    return () => onAway?.(false);
+  }, [away, onAway]);
+
+  function loadOlder(): void {
+    // After a failure only the button asks again.
+    if (hasOlder && !query.isFetchingNextPage && !query.isFetchNextPageError) {
+      void query.fetchNextPage?.();
+    }
+  }
+
+  return (
+    <View style={styles.frame}>
+      <FlashList
+        ref={list}
+        testID="transcript"
+        data={rows}
+        keyExtractor={(row) => row.key}
+        getItemType={(row) => row.kind}
+        renderItem={({ item: row }) => (
+          <View style={styles.row}>
+            {row.kind === 'day' ? <DaySeparator at={row.at} /> : renderItem(row.item)}
+          </View>
+        )}
+        ListHeaderComponent={<OlderMessages query={query} />}
+        maintainVisibleContentPosition={ANCHORING}
+        onStartReached={loadOlder}
+        onStartReachedThreshold={1}
+        onScroll={({ nativeEvent }) => setAway(isAway(nativeEvent))}
+        keyboardShouldPersistTaps="handled"
+        tabIndex={Platform.OS === 'web' ? 0 : undefined}
+        contentContainerStyle={styles.content}
+      />
+      {away && (
+        <View style={styles.jump}>
+          <IconButton
+            icon="chevron-down"
+            label="Go to the newest message"
+            variant="filled"
+            onPress={showNewest}
+          />
+        </View>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  frame: { ...contentColumn, flex: 1 },
+  content: { paddingBottom: space.sm },
+  row: { paddingHorizontal: space.lg },
+  jump: { position: 'absolute', right: space.lg, bottom: space.md },
+});
