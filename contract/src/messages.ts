@@ -94,13 +94,15 @@ export const markConversationRead = httpCall({
   answer: conversationSchema,
 });
 
-/** These two go to every device of both participants. */
-export const privateMessageArrived = serverEvent<PrivateMessage>('pm.new');
-export const conversationRead = serverEvent<{
+export interface ReadMark {
   conversationId: string;
   readerId: string;
   throughId: string;
-}>('pm.read');
+}
+
+/** These two go to every device of both participants. */
+export const privateMessageArrived = serverEvent<PrivateMessage>('pm.new');
+export const conversationRead = serverEvent<ReadMark>('pm.read');
 
 /** A participant was erased, and the conversation with them. */
 export const conversationRemoved = serverEvent<{ conversationId: string }>('pm.removed');

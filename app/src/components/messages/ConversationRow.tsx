@@ -1,0 +1,34 @@
+import type { Conversation } from '@rpg/contract/messages';
+import { excerpt } from '@rpg/contract/text';
+
+import { CardRow } from '@/components/ui/CardRow';
+import { CountPill } from '@/components/ui/CountPill';
+import { Initial } from '@/components/ui/Initial';
+import { formatRelative } from '@/lib/format/time';
+
+interface ConversationRowProps {
+  conversation: Conversation;
+  now: number;
+  onOpen: () => void;
+}
+
+export function ConversationRow({ conversation, now, onOpen }: ConversationRowProps) {
+  const { counterpartId, counterpartName, lastSenderId, lastText, lastAt, unread } = conversation;
+  const line = `${lastSenderId === counterpartId ? '' : 'You: '}${excerpt(lastText)}`;
+  const when = formatRelative(lastAt, now);
+  return (
+    <CardRow
+      leading={<Initial name={counterpartName} />}
+      title={counterpartName}
+      titleLines={1}
+      subtitle={line}
+      subtitleLines={1}
+      meta={when}
+      trailing={unread > 0 ? <CountPill count={unread} /> : undefined}
+      label={[counterpartName, unread > 0 && `${unread} unread`, line, when]
+        .filter(Boolean)
+        .join(', ')}
+      onPress={onOpen}
+    />
+  );
+}

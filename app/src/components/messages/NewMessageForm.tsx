@@ -1,0 +1,86 @@
+import { nameKey, TEXT_LIMITS, textProblem } from '@rpg/contract/text';
+import { router } from 'expo-router';
+import { useRef, useState } from 'react';
+import { StyleSheet, type TextInput } from 'react-native';
+
+import { Field } from '@/components/ui/Field';
+import { Page } from '@/components/ui/Page';
+import { Panel } from '@/components/ui/Panel';
+import { PillButton } from '@/components/ui/PillButton';
+import { WriteLockNote } from '@/components/writing/WriteLockNote';
+import { useDraft } from '@/lib/drafts/use-draft';
+import { useSubmitDraft } from '@/lib/drafts/use-submit-draft';
+import { writeTo } from '@/lib/messages/writes';
+import { useWriteLock } from '@/lib/writing/use-write-lock';
+import { space } from '@/theme/tokens';
+
+/** `recipient` fills the first field, and each recipient has a draft of their own. */
+export function NewMessageForm({ recipient }: { recipient: string }) {
+  const draft = useDraft(`new-message:${nameKey(recipient)}`, { to: recipient, text: '' });
+  const { submit, sending, problem } = useSubmitDraft(draft, {
+    send: writeTo,
+    onSent: ({ conversationId }) => router.replace(`/conversation/${conversationId}`),
+    // The text is checked here first, so each of these is about the recipient.
+    inline: ['not_found', 'invalid', 'forbidden'],
+  });
+  const locked = useWriteLock() !== null;
+  const [checked, setChecked] = useState(false);
+  const textField = useRef<TextInput>(null);
+
+  const { to, text } = draft.values;
+  const toFault = to.trim() ? textProblem(to, TEXT_LIMITS.username) : 'Enter a username.';
+  const textFault = textProblem(text, TEXT_LIMITS.privateMessage);
+  const editable = !locked && !sending;
+
+  function send() {
+    const valid = !toFault && !textFault;
+    setChecked(!valid);
+    if (valid) void submit();
+  }
+
+  return (
+    <Page
+      form
+      title="New message"
+      back="/messages"
+      footer={
+        <>
+          <WriteLockNote />
+          <PillButton label="Send" busy={sending} disabled={locked} onPress={send} />
+        </>
+      }
+    >
+      <Panel style={styles.fields}>
+        <Field
+          label="Recipient"
+          placeholder="Username"
+          value={to}
+          onChangeText={(name) => draft.edit({ to: name })}
+          error={problem ?? (checked ? toFault : null)}
+          editable={editable}
+          autoFocus={!locked && !recipient}
+          autoCapitalize="none"
+          autoCorrect={false}
+          autoComplete="off"
+          returnKeyType="next"
+          onSubmitEditing={() => textField.current?.focus()}
+        />
+        <Field
+          ref={textField}
+          label="Your message"
+          value={text}
+          onChangeText={(typed) => draft.edit({ text: typed })}
+          limit={TEXT_LIMITS.privateMessage}
+          error={checked ? textFault : null}
+          hint={draft.dirty ? 'Your draft is kept if you leave.' : undefined}
+          editable={editable}
+          autoFocus={!locked && !!recipient}
+          multiline
+          style={styles.text}
+        />
+      </Panel>
+    </Page>
+  );
+}
+
+const styles = StyleSheet.create({ fields: { gap: space.md }, text: { minHeight: 140 } });

@@ -1,0 +1,15 @@
+import {
+  conversationRead,
+  conversationRemoved,
+  privateMessageArrived,
+} from '@rpg/contract/messages';
+
+import { useOnConnect, useServerEvent } from '../socket/hooks';
+import { forgetConversation, refreshMessages, storeMessage, storeReadMark } from './cache';
+
+export function useInboxSync(): void {
+  useServerEvent(privateMessageArrived, storeMessage);
+  useServerEvent(conversationRead, storeReadMark);
+  useServerEvent(conversationRemoved, ({ conversationId }) => forgetConversation(conversationId));
+  useOnConnect(refreshMessages);
+}
