@@ -4,6 +4,7 @@ import { AdCheck } from '@/components/ads/AdCheck';
 import { useAdminSync } from '@/lib/admin/use-admin-sync';
 import { useForumSync } from '@/lib/forum/use-forum-sync';
 import { useIgnoredSync } from '@/lib/ignores/use-ignored-sync';
+import { useInboxSync } from '@/lib/messages/use-inbox-sync';
 import { useNotificationDelivery } from '@/lib/notifications/use-notification-delivery';
 import { useOfflineReading } from '@/lib/pages/use-offline-reading';
 import { useCharacterSync } from '@/lib/characters/use-character-sync';
@@ -16,6 +17,7 @@ export function BackgroundWork() {
   useCharacterSync();
   useForumSync();
   useIgnoredSync();
+  useInboxSync();
   useOfflineReading();
   useAdminSync();
   useNotificationDelivery();

@@ -9,6 +9,7 @@ import { Gradient } from '@/components/ui/Gradient';
 import { Initial } from '@/components/ui/Initial';
 import { useOpenReportCount } from '@/lib/admin/use-open-reports';
 import { useCommunity } from '@/lib/community/use-community';
+import { useUnreadTotal } from '@/lib/messages/use-inbox';
 import { signOut } from '@/lib/session/lifecycle';
 import { useMe } from '@/lib/session/use-me';
 import { radius, space } from '@/theme/tokens';
@@ -22,7 +23,10 @@ export function DrawerMenu({ state, navigation }: DrawerContentComponentProps) {
   const insets = useSafeAreaInsets();
   const closed = useDrawerStatus() === 'closed';
   const [leaving, setLeaving] = useState(false);
-  const counts: Record<string, number | null | undefined> = { admin: useOpenReportCount() };
+  const counts: Record<string, number | null | undefined> = {
+    messages: useUnreadTotal(),
+    admin: useOpenReportCount(),
+  };
   const groups = SECTION_GROUPS.filter(({ adminOnly }) => !adminOnly || me.role === 'admin');
 
   const open = (route: string) => {

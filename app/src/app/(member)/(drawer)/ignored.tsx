@@ -29,7 +29,7 @@ export default function IgnoredScreen() {
       empty={{
         icon: 'eye-off-outline',
         title: 'You are not ignoring anyone.',
-        hint: "To ignore a member, tap their name in the chatbox or the forum.",
+        hint: 'To ignore a member, tap their name in the chatbox or the forum.',
       }}
     />
   );
