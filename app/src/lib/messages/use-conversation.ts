@@ -3,11 +3,13 @@ import { useEffect, useMemo } from 'react';
 
 import { isRefusal } from '../api/failure';
 import { itemsOf } from '../query/options';
+import { queryClient } from '../query/query-client';
 import { forgetConversation } from './cache';
 import { conversationQuery } from './queries';
 
 export function useConversation(id: string) {
-  const query = useInfiniteQuery(conversationQuery(id));
+  const options = conversationQuery(id);
+  const query = useInfiniteQuery(options);
   const { data, error } = query;
   const gone = isRefusal(error, 'not_found', 'invalid');
 
@@ -16,6 +18,18 @@ export function useConversation(id: string) {
     if (gone && data) forgetConversation(id);
   }, [gone, data, id]);
 
+  async function fetchNextPage() {
+    // Paging cancels a refresh that is under way, which would leave out what was missed.
+    const behind = queryClient.getQueryState(options.queryKey)?.isInvalidated;
+    if (behind && (await query.refetch({ cancelRefetch: false })).isError) return;
+    await query.fetchNextPage();
+  }
+
   const messages = useMemo(() => itemsOf(data), [data]);
-  return { query, gone, messages, conversation: data?.pages[0]?.conversation };
+  return {
+    query: { ...query, fetchNextPage },
+    gone,
+    messages,
+    conversation: data?.pages[0]?.conversation,
+  };
 }

@@ -12,20 +12,24 @@ const useAppInFront = () =>
   useSyncExternalStore(focusManager.subscribe, () => focusManager.isFocused());
 
 /** Marks these messages, newest first, as read, but only while a member can be looking at them. */
-export function useReadMark(conversationId: string, messages: PrivateMessage[]): void {
+export function useReadMark(
+  conversationId: string,
+  messages: PrivateMessage[],
+  inView: boolean,
+): void {
   const readerId = useMe().id;
-  const inFront = useAppInFront();
+  const visible = useAppInFront() && inView;
   const connection = useConnection();
   const throughId = messages.find(({ senderId, read }) => senderId !== readerId && !read)?.id;
 
   useFocusEffect(
     useCallback(() => {
-      if (!throughId || !inFront || connection === 'offline') return;
+      if (!throughId || !visible || connection === 'offline') return;
       request(markConversationRead, { params: { id: conversationId }, body: { throughId } }).then(
         () => storeReadMark({ conversationId, readerId, throughId }),
         // They stay unread, and the next connection, message or visit marks them.
         () => undefined,
       );
-    }, [conversationId, readerId, throughId, inFront, connection]),
+    }, [conversationId, readerId, throughId, visible, connection]),
   );
 }
