@@ -2,6 +2,7 @@ import { useEffect } from 'react';
 
 import { AdCheck } from '@/components/ads/AdCheck';
 import { useAdminSync } from '@/lib/admin/use-admin-sync';
+import { useChatSync } from '@/lib/chat/use-chat-sync';
 import { useForumSync } from '@/lib/forum/use-forum-sync';
 import { useIgnoredSync } from '@/lib/ignores/use-ignored-sync';
 import { useInboxSync } from '@/lib/messages/use-inbox-sync';
@@ -15,6 +16,7 @@ import { keepConnected } from '@/lib/socket/connection';
 export function BackgroundWork() {
   useMeSync();
   useCharacterSync();
+  useChatSync();
   useForumSync();
   useIgnoredSync();
   useInboxSync();

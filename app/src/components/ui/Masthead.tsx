@@ -19,6 +19,8 @@ export interface MastheadProps {
   /** Neither the drawer button nor Back. */
   bare?: boolean;
   action?: Omit<IconButtonProps, 'variant' | 'size'>;
+  /** A short status beside the title. */
+  aside?: ReactNode;
   search?: SearchBoxProps;
   counters?: Counter[];
   /** Leaves room at the bottom for a card to reach into. */
@@ -59,6 +61,7 @@ export function Masthead(props: MastheadProps) {
               </AppText>
             )}
           </View>
+          {props.aside}
           {action && <IconButton {...action} variant="onBrand" />}
         </View>
         {search && <SearchBox {...search} />}

@@ -1,0 +1,88 @@
+import type { Channel, ChatMessage } from '@rpg/contract/chat';
+import { TEXT_LIMITS } from '@rpg/contract/text';
+import { useState } from 'react';
+
+import { MemberSheet } from '@/components/members/MemberSheet';
+import { ReportSheet } from '@/components/moderation/ReportSheet';
+import { Composer } from '@/components/talk/Composer';
+import { Transcript } from '@/components/talk/Transcript';
+import { ActionSheet } from '@/components/ui/ActionSheet';
+import { useChat } from '@/lib/chat/use-chat';
+import { useIsAdmin, useMe } from '@/lib/session/use-me';
+
+import { BlockDialog } from './BlockDialog';
+import { ChatRow } from './ChatRow';
+import { ConnectionBadge } from './ConnectionBadge';
+
+const WORDING = {
+  public: { title: 'Chatbox', placeholder: 'Write to everyone', hint: 'Say hello below.' },
+  admin: {
+    title: 'Admin chatbox',
+    placeholder: 'Write to the admins',
+    hint: 'Only admins can read what you write here.',
+  },
+};
+
+export function Chatbox({ channel }: { channel: Channel }) {
+  const me = useMe();
+  const isAdmin = useIsAdmin();
+  const { query, messages, send, setReadingBack } = useChat(channel);
+  const [tapped, setTapped] = useState<ChatMessage | null>(null);
+  const [author, setAuthor] = useState<{ id: string; name: string } | null>(null);
+  const [reported, setReported] = useState<{ kind: 'chat'; id: string } | null>(null);
+
+  const { title, placeholder, hint } = WORDING[channel];
+  const isOwn = ({ authorId }: ChatMessage) => authorId === me.id;
+  const isTappable = (message: ChatMessage) =>
+    channel === 'public' && (isAdmin || (message.status === 'visible' && !isOwn(message)));
+  const untap = () => setTapped(null);
+
+  return (
+    <>
+      <Transcript
+        title={title}
+        aside={<ConnectionBadge />}
+        query={query}
+        items={messages}
+        isOwn={isOwn}
+        onAway={setReadingBack}
+        empty={{ icon: 'chatbubbles-outline', title: 'No messages yet', hint }}
+        renderItem={(message) => (
+          <ChatRow
+            message={message}
+            own={isOwn(message)}
+            onAuthor={setAuthor}
+            onPress={isTappable(message) ? setTapped : undefined}
+          />
+        )}
+        footer={
+          <Composer
+            draftName={`chat/${channel}`}
+            memoryOnly={channel === 'admin'}
+            limit={TEXT_LIMITS.chat}
+            placeholder={placeholder}
+            send={send}
+          />
+        }
+      />
+      {tapped && isAdmin && <BlockDialog message={tapped} onClose={untap} />}
+      {tapped && !isAdmin && (
+        <ActionSheet
+          visible
+          title={`Message from ${tapped.authorName}`}
+          onClose={untap}
+          actions={[
+            {
+              label: 'Report',
+              icon: 'flag-outline',
+              danger: true,
+              onPress: () => setReported({ kind: 'chat', id: tapped.id }),
+            },
+          ]}
+        />
+      )}
+      <ReportSheet subject={reported} onClose={() => setReported(null)} />
+      <MemberSheet member={author} onClose={() => setAuthor(null)} />
+    </>
+  );
+}

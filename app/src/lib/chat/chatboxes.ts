@@ -1,0 +1,36 @@
+import { type Channel, CHAT_PAGE_SIZE, listChat, sendChat } from '@rpg/contract/chat';
+
+import { request } from '../api/client';
+import { redactOnDisk, SAVED_PAGES } from '../query/disk-copy';
+import { callKey } from '../query/options';
+import { queryClient } from '../query/query-client';
+import { connectionStore, emitCall } from '../socket/connection';
+import { createChatFeed } from './feed';
+import { type ChatHistory, newest, withoutBlockedText } from './history';
+
+function createChatbox(channel: Channel) {
+  const feed = createChatFeed({
+    client: queryClient,
+    queryKey: [...callKey(listChat), channel],
+    fetchPage: (before) => request(listChat, { params: { channel }, query: { before } }),
+  });
+
+  async function send(body: { text: string; clientKey: string }): Promise<void> {
+    const message = await emitCall(sendChat, { channel, ...body });
+    feed.apply({ kind: 'arrived', messages: [message] });
+  }
+
+  const options = {
+    ...feed.options,
+    meta: { persist: channel === 'public' },
+    gcTime: Infinity,
+    staleTime: () => (connectionStore.get() === 'connected' ? Infinity : 0),
+  };
+  return { ...feed, options, send };
+}
+
+export const chatboxes = { public: createChatbox('public'), admin: createChatbox('admin') };
+
+redactOnDisk<ChatHistory>(callKey(listChat), (history) =>
+  withoutBlockedText(newest(history, SAVED_PAGES * CHAT_PAGE_SIZE)),
+);

@@ -1,0 +1,42 @@
+import { type Channel, chatArrived, chatBlocked, chatRestored } from '@rpg/contract/chat';
+import { useQuery } from '@tanstack/react-query';
+import { useEffect, useRef } from 'react';
+
+import { useIsAdmin } from '../session/use-me';
+import { useOnConnect, useServerEvent } from '../socket/hooks';
+import { chatboxes } from './chatboxes';
+
+/** Once a chatbox has been read it is kept true, so blocked text goes while it is closed too. */
+function useKeptFresh(channel: Channel, allowed: boolean): void {
+  const { options, catchUp } = chatboxes[channel];
+  useQuery({
+    ...options,
+    enabled: ({ state }) => allowed && state.data !== undefined,
+    notifyOnChangeProps: [],
+  });
+  useOnConnect(catchUp);
+}
+
+export function useChatSync(): void {
+  const isAdmin = useIsAdmin();
+  useKeptFresh('public', true);
+  useKeptFresh('admin', isAdmin);
+
+  // A new admin may read what was withheld until now.
+  const wasAdmin = useRef(isAdmin);
+  useEffect(() => {
+    if (isAdmin && !wasAdmin.current) void chatboxes.public.catchUp();
+    wasAdmin.current = isAdmin;
+  }, [isAdmin]);
+
+  useServerEvent(chatArrived, (messages) => {
+    const channel = messages[0]?.channel;
+    if (channel) chatboxes[channel].apply({ kind: 'arrived', messages });
+  });
+  useServerEvent(chatBlocked, (block) =>
+    chatboxes[block.channel].apply({ kind: 'blocked', block }),
+  );
+  useServerEvent(chatRestored, (message) =>
+    chatboxes[message.channel].apply({ kind: 'restored', message }),
+  );
+}
