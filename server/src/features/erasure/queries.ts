@@ -3,7 +3,7 @@ import { type Insertable, sql } from 'kysely';
 import type { Schema } from '../../core/db/schema';
 import type { Db } from '../../core/db/store';
 
-const OWN_TABLES = ['presence', 'formerUsernames', 'observedBans', 'ignores', 'feedback'] as const;
+const OWN_TABLES = ['presence', 'observedBans', 'ignores', 'feedback'] as const;
 
 export const selectAnyConversation = (db: Db, userId: string) =>
   db

@@ -34,13 +34,6 @@ export interface AccountsTables {
     mutedUntil: Generated<number | null>;
     muteReason: Generated<string | null>;
   };
-  formerUsernames: {
-    id: Generated<number>;
-    userId: string;
-    username: string;
-    searchKey: string;
-    until: number;
-  };
   observedBans: {
     id: Generated<number>;
     userId: string;
@@ -85,15 +78,6 @@ export async function createAccountsTables({ table, index, serial }: Ddl): Promi
   );
   await index('users', ['nameKey']);
   await index('users', ['role'], { where: `"role" = 'admin'` });
-
-  await table('formerUsernames', {
-    id: serial,
-    userId: 'text not null',
-    username: 'text not null',
-    searchKey: 'text not null',
-    until: 'bigint not null',
-  });
-  await index('formerUsernames', ['userId']);
 
   await table('observedBans', {
     id: serial,
