@@ -37,6 +37,21 @@ server:
 ads:
   # enforce: members with an ad blocker cannot write. observe: they are only flagged. off.
   lock: enforce
+  # A second host name that leads to this server. Only with one are DNS blockers noticed.
+  # host: https://ads.example.com
+  # What is fetched to see that `host` works. By default, a running ad's picture there.
+  # probeUrl: https://ads.example.com/ads/banners/640x100/house.png
+
+# The game server whose status members see. docs/status-and-radio.md has every key.
+# game:
+#   type: samp # or openmp, mta, fivem, minecraft, any gamedig id
+#   host: play.example.com
+#   port: 7777
+
+# The radio: an https:// stream, or an .m3u, .pls or HLS playlist.
+# radio:
+#   name: Community FM
+#   streamUrl: https://radio.example.com/live
 
 # Announces the broadcasts of a self-hosted Owncast. Other channels report through ingest.
 # live:

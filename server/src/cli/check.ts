@@ -1,19 +1,12 @@
-import { readFile } from 'node:fs/promises';
-import { join } from 'node:path';
-
-import { z } from 'zod';
-
 import { readOwnerFile } from '../core/owner-file';
-import { yamlParser } from '../core/owner-yaml';
 import { parseSettings, type Settings, SETTINGS_FILE } from '../core/settings/settings';
+import { ADS_FILE, catalogParser, fileNameOf, runningAds } from '../features/ads/catalog';
+import { adHostProblem } from '../features/ads/host';
 import { queryGame } from '../links/game/query';
 import { readStation } from '../links/radio/station';
 import { LinkFailure } from '../links/website/failure';
 import { accountSourceOf, characterSourceOf } from '../links/website/presets';
 import { checkHook, checkSqlAccounts, checkSqlCharacters } from './check-website';
-
-const ADS_FILE = 'ads/ads.yaml';
-const parseAdImages = yamlParser(z.array(z.object({ image: z.string() })).default([]));
 
 const blame = (setting: string, fix: string) => (error: Error) => {
   throw new LinkFailure(setting, error.message.replace(/\.?$/, '.'), fix);
@@ -33,19 +26,23 @@ async function checkRadio({ streamUrl, encoding }: NonNullable<Settings['radio']
   return [title ? `playing ${JSON.stringify(title)}` : 'playing, with no title'];
 }
 
-async function checkAds(dir: string): Promise<string[]> {
-  const loads = readOwnerFile(dir, ADS_FILE, parseAdImages).map(async ({ image }) => {
-    const picture = await readFile(join(dir, 'ads', image)).catch(
-      blame(ADS_FILE, 'Put the picture in the ads folder, or correct its name.'),
-    );
-    return `${image} loads (${picture.length} bytes)`;
-  });
-  return loads.length > 0 ? Promise.all(loads) : ['none is listed, so the lock is suspended'];
+async function checkAds(dir: string, ads: Settings['ads']): Promise<string[]> {
+  const running = runningAds(readOwnerFile(dir, ADS_FILE, catalogParser(dir)), Date.now());
+  if (!running[0]) return ['none is running, so the lock is suspended'];
+  const problem = await adHostProblem(ads, running[0]);
+  if (problem) {
+    const fix = 'Start the server, and have your reverse proxy pass that host name to it.';
+    throw new LinkFailure(ads.probeUrl ? 'ads.probeUrl' : 'ads.host', problem, fix);
+  }
+  return [
+    ...running.map((ad) => `${fileNameOf(ad)} loads (${ad.image.bytes.length} bytes)`),
+    ...(ads.host ? [`${ads.host} answers`] : []),
+  ];
 }
 
 /** Tries each link without changing anything, and fails if any of them does. */
 export async function check(dir: string): Promise<void> {
-  const { website, game, radio } = readOwnerFile(dir, SETTINGS_FILE, parseSettings);
+  const { website, game, radio, ads } = readOwnerFile(dir, SETTINGS_FILE, parseSettings);
   const [accounts, characters] = [accountSourceOf(website), characterSourceOf(website)];
   const probes = {
     accounts: () =>
@@ -53,7 +50,7 @@ export async function check(dir: string): Promise<void> {
     characters: () => characters && checkSqlCharacters(characters),
     game: () => game && checkGame(game),
     radio: () => radio && checkRadio(radio),
-    ads: () => checkAds(dir),
+    ads: () => checkAds(dir, ads),
   };
 
   for (const [link, probe] of Object.entries(probes)) {

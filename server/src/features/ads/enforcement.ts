@@ -5,9 +5,9 @@ import { signal } from '../../core/hub';
 import { readLinkHealth, recordLinkResult } from '../../core/link-health';
 import type { OwnerFile } from '../../core/owner-file';
 import type { Services } from '../../core/services';
-import { probeAdHost } from '../../links/ad-host';
 import type { Api } from '../access/api';
-import { type Listing, runningAds, toAd } from './catalog';
+import { type Listing, runningAds } from './catalog';
+import { adHostProblem } from './host';
 
 const PROBE_JOB = 'probe ad host';
 const FOLLOW_JOB = 'follow ad lock';
@@ -40,12 +40,9 @@ export async function superviseLock(api: Api, services: Services, catalog: Owner
   }
 
   async function probeAndRecord(): Promise<void> {
-    const { host, probeUrl } = settings.current.ads;
     const [listing] = runningAds(catalog.current, clock());
     if (!listing) return;
-    const problem = host
-      ? await probeAdHost(probeUrl ?? toAd(listing, host).imageUrl, { expectImage: !probeUrl })
-      : null;
+    const problem = await adHostProblem(settings.current.ads, listing);
     await store.write(async (tx) => {
       await recordLinkResult(tx, 'ads', problem);
       tx.afterCommit((hub) => hub.raise(hostProbed, null));
