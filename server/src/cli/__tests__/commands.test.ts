@@ -5,6 +5,7 @@ import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { describe, expect, it, onTestFinished } from 'vitest';
 
+import { editSettings } from '../../demo/settings';
 import { httpClient } from '../../testing/client';
 
 const MAIN = join(import.meta.dirname, '../main.ts');
@@ -83,6 +84,21 @@ describe('the commands', { timeout: 240_000 }, () => {
     }
   });
 
+  it('check that the separate ad host hands out the ad', async () => {
+    const dir = await freshFolder();
+    const server = launch(['serve', dir, '--port', '0']);
+    editSettings(dir, { 'ads.host': await server.printed(/"url":"(.*?)"/) });
+    expect(await run(['check', dir])).toMatchObject({
+      code: 0,
+      out: expect.stringMatching(/ok +ads: house\.png loads.*\n.* answers/),
+    });
+    await server.stop();
+    expect(await run(['check', dir])).toMatchObject({
+      code: 1,
+      out: expect.stringMatching(/FAILED +ads: ads\.host: .*could not be reached/),
+    });
+  });
+
   it('run a demo that is full from its first answer, and leaves nothing behind', async () => {
     const demo = launch(['demo'], '', { PORT: '0', DATABASE_URL: 'postgres://127.0.0.1:1/real' });
     const dir = await demo.printed(/Data folder: (.*)/);
@@ -102,6 +118,14 @@ describe('the commands', { timeout: 240_000 }, () => {
     expect((await get('/chat/public/messages')).next).not.toBeNull();
     expect((await get('/forum/recent')).items).toHaveLength(30);
     expect((await get('/conversations')).unread).toBeGreaterThan(0);
+
+    const ada = api(url, token, { authorization: `Bearer ${(await signIn('Ada_Pretend')).token}` });
+    for (const list of ['pushes', 'feedback', 'feedback?shelf=handled', 'reports', 'audit']) {
+      expect((await ada.get(`/admin/${list}`)).body.items?.length, list).toBeGreaterThan(0);
+    }
+    const { ads, members } = (await ada.get('/admin/slot-figures')).body;
+    expect(ads.filter(({ views, clicks }) => views > 0 && clicks > 0)).toHaveLength(3);
+    expect(members).toEqual({ flagged: 2, exempt: 1 });
     expect(await demo.stop()).toMatchObject({ code: 0, err: '' });
     expect(existsSync(dir)).toBe(false);
   });
