@@ -12,7 +12,7 @@ import { accessChangesWaiting } from './actions';
 import type { Gate } from './gate';
 import { selectAccessChanges, selectLastAccessChange } from './queries';
 
-interface SocketState {
+interface AdmittedSocket {
   integrity: string;
   build: string | undefined;
   sessionId: string;
@@ -20,7 +20,7 @@ interface SocketState {
   reviewsBefore: number;
 }
 
-export const stateOf = (socket: Socket): SocketState => socket.data;
+export const stateOf = (socket: Socket): AdmittedSocket => socket.data;
 
 const JOB = 'review sockets';
 const SOCKETS_PER_TURN = 200;
