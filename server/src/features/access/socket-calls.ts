@@ -7,6 +7,7 @@ import type { Services } from '../../core/services';
 import type { Handler } from './api';
 import { answerFailure } from './errors';
 import type { Gate } from './gate';
+import { dropWhenFarBehind } from './slow-listeners';
 import { type SocketReview, stateOf } from './socket-review';
 
 /** Admits sockets and answers their events. Returns the way to mount a call. */
@@ -51,6 +52,7 @@ export function serveSockets({ hub, log }: Services, gate: Gate, review: SocketR
   });
 
   hub.io.on('connection', (socket) => {
+    dropWhenFarBehind(socket.conn);
     review.welcome(socket);
     socket.onAny((event: string, ...rest: unknown[]) => {
       const last = rest.at(-1);
