@@ -1,10 +1,10 @@
-import { createAdapter } from '@socket.io/postgres-adapter';
 import { Kysely, PostgresDialect, sql } from 'kysely';
 import pg from 'pg';
 
 import { SECOND } from '../clock';
 import type { Hub } from '../hub';
 import type { Log } from '../log';
+import { shareEvents } from './postgres-events';
 import type { Schema } from './schema';
 import type { Engine } from './store';
 
@@ -57,7 +57,7 @@ export function openPostgres(connectionString: string, hub: Hub, log: Log): Engi
 
   const db = new Kysely<Schema>({ dialect: new PostgresDialect({ pool }) });
   const leadership = contestLeadership(pool);
-  hub.joinCluster(createAdapter(pool, { errorHandler: report }));
+  const stopSharing = shareEvents(pool, hub, report);
 
   return {
     dialect: 'postgres',
@@ -70,7 +70,7 @@ export function openPostgres(connectionString: string, hub: Hub, log: Log): Engi
     isLeader: leadership.isLeader,
     async close() {
       leadership.resign();
-      await hub.io.sockets.adapter.close();
+      await stopSharing();
       await pool.end();
     },
   };
