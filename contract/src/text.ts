@@ -69,11 +69,15 @@ export const searchKey = (name: string): string =>
     .replace(/\p{M}/gu, '')
     .replace(/[łøđħς]/g, (letter) => 'lodhσ'.charAt('łøđħς'.indexOf(letter)));
 
+const UNTIDY_SPACE = /\s{2,}|[^\S ]/g;
+const SURROGATE = /[\uD800-\uDFFF]/;
+
 /** One line of at most `max` code points, for previews. */
 export function excerpt(text: string, max = 140): string {
-  const line = text.slice(0, max * 4).replace(/\s+/g, ' ');
-  if (line.length <= max && text.length <= max * 4) return line;
-  const points = Array.from(line);
+  const line = text.slice(0, max * 4).replace(UNTIDY_SPACE, ' ');
+  // Splitting is slow, and only a surrogate pair needs it.
+  const points = SURROGATE.test(line) ? Array.from(line) : line;
   if (points.length <= max && text.length <= max * 4) return line;
-  return `${points.slice(0, Math.min(max, points.length) - 1).join('')}…`;
+  const kept = points.slice(0, Math.min(max, points.length) - 1);
+  return `${typeof kept === 'string' ? kept : kept.join('')}…`;
 }

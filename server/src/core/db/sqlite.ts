@@ -2,7 +2,7 @@ import { closeSync, openSync } from 'node:fs';
 import { join } from 'node:path';
 
 import Database from 'better-sqlite3';
-import { CompiledQuery, Kysely, SqliteDialect } from 'kysely';
+import { CompiledQuery, Kysely, SqliteDialect, type SqliteStatement } from 'kysely';
 import { LRUCache } from 'lru-cache';
 
 import type { Schema } from './schema';
@@ -13,10 +13,31 @@ export const DATABASE_FILE = 'community.db';
 const BEGIN = CompiledQuery.raw('begin immediate');
 const COMMIT = CompiledQuery.raw('commit');
 
+/** Reads from this much of the file copy nothing, and the system may take the memory back. */
+const MAPPED_BYTES = 256 * 1024 * 1024;
+
+/** Builds rows from arrays here, which is faster than the driver's building of objects. */
+function withPlainRows(statement: Database.Statement): SqliteStatement {
+  if (!statement.reader) return statement;
+  const names = statement.columns().map(({ name }) => name);
+  const blank = Object.fromEntries<unknown>(names.map((name) => [name, null]));
+  function toRow(values: unknown) {
+    const row = { ...blank };
+    for (let n = 0; n < names.length; n++) row[names[n]!] = (values as unknown[])[n];
+    return row;
+  }
+  return {
+    reader: true,
+    all: (parameters) => statement.raw(true).all(parameters).map(toRow),
+    run: (parameters) => statement.run(parameters),
+    iterate: (parameters) => statement.raw(false).iterate(parameters),
+  };
+}
+
 function withStatementCache(connection: Database.Database): Db {
-  const statements = new LRUCache<string, Database.Statement>({
+  const statements = new LRUCache<string, SqliteStatement>({
     max: 400,
-    memoMethod: (sql) => connection.prepare(sql),
+    memoMethod: (sql) => withPlainRows(connection.prepare(sql)),
   });
   const database = {
     prepare: (sql: string) => statements.memo(sql),
@@ -36,6 +57,7 @@ export function openSqlite(dir: string): Engine {
   // A second connection, so that reads never see a batch that may yet be undone.
   const reading = new Database(path);
   reading.pragma('query_only = ON');
+  reading.pragma(`mmap_size = ${MAPPED_BYTES}`);
   const writer = withStatementCache(writing);
 
   return {
