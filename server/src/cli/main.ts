@@ -76,6 +76,21 @@ program
   .argument(...DIR)
   .action(lazily(async () => (await import('./accept-purge')).acceptHaltedPurge));
 
+program
+  .command('backup')
+  .description('copy the SQLite database and every other file of the folder into one new file')
+  .argument(...DIR)
+  .argument('<file>', 'the backup to write; it holds the secrets, so keep it private')
+  .addHelpText('after', '\nIt works while the server runs.')
+  .action(lazily(async () => (await import('./backup')).backup));
+
+program
+  .command('restore')
+  .description('make a data folder from a backup')
+  .argument('<file>', 'a file written by backup')
+  .argument('<dir>', 'a new or empty folder')
+  .action(lazily(async () => (await import('./backup')).restore));
+
 const user = program
   .command('user')
   .description('manage accounts that come from no website; works while the server runs');
