@@ -120,9 +120,18 @@ describe('the commands', { timeout: 240_000 }, () => {
     expect((await get('/conversations')).unread).toBeGreaterThan(0);
 
     const ada = api(url, token, { authorization: `Bearer ${(await signIn('Ada_Pretend')).token}` });
-    for (const list of ['pushes', 'feedback', 'feedback?shelf=handled', 'reports', 'audit']) {
+    for (const list of [
+      'pushes',
+      'feedback',
+      'feedback?shelf=handled',
+      'reports',
+      'audit',
+      'crashes',
+    ]) {
       expect((await ada.get(`/admin/${list}`)).body.items?.length, list).toBeGreaterThan(0);
     }
+    const [push] = (await ada.get('/admin/pushes')).body.items;
+    expect(push.figures.delivered).toBeGreaterThan(0);
     const { ads, members } = (await ada.get('/admin/slot-figures')).body;
     expect(ads.filter(({ views, clicks }) => views > 0 && clicks > 0)).toHaveLength(3);
     expect(members).toEqual({ flagged: 2, exempt: 1 });
