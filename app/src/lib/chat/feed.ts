@@ -22,6 +22,13 @@ export function createChatFeed({ client, queryKey, fetchPage }: FeedSource) {
 
   const held = () => client.getQueryData<ChatHistory>(queryKey);
 
+  function store(history: ChatHistory): void {
+    const refreshFailed = !!client.getQueryState(queryKey)?.error;
+    client.setQueryData(queryKey, history);
+    // The write has cleared the error, but not the hole that the failure left.
+    if (refreshFailed) void client.invalidateQueries({ queryKey }, { cancelRefetch: false });
+  }
+
   /** An answer can be older than events that overtook it, so those are applied to it again. */
   async function journaled<Result>(work: (journal: ChatChange[]) => Promise<Result>) {
     const journal: ChatChange[] = [];
@@ -60,20 +67,18 @@ export function createChatFeed({ client, queryKey, fetchPage }: FeedSource) {
       const history = held();
       // The page may predate a gap in the events, or no longer join what is held.
       if (turn !== refreshes || history?.next !== before) return loadOlder();
-      client.setQueryData(queryKey, journal.reduce(withChange, withOlder(history, page)));
+      store(journal.reduce(withChange, withOlder(history, page)));
     });
 
   function apply(change: ChatChange): void {
     journals.forEach((journal) => journal.push(change));
-    const state = client.getQueryState<ChatHistory>(queryKey);
-    if (!state?.data) return;
-    const changed = withChange(state.data, change);
-    if (changed === state.data) return;
+    const history = held();
+    if (!history) return;
+    const changed = withChange(history, change);
+    if (changed === history) return;
     const limit = readingBack ? HELD_WHILE_READING_BACK : HELD_AT_MOST;
     const overflows = change.kind === 'arrived' && changed.items.length > limit;
-    client.setQueryData(queryKey, overflows ? newest(changed, limit - CHAT_PAGE_SIZE) : changed);
-    // The write has cleared the error of a failed refresh, but not the hole that it left.
-    if (state.error) void client.invalidateQueries({ queryKey }, { cancelRefetch: false });
+    store(overflows ? newest(changed, limit - CHAT_PAGE_SIZE) : changed);
   }
 
   /** For when events may have been missed. A fetch under way may have missed them too. */
