@@ -1,0 +1,163 @@
+import { describe, expect, it } from 'vitest';
+
+import { webCommunity } from './support/community';
+import { button, memberPhone, openSection, screenshot, shown } from './support/phone';
+
+const DAY_MS = 24 * 60 * 60_000;
+const composer = (page) => page.getByRole('textbox', { name: 'Message' }).filter({ visible: true });
+const disk = (page): Promise<string> => page.evaluate('JSON.stringify(localStorage)');
+
+async function speaker(member) {
+  const socket = await member.connect();
+  return (text: string, channel = 'public') =>
+    socket.ask('message.send', { channel, text, clientKey: crypto.randomUUID() });
+}
+
+async function chatPhone(community, name, options = {}) {
+  const page = await memberPhone(community, name, options);
+  await openSection(page, 'Chatbox');
+  await shown(page, 'Live').waitFor();
+  return page;
+}
+
+async function write(page, text) {
+  await composer(page).fill(text);
+  await button(page, 'Send').click();
+  await expect.poll(() => composer(page).inputValue()).toBe('');
+}
+
+describe('the chatbox', () => {
+  it('acceptance check 5: an admin taps a message and presses Yes, and players see it removed', async () => {
+    const community = await webCommunity();
+    await community.account('Boss', { role: 'admin' });
+    await community.account('Ann');
+    community.clock.advance(-DAY_MS);
+    const say = await speaker(await community.member('Bob'));
+    await say('Who is flying to the desert strip tonight? I have two seats left in the Dodo.');
+    community.clock.advance(DAY_MS);
+    await say('The route is at https://example.org/routes/desert-strip');
+    const admin = await chatPhone(community, 'Boss', { colorScheme: 'dark' });
+    const player = await chatPhone(community, 'Ann');
+    await write(player, 'Count me in');
+    await write(player, 'Cheap gold for sale');
+
+    await shown(admin, 'Cheap gold for sale').click();
+    await shown(admin, 'Block this message?').waitFor();
+    await button(admin, 'Yes').click();
+    await shown(player, 'Message removed').waitFor();
+    await shown(admin, /Blocked by Boss/).waitFor();
+    expect(await player.content()).not.toContain('Cheap gold');
+    for (const page of [player, admin]) {
+      await expect.poll(() => disk(page), { timeout: 10_000 }).toContain('blocked');
+      expect(await disk(page)).not.toContain('Cheap gold');
+    }
+    await screenshot(player, 'chat-light');
+    await screenshot(admin, 'chat-admin-dark');
+
+    await shown(admin, 'Cheap gold for sale').click();
+    await shown(admin, 'Unblock this message?').waitFor();
+    await button(admin, 'Yes').click();
+    await shown(player, 'Cheap gold for sale').waitFor();
+  });
+
+  it('acceptance check 11: a send in airplane mode shows the retry toast and keeps the draft', async () => {
+    const community = await webCommunity();
+    const ann = await community.member('Ann');
+    const page = await chatPhone(community, 'Ann');
+    await shown(page, 'No messages yet').waitFor();
+    await page.context().setOffline(true);
+    await shown(page, 'Offline').waitFor();
+    await composer(page).fill('See you at the docks');
+    await button(page, 'Send').click();
+    await shown(page, 'No connection. Check your network and try again.').waitFor();
+    await button(page, 'Retry').waitFor();
+    expect(await composer(page).inputValue()).toBe('See you at the docks');
+    await screenshot(page, 'chat-offline');
+
+    await page.context().setOffline(false);
+    await page.reload();
+    await shown(page, 'Live').waitFor();
+    expect(await composer(page).inputValue()).toBe('See you at the docks');
+    await composer(page).press('Enter');
+    await expect.poll(() => composer(page).inputValue()).toBe('');
+    await shown(page, 'See you at the docks').waitFor();
+    expect((await ann.get('/chat/public/messages')).body.items).toHaveLength(1);
+  });
+
+  it('opens at the newest message, and loads older ones without moving what is being read', async () => {
+    const community = await webCommunity();
+    await community.account('Ann');
+    const say = await speaker(await community.member('Bob'));
+    for (let line = 1; line <= 130; line++) await say(`Line ${line}`);
+    const page = await chatPhone(community, 'Ann');
+    const list = page.getByTestId('transcript');
+    const top = async (line) => (await shown(page, `Line ${line}`).boundingBox())!.y;
+    const inView = async (line) => {
+      const [box, y] = [(await list.boundingBox())!, await top(line)];
+      return y >= box.y && y < box.y + box.height;
+    };
+    const scrollToStart = () => list.evaluate((node) => node.scrollTo({ top: 0 }));
+    await expect.poll(() => inView(130)).toBe(true);
+    await say('Line 131');
+    await expect.poll(() => inView(131)).toBe(true);
+
+    let release;
+    const released = new Promise((resolve) => (release = resolve));
+    await page.route(/before=/, (route) => released.then(() => route.continue()));
+    await scrollToStart();
+    await expect.poll(() => inView(82)).toBe(true);
+    const before = await top(82);
+    release();
+    await shown(page, 'Line 80').waitFor();
+    await say('Line 132');
+    await expect.poll(async () => Math.abs((await top(82)) - before)).toBeLessThan(2);
+    expect(await page.getByText(/^Line \d+$/).count()).toBeLessThan(50);
+    await screenshot(page, 'chat-history');
+
+    await expect
+      .poll(() => scrollToStart().then(() => shown(page, 'Line 1').count()), { timeout: 20_000 })
+      .toBe(1);
+    await button(page, 'Go to the newest message').click();
+    await expect.poll(() => inView(132)).toBe(true);
+  });
+
+  it('shows markup as typed, and lets a player report a message and ignore its author', async () => {
+    const community = await webCommunity();
+    await community.account('Ann');
+    const markup = '<img src=x onerror=alert(1)> javascript:alert(1)';
+    await (
+      await speaker(await community.member('<b>Bob</b>'))
+    )(markup);
+    const page = await chatPhone(community, 'Ann');
+    await shown(page, markup).click();
+    expect(await page.getByRole('link').count()).toBe(0);
+    expect(await shown(page, 'Block this message?').count()).toBe(0);
+    await button(page, 'Report').click();
+    await shown(page, 'Spam').click();
+    await button(page, 'Send report').click();
+    await button(page, 'Send report').waitFor({ state: 'hidden' });
+
+    await shown(page, '<b>Bob</b>').click();
+    await button(page, 'Ignore').click();
+    await shown(page, markup).waitFor({ state: 'hidden' });
+  });
+
+  it('keeps the admin chatbox and its draft off the disk, and offers no blocking there', async () => {
+    const community = await webCommunity();
+    await community.account('Boss', { role: 'admin' });
+    const say = await speaker(await community.admin('Mod'));
+    const page = await chatPhone(community, 'Boss');
+    await openSection(page, 'Admin chatbox');
+    await write(page, 'Secret plan');
+    await say('Secret answer', 'admin');
+    await shown(page, 'Secret answer').click();
+    expect(await page.getByRole('dialog').count()).toBe(0);
+    await composer(page).fill(`Secret draft ${'that runs on and on '.repeat(15)}`);
+    await shown(page, 'Use at most 300 characters.').waitFor();
+    await screenshot(page, 'admin-chat');
+
+    await say('Public line');
+    await expect.poll(() => disk(page), { timeout: 10_000 }).toContain('Public line');
+    expect(await disk(page)).not.toContain('Secret');
+  });
+});
