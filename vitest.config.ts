@@ -9,6 +9,7 @@ export default defineConfig({
           include: ['{contract,server,bench,scripts}/**/__tests__/**/*.test.ts'],
           testTimeout: 30_000,
           hookTimeout: 30_000,
+          expect: { poll: { timeout: 10_000 } },
         },
       },
       {

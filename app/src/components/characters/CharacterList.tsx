@@ -35,14 +35,12 @@ export function CharacterList({ characters, onOpen }: CharacterListProps) {
   const [limit, setLimit] = useState(SHOWN_AT_ONCE);
   if (characters.length === 0) {
     return (
-      <Panel>
-        <EmptyState
-          compact
-          icon="people-outline"
-          title="No characters yet."
-          hint="A character made in the game appears here after the game's next report."
-        />
-      </Panel>
+      <EmptyState
+        compact
+        icon="people-outline"
+        title="No characters yet."
+        hint="A character made in the game appears here after the game's next report."
+      />
     );
   }
 

@@ -26,7 +26,7 @@ test('a rush is gathered, and both the events and the pages hold each message on
   const sent = await Promise.all(texts.map((text) => say(socket, text)));
   const inOrder = sent.toSorted((a, b) => a.id - b.id).map(({ text }) => text);
   expect(inOrder.toSorted()).toEqual(texts.toSorted());
-  await expect.poll(() => heardTexts(socket), { timeout: 10_000 }).toEqual(inOrder);
+  await expect.poll(() => heardTexts(socket)).toEqual(inOrder);
   expect(socket.heard('message.new').length).toBeLessThan(130);
 
   const pages = [(await ann.get('/chat/public/messages')).body];
@@ -86,13 +86,11 @@ test('the admin chatbox is closed to players and the just demoted, and has no bl
   const max = await community.admin('Max');
   const [admin, demoted] = [await (await community.admin('Ada')).connect(), await max.connect()];
   await community.account('Max', { role: 'player' });
-  await expect
-    .poll(() => demoted.heard('me.changed'), { timeout: 10_000 })
-    .toMatchObject([{ role: 'player' }]);
+  await expect.poll(() => demoted.heard('me.changed')).toMatchObject([{ role: 'player' }]);
 
   const { id } = await say(admin, 'Staff only', { channel: 'admin' });
   await say(admin, 'For all');
-  await expect.poll(() => heardTexts(demoted), { timeout: 10_000 }).toEqual(['For all']);
+  await expect.poll(() => heardTexts(demoted)).toEqual(['For all']);
   expect((await say(demoted, 'Hello', { channel: 'admin' })).error).toBe('forbidden');
   expect((await max.get('/chat/admin/messages')).status).toBe(403);
   expect((await admin.ask('message.block', { id })).error).toBe('forbidden');
