@@ -40,11 +40,14 @@ export async function startPostgres() {
   const resume = () => run('pg_ctl', 'start', '-l', 'log', '-o', options);
   const crash = () => run('pg_ctl', 'stop', '-m', 'immediate');
   await resume();
+  // An ordinary role, as a hosted database would give.
+  const address = ['-h', '127.0.0.1', '-p', String(port), '-U', 'postgres'];
+  await promisify(execFile)(join(folder, 'createuser'), [...address, '--createdb', 'community']);
 
   return {
     /** The URL of a fresh, empty database. */
     database: async () =>
-      (await createTestDatabase(`postgres://postgres@127.0.0.1:${port}/postgres`)).url!,
+      (await createTestDatabase(`postgres://community@127.0.0.1:${port}/postgres`)).url!,
     crash,
     resume,
     async stop() {

@@ -91,6 +91,12 @@ program
   .argument('<dir>', 'a new or empty folder')
   .action(lazily(async () => (await import('./backup')).restore));
 
+program
+  .command('move-to-postgres')
+  .description('copy a stopped community from SQLite into the empty database at DATABASE_URL')
+  .argument(...DIR)
+  .action(lazily(async () => (await import('./move-to-postgres')).moveToPostgres));
+
 const user = program
   .command('user')
   .description('manage accounts that come from no website; works while the server runs');

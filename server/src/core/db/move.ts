@@ -1,0 +1,99 @@
+import { existsSync } from 'node:fs';
+import { join } from 'node:path';
+
+import Database from 'better-sqlite3';
+import { sql } from 'kysely';
+
+import { Hub } from '../hub';
+import type { Log } from '../log';
+import { OwnerError } from '../refusal';
+import { migrate } from './migrations';
+import { openPostgres } from './postgres';
+import { DATABASE_FILE, openSqlite } from './sqlite';
+import type { Db } from './store';
+
+/** Keeps the widest table under PostgreSQL's 65,535 parameters. */
+const ROWS_PER_INSERT = 1000;
+
+/** Fails while anything else has the file open, since its later writes would be left behind. */
+function openAlone(path: string): Database.Database {
+  const source = new Database(path, { timeout: 0 });
+  try {
+    return source.exec('pragma locking_mode = exclusive; begin exclusive');
+  } catch (error) {
+    source.close();
+    if ((error as NodeJS.ErrnoException).code !== 'SQLITE_BUSY') throw error;
+    throw new OwnerError('The SQLite database is in use. Stop the server, then move.');
+  }
+}
+
+/** Leaves out the search index's virtual and shadow tables: PostgreSQL indexes the names itself. */
+const tablesOf = (source: Database.Database): string[] =>
+  source
+    .prepare<[], string>(
+      `select name from pragma_table_list
+       where type = 'table' and name not glob 'sqlite_*' and name <> 'migrations'`,
+    )
+    .pluck()
+    .all();
+
+async function copyTable(source: Database.Database, db: Db, name: string): Promise<number> {
+  const table = sql.table(name);
+  if ((await sql`select 1 from ${table} limit 1`.execute(db)).rows.length > 0) {
+    throw new OwnerError('That PostgreSQL database already holds a community. Use an empty one.');
+  }
+  const select = source.prepare<[], unknown[]>(`select * from "${name}"`).raw();
+  const columns = sql.join(select.columns().map((column) => sql.id(column.name)));
+  const waiting: unknown[][] = [];
+  let copied = 0;
+
+  async function insert(): Promise<void> {
+    const rows = waiting.splice(0).map((row) => sql`(${sql.join(row)})`);
+    await sql`insert into ${table} (${columns}) values ${sql.join(rows)}`.execute(db);
+    copied += rows.length;
+  }
+
+  // What the triggers would write is among the rows being copied.
+  await sql`alter table ${table} disable trigger user`.execute(db);
+  for (const row of select.iterate()) if (waiting.push(row) === ROWS_PER_INSERT) await insert();
+  if (waiting.length > 0) await insert();
+  await sql`alter table ${table} enable trigger user`.execute(db);
+  await sql`analyze ${table}`.execute(db);
+  return copied;
+}
+
+/** From SQLite's own counters, not the greatest id, so that a deleted row's id is not used again. */
+async function copySequences(source: Database.Database, db: Db): Promise<void> {
+  const counters = source.prepare<[], { name: string; seq: number; key: string }>(
+    `select counter.name, seq, info.name as key
+     from sqlite_sequence counter, pragma_table_info(counter.name) info where pk and seq > 0`,
+  );
+  for (const { name, seq, key } of counters.all()) {
+    await sql`select setval(pg_get_serial_sequence(quote_ident(${name}), ${key}), ${seq})`.execute(
+      db,
+    );
+  }
+}
+
+/** Copies everything or nothing, and leaves the SQLite file in place. Resolves to the row count. */
+export async function copyToPostgres(dir: string, databaseUrl: string, log: Log): Promise<number> {
+  const path = join(dir, DATABASE_FILE);
+  if (!existsSync(path)) throw new OwnerError(`${dir} holds no ${DATABASE_FILE} to move.`);
+  const sqlite = openSqlite(dir);
+  await migrate(sqlite).finally(sqlite.close);
+
+  const source = openAlone(path);
+  const target = openPostgres(databaseUrl, new Hub(), log);
+  let copied = 0;
+  try {
+    await migrate(target);
+    await target.exclusively(async (db) => {
+      for (const name of tablesOf(source)) copied += await copyTable(source, db, name);
+      await copySequences(source, db);
+    });
+  } finally {
+    source.close();
+    await target.close();
+  }
+  return copied;
+}
