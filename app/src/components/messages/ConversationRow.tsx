@@ -25,7 +25,7 @@ export function ConversationRow({ conversation, now, onOpen }: ConversationRowPr
       subtitleLines={1}
       meta={when}
       trailing={unread > 0 ? <CountPill count={unread} /> : undefined}
-      label={[counterpartName, unread > 0 && `${unread} unread`, line, when]
+      label={[counterpartName, line, when, unread > 0 && `${unread} unread`]
         .filter(Boolean)
         .join(', ')}
       onPress={onOpen}
