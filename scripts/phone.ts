@@ -1,12 +1,14 @@
 import { spawn } from 'node:child_process';
 import { once } from 'node:events';
 
-import app from '../app/app.config';
+import expoConfig from 'expo/config';
+
 import { tokenFor } from '../server/src/cli/build-token';
 import { describeFailure } from '../server/src/cli/failure';
 import { describeDemo, startDemo } from '../server/src/cli/start-demo';
 import { APP_DIR, expoCli } from './checkout';
 
+const { version = '' } = expoConfig.getConfig(APP_DIR).exp;
 const address = {
   host: process.env.PHONE_HOST ?? '0.0.0.0',
   port: Number(process.env.PORT ?? 3000),
@@ -24,7 +26,7 @@ const expo = spawn(process.execPath, [expoCli(), 'start', ...process.argv.slice(
     ...process.env,
     EXPO_NO_TELEMETRY: '1',
     EXPO_PUBLIC_SERVER_URL: demo.url,
-    EXPO_PUBLIC_INTEGRITY_TOKEN: tokenFor(demo.dir, app.version ?? '').token,
+    EXPO_PUBLIC_INTEGRITY_TOKEN: tokenFor(demo.dir, version).token,
   },
 });
 for (const signal of ['SIGINT', 'SIGTERM', 'SIGHUP'] as const) {
