@@ -2,11 +2,13 @@ import './api/no-eval';
 
 import { preventAutoHideAsync } from 'expo-splash-screen';
 
+import { setUpCrashReports } from './crashes/reporting';
 import { setUpNotifications } from './notifications/set-up';
 import { setUpRadio } from './radio/player';
 import { onSessionWipe } from './session/wipe';
 import { dismissToast } from './toast';
 
+setUpCrashReports();
 void preventAutoHideAsync();
 onSessionWipe(dismissToast);
 setUpNotifications();

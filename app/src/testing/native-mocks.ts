@@ -41,3 +41,5 @@ jest.mock('expo-notifications', () => require('./notification-system').notificat
 jest.mock('expo-task-manager', () => require('./notification-system').taskManagerModule);
 jest.mock('expo-background-task', () => require('./notification-system').backgroundTaskModule);
 jest.mock('expo-audio', () => require('./audio-system').audioModule);
+// Slow to load, and it leaves timers running. The tests of lib/crashes use the real one.
+jest.mock('@sentry/react-native', () => ({ init: jest.fn(), captureException: jest.fn() }));

@@ -4,9 +4,11 @@ import { useEffect } from 'react';
 
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Page } from '@/components/ui/Page';
+import { reportCrash } from '@/lib/crashes/reporting';
 
 export function CrashScreen({ error, retry }: ErrorBoundaryProps) {
   useEffect(() => {
+    reportCrash(error);
     void hideAsync();
   }, [error]);
 

@@ -2,9 +2,9 @@ import type { SessionClaims } from '@rpg/contract/session';
 import type { Role } from '@rpg/contract/user';
 import { jwtDecode } from 'jwt-decode';
 
-export function claimsOf(token: string): SessionClaims | null {
+export function claimsOf<Claims = SessionClaims>(token: string): Claims | null {
   try {
-    return jwtDecode<SessionClaims>(token);
+    return jwtDecode<Claims>(token);
   } catch {
     return null;
   }

@@ -1,0 +1,33 @@
+import { makeBrowserOfflineTransport, makeFetchTransport } from '@sentry/browser';
+import { captureException, init } from '@sentry/react-native';
+
+import { sentryOptions } from './options';
+
+// Only a rejected send is queued, and a proxy answers for a backend that is down.
+const makeStrictTransport: typeof makeFetchTransport = (options) => {
+  const transport = makeFetchTransport(options);
+  return {
+    ...transport,
+    async send(envelope) {
+      const answer = await transport.send(envelope);
+      const { statusCode = 200 } = answer;
+      if (statusCode >= 500 || statusCode === 429) throw new Error('The report was not taken.');
+      return answer;
+    },
+  };
+};
+
+/** Returns the way to report an error. */
+export function startBrowserClient(): typeof captureException {
+  const sentry = sentryOptions();
+  if (sentry) {
+    init({
+      ...sentry.options,
+      // Without a tunnel the key goes in the query, which privacy filter lists block.
+      tunnel: sentry.tunnel,
+      transport: (options) =>
+        makeBrowserOfflineTransport(makeStrictTransport)({ ...options, flushAtStartup: true }),
+    });
+  }
+  return captureException;
+}

@@ -1,0 +1,13 @@
+import { captureException, init } from '@sentry/react-native';
+
+import { sentryOptions } from './options';
+
+/** Sentry's native side keeps each report on disk until it is sent, at the next launch if need be. */
+export function setUpCrashReports(): void {
+  const sentry = sentryOptions();
+  if (sentry) init(sentry.options);
+}
+
+export function reportCrash(error: unknown): void {
+  captureException(error, { level: 'fatal' });
+}

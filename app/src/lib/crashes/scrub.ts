@@ -1,0 +1,46 @@
+import { type ErrorEvent, type Exception, getClient } from '@sentry/react-native';
+import * as Device from 'expo-device';
+import { Platform } from 'react-native';
+
+/** A stack begins with the message, and Sentry reads a line such as "at the docks" as a frame. */
+function realFrames({ type, value, stacktrace }: Exception) {
+  const frames = stacktrace?.frames ?? [];
+  const misread = getClient()?.getOptions().stackParser(`${type}: ${value}`).length ?? 0;
+  return frames.slice(0, Math.max(0, frames.length - misread));
+}
+
+function scrubException(exception: Exception): Exception {
+  const { type, mechanism } = exception;
+  const frames = realFrames(exception).map((frame) => ({
+    function: frame.function,
+    filename: frame.filename?.replace(/[?#].*/, ''),
+    lineno: frame.lineno,
+    colno: frame.colno,
+    in_app: frame.in_app,
+  }));
+  return {
+    type: type ?? 'Error',
+    // The phone's SDK reads this to store a hard crash before the app closes.
+    mechanism: mechanism && { type: mechanism.type, handled: mechanism.handled },
+    stacktrace: { frames },
+  };
+}
+
+/** Names what may leave the phone, since any other part of an event can hold a member's text. */
+export function scrubEvent(event: ErrorEvent): ErrorEvent {
+  const { event_id, timestamp, platform, level, release, environment, exception } = event;
+  return {
+    type: undefined,
+    event_id,
+    timestamp,
+    platform,
+    level,
+    release,
+    environment,
+    contexts: {
+      device: { model: Platform.OS === 'web' ? 'Browser' : (Device.modelName ?? undefined) },
+      os: { name: Device.osName ?? undefined, version: Device.osVersion ?? undefined },
+    },
+    exception: { values: exception?.values?.map(scrubException) },
+  };
+}
