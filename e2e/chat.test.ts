@@ -26,6 +26,16 @@ async function write(page, text) {
   await expect.poll(() => composer(page).inputValue()).toBe('');
 }
 
+function linesOn(page) {
+  const list = page.getByTestId('transcript');
+  const top = async (line) => (await shown(page, `Line ${line}`).boundingBox()).y;
+  const inView = async (line) => {
+    const [y, box] = [await top(line), await list.boundingBox()];
+    return y >= box.y && y < box.y + box.height;
+  };
+  return { list, top, inView };
+}
+
 describe('the chatbox', () => {
   it('acceptance check 5: an admin taps a message and presses Yes, and players see it removed', async () => {
     const community = await webCommunity();
@@ -90,12 +100,7 @@ describe('the chatbox', () => {
     const say = await speaker(await community.member('Bob'));
     for (let line = 1; line <= 130; line++) await say(`Line ${line}`);
     const page = await chatPhone(community, 'Ann');
-    const list = page.getByTestId('transcript');
-    const top = async (line) => (await shown(page, `Line ${line}`).boundingBox())!.y;
-    const inView = async (line) => {
-      const [box, y] = [(await list.boundingBox())!, await top(line)];
-      return y >= box.y && y < box.y + box.height;
-    };
+    const { list, top, inView } = linesOn(page);
     const scrollToStart = () => list.evaluate((node) => node.scrollTo({ top: 0 }));
     await expect.poll(() => inView(130)).toBe(true);
     await say('Line 131');
@@ -119,6 +124,21 @@ describe('the chatbox', () => {
       .toBe(1);
     await button(page, 'Go to the newest message').click();
     await expect.poll(() => inView(132)).toBe(true);
+  });
+
+  it('stays at the newest message through a rush, and while another screen is open', async () => {
+    const community = await webCommunity();
+    await community.account('Ann');
+    const say = await speaker(await community.member('Bob'));
+    const page = await chatPhone(community, 'Ann');
+    const { inView } = linesOn(page);
+    for (let line = 1; line <= 400; line++) await say(`Line ${line}`);
+    await expect.poll(() => inView(400)).toBe(true);
+
+    await openSection(page, 'Rules');
+    for (let line = 401; line <= 480; line++) await say(`Line ${line}`);
+    await openSection(page, 'Chatbox');
+    await expect.poll(() => inView(480)).toBe(true);
   });
 
   it('shows markup as typed, and lets a player report a message and ignore its author', async () => {

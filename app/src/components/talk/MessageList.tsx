@@ -1,6 +1,6 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
-import { type ReactElement, useEffect, useEffectEvent, useMemo, useRef, useState } from 'react';
-import { type NativeScrollEvent, Platform, StyleSheet, View } from 'react-native';
+import { type ReactElement, useEffect, useEffectEvent, useMemo, useRef } from 'react';
+import { Platform, StyleSheet, View } from 'react-native';
 
 import { IconButton } from '@/components/ui/IconButton';
 import type { QueryLike } from '@/lib/query-phase';
@@ -9,6 +9,7 @@ import { contentColumn, space } from '@/theme/tokens';
 
 import { DaySeparator } from './DaySeparator';
 import { OlderMessages } from './OlderMessages';
+import { useFollowing } from './use-following';
 
 export interface MessageListProps<Item> {
   query: QueryLike;
@@ -22,29 +23,19 @@ export interface MessageListProps<Item> {
   onAway?: (away: boolean) => void;
 }
 
-/** Within this share of a screen from the end, the list follows new messages. */
-const FOLLOW_WITHIN = 0.25;
-const ANCHORING = {
-  startRenderingFromBottom: true,
-  autoscrollToBottomThreshold: FOLLOW_WITHIN,
-  animateAutoScrollToBottom: false,
-};
-
-const isAway = ({ contentOffset, contentSize, layoutMeasurement }: NativeScrollEvent) =>
-  contentSize.height - contentOffset.y > layoutMeasurement.height * (1 + FOLLOW_WITHIN);
-
 export function MessageList<Item extends Spoken>(props: MessageListProps<Item>) {
   const { query, items, renderItem, isOwn, onAway } = props;
   const list = useRef<FlashListRef<TranscriptRow<Item>>>(null);
-  const [away, setAway] = useState(false);
+  const { away, follow, resume, onScroll, onContentSizeChange } = useFollowing(() =>
+    list.current?.getNativeScrollRef()?.scrollToEnd({ animated: false }),
+  );
   const hasOlder = !!query.hasNextPage;
   const rows = useMemo(() => transcriptRows(items, hasOlder), [items, hasOlder]);
-  const showNewest = () => void list.current?.scrollToEnd({ animated: false });
 
   const newest = items[0];
   const ownNewestId = newest && isOwn?.(newest) ? newest.id : null;
-  const returnIfAway = useEffectEvent(() => away && showNewest());
-  useEffect(() => void (ownNewestId && returnIfAway()), [ownNewestId]);
+  const showOwn = useEffectEvent(resume);
+  useEffect(() => void (ownNewestId && showOwn()), [ownNewestId]);
   useEffect(() => {
     onAway?.(away);
     return () => onAway?.(false);
@@ -58,7 +49,7 @@ export function MessageList<Item extends Spoken>(props: MessageListProps<Item>) 
   }
 
   return (
-    <View style={styles.frame}>
+    <View style={styles.frame} onLayout={follow}>
       <FlashList
         ref={list}
         testID="transcript"
@@ -71,10 +62,11 @@ export function MessageList<Item extends Spoken>(props: MessageListProps<Item>) 
           </View>
         )}
         ListHeaderComponent={<OlderMessages query={query} />}
-        maintainVisibleContentPosition={ANCHORING}
+        maintainVisibleContentPosition={{ startRenderingFromBottom: true, disabled: !away }}
         onStartReached={loadOlder}
         onStartReachedThreshold={1}
-        onScroll={({ nativeEvent }) => setAway(isAway(nativeEvent))}
+        onScroll={onScroll}
+        onContentSizeChange={onContentSizeChange}
         keyboardShouldPersistTaps="handled"
         tabIndex={Platform.OS === 'web' ? 0 : undefined}
         contentContainerStyle={styles.content}
@@ -85,7 +77,7 @@ export function MessageList<Item extends Spoken>(props: MessageListProps<Item>) 
             icon="chevron-down"
             label="Go to the newest message"
             variant="filled"
-            onPress={showNewest}
+            onPress={resume}
           />
         </View>
       )}

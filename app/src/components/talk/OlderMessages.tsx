@@ -1,6 +1,5 @@
 import { StyleSheet, View } from 'react-native';
 
-import { AppText } from '@/components/ui/AppText';
 import { PillButton } from '@/components/ui/PillButton';
 import type { QueryLike } from '@/lib/query-phase';
 
@@ -8,17 +7,13 @@ import type { QueryLike } from '@/lib/query-phase';
 export function OlderMessages({ query }: { query: QueryLike }) {
   return (
     <View style={styles.box}>
-      {query.hasNextPage ? (
+      {query.hasNextPage && (
         <PillButton
           variant="quiet"
           label={query.isFetchNextPageError ? 'Could not load more. Retry' : 'Load older messages'}
           busy={query.isFetchingNextPage}
           onPress={() => void query.fetchNextPage?.()}
         />
-      ) : (
-        <AppText variant="meta" tone="muted" center>
-          No earlier messages
-        </AppText>
       )}
     </View>
   );

@@ -1,0 +1,105 @@
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { Socket } from 'socket.io-client';
+
+import { Bubble } from '@/components/talk/Bubble';
+import { queryClient } from '@/lib/query/query-client';
+import { closeApp, diskContents, setNetwork, signInAs, testCommunity } from '@/testing/phone';
+import { renderApp } from '@/testing/render-app';
+
+jest.mock('@/components/talk/Bubble', () => ({
+  Bubble: jest.fn(jest.requireActual('@/components/talk/Bubble').Bubble),
+}));
+
+const type = (text) => fireEvent.changeText(screen.getByLabelText('Message'), text);
+const sendButton = () => screen.getByRole('button', { name: 'Send' });
+const sent = () => waitFor(() => expect(screen.getByLabelText('Message')).toHaveDisplayValue(''));
+let community, boss, socket;
+
+const say = (text) => socket.ask('message.send', { channel: 'public', text, clientKey: text });
+const stored = async () => (await boss.get('/chat/public/messages')).body.items;
+
+async function openChat() {
+  renderApp('/chat');
+  await screen.findByText('Live');
+}
+
+beforeEach(async () => {
+  community = await testCommunity();
+  boss = await community.admin('boss');
+  socket = await boss.connect();
+  await community.account('ann');
+  await signInAs('ann');
+});
+
+describe('the chatbox on a phone', () => {
+  it('sends 300 emoji, and refuses 301 and a zero-width space', async () => {
+    await openChat();
+    type('\u200B');
+    expect(sendButton()).toBeDisabled();
+    type('😀'.repeat(301));
+    expect(sendButton()).toBeDisabled();
+    expect(screen.getByText('301 / 300')).toBeOnTheScreen();
+    type('😀'.repeat(300));
+    fireEvent.press(sendButton());
+    await sent();
+    expect(await stored()).toMatchObject([{ text: '😀'.repeat(300) }]);
+  });
+
+  it('draws only the new row when a message arrives', async () => {
+    await say('one');
+    await openChat();
+    await say('two');
+    await screen.findByText('two');
+    // The refetch that follows a connect replaces every message.
+    await waitFor(() => expect(queryClient.isFetching()).toBe(0));
+    await act(() => new Promise((resolve) => setTimeout(resolve)));
+    jest.mocked(Bubble).mockClear();
+    await say('three');
+    await screen.findByText('three');
+    expect(jest.mocked(Bubble).mock.calls.map(([{ text }]) => text)).toEqual(['three']);
+  });
+
+  it('stores one message when the acknowledgement is lost and the member retries', async () => {
+    await openChat();
+    const { emitWithAck } = Socket.prototype;
+    const lossy = jest.spyOn(Socket.prototype, 'emitWithAck');
+    lossy.mockImplementationOnce(async function (this: Socket, ...call) {
+      await emitWithAck.apply(this, call);
+      throw new Error('operation has timed out');
+    });
+    type('Only once');
+    fireEvent.press(sendButton());
+    fireEvent.press(await screen.findByRole('button', { name: 'Retry' }));
+    await sent();
+    lossy.mockRestore();
+    expect(await stored()).toHaveLength(1);
+    expect(screen.getAllByText('Only once')).toHaveLength(1);
+  });
+
+  it('still has the draft of a failed send after the app is closed and reopened', async () => {
+    await openChat();
+    await setNetwork(false);
+    type('Not lost');
+    fireEvent.press(sendButton());
+    await screen.findByRole('button', { name: 'Retry' });
+    await closeApp();
+    renderApp('/chat');
+    expect(await screen.findByLabelText('Message')).toHaveDisplayValue('Not lost');
+  });
+
+  it('wipes an old message that was blocked while away, without the chatbox being opened', async () => {
+    await openChat();
+    const said: any[] = [];
+    await act(async () => {
+      for (let line = 1; line <= 100; line++) said.push(await say(`line-${line}-end`));
+    });
+    await waitFor(async () => expect(await diskContents()).toContain('line-100-end'));
+    expect(await diskContents()).toContain('line-5-end');
+    await closeApp();
+
+    await socket.ask('message.block', { id: said[4].id });
+    renderApp('/rules');
+    await waitFor(async () => expect(await diskContents()).not.toContain('line-5-end'));
+    expect(await diskContents()).toContain('line-4-end');
+  });
+});

@@ -1,0 +1,43 @@
+import { useRef, useState } from 'react';
+import type { NativeScrollEvent, NativeSyntheticEvent } from 'react-native';
+
+const NEAR_END = 24;
+
+/**
+ * Holds a list at its end until the member scrolls up. Distance alone cannot tell that, as a rush
+ * of messages also moves the end away.
+ */
+export function useFollowing(scrollToEnd: () => void) {
+  const [away, setAway] = useState(false);
+  const seen = useRef({ away: false, offset: 0, height: 0 });
+
+  function mark(isAway: boolean): void {
+    seen.current.away = isAway;
+    setAway(isAway);
+  }
+
+  function follow(): void {
+    if (!seen.current.away) scrollToEnd();
+  }
+
+  function resume(): void {
+    mark(false);
+    scrollToEnd();
+  }
+
+  function onScroll({ nativeEvent }: NativeSyntheticEvent<NativeScrollEvent>): void {
+    const offset = nativeEvent.contentOffset.y;
+    const { height } = nativeEvent.contentSize;
+    const scrolledUp = offset < seen.current.offset && Math.abs(height - seen.current.height) < 2;
+    Object.assign(seen.current, { offset, height });
+    if (height - offset - nativeEvent.layoutMeasurement.height <= NEAR_END) mark(false);
+    else if (scrolledUp) mark(true);
+  }
+
+  function onContentSizeChange(_width: number, height: number): void {
+    seen.current.height = height;
+    follow();
+  }
+
+  return { away, follow, resume, onScroll, onContentSizeChange };
+}
