@@ -42,16 +42,14 @@ test("the overview counts what waits, and shows each link's last success and err
   });
 
   const overview = async () => (await admin.get('/admin/overview')).body;
-  await expect
-    .poll(overview)
-    .toMatchObject({
-      online: 1,
-      muted: 1,
-      adLocked: 0,
-      openReports: 1,
-      newFeedback: 1,
-      recentCrashes: 1,
-    });
+  await expect.poll(overview).toMatchObject({
+    online: 1,
+    muted: 1,
+    adLocked: 0,
+    openReports: 1,
+    newFeedback: 1,
+    recentCrashes: 1,
+  });
   const links = Object.fromEntries((await overview()).links.map((link) => [link.name, link]));
   expect(links).toMatchObject({
     radio: { state: 'failing', lastError: 'Connection refused', lastSuccessAt: expect.any(String) },
