@@ -3,6 +3,7 @@ import { type ReactElement, useEffect, useEffectEvent, useMemo, useRef } from 'r
 import { Platform, StyleSheet, View } from 'react-native';
 
 import { IconButton } from '@/components/ui/IconButton';
+import { ListCell } from '@/components/ui/ListCell';
 import type { QueryLike } from '@/lib/query-phase';
 import { type Spoken, type TranscriptRow, transcriptRows } from '@/lib/talk/transcript-rows';
 import { contentColumn, space } from '@/theme/tokens';
@@ -54,6 +55,7 @@ export function MessageList<Item extends Spoken>(props: MessageListProps<Item>) 
         ref={list}
         testID="transcript"
         data={rows}
+        CellRendererComponent={ListCell}
         keyExtractor={(row) => row.key}
         getItemType={(row) => row.kind}
         renderItem={({ item: row }) => (
