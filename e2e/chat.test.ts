@@ -111,7 +111,11 @@ describe('the chatbox', () => {
     await page.route(/before=/, (route) => released.then(() => route.continue()));
     await scrollToStart();
     await expect.poll(() => inView(82)).toBe(true);
-    const before = await top(82);
+    // Rows drawn at estimated heights shift until they are measured.
+    let before = NaN;
+    await expect
+      .poll(async () => before === (before = await top(82)), { interval: 1000 })
+      .toBe(true);
     release();
     await shown(page, 'Line 80').waitFor();
     await say('Line 132');

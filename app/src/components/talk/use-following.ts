@@ -2,6 +2,8 @@ import { useRef, useState } from 'react';
 import type { NativeScrollEvent, NativeSyntheticEvent } from 'react-native';
 
 const NEAR_END = 24;
+/** After a jump the list corrects its offset as it measures rows, which looks like scrolling up. */
+const SETTLING_MS = 1000;
 
 /**
  * Holds a list at its end until the member scrolls up. Distance alone cannot tell that, as a rush
@@ -9,7 +11,7 @@ const NEAR_END = 24;
  */
 export function useFollowing(scrollToEnd: () => void) {
   const [away, setAway] = useState(false);
-  const seen = useRef({ away: false, offset: 0, height: 0 });
+  const seen = useRef({ away: false, offset: 0, height: 0, jumpedAt: 0 });
 
   function mark(isAway: boolean): void {
     seen.current.away = isAway;
@@ -21,6 +23,7 @@ export function useFollowing(scrollToEnd: () => void) {
   }
 
   function resume(): void {
+    if (seen.current.away) seen.current.jumpedAt = Date.now();
     mark(false);
     scrollToEnd();
   }
@@ -31,6 +34,7 @@ export function useFollowing(scrollToEnd: () => void) {
     const scrolledUp = offset < seen.current.offset && Math.abs(height - seen.current.height) < 2;
     Object.assign(seen.current, { offset, height });
     if (height - offset - nativeEvent.layoutMeasurement.height <= NEAR_END) mark(false);
+    else if (Date.now() - seen.current.jumpedAt < SETTLING_MS) follow();
     else if (scrolledUp) mark(true);
   }
 
