@@ -1,4 +1,5 @@
-import type { PublicWriting, ReportCase, SubjectKind } from '@rpg/contract/moderation';
+import type { PublicWriting } from '@rpg/contract/moderation';
+import type { ReportCase, SubjectKind } from '@rpg/contract/reports';
 import { router } from 'expo-router';
 import { StyleSheet, View } from 'react-native';
 

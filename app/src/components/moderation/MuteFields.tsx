@@ -1,4 +1,4 @@
-import { muteLength, type MuteOrder } from '@rpg/contract/moderation';
+import { muteLength, type MuteOrder } from '@rpg/contract/sanctions';
 import { TEXT_LIMITS } from '@rpg/contract/text';
 
 import { Wrap } from '@/components/admin/Wrap';

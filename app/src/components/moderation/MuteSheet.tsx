@@ -1,4 +1,5 @@
-import { muteLength, type Person } from '@rpg/contract/moderation';
+import type { Person } from '@rpg/contract/moderation';
+import { muteLength } from '@rpg/contract/sanctions';
 
 import { AppText } from '@/components/ui/AppText';
 import { Notice } from '@/components/ui/Notice';

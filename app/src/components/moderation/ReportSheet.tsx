@@ -1,4 +1,4 @@
-import { REPORT_REASONS, type ReportSubject } from '@rpg/contract/moderation';
+import { REPORT_REASONS, type ReportSubject } from '@rpg/contract/reports';
 import { TEXT_LIMITS } from '@rpg/contract/text';
 
 import { Wrap } from '@/components/admin/Wrap';

@@ -1,4 +1,4 @@
-import { type Mute, muteLength, type Sweep } from '@rpg/contract/moderation';
+import { type Mute, muteLength, type Sweep } from '@rpg/contract/sanctions';
 import { differenceInMinutes } from 'date-fns/differenceInMinutes';
 
 import { CardRow } from '@/components/ui/CardRow';

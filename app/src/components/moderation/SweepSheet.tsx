@@ -1,4 +1,5 @@
-import { type Person, type PublicKind, SWEEP_LIMIT } from '@rpg/contract/moderation';
+import type { Person, PublicKind } from '@rpg/contract/moderation';
+import { SWEEP_LIMIT } from '@rpg/contract/sanctions';
 
 import { AppText } from '@/components/ui/AppText';
 import { Notice } from '@/components/ui/Notice';

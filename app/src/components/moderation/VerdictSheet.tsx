@@ -1,4 +1,4 @@
-import type { ReportCase } from '@rpg/contract/moderation';
+import type { ReportCase } from '@rpg/contract/reports';
 import { StyleSheet, View } from 'react-native';
 
 import { Notice } from '@/components/ui/Notice';

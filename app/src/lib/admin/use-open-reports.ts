@@ -1,4 +1,4 @@
-import { countOpenCases } from '@rpg/contract/moderation';
+import { countOpenCases } from '@rpg/contract/reports';
 import { useQuery } from '@tanstack/react-query';
 
 import { callQuery } from '../query/options';

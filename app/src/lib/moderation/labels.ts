@@ -1,4 +1,5 @@
-import type { PublicKind, Report, ReportReason, SubjectKind } from '@rpg/contract/moderation';
+import type { PublicKind } from '@rpg/contract/moderation';
+import type { Report, ReportReason, SubjectKind } from '@rpg/contract/reports';
 
 import { formatCount } from '../format/number';
 

@@ -1,11 +1,6 @@
-import {
-  type CaseStatus,
-  listCases,
-  listWritings,
-  previewSweep,
-  type PublicKind,
-  readModerationRecord,
-} from '@rpg/contract/moderation';
+import { listWritings, type PublicKind } from '@rpg/contract/moderation';
+import { type CaseStatus, listCases } from '@rpg/contract/reports';
+import { previewSweep, readModerationRecord } from '@rpg/contract/sanctions';
 import { useInfiniteQuery, useQuery } from '@tanstack/react-query';
 
 import { callQuery, pagedQuery } from '../query/options';

@@ -1,9 +1,6 @@
-import {
-  countOpenCases,
-  listCases,
-  listWritings,
-  readModerationRecord,
-} from '@rpg/contract/moderation';
+import { listWritings } from '@rpg/contract/moderation';
+import { countOpenCases, listCases } from '@rpg/contract/reports';
+import { readModerationRecord } from '@rpg/contract/sanctions';
 
 import { callKey } from '../query/options';
 import { queryClient } from '../query/query-client';

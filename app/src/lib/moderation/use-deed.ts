@@ -1,14 +1,7 @@
 import { blockChat, unblockChat } from '@rpg/contract/chat';
-import {
-  closeCase,
-  type Mute,
-  type PublicWriting,
-  type ReportCase,
-  revokeMute,
-  revokeSweep,
-  setPostHidden,
-  type Sweep,
-} from '@rpg/contract/moderation';
+import { type PublicWriting, setPostHidden } from '@rpg/contract/moderation';
+import { closeCase, type ReportCase } from '@rpg/contract/reports';
+import { type Mute, revokeMute, revokeSweep, type Sweep } from '@rpg/contract/sanctions';
 import { useMutation } from '@tanstack/react-query';
 
 import { request } from '../api/client';

@@ -1,4 +1,4 @@
-import { fileReport, type ReportReason, type ReportSubject } from '@rpg/contract/moderation';
+import { fileReport, type ReportReason, type ReportSubject } from '@rpg/contract/reports';
 import { TEXT_LIMITS, textProblem } from '@rpg/contract/text';
 import { useState } from 'react';
 

@@ -1,12 +1,6 @@
-import {
-  closeCase,
-  type MuteOrder,
-  muteMember,
-  type PublicKind,
-  type ReportCase,
-  sweepMember,
-  type SweepOrder,
-} from '@rpg/contract/moderation';
+import type { PublicKind } from '@rpg/contract/moderation';
+import { closeCase, type ReportCase } from '@rpg/contract/reports';
+import { type MuteOrder, muteMember, sweepMember, type SweepOrder } from '@rpg/contract/sanctions';
 import { TEXT_LIMITS, textProblem } from '@rpg/contract/text';
 import { useState } from 'react';
 

@@ -1,4 +1,4 @@
-import type { ModerationRecord } from '@rpg/contract/moderation';
+import type { ModerationRecord } from '@rpg/contract/sanctions';
 
 import type { Db, Tx } from '../../core/db/store';
 import { tellAdmins } from './announce';

@@ -1,4 +1,6 @@
-import * as calls from '@rpg/contract/moderation';
+import * as moderation from '@rpg/contract/moderation';
+import * as reports from '@rpg/contract/reports';
+import * as sanctions from '@rpg/contract/sanctions';
 import { DONE } from '@rpg/contract/shapes';
 
 import { Refusal } from '../../core/refusal';
@@ -19,7 +21,7 @@ const reportRoutes: Feature = (api, services) => {
   const { store, clock } = services;
   const reporting = rateLimit(services, 30, 600);
 
-  api.http(calls.fileReport, async ({ caller, body: { clientKey, ...complaint } }) => {
+  api.http(reports.fileReport, async ({ caller, body: { clientKey, ...complaint } }) => {
     await reporting.spend(caller.id);
     await store.write((tx) =>
       createOnce(
@@ -32,11 +34,11 @@ const reportRoutes: Feature = (api, services) => {
     return DONE;
   });
 
-  api.http(calls.listCases, ({ query }) => readCases(store.db, query, clock()));
+  api.http(reports.listCases, ({ query }) => readCases(store.db, query, clock()));
 
-  api.http(calls.countOpenCases, async () => ({ open: await countCases(store.db, 'open') }));
+  api.http(reports.countOpenCases, async () => ({ open: await countCases(store.db, 'open') }));
 
-  api.http(calls.closeCase, ({ caller, params, body: { clientKey, ...verdict } }) =>
+  api.http(reports.closeCase, ({ caller, params, body: { clientKey, ...verdict } }) =>
     store.write((tx) =>
       createOnce(
         tx,
@@ -49,22 +51,22 @@ const reportRoutes: Feature = (api, services) => {
 };
 
 const sanctionRoutes: Feature = (api, { store, clock }) => {
-  api.http(calls.listWritings, ({ params, query }) => writingsOf(store.db, params.id, query));
+  api.http(moderation.listWritings, ({ params, query }) => writingsOf(store.db, params.id, query));
 
-  api.http(calls.readModerationRecord, ({ params }) => recordOf(store.db, params.id, clock()));
+  api.http(sanctions.readModerationRecord, ({ params }) => recordOf(store.db, params.id, clock()));
 
-  api.http(calls.setPostHidden, async ({ caller, params, body }) => {
+  api.http(moderation.setPostHidden, async ({ caller, params, body }) => {
     await store.write((tx) =>
       setHidden(tx, caller, { kind: 'post', id: Number(params.id) }, body.hidden),
     );
     return DONE;
   });
 
-  api.http(calls.previewSweep, ({ params, query }) =>
+  api.http(sanctions.previewSweep, ({ params, query }) =>
     countRecent(store.db, params.id, query, clock()),
   );
 
-  api.http(calls.sweepMember, ({ caller, params, body: { clientKey, ...order } }) =>
+  api.http(sanctions.sweepMember, ({ caller, params, body: { clientKey, ...order } }) =>
     store.write((tx) =>
       createOnce(
         tx,
@@ -79,11 +81,11 @@ const sanctionRoutes: Feature = (api, { store, clock }) => {
     ),
   );
 
-  api.http(calls.revokeSweep, ({ caller, params }) =>
+  api.http(sanctions.revokeSweep, ({ caller, params }) =>
     store.write((tx) => undoSweep(tx, caller, Number(params.id))),
   );
 
-  api.http(calls.muteMember, ({ caller, params, body: { clientKey, ...order } }) =>
+  api.http(sanctions.muteMember, ({ caller, params, body: { clientKey, ...order } }) =>
     store.write((tx) =>
       createOnce(
         tx,
@@ -94,7 +96,7 @@ const sanctionRoutes: Feature = (api, { store, clock }) => {
     ),
   );
 
-  api.http(calls.revokeMute, ({ caller, params }) =>
+  api.http(sanctions.revokeMute, ({ caller, params }) =>
     store.write((tx) => liftMute(tx, caller, Number(params.id))),
   );
 };

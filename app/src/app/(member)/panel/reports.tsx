@@ -1,4 +1,4 @@
-import type { CaseStatus, ReportCase } from '@rpg/contract/moderation';
+import type { CaseStatus, ReportCase } from '@rpg/contract/reports';
 import { useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 

@@ -1,5 +1,5 @@
 import type { MemberFile } from '@rpg/contract/admin';
-import type { Mute } from '@rpg/contract/moderation';
+import type { Mute } from '@rpg/contract/sanctions';
 
 import { Notice } from '@/components/ui/Notice';
 import { formatMoment } from '@/lib/format/time';

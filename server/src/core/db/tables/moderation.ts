@@ -1,4 +1,5 @@
-import type { PublicKind, ReportReason, SubjectKind } from '@rpg/contract/moderation';
+import type { PublicKind } from '@rpg/contract/moderation';
+import type { ReportReason, SubjectKind } from '@rpg/contract/reports';
 import type { Generated, Selectable } from 'kysely';
 
 import type { Ddl } from '../ddl';

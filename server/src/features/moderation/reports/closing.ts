@@ -1,4 +1,4 @@
-import { isPublicKind, type ReportCase, type Verdict } from '@rpg/contract/moderation';
+import { isPublicKind, type ReportCase, type Verdict } from '@rpg/contract/reports';
 
 import type { Tx } from '../../../core/db/store';
 import { found, Refusal } from '../../../core/refusal';

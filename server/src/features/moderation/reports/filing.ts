@@ -1,5 +1,5 @@
 import type { ParsedInput } from '@rpg/contract/call';
-import type { fileReport, ReportSubject } from '@rpg/contract/moderation';
+import type { fileReport, ReportSubject } from '@rpg/contract/reports';
 
 import type { Db, Tx } from '../../../core/db/store';
 import { found, Refusal } from '../../../core/refusal';

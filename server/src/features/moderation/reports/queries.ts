@@ -1,4 +1,4 @@
-import type { CaseStatus, ReportSubject } from '@rpg/contract/moderation';
+import type { CaseStatus, ReportSubject } from '@rpg/contract/reports';
 import type { Insertable, Updateable } from 'kysely';
 
 import type { Schema } from '../../../core/db/schema';

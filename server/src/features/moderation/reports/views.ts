@@ -1,5 +1,5 @@
 import type { ParsedInput } from '@rpg/contract/call';
-import { isPublicKind, type listCases, type ReportCase } from '@rpg/contract/moderation';
+import { isPublicKind, type listCases, type ReportCase } from '@rpg/contract/reports';
 import type { List } from '@rpg/contract/shapes';
 
 import { toIso } from '../../../core/clock';

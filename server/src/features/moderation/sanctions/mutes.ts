@@ -1,4 +1,4 @@
-import { type Mute, muteLength, type MuteOrder } from '@rpg/contract/moderation';
+import { type Mute, muteLength, type MuteOrder } from '@rpg/contract/sanctions';
 
 import { MINUTE } from '../../../core/clock';
 import type { Tx } from '../../../core/db/store';

@@ -4,7 +4,7 @@ import {
   type Sweep,
   SWEEP_LIMIT,
   type SweepOrder,
-} from '@rpg/contract/moderation';
+} from '@rpg/contract/sanctions';
 
 import { HOUR } from '../../../core/clock';
 import { cursorOf } from '../../../core/db/paging';

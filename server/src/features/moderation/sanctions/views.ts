@@ -1,4 +1,4 @@
-import type { Mute, Sweep } from '@rpg/contract/moderation';
+import type { Mute, Sweep } from '@rpg/contract/sanctions';
 
 import { toIso } from '../../../core/clock';
 import type { Db } from '../../../core/db/store';

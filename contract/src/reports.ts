@@ -1,0 +1,118 @@
+import { z } from 'zod';
+
+import { httpCall } from './call';
+import { adminWrite, personSchema, type PublicKind, writingSchema } from './moderation';
+import { muteOrderSchema, muteSchema, sweepOrderSchema, sweepSchema } from './sanctions';
+import {
+  clientKeySchema,
+  doneSchema,
+  externalIdSchema,
+  listOf,
+  pageQuery,
+  serialIdSchema,
+  serialParams,
+  timeSchema,
+} from './shapes';
+import { TEXT_LIMITS, textSchema } from './text';
+
+export const REPORT_REASONS = ['spam', 'harassment', 'offensive', 'cheating', 'other'] as const;
+const reportReasonSchema = z.enum(REPORT_REASONS);
+export type ReportReason = z.infer<typeof reportReasonSchema>;
+
+const subjectSchema = z.discriminatedUnion('kind', [
+  z.object({ kind: z.enum(['chat', 'post', 'pm']), id: serialIdSchema }),
+  z.object({ kind: z.literal('member'), id: externalIdSchema }),
+]);
+export type ReportSubject = z.infer<typeof subjectSchema>;
+export type SubjectKind = ReportSubject['kind'];
+
+export const isPublicKind = (kind: SubjectKind): kind is PublicKind =>
+  kind === 'chat' || kind === 'post';
+
+const reportSchema = z.object({
+  id: z.string(),
+  by: personSchema,
+  reason: reportReasonSchema,
+  note: z.string().nullable(),
+  /** The subject's text when it was reported, whatever became of it. */
+  text: z.string(),
+  createdAt: timeSchema,
+});
+export type Report = z.infer<typeof reportSchema>;
+
+/** The reports about one subject, from the first until an admin closes them. */
+const caseSchema = z.object({
+  id: z.string(),
+  subject: subjectSchema,
+  /** Admins and erased members cannot be muted. */
+  author: personSchema.extend({ canBeMuted: z.boolean(), mutedUntil: timeSchema.nullable() }),
+  /** A public subject as it stands now. */
+  writing: writingSchema.nullable(),
+  reporterCount: z.number(),
+  /** The first twenty at most, oldest first. */
+  reports: z.array(reportSchema),
+  closed: z
+    .object({
+      by: personSchema,
+      at: timeSchema,
+      mute: muteSchema.nullable(),
+      sweep: sweepSchema.nullable(),
+    })
+    .nullable(),
+});
+export type ReportCase = z.infer<typeof caseSchema>;
+
+const caseStatusSchema = z.enum(['open', 'closed']);
+export type CaseStatus = z.infer<typeof caseStatusSchema>;
+
+const verdictSchema = z.object({
+  hide: z.boolean().optional(),
+  sweep: sweepOrderSchema.optional(),
+  mute: muteOrderSchema.optional(),
+});
+export type Verdict = z.infer<typeof verdictSchema>;
+
+export const fileReport = httpCall({
+  summary: 'Report a chat message, a post, a received private message or a member',
+  method: 'POST',
+  path: '/reports',
+  access: 'member',
+  lock: 'open',
+  body: z.object({
+    subject: subjectSchema,
+    reason: reportReasonSchema,
+    note: textSchema(TEXT_LIMITS.reason).optional(),
+    clientKey: clientKeySchema,
+  }),
+  answer: doneSchema,
+});
+
+export const listCases = httpCall({
+  summary: 'Reports grouped by subject, newest first',
+  method: 'GET',
+  path: '/admin/reports',
+  access: 'admin',
+  query: pageQuery.extend({
+    status: caseStatusSchema.default('open'),
+    authorId: externalIdSchema.optional(),
+  }),
+  answer: listOf(caseSchema),
+});
+
+export const countOpenCases = httpCall({
+  summary: 'How many subjects have open reports',
+  method: 'GET',
+  path: '/admin/reports/count',
+  access: 'admin',
+  answer: z.object({ open: z.number() }),
+});
+
+export const closeCase = httpCall({
+  summary: "Close a subject's reports, with any of hiding, sweeping and muting in the same step",
+  method: 'POST',
+  path: '/admin/reports/:id/close',
+  ...adminWrite,
+  params: serialParams,
+  body: verdictSchema.extend({ clientKey: clientKeySchema }),
+  answer: caseSchema,
+});

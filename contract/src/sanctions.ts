@@ -1,0 +1,123 @@
+import { z } from 'zod';
+
+import { httpCall } from './call';
+import { adminWrite, personSchema, publicKindSchema } from './moderation';
+import {
+  clientKeySchema,
+  externalParams,
+  serialIdSchema,
+  serialParams,
+  timeSchema,
+} from './shapes';
+import { TEXT_LIMITS, textSchema } from './text';
+
+export const MAX_MUTE_MINUTES = 365 * 24 * 60;
+/** One sweep takes the newest this many. A second one takes the rest. */
+export const SWEEP_LIMIT = 200;
+
+/** "3 days", in the largest unit that the length is a whole number of. */
+export function muteLength(minutes: number): string {
+  const [unit, size] =
+    minutes % 1440 === 0 ? ['day', 1440] : minutes % 60 === 0 ? ['hour', 60] : ['minute', 1];
+  return `${minutes / size} ${unit}${minutes === size ? '' : 's'}`;
+}
+
+const sanctionSchema = z.object({
+  id: z.string(),
+  by: personSchema,
+  createdAt: timeSchema,
+  revoked: z.object({ by: personSchema, at: timeSchema }).nullable(),
+});
+
+export const muteSchema = sanctionSchema.extend({
+  reason: z.string(),
+  until: timeSchema,
+  inForce: z.boolean(),
+});
+export type Mute = z.infer<typeof muteSchema>;
+
+/** Several of one member's messages or posts, hidden together and restored together. */
+export const sweepSchema = sanctionSchema.extend({ kind: publicKindSchema, count: z.number() });
+export type Sweep = z.infer<typeof sweepSchema>;
+
+export const muteOrderSchema = z.object({
+  minutes: z.number().int().min(1).max(MAX_MUTE_MINUTES),
+  reason: textSchema(TEXT_LIMITS.reason),
+});
+export type MuteOrder = z.infer<typeof muteOrderSchema>;
+
+/** Names exactly what the admin saw counted: nothing written since is swept unseen. */
+export const sweepOrderSchema = z.object({
+  kind: publicKindSchema,
+  fromId: serialIdSchema,
+  throughId: serialIdSchema,
+});
+export type SweepOrder = z.infer<typeof sweepOrderSchema>;
+
+const recordSchema = z.object({
+  /** The latest twenty of each, newest first. */
+  mutes: z.array(muteSchema),
+  sweeps: z.array(sweepSchema),
+  reports: z.object({ open: z.number(), closed: z.number() }),
+});
+export type ModerationRecord = z.infer<typeof recordSchema>;
+
+export const readModerationRecord = httpCall({
+  summary: "A member's mutes and sweeps, and how often they were reported",
+  method: 'GET',
+  path: '/admin/users/:id/moderation',
+  access: 'admin',
+  params: externalParams,
+  answer: recordSchema,
+});
+
+export const previewSweep = httpCall({
+  summary: "Count a member's visible chat messages or posts of the last hours",
+  method: 'GET',
+  path: '/admin/users/:id/sweep',
+  access: 'admin',
+  params: externalParams,
+  query: z.object({
+    kind: publicKindSchema,
+    hours: z.coerce.number<number>().int().min(1).max(720),
+  }),
+  answer: z.object({ count: z.number(), order: sweepOrderSchema.nullable() }),
+});
+
+export const sweepMember = httpCall({
+  summary: 'Hide the messages or posts that were counted',
+  method: 'POST',
+  path: '/admin/users/:id/sweeps',
+  ...adminWrite,
+  params: externalParams,
+  body: sweepOrderSchema.extend({ clientKey: clientKeySchema }),
+  answer: sweepSchema,
+});
+
+export const revokeSweep = httpCall({
+  summary: 'Restore what a sweep hid',
+  method: 'POST',
+  path: '/admin/sweeps/:id/revoke',
+  ...adminWrite,
+  params: serialParams,
+  answer: sweepSchema,
+});
+
+export const muteMember = httpCall({
+  summary: 'Mute a member for a time, in place of any mute in force',
+  method: 'POST',
+  path: '/admin/users/:id/mutes',
+  ...adminWrite,
+  params: externalParams,
+  body: muteOrderSchema.extend({ clientKey: clientKeySchema }),
+  answer: muteSchema,
+});
+
+export const revokeMute = httpCall({
+  summary: 'Lift a mute',
+  method: 'POST',
+  path: '/admin/mutes/:id/revoke',
+  ...adminWrite,
+  params: serialParams,
+  answer: muteSchema,
+});
