@@ -1,5 +1,7 @@
 import { defineConfig } from 'vitest/config';
 
+const quick = { testTimeout: 30_000, hookTimeout: 30_000, expect: { poll: { timeout: 10_000 } } };
+
 export default defineConfig({
   test: {
     projects: [
@@ -7,9 +9,17 @@ export default defineConfig({
         test: {
           name: 'unit',
           include: ['{contract,server,bench,scripts}/**/__tests__/**/*.test.ts'],
-          testTimeout: 30_000,
-          hookTimeout: 30_000,
-          expect: { poll: { timeout: 10_000 } },
+          ...quick,
+        },
+      },
+      {
+        test: {
+          name: 'postgres',
+          include: ['server/**/__tests__/**/*.test.ts'],
+          // They know no database.
+          exclude: ['server/src/links/**'],
+          globalSetup: 'e2e/support/postgres-suite.ts',
+          ...quick,
         },
       },
       {

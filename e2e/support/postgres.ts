@@ -36,7 +36,7 @@ export async function startPostgres() {
 
   await run('initdb', '-U', 'postgres', '-A', 'trust', '-E', 'UTF8', '--no-locale', '--no-sync');
   const port = await freePort();
-  const options = `-p ${port} -h 127.0.0.1 -k ${dir} -c fsync=off`;
+  const options = `-p ${port} -h 127.0.0.1 -k ${dir} -c fsync=off -c max_connections=500`;
   const resume = () => run('pg_ctl', 'start', '-l', 'log', '-o', options);
   const crash = () => run('pg_ctl', 'stop', '-m', 'immediate');
   await resume();
@@ -44,10 +44,12 @@ export async function startPostgres() {
   const address = ['-h', '127.0.0.1', '-p', String(port), '-U', 'postgres'];
   await promisify(execFile)(join(folder, 'createuser'), [...address, '--createdb', 'community']);
 
+  const url = `postgres://community@127.0.0.1:${port}/postgres`;
+
   return {
+    url,
     /** The URL of a fresh, empty database. */
-    database: async () =>
-      (await createTestDatabase(`postgres://community@127.0.0.1:${port}/postgres`)).url!,
+    database: async () => (await createTestDatabase(url)).url!,
     crash,
     resume,
     async stop() {
