@@ -105,7 +105,7 @@ export function mountHttpCall<C extends HttpCall>(
     // Before the body is read, so that a stranger costs no parsing.
     async onRequest(request, reply) {
       const { headers } = request;
-      reply.header('cache-control', 'no-store');
+      reply.header('cache-control', 'no-store').header('x-content-type-options', 'nosniff');
       if (access === 'ingest') return gate.checkIngestKey(bearerOf(headers.authorization));
       gate.checkBuild(headers[INTEGRITY_HEADER], headers[BUILD_HEADER]);
       if (access === 'build') return gate.limitSignedOut(request.ip);
