@@ -2,6 +2,7 @@ import type { AddressInfo } from 'node:net';
 
 import { SECOND } from './core/clock';
 import { packageFile } from './core/package-files';
+import { relayEvents } from './core/relay';
 import { openServices, type ServiceOptions, type Services } from './core/services';
 import { FEATURES } from './feature-list';
 import type { Api } from './features/access/api';
@@ -55,6 +56,7 @@ async function createApi(services: Services, webRoot: string): Promise<Api> {
   });
   for (const feature of FEATURES) await feature(api, services);
   await serveWebApp(fastify, services, webRoot);
+  relayEvents(services);
   services.hub.io.attach(fastify.server);
   return api;
 }

@@ -15,6 +15,14 @@ export interface Signal<Payload> {
 
 export const signal = <Payload = null>(name: string): Signal<Payload> => ({ signal: name });
 
+/** An event with its recipients. */
+export interface Emission {
+  rooms: string | string[];
+  except: string[];
+  name: string;
+  payload: unknown;
+}
+
 /** Carries events to sockets, and signals to every instance that shares the database. */
 export class Hub {
   readonly io = new Server({
@@ -26,6 +34,10 @@ export class Hub {
 
   private readonly listeners = new EventEmitter();
   private clustered = false;
+
+  /** A command replaces this, as it has no sockets of its own. */
+  send = ({ rooms, except, name, payload }: Emission): void =>
+    void this.io.to(rooms).except(except).emit(name, payload);
 
   joinCluster(adapter: Parameters<Server['adapter']>[0]): void {
     this.io.adapter(adapter);
@@ -40,7 +52,7 @@ export class Hub {
     except: string[] = [],
   ): void {
     // To Socket.IO an empty list of rooms means everyone.
-    if (rooms.length > 0) this.io.to(rooms).except(except).emit(event.name, payload);
+    if (rooms.length > 0) this.send({ rooms, except, name: event.name, payload });
   }
 
   /** Reaches only this instance's sockets, for use in a signal's listener. */

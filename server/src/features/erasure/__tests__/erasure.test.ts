@@ -165,6 +165,8 @@ it("files a member's request once in the feedback inbox, and erases nothing by i
 it('erases by command beside a running server, once told to go ahead', async () => {
   const community = await testCommunity();
   const [ann, bob] = [await community.member('ann'), await community.member('bob')];
+  const pm = await accepted(ann.post('/messages', { to: 'bob', text: 'Hello', ...key() }));
+  const socket = await bob.connect();
   const main = join(import.meta.dirname, '../../../cli/main.ts');
   const erase = (...args) =>
     promisify(execFile)(
@@ -176,6 +178,9 @@ it('erases by command beside a running server, once told to go ahead', async () 
   await expect(erase('ann')).rejects.toThrow('This erases ann (id id-ann) for good');
   expect((await ann.get('/me')).status).toBe(200);
   expect((await erase('ANN', '--yes')).stdout).toBe('Erased ann (id id-ann).\n');
+  await expect
+    .poll(() => socket.heard('pm.removed'))
+    .toEqual([{ conversationId: pm.conversationId }]);
   await erase(bob.id, '--id', '--yes');
   expect([(await ann.get('/me')).status, (await bob.get('/me')).status]).toEqual([401, 401]);
 }, 240_000);
