@@ -1,11 +1,10 @@
 import type { Insertable } from 'kysely';
 
 import { prepared, preparedOne } from '../../core/db/prepared';
+import { deleteSome } from '../../core/db/retention';
 import type { Schema } from '../../core/db/schema';
 import type { Db } from '../../core/db/store';
 import { PROFILE_COLUMNS } from './caller';
-
-const PRUNE_BATCH = 1000;
 
 export const selectCaller = preparedOne(
   (db, { sessionId, now }: { sessionId: string; now: number }) =>
@@ -84,39 +83,13 @@ export const insertReceipt = prepared(
     db.insertInto('receipts').values({ authorId, clientKey, digest, resultId, createdAt }),
 );
 
-export async function deleteExpiredSessions(db: Db, now: number): Promise<number> {
-  const some = db
-    .selectFrom('sessions')
-    .select('id')
-    .where('expiresAt', '<=', now)
-    .limit(PRUNE_BATCH);
-  return Number(
-    (await db.deleteFrom('sessions').where('id', 'in', some).executeTakeFirst()).numDeletedRows,
-  );
-}
+export const deleteExpiredSessions = (db: Db, now: number) =>
+  deleteSome(db, 'sessions', ['id'], (rows) => rows.where('expiresAt', '<=', now));
 
-export async function deleteAccessChanges(db: Db, before: number): Promise<number> {
-  const some = db
-    .selectFrom('accessChanges')
-    .select('id')
-    .where('createdAt', '<', before)
-    .limit(PRUNE_BATCH);
-  return Number(
-    (await db.deleteFrom('accessChanges').where('id', 'in', some).executeTakeFirst())
-      .numDeletedRows,
-  );
-}
+export const deleteAccessChanges = (db: Db, before: number) =>
+  deleteSome(db, 'accessChanges', ['id'], (rows) => rows.where('createdAt', '<', before));
 
-export async function deleteReceipts(db: Db, before: number): Promise<number> {
-  const some = db
-    .selectFrom('receipts')
-    .select(['authorId', 'clientKey'])
-    .where('createdAt', '<', before)
-    .limit(PRUNE_BATCH)
-    .$asTuple('authorId', 'clientKey');
-  const { numDeletedRows } = await db
-    .deleteFrom('receipts')
-    .where((eb) => eb(eb.refTuple('authorId', 'clientKey'), 'in', some))
-    .executeTakeFirst();
-  return Number(numDeletedRows);
-}
+export const deleteReceipts = (db: Db, before: number) =>
+  deleteSome(db, 'receipts', ['authorId', 'clientKey'], (rows) =>
+    rows.where('createdAt', '<', before),
+  );

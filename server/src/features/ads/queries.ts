@@ -1,6 +1,7 @@
 import { type Insertable, sql } from 'kysely';
 
 import type { Flag } from '../../core/db/ddl';
+import { deleteSome } from '../../core/db/retention';
 import type { Schema } from '../../core/db/schema';
 import type { Db } from '../../core/db/store';
 
@@ -79,14 +80,8 @@ export type LockEventRow = Awaited<ReturnType<typeof selectLockEvents>>[number];
 export const deleteLockEventsOf = (db: Db, userId: string) =>
   db.deleteFrom('adLockEvents').where('userId', '=', userId).execute();
 
-export async function deleteOldLockEvents(db: Db, before: number): Promise<number> {
-  const old = db.selectFrom('adLockEvents').select('id').where('createdAt', '<', before);
-  const result = await db
-    .deleteFrom('adLockEvents')
-    .where('id', 'in', old.limit(BATCH))
-    .executeTakeFirstOrThrow();
-  return Number(result.numDeletedRows);
-}
+export const deleteOldLockEvents = (db: Db, before: number) =>
+  deleteSome(db, 'adLockEvents', ['id'], (rows) => rows.where('createdAt', '<', before));
 
 export const addToTally = (db: Db, tally: Schema['adTallies']) =>
   db
@@ -108,10 +103,5 @@ export const selectTallies = (db: Db, firstDay: string, lastDay: string) =>
     .where('day', '<=', lastDay)
     .execute();
 
-export async function deleteOldTallies(db: Db, beforeDay: string): Promise<number> {
-  const result = await db
-    .deleteFrom('adTallies')
-    .where('day', '<', beforeDay)
-    .executeTakeFirstOrThrow();
-  return Number(result.numDeletedRows);
-}
+export const deleteOldTallies = (db: Db, beforeDay: string) =>
+  deleteSome(db, 'adTallies', ['day', 'adId'], (rows) => rows.where('day', '<', beforeDay));

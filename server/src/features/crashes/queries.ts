@@ -1,9 +1,8 @@
 import type { Insertable } from 'kysely';
 
+import { deleteSome } from '../../core/db/retention';
 import type { Schema } from '../../core/db/schema';
 import type { Db } from '../../core/db/store';
-
-const PRUNE_SLICE = 500;
 
 export const insertReportOnce = (db: Db, report: Insertable<Schema['crashReports']>) =>
   db
@@ -36,13 +35,6 @@ export function selectGroups(db: Db, before: number, limit: number) {
 }
 
 /** Deletes some reports that are older than `cutoff` or not among the newest `kept`. */
-export async function deleteSurplus(db: Db, cutoff: number, kept: number): Promise<number> {
-  const ids = db.selectFrom('crashReports').select('id');
-  const old = ids.where('createdAt', '<', cutoff).limit(PRUNE_SLICE);
-  const beyond = ids.orderBy('id', 'desc').limit(PRUNE_SLICE).offset(kept);
-  const { numDeletedRows } = await db
-    .deleteFrom('crashReports')
-    .where((where) => where.or([where('id', 'in', old), where('id', 'in', beyond)]))
-    .executeTakeFirstOrThrow();
-  return Number(numDeletedRows);
-}
+export const deleteSurplus = async (db: Db, cutoff: number, kept: number): Promise<number> =>
+  (await deleteSome(db, 'crashReports', ['id'], (rows) => rows.where('createdAt', '<', cutoff))) ||
+  deleteSome(db, 'crashReports', ['id'], (rows) => rows.orderBy('id', 'desc').offset(kept));

@@ -1,5 +1,6 @@
 import { type Insertable, sql } from 'kysely';
 
+import { deleteSome } from '../../core/db/retention';
 import type { Schema } from '../../core/db/schema';
 import type { Db } from '../../core/db/store';
 
@@ -50,13 +51,12 @@ export const upsertTombstone = (db: Db, { id, source, ...blank }: Insertable<Sch
     .onConflict((conflict) => conflict.column('id').doUpdateSet(blank))
     .execute();
 
-export async function deletePresenceOfErased(db: Db): Promise<number> {
+export function deletePresenceOfErased(db: Db): Promise<number> {
   const erased = db
     .selectFrom('users')
     .select('id')
     // The condition of the partial index, word for word, so that SQLite uses it.
     .where('state', '<>', sql.lit('active'))
     .where('state', '=', 'erased');
-  const deleted = await db.deleteFrom('presence').where('userId', 'in', erased).executeTakeFirst();
-  return Number(deleted.numDeletedRows);
+  return deleteSome(db, 'presence', ['userId'], (rows) => rows.where('userId', 'in', erased));
 }

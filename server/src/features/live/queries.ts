@@ -1,6 +1,5 @@
+import { deleteSome } from '../../core/db/retention';
 import type { Db } from '../../core/db/store';
-
-const PRUNE_BATCH = 1000;
 
 /** Answers whether the id is new. */
 export async function claimEvent(db: Db, id: string, receivedAt: number): Promise<boolean> {
@@ -13,12 +12,5 @@ export async function claimEvent(db: Db, id: string, receivedAt: number): Promis
   return row !== undefined;
 }
 
-export async function deleteEventsBefore(db: Db, before: number): Promise<number> {
-  const some = db
-    .selectFrom('outsideEvents')
-    .select('id')
-    .where('receivedAt', '<', before)
-    .limit(PRUNE_BATCH);
-  const result = await db.deleteFrom('outsideEvents').where('id', 'in', some).executeTakeFirst();
-  return Number(result.numDeletedRows);
-}
+export const deleteEventsBefore = (db: Db, before: number) =>
+  deleteSome(db, 'outsideEvents', ['id'], (rows) => rows.where('receivedAt', '<', before));

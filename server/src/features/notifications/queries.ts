@@ -3,10 +3,10 @@ import type { Role } from '@rpg/contract/user';
 import type { Insertable } from 'kysely';
 
 import { prepared, preparedOne } from '../../core/db/prepared';
+import { deleteSome, RETENTION_SLICE } from '../../core/db/retention';
 import type { Schema } from '../../core/db/schema';
 import type { Db } from '../../core/db/store';
 
-const PRUNE_BATCH = 1000;
 const ITEM_COLUMNS = ['n.id', 'n.kind', 'n.title', 'n.body', 'n.link', 'n.createdAt'] as const;
 
 export const recipientOf = (userId: string): string => `user:${userId}`;
@@ -130,12 +130,9 @@ export async function deleteAllOf(db: Db, userId: string): Promise<void> {
 }
 
 /** Rows are stored in time order, so the old ones are among the first and need no index. */
-export async function deleteExpired(db: Db, now: number): Promise<number> {
-  const first = db.selectFrom('notifications').select('id').orderBy('id').limit(PRUNE_BATCH);
-  const { numDeletedRows } = await db
-    .deleteFrom('notifications')
-    .where('id', 'in', first)
-    .where('createdAt', '<', now - NOTIFICATION_MAX_AGE_MS)
-    .executeTakeFirst();
-  return Number(numDeletedRows);
+export function deleteExpired(db: Db, now: number): Promise<number> {
+  const first = db.selectFrom('notifications').select('id').orderBy('id').limit(RETENTION_SLICE);
+  return deleteSome(db, 'notifications', ['id'], (rows) =>
+    rows.where('id', 'in', first).where('createdAt', '<', now - NOTIFICATION_MAX_AGE_MS),
+  );
 }

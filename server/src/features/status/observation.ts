@@ -2,7 +2,7 @@ import type { ServerStatus, StatusReport } from '@rpg/contract/status';
 
 import { fromIsoOrNull, MINUTE, SECOND, toIso, toIsoOrNull } from '../../core/clock';
 
-export const STALE_AFTER = 5 * MINUTE;
+const STALE_AFTER = 5 * MINUTE;
 
 export interface Observation extends Omit<
   ServerStatus,

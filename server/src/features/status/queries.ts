@@ -1,3 +1,4 @@
+import { deleteSome } from '../../core/db/retention';
 import type { Db } from '../../core/db/store';
 
 export async function raiseSample(db: Db, at: number, players: number | null): Promise<void> {
@@ -20,7 +21,5 @@ export async function raiseSample(db: Db, at: number, players: number | null): P
 export const selectSamples = (db: Db, since: number) =>
   db.selectFrom('playerSamples').selectAll().where('at', '>=', since).orderBy('at').execute();
 
-export async function deleteSamples(db: Db, before: number): Promise<number> {
-  const result = await db.deleteFrom('playerSamples').where('at', '<', before).executeTakeFirst();
-  return Number(result.numDeletedRows);
-}
+export const deleteSamples = (db: Db, before: number) =>
+  deleteSome(db, 'playerSamples', ['at'], (rows) => rows.where('at', '<', before));

@@ -24,13 +24,13 @@ const ORDINARY_MOST = 1000;
 
 const haltOf = (link: SyncedLink) => sharedValue<Halt | null>(`website.halt.${link}`);
 
-export const isMassDisappearance = ({ missing, total, empty }: Disappearance): boolean =>
+const isMassDisappearance = ({ missing, total, empty }: Disappearance): boolean =>
   missing >= FEW ? missing > Math.min(total * ORDINARY_SHARE, ORDINARY_MOST) : empty && missing > 0;
 
 export const readHalt = async (db: Db, link: SyncedLink): Promise<Halt | null> =>
   (await haltOf(link).read(db)) ?? null;
 
-export const describeHalt = (link: SyncedLink, { missing, total }: Halt): string =>
+const describeHalt = (link: SyncedLink, { missing, total }: Halt): string =>
   `The sync has halted: ${missing} of ${total} ${link} are missing from their source, and none ` +
   'was removed. Mend the source, or run `rpg-community accept-purge DIR` if they are really gone.';
 

@@ -1,13 +1,12 @@
 import type { ExpressionBuilder } from 'kysely';
 
+import { deleteSome } from '../../../core/db/retention';
 import type { Schema } from '../../../core/db/schema';
 import type { Db } from '../../../core/db/store';
 import type { CharacterRow, FeedSource } from '../../../core/db/tables/characters';
 import type { EventRow, PointRow } from './transition';
 
 export type ReportRow = Schema['characterReports'];
-
-const EXPIRY_SLICE = 500;
 
 /** For an upsert: each column takes the value of the row that was to be inserted. */
 const replacing = <Row extends object>(row: Row, key: (keyof Row)[]) =>
@@ -91,19 +90,10 @@ export async function insertEvents(db: Db, rows: EventRow[]): Promise<void> {
   if (rows.length > 0) await db.insertInto('characterEvents').values(rows).execute();
 }
 
-export async function deleteExpiredPoints(db: Db, now: number): Promise<number> {
-  const expired = db
-    .selectFrom('characterPoints')
-    .select(['characterId', 'at'])
-    .where('expiresAt', '<=', now)
-    .limit(EXPIRY_SLICE)
-    .$asTuple('characterId', 'at');
-  const { numDeletedRows } = await db
-    .deleteFrom('characterPoints')
-    .where((eb) => eb(eb.refTuple('characterId', 'at'), 'in', expired))
-    .executeTakeFirstOrThrow();
-  return Number(numDeletedRows);
-}
+export const deleteExpiredPoints = (db: Db, now: number) =>
+  deleteSome(db, 'characterPoints', ['characterId', 'at'], (rows) =>
+    rows.where('expiresAt', '<=', now),
+  );
 
 /** Also deletes what a character of another member went through while it was this member's. */
 export async function deleteCharactersOf(db: Db, userId: string): Promise<void> {
