@@ -24,7 +24,7 @@ export async function freePort(): Promise<number> {
 }
 
 /** A MariaDB of its own on a free loopback port. */
-export async function startMariaDb() {
+export async function startMariaDb(settings: string[] = []) {
   const installer = findProgram(['mariadb-install-db'], 'mariadb-server');
   const server = existsSync(DEBIAN_SERVER)
     ? DEBIAN_SERVER
@@ -44,7 +44,9 @@ export async function startMariaDb() {
   const port = await freePort();
   const network = [`--port=${port}`, '--bind-address=127.0.0.1', `--socket=${socketPath}`];
   const options = ['--skip-name-resolve', '--default-time-zone=+02:00', '--sql-mode='];
-  const child = spawn(server, [...common, ...network, ...options], { stdio: 'ignore' });
+  const child = spawn(server, [...common, ...network, ...options, ...settings], {
+    stdio: 'ignore',
+  });
   const exited = once(child, 'exit');
   process.once('exit', () => child.kill('SIGKILL'));
 

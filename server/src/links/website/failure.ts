@@ -14,16 +14,23 @@ export class LinkFailure extends Error {
 interface DriverError extends Error {
   code?: string;
   errno?: number;
+  /** Node sets it on a certificate that was made for another host. */
+  cert?: unknown;
 }
 
 const ADDRESS_FIX = 'Check the host and port, and that the database is running and reachable.';
-const LOGIN_FIX = 'Check the user and password, and that the user may connect from this machine.';
+const LOGIN_FIX =
+  'Check the user and password, that the user may connect from this machine, ' +
+  'and whether it needs `tls: true`.';
+const CERTIFICATE_NAME_FIX =
+  "Set `host` to a name or address that the database's certificate lists.";
 const NAME_FIX = 'Check the name of the database, and that the user has SELECT on it.';
 
 const CONNECTION_FIXES: Record<string, string> = {
   ER_ACCESS_DENIED_ERROR: LOGIN_FIX,
   ER_ACCESS_DENIED_NO_PASSWORD_ERROR: LOGIN_FIX,
   ER_HOST_NOT_PRIVILEGED: LOGIN_FIX,
+  ER_SECURE_TRANSPORT_REQUIRED: 'Set `tls: true`.',
   ER_BAD_DB_ERROR: NAME_FIX,
   ER_DBACCESS_DENIED_ERROR: NAME_FIX,
   HANDSHAKE_NO_SSL_SUPPORT: 'Turn on TLS in the database, or remove `tls`.',
@@ -41,7 +48,11 @@ const QUERY_FIXES: Record<string, string> = {
 const causeOf = ({ message, code }: DriverError) => `${(message || code)?.replace(/\.$/, '')}.`;
 
 export const connectionFailure = (setting: string, error: DriverError) =>
-  new LinkFailure(setting, causeOf(error), CONNECTION_FIXES[error.code ?? ''] ?? ADDRESS_FIX);
+  new LinkFailure(
+    setting,
+    causeOf(error),
+    error.cert ? CERTIFICATE_NAME_FIX : (CONNECTION_FIXES[error.code ?? ''] ?? ADDRESS_FIX),
+  );
 
 export const queryFailure = (setting: string, error: DriverError) =>
   new LinkFailure(

@@ -86,9 +86,13 @@ export async function withDatabase<Result>(
   const socket = database.socket
     ? connect(database.socket)
     : connect({ host, port, noDelay: true });
+  // The driver does not tell TLS of an IP address, and Node would check the certificate against
+  // "localhost" instead. This is where Node keeps the name of a host that it looked up.
+  Object.assign(socket, { _host: host });
   const connection = createConnection({
     stream: socket,
     host,
+    port,
     user,
     password,
     database: name,
