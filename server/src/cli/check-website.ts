@@ -47,7 +47,7 @@ export async function checkSqlAccounts(source: AccountSource): Promise<string[]>
     throw new LinkFailure(source.accounts.setting, problem, 'Return an id that never changes.');
   }
   return [
-    `${count.all} read, of which ${count.admins} admins and ${count.banned} banned`,
+    `${count.all} read (admins: ${count.admins}, banned: ${count.banned})`,
     JSON.stringify(shown),
     ...(count.unreadable
       ? [`${count.unreadable} cannot sign in, for want of a readable hash.`]

@@ -1,8 +1,15 @@
-import { readOwnerFile } from '../core/owner-file';
+import { PAGE_KEYS } from '@rpg/contract/pages';
+
+import { type OwnerParser, readOwnerFile } from '../core/owner-file';
+import { readSecrets } from '../core/secrets';
 import { parseSettings, type Settings, SETTINGS_FILE } from '../core/settings/settings';
 import { ADS_FILE, catalogParser, fileNameOf, runningAds } from '../features/ads/catalog';
 import { adHostProblem } from '../features/ads/host';
+import { CATEGORIES_FILE, parseCategories } from '../features/forum/categories';
+import { pageFileName, pageParser } from '../features/pages/page-file';
+import { parseVehicles, VEHICLES_FILE } from '../features/pages/vehicle-file';
 import { queryGame } from '../links/game/query';
+import { readBroadcast } from '../links/owncast';
 import { readStation } from '../links/radio/station';
 import { LinkFailure } from '../links/website/failure';
 import { accountSourceOf, characterSourceOf } from '../links/website/presets';
@@ -26,6 +33,25 @@ async function checkRadio({ streamUrl, encoding }: NonNullable<Settings['radio']
   return [title ? `playing ${JSON.stringify(title)}` : 'playing, with no title'];
 }
 
+async function checkLive({ owncast }: NonNullable<Settings['live']>): Promise<string[]> {
+  const broadcast = await readBroadcast(owncast, new AbortController().signal).catch(
+    blame('live.owncast', "Use the address of Owncast's front page."),
+  );
+  return [broadcast ? `on the air with ${JSON.stringify(broadcast.title)}` : 'off the air'];
+}
+
+/** A bad one of these stops the server from starting. */
+function checkFiles(dir: string): string[] {
+  const parsers: Record<string, OwnerParser<unknown>> = {
+    [CATEGORIES_FILE]: parseCategories,
+    [VEHICLES_FILE]: parseVehicles,
+    ...Object.fromEntries(PAGE_KEYS.map((key) => [pageFileName(key), pageParser(key)])),
+  };
+  readSecrets(dir, process.env);
+  for (const [name, parse] of Object.entries(parsers)) readOwnerFile(dir, name, parse);
+  return ['the secrets, forum categories, vehicles and pages are readable'];
+}
+
 async function checkAds(dir: string, ads: Settings['ads']): Promise<string[]> {
   const running = runningAds(readOwnerFile(dir, ADS_FILE, catalogParser(dir)), Date.now());
   if (!running[0]) return ['none is running, so the lock is suspended'];
@@ -42,14 +68,16 @@ async function checkAds(dir: string, ads: Settings['ads']): Promise<string[]> {
 
 /** Tries each link without changing anything, and fails if any of them does. */
 export async function check(dir: string): Promise<void> {
-  const { website, game, radio, ads } = readOwnerFile(dir, SETTINGS_FILE, parseSettings);
+  const { website, game, radio, live, ads } = readOwnerFile(dir, SETTINGS_FILE, parseSettings);
   const [accounts, characters] = [accountSourceOf(website), characterSourceOf(website)];
   const probes = {
+    files: () => checkFiles(dir),
     accounts: () =>
       accounts ? checkSqlAccounts(accounts) : website.hook && checkHook(website.hook),
     characters: () => characters && checkSqlCharacters(characters),
     game: () => game && checkGame(game),
     radio: () => radio && checkRadio(radio),
+    live: () => live && checkLive(live),
     ads: () => checkAds(dir, ads),
   };
 

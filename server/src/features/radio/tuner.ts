@@ -3,11 +3,7 @@ import { setTimeout as delay } from 'node:timers/promises';
 import { SECOND } from '../../core/clock';
 import { recordLinkResult } from '../../core/link-health';
 import type { Services } from '../../core/services';
-import {
-  CLEARTEXT_PROBLEM,
-  isPublicCleartext,
-  type RadioSettings,
-} from '../../core/settings/radio';
+import type { RadioSettings } from '../../core/settings/radio';
 import type { StationReading } from '../../links/radio/station';
 
 const READING_LIFETIME = 10 * SECOND;
@@ -26,11 +22,7 @@ export function createTuner(
   let readAt: number | null = null;
   let reading: Promise<void> | null = null;
 
-  function onEntry(entry: string): void {
-    if (isPublicCleartext(entry))
-      throw new Error(`The playlist names ${entry}. ${CLEARTEXT_PROBLEM}`);
-    heard.streamUrl = entry;
-  }
+  const onEntry = (entry: string) => void (heard.streamUrl = entry);
 
   async function read(): Promise<void> {
     const { readStation } = await import('../../links/radio/station');
@@ -39,7 +31,7 @@ export function createTuner(
       Object.assign(heard, await readStation(streamUrl, { encoding, signal, onEntry }));
     } catch (error) {
       heard.title = null;
-      problem = (error as Error).message || 'The station refused the connection.';
+      problem = (error as Error).message;
     }
     readAt = clock();
     if (!signal.aborted) await store.write((tx) => recordLinkResult(tx, 'radio', problem));

@@ -1,5 +1,6 @@
 import type { IncomingMessage } from 'node:http';
 
+import { CLEARTEXT_PROBLEM, isPublicCleartext } from '../../core/settings/radio';
 import { listenTo } from './connect';
 import { metadataBlocks, titleOf } from './icy';
 import { firstEntry, isHls, isPlaylist } from './playlist';
@@ -13,7 +14,7 @@ export interface StationReading {
 interface ReadOptions {
   encoding?: string;
   signal?: AbortSignal;
-  /** Hears each stream that a playlist names, even one that then fails. It may throw to refuse. */
+  /** Hears each stream that a playlist names, even one that then fails. */
   onEntry?(streamUrl: string): void;
 }
 
@@ -57,10 +58,13 @@ async function step(url: URL, response: IncomingMessage, encoding?: string): Pro
     if (isHls(playlist)) return { title: null };
     const next = firstEntry(playlist, url);
     if (!next) throw new Error('The playlist names no stream.');
+    if (isPublicCleartext(next.href)) {
+      throw new Error(`The playlist names a stream at ${next.origin}. ${CLEARTEXT_PROBLEM}`);
+    }
     return { next, isEntry: true };
   }
   if (contentType.startsWith('text/html')) {
-    throw new Error("The address is a web page. Use the stream's own address or its playlist.");
+    throw new Error('The address is a web page, not the stream or its playlist.');
   }
   return { title: await readTitle(response, encoding) };
 }
@@ -77,8 +81,11 @@ export async function readStation(
   for (let hop = 0; hop < MAX_HOPS; hop++) {
     const found = await listenTo(url, signal, (response) =>
       step(url, response, options.encoding),
-    ).catch((error: unknown) => {
-      throw timeout.aborted ? new Error(`${url.host} did not answer in time.`) : error;
+    ).catch((error: NodeJS.ErrnoException) => {
+      if (timeout.aborted) throw new Error(`${url.host} did not answer in time.`);
+      // With several addresses to try, the error has no message of its own.
+      const unreached = error.syscall || error instanceof AggregateError;
+      throw unreached ? new Error(`${url.host} could not be reached (${error.code}).`) : error;
     });
     if ('title' in found) return { streamUrl, title: found.title };
     url = found.next;
