@@ -1,5 +1,6 @@
 # The settings of this community. Saved edits take effect within seconds, except under `server`.
 # A mistake is logged with its line, and the last good version stays in service.
+# docs/settings.md has every key.
 
 name: My Roleplay Community
 
@@ -42,7 +43,7 @@ ads:
   # What is fetched to see that `host` works. By default, a running ad's picture there.
   # probeUrl: https://ads.example.com/ads/banners/640x100/house.png
 
-# The game server whose status members see. docs/status-and-radio.md has every key.
+# The game server whose status members see.
 # game:
 #   type: samp # or openmp, mta, fivem, minecraft, any gamedig id
 #   host: play.example.com
@@ -58,7 +59,7 @@ ads:
 #   owncast: https://live.example.com
 #   pollSeconds: 60
 
-# Where accounts and characters come from. docs/connect.md has every key, and
+# Where accounts and characters come from. docs/connect.md explains it, and
 # `rpg-community check DIR` tries them. The server only reads: give it a user with SELECT alone.
 # website:
 #   preset: phpbb # or mybb, smf, samp

@@ -1,7 +1,26 @@
-import { type Document, isMap, isNode, isScalar, LineCounter, parseDocument, visit } from 'yaml';
+import {
+  type Document,
+  type ErrorCode,
+  isMap,
+  isNode,
+  isScalar,
+  LineCounter,
+  parseDocument,
+  visit,
+} from 'yaml';
 import type { z } from 'zod';
 
 import { LineError, type OwnerParser } from './owner-file';
+
+const NEEDS_QUOTES =
+  "YAML reads a sign in this line as syntax. Check the indentation, and put such text in 'single quotes'.";
+/** The parser's own words for these repeat the text, which may be a password. */
+const QUOTING_FAULTS: ErrorCode[] = [
+  'BAD_DQ_ESCAPE',
+  'BAD_SCALAR_START',
+  'TAG_RESOLVE_FAILED',
+  'UNEXPECTED_TOKEN',
+];
 
 /** Where the deepest part of the path that the file holds begins. */
 function offsetOf(document: Document, path: PropertyKey[]): number {
@@ -22,11 +41,24 @@ export const yamlParser =
     const document = parseDocument(text, { lineCounter, prettyErrors: false });
     const lineAt = (offset: number) => lineCounter.linePos(offset).line;
 
-    const [syntaxError] = document.errors;
-    if (syntaxError) throw new LineError(lineAt(syntaxError.pos[0]), `${syntaxError.message}.`);
+    const refuse = (offset: number, problem: string): never => {
+      throw new LineError(lineAt(offset), problem);
+    };
+
+    // An unknown tag is only a warning, and would read the password !abc as empty.
+    const [fault] = [...document.errors, ...document.warnings];
+    if (fault)
+      refuse(
+        fault.pos[0],
+        QUOTING_FAULTS.includes(fault.code) ? NEEDS_QUOTES : `${fault.message}.`,
+      );
 
     visit(document, {
-      Pair: (_, { value }) => (isScalar(value) && value.value === null ? visit.REMOVE : undefined),
+      Alias: (_, alias) => void (alias.resolve(document) ?? refuse(alias.range![0], NEEDS_QUOTES)),
+      Pair(_, { value }) {
+        if (!isScalar(value) || value.value !== null) return undefined;
+        return value.anchor ? refuse(value.range![0], NEEDS_QUOTES) : visit.REMOVE;
+      },
     });
     const result = shape.safeParse(document.toJS() ?? undefined, {
       error: (issue) => (issue.input === undefined ? 'This is missing.' : undefined),

@@ -1,3 +1,4 @@
+import ipaddr from 'ipaddr.js';
 import validVersion from 'semver/functions/valid.js';
 import { z } from 'zod';
 
@@ -14,7 +15,17 @@ export const SETTINGS_FILE = 'community.yaml';
 const VERSION_FORM = 'Write a version with three numbers, such as 1.2.0.';
 export const versionSchema = z.string(VERSION_FORM).refine(validVersion, VERSION_FORM);
 
-const settingsSchema = z.strictObject({
+const proxySchema = z
+  .string()
+  .refine(
+    (proxy) =>
+      /^(loopback|linklocal|uniquelocal)$/.test(proxy) ||
+      ipaddr.isValid(proxy) ||
+      (ipaddr.isValidCIDR(proxy) && !proxy.endsWith('/0')),
+    'Write an IP address, a range such as 10.0.0.0/8, or loopback.',
+  );
+
+export const settingsSchema = z.strictObject({
   name: looseText,
   currency: z
     .string()
@@ -36,7 +47,7 @@ const settingsSchema = z.strictObject({
     .prefault({}),
   server: z
     .strictObject({
-      trustProxy: z.array(z.string()).default(['loopback']),
+      trustProxy: z.array(proxySchema).default(['loopback']),
       logLevel: word(['debug', 'info', 'warn', 'error', 'silent']).default('info'),
     })
     .prefault({}),

@@ -1,0 +1,57 @@
+import { readFileSync } from 'node:fs';
+
+import { expect, it } from 'vitest';
+import { z } from 'zod';
+
+import { packageFile } from '../package-files';
+import { parseSettings, settingsSchema } from '../settings/settings';
+
+/** Every key that holds a value, by its dotted path, with its default. */
+const leavesOf = (shape, path = []) =>
+  shape.properties
+    ? Object.entries(shape.properties).flatMap(([key, inner]) => leavesOf(inner, [...path, key]))
+    : [[path.join('.'), shape.default]];
+
+it('has each key and its default in docs/settings.md, and no other', () => {
+  const page = readFileSync(packageFile('docs', 'settings.md'), 'utf8');
+  const rows = [...page.matchAll(/^\| `([a-z][\w.]*)` +\| (.*?) *\|/gm)];
+  const documented = Object.fromEntries(rows.map(([, key, fallback]) => [key, fallback]));
+  // The game's database has the same keys as the website's, which the page lists once.
+  const leaves = leavesOf(z.toJSONSchema(settingsSchema, { io: 'input' }));
+  const keys = new Map(
+    leaves.map(([key, fallback]) => [key.replace('characters.database', 'database'), fallback]),
+  );
+
+  expect(Object.keys(documented).sort()).toEqual([...keys.keys()].sort());
+  for (const [key, fallback] of keys) {
+    if (fallback !== undefined) expect(documented[key], key).toContain(String(fallback));
+  }
+});
+
+it.each([
+  '*hunter2',
+  '!hunter2',
+  '&hunter2',
+  '|hunter2',
+  '>hunter2',
+  '@hunter2',
+  '"a"hunter2',
+  '!a!hunter2',
+  '"\\xhunter2"',
+])('asks for quotes around the secret %s, and does not repeat it', (secret) => {
+  const read = () => parseSettings(`name: A\nwebsite:\n  pepper: ${secret}\n`, 0);
+  expect(read).toThrow(expect.objectContaining({ line: 3 }));
+  expect(read).toThrow('single quotes');
+  expect(read).not.toThrow('hunter2');
+});
+
+it('follows an alias to its anchor', () => {
+  const text = 'name: &name Harbour\nradio: { name: *name, streamUrl: "http://127.0.0.1/" }';
+  expect(parseSettings(text, 0).radio.name).toBe('Harbour');
+});
+
+it('takes addresses and ranges as proxies, and names any other', () => {
+  const read = (proxies) => parseSettings(`name: A\nserver:\n  trustProxy: [${proxies}]`, 0);
+  expect(read('loopback, 10.0.0.0/8, "::1"').server.trustProxy).toHaveLength(3);
+  expect(() => read('nginx')).toThrow('server.trustProxy: Write an IP address');
+});
