@@ -1,13 +1,14 @@
-import { randomUUID } from 'node:crypto';
-
 import { inboxChanged } from '@rpg/contract/notifications';
 import { sessionEnded } from '@rpg/contract/session';
+import { sql } from 'kysely';
 import { afterAll, beforeAll, expect, onTestFinished, test } from 'vitest';
 
 import { MINUTE } from '../server/src/core/clock';
 import { startGameServer } from '../server/src/demo/game-server';
 import { POLL_JOB } from '../server/src/features/status/routes';
+import { notify } from '../server/src/features/notifications/actions';
 import { testCommunity } from '../server/src/testing/test-community';
+import { heardTexts, say } from './support/chat';
 import { startInstance } from './support/instance';
 import { type Postgres, startPostgres } from './support/postgres';
 
@@ -15,13 +16,6 @@ let postgres: Postgres;
 beforeAll(async () => void (postgres = await startPostgres()));
 afterAll(() => postgres?.stop());
 
-const say = (socket, text, clientKey = randomUUID()) =>
-  socket.ask('message.send', { channel: 'public', text, clientKey });
-const heardTexts = (socket) =>
-  socket
-    .heard('message.new')
-    .flat()
-    .map(({ text }) => text);
 const isOnline = async (member) => (await member.get('/admins')).body.items[0].online;
 
 /** `near` runs in this process. `far` starts while it is paused, and so becomes the leader. */
@@ -55,6 +49,25 @@ test('chat, presence, notifications and bans cross between two instances', async
   await expect.poll(() => farSocket.connected).toBe(false);
   expect(farSocket.heard(sessionEnded.name)).toMatchObject([{ error: 'banned' }]);
   expect((await farRoot.get('/me')).body.error).toBe('banned');
+});
+
+test('a later write waits for an earlier one, so that a reader skips neither', async () => {
+  const { near, ann, farRoot } = await pair();
+  const { store } = near.services;
+  const inbox = async () => (await ann.get('/notifications')).body.items.map(({ title }) => title);
+  const waiters = sql`select 1 from pg_locks where locktype = 'advisory' and not granted`;
+  const push = { target: 'global', title: 'Second', body: 'Quick', clientKey: 'p' };
+
+  let later;
+  await store.write(async (tx) => {
+    const notice = { title: 'First', body: 'Slow', link: null, subject: 'test' };
+    await notify(tx, { ...notice, kind: 'push', audience: 'everyone' });
+    later = farRoot.post('/admin/pushes', push);
+    await expect.poll(async () => (await waiters.execute(tx.db)).rows).not.toEqual([]);
+    expect(await inbox()).toEqual([]);
+  });
+  await later;
+  expect(await inbox()).toEqual(['First', 'Second']);
 });
 
 test('one instance polls the game, and the other takes over when it is lost', async () => {

@@ -78,7 +78,7 @@ program
 
 program
   .command('backup')
-  .description('copy the SQLite database and every other file of the folder into one new file')
+  .description('copy the database and every other file of the folder into one new file')
   .argument(...DIR)
   .argument('<file>', 'the backup to write; it holds the secrets, so keep it private')
   .addHelpText('after', '\nIt works while the server runs.')

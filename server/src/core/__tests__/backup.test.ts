@@ -33,9 +33,9 @@ describe('a backup', () => {
     const posts = `/forum/threads/${thread.id}/posts`;
     const before = (await ann.get(posts)).body;
 
-    writeBackup(community.dir, file);
+    await writeBackup(community.dir, file);
     await ann.post(posts, { body: 'Too late', clientKey: 'b' });
-    restoreBackup(file, dir);
+    await restoreBackup(file, dir);
 
     expect(namesIn(dir)).toEqual(namesIn(community.dir));
     expect(readFileSync(join(dir, 'pictures/deep/car.png'))).toEqual(PICTURE);
@@ -53,30 +53,32 @@ describe('a backup', () => {
     expect((await again.get(posts)).body).toEqual(before);
     expect((await again.get('/admin/users?q=nab')).body.items).toMatchObject([{ id: ann.id }]);
     expect((await again.post(posts, { body: 'Back', clientKey: 'c' })).body.position).toBe(2);
-    expect(() => writeBackup(dir, `${file}.next`)).not.toThrow();
+    await writeBackup(dir, `${file}.next`);
   });
 
   it('replaces nothing', async () => {
     const { community, outside, file } = await setUp();
-    writeBackup(community.dir, file);
+    await writeBackup(community.dir, file);
 
-    expect(() => writeBackup(community.dir, file)).toThrow('already exists');
-    expect(() => writeBackup(community.dir, join(community.dir, 'own'))).toThrow('outside');
-    expect(() => writeBackup(outside, join(outside, 'other'))).toThrow('has no community.db');
-    expect(() => restoreBackup(file, community.dir)).toThrow('is not empty');
+    await expect(writeBackup(community.dir, file)).rejects.toThrow('already exists');
+    await expect(writeBackup(community.dir, join(community.dir, 'own'))).rejects.toThrow('outside');
+    await expect(writeBackup(outside, join(outside, 'other'))).rejects.toThrow(
+      'has no community.db',
+    );
+    await expect(restoreBackup(file, community.dir)).rejects.toThrow('is not empty');
     expect(readdirSync(outside)).toEqual(['night.backup']);
   });
 
   it('is refused when cut short or of another kind, and leaves no file', async () => {
     const { community, file, dir } = await setUp();
-    writeBackup(community.dir, file);
+    await writeBackup(community.dir, file);
     await community.pause();
     const whole = readFileSync(file);
     const bareDatabase = readFileSync(join(community.dir, 'community.db'));
 
     for (const content of [whole.subarray(0, whole.length / 2), bareDatabase, 'Dear diary', '']) {
       writeFileSync(file, content);
-      expect(() => restoreBackup(file, dir)).toThrow('is not a backup, or is damaged');
+      await expect(restoreBackup(file, dir)).rejects.toThrow('is not a backup, or is damaged');
       expect(readdirSync(dir)).toEqual([]);
     }
   });

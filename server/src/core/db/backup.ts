@@ -17,9 +17,12 @@ import { dirname, join, resolve, sep } from 'node:path';
 import Database from 'better-sqlite3';
 
 import { OwnerError } from '../refusal';
+import { SETTINGS_FILE } from '../settings/settings';
+import { copyToPostgres } from './move';
+import { snapshotPostgres } from './postgres-snapshot';
 import { DATABASE_FILE } from './sqlite';
 
-// A backup is a copy of the database with one more table, which holds the folder's other files.
+// A backup, of either database, is a SQLite file with one more table for the folder's other files.
 const FILES = '"backupFiles"';
 const DAMAGE = /^SQLITE_(NOTADB|CORRUPT)/;
 
@@ -53,26 +56,27 @@ function snapshot(db: Database.Database, path: string): void {
 }
 
 /** Work happens in a folder that is always removed, so a failure leaves nothing half made. */
-function withScratch(parent: string, work: (scratch: string) => void): void {
+async function withScratch(parent: string, work: (scratch: string) => Promise<void>) {
   mkdirSync(parent, { recursive: true, mode: 0o700 });
   const scratch = mkdtempSync(join(parent, '.unfinished-'));
   try {
-    work(scratch);
+    await work(scratch);
   } finally {
     rmSync(scratch, { recursive: true, force: true });
   }
 }
 
-export function writeBackup(dir: string, file: string): void {
-  const source = join(dir, DATABASE_FILE);
-  if (!existsSync(source))
-    throw new OwnerError(`${dir} has no ${DATABASE_FILE}. Name a folder that has been served.`);
+export async function writeBackup(dir: string, file: string, databaseUrl?: string): Promise<void> {
+  const needed = databaseUrl ? SETTINGS_FILE : DATABASE_FILE;
+  if (!existsSync(join(dir, needed)))
+    throw new OwnerError(`${dir} has no ${needed}. Name a folder that has been served.`);
   if (existsSync(file)) throw new OwnerError(`${file} already exists. Choose another name.`);
   if (isInside(dir, file)) throw new OwnerError(`Keep the backup outside ${dir}.`);
 
-  withScratch(dirname(file), (scratch) => {
+  await withScratch(dirname(file), async (scratch) => {
     const copy = join(scratch, DATABASE_FILE);
-    withDatabase(source, (db) => snapshot(db, copy));
+    if (databaseUrl) await snapshotPostgres(databaseUrl, scratch);
+    else withDatabase(join(dir, DATABASE_FILE), (db) => snapshot(db, copy));
     withDatabase(copy, (db) => {
       db.exec(`begin; create table ${FILES} (path text primary key, content blob not null)`);
       const insert = db.prepare(`insert into ${FILES} values (?, ?)`);
@@ -103,18 +107,26 @@ function unpack(file: string, dir: string, unusable: OwnerError): void {
   });
 }
 
-export function restoreBackup(file: string, dir: string): void {
+export async function restoreBackup(
+  file: string,
+  dir: string,
+  databaseUrl?: string,
+): Promise<void> {
   if (!existsSync(file)) throw new OwnerError(`${file} does not exist.`);
   if (existsSync(dir) && readdirSync(dir).length > 0)
     throw new OwnerError(`${dir} is not empty. Restore into a new folder.`);
   const unusable = new OwnerError(`${file} is not a backup, or is damaged.`);
 
-  withScratch(dir, (scratch) => {
+  await withScratch(dir, async (scratch) => {
     try {
       unpack(file, scratch, unusable);
     } catch (error) {
       throw error instanceof Database.SqliteError && DAMAGE.test(error.code) ? unusable : error;
     }
-    for (const name of readdirSync(scratch)) renameSync(join(scratch, name), join(dir, name));
+    if (databaseUrl) await copyToPostgres(scratch, databaseUrl);
+    for (const name of readdirSync(scratch)) {
+      if (!databaseUrl || !name.startsWith(DATABASE_FILE))
+        renameSync(join(scratch, name), join(dir, name));
+    }
   });
 }

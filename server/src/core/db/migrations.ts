@@ -1,6 +1,6 @@
 import { OwnerError } from '../refusal';
 import { createDdl, type Ddl } from './ddl';
-import type { Engine } from './store';
+import type { Access } from './store';
 import { createAccountsTables } from './tables/accounts';
 import { createAccessTables } from './tables/access';
 import { createHubTables } from './tables/hub';
@@ -37,7 +37,7 @@ async function firstRelease(ddl: Ddl): Promise<void> {
 /** A released migration never changes: add the next one at the end. */
 const MIGRATIONS: ((ddl: Ddl) => Promise<void>)[] = [firstRelease];
 
-export const migrate = ({ dialect, exclusively }: Engine): Promise<void> =>
+export const migrate = ({ dialect, exclusively }: Access): Promise<void> =>
   exclusively(async (db) => {
     const ddl = createDdl(db, dialect);
     await ddl.run('create table if not exists "migrations" ("version" integer primary key)');

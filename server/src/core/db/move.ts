@@ -4,13 +4,11 @@ import { join } from 'node:path';
 import Database from 'better-sqlite3';
 import { sql } from 'kysely';
 
-import { Hub } from '../hub';
-import type { Log } from '../log';
 import { OwnerError } from '../refusal';
 import { migrate } from './migrations';
-import { openPostgres } from './postgres';
-import { DATABASE_FILE, openSqlite } from './sqlite';
-import type { Db } from './store';
+import { maintainPostgres } from './postgres';
+import { DATABASE_FILE } from './sqlite';
+import { type Db, openMigratedSqlite } from './store';
 
 /** Keeps the widest table under PostgreSQL's 65,535 parameters. */
 const ROWS_PER_INSERT = 1000;
@@ -28,7 +26,7 @@ function openAlone(path: string): Database.Database {
 }
 
 /** Leaves out the search index's virtual and shadow tables: PostgreSQL indexes the names itself. */
-const tablesOf = (source: Database.Database): string[] =>
+export const tablesOf = (source: Database.Database): string[] =>
   source
     .prepare<[], string>(
       `select name from pragma_table_list
@@ -62,38 +60,41 @@ async function copyTable(source: Database.Database, db: Db, name: string): Promi
   return copied;
 }
 
+export const serialKeysOf = (source: Database.Database) =>
+  source
+    .prepare<[], { name: string; key: string }>(
+      `select owner.name, info.name as key from sqlite_schema owner, pragma_table_info(owner.name) info
+       where owner.type = 'table' and owner.sql like '%autoincrement%' and pk`,
+    )
+    .all();
+
 /** From SQLite's own counters, not the greatest id, so that a deleted row's id is not used again. */
 async function copySequences(source: Database.Database, db: Db): Promise<void> {
-  const counters = source.prepare<[], { name: string; seq: number; key: string }>(
-    `select counter.name, seq, info.name as key
-     from sqlite_sequence counter, pragma_table_info(counter.name) info where pk and seq > 0`,
-  );
-  for (const { name, seq, key } of counters.all()) {
-    await sql`select setval(pg_get_serial_sequence(quote_ident(${name}), ${key}), ${seq})`.execute(
-      db,
-    );
+  const counter = source.prepare('select seq from sqlite_sequence where name = ?').pluck();
+  for (const { name, key } of serialKeysOf(source)) {
+    const seq = counter.get(name);
+    const sequence = sql`pg_get_serial_sequence(quote_ident(${name}), ${key})`;
+    if (seq) await sql`select setval(${sequence}, ${seq})`.execute(db);
   }
 }
 
+export const migrateSqliteIn = async (dir: string): Promise<void> =>
+  (await openMigratedSqlite(dir)).close();
+
 /** Copies everything or nothing, and leaves the SQLite file in place. Resolves to the row count. */
-export async function copyToPostgres(dir: string, databaseUrl: string, log: Log): Promise<number> {
+export async function copyToPostgres(dir: string, databaseUrl: string): Promise<number> {
   const path = join(dir, DATABASE_FILE);
   if (!existsSync(path)) throw new OwnerError(`${dir} holds no ${DATABASE_FILE} to move.`);
-  const sqlite = openSqlite(dir);
-  await migrate(sqlite).finally(sqlite.close);
+  await migrateSqliteIn(dir);
 
   const source = openAlone(path);
-  const target = openPostgres(databaseUrl, new Hub(), log);
   let copied = 0;
-  try {
+  await maintainPostgres(databaseUrl, async (target) => {
     await migrate(target);
     await target.exclusively(async (db) => {
       for (const name of tablesOf(source)) copied += await copyTable(source, db, name);
       await copySequences(source, db);
     });
-  } finally {
-    source.close();
-    await target.close();
-  }
+  }).finally(() => source.close());
   return copied;
 }

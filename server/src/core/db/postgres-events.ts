@@ -1,30 +1,109 @@
+import { randomUUID } from 'node:crypto';
+import { setTimeout as sleep } from 'node:timers/promises';
+
 import { createAdapter } from '@socket.io/postgres-adapter';
+import pLimit from 'p-limit';
 import type pg from 'pg';
 
-import type { Hub } from '../hub';
+import { SECOND } from '../clock';
+import { type Hub, signal } from '../hub';
+import { isOutage } from './outage';
+import { createServingPool, keepBeating } from './postgres-pool';
+
+const RETRY_PAUSE = SECOND;
+const PEER_SILENCE_LIMIT = 15 * SECOND;
+
+export const instanceHeard = signal<{ instance: string; running: boolean }>('instance');
+
+/** Apps catch up when they reconnect, which mends any event that they have missed. */
+function reconnectApps(hub: Hub): void {
+  for (const socket of hub.io.sockets.sockets.values()) socket.conn.close();
+}
+
+/** An instance that vanishes may have committed a write without telling of it. */
+function watchPeers(hub: Hub) {
+  const self = randomUUID();
+  const deadlines = new Map<string, NodeJS.Timeout>();
+
+  function forget(instance: string): void {
+    clearTimeout(deadlines.get(instance));
+    deadlines.delete(instance);
+  }
+
+  hub.on(instanceHeard, ({ instance, running }) => {
+    forget(instance);
+    if (!running || instance === self) return;
+    const vanished = () => (forget(instance), reconnectApps(hub));
+    deadlines.set(instance, setTimeout(vanished, PEER_SILENCE_LIMIT).unref());
+  });
+
+  return {
+    announce: (running: boolean) => hub.raise(instanceHeard, { instance: self, running }),
+    forgetAll: () => [...deadlines.keys()].forEach(forget),
+  };
+}
 
 /** Carries the hub's events between instances. Returns the way to stop. */
-export function shareEvents(pool: pg.Pool, hub: Hub, report: (error: Error) => void) {
+export function shareEvents(connectionString: string, hub: Hub, report: (error: Error) => void) {
+  // One to listen and one to tell, so that events never queue behind reads.
+  const pool = createServingPool(connectionString, 2);
+  const peers = watchPeers(hub);
+  const inOrder = pLimit(1);
+  let listening: Promise<pg.PoolClient> | undefined;
   let hasListened = false;
-  let connecting: Promise<pg.PoolClient> | undefined;
+  let stopping = false;
+  let givenUp: unknown;
 
-  async function listen(): Promise<pg.PoolClient> {
-    const client = await pool.connect();
-    // The adapter never gives back a lost connection, which would use up the pool.
-    client.once('end', () => client.release(true));
-    // What others sent in the gap is gone. Apps catch up when they reconnect.
-    if (hasListened) for (const socket of hub.io.sockets.sockets.values()) socket.conn.close();
+  /** One at a time and through an outage, or a block could overtake its message, or be lost. */
+  const query = (text: string, values?: unknown[]) =>
+    inOrder(async () => {
+      while (!givenUp) {
+        try {
+          return await pool.query(text, values);
+        } catch (error) {
+          if (!isOutage(error)) throw error;
+          if (stopping) givenUp = error;
+          else await sleep(RETRY_PAUSE);
+        }
+      }
+      throw givenUp;
+    });
+
+  function hold(client: pg.PoolClient): pg.PoolClient {
+    client.once('error', report).once('end', () => {
+      // The adapter never gives back a lost connection, which would use up the pool.
+      client.release(true);
+      listening = undefined;
+      peers.forgetAll();
+    });
+    if (hasListened) reconnectApps(hub);
     hasListened = true;
+    peers.announce(true);
+    void keepBeating(() =>
+      client.query('select 1').finally(() => stopping || peers.announce(true)),
+    );
     return client;
   }
 
-  // The adapter takes a connection of its own only to listen.
-  const source = { query: pool.query.bind(pool), connect: () => (connecting = listen()) };
-  hub.joinCluster(createAdapter(source as pg.Pool, { errorHandler: report }));
+  /** The adapter takes a connection of its own only to listen. */
+  function connect(): Promise<pg.PoolClient> {
+    // After a failed LISTEN it retries twice over, and would then deliver every event twice.
+    if (listening || stopping) return new Promise(() => {});
+    return (listening = pool.connect().then(hold, (error: unknown) => {
+      listening = undefined;
+      throw error;
+    }));
+  }
+
+  hub.joinCluster(createAdapter({ query, connect } as pg.Pool, { errorHandler: report }));
 
   return async (): Promise<void> => {
+    stopping = true;
     // Closed before its LISTEN is through, the adapter would keep the connection for ever.
-    await connecting?.then((client) => client.query('select 1')).catch(() => {});
+    await listening?.then((client) => client.query('select 1')).catch(() => {});
+    peers.announce(false);
+    peers.forgetAll();
     await hub.io.sockets.adapter.close();
+    await inOrder(() => pool.end());
   };
 }

@@ -1,36 +1,38 @@
 import { Kysely, PostgresDialect, sql } from 'kysely';
-import pg from 'pg';
+import type pg from 'pg';
 
-import { SECOND } from '../clock';
 import type { Hub } from '../hub';
 import type { Log } from '../log';
+import { migrate } from './migrations';
 import { shareEvents } from './postgres-events';
+import { createMaintenancePool, createServingPool, keepBeating } from './postgres-pool';
 import type { Schema } from './schema';
-import type { Engine } from './store';
+import type { Access, Engine } from './store';
 
 const WRITE_LOCK = 7_270_001;
 const LEADER_LOCK = 7_270_002;
-
-// Ids, times and money are all safe integers.
-const types = new pg.TypeOverrides();
-types.setTypeParser(pg.types.builtins.INT8, Number);
-types.setTypeParser(pg.types.builtins.NUMERIC, Number);
 
 /** The leader holds a lock on a connection of its own, which ends with the instance. */
 function contestLeadership(pool: pg.Pool) {
   let held: pg.PoolClient | undefined;
   let contest: Promise<boolean> | undefined;
 
-  function resign(): void {
+  function resign(client = held): void {
+    if (client !== held) return;
     held?.release(true);
     held = undefined;
+  }
+
+  function lead(client: pg.PoolClient): void {
+    held = client.once('error', () => resign(client));
+    void keepBeating(() => client.query('select 1')).then(() => resign(client));
   }
 
   async function tryLock(): Promise<boolean> {
     const client = await pool.connect();
     try {
       const { rows } = await client.query('select pg_try_advisory_lock($1) as won', [LEADER_LOCK]);
-      if (rows[0].won) held = client.once('error', resign);
+      if (rows[0].won) lead(client);
       return held !== undefined;
     } finally {
       if (held !== client) client.release();
@@ -43,22 +45,8 @@ function contestLeadership(pool: pg.Pool) {
   return { isLeader, resign };
 }
 
-export function openPostgres(connectionString: string, hub: Hub, log: Log): Engine {
-  const report = (error: Error) => log.error({ err: error }, 'database connection failed');
-  const pool = new pg.Pool({
-    connectionString,
-    types,
-    max: 12,
-    keepAlive: true,
-    connectionTimeoutMillis: 5 * SECOND,
-  });
-  // An error event that nobody hears ends the process.
-  pool.on('error', () => {}).on('connect', (client) => client.on('error', report));
-
+function accessThrough(pool: pg.Pool): Access {
   const db = new Kysely<Schema>({ dialect: new PostgresDialect({ pool }) });
-  const leadership = contestLeadership(pool);
-  const stopSharing = shareEvents(pool, hub, report);
-
   return {
     dialect: 'postgres',
     reader: db,
@@ -67,11 +55,33 @@ export function openPostgres(connectionString: string, hub: Hub, log: Log): Engi
         await sql`select pg_advisory_xact_lock(${WRITE_LOCK})`.execute(transaction);
         await work(transaction);
       }),
+  };
+}
+
+/** For work whose statements may take minutes. */
+export async function maintainPostgres<Result>(
+  connectionString: string,
+  work: (access: Access) => Promise<Result>,
+): Promise<Result> {
+  const pool = createMaintenancePool(connectionString);
+  return work(accessThrough(pool)).finally(() => pool.end());
+}
+
+/** Migrates first. */
+export async function openPostgres(connectionString: string, hub: Hub, log: Log): Promise<Engine> {
+  await maintainPostgres(connectionString, migrate);
+  const pool = createServingPool(connectionString, 10);
+  const leadership = contestLeadership(pool);
+  const stopSharing = shareEvents(connectionString, hub, (error) =>
+    log.error({ err: error }, 'sharing events failed'),
+  );
+
+  return {
+    ...accessThrough(pool),
     isLeader: leadership.isLeader,
     async close() {
       leadership.resign();
-      await stopSharing();
-      await pool.end();
+      await Promise.all([stopSharing(), pool.end()]);
     },
   };
 }

@@ -18,12 +18,15 @@ export interface Tx {
   afterCommit(publish: (hub: Hub) => void): void;
 }
 
-/** What differs between the two databases. */
-export interface Engine {
+export interface Access {
   dialect: Dialect;
   reader: Db;
   /** Runs `work` in a transaction that excludes all others, on any instance. */
   exclusively(work: (db: Db) => Promise<void>): Promise<void>;
+}
+
+/** What differs between the two databases. */
+export interface Engine extends Access {
   isLeader(): Promise<boolean>;
   close(): Promise<void>;
 }
@@ -43,6 +46,17 @@ interface StoreOptions {
   hub: Hub;
 }
 
+export async function openMigratedSqlite(dir: string): Promise<Engine> {
+  const engine = (await import('./sqlite')).openSqlite(dir);
+  try {
+    await migrate(engine);
+    return engine;
+  } catch (error) {
+    await engine.close();
+    throw error;
+  }
+}
+
 export async function openStore({
   dir,
   databaseUrl,
@@ -51,14 +65,8 @@ export async function openStore({
   hub,
 }: StoreOptions): Promise<Store> {
   const engine = databaseUrl
-    ? (await import('./postgres')).openPostgres(databaseUrl, hub, log)
-    : (await import('./sqlite')).openSqlite(dir);
-  try {
-    await migrate(engine);
-  } catch (error) {
-    await engine.close();
-    throw error;
-  }
+    ? await (await import('./postgres')).openPostgres(databaseUrl, hub, log)
+    : await openMigratedSqlite(dir);
   const writer = new Writer(engine, clock, hub, log);
   return {
     dialect: engine.dialect,

@@ -1,0 +1,65 @@
+import type { Socket } from 'node:net';
+import { setTimeout as sleep } from 'node:timers/promises';
+
+import pg from 'pg';
+
+import { SECOND } from '../clock';
+
+// Together these refuse a call before the app gives up on it, which is after 15 seconds.
+const CONNECT_LIMIT = 5 * SECOND;
+const SILENCE_LIMIT = 8 * SECOND;
+const HEARTBEAT = 3 * SECOND;
+
+/** PostgreSQL ends the sessions of an instance that stalls, which frees both locks. */
+const SESSION_LIMITS = `
+  set statement_timeout = '7s';
+  set idle_in_transaction_session_timeout = '5s';
+  set idle_session_timeout = '15s'`;
+
+/** Migrations and copies take as long as they need, but may not stall either. */
+const MAINTENANCE_LIMITS = `set idle_in_transaction_session_timeout = '60s'`;
+
+// Ids, times and money are all safe integers.
+const types = new pg.TypeOverrides();
+types.setTypeParser(pg.types.builtins.INT8, Number);
+types.setTypeParser(pg.types.builtins.NUMERIC, Number);
+
+function createPool(connectionString: string, limits: string, max: number): pg.Pool {
+  const ignore = () => {};
+  const pool = new pg.Pool({
+    connectionString,
+    types,
+    max,
+    keepAlive: true,
+    connectionTimeoutMillis: CONNECT_LIMIT,
+    idleTimeoutMillis: SILENCE_LIMIT - HEARTBEAT,
+    onConnect: (client) =>
+      client.query({ text: limits, query_timeout: CONNECT_LIMIT } as pg.QueryConfig),
+  });
+  // An error event that nobody hears ends the process. The failed query reports it.
+  return pool.on('error', ignore).on('connect', (client) => client.on('error', ignore));
+}
+
+export const createMaintenancePool = (connectionString: string): pg.Pool =>
+  createPool(connectionString, MAINTENANCE_LIMITS, 1);
+
+/** One silent connection ends them all, or each would cost another call the same wait. */
+export function createServingPool(connectionString: string, max: number): pg.Pool {
+  const streams = new Set<Socket>();
+  function endAll(): void {
+    const silence = Object.assign(new Error('PostgreSQL does not answer.'), { code: 'ETIMEDOUT' });
+    for (const stream of streams) stream.destroy(silence);
+  }
+  return createPool(connectionString, SESSION_LIMITS, max).on('connect', (client) => {
+    const stream = client.connection.stream as Socket;
+    streams.add(stream);
+    stream.setTimeout(SILENCE_LIMIT, endAll).once('close', () => streams.delete(stream));
+  });
+}
+
+/** Keeps a connection that is held for long from falling silent, until `query` fails. */
+export async function keepBeating(query: () => Promise<unknown>): Promise<void> {
+  const succeeds = () => query().then(Boolean, () => false);
+  do await sleep(HEARTBEAT, undefined, { ref: false });
+  while (await succeeds());
+}
