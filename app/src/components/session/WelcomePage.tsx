@@ -1,12 +1,12 @@
 import { Image } from 'expo-image';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { AppText } from '@/components/ui/AppText';
 import { Gradient } from '@/components/ui/Gradient';
 import { useCommunity } from '@/lib/community/use-community';
+import { KeyboardAwareScrollView } from '@/lib/keyboard';
 import { themedStyles } from '@/theme/themed-styles';
 import { contentColumn, radius, space } from '@/theme/tokens';
 

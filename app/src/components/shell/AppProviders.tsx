@@ -1,20 +1,20 @@
 import { QueryClientProvider } from '@tanstack/react-query';
 import { StatusBar } from 'expo-status-bar';
 import type { ReactNode } from 'react';
-import { GestureHandlerRootView } from 'react-native-gesture-handler';
-import { KeyboardProvider } from 'react-native-keyboard-controller';
+import { View } from 'react-native';
 
 import { ToastHost } from '@/components/ui/ToastHost';
+import { KeyboardProvider } from '@/lib/keyboard';
 import { useDeviceSignals } from '@/lib/network/use-device-signals';
 import { queryClient } from '@/lib/query/query-client';
 import { themedStyles } from '@/theme/themed-styles';
 
-/** The router itself provides the safe area, above the root layout. */
+/** The router itself provides the safe area, and the drawer its own root for gestures. */
 export function AppProviders({ children }: { children: ReactNode }) {
   const styles = useStyles();
   useDeviceSignals();
   return (
-    <GestureHandlerRootView style={styles.app}>
+    <View style={styles.app}>
       <KeyboardProvider>
         <QueryClientProvider client={queryClient}>
           <StatusBar style="light" />
@@ -22,7 +22,7 @@ export function AppProviders({ children }: { children: ReactNode }) {
           <ToastHost />
         </QueryClientProvider>
       </KeyboardProvider>
-    </GestureHandlerRootView>
+    </View>
   );
 }
 

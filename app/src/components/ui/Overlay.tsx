@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { Modal, Pressable, StyleSheet, type ViewProps } from 'react-native';
-import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 
+import { KeyboardAvoidingView } from '@/lib/keyboard';
 import { themedStyles } from '@/theme/themed-styles';
 
 import { ToastHost } from './ToastHost';

@@ -1,8 +1,8 @@
 import { useState, type ReactNode } from 'react';
 import { Platform, RefreshControl, StyleSheet, View, type ScrollViewProps } from 'react-native';
-import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { KeyboardAvoidingView } from '@/lib/keyboard';
 import { themedStyles, usePalette } from '@/theme/themed-styles';
 import { CARD_OVERLAP, contentColumn, space } from '@/theme/tokens';
 

@@ -1,5 +1,10 @@
-import { makeBrowserOfflineTransport, makeFetchTransport } from '@sentry/browser';
-import { captureException, init } from '@sentry/react-native';
+import {
+  captureException,
+  getClient,
+  init,
+  makeBrowserOfflineTransport,
+  makeFetchTransport,
+} from '@sentry/browser';
 
 import { sentryOptions } from './options';
 
@@ -19,7 +24,7 @@ const makeStrictTransport: typeof makeFetchTransport = (options) => {
 
 /** Returns the way to report an error. */
 export function startBrowserClient(): typeof captureException {
-  const sentry = sentryOptions();
+  const sentry = sentryOptions(getClient);
   if (sentry) {
     init({
       ...sentry.options,

@@ -1,6 +1,6 @@
 import { CRASH_DSN_PATH, CRASH_ENVELOPE_PATH } from '@rpg/contract/crashes';
 import type { IntegrityClaims } from '@rpg/contract/session';
-import type { ReactNativeOptions } from '@sentry/react-native';
+import type { BrowserOptions, getClient } from '@sentry/browser';
 
 import { integrityToken, serverUrl } from '../api/build-settings';
 import { claimsOf } from '../session/token';
@@ -10,7 +10,7 @@ import { scrubEvent } from './scrub';
 const INTEGRATIONS = ['ReactNativeErrorHandlers', 'Dedupe', 'RewriteFrames'];
 
 /** Null in development, and in a build without a readable integrity token. */
-export function sentryOptions(): { options: ReactNativeOptions; tunnel?: string } | null {
+export function sentryOptions(clientOfSdk: typeof getClient) {
   const claims = claimsOf<IntegrityClaims>(integrityToken());
   if (__DEV__ || !claims) return null;
   const { app, version, crashKey, sentryDsn } = claims;
@@ -20,12 +20,10 @@ export function sentryOptions(): { options: ReactNativeOptions; tunnel?: string 
       dsn: sentryDsn ?? serverUrl().replace('://', `://${crashKey}@`) + CRASH_DSN_PATH,
       release: `${app}@${version}`,
       integrations: (all) => all.filter(({ name }) => INTEGRATIONS.includes(name)),
-      beforeSend: scrubEvent,
+      beforeSend: (event) => scrubEvent(event, clientOfSdk()?.getOptions().stackParser),
       maxBreadcrumbs: 0,
       sendDefaultPii: false,
       sendClientReports: false,
-      enableAutoSessionTracking: false,
-      enableAutoPerformanceTracing: false,
-    },
+    } satisfies BrowserOptions,
   };
 }

@@ -1,4 +1,4 @@
-import type { captureException, SeverityLevel } from '@sentry/react-native';
+import type { captureException, SeverityLevel } from '@sentry/browser';
 
 // Sentry is large, so it loads after the first screen, or at the first error.
 const LOAD_DELAY_MS = 2000;

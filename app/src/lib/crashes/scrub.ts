@@ -1,17 +1,19 @@
-import { type ErrorEvent, type Exception, getClient } from '@sentry/react-native';
+import type { ErrorEvent, Exception, StackFrame } from '@sentry/browser';
 import * as Device from 'expo-device';
 import { Platform } from 'react-native';
 
+type StackParser = (stack: string) => StackFrame[];
+
 /** A stack begins with the message, and Sentry reads a line such as "at the docks" as a frame. */
-function realFrames({ type, value, stacktrace }: Exception) {
+function realFrames({ type, value, stacktrace }: Exception, parse?: StackParser) {
   const frames = stacktrace?.frames ?? [];
-  const misread = getClient()?.getOptions().stackParser(`${type}: ${value}`).length ?? 0;
+  const misread = parse?.(`${type}: ${value}`).length ?? 0;
   return frames.slice(0, Math.max(0, frames.length - misread));
 }
 
-function scrubException(exception: Exception): Exception {
+function scrubException(exception: Exception, parse?: StackParser): Exception {
   const { type, mechanism } = exception;
-  const frames = realFrames(exception).map((frame) => ({
+  const frames = realFrames(exception, parse).map((frame) => ({
     function: frame.function,
     filename: frame.filename?.replace(/[?#].*/, ''),
     lineno: frame.lineno,
@@ -27,7 +29,7 @@ function scrubException(exception: Exception): Exception {
 }
 
 /** Names what may leave the phone, since any other part of an event can hold a member's text. */
-export function scrubEvent(event: ErrorEvent): ErrorEvent {
+export function scrubEvent(event: ErrorEvent, parse?: StackParser): ErrorEvent {
   const { event_id, timestamp, platform, level, release, environment, exception } = event;
   return {
     type: undefined,
@@ -41,6 +43,6 @@ export function scrubEvent(event: ErrorEvent): ErrorEvent {
       device: { model: Platform.OS === 'web' ? 'Browser' : (Device.modelName ?? undefined) },
       os: { name: Device.osName ?? undefined, version: Device.osVersion ?? undefined },
     },
-    exception: { values: exception?.values?.map(scrubException) },
+    exception: { values: exception?.values?.map((one) => scrubException(one, parse)) },
   };
 }
