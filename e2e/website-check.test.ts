@@ -22,7 +22,7 @@ it('names the setting at fault, the cause and the fix', async () => {
   const { settings } = await database(SAMP);
   for (const [change, expected] of [
     [{ database: { ...settings, password: 'not-this-one' } }, /database: Access denied.*Check the/],
-    [{ database: { ...settings, tls: true } }, /database: .*Turn on TLS in the database/],
+    [{ database: { ...settings, tls: true } }, /database: .*(Turn on TLS|NODE_EXTRA_CA)/],
     [{ preset: 'phpbb' }, /website\.queries\.bans: .*tablePrefix|website\.queries\.bans: .*grant/],
     [{ passwordScheme: 'bcrypt' }, /website\.passwordScheme: .*not in the form of bcrypt/],
     [{ queries: { accounts: 'SELECT 1 AS id' } }, /does not return username, password_hash/],

@@ -26,7 +26,7 @@ describe('a change made in the database', () => {
     const [ann, bob] = [await signIn('Ann'), await signIn('Bob')];
     expect((await ann.get('/admin/movers')).status).toBe(200);
     await site.run(`UPDATE accounts SET admin_level = 0;
-      UPDATE accounts SET password = MD5('new') WHERE id = 2`);
+      UPDATE accounts SET password = SHA2('new', 256) WHERE id = 2`);
     await recheck();
     expect((await ann.get('/admin/movers')).body.error).toBe('forbidden');
     expect((await bob.get('/me')).body.error).toBe('unauthorized');

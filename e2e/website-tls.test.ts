@@ -40,7 +40,11 @@ const link = (change, options) =>
 beforeAll(async () => {
   certify('ca');
   certifyServer('IP:127.0.0.1');
-  mariadb = await startMariaDb([`--ssl-cert=${dir}/server.pem`, `--ssl-key=${dir}/server.key`]);
+  mariadb = await startMariaDb([
+    `--ssl-ca=${dir}/ca.pem`,
+    `--ssl-cert=${dir}/server.pem`,
+    `--ssl-key=${dir}/server.key`,
+  ]);
   site = await mariadb.database(`${SAMP}; ALTER USER reader@'127.0.0.1' REQUIRE SSL`);
 });
 

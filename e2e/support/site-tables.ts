@@ -1,4 +1,4 @@
-import { createHash } from 'node:crypto';
+import { hash } from 'node:crypto';
 
 import { hashSync } from '@node-rs/bcrypt';
 
@@ -7,7 +7,7 @@ import { hashSync } from '@node-rs/bcrypt';
 
 export const SITE_PASSWORD = 'Correct-Horse7';
 
-const md5 = (text: string) => createHash('md5').update(text).digest('hex');
+const md5 = (text: string) => hash('md5', text);
 const bcrypt = (text: string) => hashSync(text, 4);
 const PLAIN = bcrypt(SITE_PASSWORD);
 const SALTED = md5(md5('salt') + md5(SITE_PASSWORD));
@@ -53,9 +53,9 @@ export const SMF = `
   CREATE TABLE smf_ban_items (id_ban_group INT, id_member INT, email_address VARCHAR(255));
   INSERT INTO smf_members (id_member, member_name, passwd, id_group, is_activated) VALUES
     (1, 'Ann', '${bcrypt(`ann${SITE_PASSWORD}`)}', 1, 1),
-    (2, 'Bob', SHA1('bob${SITE_PASSWORD}'), 0, 1),
+    (2, 'Bob', '${hash('sha1', `bob${SITE_PASSWORD}`)}', 0, 1),
     (3, 'Tom&amp;Żuk', '${bcrypt(`tom&amp;żuk${SITE_PASSWORD}`)}', 0, 1),
-    (4, 'Idle', SHA1('idle${SITE_PASSWORD}'), 0, 0);
+    (4, 'Idle', '${hash('sha1', `idle${SITE_PASSWORD}`)}', 0, 0);
   INSERT INTO smf_membergroups VALUES (1, 'Chief');
   INSERT INTO smf_ban_groups VALUES (9, 'Only barred from posting', NULL, 0, 0);
   INSERT INTO smf_ban_items VALUES (9, 2, '')`;

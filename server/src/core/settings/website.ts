@@ -1,3 +1,5 @@
+import { createPublicKey } from 'node:crypto';
+
 import { PASSWORD_SCHEMES } from '@rpg/contract/accounts';
 import { z } from 'zod';
 
@@ -12,6 +14,14 @@ const schemes = z.union([scheme, z.array(scheme).min(1)], {
 });
 const cycleSeconds = z.int().min(1).max(86_400).default(300);
 
+function isPublicKey(pem: string): boolean {
+  try {
+    return createPublicKey(pem).asymmetricKeyType === 'rsa';
+  } catch {
+    return false;
+  }
+}
+
 const databaseSchema = z.strictObject({
   host: looseText.default('127.0.0.1'),
   port: z.int().min(1).max(65_535).default(3306),
@@ -20,6 +30,10 @@ const databaseSchema = z.strictObject({
   password: secret.optional(),
   name: looseText,
   tls: flag.default(false),
+  publicKey: z
+    .string()
+    .refine(isPublicKey, 'Paste the whole key, from BEGIN to END, under `publicKey: |`.')
+    .optional(),
 });
 
 const hookSchema = z.strictObject({

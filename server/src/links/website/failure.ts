@@ -31,6 +31,7 @@ const CONNECTION_FIXES: Record<string, string> = {
   ER_ACCESS_DENIED_NO_PASSWORD_ERROR: LOGIN_FIX,
   ER_HOST_NOT_PRIVILEGED: LOGIN_FIX,
   ER_SECURE_TRANSPORT_REQUIRED: 'Set `tls: true`.',
+  PUBLIC_KEY_RETRIEVAL_NOT_ALLOWED: 'Set `tls: true` or `publicKey`, as docs/connect.md shows.',
   ER_BAD_DB_ERROR: NAME_FIX,
   ER_DBACCESS_DENIED_ERROR: NAME_FIX,
   HANDSHAKE_NO_SSL_SUPPORT: 'Turn on TLS in the database, or remove `tls`.',
@@ -45,7 +46,11 @@ const QUERY_FIXES: Record<string, string> = {
   ER_CANT_EXECUTE_IN_READ_ONLY_TRANSACTION: 'The link only reads: use a SELECT.',
 };
 
-const causeOf = ({ message, code }: DriverError) => `${(message || code)?.replace(/\.$/, '')}.`;
+const causeOf = ({ message, code }: DriverError) =>
+  // The driver's own words for this one name its options, which are not ours.
+  code === 'PUBLIC_KEY_RETRIEVAL_NOT_ALLOWED'
+    ? 'MySQL takes a password from another machine only encrypted.'
+    : `${(message || code)?.replace(/\.$/, '')}.`;
 
 export const connectionFailure = (setting: string, error: DriverError) =>
   new LinkFailure(

@@ -27,6 +27,7 @@ export interface Reader {
   utcOffsetMs: number;
 }
 
+const LOOPBACK = /^(localhost|127(\.\d+){3}|::1)$/i;
 const SLICE_ROWS = 100;
 const CONNECT_TIMEOUT_MS = 5000;
 const SILENCE_TIMEOUT_MS = 120_000;
@@ -96,6 +97,11 @@ export async function withDatabase<Result>(
     user,
     password,
     database: name,
+    // MySQL 8 wants the password over TLS or a Unix socket, or encrypted with its key. A key
+    // fetched across a network could be anyone's.
+    socketPath: database.socket,
+    serverPublicKey: database.publicKey,
+    allowPublicKeyRetrieval: LOOPBACK.test(host),
     ssl: tls ? { verifyIdentity: true } : undefined,
     connectTimeout: CONNECT_TIMEOUT_MS,
     flags: ['-LOCAL_FILES'],
