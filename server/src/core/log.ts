@@ -10,5 +10,8 @@ const withoutValues = (error: NodeJS.ErrnoException) => ({
   stack: error.stack,
 });
 
-export const createLog = (level: string, destination?: DestinationStream): Log =>
+// On a full disk, lines are lost. Pino's own stream would end the process, or hoard them.
+process.stdout.on('error', () => {});
+
+export const createLog = (level: string, destination: DestinationStream = process.stdout): Log =>
   pino({ level, base: null, serializers: { err: withoutValues } }, destination);
