@@ -11,6 +11,7 @@ import type { Handler } from './api';
 import type { Caller } from './caller';
 import { answerFailure } from './errors';
 import type { Gate } from './gate';
+import { networkOf } from './rate-limit';
 import { bearerOf } from './tokens';
 
 declare module 'fastify' {
@@ -108,14 +109,14 @@ export function mountHttpCall<C extends HttpCall>(
       reply.header('cache-control', 'no-store').header('x-content-type-options', 'nosniff');
       if (access === 'ingest') return gate.checkIngestKey(bearerOf(headers.authorization));
       gate.checkBuild(headers[INTEGRITY_HEADER], headers[BUILD_HEADER]);
-      if (access === 'build') return gate.limitSignedOut(request.ip);
+      if (access === 'build') return void (await gate.limitSignedOut(networkOf(request.ip)));
       request.caller = await gate.admit(gate.sessionOf(bearerOf(headers.authorization)), call);
     },
     async handler(request) {
       const { caller } = request;
       if (caller && call.lock === 'locked') await gate.checkWriteLock(caller, request.body ?? {});
       const input = { params: request.params, query: request.query, body: request.body };
-      const sender = caller ? { caller } : { address: request.ip };
+      const sender = caller ? { caller } : { address: networkOf(request.ip) };
       return handle(Object.assign(input, sender) as never);
     },
   });

@@ -10,6 +10,7 @@ import { refuseIfBanned } from '../access/caller';
 import { rateLimit } from '../access/rate-limit';
 import { claimantsOf } from './actions';
 import { selectUsers } from './queries';
+import { createTurnstile } from './turnstile';
 
 /** The account whose password was right, and the fingerprint of that password. */
 export type Identity = Pick<UserRow, 'id' | 'source' | 'fingerprint'>;
@@ -17,7 +18,7 @@ export type Identity = Pick<UserRow, 'id' | 'source' | 'fingerprint'>;
 /** Null for wrong credentials. `claimants` are the accounts known to bear the name. */
 export type LiveCheck = (given: Credentials, claimants: UserRow[]) => Promise<Identity | null>;
 
-const MAX_SIGN_INS_AT_ONCE = 200;
+const SIGN_INS = { running: 24, waiting: 200 };
 
 const wrongCredentials = () => new Refusal('bad_credentials', 'Wrong username or password.');
 
@@ -30,7 +31,7 @@ export function createSignIn(services: Services, liveCheck: () => LiveCheck | nu
   // Both keys hold the address, so that nobody can lock another member out.
   const failuresByName = rateLimit(services, 10, 300);
   const failuresByAddress = rateLimit(services, 100, 300);
-  let underWay = 0;
+  const inTurn = createTurnstile(SIGN_INS);
 
   async function identify(credentials: Credentials): Promise<Identity | null> {
     const claimants = await claimantsOf(store.db, credentials.username);
@@ -48,25 +49,22 @@ export function createSignIn(services: Services, liveCheck: () => LiveCheck | nu
   async function identifyWithinLimits(credentials: Credentials, address: string) {
     const attempt = `${address} ${nameKey(credentials.username)}`;
     await failuresByName.spend(attempt);
-    await failuresByAddress.spend(address);
+    const failures = await failuresByAddress.spend(address);
     let identity: Identity | null | undefined;
     try {
-      identity = await identify(credentials);
+      // So a flood waits behind the members, and is the first to be turned away.
+      identity = await inTurn(failures, () => identify(credentials));
       return identity;
     } finally {
       if (identity !== null) {
-        await failuresByName.refund(attempt);
-        await failuresByAddress.refund(address);
+        failuresByName.refund(attempt);
+        failuresByAddress.refund(address);
       }
     }
   }
 
   return async function signIn(credentials: Credentials, address: string): Promise<string> {
-    if (underWay >= MAX_SIGN_INS_AT_ONCE) {
-      throw new Refusal('unavailable', 'Sign-in is busy. Try again in a moment.');
-    }
-    underWay++;
-    const identity = await identifyWithinLimits(credentials, address).finally(() => underWay--);
+    const identity = await identifyWithinLimits(credentials, address);
     if (!identity) throw wrongCredentials();
 
     return store.write(async (tx) => {

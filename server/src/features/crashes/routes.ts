@@ -3,7 +3,7 @@ import type { FastifyRequest } from 'fastify';
 
 import { Refusal } from '../../core/refusal';
 import type { Feature } from '../access/api';
-import { rateLimit } from '../access/rate-limit';
+import { networkOf, rateLimit } from '../access/rate-limit';
 import { crashGroups, pruneCrashes, recordCrash } from './actions';
 import { type Envelope, inflate, parseEnvelope } from './envelope';
 import { reportOf } from './report';
@@ -32,7 +32,11 @@ export const crashRoutes: Feature = async (api, services) => {
     scope.addContentTypeParser('*', { parseAs: 'buffer' }, (_, body, done) => done(null, body));
     scope.post<{ Body: Buffer | undefined }>(
       CRASH_ENVELOPE_PATH,
-      { bodyLimit: BODY_LIMIT, schema: { hide: true }, onRequest: ({ ip }) => uploads.spend(ip) },
+      {
+        bodyLimit: BODY_LIMIT,
+        schema: { hide: true },
+        onRequest: ({ ip }) => uploads.spend(networkOf(ip)),
+      },
       async (request) => {
         const { body = Buffer.alloc(0), headers } = request;
         const envelope = parseEnvelope(await inflate(body, headers['content-encoding']));

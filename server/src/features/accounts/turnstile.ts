@@ -1,0 +1,33 @@
+import { Refusal } from '../../core/refusal';
+
+interface Waiter {
+  rank: number;
+  enter(): void;
+  refuse(refusal: Refusal): void;
+}
+
+/** A bounded queue. The lowest rank goes first, and the highest gives way when it is full. */
+export function createTurnstile(limits: { running: number; waiting: number }) {
+  const queue: Waiter[] = [];
+  let running = 0;
+
+  const waitForTurn = (rank: number) =>
+    new Promise<void>((enter, refuse) => {
+      const place = queue.findLastIndex((ahead) => ahead.rank <= rank) + 1;
+      queue.splice(place, 0, { rank, enter, refuse });
+      if (queue.length <= limits.waiting) return;
+      queue.pop()!.refuse(new Refusal('unavailable', 'Sign-in is busy. Try again in a moment.'));
+    });
+
+  return async <Result>(rank: number, work: () => Promise<Result>): Promise<Result> => {
+    if (running < limits.running) running++;
+    else await waitForTurn(rank);
+    try {
+      return await work();
+    } finally {
+      const next = queue.shift();
+      if (next) next.enter();
+      else running--;
+    }
+  };
+}
