@@ -6,6 +6,7 @@ import { brotliCompress, constants, gzip } from 'node:zlib';
 
 import type { BuildTarget } from './build-target';
 import { APP_DIR, expoCli } from './checkout';
+import { trimIconFont } from './icon-font';
 
 // index.html is left out because the server writes the integrity token into it.
 const COMPRESSIBLE = /\.(js|css|json|svg|ttf|ico)$/;
@@ -36,7 +37,13 @@ function exportEnvironment(): NodeJS.ProcessEnv {
 
 export const webTarget: BuildTarget = {
   name: 'web',
-  inputs: ['app', 'contract/src', 'package-lock.json', 'scripts/build-web.ts'],
+  inputs: [
+    'app',
+    'contract/src',
+    'package-lock.json',
+    'scripts/build-web.ts',
+    'scripts/icon-font.ts',
+  ],
   async write(outDir) {
     const command = [expoCli(), 'export', '--platform', 'web', '--output-dir', outDir];
     await promisify(execFile)(process.execPath, command, {
@@ -44,6 +51,7 @@ export const webTarget: BuildTarget = {
       env: exportEnvironment(),
       maxBuffer: Infinity,
     });
+    await trimIconFont(outDir);
     const files = await readdir(outDir, { recursive: true });
     await Promise.all(
       files

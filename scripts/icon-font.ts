@@ -1,0 +1,44 @@
+import { createHash } from 'node:crypto';
+import { readdir, readFile, rm, writeFile } from 'node:fs/promises';
+import { createRequire } from 'node:module';
+import { basename, dirname, join } from 'node:path';
+
+import subsetFont from 'subset-font';
+
+import { APP_DIR } from './checkout';
+
+const GLYPH_MAP =
+  '@expo/vector-icons/build/vendor/react-native-vector-icons/glyphmaps/Ionicons.json';
+/** A string literal, unless it is a key of the glyph map, which the bundle holds too. */
+const POSSIBLE_NAME = /["']([a-z\d-]+)["'](?!:\d{5})/g;
+
+/** The icons that a script names, each filled and outlined, as a selection switches between them. */
+function namedGlyphs(script: string): string {
+  const glyphs: Record<string, number> = createRequire(join(APP_DIR, 'package.json'))(GLYPH_MAP);
+  const named = new Set(Array.from(script.matchAll(POSSIBLE_NAME), ([, name]) => name!));
+  const filled = (name: string) => name.replace(/-outline$/, '');
+  return Object.entries(glyphs)
+    .filter(([name]) => named.has(filled(name)) || named.has(`${filled(name)}-outline`))
+    .map(([, code]) => String.fromCodePoint(code))
+    .join('');
+}
+
+/** Cuts the icon font of a web export down to the icons in use. */
+export async function trimIconFont(outDir: string): Promise<void> {
+  const files = await readdir(outDir, { recursive: true });
+  const find = (name: RegExp) =>
+    join(
+      outDir,
+      files.find((file) => name.test(basename(file)))!,
+    );
+  const fontFile = find(/^Ionicons\.\w+\.ttf$/);
+  const scriptFile = find(/^index-\w+\.js$/);
+
+  const script = await readFile(scriptFile, 'utf8');
+  const font = await subsetFont(await readFile(fontFile), namedGlyphs(script));
+  // Browsers keep the font for a year, so another set of icons needs another name.
+  const name = `Ionicons.${createHash('md5').update(font).digest('hex')}.ttf`;
+  await rm(fontFile);
+  await writeFile(join(dirname(fontFile), name), font);
+  await writeFile(scriptFile, script.replaceAll(basename(fontFile), name));
+}
