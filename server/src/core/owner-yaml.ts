@@ -12,6 +12,9 @@ import type { z } from 'zod';
 
 import { LineError, type OwnerParser } from './owner-file';
 
+/** In the indentation or after the key. Text copied from a web page brings no-break spaces. */
+const ODD_SPACE = /^[ -]*(\t|(\w+:)?\u00a0)/;
+const NEEDS_SPACES = 'This line has a tab or a no-break space. Type ordinary spaces instead.';
 const NEEDS_QUOTES =
   "YAML reads a sign in this line as syntax. Check the indentation, and put such text in 'single quotes'.";
 /** The parser's own words for these repeat the text, which may be a password. */
@@ -32,6 +35,13 @@ function offsetOf(document: Document, path: PropertyKey[]): number {
   return isNode(node) && node.range ? node.range[0] : offsetOf(document, path.slice(0, -1));
 }
 
+const plainWords: z.core.$ZodErrorMap = (issue) => {
+  if (issue.input === undefined)
+    return issue.path?.length ? 'This is missing.' : 'The file is empty.';
+  const wantsNumber = issue.code === 'invalid_type' && issue.expected === 'number';
+  return wantsNumber ? 'Write a number, without quotes or a unit.' : undefined;
+};
+
 /** Parses YAML against a shape. A key left without a value counts as absent. */
 export const yamlParser =
   <Shape extends z.ZodType>(shape: Shape): OwnerParser<z.output<Shape>> =>
@@ -39,11 +49,11 @@ export const yamlParser =
     const lineCounter = new LineCounter();
     // Pretty errors quote the line, which may hold a password.
     const document = parseDocument(text, { lineCounter, prettyErrors: false });
-    const lineAt = (offset: number) => lineCounter.linePos(offset).line;
-
-    const refuse = (offset: number, problem: string): never => {
-      throw new LineError(lineAt(offset), problem);
-    };
+    function refuse(offset: number, problem: string): never {
+      const { line } = lineCounter.linePos(offset);
+      const hasOddSpace = ODD_SPACE.test(text.split('\n')[line - 1] ?? '');
+      throw new LineError(line, hasOddSpace ? NEEDS_SPACES : problem);
+    }
 
     // An unknown tag is only a warning, and would read the password !abc as empty.
     const [fault] = [...document.errors, ...document.warnings];
@@ -60,9 +70,7 @@ export const yamlParser =
         return value.anchor ? refuse(value.range![0], NEEDS_QUOTES) : visit.REMOVE;
       },
     });
-    const result = shape.safeParse(document.toJS() ?? undefined, {
-      error: (issue) => (issue.input === undefined ? 'This is missing.' : undefined),
-    });
+    const result = shape.safeParse(document.toJS() ?? undefined, { error: plainWords });
     if (result.success) return result.data;
 
     // A misspelt key also makes the right one missing, and is the cause to name.
@@ -72,5 +80,5 @@ export const yamlParser =
     const path = [...issue.path, ...misspelt];
     const message = misspelt.length ? 'Unknown key. Check its spelling and case.' : issue.message;
     const keys = path.filter((part) => typeof part === 'string').join('.');
-    throw new LineError(lineAt(offsetOf(document, path)), keys ? `${keys}: ${message}` : message);
+    return refuse(offsetOf(document, path), keys ? `${keys}: ${message}` : message);
   };

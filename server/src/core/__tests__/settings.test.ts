@@ -55,3 +55,14 @@ it('takes addresses and ranges as proxies, and names any other', () => {
   expect(read('loopback, 10.0.0.0/8, "::1"').server.trustProxy).toHaveLength(3);
   expect(() => read('nginx')).toThrow('server.trustProxy: Write an IP address');
 });
+
+it.each([
+  ['name: A\nads:\n\tlock: off', 'tab or a no-break space'],
+  ['name: A\nads:\n\u00a0\u00a0lock: off', 'tab or a no-break space'],
+  ['name:\u00a0A\ncurrency: "{amount}"', 'tab or a no-break space'],
+  ['name: A\nweb: { tokenGeneration: "2" }', 'web.tokenGeneration: Write a number, without quotes'],
+  ['currency: "{amount}"', 'name: This is missing.'],
+  ['', 'The file is empty.'],
+])('names the cause in %j', (text, cause) => {
+  expect(() => parseSettings(text, 0)).toThrow(cause);
+});
