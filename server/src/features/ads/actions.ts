@@ -103,6 +103,4 @@ export const pruneAdRecords = async ({ db, now }: Tx): Promise<number> =>
 
 export async function eraseLockHistory({ db }: Tx, userId: string): Promise<void> {
   await queries.deleteLockEventsOf(db, userId);
-  await queries.updateUserLock(db, userId, { adblockFlag: 0 });
-  await queries.updateUserLock(db, userId, { adExemptUntil: null });
 }

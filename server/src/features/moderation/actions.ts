@@ -3,7 +3,7 @@ import type { ModerationRecord } from '@rpg/contract/sanctions';
 import type { Db, Tx } from '../../core/db/store';
 import { tellAdmins } from './announce';
 import { countCases, deleteReportsOf } from './reports/queries';
-import { deleteSanctionsOf, selectMutesOf, selectSweepsOf, updateMuted } from './sanctions/queries';
+import { deleteSanctionsOf, selectMutesOf, selectSweepsOf } from './sanctions/queries';
 import { toMute, toSweep } from './sanctions/views';
 
 export async function recordOf(db: Db, userId: string, now: number): Promise<ModerationRecord> {
@@ -23,6 +23,5 @@ export async function recordOf(db: Db, userId: string, now: number): Promise<Mod
 export async function eraseModeration(tx: Tx, userId: string): Promise<void> {
   await deleteReportsOf(tx.db, userId);
   await deleteSanctionsOf(tx.db, userId);
-  await updateMuted(tx.db, userId, null, null);
   tellAdmins(tx);
 }

@@ -84,7 +84,7 @@ export async function readStation(
     ).catch((error: NodeJS.ErrnoException) => {
       if (timeout.aborted) throw new Error(`${url.host} did not answer in time.`);
       // With several addresses to try, the error has no message of its own.
-      const unreached = error.syscall || error instanceof AggregateError;
+      const unreached = error.syscall || error.name === 'AggregateError';
       throw unreached ? new Error(`${url.host} could not be reached (${error.code}).`) : error;
     });
     if ('title' in found) return { streamUrl, title: found.title };
