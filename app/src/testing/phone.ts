@@ -6,6 +6,7 @@ import * as SecureStore from 'expo-secure-store';
 
 import { signIn } from '@/lib/api/client';
 import { closeDrafts } from '@/lib/drafts/store';
+import { networkIdentity } from '@/lib/network/identity';
 import { closeCache } from '@/lib/query/persistence';
 import { queryClient } from '@/lib/query/query-client';
 import { restoreSession } from '@/lib/session/lifecycle';
@@ -49,11 +50,11 @@ export async function diskContents() {
 }
 
 /** What the system reports. To make calls fail as well, pause the community. */
-export const setNetwork = (isConnected: boolean) =>
+export const setNetwork = (isConnected: boolean, type = 'wifi') =>
   act(() =>
     jest
       .mocked(NetInfo.addEventListener)
-      .mock.lastCall?.[0]({ isConnected, isInternetReachable: isConnected } as any),
+      .mock.lastCall?.[0]({ type, isConnected, isInternetReachable: isConnected } as any),
   );
 
 afterEach(async () => {
@@ -64,4 +65,5 @@ afterEach(async () => {
   await AsyncStorage.clear();
   keychain.clear();
   onlineManager.setOnline(true);
+  networkIdentity.set('unknown');
 });

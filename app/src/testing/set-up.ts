@@ -1,8 +1,13 @@
+import { setMaxListeners } from 'node:events';
+
 import { timeoutManager } from '@tanstack/react-query';
 import { configure } from '@testing-library/react-native';
 
 process.env.EXPO_ROUTER_IMPORT_MODE = 'sync';
 configure({ asyncUtilTimeout: 15_000 });
+
+// Each call in flight listens to the session's end, and a launch makes more than Node's ten.
+setMaxListeners(50);
 
 // A query that settles after its test starts an hour's timer, which would keep Jest from exiting.
 timeoutManager.setTimeoutProvider({

@@ -15,8 +15,9 @@ import { request } from '../api/client';
 import { toastFailure } from '../api/toast-failure';
 import { useDraft } from '../drafts/use-draft';
 import { useSubmitDraft } from '../drafts/use-submit-draft';
-import { callKey, callQuery, pagedQuery } from '../query/options';
+import { callQuery, pagedQuery } from '../query/options';
 import { queryClient } from '../query/query-client';
+import { refreshCalls } from '../query/refresh';
 import { showToast } from '../toast';
 
 const lockQuery = (id: string) => callQuery(readMemberLock, { params: { id } });
@@ -35,7 +36,7 @@ export const useLockHistory = (id: string) =>
 
 function accept(id: string, lock: MemberLock, message: string): void {
   queryClient.setQueryData(lockQuery(id).queryKey, lock);
-  void queryClient.invalidateQueries({ queryKey: callKey(listLockEvents) });
+  void refreshCalls(listLockEvents);
   showToast(message, { tone: 'success' });
 }
 

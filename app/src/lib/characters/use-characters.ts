@@ -20,7 +20,8 @@ export function useOwnCharacters() {
     for (const { id } of characters?.slice(0, STORIES_FETCHED_AHEAD) ?? []) {
       void queryClient.prefetchQuery({ ...storyQuery(id), staleTime: STORY_FRESH_MS });
     }
-  }, [characters]);
+    // A refresh cancels these fetches, even one that leaves the list as it was.
+  }, [characters, query.dataUpdatedAt]);
   return query;
 }
 

@@ -38,7 +38,7 @@ export interface ChartGeometry {
 /** Room for the stroke and the marker at the plot's edges. */
 export const PLOT_INSET = 6;
 /** Room for the value labels, left of the line. */
-export const VALUE_GUTTER = 40;
+const VALUE_GUTTER = 40;
 const TICKS = 3;
 const TIME_TICK_GAP = 56;
 

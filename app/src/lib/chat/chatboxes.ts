@@ -22,7 +22,7 @@ function createChatbox(channel: Channel) {
 
   const options = {
     ...feed.options,
-    meta: { persist: channel === 'public' },
+    meta: { persist: channel === 'public' && ('live' as const) },
     gcTime: Infinity,
     staleTime: () => (connectionStore.get() === 'connected' ? Infinity : 0),
   };

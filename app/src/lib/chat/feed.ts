@@ -1,6 +1,7 @@
 import { CHAT_PAGE_SIZE } from '@rpg/contract/chat';
 import { type QueryClient, type QueryKey, queryOptions } from '@tanstack/react-query';
 
+import { refresh } from '../query/refresh';
 import { type ChatChange, type ChatHistory, newest, withChange, withOlder } from './history';
 
 /** Past this many, live messages push the oldest out. Scrolling fetches them again. */
@@ -82,10 +83,7 @@ export function createChatFeed({ client, queryKey, fetchPage }: FeedSource) {
   }
 
   /** For when events may have been missed. A fetch under way may have missed them too. */
-  async function catchUp(): Promise<void> {
-    await client.cancelQueries({ queryKey });
-    await client.invalidateQueries({ queryKey });
-  }
+  const catchUp = () => refresh(queryKey, client);
 
   const options = queryOptions({
     queryKey,

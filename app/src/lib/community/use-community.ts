@@ -10,7 +10,7 @@ const UNKNOWN: Community = {
   privacyUrl: null,
 };
 
-export const communityQuery = {
+const communityQuery = {
   ...callQuery(readCommunity, {}, { persist: 'essential', public: true }),
   staleTime: 10 * 60_000,
 };

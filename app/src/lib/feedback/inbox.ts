@@ -3,8 +3,8 @@ import { useInfiniteQuery, useMutation } from '@tanstack/react-query';
 
 import { request } from '../api/client';
 import { toastFailure } from '../api/toast-failure';
-import { callKey, pagedQuery } from '../query/options';
-import { queryClient } from '../query/query-client';
+import { pagedQuery } from '../query/options';
+import { refreshCalls } from '../query/refresh';
 import { showToast } from '../toast';
 
 export const useFeedbackInbox = (shelf: FeedbackShelf) =>
@@ -15,7 +15,7 @@ export function useMarkFeedback(id: string) {
     mutationFn: (handled: boolean) => request(markFeedback, { params: { id }, body: { handled } }),
     onSuccess({ handled }) {
       showToast(handled ? 'Marked as handled.' : 'Reopened.', { tone: 'success' });
-      return queryClient.invalidateQueries({ queryKey: callKey(listFeedback) });
+      return refreshCalls(listFeedback);
     },
     onError: (error, handled): void => toastFailure(error, () => marking.mutate(handled)),
   });

@@ -12,6 +12,7 @@ import type { InfiniteData, Query } from '@tanstack/react-query';
 
 import { callKey } from '../query/options';
 import { queryClient } from '../query/query-client';
+import { refreshCalls } from '../query/refresh';
 import { pageWithPost, recentWithPost, threadsWithTitle } from './patches';
 import { recentPostsQuery } from './queries';
 
@@ -27,11 +28,8 @@ export const cachedPages = (threadId: string): { page: ThreadPage; fetchedAt: nu
     )
     .sort((a, b) => b.fetchedAt - a.fetchedAt);
 
-export function refreshForum(): void {
-  for (const call of [listCategories, listRecentPosts, listThreads, readThreadPage]) {
-    void queryClient.invalidateQueries({ queryKey: callKey(call) });
-  }
-}
+export const refreshForum = (): void =>
+  void refreshCalls(listCategories, listRecentPosts, listThreads, readThreadPage);
 
 /** A patch changes one post, so the rest keeps its age for the "as of" line. */
 function patch<Data>(filter: Pick<Query, 'queryKey'>, change: (data: Data) => Data): void {

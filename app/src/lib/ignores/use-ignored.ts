@@ -13,7 +13,7 @@ import { callQuery } from '../query/options';
 import { queryClient } from '../query/query-client';
 import { showToast } from '../toast';
 
-export const ignoredQuery = callQuery(listIgnored, {}, { persist: 'essential' });
+const ignoredQuery = callQuery(listIgnored, {}, { persist: 'essential' });
 
 export const useIgnored = () => useQuery(ignoredQuery);
 

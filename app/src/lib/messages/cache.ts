@@ -1,26 +1,19 @@
 import { listPrivateMessages, type PrivateMessage, type ReadMark } from '@rpg/contract/messages';
 import type { List } from '@rpg/contract/shapes';
-import type { QueryKey } from '@tanstack/react-query';
 
-import { callKey } from '../query/options';
 import { queryClient } from '../query/query-client';
+import { refresh, refreshCalls } from '../query/refresh';
 import { connectionStore } from '../socket/connection';
 import { withMessage, withReadMark } from './patches';
 import { conversationQuery, inboxQuery } from './queries';
 
 type Patch = <Page extends List<PrivateMessage>>(pages: Page[]) => Page[];
 
-async function refresh(queryKey: QueryKey): Promise<void> {
-  // Invalidating alone would settle for a first fetch that began before the change.
-  await queryClient.cancelQueries({ queryKey });
-  await queryClient.invalidateQueries({ queryKey });
-}
-
 const refreshInbox = () => void refresh(inboxQuery.queryKey);
 
 export function refreshMessages(): void {
   refreshInbox();
-  void refresh(callKey(listPrivateMessages));
+  void refreshCalls(listPrivateMessages);
 }
 
 function patchConversation(id: string, patch: Patch): void {

@@ -16,7 +16,10 @@ function catchUp(): void {
 /** Restores the session, and feeds the network, app focus and other tabs to what depends on them. */
 export function useDeviceSignals(): void {
   useEffect(() => {
-    void (AppState.currentState === 'background' ? restoreSession() : restoreOrAskToSignIn());
+    // iOS draws the app for a background task too, and no change of state follows.
+    const inFront = AppState.currentState !== 'background';
+    focusManager.setFocused(inFront);
+    void (inFront ? restoreOrAskToSignIn() : restoreSession());
     const stopTabs = watchSavedSession(() => void followOtherTab());
     const stopNetwork = watchNetwork((online, serverInReach) => {
       onlineManager.setOnline(online);

@@ -2,8 +2,7 @@ import { inboxChanged, readLatestNotifications } from '@rpg/contract/notificatio
 import { useEffect } from 'react';
 import { AppState } from 'react-native';
 
-import { callKey } from '../query/options';
-import { queryClient } from '../query/query-client';
+import { refreshCalls } from '../query/refresh';
 import { activeSession } from '../session/state';
 import { onServerEvent } from '../socket/connection';
 import { useOnConnect } from '../socket/hooks';
@@ -24,7 +23,7 @@ function checkAfter(delayMs: number): void {
 
 function check(): void {
   clearTimeout(timer);
-  void queryClient.invalidateQueries({ queryKey: callKey(readLatestNotifications) });
+  void refreshCalls(readLatestNotifications);
   drainInbox().catch(() => activeSession() && checkAfter(RETRY_MS));
 }
 

@@ -14,8 +14,8 @@ import { toastFailure } from '../api/toast-failure';
 import { useDraft } from '../drafts/use-draft';
 import { useSubmitDraft } from '../drafts/use-submit-draft';
 import { pushGateway } from '../notifications/push-gateway';
-import { callKey, callQuery } from '../query/options';
-import { queryClient } from '../query/query-client';
+import { callQuery } from '../query/options';
+import { refreshCalls } from '../query/refresh';
 
 interface PushValues {
   target: PushMessage['target'];
@@ -34,7 +34,7 @@ const problemsOf = ({ target, memberId, title, body }: PushValues) => ({
 async function send(values: PushValues & { clientKey: string }): Promise<void> {
   const target = values.target === 'global' ? 'global' : { userId: values.memberId };
   await pushGateway.send(target, cleanText(values.title), cleanText(values.body), values.clientKey);
-  void queryClient.invalidateQueries({ queryKey: callKey(listPushes) });
+  void refreshCalls(listPushes);
 }
 
 export function usePushForm(preset: Person | null, onSent: () => void) {

@@ -8,7 +8,7 @@ import {
 type SavedQuery = DehydratedState['queries'][number];
 
 /** Android cannot read back a stored value much over 2 MB. */
-export const DISK_BUDGET_BYTES = 1_500_000;
+const DISK_BUDGET_BYTES = 1_500_000;
 export const MAX_AGE_MS = 8 * 7 * 24 * 60 * 60_000;
 export const SAVED_PAGES = 2;
 

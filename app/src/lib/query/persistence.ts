@@ -1,29 +1,34 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
+import type { Query } from '@tanstack/react-query';
 import {
   persistQueryClientRestore,
-  persistQueryClientSubscribe,
+  persistQueryClientSave,
 } from '@tanstack/react-query-persist-client';
 
 import { diskCopy } from './disk-copy';
 import { queryClient } from './query-client';
 
-const KEY = 'rpg.cache';
+// A key is rewritten whole, so a busy chatbox must not share one with all that was ever read.
+const KEYS = { settled: 'rpg.cache', live: 'rpg.cache.live' };
 /** Raise this when a persisted answer changes its shape. */
 const VERSION = 1;
 
-let stopSaving: (() => void) | null = null;
+const keyOf = ({ meta }: Pick<Query, 'meta'>): string | null =>
+  meta?.persist ? KEYS[meta.persist === 'live' ? 'live' : 'settled'] : null;
 
-/** Restores the cache if it is this member's, discards it if not, and saves it from then on. */
-export async function openCache(ownerId: string): Promise<void> {
+let savers: (() => void)[] = [];
+
+/** Restores what is under `key`, and saves its queries until the result is called. */
+async function keepUnder(key: string, ownerId: string): Promise<() => void> {
   let open = true;
   const persister = createAsyncStoragePersister({
-    key: KEY,
+    key,
     storage: {
-      getItem: (key) => AsyncStorage.getItem(key),
-      removeItem: (key) => AsyncStorage.removeItem(key),
+      getItem: (name) => AsyncStorage.getItem(name),
+      removeItem: (name) => AsyncStorage.removeItem(name),
       // Saving is throttled, so a write can come due after the sign-out.
-      setItem: async (key, value) => open && AsyncStorage.setItem(key, value),
+      setItem: async (name, value) => open && AsyncStorage.setItem(name, value),
     },
     serialize: (saved) =>
       JSON.stringify({
@@ -38,24 +43,30 @@ export async function openCache(ownerId: string): Promise<void> {
     maxAge: Infinity,
     hydrateOptions: { defaultOptions: { queries: { gcTime: Infinity } } },
   }).catch(() => undefined);
-  const unsubscribe = persistQueryClientSubscribe({
-    ...shared,
-    dehydrateOptions: {
-      shouldDehydrateMutation: () => false,
-      shouldDehydrateQuery: (query) => !!query.meta?.persist && query.state.data !== undefined,
-    },
+
+  const dehydrateOptions = {
+    shouldDehydrateMutation: () => false,
+    shouldDehydrateQuery: (query: Query) => keyOf(query) === key && query.state.data !== undefined,
+  };
+  const unsubscribe = queryClient.getQueryCache().subscribe(({ type, query }) => {
+    if (!['added', 'updated', 'removed'].includes(type) || keyOf(query) !== key) return;
+    void persistQueryClientSave({ ...shared, dehydrateOptions });
   });
-  stopSaving = () => {
+  return () => {
     open = false;
     unsubscribe();
   };
 }
 
+/** Restores the cache if it is this member's, discards it if not, and saves it from then on. */
+export async function openCache(ownerId: string): Promise<void> {
+  savers = await Promise.all(Object.values(KEYS).map((key) => keepUnder(key, ownerId)));
+}
+
 export function closeCache(): void {
-  stopSaving?.();
-  stopSaving = null;
+  savers.splice(0).forEach((stop) => stop());
   queryClient.getMutationCache().clear();
   queryClient.removeQueries({ predicate: (query) => !query.meta?.public });
 }
 
-export const eraseCache = (): Promise<void> => AsyncStorage.removeItem(KEY);
+export const eraseCache = (): Promise<void> => AsyncStorage.multiRemove(Object.values(KEYS));

@@ -3,8 +3,11 @@ import { onlineManager, QueryClient } from '@tanstack/react-query';
 import { isTemporary, refusalOf } from '../api/failure';
 
 export type CacheMeta = {
-  /** Kept on disk. `essential` never ages out, and is the last to go when space runs short. */
-  persist?: boolean | 'essential';
+  /**
+   * Kept on disk. `essential` never ages out, and is the last to go when space runs short.
+   * `live` may change every second, and is stored apart.
+   */
+  persist?: boolean | 'essential' | 'live';
   /** The same for everyone, so it outlives a sign-out in memory. */
   public?: boolean;
 };

@@ -25,8 +25,7 @@ function enqueue(step: () => Promise<unknown>): Promise<unknown> {
   return (queue = queue.then(step).catch(() => undefined));
 }
 
-export const needsPermissionPrompt = async (): Promise<boolean> =>
-  (await readPermission()) === 'unasked';
+export const NEEDS_PERMISSION: boolean = true;
 
 export function showOngoingNotification(stationName: string): void {
   void enqueue(async () => {

@@ -1,6 +1,6 @@
 import type { RadioStation } from '@rpg/contract/radio';
 
-export const RETRIES = 3;
+const RETRIES = 3;
 export const RETRY_GAP_MS = 5000;
 /** A player that loses its network may wait for ever without reporting an error. */
 export const STALL_MS = 15_000;

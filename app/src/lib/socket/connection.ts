@@ -8,6 +8,7 @@ import { buildIdentity, integrityToken, serverUrl } from '../api/build-settings'
 import { heedRefusal } from '../api/client';
 import { CallFailure } from '../api/failure';
 import { CALL_TIMEOUT_MS } from '../api/transport';
+import { networkIdentity } from '../network/identity';
 import { activeSession } from '../session/state';
 import { createStore } from '../store';
 import { reconnectDelay } from './backoff';
@@ -85,8 +86,8 @@ export function reconnectNow(): void {
 /** Keeps one socket open for the current session, until it ends or the result is called. */
 export function keepConnected(): () => void {
   const signal = activeSession()?.lifetime.signal;
-  // A socket can look open for most of a minute after the network has gone.
-  const unsubscribe = onlineManager.subscribe(dial);
+  // A socket can look open for most of a minute after its network has gone, or given way to another.
+  const unsubscribe = networkIdentity.subscribe(dial);
   const stop = () => {
     signal?.removeEventListener('abort', hangUp);
     unsubscribe();

@@ -1,3 +1,4 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { Socket } from 'socket.io-client';
 
@@ -57,6 +58,17 @@ describe('the chatbox on a phone', () => {
     await say('three');
     await screen.findByText('three');
     expect(jest.mocked(Bubble).mock.calls.map(([{ text }]) => text)).toEqual(['three']);
+  });
+
+  it('saves an arriving message without rewriting the rest of the cache', async () => {
+    await openChat();
+    await say('first-line');
+    await waitFor(() => expect(queryClient.isFetching()).toBe(0));
+    await waitFor(async () => expect(await diskContents()).toMatch(/(?=.*first-line)(?=.*rules)/));
+    await say('second-line');
+    await waitFor(async () => expect(await diskContents()).toContain('second-line'));
+    const writes = jest.mocked(AsyncStorage.setItem).mock.calls.map(([, value]) => value);
+    expect(writes.findLast((value) => value.includes('second-line'))).not.toContain('rules');
   });
 
   it('stores one message when the acknowledgement is lost and the member retries', async () => {

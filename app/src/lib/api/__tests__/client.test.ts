@@ -1,3 +1,5 @@
+import { getEventListeners } from 'node:events';
+
 import { readCommunity } from '@rpg/contract/community';
 import { sendPrivateMessage } from '@rpg/contract/messages';
 import { readMe } from '@rpg/contract/session';
@@ -108,4 +110,14 @@ it("reports a release build's own identity, so that another build's token is ref
     refusal: { error: 'update_required' },
   });
   expect(updateNotice.get()).toMatch(/no longer accepted/);
+});
+
+it('leaves no listener on the session once its calls have been answered or have failed', async () => {
+  await signInAs('ann');
+  const listeners = () => getEventListeners(activeSession().lifetime.signal, 'abort');
+  const twentyCalls = () => Promise.allSettled(Array.from({ length: 20 }, () => request(readMe)));
+  await twentyCalls();
+  await community.pause();
+  await twentyCalls();
+  expect(listeners()).toEqual([]);
 });

@@ -1,3 +1,6 @@
+import { QueryObserver } from '@tanstack/react-query';
+import { waitFor } from '@testing-library/react-native';
+
 import { queryClient } from '../../query/query-client';
 import { cachedPages, replacePost } from '../cache';
 import { recentPostsQuery, threadPageQuery, threadsQuery } from '../queries';
@@ -39,4 +42,20 @@ it('shows an edit in every copy, without making the old pages look freshly fetch
     ['a better reply', FETCHED_AT],
   ]);
   expect(recent()[2]).toMatchObject({ body: 'a better reply', threadTitle: 'Rude title' });
+});
+
+it('does not settle for a first fetch that began before a post was hidden', async () => {
+  const answers: ((page) => void)[] = [];
+  const screen = new QueryObserver(queryClient, {
+    ...threadPageQuery('3', { page: 1 }),
+    queryFn: () => new Promise((resolve) => answers.push(resolve)),
+  });
+  const close = screen.subscribe(() => {});
+  const hidden = { ...post('30', '3', ''), hidden: true };
+  replacePost(hidden);
+  await waitFor(() => expect(answers).toHaveLength(2));
+  answers[1]({ items: [hidden] });
+  answers[0]({ items: [post('30', '3', 'rude words')] });
+  await waitFor(() => expect(screen.getCurrentResult().data).toEqual({ items: [hidden] }));
+  close();
 });
