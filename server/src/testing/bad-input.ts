@@ -6,7 +6,7 @@ const DEPTH = 5000;
 const SLOT = '"<slot>"';
 
 /** As JSON text, since some of these cannot be built or written as values. */
-export const BAD_VALUES = [
+const BAD_VALUES = [
   'null',
   'true',
   '-1.5',
@@ -63,9 +63,14 @@ function withOneSlot(value: any): unknown[] {
 }
 
 /** The example with each of its parts, at any depth, replaced by each bad value. */
+export const spoiledCopiesOf = (example: unknown): string[] =>
+  withOneSlot(example).flatMap((body) =>
+    BAD_VALUES.map((bad) => JSON.stringify(body).replace(SLOT, () => bad)),
+  );
+
 export function badBodiesFor(schema?: z.ZodType): string[] {
   if (!schema) return [];
-  return withOneSlot(exampleFor(schema))
-    .flatMap((body) => BAD_VALUES.map((bad) => JSON.stringify(body).replace(SLOT, () => bad)))
-    .map((body) => body.replace(/"clientKey":"Some[^"]*"/, `"clientKey":"${randomUUID()}"`));
+  return spoiledCopiesOf(exampleFor(schema)).map((body) =>
+    body.replace(/"clientKey":"Some[^"]*"/, `"clientKey":"${randomUUID()}"`),
+  );
 }
