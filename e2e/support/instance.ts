@@ -11,8 +11,8 @@ import type { TestCommunity, TestMember } from '../../server/src/testing/communi
 export const COMMAND = join(import.meta.dirname, '../../bin/rpg-community.js');
 
 /** Serves a community's folder with the built command, in a process that a test can kill. */
-export async function startInstance({ dir, env, integrity }: TestCommunity) {
-  const child = spawn(process.execPath, [COMMAND, 'serve', dir, '--port', '0'], {
+export async function startInstance({ dir, env, integrity }: TestCommunity, port = 0) {
+  const child = spawn(process.execPath, [COMMAND, 'serve', dir, '--port', String(port)], {
     env: { ...process.env, ...env },
     stdio: ['ignore', 'pipe', 'inherit'],
   });

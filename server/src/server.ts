@@ -14,6 +14,8 @@ import { reviewSockets } from './features/access/socket-review';
 import { serveWebApp } from './features/web/routes';
 
 const SHUTDOWN_GRACE = 5 * SECOND;
+/** After a restart every app dials at once. Past the default of 511, they would wait on retries. */
+const WAITING_CONNECTIONS = 8192;
 
 export interface ServerOptions extends ServiceOptions {
   /** Where the exported web app is. */
@@ -75,7 +77,7 @@ export async function openServer(options: ServerOptions): Promise<CommunityServe
     services,
     api,
     async listen(address) {
-      await fastify.listen(address);
+      await fastify.listen({ ...address, backlog: WAITING_CONNECTIONS });
       services.jobs.start();
       return (fastify.server.address() as AddressInfo).port;
     },

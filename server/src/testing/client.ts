@@ -41,8 +41,14 @@ export type TestSocket = Socket & {
 };
 
 /** Rejects with the refusal when the server turns the socket away. */
-export function connectSocket(url: string, auth: object): Promise<TestSocket> {
-  const socket = io(url, { transports: ['websocket'], auth, reconnection: false, forceNew: true });
+export function connectSocket(url: string, auth: object, options = {}): Promise<TestSocket> {
+  const socket = io(url, {
+    transports: ['websocket'],
+    auth,
+    reconnection: false,
+    forceNew: true,
+    ...options,
+  });
   const events: [string, unknown][] = [];
   socket.onAny((event, payload) => events.push([event, payload]));
   const extras = {

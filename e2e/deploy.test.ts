@@ -1,0 +1,48 @@
+import { once } from 'node:events';
+import { request } from 'node:https';
+
+import { expect, test } from 'vitest';
+
+import { connectSocket } from '../server/src/testing/client';
+import { PASSWORD } from '../server/src/testing/community';
+import { testCommunity } from '../server/src/testing/test-community';
+import { heardTexts, say } from './support/chat';
+import { startIcecast } from './support/icecast';
+import { startProxy } from './support/proxy';
+
+test("the guide's proxy carries calls, the socket and the radio over TLS", async () => {
+  const community = await testCommunity({ rateLimits: true });
+  const { token } = await community.member('Ann');
+  const { integrity } = community;
+  const { url, ca } = await startProxy(community.port, Number(new URL(await startIcecast()).port));
+  async function ask(path, options = {}, body?) {
+    const call = request(url + path, { ca, agent: false, ...options });
+    return (await once(call.end(body), 'response'))[0];
+  }
+
+  const socket = await connectSocket(url, { token, integrity }, { ca });
+  await say(socket, 'Over TLS');
+  await expect.poll(() => heardTexts(socket)).toEqual(['Over TLS']);
+
+  // The stream never ends, so a proxy that buffered it would deliver nothing.
+  const stream = await ask('/stream/live', { headers: { 'icy-metadata': '1' } });
+  expect(stream.headers).toMatchObject({ 'content-type': 'audio/mpeg', 'icy-metaint': '16000' });
+  let received = 0;
+  for await (const audio of stream) if ((received += audio.length) > 32_000) break;
+  expect(received).toBeGreaterThan(32_000);
+  expect((await ask('/stream/admin/stats')).headers['www-authenticate']).toBeUndefined();
+
+  // The limit follows the visitor's own address, whatever the visitor claims.
+  async function signIn(localAddress, claimed, password) {
+    const headers = {
+      ...community.guest.headers,
+      'content-type': 'application/json',
+      'x-forwarded-for': claimed,
+    };
+    const body = JSON.stringify({ username: 'Ann', password });
+    return (await ask('/api/session', { method: 'POST', headers, localAddress }, body)).statusCode;
+  }
+  for (let n = 0; n < 10; n++) expect(await signIn('127.0.0.2', `192.0.2.${n}`, 'no')).toBe(401);
+  expect(await signIn('127.0.0.2', '192.0.2.99', PASSWORD)).toBe(429);
+  expect(await signIn('127.0.0.3', '192.0.2.99', PASSWORD)).toBe(200);
+});
