@@ -16,6 +16,9 @@ const COMMIT = CompiledQuery.raw('commit');
 /** Reads from this much of the file copy nothing, and the system may take the memory back. */
 const MAPPED_BYTES = 256 * 1024 * 1024;
 
+/** A checkpoint holds up every call while it scatters this many pages over the disk. */
+const CHECKPOINT_PAGES = 300;
+
 /** Builds rows from arrays here, which is faster than the driver's building of objects. */
 function withPlainRows(statement: Database.Statement): SqliteStatement {
   if (!statement.reader) return statement;
@@ -54,6 +57,9 @@ export function openSqlite(dir: string): Engine {
   writing.pragma('journal_mode = WAL');
   writing.pragma('synchronous = FULL');
   writing.pragma('foreign_keys = ON');
+  writing.pragma(`wal_autocheckpoint = ${CHECKPOINT_PAGES}`);
+  // Otherwise each write's savepoint keeps its undo log in a file.
+  writing.pragma('temp_store = MEMORY');
   // A second connection, so that reads never see a batch that may yet be undone.
   const reading = new Database(path);
   reading.pragma('query_only = ON');
