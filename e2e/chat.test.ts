@@ -24,6 +24,7 @@ async function write(page, text) {
   await composer(page).fill(text);
   await button(page, 'Send').click();
   await expect.poll(() => composer(page).inputValue()).toBe('');
+  await shown(page, 'Sending…').waitFor({ state: 'hidden' });
 }
 
 function linesOn(page) {
@@ -90,6 +91,7 @@ describe('the chatbox', () => {
     expect(await composer(page).inputValue()).toBe('See you at the docks');
     await composer(page).press('Enter');
     await expect.poll(() => composer(page).inputValue()).toBe('');
+    await shown(page, 'Sending…').waitFor({ state: 'hidden' });
     await shown(page, 'See you at the docks').waitFor();
     expect((await ann.get('/chat/public/messages')).body.items).toHaveLength(1);
   });
@@ -110,11 +112,17 @@ describe('the chatbox', () => {
     const released = new Promise((resolve) => (release = resolve));
     await page.route(/before=/, (route) => released.then(() => route.continue()));
     await scrollToStart();
-    await expect.poll(() => inView(82)).toBe(true);
-    // Rows drawn at estimated heights shift until they are measured.
+    // Rows drawn at estimated heights shift until they are measured, and a leap can land short.
     let before = NaN;
     await expect
-      .poll(async () => before === (before = await top(82)), { interval: 1000 })
+      .poll(
+        async () => {
+          const still = before === (before = await top(82)) && (await inView(82));
+          if (!still) await scrollToStart();
+          return still;
+        },
+        { interval: 1000 },
+      )
       .toBe(true);
     release();
     await shown(page, 'Line 80').waitFor();
@@ -128,6 +136,28 @@ describe('the chatbox', () => {
       .toBe(1);
     await button(page, 'Go to the newest message').click();
     await expect.poll(() => inView(132)).toBe(true);
+  });
+
+  it('closes a sheet that is dragged down, but not one that is only nudged', async () => {
+    const community = await webCommunity();
+    await community.account('Ann');
+    await (
+      await speaker(await community.member('Bob'))
+    )('Hello');
+    const page = await chatPhone(community, 'Ann');
+    await shown(page, 'Hello').click();
+    const title = shown(page, 'Message from Bob');
+    async function drag(distance) {
+      await title.hover();
+      const { x, y, height } = await title.boundingBox();
+      await page.mouse.down();
+      await page.mouse.move(x, y + height / 2 + distance, { steps: 4 });
+      await page.mouse.up();
+    }
+    await drag(20);
+    expect(await title.count()).toBe(1);
+    await drag(100);
+    await title.waitFor({ state: 'hidden' });
   });
 
   it('stays at the newest message through a rush, and while another screen is open', async () => {

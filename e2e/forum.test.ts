@@ -107,7 +107,7 @@ it("keeps Home's other parts when the latest posts fail, and retries them", asyn
       fresh.route('**/api/forum/recent', (route) => route.fulfill({ status: 502 })),
   });
   await shown(page, 'Could not load this').waitFor();
-  expect(await shown(page, 'No posts yet.').count()).toBe(0);
+  expect(await shown(page, 'No posts yet').count()).toBe(0);
   expect(await button(page, 'Retry').count()).toBe(1);
 
   await page.unrouteAll();
@@ -201,7 +201,7 @@ it('reads a visited thread offline, and says so for a page that was never loaded
   await page.context().setOffline(true);
 
   await button(page, 'Next page').click();
-  await shown(page, 'Could not load this').waitFor();
+  await shown(page, 'You are offline').waitFor();
   await button(page, 'Previous page').click();
   await shown(page, 'Stalls open at eight.').waitFor();
 });

@@ -31,22 +31,22 @@ describe('private messages', () => {
     const { community, ann } = await annAndBob();
     const annPage = await memberPhone(community, 'ann', { path: '/messages' });
     const bobPage = await memberPhone(community, 'bob', { path: '/messages', colorScheme: 'dark' });
-    await shown(annPage, 'No conversations yet.').waitFor();
+    await shown(annPage, 'No conversations yet').waitFor();
     await screenshot(annPage, 'inbox-empty');
 
     await button(bobPage, 'New message').click();
     await field(bobPage, 'Recipient').fill('ANN');
     await field(bobPage, 'Your message').fill('Is the truck still for sale?');
     await button(bobPage, 'Send').click();
-    await button(annPage, /^bob, Is the truck.*, 1 unread$/).waitFor();
+    await button(annPage, /^bob Is the truck.* 1 unread$/).waitFor();
     await bobPage.waitForURL(/conversation\/\d+/);
     await reply(bobPage, 'I can pay <b>today</b>.');
-    await button(annPage, /^bob, I can pay.*, 2 unread$/).waitFor();
+    await button(annPage, /^bob I can pay.* 2 unread$/).waitFor();
     await screenshot(annPage, 'inbox');
     await button(annPage, 'Open menu').click();
     await button(annPage, 'Private messages, 2 new').click();
 
-    await button(annPage, /^bob, .*, 2 unread$/).click();
+    await button(annPage, /^bob .* 2 unread$/).click();
     await shown(annPage, 'Is the truck still for sale?').waitFor();
     await expect.poll(() => unreadOf(ann)).toBe(0);
     await reply(annPage, 'Yes. Meet me at the docks.');
@@ -55,7 +55,7 @@ describe('private messages', () => {
     await screenshot(bobPage, 'conversation-dark');
 
     await button(bobPage, 'Back').click();
-    await button(bobPage, /^ann, Yes\. Meet me/).waitFor();
+    await button(bobPage, /^ann Yes\. Meet me/).waitFor();
     await screenshot(bobPage, 'inbox-dark');
   });
 
@@ -106,7 +106,7 @@ describe('private messages', () => {
           route.connectToServer();
         }),
     });
-    await button(page, /^bob, .*, 1 unread$/).click();
+    await button(page, /^bob .* 1 unread$/).click();
     await shown(page, 'Letter 0').waitFor();
     await write('Letter 1');
     await shown(page, 'Letter 1').waitFor();
@@ -146,7 +146,7 @@ describe('private messages', () => {
     const { community, write } = await annAndBob();
     await write('Hey');
     const page = await memberPhone(community, 'ann', { path: '/messages' });
-    await button(page, /^bob, .*, 1 unread$/).click();
+    await button(page, /^bob .* 1 unread$/).click();
     await button(page, 'Options for bob').click();
     await screenshot(page, 'member-sheet');
     await button(page, 'Ignore').click();
@@ -162,10 +162,10 @@ describe('private messages', () => {
     await openSection(page, 'Ignored members');
     await screenshot(page, 'ignored');
     await button(page, 'Stop ignoring').click();
-    await shown(page, 'You are not ignoring anyone.').waitFor();
+    await shown(page, 'You are not ignoring anyone').waitFor();
     await button(bobPage, 'Send').click();
     await openSection(page, 'Private messages');
-    await button(page, /^bob, Hey again.*, 1 unread$/).waitFor();
+    await button(page, /^bob Hey again.* 1 unread$/).waitFor();
   });
 
   it("shows nothing of other members' conversation", async () => {
@@ -173,7 +173,7 @@ describe('private messages', () => {
     await community.account('cat', { role: 'admin' });
     const { conversationId } = await write('Between us');
     const page = await memberPhone(community, 'cat', { path: `/conversation/${conversationId}` });
-    await shown(page, 'This conversation is not available.').waitFor();
+    await shown(page, 'This conversation is not available').waitFor();
     expect(await page.getByText('Between us').count()).toBe(0);
   });
 });

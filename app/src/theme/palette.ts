@@ -6,7 +6,7 @@ export const lightPalette = {
   text: '#111827',
   muted: '#5b6472',
   brand: '#0055c7',
-  brandPressed: '#00408f',
+  pending: '#55739e',
   onBrand: '#ffffff',
   gradient: ['#0055c7', '#2071dc'] as readonly [string, string],
   /** Darkens the gradient, so white text on it only gains contrast. */
@@ -39,7 +39,7 @@ export const darkPalette: Palette = {
   text: '#eef2f8',
   muted: '#a0adc0',
   brand: '#1f6ad0',
-  brandPressed: '#17529f',
+  pending: '#2b4266',
   onBrand: '#ffffff',
   gradient: ['#0c3577', '#17529f'],
   onBrandWell: 'rgba(0, 10, 36, 0.30)',
@@ -60,6 +60,9 @@ export const darkPalette: Palette = {
   cardShadow: '0 2px 12px rgba(0, 0, 0, 0.35)',
   buttonShadow: '0 6px 16px rgba(0, 0, 0, 0.40)',
 };
+
+/** A faint outline in a tone's ink, as its tint alone is lost on the page. */
+export const edgeOf = (ink: string) => ({ borderWidth: 1, borderColor: `${ink}26` });
 
 export type Tone = 'accent' | 'neutral' | 'danger' | 'success' | 'warning';
 

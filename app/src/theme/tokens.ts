@@ -21,7 +21,7 @@ export const typeScale = {
 };
 
 export const TOUCH_SIZE = 44;
-export const CONTENT_WIDTH = 520;
+const CONTENT_WIDTH = 520;
 export const CHROME_FONT_SCALE = 1.3;
 export const PRESSED_OPACITY = 0.65;
 /** How far the first card reaches into the header. */

@@ -4,13 +4,13 @@ import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Field } from '@/components/ui/Field';
+import { MoreButton } from '@/components/ui/MoreButton';
 import { QueryView } from '@/components/ui/QueryView';
 import { Sheet } from '@/components/ui/Sheet';
 import { useMemberSearch } from '@/lib/admin/use-member-search';
 import { space } from '@/theme/tokens';
 
 import { MemberRow } from './MemberRow';
-import { MoreButton } from './MoreButton';
 
 interface MemberPickerProps {
   visible: boolean;

@@ -30,7 +30,7 @@ export function MemberRow({ member, onPress, plain }: MemberRowProps) {
       title={member.username}
       subtitle={matchLine(member)}
       meta={presenceLine(member, now)}
-      trailing={badges.length > 0 ? <View style={styles.badges}>{badges}</View> : undefined}
+      trailing={badges.length > 0 && <View style={styles.badges}>{badges}</View>}
       onPress={onPress}
     />
   );

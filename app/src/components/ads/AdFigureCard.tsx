@@ -2,10 +2,10 @@ import { type AdFigure, BANNER } from '@rpg/contract/ads';
 import { Image } from 'expo-image';
 import { View } from 'react-native';
 
-import { Wrap } from '@/components/admin/Wrap';
 import { AppText } from '@/components/ui/AppText';
 import { Badge } from '@/components/ui/Badge';
 import { Panel } from '@/components/ui/Panel';
+import { Wrap } from '@/components/ui/Wrap';
 import { AD_STATUSES, clickRate } from '@/lib/ads/labels';
 import { absoluteUrl } from '@/lib/ads/slot-link';
 import { formatNumber } from '@/lib/format/number';

@@ -2,7 +2,6 @@ import type { AdFigures } from '@rpg/contract/ads';
 import { useMemo, useState } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { Wrap } from '@/components/admin/Wrap';
 import { LineChart } from '@/components/charts/LineChart';
 import { Chip } from '@/components/ui/Chip';
 import { DetailRow } from '@/components/ui/DetailRow';
@@ -10,6 +9,7 @@ import { EmptyState } from '@/components/ui/EmptyState';
 import { Notice } from '@/components/ui/Notice';
 import { Panel } from '@/components/ui/Panel';
 import { SectionTitle } from '@/components/ui/SectionTitle';
+import { Wrap } from '@/components/ui/Wrap';
 import { LOCK_STATES } from '@/lib/ads/labels';
 import { formatNumber } from '@/lib/format/number';
 import { formatDate } from '@/lib/format/time';

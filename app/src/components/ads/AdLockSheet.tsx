@@ -1,15 +1,15 @@
 import { router } from 'expo-router';
-import { Platform, StyleSheet, View } from 'react-native';
+import { Platform } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
 import type { GlyphName } from '@/components/ui/Glyph';
 import { IconSquare } from '@/components/ui/IconSquare';
 import { Notice } from '@/components/ui/Notice';
 import { PillButton } from '@/components/ui/PillButton';
+import { RowContent } from '@/components/ui/RowContent';
 import { Sheet } from '@/components/ui/Sheet';
 import { useCheckAgain } from '@/lib/ads/use-check-again';
 import { useMe } from '@/lib/session/use-me';
-import { space } from '@/theme/tokens';
 
 interface AdLockSheetProps {
   visible: boolean;
@@ -19,7 +19,7 @@ interface AdLockSheetProps {
 const CAUSES: { icon: GlyphName; title: string; advice: string }[] = [
   {
     icon: 'extension-puzzle-outline',
-    title: 'A browser extension or blocker app',
+    title: 'A blocker app or extension',
     advice: 'Pause it for this community, on each of your devices.',
   },
   {
@@ -53,17 +53,12 @@ function Explanation({ onClose }: Pick<AdLockSheetProps, 'onClose'>) {
         {adLocked && ' You can still read everything, and your drafts are kept.'} The likely causes:
       </AppText>
       {CAUSES.map(({ icon, title, advice }) => (
-        <View key={title} style={styles.cause}>
-          <IconSquare icon={icon} />
-          <View style={styles.words}>
-            <AppText variant="small" bold>
-              {title}
-            </AppText>
-            <AppText variant="small" tone="muted">
-              {advice}
-            </AppText>
-          </View>
-        </View>
+        <RowContent
+          key={title}
+          leading={<IconSquare icon={icon} />}
+          title={title}
+          subtitle={advice}
+        />
       ))}
       {problem && <Notice tone="warning" message={problem} />}
       <PillButton label="Check again" icon="refresh-outline" busy={checking} onPress={check} />
@@ -79,8 +74,3 @@ export function AdLockSheet({ visible, onClose }: AdLockSheetProps) {
     </Sheet>
   );
 }
-
-const styles = StyleSheet.create({
-  cause: { flexDirection: 'row', alignItems: 'center', gap: space.md },
-  words: { flex: 1 },
-});

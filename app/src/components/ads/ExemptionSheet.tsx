@@ -1,12 +1,12 @@
 import { MAX_EXEMPTION_DAYS } from '@rpg/contract/ads';
 import { TEXT_LIMITS } from '@rpg/contract/text';
 
-import { Wrap } from '@/components/admin/Wrap';
 import { AppText } from '@/components/ui/AppText';
 import { Chip } from '@/components/ui/Chip';
 import { Field } from '@/components/ui/Field';
 import { PillButton } from '@/components/ui/PillButton';
 import { Sheet } from '@/components/ui/Sheet';
+import { Wrap } from '@/components/ui/Wrap';
 import { useExemptionForm } from '@/lib/ads/use-lock-admin';
 import { formatCount } from '@/lib/format/number';
 

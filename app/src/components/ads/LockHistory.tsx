@@ -3,8 +3,8 @@ import type { LockEvent } from '@rpg/contract/ads';
 import { CardRow } from '@/components/ui/CardRow';
 import type { GlyphName } from '@/components/ui/Glyph';
 import { IconSquare } from '@/components/ui/IconSquare';
+import { MoreButton } from '@/components/ui/MoreButton';
 import { Panel } from '@/components/ui/Panel';
-import { PillButton } from '@/components/ui/PillButton';
 import { QueryView } from '@/components/ui/QueryView';
 import { lockEventTitle } from '@/lib/ads/labels';
 import { useLockHistory } from '@/lib/ads/use-lock-admin';
@@ -37,22 +37,14 @@ export function LockHistory({ userId }: { userId: string }) {
                   plain
                   leading={<IconSquare {...MARKS[event.kind]} />}
                   title={lockEventTitle(event)}
-                  titleLines={2}
+
                   subtitle={event.reason ?? undefined}
-                  subtitleLines={10}
                   meta={metaOf(event)}
                 />
               ))}
             </Panel>
           )}
-          {query.hasNextPage && (
-            <PillButton
-              label="Show earlier changes"
-              variant="quiet"
-              busy={query.isFetchingNextPage}
-              onPress={() => query.fetchNextPage()}
-            />
-          )}
+          <MoreButton query={query} />
         </>
       )}
     </QueryView>

@@ -2,6 +2,7 @@ import type { Character } from '@rpg/contract/characters';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { SectionTitle } from '@/components/ui/SectionTitle';
 import {
   type CharacterOrder,
   FIGURE_LABELS,
@@ -36,7 +37,6 @@ export function CharacterList({ characters, onOpen }: CharacterListProps) {
   if (characters.length === 0) {
     return (
       <EmptyState
-        compact
         icon="people-outline"
         title="No characters yet."
         hint="A character made in the game appears here after the game's next report."
@@ -62,6 +62,7 @@ export function CharacterList({ characters, onOpen }: CharacterListProps) {
           )}
         </Panel>
       )}
+      {count > 1 && <SectionTitle title="Sort by" />}
       {count > 1 && (
         <SegmentedTabs
           label="Sort by"

@@ -36,6 +36,7 @@ export function HistoryChart({ story }: { story: CharacterStory }) {
       <View style={styles.chart}>
         {figures.length > 1 && (
           <SegmentedTabs
+            inset
             label="Figure"
             options={figures.map((value) => ({ value, label: FIGURE_LABELS[value] }))}
             value={figure}
@@ -50,7 +51,7 @@ export function HistoryChart({ story }: { story: CharacterStory }) {
           formatValue={(value) => figureText(figure, value, currency)}
           axisUnit={figure === 'playMinutes' ? HOURS : undefined}
         />
-        <SegmentedTabs label="Range" options={RANGES} value={range} onChange={setRange} />
+        <SegmentedTabs inset label="Range" options={RANGES} value={range} onChange={setRange} />
       </View>
       {WINDOWS.map((window) => {
         const change = changes[window];

@@ -30,7 +30,6 @@ export function Timeline({ events }: { events: CharacterEvent[] }) {
           plain
           leading={<IconSquare {...MARKS[event.kind]} />}
           title={eventText(event)}
-          titleLines={0}
           meta={formatDateTime(event.at)}
         />
       ))}

@@ -1,4 +1,5 @@
 import type { ChatMessage } from '@rpg/contract/chat';
+import type { Person } from '@rpg/contract/moderation';
 import { memo } from 'react';
 
 import { Bubble } from '@/components/talk/Bubble';
@@ -6,17 +7,20 @@ import { Bubble } from '@/components/talk/Bubble';
 interface ChatRowProps {
   message: ChatMessage;
   own: boolean;
-  onAuthor: (member: { id: string; name: string }) => void;
+  continues: boolean;
+  onAuthor: (member: Person) => void;
   onPress?: (message: ChatMessage) => void;
 }
 
-export const ChatRow = memo(function ChatRow({ message, own, onAuthor, onPress }: ChatRowProps) {
+export const ChatRow = memo(function ChatRow(props: ChatRowProps) {
+  const { message, own, continues, onAuthor, onPress } = props;
   const { authorId: id, authorName: name, blockedByName } = message;
   return (
     <Bubble
       text={message.text || 'Message removed'}
       at={message.createdAt}
       own={own}
+      continues={continues}
       author={{ name, onPress: () => onAuthor({ id, name }) }}
       removed={message.status === 'blocked'}
       note={blockedByName && `Blocked by ${blockedByName}`}

@@ -1,12 +1,11 @@
 import type { Channel, ChatMessage } from '@rpg/contract/chat';
+import type { Person } from '@rpg/contract/moderation';
 import { TEXT_LIMITS } from '@rpg/contract/text';
 import { useState } from 'react';
 
 import { MemberSheet } from '@/components/members/MemberSheet';
-import { ReportSheet } from '@/components/moderation/ReportSheet';
-import { Composer } from '@/components/talk/Composer';
+import { MessageMenu } from '@/components/talk/MessageMenu';
 import { Transcript } from '@/components/talk/Transcript';
-import { ActionSheet } from '@/components/ui/ActionSheet';
 import { useChat } from '@/lib/chat/use-chat';
 import { useIsAdmin, useMe } from '@/lib/session/use-me';
 
@@ -28,8 +27,7 @@ export function Chatbox({ channel }: { channel: Channel }) {
   const isAdmin = useIsAdmin();
   const { query, messages, send, setReadingBack } = useChat(channel);
   const [tapped, setTapped] = useState<ChatMessage | null>(null);
-  const [author, setAuthor] = useState<{ id: string; name: string } | null>(null);
-  const [reported, setReported] = useState<{ kind: 'chat'; id: string } | null>(null);
+  const [author, setAuthor] = useState<Person | null>(null);
 
   const { title, placeholder, hint } = WORDING[channel];
   const isOwn = ({ authorId }: ChatMessage) => authorId === me.id;
@@ -47,41 +45,25 @@ export function Chatbox({ channel }: { channel: Channel }) {
         isOwn={isOwn}
         onAway={setReadingBack}
         empty={{ icon: 'chatbubbles-outline', title: 'No messages yet', hint }}
-        renderItem={(message) => (
+        renderItem={(message, justAfter) => (
           <ChatRow
             message={message}
             own={isOwn(message)}
+            continues={justAfter?.authorId === message.authorId}
             onAuthor={setAuthor}
             onPress={isTappable(message) ? setTapped : undefined}
           />
         )}
-        footer={
-          <Composer
-            draftName={`chat/${channel}`}
-            memoryOnly={channel === 'admin'}
-            limit={TEXT_LIMITS.chat}
-            placeholder={placeholder}
-            send={send}
-          />
-        }
+        composer={{
+          draftName: `chat/${channel}`,
+          memoryOnly: channel === 'admin',
+          limit: TEXT_LIMITS.chat,
+          placeholder,
+          send,
+        }}
       />
       {tapped && isAdmin && <BlockDialog message={tapped} onClose={untap} />}
-      {tapped && !isAdmin && (
-        <ActionSheet
-          visible
-          title={`Message from ${tapped.authorName}`}
-          onClose={untap}
-          actions={[
-            {
-              label: 'Report',
-              icon: 'flag-outline',
-              danger: true,
-              onPress: () => setReported({ kind: 'chat', id: tapped.id }),
-            },
-          ]}
-        />
-      )}
-      <ReportSheet subject={reported} onClose={() => setReported(null)} />
+      <MessageMenu kind="chat" message={isAdmin ? null : tapped} onClose={untap} />
       <MemberSheet member={author} onClose={() => setAuthor(null)} />
     </>
   );

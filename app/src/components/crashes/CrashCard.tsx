@@ -7,6 +7,7 @@ import { Badge } from '@/components/ui/Badge';
 import { IconSquare } from '@/components/ui/IconSquare';
 import { Panel } from '@/components/ui/Panel';
 import { PillButton } from '@/components/ui/PillButton';
+import { RowContent } from '@/components/ui/RowContent';
 import { formatCount } from '@/lib/format/number';
 import { formatMoment } from '@/lib/format/time';
 import { MONOSPACE, space } from '@/theme/tokens';
@@ -16,21 +17,17 @@ const FRAMES_AT_FIRST = 2;
 export function CrashCard({ group }: { group: CrashGroup }) {
   const { stack, appVersion, count, fatal, device, deviceCount, firstAt, lastAt } = group;
   const [expanded, setExpanded] = useState(false);
-  const [type, ...frames] = stack.split('\n').map((line) => line.trim());
+  const [type = '', ...frames] = stack.split('\n').map((line) => line.trim());
   const tone = fatal ? 'danger' : 'warning';
 
   return (
     <Panel style={styles.card}>
-      <View style={styles.heading}>
-        <IconSquare icon="bug-outline" tone={tone} />
-        <View style={styles.words}>
-          <AppText variant="heading">{type}</AppText>
-          <AppText variant="meta" tone="muted">
-            Version {appVersion} · {formatCount(count, 'report')}
-          </AppText>
-        </View>
-        <Badge label={fatal ? 'Fatal' : 'Not fatal'} tone={tone} />
-      </View>
+      <RowContent
+        leading={<IconSquare icon="bug-outline" tone={tone} />}
+        title={type}
+        meta={`Version ${appVersion} · ${formatCount(count, 'report')}`}
+        trailing={<Badge label={fatal ? 'Fatal' : 'Not fatal'} tone={tone} />}
+      />
       <View>
         <AppText variant="small">
           {device}
@@ -59,7 +56,5 @@ export function CrashCard({ group }: { group: CrashGroup }) {
 
 const styles = StyleSheet.create({
   card: { gap: space.md },
-  heading: { flexDirection: 'row', alignItems: 'center', gap: space.md },
-  words: { flex: 1, gap: space.xxs },
   stack: { fontFamily: MONOSPACE },
 });

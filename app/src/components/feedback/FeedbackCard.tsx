@@ -2,7 +2,6 @@ import type { Feedback } from '@rpg/contract/feedback';
 import { router } from 'expo-router';
 import { StyleSheet } from 'react-native';
 
-import { Wrap } from '@/components/admin/Wrap';
 import { AppText } from '@/components/ui/AppText';
 import { Badge } from '@/components/ui/Badge';
 import { Chip } from '@/components/ui/Chip';
@@ -10,6 +9,7 @@ import { Notice } from '@/components/ui/Notice';
 import { Panel } from '@/components/ui/Panel';
 import { PillButton } from '@/components/ui/PillButton';
 import { UserText } from '@/components/ui/UserText';
+import { Wrap } from '@/components/ui/Wrap';
 import { memberLink } from '@/lib/admin/places';
 import { useMarkFeedback } from '@/lib/feedback/inbox';
 import { formatMoment } from '@/lib/format/time';

@@ -16,6 +16,7 @@ export function CategoryRow({ category, onOpen }: CategoryRowProps) {
       title={category.title}
       subtitle={category.description}
       meta={formatCount(category.threadCount, 'thread')}
+      chevron
       onPress={onOpen}
     />
   );

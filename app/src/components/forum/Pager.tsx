@@ -6,8 +6,8 @@ import { Chip } from '@/components/ui/Chip';
 import { IconButton } from '@/components/ui/IconButton';
 import { Sheet } from '@/components/ui/Sheet';
 import { Touchable } from '@/components/ui/Touchable';
+import { Wrap } from '@/components/ui/Wrap';
 import { pageChoices } from '@/lib/forum/places';
-import { space } from '@/theme/tokens';
 
 interface PagerProps {
   page: number;
@@ -31,7 +31,7 @@ export function Pager({ page, pageCount, onTurn }: PagerProps) {
         onPress={() => onTurn(page - 1)}
       />
       <Touchable onPress={() => setChoosing(true)} style={styles.position}>
-        <AppText variant="small" tone="accent" bold center chrome>
+        <AppText variant="small" tone="accent" bold center>
           {`Page ${page} of ${pageCount}`}
         </AppText>
       </Touchable>
@@ -43,7 +43,7 @@ export function Pager({ page, pageCount, onTurn }: PagerProps) {
         onPress={() => onTurn(page + 1)}
       />
       <Sheet visible={choosing} title="Go to page" onClose={() => setChoosing(false)}>
-        <View style={styles.choices}>
+        <Wrap>
           {pageChoices(page, pageCount).map((choice) => (
             <Chip
               key={choice}
@@ -52,7 +52,7 @@ export function Pager({ page, pageCount, onTurn }: PagerProps) {
               onPress={() => jump(choice)}
             />
           ))}
-        </View>
+        </Wrap>
       </Sheet>
     </View>
   );
@@ -61,5 +61,4 @@ export function Pager({ page, pageCount, onTurn }: PagerProps) {
 const styles = StyleSheet.create({
   pager: { flex: 1, flexDirection: 'row', alignItems: 'center' },
   position: { flex: 1, justifyContent: 'center' },
-  choices: { flexDirection: 'row', flexWrap: 'wrap', columnGap: space.sm },
 });

@@ -8,6 +8,7 @@ import { Panel } from '@/components/ui/Panel';
 import { Touchable } from '@/components/ui/Touchable';
 import { UserText } from '@/components/ui/UserText';
 import { formatMoment } from '@/lib/format/time';
+import { withTick } from '@/lib/haptics';
 import { themedStyles } from '@/theme/themed-styles';
 import { space } from '@/theme/tokens';
 
@@ -62,7 +63,13 @@ export function PostCard({ post, heading, marked, onOpenMenu, onOpenAuthor }: Po
   return post.hidden ? (
     content
   ) : (
-    <Touchable role={undefined} accessible={false} tabIndex={-1} onPress={onOpenMenu}>
+    <Touchable
+      role={undefined}
+      accessible={false}
+      tabIndex={-1}
+      onPress={onOpenMenu}
+      onLongPress={withTick(onOpenMenu)}
+    >
       {content}
     </Touchable>
   );

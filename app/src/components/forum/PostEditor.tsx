@@ -104,11 +104,13 @@ export function PostEditor<Result>(props: PostEditorProps<Result>) {
           style={styles.body}
         />
       </Panel>
-      <Notice
-        icon="bulb-outline"
-        message="Found a bug, or have an idea? Contact reaches the team sooner than the forum."
-        action={{ label: 'Open Contact', onPress: () => router.dismissTo('/contact') }}
-      />
+      {original === undefined && (
+        <Notice
+          icon="bulb-outline"
+          message="Found a bug, or have an idea? Contact reaches the team sooner than the forum."
+          action={{ label: 'Open Contact', onPress: () => router.dismissTo('/contact') }}
+        />
+      )}
       <ConfirmDialog
         visible={discarding}
         title="Discard this draft?"

@@ -1,4 +1,5 @@
 import type { ForumPost, ThreadPage } from '@rpg/contract/forum';
+import type { Person } from '@rpg/contract/moderation';
 import { useRef, useState } from 'react';
 import { type LayoutChangeEvent, View } from 'react-native';
 
@@ -21,7 +22,7 @@ interface PostListProps {
 export function PostList({ page, markedId, onMarkPlaced }: PostListProps) {
   const me = useMe();
   const [chosen, setChosen] = useState<ForumPost | null>(null);
-  const [author, setAuthor] = useState<{ id: string; name: string } | null>(null);
+  const [author, setAuthor] = useState<Person | null>(null);
   const placed = useRef(false);
   const { title } = page.thread;
 

@@ -8,7 +8,7 @@ import { formatRelative } from '@/lib/format/time';
 
 export const NO_RECENT_POSTS: EmptyStateProps = {
   icon: 'newspaper-outline',
-  title: 'No posts yet.',
+  title: 'No posts yet',
   hint: 'Open the forum and start the first thread.',
 };
 

@@ -18,6 +18,7 @@ export function ThreadRow({ thread, now, onOpen }: ThreadRowProps) {
     <CardRow
       leading={<Initial name={thread.authorName} />}
       title={thread.title}
+      titleLines={2}
       subtitle={`by ${thread.authorName}`}
       subtitleLines={1}
       meta={

@@ -1,3 +1,4 @@
+import type { Person } from '@rpg/contract/moderation';
 import { router } from 'expo-router';
 import { useState } from 'react';
 
@@ -6,13 +7,8 @@ import { ActionSheet, type SheetAction } from '@/components/ui/ActionSheet';
 import { setIgnored, useIgnoredIds } from '@/lib/ignores/use-ignored';
 import { useMe } from '@/lib/session/use-me';
 
-export interface NamedMember {
-  id: string;
-  name: string;
-}
-
 interface MemberSheetProps {
-  member: NamedMember | null;
+  member: Person | null;
   onClose: () => void;
   /** Opened from the conversation with this member, which it need not offer. */
   inConversation?: boolean;
@@ -23,7 +19,7 @@ export function MemberSheet({ member, onClose, inConversation }: MemberSheetProp
   const ignoredIds = useIgnoredIds();
   const [reportedId, setReportedId] = useState<string | null>(null);
 
-  function actionsFor({ id, name }: NamedMember): SheetAction[] {
+  function actionsFor({ id, name }: Person): SheetAction[] {
     const other = id !== me.id;
     const ignored = ignoredIds.has(id);
     const offered: (SheetAction | false)[] = [

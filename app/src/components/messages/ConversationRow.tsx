@@ -1,5 +1,6 @@
 import type { Conversation } from '@rpg/contract/messages';
 import { excerpt } from '@rpg/contract/text';
+import { View } from 'react-native';
 
 import { CardRow } from '@/components/ui/CardRow';
 import { CountPill } from '@/components/ui/CountPill';
@@ -15,7 +16,6 @@ interface ConversationRowProps {
 export function ConversationRow({ conversation, now, onOpen }: ConversationRowProps) {
   const { counterpartId, counterpartName, lastSenderId, lastText, lastAt, unread } = conversation;
   const line = `${lastSenderId === counterpartId ? '' : 'You: '}${excerpt(lastText)}`;
-  const when = formatRelative(lastAt, now);
   return (
     <CardRow
       leading={<Initial name={counterpartName} />}
@@ -23,11 +23,14 @@ export function ConversationRow({ conversation, now, onOpen }: ConversationRowPr
       titleLines={1}
       subtitle={line}
       subtitleLines={1}
-      meta={when}
-      trailing={unread > 0 ? <CountPill count={unread} /> : undefined}
-      label={[counterpartName, line, when, unread > 0 && `${unread} unread`]
-        .filter(Boolean)
-        .join(', ')}
+      meta={formatRelative(lastAt, now)}
+      trailing={
+        unread > 0 && (
+          <View role="img" aria-label={`${unread} unread`}>
+            <CountPill count={unread} />
+          </View>
+        )
+      }
       onPress={onOpen}
     />
   );

@@ -1,35 +1,38 @@
 import type { PrivateMessage } from '@rpg/contract/messages';
+import type { Person } from '@rpg/contract/moderation';
+import { TEXT_LIMITS } from '@rpg/contract/text';
 import { router } from 'expo-router';
 import { useState } from 'react';
 
-import { MemberSheet, type NamedMember } from '@/components/members/MemberSheet';
+import { MemberSheet } from '@/components/members/MemberSheet';
 import { Bubble } from '@/components/talk/Bubble';
+import { MessageMenu } from '@/components/talk/MessageMenu';
 import { Transcript } from '@/components/talk/Transcript';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Page } from '@/components/ui/Page';
 import { useConversation } from '@/lib/messages/use-conversation';
 import { useReadMark } from '@/lib/messages/use-read-mark';
+import { replyIn } from '@/lib/messages/writes';
 import { useSilenced } from '@/lib/notifications/use-silenced';
 import { useMe } from '@/lib/session/use-me';
 
-import { ConversationFooter } from './ConversationFooter';
-import { ReceivedMessageMenu } from './ReceivedMessageMenu';
+import { IgnoredNote } from './IgnoredNote';
 
 export function ConversationView({ id }: { id: string }) {
   const me = useMe();
   const { query, gone, messages, conversation } = useConversation(id);
   const [scrolledAway, setScrolledAway] = useState(false);
   const [chosen, setChosen] = useState<PrivateMessage | null>(null);
-  const [member, setMember] = useState<NamedMember | null>(null);
+  const [member, setMember] = useState<Person | null>(null);
   useSilenced(`/conversation/${id}`);
   useReadMark(id, messages, !scrolledAway);
 
   if (gone) {
     return (
-      <Page title="Conversation" back="/messages" overlap={false}>
+      <Page title="Conversation" back="/messages">
         <EmptyState
           icon="mail-outline"
-          title="This conversation is not available."
+          title="This conversation is not available"
           action={{ label: 'Open the inbox', onPress: () => router.dismissTo('/messages') }}
         />
       </Page>
@@ -63,10 +66,20 @@ export function ConversationView({ id }: { id: string }) {
             onPress={isOwn(message) ? undefined : () => setChosen(message)}
           />
         )}
-        empty={{ icon: 'mail-outline', title: 'No messages yet.', hint: 'Write the first one.' }}
-        footer={conversation && <ConversationFooter conversation={conversation} />}
+        empty={{ icon: 'mail-outline', title: 'No messages yet', hint: 'Write the first one.' }}
+        readOnly={!conversation}
+        note={conversation && <IgnoredNote conversation={conversation} />}
+        composer={{
+          draftName: `conversation:${id}`,
+          limit: TEXT_LIMITS.privateMessage,
+          send: (body) => replyIn(id, body),
+        }}
       />
-      <ReceivedMessageMenu message={chosen} senderName={name} onClose={() => setChosen(null)} />
+      <MessageMenu
+        kind="pm"
+        message={chosen && { ...chosen, authorName: name }}
+        onClose={() => setChosen(null)}
+      />
       <MemberSheet inConversation member={member} onClose={() => setMember(null)} />
     </>
   );

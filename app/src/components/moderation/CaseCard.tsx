@@ -3,13 +3,13 @@ import type { ReportCase, SubjectKind } from '@rpg/contract/reports';
 import { router } from 'expo-router';
 import { StyleSheet, View } from 'react-native';
 
-import { Wrap } from '@/components/admin/Wrap';
 import { AppText } from '@/components/ui/AppText';
 import { Badge } from '@/components/ui/Badge';
 import { CardRow } from '@/components/ui/CardRow';
 import { Initial } from '@/components/ui/Initial';
 import { Panel } from '@/components/ui/Panel';
 import { PillButton } from '@/components/ui/PillButton';
+import { Wrap } from '@/components/ui/Wrap';
 import { memberLink } from '@/lib/admin/places';
 import { formatCount } from '@/lib/format/number';
 import { formatMoment } from '@/lib/format/time';
@@ -47,6 +47,7 @@ export function CaseCard({ reportCase, onAct }: CaseCardProps) {
           leading={<Initial name={author.name} size={40} />}
           title={author.name}
           meta={writing?.thread ? `In “${writing.thread.title}”` : PLACES[subject.kind]}
+          chevron
           onPress={() => router.push(memberLink(author.id, 'activity'))}
         />
         <View style={styles.body}>

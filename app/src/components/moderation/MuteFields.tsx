@@ -1,9 +1,9 @@
 import { muteLength, type MuteOrder } from '@rpg/contract/sanctions';
 import { TEXT_LIMITS } from '@rpg/contract/text';
 
-import { Wrap } from '@/components/admin/Wrap';
 import { Chip } from '@/components/ui/Chip';
 import { Field } from '@/components/ui/Field';
+import { Wrap } from '@/components/ui/Wrap';
 import { MUTE_CHOICES } from '@/lib/moderation/use-sanction-forms';
 
 interface MuteFieldsProps {

@@ -1,13 +1,13 @@
 import { REPORT_REASONS, type ReportSubject } from '@rpg/contract/reports';
 import { TEXT_LIMITS } from '@rpg/contract/text';
 
-import { Wrap } from '@/components/admin/Wrap';
 import { AppText } from '@/components/ui/AppText';
 import { Chip } from '@/components/ui/Chip';
 import { Field } from '@/components/ui/Field';
 import { Notice } from '@/components/ui/Notice';
 import { PillButton } from '@/components/ui/PillButton';
 import { Sheet } from '@/components/ui/Sheet';
+import { Wrap } from '@/components/ui/Wrap';
 import { REASON_LABELS, SUBJECT_NOUNS } from '@/lib/moderation/labels';
 import { useReportForm } from '@/lib/moderation/use-report-form';
 

@@ -23,7 +23,6 @@ export function SanctionRow({ sanction }: { sanction: Mute | Sweep }) {
         leading={<IconSquare icon="volume-mute-outline" tone={inForce ? 'warning' : 'neutral'} />}
         title={`${inForce ? 'Muted' : 'Was muted'} for ${muteLength(differenceInMinutes(until, createdAt))}`}
         subtitle={reason}
-        subtitleLines={0}
         meta={history(sanction)}
         trailing={inForce && <DeedButton label="Unmute" deed={liftMute(sanction)} />}
       />

@@ -1,5 +1,5 @@
-import { Wrap } from '@/components/admin/Wrap';
 import { Chip } from '@/components/ui/Chip';
+import { Wrap } from '@/components/ui/Wrap';
 import { SWEEP_CHOICES } from '@/lib/moderation/use-sanction-forms';
 
 interface SweepPeriodProps {

@@ -2,10 +2,10 @@ import type { PublicWriting } from '@rpg/contract/moderation';
 import { router } from 'expo-router';
 import { StyleSheet, View } from 'react-native';
 
-import { Wrap } from '@/components/admin/Wrap';
 import { AppText } from '@/components/ui/AppText';
 import { Badge } from '@/components/ui/Badge';
 import { Touchable } from '@/components/ui/Touchable';
+import { Wrap } from '@/components/ui/Wrap';
 import { formatMoment } from '@/lib/format/time';
 import { postLink } from '@/lib/forum/places';
 import { HIDING_WORDS } from '@/lib/moderation/labels';

@@ -1,9 +1,9 @@
 import { StyleSheet, View } from 'react-native';
 
-import { AppText } from '@/components/ui/AppText';
 import { IconSquare } from '@/components/ui/IconSquare';
 import { Panel } from '@/components/ui/Panel';
 import { PillButton } from '@/components/ui/PillButton';
+import { RowContent } from '@/components/ui/RowContent';
 import { space } from '@/theme/tokens';
 
 interface PermissionPrimerProps {
@@ -15,16 +15,11 @@ interface PermissionPrimerProps {
 export function PermissionPrimer({ onAllow, onDecline }: PermissionPrimerProps) {
   return (
     <Panel style={styles.panel}>
-      <View style={styles.row}>
-        <IconSquare icon="notifications-outline" />
-        <View style={styles.grow}>
-          <AppText variant="heading">Know when someone writes</AppText>
-          <AppText variant="small" tone="muted">
-            Hear about private messages, forum replies, live streams and news from the admins.
-            Private text is never shown.
-          </AppText>
-        </View>
-      </View>
+      <RowContent
+        leading={<IconSquare icon="notifications-outline" />}
+        title="Know when someone writes"
+        subtitle="Messages, replies, live streams and news. Private text is never shown."
+      />
       <View style={styles.actions}>
         {onDecline && <PillButton variant="quiet" label="Not now" onPress={onDecline} />}
         <PillButton
@@ -40,8 +35,6 @@ export function PermissionPrimer({ onAllow, onDecline }: PermissionPrimerProps) 
 
 const styles = StyleSheet.create({
   panel: { gap: space.md },
-  row: { flexDirection: 'row', gap: space.md },
-  grow: { flex: 1, gap: space.xxs },
   actions: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
   wide: { flexGrow: 1 },
 });

@@ -22,7 +22,7 @@ export function AdminRow({ admin, live, onOpen }: AdminRowProps) {
       leading={<Initial name={admin.name} />}
       title={admin.name}
       subtitle={admin.rank}
-      trailing={live ? presence : null}
+      trailing={live && presence}
       onPress={onOpen}
     />
   );

@@ -21,7 +21,7 @@ export function InfoPageView({ page, title }: { page: PageKey; title: string }) 
         isEmpty={({ body }) => body === ''}
         empty={{
           icon: 'document-text-outline',
-          title: 'Nothing here yet.',
+          title: 'Nothing here yet',
           hint: 'The team has not written this page. Check back later.',
         }}
       >

@@ -37,7 +37,7 @@ export function VehicleCard({ vehicle, currency }: { vehicle: VehicleGuide; curr
         {vehicle.steps.map((step, index) => (
           <View key={index} accessible style={styles.step}>
             <View style={styles.number}>
-              <AppText variant="meta" tone="accent" bold center>
+              <AppText variant="meta" tone="accent" bold center chrome>
                 {index + 1}
               </AppText>
             </View>

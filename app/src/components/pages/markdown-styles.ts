@@ -38,7 +38,7 @@ export const useMarkdownStyles = themedStyles((palette) => {
     bullet_list: { gap: space.sm },
     ordered_list: { gap: space.sm },
     list_item: { flexDirection: 'row' },
-    marker: { minWidth: 24, paddingRight: space.xs, lineHeight: 24 },
+    marker: { minWidth: 24, paddingRight: space.sm, lineHeight: 24 },
     itemContent: { flex: 1, gap: space.sm },
     code_inline: { ...code, color: palette.accent, backgroundColor: palette.accentTint },
     code_block: codeBlock,

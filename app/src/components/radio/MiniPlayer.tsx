@@ -1,10 +1,11 @@
 import { router } from 'expo-router';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
 import { IconSquare } from '@/components/ui/IconSquare';
 import { Panel } from '@/components/ui/Panel';
 import { QueryView } from '@/components/ui/QueryView';
+import { RowContent } from '@/components/ui/RowContent';
 import { Touchable } from '@/components/ui/Touchable';
 import { isOnAir } from '@/lib/radio/playback';
 import { stationLine, usePlaybackPhase, useStation } from '@/lib/radio/use-radio';
@@ -27,12 +28,14 @@ export function MiniPlayer() {
   if (!isOnAir(station)) return null;
   return (
     <Panel style={styles.row} label="Radio">
-      <Touchable style={[styles.row, styles.grow]} onPress={() => router.navigate('/radio')}>
-        <IconSquare icon="radio-outline" tone={phase === 'playing' ? 'success' : 'accent'} />
-        <View style={styles.grow}>
-          <AppText variant="heading" numberOfLines={1}>
-            {station.name}
-          </AppText>
+      <Touchable style={styles.grow} onPress={() => router.navigate('/radio')}>
+        <RowContent
+          leading={
+            <IconSquare icon="radio-outline" tone={phase === 'playing' ? 'success' : 'accent'} />
+          }
+          title={station.name}
+          titleLines={1}
+        >
           <AppText
             variant="small"
             tone={phase === 'unavailable' ? 'danger' : 'muted'}
@@ -40,7 +43,7 @@ export function MiniPlayer() {
           >
             {stationLine(station, phase)}
           </AppText>
-        </View>
+        </RowContent>
       </Touchable>
       <PlayButton station={station} size={48} />
     </Panel>

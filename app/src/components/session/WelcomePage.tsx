@@ -27,8 +27,8 @@ export function WelcomePage({ children }: { children: ReactNode }) {
         bounces={false}
       >
         <Gradient style={[styles.hero, { paddingTop: top + 56 }]}>
-          <Image source={MARK} alt="" style={styles.mark} contentFit="contain" />
-          <AppText role="heading" variant="display" tone="onBrand" center>
+          <Image source={MARK} accessibilityLabel="" style={styles.mark} contentFit="contain" />
+          <AppText role="heading" variant="display" tone="onBrand" center chrome>
             {name}
           </AppText>
         </Gradient>

@@ -1,5 +1,5 @@
 import { AppText } from '@/components/ui/AppText';
-import { CountPill } from '@/components/ui/CountPill';
+import { CountPill, countedLabel } from '@/components/ui/CountPill';
 import { Glyph } from '@/components/ui/Glyph';
 import { Touchable } from '@/components/ui/Touchable';
 import { themedStyles, usePalette } from '@/theme/themed-styles';
@@ -18,7 +18,7 @@ export function DrawerRow({ label, icon, selected, count, onPress }: DrawerRowPr
   const { accent, muted } = usePalette();
   return (
     <Touchable
-      aria-label={count ? `${label}, ${count} new` : label}
+      aria-label={countedLabel(label, count)}
       aria-current={selected ? 'page' : undefined}
       accessibilityState={{ selected }}
       onPress={onPress}

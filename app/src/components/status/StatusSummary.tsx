@@ -3,6 +3,7 @@ import { View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
 import { Badge } from '@/components/ui/Badge';
+import { RowContent } from '@/components/ui/RowContent';
 import { formatNumber } from '@/lib/format/number';
 import { occupancy, type StatusView } from '@/lib/status/status-view';
 import { themedStyles } from '@/theme/themed-styles';
@@ -18,12 +19,11 @@ export function StatusSummary({ status, view }: StatusSummaryProps) {
   const fill = { width: `${occupancy(status) * 100}%` } as const;
   return (
     <View style={styles.summary}>
-      <View style={styles.heading}>
-        <AppText variant="heading" numberOfLines={2} style={styles.name}>
-          {status.name}
-        </AppText>
-        <Badge label={view.label} tone={view.tone} icon="ellipse" />
-      </View>
+      <RowContent
+        title={status.name}
+        titleLines={2}
+        trailing={<Badge label={view.label} tone={view.tone} icon="ellipse" />}
+      />
       <View style={styles.count}>
         <AppText variant="display">{formatNumber(status.players)}</AppText>
         <AppText variant="small" tone="muted">
@@ -44,8 +44,6 @@ export function StatusSummary({ status, view }: StatusSummaryProps) {
 
 const useStyles = themedStyles((palette) => ({
   summary: { gap: space.sm },
-  heading: { flexDirection: 'row', alignItems: 'center', gap: space.md },
-  name: { flex: 1 },
   count: { flexDirection: 'row', alignItems: 'baseline', flexWrap: 'wrap', gap: space.sm },
   track: { height: 8, borderRadius: radius.pill, backgroundColor: palette.accentTint },
   fill: { height: 8, borderRadius: radius.pill, backgroundColor: palette.accent },

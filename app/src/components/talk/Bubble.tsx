@@ -7,33 +7,46 @@ import { Initial } from '@/components/ui/Initial';
 import { Touchable } from '@/components/ui/Touchable';
 import { UserText } from '@/components/ui/UserText';
 import { formatTime } from '@/lib/format/time';
+import { withTick } from '@/lib/haptics';
 import { splitLinks } from '@/lib/split-links';
 import { themedStyles } from '@/theme/themed-styles';
 import { PRESSED_OPACITY, radius, space, TOUCH_SIZE } from '@/theme/tokens';
 
 interface BubbleProps {
   text: string;
-  at: string;
+  /** Null while the message is on its way. */
+  at: string | null;
   own: boolean;
   /** Shown on the messages of others, where more than two people talk. */
   author?: { name: string; onPress: () => void };
+  /** The bubble above is by the same author, and names them. */
+  continues?: boolean;
   /** Follows the time, such as "Read". */
   note?: string;
   removed?: boolean;
   onPress?: () => void;
 }
 
-export function Bubble({ text, at, own, author, note, removed, onPress }: BubbleProps) {
+export function Bubble(props: BubbleProps) {
+  const { text, at, own, author, continues, note, removed, onPress } = props;
   const styles = useStyles();
   const filled = own && !removed;
-  const Ground = filled ? Gradient : View;
-  const named = own ? undefined : author;
+  const Ground = filled && at ? Gradient : View;
+  const named = own || continues ? undefined : author;
+  const stamp = at ? formatTime(at) : 'Sending…';
   // A link may not sit inside a button, so such a bubble gets a button beside it.
   const hasLink = !removed && splitLinks(text).some((piece) => piece.isLink);
   const isButton = !!onPress && !hasLink;
 
   return (
-    <View style={[styles.row, own && styles.ownRow]}>
+    <View
+      style={[
+        styles.row,
+        own && styles.ownRow,
+        continues && styles.close,
+        continues && !own && styles.indented,
+      ]}
+    >
       {named && (
         <Touchable aria-label={named.name} onPress={named.onPress} style={styles.face}>
           <Initial name={named.name} size={34} />
@@ -52,6 +65,7 @@ export function Bubble({ text, at, own, author, note, removed, onPress }: Bubble
           accessible={!hasLink}
           tabIndex={isButton ? 0 : -1}
           onPress={onPress}
+          onLongPress={onPress && withTick(onPress)}
           style={({ pressed }) => [styles.holder, pressed && !!onPress && styles.pressed]}
         >
           <Ground
@@ -59,6 +73,7 @@ export function Bubble({ text, at, own, author, note, removed, onPress }: Bubble
               styles.bubble,
               own ? styles.ownTail : styles.tail,
               removed ? styles.hollow : !own && styles.card,
+              !at && styles.pending,
             ]}
           >
             {removed ? (
@@ -69,7 +84,7 @@ export function Bubble({ text, at, own, author, note, removed, onPress }: Bubble
               <UserText text={text} tone={filled ? 'onBrand' : 'text'} style={styles.words} />
             )}
             <AppText variant="tiny" tone={filled ? 'onBrand' : 'muted'} style={styles.time}>
-              {note ? `${formatTime(at)} · ${note}` : formatTime(at)}
+              {note ? `${stamp} · ${note}` : stamp}
             </AppText>
           </Ground>
         </Pressable>
@@ -82,9 +97,11 @@ export function Bubble({ text, at, own, author, note, removed, onPress }: Bubble
 }
 
 const useStyles = themedStyles((palette) => ({
-  row: { flexDirection: 'row', alignItems: 'flex-end', paddingVertical: space.xs },
+  row: { flexDirection: 'row', alignItems: 'flex-start', paddingTop: space.sm },
+  close: { paddingTop: space.xs },
+  indented: { paddingLeft: TOUCH_SIZE },
   ownRow: { flexDirection: 'row-reverse' },
-  face: { width: TOUCH_SIZE, justifyContent: 'flex-end' },
+  face: { width: TOUCH_SIZE },
   column: { flexShrink: 1, maxWidth: '84%', alignItems: 'flex-start', gap: space.xxs },
   ownColumn: { alignItems: 'flex-end' },
   name: { maxWidth: '100%', paddingHorizontal: space.md },
@@ -105,6 +122,7 @@ const useStyles = themedStyles((palette) => ({
   tail: { borderBottomLeftRadius: radius.sm },
   ownTail: { borderBottomRightRadius: radius.sm },
   card: { backgroundColor: palette.card, boxShadow: palette.cardShadow },
+  pending: { backgroundColor: palette.pending },
   hollow: { borderWidth: 1, borderColor: palette.border, backgroundColor: palette.sunken },
   words: { flexShrink: 1, maxWidth: '100%' },
   italic: { fontStyle: 'italic' },

@@ -5,22 +5,20 @@ import { Platform, TextInput, type TextInputKeyPressEvent, View } from 'react-na
 import { AppText } from '@/components/ui/AppText';
 import { IconButton } from '@/components/ui/IconButton';
 import { WriteLockNote } from '@/components/writing/WriteLockNote';
-import { useDraft } from '@/lib/drafts/use-draft';
-import { useSubmitDraft } from '@/lib/drafts/use-submit-draft';
 import { formatNumber } from '@/lib/format/number';
+import { type Outbox, useOutbox } from '@/lib/talk/use-outbox';
 import { useWriteLock } from '@/lib/writing/use-write-lock';
 import { themedStyles, usePalette } from '@/theme/themed-styles';
-import { radius, space, TOUCH_SIZE, typeScale } from '@/theme/tokens';
+import { CHROME_FONT_SCALE, radius, space, TOUCH_SIZE, typeScale } from '@/theme/tokens';
 
-interface ComposerProps {
-  draftName: string;
-  memoryOnly?: boolean;
+export interface ComposerProps extends Outbox {
   limit: TextLimit;
   placeholder?: string;
-  /** Makes the call and updates the cache. */
-  send: (body: { text: string; clientKey: string }) => Promise<unknown>;
+  newestId: string | undefined;
 }
 
+/** The share of the limit at which the counter appears. */
+const NEARLY_FULL = 0.8;
 const IS_WEB = Platform.OS === 'web';
 // A browser's text area grows with its text only when told to.
 const GROWING: object = IS_WEB ? { fieldSizing: 'content' } : {};
@@ -31,19 +29,17 @@ function isSendKey({ nativeEvent }: TextInputKeyPressEvent): boolean {
 }
 
 /** For a page's footer, which rides the keyboard. */
-export function Composer({ draftName, memoryOnly, limit, placeholder, send }: ComposerProps) {
+export function Composer({ limit, placeholder, newestId, ...outbox }: ComposerProps) {
   const styles = useStyles();
   const palette = usePalette();
   const [focused, setFocused] = useState(false);
   const locked = useWriteLock() !== null;
-  const draft = useDraft(draftName, { text: '' }, { memoryOnly });
-  const { submit, sending } = useSubmitDraft(draft, { send });
+  const { text, type, sending, submit } = useOutbox(outbox, newestId);
 
-  const { text } = draft.values;
   const length = textLength(text);
   const problem = textProblem(text, limit);
   const error = length > 0 ? problem : null;
-  const sendable = !locked && !problem;
+  const sendable = !locked && !problem && !sending;
 
   function sendOnEnter(event: TextInputKeyPressEvent): void {
     if (!isSendKey(event)) return;
@@ -64,7 +60,8 @@ export function Composer({ draftName, memoryOnly, limit, placeholder, send }: Co
           placeholder={placeholder ?? 'Write a message'}
           placeholderTextColor={palette.muted}
           value={text}
-          onChangeText={(typed) => draft.edit({ text: typed })}
+          onChangeText={type}
+          maxFontSizeMultiplier={CHROME_FONT_SCALE}
           onKeyPress={sendOnEnter}
           onFocus={() => setFocused(true)}
           onBlur={() => setFocused(false)}
@@ -80,17 +77,16 @@ export function Composer({ draftName, memoryOnly, limit, placeholder, send }: Co
           icon="arrow-up"
           label="Send"
           variant="filled"
-          busy={sending}
           disabled={!sendable}
           onPress={submit}
         />
       </View>
-      {length > 0 && (
+      {(!!error || length >= limit.max * NEARLY_FULL) && (
         <View style={styles.foot}>
-          <AppText role={error ? 'alert' : undefined} variant="meta" tone="danger" chrome>
+          <AppText role={error ? 'alert' : undefined} variant="meta" tone="danger">
             {error}
           </AppText>
-          <AppText variant="meta" tone={length > limit.max ? 'danger' : 'muted'} chrome>
+          <AppText variant="meta" tone={length > limit.max ? 'danger' : 'muted'}>
             {`${formatNumber(length)} / ${formatNumber(limit.max)}`}
           </AppText>
         </View>

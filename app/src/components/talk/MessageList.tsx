@@ -8,6 +8,7 @@ import type { QueryLike } from '@/lib/query-phase';
 import { type Spoken, type TranscriptRow, transcriptRows } from '@/lib/talk/transcript-rows';
 import { contentColumn, space } from '@/theme/tokens';
 
+import { Bubble } from './Bubble';
 import { DaySeparator } from './DaySeparator';
 import { OlderMessages } from './OlderMessages';
 import { useFollowing } from './use-following';
@@ -16,27 +17,33 @@ export interface MessageListProps<Item> {
   query: QueryLike;
   /** Newest first, as the server pages them. */
   items: readonly Item[];
-  /** Rows are recycled, so they hold no state of their own. */
-  renderItem: (item: Item) => ReactElement;
+  /** `justAfter` is the message above, unless a pause lies between. Rows are recycled: no state. */
+  renderItem: (item: Item, justAfter: Item | undefined) => ReactElement;
+  /** One's own message that the server does not have yet. */
+  pendingText?: string;
   /** One's own new message brings the list back to its end. */
-  isOwn?: (item: Item) => boolean;
+  isOwn: (item: Item) => boolean;
   /** Told whether the member has scrolled away from the newest messages. */
   onAway?: (away: boolean) => void;
 }
 
 export function MessageList<Item extends Spoken>(props: MessageListProps<Item>) {
-  const { query, items, renderItem, isOwn, onAway } = props;
+  const { query, items, renderItem, isOwn, onAway, pendingText } = props;
   const list = useRef<FlashListRef<TranscriptRow<Item>>>(null);
   const { away, follow, resume, onScroll, onContentSizeChange } = useFollowing(() =>
     list.current?.getNativeScrollRef()?.scrollToEnd({ animated: false }),
   );
   const hasOlder = !!query.hasNextPage;
-  const rows = useMemo(() => transcriptRows(items, hasOlder), [items, hasOlder]);
+  const rows = useMemo(
+    () => transcriptRows(items, hasOlder, pendingText),
+    [items, hasOlder, pendingText],
+  );
 
   const newest = items[0];
-  const ownNewestId = newest && isOwn?.(newest) ? newest.id : null;
+  const ownNewestId = newest && isOwn(newest) ? newest.id : null;
   const showOwn = useEffectEvent(resume);
   useEffect(() => void (ownNewestId && showOwn()), [ownNewestId]);
+  useEffect(() => void (pendingText && showOwn()), [pendingText]);
   useEffect(() => {
     onAway?.(away);
     return () => onAway?.(false);
@@ -60,7 +67,9 @@ export function MessageList<Item extends Spoken>(props: MessageListProps<Item>) 
         getItemType={(row) => row.kind}
         renderItem={({ item: row }) => (
           <View style={styles.row}>
-            {row.kind === 'day' ? <DaySeparator at={row.at} /> : renderItem(row.item)}
+            {row.kind === 'day' && <DaySeparator at={row.at} />}
+            {row.kind === 'message' && renderItem(row.item, row.justAfter)}
+            {row.kind === 'pending' && <Bubble own text={row.text} at={null} />}
           </View>
         )}
         ListHeaderComponent={<OlderMessages query={query} />}
@@ -89,7 +98,7 @@ export function MessageList<Item extends Spoken>(props: MessageListProps<Item>) 
 
 const styles = StyleSheet.create({
   frame: { ...contentColumn, flex: 1 },
-  content: { paddingBottom: space.sm },
+  content: { paddingBottom: space.md },
   row: { paddingHorizontal: space.lg },
   jump: { position: 'absolute', right: space.lg, bottom: space.md },
 });

@@ -1,3 +1,4 @@
+import type { ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
 import type { EmptyStateProps } from '@/components/ui/EmptyState';
@@ -5,24 +6,45 @@ import { PageFrame, type PageFrameProps } from '@/components/ui/PageFrame';
 import { QueryView } from '@/components/ui/QueryView';
 import { StaleLine } from '@/components/ui/StaleLine';
 import { queryPhase } from '@/lib/query-phase';
+import { hasArrived } from '@/lib/talk/outgoing';
 import type { Spoken } from '@/lib/talk/transcript-rows';
+import { useOutgoing } from '@/lib/talk/use-outbox';
 import { contentColumn, space } from '@/theme/tokens';
 
+import { Composer, type ComposerProps } from './Composer';
 import { MessageList, type MessageListProps } from './MessageList';
 import { OlderMessages } from './OlderMessages';
 
 interface TranscriptProps<Item>
-  extends MessageListProps<Item>, Omit<PageFrameProps, 'overlap' | 'onRefresh'> {
+  extends
+    Omit<MessageListProps<Item>, 'pendingText'>,
+    Omit<PageFrameProps, 'overlap' | 'onRefresh' | 'footer'> {
   empty: EmptyStateProps;
+  composer: Omit<ComposerProps, 'newestId'>;
+  /** Stands above the composer. */
+  note?: ReactNode;
+  /** Hides the composer, until it is known where a message would go. */
+  readOnly?: boolean;
 }
 
-/** A whole screen of messages, the newest at the bottom. Its `footer` holds the composer. */
+/** A whole screen of messages, the newest at the bottom, with the composer under them. */
 export function Transcript<Item extends Spoken>(props: TranscriptProps<Item>) {
-  const { query, items, renderItem, isOwn, onAway, empty, ...frame } = props;
+  const { query, items, renderItem, isOwn, onAway, ...rest } = props;
+  const { empty, composer, note, readOnly, ...frame } = rest;
+  const outgoing = useOutgoing(composer.draftName);
+  const pendingText =
+    outgoing && !hasArrived(outgoing, items.filter(isOwn)) ? outgoing.text.trim() : undefined;
+  const footer = !readOnly && (
+    <>
+      {note}
+      <Composer {...composer} newestId={items[0]?.id} />
+    </>
+  );
+
   return (
-    <PageFrame {...frame} overlap={false}>
+    <PageFrame {...frame} overlap={false} footer={footer}>
       {(scrolling) =>
-        items.length === 0 ? (
+        items.length === 0 && !pendingText ? (
           <ScrollView {...scrolling}>
             <QueryView query={query} isEmpty={() => !query.hasNextPage} empty={empty}>
               {() => <OlderMessages query={query} />}
@@ -35,7 +57,7 @@ export function Transcript<Item extends Spoken>(props: TranscriptProps<Item>) {
                 <StaleLine query={query} />
               </View>
             )}
-            <MessageList {...{ query, items, renderItem, isOwn, onAway }} />
+            <MessageList {...{ query, items, renderItem, isOwn, onAway, pendingText }} />
           </>
         )
       }

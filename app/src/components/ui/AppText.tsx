@@ -1,5 +1,7 @@
-import { StyleSheet, Text, type TextProps } from 'react-native';
+import { use } from 'react';
+import { PixelRatio, StyleSheet, Text, type TextProps } from 'react-native';
 
+import { InChrome } from '@/theme/large-text';
 import { usePalette } from '@/theme/themed-styles';
 import { CHROME_FONT_SCALE, typeScale } from '@/theme/tokens';
 
@@ -10,18 +12,28 @@ export interface AppTextProps extends TextProps {
   tone?: TextTone;
   bold?: boolean;
   center?: boolean;
-  /** For text in bars that cannot scroll: caps the system's font scale. */
+  /** Caps the system's font scale. A page's header and footer do that for all their text. */
   chrome?: boolean;
 }
 
 export function AppText(props: AppTextProps) {
   const { variant = 'body', tone = 'text', bold, center, chrome, style, ...text } = props;
   const color = usePalette()[tone];
+  const capped = use(InChrome) || chrome;
+  // Android scales a line height past the cap, so there the font's own serves.
+  const overCap = capped && PixelRatio.getFontScale() > CHROME_FONT_SCALE;
   return (
     <Text
-      maxFontSizeMultiplier={chrome ? CHROME_FONT_SCALE : undefined}
+      maxFontSizeMultiplier={capped ? CHROME_FONT_SCALE : undefined}
       {...text}
-      style={[variants[variant], { color }, bold && styles.bold, center && styles.center, style]}
+      style={[
+        variants[variant],
+        { color },
+        bold && styles.bold,
+        center && styles.center,
+        overCap && styles.natural,
+        style,
+      ]}
     />
   );
 }
@@ -31,4 +43,5 @@ const variants = StyleSheet.create(typeScale);
 const styles = StyleSheet.create({
   bold: { fontWeight: '600' },
   center: { textAlign: 'center' },
+  natural: { lineHeight: undefined },
 });

@@ -20,7 +20,7 @@ export function Badge({ label, tone = 'accent', icon }: BadgeProps) {
     <View style={styles.holder}>
       <View style={[styles.badge, { backgroundColor: tint }]}>
         {icon && <Glyph name={icon} size={icon === 'ellipse' ? 8 : 13} color={ink} />}
-        <AppText variant="meta" bold chrome style={[styles.label, { color: ink }]}>
+        <AppText variant="meta" bold style={[styles.label, { color: ink }]}>
           {label}
         </AppText>
       </View>

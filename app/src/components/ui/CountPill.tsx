@@ -7,12 +7,22 @@ import { AppText } from './AppText';
 
 const MOST = 99;
 
-export function CountPill({ count }: { count: number | null | undefined }) {
+interface CountPillProps {
+  count: number | null | undefined;
+  /** White, for the header. */
+  onBrand?: boolean;
+}
+
+/** What a screen reader says for a control that shows a count. */
+export const countedLabel = (label: string, count: CountPillProps['count']): string =>
+  count ? `${label}, ${count} new` : label;
+
+export function CountPill({ count, onBrand }: CountPillProps) {
   const styles = useStyles();
   if (!count) return null;
   return (
-    <View style={styles.pill}>
-      <AppText variant="meta" tone="onBrand" bold center chrome>
+    <View style={[styles.pill, onBrand && styles.white]}>
+      <AppText variant="meta" tone="onBrand" bold center chrome style={onBrand && styles.blue}>
         {count > MOST ? `${MOST}+` : count}
       </AppText>
     </View>
@@ -28,4 +38,6 @@ const useStyles = themedStyles((palette) => ({
     borderRadius: radius.pill,
     backgroundColor: palette.brand,
   },
+  white: { backgroundColor: palette.onBrand },
+  blue: { color: palette.brand },
 }));

@@ -5,6 +5,7 @@ import { UNKNOWN } from '@/lib/format/number';
 import { space } from '@/theme/tokens';
 
 import { AppText } from './AppText';
+import { CountPill } from './CountPill';
 import { Glyph, type GlyphName } from './Glyph';
 import { IconSquare } from './IconSquare';
 import { Touchable } from './Touchable';
@@ -16,9 +17,10 @@ interface DetailRowProps {
   hint?: string;
   onPress?: () => void;
   danger?: boolean;
+  count?: number;
 }
 
-export function DetailRow({ label, value, icon, hint, onPress, danger }: DetailRowProps) {
+export function DetailRow({ label, value, icon, hint, onPress, danger, count }: DetailRowProps) {
   const shown = value === null ? UNKNOWN : value;
   const isText = typeof shown === 'string' || typeof shown === 'number';
   const content = (
@@ -43,6 +45,7 @@ export function DetailRow({ label, value, icon, hint, onPress, danger }: DetailR
           shown
         )}
       </View>
+      <CountPill count={count} />
     </>
   );
 

@@ -1,3 +1,6 @@
+import { isRefusal } from '@/lib/api/failure';
+import { useOnline } from '@/lib/network/use-online';
+
 import { EmptyState } from './EmptyState';
 
 interface ErrorStateProps {
@@ -8,12 +11,23 @@ interface ErrorStateProps {
 }
 
 export function ErrorState({ error, onRetry, compact }: ErrorStateProps) {
+  const failure = useOnline() ? error : null;
+  if (error && isRefusal(error, 'not_found')) {
+    return (
+      <EmptyState
+        icon="map-outline"
+        title={error.message}
+        hint="It may have been removed, or the link may be old."
+        compact={compact}
+      />
+    );
+  }
   return (
     <EmptyState
-      icon={error ? 'alert-circle-outline' : 'cloud-offline-outline'}
-      tone={error ? 'danger' : 'warning'}
-      title={error ? 'Could not load this' : 'You are offline'}
-      hint={error ? error.message : 'This will load once you are connected again.'}
+      icon={failure ? 'alert-circle-outline' : 'cloud-offline-outline'}
+      tone={failure ? 'danger' : 'warning'}
+      title={failure ? 'Could not load this' : 'You are offline'}
+      hint={failure ? failure.message : 'This will load once you are connected again.'}
       action={{ label: 'Retry', onPress: () => void onRetry() }}
       compact={compact}
     />

@@ -1,6 +1,6 @@
 import { StyleSheet, Text, View } from 'react-native';
 
-import { toneColors } from '@/theme/palette';
+import { edgeOf, toneColors } from '@/theme/palette';
 import { usePalette } from '@/theme/themed-styles';
 import { radius } from '@/theme/tokens';
 
@@ -16,7 +16,10 @@ export function Initial({ name, size = 48 }: { name: string; size?: number }) {
   const { ink, tint } = toneColors(usePalette(), toneOf(name));
   const letter = /[\p{L}\p{N}]/u.exec(name)?.[0] ?? Array.from(name)[0] ?? '?';
   return (
-    <View aria-hidden style={[styles.disc, { width: size, height: size, backgroundColor: tint }]}>
+    <View
+      aria-hidden
+      style={[styles.disc, edgeOf(ink), { width: size, height: size, backgroundColor: tint }]}
+    >
       <Text allowFontScaling={false} style={[styles.letter, { color: ink, fontSize: size * 0.42 }]}>
         {letter.toUpperCase()}
       </Text>

@@ -5,8 +5,8 @@ import { queryPhase, type QueryLike } from '@/lib/query-phase';
 import { space } from '@/theme/tokens';
 
 import type { EmptyStateProps } from './EmptyState';
+import { MoreButton } from './MoreButton';
 import { PageFrame, type PageFrameProps } from './PageFrame';
-import { PillButton } from './PillButton';
 import { QueryView } from './QueryView';
 
 interface ListPageProps<Item> extends PageFrameProps {
@@ -37,14 +37,7 @@ export function ListPage<Item>(props: ListPageProps<Item>) {
   );
   const end = (!!trailer || query.hasNextPage) && (
     <View style={styles.stack}>
-      {query.hasNextPage && (
-        <PillButton
-          variant="quiet"
-          label={query.isFetchNextPageError ? 'Could not load more. Retry' : 'Load more'}
-          busy={query.isFetchingNextPage}
-          onPress={loadMore}
-        />
-      )}
+      <MoreButton query={query} />
       {trailer}
     </View>
   );

@@ -1,8 +1,9 @@
 import { router, useNavigation, type Href } from 'expo-router';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Animated, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { InChrome } from '@/theme/large-text';
 import { CARD_OVERLAP, contentColumn, radius, space, TOUCH_SIZE } from '@/theme/tokens';
 
 import { AppText } from './AppText';
@@ -25,6 +26,8 @@ export interface MastheadProps {
   counters?: Counter[];
   /** Leaves room at the bottom for a card to reach into. */
   overlap?: boolean;
+  /** Moves the blue ground up, to take that room back as the page scrolls. */
+  lift?: Animated.Value;
   children?: ReactNode;
 }
 
@@ -40,40 +43,47 @@ function BackButton({ fallback }: { fallback: Href }) {
 }
 
 export function Masthead(props: MastheadProps) {
-  const { title, subtitle, back, bare, action, search, counters, overlap, children } = props;
+  const { title, subtitle, back, bare, action, search, counters, overlap, lift, children } = props;
   const insets = useSafeAreaInsets();
   const padding = {
     paddingTop: insets.top + space.md,
     paddingBottom: overlap ? space.md + CARD_OVERLAP : space.lg,
   };
   return (
-    <Gradient style={[styles.band, padding]}>
-      <View style={styles.column}>
-        <View style={styles.bar}>
-          {!bare && (back ? <BackButton fallback={back} /> : <DrawerButton />)}
-          <View style={styles.titles}>
-            <AppText role="heading" variant="title" tone="onBrand" numberOfLines={2} chrome>
-              {title}
-            </AppText>
-            {!!subtitle && (
-              <AppText variant="meta" tone="onBrand" numberOfLines={1} chrome>
-                {subtitle}
+    <InChrome value>
+      <View style={padding}>
+        <Animated.View
+          style={[StyleSheet.absoluteFill, lift && { transform: [{ translateY: lift }] }]}
+        >
+          <Gradient style={styles.band} />
+        </Animated.View>
+        <View style={styles.column}>
+          <View style={styles.bar}>
+            {!bare && (back ? <BackButton fallback={back} /> : <DrawerButton />)}
+            <View style={styles.titles}>
+              <AppText role="heading" variant="title" tone="onBrand" numberOfLines={2}>
+                {title}
               </AppText>
-            )}
+              {!!subtitle && (
+                <AppText variant="meta" tone="onBrand" numberOfLines={1}>
+                  {subtitle}
+                </AppText>
+              )}
+            </View>
+            {props.aside}
+            {action && <IconButton {...action} variant="onBrand" />}
           </View>
-          {props.aside}
-          {action && <IconButton {...action} variant="onBrand" />}
+          {search && <SearchBox {...search} />}
+          {counters && <MastheadCounters counters={counters} />}
+          {children}
         </View>
-        {search && <SearchBox {...search} />}
-        {counters && <MastheadCounters counters={counters} />}
-        {children}
       </View>
-    </Gradient>
+    </InChrome>
   );
 }
 
 const styles = StyleSheet.create({
-  band: { borderBottomLeftRadius: radius.xl, borderBottomRightRadius: radius.xl },
+  band: { flex: 1, borderBottomLeftRadius: radius.xl, borderBottomRightRadius: radius.xl },
   column: { ...contentColumn, paddingHorizontal: space.lg, gap: space.md },
   bar: { minHeight: TOUCH_SIZE, flexDirection: 'row', alignItems: 'center', gap: space.md },
   titles: { flex: 1 },

@@ -17,10 +17,10 @@ export function MastheadCounters({ counters }: { counters: Counter[] }) {
     <View style={styles.row}>
       {counters.map(({ label, value }) => (
         <View key={label} accessible style={styles.counter}>
-          <AppText variant="title" tone="onBrand" numberOfLines={1} adjustsFontSizeToFit chrome>
+          <AppText variant="title" tone="onBrand" numberOfLines={1} adjustsFontSizeToFit>
             {typeof value === 'string' ? value : formatNumber(value)}
           </AppText>
-          <AppText variant="meta" tone="onBrand" chrome>
+          <AppText variant="meta" tone="onBrand">
             {label}
           </AppText>
         </View>

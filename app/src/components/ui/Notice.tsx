@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 
-import { toneColors, type Tone } from '@/theme/palette';
+import { edgeOf, toneColors, type Tone } from '@/theme/palette';
 import { usePalette } from '@/theme/themed-styles';
 import { radius, space } from '@/theme/tokens';
 
@@ -29,7 +29,7 @@ export function Notice({ message, tone = 'accent', title, icon, action }: Notice
   const { ink, tint } = toneColors(usePalette(), tone);
   const inked = { color: ink };
   return (
-    <View style={[styles.notice, { backgroundColor: tint }]}>
+    <View style={[styles.notice, edgeOf(ink), { backgroundColor: tint }]}>
       <Glyph name={icon ?? ICONS[tone]} color={ink} />
       <View style={styles.words}>
         {!!title && (
@@ -60,6 +60,6 @@ export function Notice({ message, tone = 'accent', title, icon, action }: Notice
 const styles = StyleSheet.create({
   notice: { flexDirection: 'row', gap: space.sm, padding: space.md, borderRadius: radius.md },
   words: { flex: 1 },
-  action: { justifyContent: 'center', marginTop: -space.xs, marginBottom: -space.md },
+  action: { justifyContent: 'center', marginTop: -space.xs, marginBottom: -space.sm },
   underlined: { textDecorationLine: 'underline' },
 });

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { Modal, Pressable, StyleSheet, type ViewProps } from 'react-native';
 
 import { KeyboardAvoidingView } from '@/lib/keyboard';
+import { InChrome } from '@/theme/large-text';
 import { themedStyles } from '@/theme/themed-styles';
 
 import { ToastHost } from './ToastHost';
@@ -28,7 +29,7 @@ export function Overlay({ visible, label, onClose, style, children }: OverlayPro
     >
       <KeyboardAvoidingView behavior="padding" style={[styles.scrim, style]}>
         <Pressable accessible={false} tabIndex={-1} onPress={onClose} style={styles.outside} />
-        {children}
+        <InChrome value={false}>{children}</InChrome>
       </KeyboardAvoidingView>
       <ToastHost />
     </Modal>

@@ -1,14 +1,22 @@
 import { useState, type ReactNode } from 'react';
-import { Platform, RefreshControl, StyleSheet, View, type ScrollViewProps } from 'react-native';
+import {
+  Animated,
+  Platform,
+  RefreshControl,
+  StyleSheet,
+  View,
+  type ScrollViewProps,
+} from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { KeyboardAvoidingView } from '@/lib/keyboard';
+import { InChrome } from '@/theme/large-text';
 import { themedStyles, usePalette } from '@/theme/themed-styles';
 import { CARD_OVERLAP, contentColumn, space } from '@/theme/tokens';
 
 import { Masthead, type MastheadProps } from './Masthead';
 
-export interface PageFrameProps extends Omit<MastheadProps, 'children'> {
+export interface PageFrameProps extends Omit<MastheadProps, 'children' | 'lift'> {
   mastheadExtra?: ReactNode;
   onRefresh?: () => unknown;
   footer?: ReactNode;
@@ -43,7 +51,14 @@ export function PageFrame(props: PageFrameProps & Scroller) {
   const { mastheadExtra, onRefresh, footer, overlap = true, children, ...masthead } = props;
   const styles = useStyles();
   const { bottom } = useSafeAreaInsets();
+  const [lift] = useState(() => new Animated.Value(0));
   const scrolling: ScrollViewProps = {
+    // Text between the cards would otherwise scroll across the header's blue.
+    onScroll: overlap
+      ? ({ nativeEvent }) =>
+          lift.setValue(-Math.min(Math.max(nativeEvent.contentOffset.y, 0), CARD_OVERLAP))
+      : undefined,
+    scrollEventThrottle: 16,
     refreshControl: usePullToRefresh(onRefresh),
     keyboardShouldPersistTaps: 'handled',
     // A browser scrolls by keyboard only what can take the focus.
@@ -61,14 +76,16 @@ export function PageFrame(props: PageFrameProps & Scroller) {
       keyboardVerticalOffset={-bottom}
       style={styles.page}
     >
-      <Masthead {...masthead} overlap={overlap}>
+      <Masthead {...masthead} overlap={overlap} lift={lift}>
         {mastheadExtra}
       </Masthead>
       {/* A scroll view would clip its first card's negative margin, so it moves up itself. */}
       <View style={[styles.body, overlap && styles.raised]}>{children(scrolling)}</View>
       {!!footer && (
         <View style={[styles.footer, { paddingBottom: bottom }]}>
-          <View style={styles.footerColumn}>{footer}</View>
+          <View style={styles.footerColumn}>
+            <InChrome value>{footer}</InChrome>
+          </View>
         </View>
       )}
     </KeyboardAvoidingView>

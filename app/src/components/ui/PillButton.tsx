@@ -53,6 +53,7 @@ export function PillButton(props: PillButtonProps) {
 const useStyles = themedStyles((palette) => ({
   pill: {
     minHeight: 48,
+    maxWidth: '100%',
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'center',

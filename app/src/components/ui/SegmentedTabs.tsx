@@ -12,13 +12,19 @@ interface SegmentedTabsProps<Value> {
   value: Value;
   onChange: (value: Value) => void;
   label?: string;
+  /** Inside a card. */
+  inset?: boolean;
 }
 
 export function SegmentedTabs<Value extends string | number>(props: SegmentedTabsProps<Value>) {
   const styles = useStyles();
   const palette = usePalette();
   return (
-    <View role="tablist" aria-label={props.label} style={styles.track}>
+    <View
+      role="tablist"
+      aria-label={props.label}
+      style={[styles.track, props.inset ? styles.inset : styles.raised]}
+    >
       {props.options.map(({ value, label, icon }) => {
         const selected = value === props.value;
         const tone = selected ? 'accent' : 'muted';
@@ -46,11 +52,12 @@ const useStyles = themedStyles((palette) => ({
     flexDirection: 'row',
     padding: space.xs,
     borderRadius: radius.lg,
-    backgroundColor: palette.card,
-    boxShadow: palette.cardShadow,
   },
+  raised: { backgroundColor: palette.card, boxShadow: palette.cardShadow },
+  inset: { backgroundColor: palette.sunken },
   tab: {
-    flex: 1,
+    flexGrow: 1,
+    flexShrink: 1,
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'center',

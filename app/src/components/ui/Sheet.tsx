@@ -1,5 +1,5 @@
-import { useEffect, useState, type ReactNode } from 'react';
-import { Animated, Easing, Platform, ScrollView, View } from 'react-native';
+import type { ReactNode } from 'react';
+import { Animated, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { themedStyles } from '@/theme/themed-styles';
@@ -8,6 +8,7 @@ import { contentColumn, radius, space } from '@/theme/tokens';
 import { AppText } from './AppText';
 import { IconButton } from './IconButton';
 import { Overlay } from './Overlay';
+import { useSheetSlide } from './use-sheet-slide';
 
 export interface SheetProps {
   visible: boolean;
@@ -16,35 +17,25 @@ export interface SheetProps {
   children?: ReactNode;
 }
 
-const SLIDE_DISTANCE = 320;
-
 function SlidingCard({ title, onClose, children }: Omit<SheetProps, 'visible'>) {
   const styles = useStyles();
   const { top, bottom } = useSafeAreaInsets();
-  const [translateY] = useState(() => new Animated.Value(SLIDE_DISTANCE));
-
-  useEffect(() => {
-    const slide = Animated.timing(translateY, {
-      toValue: 0,
-      duration: 220,
-      easing: Easing.out(Easing.cubic),
-      useNativeDriver: Platform.OS !== 'web',
-    });
-    slide.start();
-    return () => slide.stop();
-  }, [translateY]);
+  const { translateY, grip } = useSheetSlide(onClose);
 
   return (
     <Animated.View
       onAccessibilityEscape={onClose}
       style={[styles.sheet, { marginTop: top + space.xl, transform: [{ translateY }] }]}
     >
-      <View style={styles.handle} />
-      <View style={styles.bar}>
-        <AppText role="heading" variant="title" numberOfLines={2} chrome style={styles.title}>
-          {title}
-        </AppText>
-        <IconButton icon="close" label="Close" onPress={onClose} />
+      <View {...grip} style={styles.grip}>
+        {' '}
+        <View style={styles.handle} />
+        <View style={styles.bar}>
+          <AppText role="heading" variant="title" numberOfLines={2} chrome style={styles.title}>
+            {title}
+          </AppText>
+          <IconButton icon="close" label="Close" onPress={onClose} />
+        </View>
       </View>
       <ScrollView
         keyboardShouldPersistTaps="handled"
@@ -74,6 +65,7 @@ const useStyles = themedStyles((palette) => ({
     borderTopRightRadius: radius.xl,
     backgroundColor: palette.card,
   },
+  grip: { userSelect: 'none' },
   handle: {
     alignSelf: 'center',
     width: 40,

@@ -1,6 +1,7 @@
 import { View } from 'react-native';
 
 import { formatAsOf } from '@/lib/format/time';
+import { useOnline } from '@/lib/network/use-online';
 import { queryPhase, type QueryLike } from '@/lib/query-phase';
 import { themedStyles, usePalette } from '@/theme/themed-styles';
 import { radius, space } from '@/theme/tokens';
@@ -12,8 +13,9 @@ import { Glyph } from './Glyph';
 export function StaleLine({ query }: { query: QueryLike }) {
   const styles = useStyles();
   const { warning } = usePalette();
+  const online = useOnline();
   if (queryPhase(query) !== 'stale') return null;
-  const cause = query.fetchStatus === 'paused' ? 'You are offline' : 'Could not refresh';
+  const cause = online ? 'Could not refresh' : 'You are offline';
   return (
     <View role="status" style={styles.line}>
       <Glyph name="cloud-offline-outline" size={16} color={warning} />

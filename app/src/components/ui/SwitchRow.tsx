@@ -46,6 +46,7 @@ export function SwitchRow({ label, value, onChange, hint, icon, disabled }: Swit
         disabled={disabled}
         onValueChange={onChange}
         trackColor={{ false: palette.switchOff, true: palette.brand }}
+        style={disabled && styles.off}
         thumbColor={palette.onBrand}
         {...(Platform.OS === 'web' && { activeThumbColor: palette.onBrand })}
       />
@@ -65,4 +66,5 @@ const styles = StyleSheet.create({
     paddingVertical: space.md,
   },
   words: { flex: 1 },
+  off: { opacity: 0.4 },
 });

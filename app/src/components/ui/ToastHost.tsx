@@ -11,6 +11,7 @@ import { Glyph } from './Glyph';
 import { Touchable } from './Touchable';
 import { useIsTopLayer } from './use-is-top-layer';
 
+const ICONS = { success: 'checkmark-circle', danger: 'alert-circle' } as const;
 const SHOWN_MS = 4000;
 const SHOWN_WITH_RETRY_MS = 10_000;
 // Under the header's buttons, where neither the keyboard nor a composer is in the way.
@@ -32,7 +33,6 @@ export function ToastHost() {
   }, [toast]);
 
   if (!toast) return null;
-  const failed = toast.tone === 'danger' || !!toast.retry;
   const retry = () => {
     dismissToast();
     toast.retry?.();
@@ -40,13 +40,13 @@ export function ToastHost() {
   return (
     <View style={[styles.layer, { top: top + BELOW_HEADER_BAR }]}>
       <View role="alert" style={styles.toast}>
-        <Glyph name={failed ? 'alert-circle' : 'checkmark-circle'} color={onToast} />
-        <AppText variant="small" style={styles.message}>
+        <Glyph name={toast.tone ? ICONS[toast.tone] : 'information-circle'} color={onToast} />
+        <AppText variant="small" chrome style={styles.message}>
           {toast.message}
         </AppText>
         {toast.retry && (
           <Touchable onPress={retry} style={styles.button}>
-            <AppText variant="small" bold style={styles.retry}>
+            <AppText variant="small" chrome bold style={styles.retry}>
               Retry
             </AppText>
           </Touchable>

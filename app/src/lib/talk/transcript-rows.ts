@@ -2,11 +2,16 @@ import { isSameDay } from 'date-fns/isSameDay';
 
 export interface Spoken {
   id: string;
+  text: string;
   createdAt: string;
 }
 
 export type TranscriptRow<Item> =
-  { kind: 'day'; key: string; at: string } | { kind: 'message'; key: string; item: Item };
+  | { kind: 'day'; key: string; at: string }
+  | { kind: 'message'; key: string; item: Item; justAfter: Item | undefined }
+  | { kind: 'pending'; key: string; text: string };
+
+const PAUSE_MS = 5 * 60_000;
 
 /**
  * Oldest first, with a row where the day changes. The oldest message gets one only at the very
@@ -15,14 +20,23 @@ export type TranscriptRow<Item> =
 export function transcriptRows<Item extends Spoken>(
   newestFirst: readonly Item[],
   hasOlder: boolean,
+  pendingText?: string,
 ): TranscriptRow<Item>[] {
   const rows: TranscriptRow<Item>[] = [];
   let previous: Item | undefined;
   for (const item of [...newestFirst].reverse()) {
     const opensDay = previous ? !isSameDay(previous.createdAt, item.createdAt) : !hasOlder;
     if (opensDay) rows.push({ kind: 'day', key: `day-${item.id}`, at: item.createdAt });
-    rows.push({ kind: 'message', key: item.id, item });
+    const paused =
+      !previous || Date.parse(item.createdAt) - Date.parse(previous.createdAt) > PAUSE_MS;
+    rows.push({
+      kind: 'message',
+      key: item.id,
+      item,
+      justAfter: opensDay || paused ? undefined : previous,
+    });
     previous = item;
   }
+  if (pendingText) rows.push({ kind: 'pending', key: 'pending', text: pendingText });
   return rows;
 }

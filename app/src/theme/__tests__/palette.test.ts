@@ -32,7 +32,7 @@ it.each([
   ['light', lightPalette],
   ['dark', darkPalette],
 ])('holds every text pair of the %s palette at 4.5:1', (_name, palette) => {
-  const fills = [palette.brand, palette.brandPressed, palette.dangerFill, ...palette.gradient];
+  const fills = [palette.brand, palette.pending, palette.dangerFill, ...palette.gradient];
   const pairs = [
     ...INKS.flatMap((ink) => GROUNDS.map((ground) => [palette[ink], palette[ground]])),
     ...fills.map((fill) => [palette.onBrand, fill]),

@@ -1,3 +1,4 @@
+import type { Person } from '@rpg/contract/moderation';
 import { useState } from 'react';
 
 import { AdSlot } from '@/components/ads/AdSlot';
@@ -11,7 +12,7 @@ import { useMe } from '@/lib/session/use-me';
 export default function AdminsScreen() {
   const me = useMe();
   const admins = useAdmins();
-  const [member, setMember] = useState<{ id: string; name: string } | null>(null);
+  const [member, setMember] = useState<Person | null>(null);
   const live = queryPhase(admins) === 'fresh' && admins.isFetchedAfterMount;
   return (
     <>
@@ -33,7 +34,7 @@ export default function AdminsScreen() {
         )}
         empty={{
           icon: 'shield-outline',
-          title: 'No admins yet.',
+          title: 'No admins yet',
           hint: 'Use Contact to reach the team.',
         }}
         trailer={<AdSlot />}

@@ -19,7 +19,7 @@ export default function ForumScreen() {
       )}
       empty={{
         icon: 'albums-outline',
-        title: 'No categories yet.',
+        title: 'No categories yet',
         hint: 'The team has not opened the forum. Check back later.',
       }}
       trailer={<AdSlot />}

@@ -9,7 +9,7 @@ export default function IgnoredScreen() {
   return (
     <ListPage
       title="Ignored members"
-      subtitle="They cannot send you private messages"
+      subtitle="They cannot message you"
       query={ignored}
       items={ignored.data?.items}
       keyOf={({ userId }) => userId}
@@ -28,7 +28,7 @@ export default function IgnoredScreen() {
       )}
       empty={{
         icon: 'eye-off-outline',
-        title: 'You are not ignoring anyone.',
+        title: 'You are not ignoring anyone',
         hint: 'To ignore a member, tap their name in the chatbox or the forum.',
       }}
     />

@@ -2,6 +2,7 @@ import { AdSlot } from '@/components/ads/AdSlot';
 import { LatestPosts } from '@/components/forum/LatestPosts';
 import { NotificationInvitation } from '@/components/notifications/NotificationInvitation';
 import { MiniPlayer } from '@/components/radio/MiniPlayer';
+import { HomeShortcuts } from '@/components/shell/HomeShortcuts';
 import { StatusCard } from '@/components/status/StatusCard';
 import { Page } from '@/components/ui/Page';
 import { useCommunity } from '@/lib/community/use-community';
@@ -15,6 +16,7 @@ export default function HomeScreen() {
     <Page
       title={name}
       subtitle={`Welcome, ${username}`}
+      mastheadExtra={<HomeShortcuts />}
       onRefresh={() => queryClient.refetchQueries({ type: 'active' })}
     >
       <StatusCard />

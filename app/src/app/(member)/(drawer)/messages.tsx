@@ -30,7 +30,7 @@ export default function InboxScreen() {
       )}
       empty={{
         icon: 'mail-outline',
-        title: 'No conversations yet.',
+        title: 'No conversations yet',
         hint: 'Write to any member by their username.',
         action: { label: 'Write a message', onPress: compose },
       }}

@@ -26,7 +26,7 @@ export default function VehiclesScreen() {
       renderItem={(vehicle) => <VehicleCard vehicle={vehicle} currency={currency} />}
       empty={{
         icon: VEHICLE_ICONS[kind],
-        title: `No ${kind} vehicles yet.`,
+        title: `No ${kind} vehicles yet`,
         hint: 'Ask for a guide through Contact.',
       }}
     />

@@ -32,7 +32,7 @@ export default function CategoryScreen() {
       )}
       empty={{
         icon: 'chatbubbles-outline',
-        title: 'No threads yet.',
+        title: 'No threads yet',
         hint: 'Start the first one.',
       }}
       trailer={<AdSlot />}

@@ -3,7 +3,6 @@ import { useLocalSearchParams } from 'expo-router';
 import { CharacterView } from '@/components/characters/CharacterView';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Page } from '@/components/ui/Page';
-import { Panel } from '@/components/ui/Panel';
 import { QueryView } from '@/components/ui/QueryView';
 import { useCharacterStory } from '@/lib/characters/use-characters';
 
@@ -12,13 +11,11 @@ export default function CharacterRoute() {
   return (
     <Page title="Character" back="/characters" onRefresh={query.refetch}>
       {gone ? (
-        <Panel>
-          <EmptyState
-            icon="person-remove-outline"
-            title="This character is not on your account"
-            hint="It may have been removed or moved to another account. Go back to see yours."
-          />
-        </Panel>
+        <EmptyState
+          icon="person-remove-outline"
+          title="This character is not on your account"
+          hint="It may have been removed or moved to another account. Go back to see yours."
+        />
       ) : (
         <QueryView query={query}>{(story) => <CharacterView story={story} />}</QueryView>
       )}

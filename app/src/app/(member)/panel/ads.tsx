@@ -18,7 +18,6 @@ export default function AdFiguresRoute() {
       title="Ad figures"
       back="/admin"
       counters={totalCounters(query.data)}
-      overlap={false}
       onRefresh={query.refetch}
     >
       <SegmentedTabs label="Period" options={PERIODS} value={period} onChange={setPeriod} />

@@ -30,14 +30,8 @@ export default function MoversRoute() {
       title="Gains and losses"
       subtitle={query.data && `The largest, ${formatAsOf(query.data.now)}`}
       back="/admin"
-      overlap={false}
       onRefresh={query.refetch}
     >
-      <Notice
-        tone="accent"
-        title="Leads, not proof"
-        message="A sale, a gift or a bank withdrawal also looks like a jump. Open a character to see when it happened."
-      />
       <SegmentedTabs label="Window" options={WINDOWS} value={window} onChange={setWindow} />
       <SegmentedTabs label="Direction" options={SIDES} value={side} onChange={setSide} />
       <QueryView
@@ -60,6 +54,11 @@ export default function MoversRoute() {
           ))
         }
       </QueryView>
+      <Notice
+        tone="accent"
+        title="Leads, not proof"
+        message="A sale, a gift or a bank withdrawal also looks like a jump. Open a character to see when it happened."
+      />
     </Page>
   );
 }

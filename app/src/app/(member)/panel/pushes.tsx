@@ -11,7 +11,7 @@ export default function PushHistoryScreen() {
   return (
     <ListPage
       title="Push history"
-      subtitle="Undelivered pushes expire after 72 hours"
+      subtitle="A push waits for up to 3 days"
       back="/admin"
       action={{ icon: 'create-outline', ...COMPOSE }}
       query={query}

@@ -31,10 +31,9 @@ export function AuditRow({ entry }: { entry: AuditEntry }) {
     <CardRow
       leading={<IconSquare icon={topic ? ICONS[topic] : 'receipt-outline'} tone={tone} />}
       title={auditSentence(entry)}
-      titleLines={0}
       subtitle={detail}
-      subtitleLines={0}
       meta={[formatMoment(createdAt), subject?.replace(':', ' #')].filter(Boolean).join(' · ')}
+      chevron={!!target}
       onPress={target ? () => router.push(memberLink(target.id, 'record')) : undefined}
     />
   );

@@ -4,15 +4,15 @@ import { useState } from 'react';
 import { SweepSheet } from '@/components/moderation/SweepSheet';
 import { WritingRow } from '@/components/moderation/WritingRow';
 import { Chip } from '@/components/ui/Chip';
+import { DetailRow } from '@/components/ui/DetailRow';
+import { MoreButton } from '@/components/ui/MoreButton';
 import { Panel } from '@/components/ui/Panel';
-import { PillButton } from '@/components/ui/PillButton';
 import { QueryView } from '@/components/ui/QueryView';
 import { HIDING_WORDS, SUBJECT_NOUNS } from '@/lib/moderation/labels';
 import { useWritings } from '@/lib/moderation/queries';
 import { itemsOf } from '@/lib/query/options';
 
-import { MoreButton } from '../MoreButton';
-import { Wrap } from '../Wrap';
+import { Wrap } from '@/components/ui/Wrap';
 
 export function MemberActivity({ member }: { member: Person }) {
   const [kind, setKind] = useState<PublicKind>('chat');
@@ -40,12 +40,13 @@ export function MemberActivity({ member }: { member: Person }) {
         {() => (
           <>
             {writings.some(({ hidden }) => !hidden) && (
-              <PillButton
-                variant="secondary"
-                icon="albums-outline"
-                label={`${HIDING_WORDS[kind].hide} recent ${nouns}`}
-                onPress={() => setSweeping(true)}
-              />
+              <Panel rows>
+                <DetailRow
+                  icon="albums-outline"
+                  label={`${HIDING_WORDS[kind].hide} recent ${nouns}`}
+                  onPress={() => setSweeping(true)}
+                />
+              </Panel>
             )}
             <Panel rows>
               {writings.map((writing) => (

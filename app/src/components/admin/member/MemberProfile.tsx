@@ -48,7 +48,6 @@ export function MemberProfile({ file: { user, formerNames, bans } }: { file: Mem
             plain
             title={ban.until ? `Until ${formatMoment(ban.until)}` : 'No end date'}
             subtitle={ban.reason ?? 'No reason given'}
-            subtitleLines={0}
             meta={banHistory(ban)}
             trailing={<Badge {...BAN_STATES[ban.state]} />}
           />

@@ -20,7 +20,6 @@ export function LinkHealth({ links, now }: { links: LinkReport[]; now: number })
           plain
           title={LINK_LABELS[link.name]}
           subtitle={link.state === 'failing' ? link.lastError : null}
-          subtitleLines={0}
           meta={linkHistory(link, now)}
           trailing={<Badge {...STATES[link.state]} />}
         />

@@ -1,6 +1,5 @@
 import { type Href, router } from 'expo-router';
 
-import { CountPill } from '@/components/ui/CountPill';
 import { DetailRow } from '@/components/ui/DetailRow';
 import type { GlyphName } from '@/components/ui/Glyph';
 import { Panel } from '@/components/ui/Panel';
@@ -24,11 +23,11 @@ export const TOOLS: PanelEntry[] = [
 export function PanelMenu({ entries }: { entries: PanelEntry[] }) {
   return (
     <Panel rows>
-      {entries.map(({ href, count = 0, ...row }) => (
+      {entries.map(({ href, ...row }) => (
         <DetailRow
           key={row.label}
           {...row}
-          value={<CountPill count={count} />}
+
           onPress={() => router.push(href)}
         />
       ))}

@@ -12,9 +12,7 @@ export function SearchDoor() {
   return (
     <Touchable onPress={() => router.push('/panel/search')} style={styles.door}>
       <Glyph name="search-outline" />
-      <AppText tone="muted" chrome>
-        Find a member or character
-      </AppText>
+      <AppText tone="muted">Find a member or character</AppText>
     </Touchable>
   );
 }

@@ -1,8 +1,10 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { impactAsync } from 'expo-haptics';
 import { Socket } from 'socket.io-client';
 
 import { Bubble } from '@/components/talk/Bubble';
+import { draftStore } from '@/lib/drafts/store';
 import { queryClient } from '@/lib/query/query-client';
 import { closeApp, diskContents, setNetwork, signInAs, testCommunity } from '@/testing/phone';
 import { renderApp } from '@/testing/render-app';
@@ -11,13 +13,42 @@ jest.mock('@/components/talk/Bubble', () => ({
   Bubble: jest.fn(jest.requireActual('@/components/talk/Bubble').Bubble),
 }));
 
+jest.mock('expo-haptics', () => ({
+  ...jest.requireActual('expo-haptics'),
+  impactAsync: jest.fn(async () => {}),
+}));
+
 const type = (text) => fireEvent.changeText(screen.getByLabelText('Message'), text);
 const sendButton = () => screen.getByRole('button', { name: 'Send' });
-const sent = () => waitFor(() => expect(screen.getByLabelText('Message')).toHaveDisplayValue(''));
+const composer = () => screen.getByLabelText('Message');
+const sent = () =>
+  waitFor(() => {
+    expect(composer()).toHaveDisplayValue('');
+    expect(draftStore.get().size).toBe(0);
+  });
 let community, boss, socket;
 
 const say = (text) => socket.ask('message.send', { channel: 'public', text, clientKey: text });
 const stored = async () => (await boss.get('/chat/public/messages')).body.items;
+
+/** Holds the next send before it leaves, and again before its answer returns. */
+function slowLine() {
+  const [leaving, answering] = [0, 1].map(() => {
+    const gate: any = {};
+    gate.passed = new Promise((open, fail) => Object.assign(gate, { open, fail }));
+    return gate;
+  });
+  const { emitWithAck } = Socket.prototype;
+  const spy = jest.spyOn(Socket.prototype, 'emitWithAck');
+  spy.mockImplementationOnce(async function (this: Socket, ...call) {
+    spy.mockRestore();
+    await leaving.passed;
+    const answer = await emitWithAck.apply(this, call);
+    await answering.passed;
+    return answer;
+  });
+  return { leaving, answering };
+}
 
 async function openChat() {
   renderApp('/chat');
@@ -86,6 +117,56 @@ describe('the chatbox on a phone', () => {
     lossy.mockRestore();
     expect(await stored()).toHaveLength(1);
     expect(screen.getAllByText('Only once')).toHaveLength(1);
+  });
+
+  it('shows a message on its way exactly once, and keeps what is typed meanwhile', async () => {
+    await openChat();
+    type('Again');
+    fireEvent.press(sendButton());
+    await sent();
+
+    const { leaving, answering } = slowLine();
+    type(' Again ');
+    fireEvent.press(sendButton());
+    await screen.findByText('Sending…');
+    expect(screen.getAllByText('Again')).toHaveLength(2);
+    expect(composer()).toHaveDisplayValue('');
+    type('Next');
+
+    leaving.open();
+    await waitFor(() => expect(screen.queryByText('Sending…')).toBeNull());
+    expect(screen.getAllByText('Again')).toHaveLength(2);
+    expect(sendButton()).toBeDisabled();
+
+    answering.open();
+    await waitFor(() => expect(sendButton()).toBeEnabled());
+    expect(composer()).toHaveDisplayValue('Next');
+    expect(await stored()).toMatchObject([{ text: 'Again' }, { text: 'Again' }]);
+  });
+
+  it('keeps a message on its way on disk, and puts it back when it fails', async () => {
+    await openChat();
+    const { leaving } = slowLine();
+    type('First');
+    fireEvent.press(sendButton());
+    await screen.findByText('Sending…');
+    type('Second');
+    await waitFor(async () => expect(await diskContents()).toMatch(/First\\+nSecond/));
+
+    leaving.fail(new Error('operation has timed out'));
+    await screen.findByRole('button', { name: 'Retry' });
+    expect(screen.queryByText('Sending…')).toBeNull();
+    expect(composer()).toHaveDisplayValue('First\nSecond');
+  });
+
+  it('names an author once for a run of messages, and opens the menu on a long press', async () => {
+    await say('one');
+    await say('two');
+    await openChat();
+    fireEvent(await screen.findByText('two'), 'longPress');
+    await screen.findByText('Message from boss');
+    expect(impactAsync).toHaveBeenCalledTimes(1);
+    expect(screen.getAllByLabelText('boss', { includeHiddenElements: true })).toHaveLength(1);
   });
 
   it('still has the draft of a failed send after the app is closed and reopened', async () => {

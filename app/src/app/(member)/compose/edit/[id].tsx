@@ -23,7 +23,7 @@ export default function EditPostScreen() {
           {() => (
             <EmptyState
               icon="lock-closed-outline"
-              title="This post cannot be edited."
+              title="This post cannot be edited"
               hint="It was removed, or someone else wrote it."
             />
           )}

@@ -1,0 +1,55 @@
+import { View } from 'react-native';
+
+import { useLargeText } from '@/theme/large-text';
+import { themedStyles, usePalette } from '@/theme/themed-styles';
+import { radius, space } from '@/theme/tokens';
+
+import { AppText } from './AppText';
+import { CountPill, countedLabel } from './CountPill';
+import { Glyph, type GlyphName } from './Glyph';
+import type { LabelledAction } from './PillButton';
+import { Touchable } from './Touchable';
+
+export interface Shortcut extends LabelledAction {
+  icon: GlyphName;
+  /** Shown instead of the icon, as a narrow phone has no room for both. */
+  count?: number;
+}
+
+export function MastheadShortcuts({ shortcuts }: { shortcuts: Shortcut[] }) {
+  const styles = useStyles();
+  const { onBrand } = usePalette();
+  const large = useLargeText();
+  return (
+    <View style={styles.row}>
+      {shortcuts.map(({ label, icon, count, onPress }) => (
+        <Touchable
+          key={label}
+          aria-label={countedLabel(label, count)}
+          onPress={() => onPress()}
+          style={styles.shortcut}
+        >
+          {!count && !large && <Glyph name={icon} size={18} color={onBrand} />}
+          <AppText variant="small" tone="onBrand" bold>
+            {label}
+          </AppText>
+          <CountPill count={count} onBrand />
+        </Touchable>
+      ))}
+    </View>
+  );
+}
+
+const useStyles = themedStyles((palette) => ({
+  row: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
+  shortcut: {
+    flexGrow: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: space.xs + space.xxs,
+    paddingHorizontal: space.sm,
+    borderRadius: radius.md,
+    backgroundColor: palette.onBrandWell,
+  },
+}));

@@ -1,0 +1,92 @@
+import { readdirSync } from 'node:fs';
+import { join } from 'node:path';
+
+import axe from 'axe-core';
+import { expect, onTestFinished, test } from 'vitest';
+
+import { darkPalette, lightPalette } from '../app/src/theme/palette';
+import { startDemo } from '../server/src/cli/start-demo';
+import { button, openPhone, submitSignIn } from './support/phone';
+import { TOURS, walkTo } from './support/tour';
+
+const ROUTES = join(import.meta.dirname, '../app/src/app');
+
+/** Each route file with the paths that it serves, in the order in which the router tries them. */
+function routePatterns() {
+  const vagueness = (file) => (file.startsWith('+') ? 2 : file.includes('[') ? 1 : 0);
+  return (readdirSync(ROUTES, { recursive: true }) as string[])
+    .filter((file) => file.endsWith('.tsx') && !file.endsWith('_layout.tsx'))
+    .sort((a, b) => vagueness(a) - vagueness(b))
+    .map((file) => {
+      const path = file
+        .replace(/\(\w+\)\/|(index)?\.tsx$/g, '')
+        .replace(/\[\w+\]/, '[^/]+')
+        .replace('+not-found', '.*');
+      return { file, pattern: new RegExp(`^/${path}$`) };
+    });
+}
+
+async function switchTo(page, colorScheme) {
+  await page.emulateMedia({ colorScheme });
+  const ground = (colorScheme === 'dark' ? darkPalette : lightPalette).page;
+  const rgb = [1, 3, 5].map((at) => parseInt(ground.slice(at, at + 2), 16)).join(', ');
+  await page.waitForFunction(`[...document.querySelectorAll('#root div')].some(
+    (box) => getComputedStyle(box).backgroundColor === 'rgb(${rgb})')`);
+}
+
+async function graveFaults(page, options) {
+  const { violations }: axe.AxeResults = await page.evaluate(
+    `axe.run(${JSON.stringify({ resultTypes: ['violations'], ...options })})`,
+  );
+  return violations
+    .filter(({ impact }) => impact === 'serious' || impact === 'critical')
+    .map(({ id, nodes }) => `${id} in ${nodes[0]!.html}: ${nodes[0]!.failureSummary}`);
+}
+
+test(
+  'every screen of the demo, light and dark, is free of serious faults of access',
+  { timeout: 600_000 },
+  async () => {
+    const demo = await startDemo({ host: '127.0.0.1', port: 0 });
+    onTestFinished(demo.close);
+    const routes = routePatterns();
+    const unvisited = new Set(routes.map(({ file }) => file));
+    const faults: string[] = [];
+
+    async function walk({ username, stops, blocksAds }: (typeof TOURS)[number]) {
+      const page = await openPhone(demo, {
+        async prepare(fresh) {
+          await fresh.addInitScript(axe.source);
+          if (blocksAds)
+            await fresh.route('**/ads/banners/**', (ad) => ad.abort('blockedbyclient'));
+        },
+      });
+      if (username) {
+        await submitSignIn(page, username, demo.password);
+        await button(page, /^(Open menu|Sign out)$/)
+          .first()
+          .waitFor();
+      }
+      for (const stop of stops) {
+        await walkTo(page, stop);
+        const { pathname } = new URL(page.url());
+        unvisited.delete(routes.find(({ pattern }) => pattern.test(pathname))!.file);
+
+        // Only colours differ between the schemes.
+        for (const [colorScheme, options] of [
+          ['dark', { runOnly: ['color-contrast', 'link-in-text-block'] }],
+          ['light', {}],
+        ] as const) {
+          await switchTo(page, colorScheme);
+          const found = await graveFaults(page, options);
+          faults.push(...found.map((fault) => `${stop[0]}, ${colorScheme}: ${fault}`));
+        }
+      }
+      await page.close();
+    }
+
+    await Promise.all(TOURS.map(walk));
+    expect(faults).toEqual([]);
+    expect([...unvisited]).toEqual([]);
+  },
+);

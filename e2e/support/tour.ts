@@ -1,0 +1,106 @@
+import type { Page } from 'playwright-core';
+
+/**
+ * A step opens a path, or taps the first button, tab or switch whose name matches. `shows` is text
+ * that appears only once the stop has its content.
+ */
+export type Stop = [name: string, steps: (string | RegExp)[], shows: string | RegExp];
+
+const ANY_BUBBLE = /\d:\d\d\s[AP]M$/;
+
+const GUEST: Stop[] = [
+  ['sign-in', ['/sign-in'], 'Pretend Harbour Roleplay'],
+  ['sign-in with errors', [/^Sign in$/], /^Enter your password/],
+];
+
+const BANNED: Stop[] = [['banned', ['/banned'], /^Deathmatching/]];
+
+const PLAYER: Stop[] = [
+  ['home', ['/'], 'Free helicopters'],
+  ['drawer', [/^Open menu/], 'Vehicle repair helper'],
+  ['sign-out dialog', [/^Sign out$/], 'Sign out?'],
+  ['chatbox', ['/chat'], 'Live'],
+  ['chat message menu', [ANY_BUBBLE], /^Message from /],
+  ['report sheet', [/^Report$/], 'Details (optional)'],
+  ['inbox', ['/messages'], 'Sam_Sample'],
+  ['conversation', [/^Sam_Sample/], /^The sea floor/],
+  ['member sheet', [/^Options for Sam/], 'Report member'],
+  ['new message with errors', ['/conversation/new', /^Send$/], 'Enter a username.'],
+  ['forum', ['/forum'], 'Marketplace'],
+  ['category', [/^General discussion/], 'Welcome to Pretend Harbour'],
+  ['new thread', [/^New thread/], 'Your post'],
+  ['thread', ['/category/roleplay', /^The harbour log/], /^Page 1 of/],
+  ['page sheet', [/^Page 1 of/], 'Go to page'],
+  ['reply', [/^Close$/, /^Reply$/], 'Post reply'],
+  ['post menu', ['/category/help', /^How do I get/, /^Options for post 2$/], 'Edit'],
+  ['edit post', [/^Edit$/], 'Save'],
+  ['recent posts', ['/recent'], 'Free helicopters'],
+  ['radio', ['/radio'], 'Harbour FM'],
+  ['characters', ['/characters'], 'Total of 3 characters'],
+  ['character', [/Penny Playact/], 'Coast Guard'],
+  ['money changes', [/^Money changes/], /^Balance/],
+  ['server data', ['/server'], 'Uptime'],
+  ['vehicles', ['/vehicles'], 'Repair steps'],
+  ['admin list', ['/admins'], 'Head admin'],
+  ['rules', ['/rules'], /^Updated/],
+  ['guide', ['/guide'], /^Updated/],
+  ['changes', ['/changes'], /^Updated/],
+  ['contact with errors', ['/contact', /^Send$/], 'Attach device info'],
+  ['user data', ['/account'], 'Not banned'],
+  ['erasure', [/^Erase my data/], 'Request erasure'],
+  ['notification settings', ['/notifications'], 'Not available yet'],
+  ['latest notifications', [/^Latest notifications/], /^Private messages · /],
+  ['ignored members', ['/ignored'], /^You are not ignoring/],
+  ['admins only', ['/admin'], 'This part is for admins'],
+  ['not found', ['/nowhere'], 'There is nothing at this address'],
+];
+
+const ADMIN: Stop[] = [
+  ['block dialog', ['/chat', ANY_BUBBLE], /lock this message\?$/],
+  ['admin chatbox', ['/admin-chat'], 'Moe_Mockup'],
+  ['admin panel', ['/admin'], 'Links'],
+  ['member search', [/^Find a member/], 'Bea_Blocker'],
+  ['member', ['/panel/member/2001'], 'Devices that block ads'],
+  ['mute sheet', [/^Mute$/], 'The member sees this.'],
+  ['member activity', [/^Close$/, /^Activity$/], 'JOIN MY FACTION'],
+  ['member record', [/^Record$/], 'Past moderation'],
+  ['sweep sheet', ['/panel/member/2002?tab=activity', /^Block recent/], 'Block 2 messages'],
+  ['exempt member', ['/panel/member/2004'], /^The campus network/],
+  ['exemption sheet', [/^Replace the exemption/], 'Grant exemption'],
+  ['open reports', ['/panel/reports'], 'Take action'],
+  ['verdict sheet', [/^Take action/], /still visible$/],
+  ['closed reports', ['/panel/reports', /^Closed$/], /^Closed by/],
+  ['gains and losses', ['/panel/movers'], 'Lucky Loophole'],
+  ['dossier', [/Lucky Loophole/], 'Largest jumps in 30 days'],
+  ['feedback', ['/panel/feedback'], 'Mark as handled'],
+  ['crashes', ['/panel/crashes'], /^Last seen/],
+  ['push history', ['/panel/pushes'], 'Delivered'],
+  ['new push', [/^New push/], 'Preview'],
+  ['member picker', [/^Choose a member/], 'Bea_Blocker'],
+  ['ad figures', ['/panel/ads'], 'Click rate'],
+  ['audit log', ['/panel/audit'], /^Moe_Mockup muted/],
+];
+
+const AD_LOCKED: Stop[] = [
+  ['locked chatbox', ['/chat'], 'How to unlock'],
+  ['ad-lock sheet', [/^How to unlock/], 'Private DNS'],
+];
+
+/** Every screen of the demo, by who walks through it. A stop starts where the last one ended. */
+export const TOURS = [
+  { username: null, stops: GUEST },
+  { username: 'Rex_Rulebreak', stops: BANNED },
+  { username: 'Penny_Pretend', stops: PLAYER },
+  { username: 'Ada_Pretend', stops: ADMIN },
+  { username: 'Bea_Blocker', stops: AD_LOCKED, blocksAds: true },
+];
+
+export async function walkTo(page: Page, [, steps, shows]: Stop) {
+  for (const name of steps) {
+    if (typeof name === 'string') await page.goto(name);
+    else
+      await page.getByRole('button', { name }).or(page.getByRole('tab', { name })).first().click();
+  }
+  await page.getByText(shows, { exact: true }).filter({ visible: true }).first().waitFor();
+  await page.getByRole('progressbar', { name: 'Loading' }).first().waitFor({ state: 'hidden' });
+}
