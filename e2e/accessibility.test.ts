@@ -30,8 +30,9 @@ async function switchTo(page, colorScheme) {
   await page.emulateMedia({ colorScheme });
   const ground = (colorScheme === 'dark' ? darkPalette : lightPalette).page;
   const rgb = [1, 3, 5].map((at) => parseInt(ground.slice(at, at + 2), 16)).join(', ');
-  await page.waitForFunction(`[...document.querySelectorAll('#root div')].some(
-    (box) => getComputedStyle(box).backgroundColor === 'rgb(${rgb})')`);
+  const isRedrawn = `[...document.querySelectorAll('#root div')].some(
+    (box) => getComputedStyle(box).backgroundColor === 'rgb(${rgb})')`;
+  await expect.poll(() => page.evaluate(isRedrawn)).toBe(true);
 }
 
 async function graveFaults(page, options) {

@@ -1,8 +1,25 @@
-import { StyleSheet, useColorScheme } from 'react-native';
+import { useSyncExternalStore } from 'react';
+import { Appearance, StyleSheet } from 'react-native';
 
 import { darkPalette, lightPalette, type Palette } from './palette';
 
-export const usePalette = (): Palette => (useColorScheme() === 'dark' ? darkPalette : lightPalette);
+// Not `useColorScheme`: on the web it asks at every render, and Chromium drops the change event
+// when it is asked first, which leaves the screen half light and half dark.
+let scheme = Appearance.getColorScheme();
+const listeners = new Set<() => void>();
+Appearance.addChangeListener(({ colorScheme }) => {
+  scheme = colorScheme;
+  listeners.forEach((listener) => listener());
+});
+
+function subscribe(listener: () => void): () => void {
+  listeners.add(listener);
+  return () => listeners.delete(listener);
+}
+
+const currentPalette = () => (scheme === 'dark' ? darkPalette : lightPalette);
+
+export const usePalette = (): Palette => useSyncExternalStore(subscribe, currentPalette);
 
 /** Makes a hook that gives the style sheet for the current palette, built once for each. */
 export function themedStyles<Styles extends StyleSheet.NamedStyles<Styles>>(

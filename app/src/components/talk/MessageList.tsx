@@ -1,5 +1,5 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
-import { type ReactElement, useEffect, useEffectEvent, useMemo, useRef } from 'react';
+import { type ReactElement, useEffect, useEffectEvent, useMemo, useRef, useState } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
 
 import { IconButton } from '@/components/ui/IconButton';
@@ -34,6 +34,10 @@ export function MessageList<Item extends Spoken>(props: MessageListProps<Item>) 
     list.current?.getNativeScrollRef()?.scrollToEnd({ animated: false }),
   );
   const hasOlder = !!query.hasNextPage;
+  // A row that was once the top one keeps its author's name, or the list would jump as it went.
+  const [formerTops, setFormerTops] = useState<string[]>([]);
+  const topId = items.at(-1)?.id;
+  if (topId && !formerTops.includes(topId)) setFormerTops([...formerTops, topId]);
   const rows = useMemo(
     () => transcriptRows(items, hasOlder, pendingText),
     [items, hasOlder, pendingText],
@@ -68,7 +72,8 @@ export function MessageList<Item extends Spoken>(props: MessageListProps<Item>) 
         renderItem={({ item: row }) => (
           <View style={styles.row}>
             {row.kind === 'day' && <DaySeparator at={row.at} />}
-            {row.kind === 'message' && renderItem(row.item, row.justAfter)}
+            {row.kind === 'message' &&
+              renderItem(row.item, formerTops.includes(row.key) ? undefined : row.justAfter)}
             {row.kind === 'pending' && <Bubble own text={row.text} at={null} />}
           </View>
         )}

@@ -12,4 +12,17 @@ describe('the rows of a transcript', () => {
   it('open without a separator while the day may have begun on an older page', () => {
     expect(keys(true)).toEqual(['1', '2', 'day-3', '3']);
   });
+
+  it('join a message to the one above, unless a pause or midnight lies between', () => {
+    const said = (id, minute) => ({
+      id,
+      createdAt: new Date(2027, 0, 1, 23, minute).toISOString(),
+    });
+    const rows = transcriptRows<any>(
+      [said('4', 61), said('3', 59), said('2', 5), said('1', 0)],
+      true,
+    );
+    const joined = rows.flatMap((row) => (row.kind === 'message' && row.justAfter ? row.key : []));
+    expect(joined).toEqual(['2']);
+  });
 });
