@@ -2,7 +2,7 @@ import { fullPath, type HttpCall } from '@rpg/contract/call';
 import { refusalSchema } from '@rpg/contract/refusal';
 import { BUILD_HEADER, INTEGRITY_HEADER } from '@rpg/contract/session';
 import Fastify, { type FastifyInstance, type FastifyReply, type FastifyRequest } from 'fastify';
-import type { z } from 'zod';
+import { z } from 'zod';
 
 import { SECOND } from '../../core/clock';
 import { describeIssue, Refusal } from '../../core/refusal';
@@ -53,11 +53,10 @@ export function createHttpServer({ settings, log }: Services): FastifyInstance {
       : { error: new Refusal('invalid', describeIssue(result.error)) };
   });
   // Parsing an answer strips whatever the contract does not declare.
-  fastify.setSerializerCompiler<z.ZodType>(
-    ({ schema }) =>
-      (answer) =>
-        JSON.stringify(schema.parse(answer)),
-  );
+  fastify.setSerializerCompiler<z.ZodType>(({ schema }) => {
+    let compiled: z.ZodType | undefined;
+    return (answer) => JSON.stringify((compiled ??= z.compile(schema)).parse(answer));
+  });
 
   // Many clients name JSON on every request, with a body or without.
   const parseJson = fastify.getDefaultJsonParser('error', 'error');
