@@ -1,4 +1,5 @@
 import { once } from 'node:events';
+import { availableParallelism } from 'node:os';
 import { Worker } from 'node:worker_threads';
 
 import { verify as verifyArgon2 } from '@node-rs/argon2';
@@ -7,8 +8,8 @@ import pLimit from 'p-limit';
 
 import { sameSecret, type BytesCheck } from './digests';
 
-/** Leaves one of libuv's four threads to file reads and DNS, and bounds Argon2's memory. */
-export const inTurn = pLimit(3);
+/** Leaves half the cores to chat and one of libuv's four threads to files, and bounds memory. */
+export const inTurn = pLimit(Math.min(3, Math.ceil(availableParallelism() / 2)));
 
 // Far above what websites use. A hash beyond these would hold a thread for minutes.
 const MAX_BCRYPT_COST = 16;
