@@ -12,7 +12,7 @@ export const chatStored = signal<ChatMessage>('chat.stored');
 /** Carries the admins' view of the message. */
 export const chatModerated = signal<ChatMessage>('chat.moderated');
 
-const GATHER_MS = 50;
+const GATHER_MS = 20;
 
 /** Sends at once when the channel is quiet. In a rush, one event carries many messages. */
 function gatherer(hub: Hub, room: string) {
