@@ -9,7 +9,7 @@ import { formatNumber } from '@/lib/format/number';
 import { type Outbox, useOutbox } from '@/lib/talk/use-outbox';
 import { useWriteLock } from '@/lib/writing/use-write-lock';
 import { themedStyles, usePalette } from '@/theme/themed-styles';
-import { CHROME_FONT_SCALE, radius, space, TOUCH_SIZE, typeScale } from '@/theme/tokens';
+import { radius, space, TOUCH_SIZE, typeScale } from '@/theme/tokens';
 
 export interface ComposerProps extends Outbox {
   limit: TextLimit;
@@ -61,7 +61,6 @@ export function Composer({ limit, placeholder, newestId, ...outbox }: ComposerPr
           placeholderTextColor={palette.muted}
           value={text}
           onChangeText={type}
-          maxFontSizeMultiplier={CHROME_FONT_SCALE}
           onKeyPress={sendOnEnter}
           onFocus={() => setFocused(true)}
           onBlur={() => setFocused(false)}

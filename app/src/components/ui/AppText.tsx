@@ -5,7 +5,7 @@ import { InChrome } from '@/theme/large-text';
 import { usePalette } from '@/theme/themed-styles';
 import { CHROME_FONT_SCALE, typeScale } from '@/theme/tokens';
 
-export type TextTone = 'text' | 'muted' | 'onBrand' | 'accent' | 'danger' | 'success' | 'warning';
+type TextTone = 'text' | 'muted' | 'onBrand' | 'accent' | 'danger' | 'success' | 'warning';
 
 export interface AppTextProps extends TextProps {
   variant?: keyof typeof typeScale;

@@ -34,7 +34,12 @@ export function Chip({ label, onPress, selected, icon, disabled }: ChipProps) {
 }
 
 const useStyles = themedStyles((palette) => ({
-  target: { minWidth: TOUCH_SIZE, maxWidth: '100%', justifyContent: 'center' },
+  target: {
+    minWidth: TOUCH_SIZE,
+    maxWidth: '100%',
+    justifyContent: 'center',
+    paddingVertical: space.xs,
+  },
   chip: {
     minHeight: 36,
     flexDirection: 'row',

@@ -4,9 +4,10 @@ import { TextInput, View, type TextInputProps } from 'react-native';
 
 import { formatNumber } from '@/lib/format/number';
 import { themedStyles, usePalette } from '@/theme/themed-styles';
-import { radius, space, typeScale } from '@/theme/tokens';
+import { space, typeScale } from '@/theme/tokens';
 
 import { AppText } from './AppText';
+import { FieldFrame } from './FieldFrame';
 import { IconButton } from './IconButton';
 
 interface FieldProps extends TextInputProps {
@@ -28,69 +29,61 @@ export function Field({ label, error, hint, limit, secret, style, ...input }: Fi
   const length = limit ? textLength(input.value) : 0;
   const note = error || hint;
 
-  return (
-    <View style={styles.field}>
-      <AppText variant="small" bold>
-        {label}
+  const foot = (!!note || limit) && (
+    <View style={styles.foot}>
+      <AppText
+        role={error ? 'alert' : undefined}
+        aria-live="polite"
+        variant="meta"
+        tone={error ? 'danger' : 'muted'}
+        style={styles.note}
+      >
+        {note}
       </AppText>
-      <View style={[styles.well, focused && styles.focused, !!error && styles.wrong]}>
-        <TextInput
-          aria-label={label}
-          aria-invalid={!!error}
-          placeholderTextColor={palette.muted}
-          secureTextEntry={secret && !revealed}
-          {...(secret && { autoCapitalize: 'none', autoCorrect: false })}
-          {...input}
-          onFocus={(event) => {
-            setFocused(true);
-            input.onFocus?.(event);
-          }}
-          onBlur={(event) => {
-            setFocused(false);
-            input.onBlur?.(event);
-          }}
-          style={[styles.input, input.multiline && styles.long, style]}
-        />
-        {secret && (
-          <IconButton
-            icon={revealed ? 'eye-off-outline' : 'eye-outline'}
-            label={revealed ? 'Hide password' : 'Show password'}
-            onPress={() => setRevealed(!revealed)}
-          />
-        )}
-      </View>
-      {(!!note || limit) && (
-        <View style={styles.foot}>
-          <AppText
-            role={error ? 'alert' : undefined}
-            aria-live="polite"
-            variant="meta"
-            tone={error ? 'danger' : 'muted'}
-            style={styles.note}
-          >
-            {note}
-          </AppText>
-          {limit && (
-            <AppText variant="meta" tone={length > limit.max ? 'danger' : 'muted'}>
-              {`${formatNumber(length)} / ${formatNumber(limit.max)}`}
-            </AppText>
-          )}
-        </View>
+      {limit && (
+        <AppText variant="meta" tone={length > limit.max ? 'danger' : 'muted'}>
+          {`${formatNumber(length)} / ${formatNumber(limit.max)}`}
+        </AppText>
       )}
     </View>
+  );
+
+  return (
+    <FieldFrame
+      label={label}
+      foot={foot}
+      wellStyle={[styles.well, focused && styles.focused, !!error && styles.wrong]}
+    >
+      <TextInput
+        aria-label={label}
+        aria-invalid={!!error}
+        placeholderTextColor={palette.muted}
+        secureTextEntry={secret && !revealed}
+        {...(secret && { autoCapitalize: 'none', autoCorrect: false })}
+        {...input}
+        onFocus={(event) => {
+          setFocused(true);
+          input.onFocus?.(event);
+        }}
+        onBlur={(event) => {
+          setFocused(false);
+          input.onBlur?.(event);
+        }}
+        style={[styles.input, input.multiline && styles.long, style]}
+      />
+      {secret && (
+        <IconButton
+          icon={revealed ? 'eye-off-outline' : 'eye-outline'}
+          label={revealed ? 'Hide password' : 'Show password'}
+          onPress={() => setRevealed(!revealed)}
+        />
+      )}
+    </FieldFrame>
   );
 }
 
 const useStyles = themedStyles((palette) => ({
-  field: { gap: space.xs + space.xxs },
-  well: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    borderRadius: radius.md,
-    borderWidth: 1.5,
-    borderColor: palette.border,
-    backgroundColor: palette.sunken,
-  },
+  well: { flexDirection: 'row', alignItems: 'center' },
   focused: { borderColor: palette.accent },
   wrong: { borderColor: palette.danger },
   input: {

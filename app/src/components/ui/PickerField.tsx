@@ -1,10 +1,10 @@
 import { Picker } from '@react-native-picker/picker';
-import { Platform, View } from 'react-native';
+import { Platform } from 'react-native';
 
 import { themedStyles, usePalette } from '@/theme/themed-styles';
-import { radius, space, typeScale } from '@/theme/tokens';
+import { space, typeScale } from '@/theme/tokens';
 
-import { AppText } from './AppText';
+import { FieldFrame } from './FieldFrame';
 
 interface PickerFieldProps<Value extends string> {
   label: string;
@@ -18,39 +18,26 @@ export function PickerField<Value extends string>(props: PickerFieldProps<Value>
   const styles = useStyles();
   const palette = usePalette();
   return (
-    <View style={styles.field}>
-      <AppText variant="small" bold>
-        {label}
-      </AppText>
-      <View style={styles.well}>
-        <Picker
-          accessibilityLabel={label}
-          aria-label={label}
-          mode="dropdown"
-          selectedValue={value}
-          onValueChange={(chosen) => onChange(chosen)}
-          dropdownIconColor={palette.muted}
-          style={[styles.picker, Platform.OS === 'web' && styles.select]}
-          itemStyle={styles.wheel}
-        >
-          {options.map((option) => (
-            <Picker.Item key={option.value} {...option} />
-          ))}
-        </Picker>
-      </View>
-    </View>
+    <FieldFrame label={label}>
+      <Picker
+        accessibilityLabel={label}
+        aria-label={label}
+        mode="dropdown"
+        selectedValue={value}
+        onValueChange={(chosen) => onChange(chosen)}
+        dropdownIconColor={palette.muted}
+        style={[styles.picker, Platform.OS === 'web' && styles.select]}
+        itemStyle={styles.wheel}
+      >
+        {options.map((option) => (
+          <Picker.Item key={option.value} {...option} />
+        ))}
+      </Picker>
+    </FieldFrame>
   );
 }
 
 const useStyles = themedStyles((palette) => ({
-  field: { gap: space.xs + space.xxs },
-  well: {
-    borderRadius: radius.md,
-    borderWidth: 1.5,
-    borderColor: palette.border,
-    backgroundColor: palette.sunken,
-    overflow: 'hidden',
-  },
   picker: { minHeight: 48, color: palette.text, backgroundColor: palette.sunken },
   select: { borderWidth: 0, marginHorizontal: space.sm, fontSize: typeScale.body.fontSize },
   // iOS draws a wheel, 216 high unless told otherwise.

@@ -4,7 +4,7 @@ import { DetailRow } from '@/components/ui/DetailRow';
 import type { GlyphName } from '@/components/ui/Glyph';
 import { Panel } from '@/components/ui/Panel';
 
-export interface PanelEntry {
+interface PanelEntry {
   label: string;
   icon: GlyphName;
   href: Href;
