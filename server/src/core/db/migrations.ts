@@ -10,7 +10,7 @@ import { createAdsTables } from './tables/ads';
 import { createModerationTables } from './tables/moderation';
 import { createNotificationsTables } from './tables/notifications';
 import { createStatusTables } from './tables/status';
-import { createSearchTables } from './tables/search';
+import { createSearchTables, shrinkSearchPages } from './tables/search';
 
 async function firstRelease(ddl: Ddl): Promise<void> {
   await ddl.table('sharedValues', { key: 'text not null', value: 'text not null' }, ['key']);
@@ -35,7 +35,7 @@ async function firstRelease(ddl: Ddl): Promise<void> {
 }
 
 /** A released migration never changes: add the next one at the end. */
-const MIGRATIONS: ((ddl: Ddl) => Promise<void>)[] = [firstRelease];
+const MIGRATIONS: ((ddl: Ddl) => Promise<void>)[] = [firstRelease, shrinkSearchPages];
 
 export const migrate = ({ dialect, exclusively }: Access): Promise<void> =>
   exclusively(async (db) => {
