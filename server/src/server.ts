@@ -11,6 +11,7 @@ import { createHttpServer, mountHttpCall } from './features/access/http-calls';
 import { publishOpenApi } from './features/access/open-api';
 import { serveSockets } from './features/access/socket-calls';
 import { reviewSockets } from './features/access/socket-review';
+import { rememberUsernames } from './features/access/usernames';
 import { serveWebApp } from './features/web/routes';
 
 const SHUTDOWN_GRACE = 5 * SECOND;
@@ -39,6 +40,7 @@ async function createApi(services: Services, webRoot: string): Promise<Api> {
   const api: Api = {
     fastify,
     gate,
+    usernames: rememberUsernames(services.store.db),
     calls: [],
     reviewSockets: review.all,
     http(call, handle) {

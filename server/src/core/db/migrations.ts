@@ -1,7 +1,7 @@
 import { OwnerError } from '../refusal';
 import { createDdl, type Ddl } from './ddl';
 import type { Access } from './store';
-import { createAccountsTables } from './tables/accounts';
+import { countRenames, createAccountsTables } from './tables/accounts';
 import { createAccessTables } from './tables/access';
 import { createHubTables } from './tables/hub';
 import { createCareTables } from './tables/care';
@@ -35,7 +35,7 @@ async function firstRelease(ddl: Ddl): Promise<void> {
 }
 
 /** A released migration never changes: add the next one at the end. */
-const MIGRATIONS: ((ddl: Ddl) => Promise<void>)[] = [firstRelease, shrinkSearchPages];
+const MIGRATIONS: ((ddl: Ddl) => Promise<void>)[] = [firstRelease, shrinkSearchPages, countRenames];
 
 export const migrate = ({ dialect, exclusively }: Access): Promise<void> =>
   exclusively(async (db) => {

@@ -1,10 +1,14 @@
-import type { Insertable } from 'kysely';
+import { type Insertable, sql } from 'kysely';
 
 import { prepared, preparedOne } from '../../core/db/prepared';
 import { deleteSome } from '../../core/db/retention';
 import type { Schema } from '../../core/db/schema';
 import type { Db } from '../../core/db/store';
+import { RENAMES } from '../../core/db/tables/accounts';
 import { PROFILE_COLUMNS } from './caller';
+
+const renames = sql<number>`coalesce(
+  (select cast("value" as bigint) from "sharedValues" where "key" = ${sql.lit(RENAMES)}), 0)`;
 
 export const selectCaller = preparedOne(
   (db, { sessionId, now }: { sessionId: string; now: number }) =>
@@ -19,10 +23,14 @@ export const selectCaller = preparedOne(
         'slotBlocked',
         'sessions.id as sessionId',
       ])
+      .select(renames.as('renames'))
       .where('sessions.id', '=', sessionId)
       .where('expiresAt', '>', now)
       .where('state', '=', 'active'),
 );
+
+export const selectUsernames = (db: Db, ids: string[]) =>
+  db.selectFrom('users').select(['id', 'username']).where('id', 'in', ids).execute();
 
 export async function insertSession(
   db: Db,

@@ -20,6 +20,3 @@ export function selectAuditEntries(db: Db, { actorId, targetId, action, before, 
   if (action !== undefined) query = query.where('action', '=', action);
   return query.orderBy('id', 'desc').limit(limit).execute();
 }
-
-export const selectUsernames = (db: Db, ids: string[]) =>
-  db.selectFrom('users').select(['id', 'username']).where('id', 'in', ids).execute();

@@ -53,12 +53,3 @@ export const selectEvents = (
     .orderBy('id', 'desc')
     .limit(limit)
     .execute();
-
-export async function selectUsernames(db: Db, ids: string[]): Promise<Map<string, string>> {
-  const users = await db
-    .selectFrom('users')
-    .select(['id', 'username'])
-    .where('id', 'in', ids)
-    .execute();
-  return new Map(users.map(({ id, username }) => [id, username]));
-}

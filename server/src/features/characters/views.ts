@@ -13,6 +13,7 @@ import { toIso, toIsoOrNull } from '../../core/clock';
 import { cursorOf, toPage } from '../../core/db/paging';
 import type { Db } from '../../core/db/store';
 import type { CharacterRow } from '../../core/db/tables/characters';
+import { selectUsernames } from '../access/queries';
 import { type Change, changeSince, largestJumps, type Point } from './changes';
 import * as queries from './queries';
 import { thinForChart } from './thinning';
@@ -108,7 +109,8 @@ export async function dossierOf(
   const parties = story.events.flatMap(({ kind, from, to }) =>
     kind === 'transfer' && from && to ? [from, to] : [],
   );
-  const usernames = await queries.selectUsernames(db, [held.userId, ...parties]);
+  const members = await selectUsernames(db, [held.userId, ...parties]);
+  const usernames = new Map(members.map(({ id, username }) => [id, username]));
   const nameOf = (id: string | null) => id && (usernames.get(id) ?? id);
   return {
     ...story,

@@ -8,41 +8,56 @@ import type { Db, Tx } from '../../core/db/store';
 import { found, Refusal } from '../../core/refusal';
 import { createOnce } from '../access/actions';
 import { type Caller, requireAdmin } from '../access/caller';
+import { type NameOf, type Usernames, usernamesIn } from '../access/usernames';
 import { recordAudit } from '../audit/actions';
 import { chatModerated, chatStored } from './broadcast';
 import * as queries from './queries';
 
-function toMessage(row: queries.ChatRow, { role }: Caller): ChatMessage {
+function toMessage(
+  row: queries.ChatRow,
+  channel: Channel,
+  nameOf: NameOf,
+  { role }: Caller,
+): ChatMessage {
   const message: ChatMessage = {
     id: String(row.id),
-    channel: row.channel,
+    channel,
     authorId: row.authorId,
-    authorName: row.authorName,
+    authorName: nameOf(row.authorId),
     text: row.text,
     createdAt: toIso(row.createdAt),
     status: row.blockedBy === null ? 'visible' : 'blocked',
   };
   if (row.blockedBy === null) return message;
   return role === 'admin'
-    ? { ...message, blockedBy: row.blockedBy, blockedByName: row.blockedByName ?? undefined }
+    ? { ...message, blockedBy: row.blockedBy, blockedByName: nameOf(row.blockedBy) }
     : { ...message, text: '' };
 }
 
-const readMessage = async (db: Db, caller: Caller, id: number): Promise<ChatMessage> =>
-  toMessage(found(await queries.selectMessage(db, { id }), 'The message'), caller);
+const peopleIn = (rows: queries.ChatRow[]) => [
+  ...rows.map((row) => row.authorId),
+  ...rows.map((row) => row.blockedBy),
+];
+
+async function readMessage(db: Db, caller: Caller, id: number): Promise<ChatMessage> {
+  const row = found(await queries.selectMessage(db, { id }), 'The message');
+  return toMessage(row, row.channel, await usernamesIn(db)(peopleIn([row])), caller);
+}
 
 export async function readChat(
   db: Db,
+  usernames: Usernames,
   caller: Caller,
   channel: Channel,
   before: string | undefined,
 ): Promise<List<ChatMessage>> {
   if (channel === 'admin') requireAdmin(caller);
   const rows = await queries.selectPage(db, { channel, before: cursorOf(before) });
+  const nameOf = await usernames(peopleIn(rows));
   return toPage(
     rows,
     CHAT_PAGE_SIZE,
-    (row) => toMessage(row, caller),
+    (row) => toMessage(row, channel, nameOf, caller),
     (row) => row.id,
   );
 }
@@ -59,7 +74,9 @@ export function postChat(
     const row = { channel, authorId, text, createdAt: tx.now };
     const { id } = (await queries.insertMessage(tx.db, row))!;
     const message = toMessage(
-      { ...row, id, authorName: caller.username, blockedBy: null, blockedByName: null },
+      { ...row, id, blockedBy: null },
+      channel,
+      () => caller.username,
       caller,
     );
     tx.afterCommit((hub) => hub.raise(chatStored, message));

@@ -4,23 +4,18 @@ import { prepared, preparedOne } from '../../core/db/prepared';
 import type { Db } from '../../core/db/store';
 
 const messages = (db: Db) =>
-  db
-    .selectFrom('chatMessages as message')
-    .innerJoin('users as author', 'author.id', 'message.authorId')
-    .leftJoin('users as blocker', 'blocker.id', 'message.blockedBy')
-    .select(['message.id', 'channel', 'authorId', 'text', 'createdAt', 'blockedBy'])
-    .select(['author.username as authorName', 'blocker.username as blockedByName']);
+  db.selectFrom('chatMessages').select(['id', 'authorId', 'text', 'createdAt', 'blockedBy']);
 
 export const selectPage = prepared((db, args: { channel: Channel; before: number }) =>
   messages(db)
     .where('channel', '=', args.channel)
-    .where('message.id', '<', args.before)
-    .orderBy('message.id', 'desc')
+    .where('id', '<', args.before)
+    .orderBy('id', 'desc')
     .limit((eb) => eb.lit(CHAT_PAGE_SIZE + 1)),
 );
 
 export const selectMessage = preparedOne((db, { id }: { id: number }) =>
-  messages(db).where('message.id', '=', id),
+  messages(db).select('channel').where('id', '=', id),
 );
 
 export type ChatRow = Awaited<ReturnType<typeof selectPage>>[number];
@@ -33,7 +28,7 @@ export const insertMessage = preparedOne(
       authorId,
       text,
       createdAt,
-    }: Pick<ChatRow, 'channel' | 'authorId' | 'text' | 'createdAt'>,
+    }: Pick<ChatRow, 'authorId' | 'text' | 'createdAt'> & { channel: Channel },
   ) => db.insertInto('chatMessages').values({ channel, authorId, text, createdAt }).returning('id'),
 );
 

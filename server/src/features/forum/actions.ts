@@ -7,10 +7,11 @@ import { EVERYONE } from '../../core/hub';
 import { Refusal } from '../../core/refusal';
 import { createOnce } from '../access/actions';
 import type { Caller } from '../access/caller';
+import { usernamesIn } from '../access/usernames';
 import { recordAudit } from '../audit/actions';
 import { notify, withdrawNotifications } from '../notifications/actions';
 import * as queries from './queries';
-import { findPost, findThread, titleOf, toPost, toThread } from './reading';
+import { findPost, findThread, peopleIn, titleOf, toPost, toThread } from './reading';
 
 interface Writing {
   body: string;
@@ -27,7 +28,7 @@ async function appendPost(
   const fresh = { threadId, position, authorId: author.id, createdAt: now, body };
   const row = { ...fresh, id: (await queries.insertPost(db, fresh))!.id };
   await queries.updateLastPost(db, row);
-  return toPost({ ...row, authorName: author.username, editedAt: null, hiddenBy: null });
+  return toPost({ ...row, editedAt: null, hiddenBy: null }, () => author.username);
 }
 
 export function openThread(
@@ -37,7 +38,11 @@ export function openThread(
   { title, body, clientKey }: Writing & { title: string },
 ): Promise<ForumThread> {
   const authorId = author.id;
-  const recall = async (id: number) => toThread(await findThread(tx.db, id));
+
+  async function recall(id: number): Promise<ForumThread> {
+    const thread = await findThread(tx.db, id);
+    return toThread(thread, await usernamesIn(tx.db)(peopleIn([thread])));
+  }
 
   async function create(): Promise<ForumThread> {
     const empty = { lastPostId: 0, lastPosterId: authorId, lastPostAt: tx.now, postCount: 0 };
@@ -79,7 +84,7 @@ export function reply(
     tx,
     { authorId: author.id, clientKey, content: ['post', threadId, body] },
     create,
-    async (id) => toPost(await findPost(tx.db, id)),
+    async (id) => toPost(await findPost(tx.db, id), () => author.username),
   );
 }
 
@@ -95,7 +100,7 @@ export async function revisePost(
   if (post.hiddenBy !== null) throw new Refusal('forbidden', 'A removed post cannot be edited.');
   const change = { body, editedAt: now };
   await queries.updatePost(db, id, change);
-  return toPost({ ...post, ...change });
+  return toPost({ ...post, ...change }, () => editor.username);
 }
 
 /** The post keeps its place. An opening post takes the thread's title with it. */
@@ -128,7 +133,7 @@ export async function setPostHidden(
     subject: `post:${id}`,
   });
   const news = {
-    post: toPost({ ...held, hiddenBy }),
+    post: toPost({ ...held, hiddenBy }, await usernamesIn(tx.db)([held.authorId])),
     threadTitle: titleOf(await findThread(tx.db, held.threadId)),
   };
   tx.afterCommit((hub) => hub.emit(EVERYONE, postModerated, news));

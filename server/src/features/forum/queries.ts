@@ -6,20 +6,8 @@ import { prepared, preparedOne } from '../../core/db/prepared';
 import type { Schema } from '../../core/db/schema';
 import type { Db } from '../../core/db/store';
 
-const threads = (db: Db) =>
-  db
-    .selectFrom('threads')
-    .innerJoin('users as author', 'author.id', 'threads.authorId')
-    .innerJoin('users as lastPoster', 'lastPoster.id', 'threads.lastPosterId')
-    .selectAll('threads')
-    .select(['author.username as authorName', 'lastPoster.username as lastPosterName']);
-
-const posts = (db: Db) =>
-  db
-    .selectFrom('posts')
-    .innerJoin('users', 'users.id', 'posts.authorId')
-    .selectAll('posts')
-    .select('users.username as authorName');
+const threads = (db: Db) => db.selectFrom('threads').selectAll();
+const posts = (db: Db) => db.selectFrom('posts').selectAll('posts');
 
 export const selectThreads = prepared((db, args: { categoryId: string; before: number }) =>
   threads(db)

@@ -15,35 +15,41 @@ import { toIso, toIsoOrNull } from '../../core/clock';
 import { cursorOf, toPage } from '../../core/db/paging';
 import type { Db } from '../../core/db/store';
 import { found } from '../../core/refusal';
+import type { NameOf, Usernames } from '../access/usernames';
 import type { Category } from './categories';
 import * as queries from './queries';
 
 export const titleOf = (thread: Pick<queries.ThreadRow, 'title' | 'titleHidden'>): string =>
   thread.titleHidden ? 'Title removed' : thread.title;
 
-export const toThread = (row: queries.ThreadRow): ForumThread => ({
+export const toThread = (row: queries.ThreadRow, nameOf: NameOf): ForumThread => ({
   id: String(row.id),
   categoryId: row.categoryId,
   title: titleOf(row),
   authorId: row.authorId,
-  authorName: row.authorName,
+  authorName: nameOf(row.authorId),
   lastPosterId: row.lastPosterId,
-  lastPosterName: row.lastPosterName,
+  lastPosterName: nameOf(row.lastPosterId),
   lastPostAt: toIso(row.lastPostAt),
   postCount: row.postCount,
 });
 
-export const toPost = (row: queries.PostRow): ForumPost => ({
+export const toPost = (row: queries.PostRow, nameOf: NameOf): ForumPost => ({
   id: String(row.id),
   threadId: String(row.threadId),
   position: row.position,
   authorId: row.authorId,
-  authorName: row.authorName,
+  authorName: nameOf(row.authorId),
   body: row.hiddenBy === null ? row.body : '',
   hidden: row.hiddenBy !== null,
   createdAt: toIso(row.createdAt),
   editedAt: toIsoOrNull(row.editedAt),
 });
+
+export const peopleIn = (threads: queries.ThreadRow[]): string[] => [
+  ...threads.map((thread) => thread.authorId),
+  ...threads.map((thread) => thread.lastPosterId),
+];
 
 export const findThread = async (db: Db, id: number): Promise<queries.ThreadRow> =>
   found(await queries.selectThread(db, { id }), 'The thread');
@@ -64,18 +70,28 @@ export async function readCategories(db: Db, categories: Category[]): Promise<Fo
 
 export async function readThreads(
   db: Db,
+  usernames: Usernames,
   categoryId: string,
   before: string | undefined,
 ): Promise<List<ForumThread>> {
   const rows = await queries.selectThreads(db, { categoryId, before: cursorOf(before) });
-  return toPage(rows, THREADS_PER_PAGE, toThread, (row) => row.lastPostId);
+  const nameOf = await usernames(peopleIn(rows));
+  return toPage(
+    rows,
+    THREADS_PER_PAGE,
+    (row) => toThread(row, nameOf),
+    (row) => row.lastPostId,
+  );
 }
 
 /** Each body is cut to a preview. */
-export const readRecentPosts = async (db: Db): Promise<RecentPost[]> =>
-  (await queries.selectRecentPosts(db, {})).map((row) =>
-    Object.assign(toPost(row), { body: excerpt(row.body), threadTitle: titleOf(row) }),
+export async function readRecentPosts(db: Db, usernames: Usernames): Promise<RecentPost[]> {
+  const rows = await queries.selectRecentPosts(db, {});
+  const nameOf = await usernames(rows.map((row) => row.authorId));
+  return rows.map((row) =>
+    Object.assign(toPost(row, nameOf), { body: excerpt(row.body), threadTitle: titleOf(row) }),
   );
+}
 
 async function pageHolding(db: Db, threadId: number, postId: number): Promise<number> {
   const post = await findPost(db, postId);
@@ -85,6 +101,7 @@ async function pageHolding(db: Db, threadId: number, postId: number): Promise<nu
 /** A page past the end gives the last one. */
 export async function readPosts(
   db: Db,
+  usernames: Usernames,
   threadId: number,
   place: { page?: number; post?: string },
 ): Promise<ThreadPage> {
@@ -100,5 +117,7 @@ export async function readPosts(
     after: through - POSTS_PER_PAGE,
     through,
   });
-  return { thread: toThread(thread), items: rows.map(toPost), page, pageCount };
+  const nameOf = await usernames([...peopleIn([thread]), ...rows.map((row) => row.authorId)]);
+  const items = rows.map((row) => toPost(row, nameOf));
+  return { thread: toThread(thread, nameOf), items, page, pageCount };
 }

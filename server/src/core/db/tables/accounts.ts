@@ -2,6 +2,7 @@ import type { Role } from '@rpg/contract/user';
 import type { Generated, Selectable } from 'kysely';
 
 import type { Ddl, Flag } from '../ddl';
+import { createTrigger } from '../triggers';
 
 export type AccountSource = 'command' | 'ingest' | 'sql' | 'hook';
 
@@ -89,3 +90,17 @@ export async function createAccountsTables({ table, index, serial }: Ddl): Promi
   });
   await index('observedBans', ['userId']);
 }
+
+/** The key of the shared value that counts changes of username, whichever process makes them. */
+export const RENAMES = 'renames';
+
+export const countRenames = (ddl: Ddl): Promise<void> =>
+  createTrigger(ddl, {
+    name: 'users_renames_counted',
+    after: 'update of "username" on "users"',
+    when: 'new."username" <> old."username"',
+    statements: [
+      `insert into "sharedValues" ("key", "value") values ('${RENAMES}', '1') on conflict ("key")
+       do update set "value" = cast(cast("sharedValues"."value" as bigint) + 1 as text)`,
+    ],
+  });
