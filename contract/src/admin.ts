@@ -29,6 +29,8 @@ const overviewSchema = z.object({
   /** The last 24 hours, oldest first. */
   players: z.array(playerSampleSchema),
   links: z.array(linkSchema),
+  /** Edits of the owner's files that are not in service, each naming its file and line. */
+  badEdits: z.array(z.string()),
 });
 
 export type Overview = z.infer<typeof overviewSchema>;

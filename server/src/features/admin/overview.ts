@@ -4,6 +4,7 @@ import type { MemberFilter } from '@rpg/contract/search';
 import { DAY, toIso, toIsoOrNull } from '../../core/clock';
 import type { Db } from '../../core/db/store';
 import { LINK_NAMES, type LinkName, readLinkHealth } from '../../core/link-health';
+import type { Services } from '../../core/services';
 import { countCases } from '../moderation/reports/queries';
 import { countMembers, memberSet } from '../search/queries';
 import { playerSamplesSince } from '../status/actions';
@@ -20,7 +21,8 @@ async function reportOn(db: Db, name: LinkName): Promise<LinkReport> {
   };
 }
 
-export async function overviewOf(db: Db, now: number): Promise<Overview> {
+export async function overviewOf({ store: { db }, files, clock }: Services): Promise<Overview> {
+  const now = clock();
   const members = (filter: MemberFilter) => countMembers(db, memberSet(db, filter, now));
   return {
     now: toIso(now),
@@ -32,5 +34,6 @@ export async function overviewOf(db: Db, now: number): Promise<Overview> {
     recentCrashes: (await countCrashesSince(db, now - DAY)).count,
     players: await playerSamplesSince(db, now - DAY),
     links: await Promise.all(LINK_NAMES.map((name) => reportOn(db, name))),
+    badEdits: files.problems(),
   };
 }

@@ -8,8 +8,9 @@ import { findMembers } from '../search/actions';
 import { openMemberFile } from './member-file';
 import { overviewOf } from './overview';
 
-export const adminRoutes: Feature = (api, { store, clock }) => {
-  api.http(readOverview, () => overviewOf(store.db, clock()));
+export const adminRoutes: Feature = (api, services) => {
+  const { store, clock } = services;
+  api.http(readOverview, () => overviewOf(services));
   api.http(searchMembers, ({ query }) => findMembers(store, query, clock()));
   api.http(readMemberFile, ({ caller, params }) =>
     openMemberFile(store, caller.id, params.id, clock()),

@@ -45,6 +45,9 @@ export default function AdminOverviewScreen() {
         ]}
       />
       {failing && <Notice tone="danger" message={failing} />}
+      {overview?.badEdits.map((problem) => (
+        <Notice key={problem} tone="warning" title="An edit is not in service" message={problem} />
+      ))}
       <PanelMenu entries={TOOLS} />
       <QueryView query={query} compact>
         {(loaded) => (

@@ -57,6 +57,20 @@ test("the overview counts what waits, and shows each link's last success and err
   });
 });
 
+test('the overview names a bad edit of a file until it is mended, and quotes no secret', async () => {
+  const community = await testCommunity();
+  const admin = await community.admin('Ada');
+  const badEdits = async () => (await admin.get('/admin/overview')).body.badEdits;
+  expect(await badEdits()).toEqual([]);
+
+  community.writeFile('community.yaml', 'name: Harbour\nwebsite:\n  pepper: *hunter2\n');
+  expect(await badEdits()).toEqual([expect.stringMatching(/^community.yaml, line 3: /)]);
+  expect(String(await badEdits())).not.toContain('hunter2');
+
+  community.setSettings({});
+  expect(await badEdits()).toEqual([]);
+});
+
 test("a member's page holds their characters, former names and the bans observed", async () => {
   const community = await testCommunity();
   const inHours = (hours) => new Date(community.clock.now() + hours * HOUR).toISOString();
