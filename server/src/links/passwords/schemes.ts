@@ -35,7 +35,10 @@ const hexCheck = (
 ): BytesCheck | null =>
   isHex(hash, length) ? async (password) => sameHex(await digest(password), hash) : null;
 
-const phpPasswordCheck = (hash: string) => bcryptCheck(hash) ?? argon2Check(hash);
+const phpCheck = (hash: string) => bcryptCheck(hash) ?? argon2Check(hash) ?? phpassCheck(hash);
+
+/** phpBB and WordPress still take it, and it is how their owners reset a password in SQL. */
+const bareMd5Check = (hash: string) => hexCheck(hash, 32, (password) => hexDigest('md5', password));
 
 const phpTrim = (text: string) => text.replace(/^[ \t\n\r\0\v]+|[ \t\n\r\0\v]+$/g, '');
 
@@ -54,7 +57,7 @@ function phpbbChainCheck(hash: string): BytesCheck | null {
 }
 
 const phpbb: Scheme = (hash) =>
-  verifier(phpPasswordCheck(hash) ?? phpassCheck(hash) ?? phpbbChainCheck(hash), ({ password }) => [
+  verifier(phpCheck(hash) ?? phpbbChainCheck(hash) ?? bareMd5Check(hash), ({ password }) => [
     phpTrim(password)
       .normalize('NFC')
       .replace(/[&<>"]/g, (sign) => `&${HTML_ESCAPES[sign]};`),
@@ -66,7 +69,7 @@ const wordpress: Scheme = (hash) =>
       ? prepared(bcryptCheck(hash.slice(3)), async (password) =>
           createHmac('sha384', 'wp-sha384').update(password).digest('base64'),
         )
-      : (phpassCheck(hash) ?? phpPasswordCheck(hash)),
+      : (phpCheck(hash) ?? bareMd5Check(hash)),
     // The web form adds backslashes before it hashes; other routes do not.
     ({ password }) => [phpTrim(password).replace(/['"\\]/g, '\\$&'), phpTrim(password)],
   );
@@ -81,10 +84,10 @@ const mybb: Scheme = (hash, salt) =>
 const smf: Scheme = (hash) =>
   verifier(
     bcryptCheck(hash) ?? hexCheck(hash, 40, (text) => hexDigest('sha1', text)),
-    // SMF 2.1 lowers every script, letter by letter; 2.0 lowers ASCII alone.
+    // By its version, SMF lowers the whole name (a final Σ becomes ς), each letter, or ASCII alone.
     ({ username, password }) =>
-      [/./gu, /[A-Z]/g].map(
-        (letters) => username.replace(letters, (letter) => letter.toLowerCase()) + password,
+      [/.+/g, /./gu, /[A-Z]/g].map(
+        (parts) => username.replace(parts, (part) => part.toLowerCase()) + password,
       ),
   );
 
@@ -112,7 +115,7 @@ const xenforo: Scheme = (serialised) => {
   const data = readXenforoData(serialised);
   if (!data) return null;
   const { hash, salt, hashFunc } = data;
-  if (!hashFunc) return verifier(phpPasswordCheck(hash) ?? phpassCheck(hash));
+  if (!hashFunc) return verifier(phpCheck(hash));
   return verifier(
     hexCheck(hash, hashFunc === 'sha1' ? 40 : 64, (password) =>
       hexDigest(hashFunc, hexDigest(hashFunc, password), salt),

@@ -1,8 +1,9 @@
+import { timingSafeEqual } from 'node:crypto';
 import { once } from 'node:events';
 import { availableParallelism } from 'node:os';
 import { Worker } from 'node:worker_threads';
 
-import { verify as verifyArgon2 } from '@node-rs/argon2';
+import { hashRaw as hashArgon2, parseOptions as argon2OptionsOf } from '@node-rs/argon2';
 import { hash as hashBcrypt, verify as verifyBcrypt } from '@node-rs/bcrypt';
 import pLimit from 'p-limit';
 
@@ -41,13 +42,21 @@ export async function bcryptLike(model: string, password: Buffer): Promise<strin
   return model.slice(0, 4) + made.slice(4);
 }
 
+/** The library's own `verify` takes UTF-8 alone, and so no password in a code page. */
+async function fitsArgon2(hash: string, password: Buffer): Promise<boolean> {
+  const [salt = '', digest = ''] = hash.split('$').slice(-2);
+  const options = { ...argon2OptionsOf(hash), salt: Buffer.from(salt, 'base64') };
+  const made = await inTurn(() => hashArgon2(password, options));
+  return timingSafeEqual(made, Buffer.from(digest, 'base64'));
+}
+
 export function argon2Check(hash: string): BytesCheck | null {
   const [memoryKiB = 0, passes = 0, lanes = 0] = ARGON2.exec(hash)?.slice(1).map(Number) ?? [];
   const affordable =
     memoryKiB <= MAX_ARGON2.memoryKiB && passes <= MAX_ARGON2.passes && lanes <= MAX_ARGON2.lanes;
   if (!lanes || !affordable) return null;
   // The library throws on a salt or digest of an impossible length, which no password matches.
-  return (password) => inTurn(() => verifyArgon2(hash, password).catch(() => false));
+  return (password) => fitsArgon2(hash, password).catch(() => false);
 }
 
 // Source text rather than a file, so that it survives bundling.

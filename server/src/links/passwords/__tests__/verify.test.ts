@@ -62,11 +62,28 @@ describe("a website's own preparation", () => {
     }
   });
 
-  it('lowers an SMF name as either version does', async () => {
-    for (const lowered of ['łukasz', 'Łukasz']) {
+  it.each(['phpbb', 'wordpress'])(
+    'takes the bare MD5 of a %s reset made in SQL',
+    async (scheme) => {
+      const stored = { scheme, hash: hex('md5', 'secret') };
+      expect(await verifyPassword('secret', stored, someone)).toBe(true);
+      expect(await verifyPassword(stored.hash, stored, someone)).toBe(false);
+    },
+  );
+
+  it('lowers an SMF name as any version does', async () => {
+    for (const lowered of ['dj νικος', 'dj νικοσ', 'dj ΝΙΚΟΣ']) {
       const stored = { scheme: 'smf', hash: hex('sha1', `${lowered}secret`) };
-      expect(await verifyPassword('secret', stored, { username: 'ŁUKASZ' })).toBe(true);
+      expect(await verifyPassword('secret', stored, { username: 'DJ ΝΙΚΟΣ' })).toBe(true);
     }
+  });
+
+  it('checks an Argon2 hash of a password in a code page', async () => {
+    const hash =
+      '$argon2id$v=19$m=1024,t=2,p=1$eUxlL2ZTY0dsZlJHR09pRA$jA84G5N8MmsWL+hlQezwvt4XZSXMQ0UZ5cQBQ3T37xk';
+    const stored = { scheme: 'argon2', hash, encoding: 'windows-1251' };
+    expect(await verifyPassword('Пароль7', stored, someone)).toBe(true);
+    expect(await verifyPassword('пароль7', stored, someone)).toBe(false);
   });
 
   it('does not let a letter outside the code page pass as a question mark', async () => {
