@@ -4,9 +4,13 @@ export type Row = Record<string, unknown>;
 export const textOf = (cell: unknown): string | null =>
   cell === null || cell === undefined ? null : String(cell);
 
-/** A BIT column arrives as bytes, and a DECIMAL as text. */
+const FIRST_PRINTABLE = 0x20;
+
+/** A BIT column arrives as bytes, but so does a binary text such as '0', which must stay false. */
 export const flagOf = (cell: unknown): boolean =>
-  Buffer.isBuffer(cell) ? cell.some((byte) => byte > 0) : Number(cell) > 0;
+  Buffer.isBuffer(cell) && cell.every((byte) => byte < FIRST_PRINTABLE)
+    ? cell.some((byte) => byte > 0)
+    : Number(textOf(cell)) > 0;
 
 /** Fractions are dropped. What is not a number gives NaN, which the record's rules refuse. */
 export const wholeOf = (cell: unknown): number | null =>

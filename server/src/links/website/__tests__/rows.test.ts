@@ -24,9 +24,11 @@ describe('a cell', () => {
     expect(timeOf('1700000000', 2 * HOUR)).toBe('2023-11-14T22:13:20.000Z');
   });
 
-  it('is a false flag when it is a zero BIT or DECIMAL', () => {
-    expect([Buffer.from([0]), '0.00', null, -1].filter(flagOf)).toEqual([]);
-    expect([Buffer.from([1]), '0.5', 3].every(flagOf)).toBe(true);
+  it('is a false flag when it is a zero BIT, DECIMAL or binary text', () => {
+    expect(
+      [Buffer.from([0]), Buffer.from('0'), Buffer.from('no'), '0.00', null, -1].filter(flagOf),
+    ).toEqual([]);
+    expect([Buffer.from([1]), Buffer.from('1'), '0.5', 3].every(flagOf)).toBe(true);
   });
 });
 
