@@ -52,10 +52,10 @@ describe.each([
   });
 });
 
-it('follows a phpBB ban by e-mail address, and an exemption from it', async () => {
+it('follows a phpBB ban by e-mail address in any letter case, and an exemption from it', async () => {
   const { attempt, site } = await linkedCommunity(PHPBB, { preset: 'phpbb' });
   await site.run(`UPDATE phpbb_users SET user_email = 'bob@example.com' WHERE user_id = 2;
-    INSERT INTO phpbb_banlist (ban_email) VALUES ('bob@example.com')`);
+    INSERT INTO phpbb_banlist (ban_email) VALUES ('Bob@Example.com')`);
   expect((await attempt('Bob')).error).toBe('banned');
   await site.run('INSERT INTO phpbb_banlist (ban_userid, ban_exclude) VALUES (2, 1)');
   expect((await attempt('Bob')).user.id).toBe('2');

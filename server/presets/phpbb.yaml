@@ -26,7 +26,7 @@ queries:
       FROM {prefix}banlist WHERE ban_userid > 0 AND ban_exclude = 0
       UNION ALL
       SELECT u.user_id, b.ban_give_reason, b.ban_end
-      FROM {prefix}banlist b JOIN {prefix}users u ON u.user_email = b.ban_email
+      FROM {prefix}banlist b JOIN {prefix}users u ON u.user_email = LOWER(b.ban_email)
       WHERE b.ban_email <> '' AND b.ban_exclude = 0
     ) hit
     WHERE NOT EXISTS (
