@@ -75,13 +75,15 @@ it('writes no account when nothing changed', async () => {
 });
 
 it('respects the tombstone of an erased member', async () => {
-  const { community, sync, attempt, health } = await linked();
+  const { community, site, sync, attempt, health } = await linked();
   await community.services.store.write(({ db }) =>
     db.updateTable('users').set({ state: 'erased' }).where('id', '=', '2').execute(),
   );
+  await site.run('UPDATE accounts SET cash = 5 WHERE id = 2');
   await sync();
   expect((await attempt('Bob')).error).toBe('bad_credentials');
   expect((await health('accounts')).lastError).toBeNull();
+  expect((await health('characters')).lastError).toBeNull();
 });
 
 it('reads 0, -1, NULL, a zero date and 2147483647 as a ban with no end', async () => {

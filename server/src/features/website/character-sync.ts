@@ -1,6 +1,7 @@
 import type { Services } from '../../core/services';
 import type { CharacterSource } from '../../links/website/presets';
 import { readAllCharacters } from '../../links/website/sql-characters';
+import { ERASED } from '../accounts/actions';
 import { applyCharacters, unseenCharacters } from '../characters/actions';
 import { haltOnMassDisappearance } from './halt';
 import { recordHealth, Tally } from './health';
@@ -21,6 +22,7 @@ export async function syncCharacters(
     const { refused } = await applyCharacters(services, { ...feed, characters });
     tally.read += characters.length;
     for (const { index, message } of refused) {
+      if (message.endsWith(ERASED.refused)) continue;
       const { id } = characters[index]!;
       skipped.add(id);
       tally.skip(id, message);
