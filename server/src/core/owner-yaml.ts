@@ -17,13 +17,17 @@ const ODD_SPACE = /^[ -]*(\t|(\w+:)?\u00a0)/;
 const NEEDS_SPACES = 'This line has a tab or a no-break space. Type ordinary spaces instead.';
 const NEEDS_QUOTES =
   "YAML reads a sign in this line as syntax. Check the indentation, and put such text in 'single quotes'.";
-/** The parser's own words for these repeat the text, which may be a password. */
-const QUOTING_FAULTS: ErrorCode[] = [
-  'BAD_DQ_ESCAPE',
-  'BAD_SCALAR_START',
-  'TAG_RESOLVE_FAILED',
-  'UNEXPECTED_TOKEN',
-];
+const NEEDS_PAIR =
+  "Write `key: value`, with a space after the colon, and put text with signs in 'single quotes'.";
+/** The parser's own words for these are obscure, or repeat the text, which may be a password. */
+const SYNTAX_ADVICE: Partial<Record<ErrorCode, string>> = {
+  BAD_DQ_ESCAPE: NEEDS_QUOTES,
+  BAD_SCALAR_START: NEEDS_QUOTES,
+  BLOCK_AS_IMPLICIT_KEY: NEEDS_QUOTES,
+  MULTILINE_IMPLICIT_KEY: NEEDS_PAIR,
+  TAG_RESOLVE_FAILED: NEEDS_QUOTES,
+  UNEXPECTED_TOKEN: NEEDS_QUOTES,
+};
 
 /** Where the deepest part of the path that the file holds begins. */
 function offsetOf(document: Document, path: PropertyKey[]): number {
@@ -57,15 +61,13 @@ export const yamlParser =
 
     // An unknown tag is only a warning, and would read the password !abc as empty.
     const [fault] = [...document.errors, ...document.warnings];
-    if (fault)
-      refuse(
-        fault.pos[0],
-        QUOTING_FAULTS.includes(fault.code) ? NEEDS_QUOTES : `${fault.message}.`,
-      );
+    if (fault) refuse(fault.pos[0], SYNTAX_ADVICE[fault.code] ?? `${fault.message}.`);
 
     visit(document, {
       Alias: (_, alias) => void (alias.resolve(document) ?? refuse(alias.range![0], NEEDS_QUOTES)),
-      Pair(_, { value }) {
+      Pair(_, { key, value }) {
+        // Between braces, `password:abc` and what follows a comma in a password are read as keys.
+        if (value === null && isScalar(key)) refuse(key.range![0], NEEDS_PAIR);
         if (!isScalar(value) || value.value !== null) return undefined;
         return value.anchor ? refuse(value.range![0], NEEDS_QUOTES) : visit.REMOVE;
       },

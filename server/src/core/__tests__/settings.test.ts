@@ -45,6 +45,17 @@ it.each([
   expect(read).not.toThrow('hunter2');
 });
 
+it.each([
+  ["password:'hunter2'", 'a space after the colon'],
+  ['password: ab,hunter2', 'single quotes'],
+  ['host: mysql://reader:hunter2@127.0.0.1/site', 'website.database.host: Write only the host'],
+  ['host: server=127.0.0.1;password=hunter2', 'website.database.host: Write only the host'],
+])('names the slip in the database setting %s, and does not repeat it', (slip, cause) => {
+  const text = `name: A\nwebsite:\n  preset: mybb\n  database: { user: a, ${slip}, name: b }`;
+  expect(() => parseSettings(text, 0)).toThrow(cause);
+  expect(() => parseSettings(text, 0)).not.toThrow('hunter2');
+});
+
 it('follows an alias to its anchor', () => {
   const text = 'name: &name Harbour\nradio: { name: *name, streamUrl: "http://127.0.0.1/" }';
   expect(parseSettings(text, 0).radio.name).toBe('Harbour');
@@ -62,6 +73,9 @@ it.each([
   ['name:\u00a0A\ncurrency: "{amount}"', 'tab or a no-break space'],
   ['name: A\nweb: { tokenGeneration: "2" }', 'web.tokenGeneration: Write a number, without quotes'],
   ['currency: "{amount}"', 'name: This is missing.'],
+  ['name:A\nads: {}', 'a space after the colon'],
+  ['name: A\nwebsite: { passwordEncoding: ansi }', 'website.passwordEncoding: Write a code page'],
+  [`name: A\nwebsite:\n  queries:\n    signIn: SELECT ':username'`, 'signIn: Compare the name'],
   ['', 'The file is empty.'],
 ])('names the cause in %j', (text, cause) => {
   expect(() => parseSettings(text, 0)).toThrow(cause);

@@ -1,15 +1,6 @@
 import { z } from 'zod';
 
-import { looseText } from './fields';
-
-export const codePage = looseText.refine(
-  // A pattern, so that reading the settings does not load the code page tables.
-  (name) =>
-    /^(utf-?8|latin[1-9]|(cp|win(dows)?-?)(125[0-8]|866|874|9(32|36|49|50))|iso-?8859-\d{1,2}|koi8-?[ru])$/i.test(
-      name,
-    ),
-  'Write a code page such as utf8, cp1250 or cp1251.',
-);
+import { codePage, looseText } from './fields';
 
 export const gameSettings = z
   .strictObject({

@@ -1,9 +1,10 @@
 import { createPublicKey } from 'node:crypto';
+import { isIPv6 } from 'node:net';
 
 import { PASSWORD_SCHEMES } from '@rpg/contract/accounts';
 import { z } from 'zod';
 
-import { flag, looseText, webAddress, word } from './fields';
+import { codePage, flag, looseText, webAddress, word } from './fields';
 
 const sql = z.string().trim().min(1);
 // As a number, 007 or 1e5 would silently become another secret.
@@ -22,8 +23,14 @@ function isPublicKey(pem: string): boolean {
   }
 }
 
+// A pasted connection string holds the password, and a failed look-up would repeat it.
+const bareHost = looseText.refine(
+  (host) => isIPv6(host) || !/[\s/:@=]/.test(host),
+  'Write only the host name or IP address here, and the rest under its own keys.',
+);
+
 const databaseSchema = z.strictObject({
-  host: looseText.default('127.0.0.1'),
+  host: bareHost.default('127.0.0.1'),
   port: z.int().min(1).max(65_535).default(3306),
   socket: looseText.optional(),
   user: looseText,
@@ -47,10 +54,11 @@ const presetFields = {
   tablePrefix: z.string().regex(/^\w*$/, 'Use letters, digits and _.').optional(),
   htmlEscaped: flag.optional(),
   passwordScheme: schemes.optional(),
-  passwordEncoding: looseText.optional(),
+  passwordEncoding: codePage.optional(),
 };
 
-const accountQueries = z.strictObject({ accounts: sql, bans: sql, signIn: sql }).partial();
+const signIn = sql.regex(/(?<!['"]):username\b/, 'Compare the name with :username, unquoted.');
+const accountQueries = z.strictObject({ accounts: sql, bans: sql, signIn }).partial();
 
 export const presetSchema = z.strictObject({
   ...presetFields,
