@@ -84,6 +84,19 @@ it('names the status of a refusal', async () => {
   expect(output).not.toContain('hidden-word');
 });
 
+it("prints the hook's first account, or what is wrong with it", async () => {
+  async function checkHook(change) {
+    const account = { id: 1, username: 'Ann', role: 'admin', passwordStamp: 'hidden-word' };
+    const answer = JSON.stringify({ account: null, accounts: [{ ...account, ...change }] });
+    const url = await site(200, 'application/json', answer);
+    return (await check({ website: { hook: { url, secret: 'a-long-hidden-word' } } })).output;
+  }
+  const output = await checkHook({ banned: false });
+  expect(output).toMatch(/ok +accounts: .*\n.*"username":"Ann"/);
+  expect(output).not.toContain('hidden-word');
+  expect(await checkHook({ banned: 0 })).toMatch(/website\.hook\.url: .*wrong at "banned"/);
+});
+
 it('names a file that would stop the server from starting', async () => {
   const files = {
     'vehicles.yaml': 'air:\n  - name: Dodo\n',

@@ -26,6 +26,22 @@ it('names the setting at fault, the cause and the fix', async () => {
     [{ preset: 'phpbb' }, /website\.queries\.bans: .*tablePrefix|website\.queries\.bans: .*grant/],
     [{ passwordScheme: 'bcrypt' }, /website\.passwordScheme: .*not in the form of bcrypt/],
     [{ queries: { accounts: 'SELECT 1 AS id' } }, /does not return username, password_hash/],
+    [
+      {
+        queries: {
+          accounts: 'SELECT id, username, password AS password_hash FROM accounts, seq_1_to_2',
+        },
+      },
+      /website\.queries\.accounts: .*40 rows for 20 ids/,
+    ],
+    [
+      {
+        characters: {
+          query: 'SELECT id, username AS account_id, username AS name, 0 AS money FROM accounts',
+        },
+      },
+      /website\.characters\.query: None of the 20 characters belongs to an account/,
+    ],
     [{ characters: { preset: 'esx' } }, /line \d+: website\.characters\.owners/],
   ]) {
     const { status, output } = await check({

@@ -10,12 +10,19 @@ import { storedPasswordProblem } from '../links/passwords/verify';
 import { LinkFailure } from '../links/website/failure';
 import { recheckByHook, signInByHook } from '../links/website/hook';
 import type { AccountSource, CharacterSource } from '../links/website/presets';
+import type { SiteAccount } from '../links/website/site-account';
 import { findAccountsNamed, readAllAccounts, type SqlAccount } from '../links/website/sql-accounts';
 import { readAllCharacters } from '../links/website/sql-characters';
 
 const never = new AbortController().signal;
 
-export async function checkSqlAccounts(source: AccountSource): Promise<string[]> {
+/** The hook cannot list accounts, but nearly every website has this one. */
+const FIRST_ID = '1';
+
+const describe = ({ passwordMark: _secret, ...shown }: SiteAccount) => JSON.stringify(shown);
+
+/** Adds each account's id to `ids`. */
+export async function checkSqlAccounts(source: AccountSource, ids: Set<string>): Promise<string[]> {
   const now = Date.now();
   const count = { all: 0, admins: 0, banned: 0, unreadable: 0 };
   let sample: SqlAccount | undefined;
@@ -23,6 +30,7 @@ export async function checkSqlAccounts(source: AccountSource): Promise<string[]>
   await readAllAccounts(source, { now, signal: never }, async (slice) => {
     for (const found of slice) {
       const problem = found.password && (await storedPasswordProblem(found.password));
+      ids.add(found.account.id);
       count.all++;
       if (found.account.role === 'admin') count.admins++;
       if (found.account.banned) count.banned++;
@@ -35,20 +43,25 @@ export async function checkSqlAccounts(source: AccountSource): Promise<string[]>
     const fix = 'Check its WHERE, and that this is the database in use.';
     throw new LinkFailure(source.accounts.setting, 'The query returns no rows.', fix);
   }
+  if (ids.size < count.all) {
+    const problem = `The query returns ${count.all} rows for ${ids.size} ids.`;
+    const fix = 'Return one row for each account: use EXISTS in place of a JOIN that repeats it.';
+    throw new LinkFailure(source.accounts.setting, problem, fix);
+  }
   if (!sample) {
-    const fix = 'Check it against the table in docs/connect.md, and website.passwordEncoding too.';
+    const fix = 'Check it against the table in docs/connect.md.';
     throw new LinkFailure('website.passwordScheme', hashProblem, fix);
   }
 
-  const { passwordMark: _secret, ...shown } = sample.account;
-  const name = cleanText(shown.username);
-  if ((await findAccountsNamed(source, { name, knownIds: [shown.id], now })).length === 0) {
-    const problem = `The account ${JSON.stringify(shown.id)} is not found again by its id.`;
+  const { id, username } = sample.account;
+  const name = cleanText(username);
+  if ((await findAccountsNamed(source, { name, knownIds: [id], now })).length === 0) {
+    const problem = `The account ${JSON.stringify(id)} is not found again by its id.`;
     throw new LinkFailure(source.accounts.setting, problem, 'Return an id that never changes.');
   }
   return [
     `${count.all} read (admins: ${count.admins}, banned: ${count.banned})`,
-    JSON.stringify(shown),
+    describe(sample.account),
     ...(count.unreadable
       ? [`${count.unreadable} cannot sign in, for want of a readable hash.`]
       : []),
@@ -57,30 +70,40 @@ export async function checkSqlAccounts(source: AccountSource): Promise<string[]>
 
 export async function checkHook(hook: HookSettings): Promise<string[]> {
   await recheckByHook(hook, []);
+  const { accounts, fault } = await recheckByHook(hook, [FIRST_ID]);
+  if (fault) throw fault;
   if (await signInByHook(hook, `check-${randomUUID()}`, randomUUID())) {
     const problem = 'The hook accepted a made-up name and password.';
     throw new LinkFailure('website.hook.url', problem, 'Have it answer {"account":null}.');
   }
-  return ['the hook answers a recheck, and refuses a made-up sign-in'];
+  return ['the hook answers a recheck, and refuses a made-up sign-in', ...accounts.map(describe)];
 }
 
-export async function checkSqlCharacters(source: CharacterSource): Promise<string[]> {
+/** `accountIds` is empty where the accounts could not be listed. */
+export async function checkSqlCharacters(
+  source: CharacterSource,
+  accountIds: Set<string>,
+): Promise<string[]> {
   const tally = new Tally();
   let sample: string | undefined;
+  let strays = 0;
   const { unowned } = await readAllCharacters(source, never, (characters) => {
     tally.read += characters.length;
     for (const character of characters) {
       const { data, error } = characterRecordSchema.safeParse(character);
       if (error) tally.skip(character.id, describeIssue(error));
+      else if (accountIds.size > 0 && !accountIds.has(data.userId)) strays++;
       else sample ??= JSON.stringify(data);
     }
   });
   tally.requireSomeUsable(source.characters.setting);
-  if (unowned > 0 && !sample) {
+  const ownerless = unowned + strays;
+  if (ownerless > 0 && !sample) {
     const { setting } = source.owners?.query ?? source.characters;
-    const problem = `None of the ${unowned} characters has an owner.`;
-    throw new LinkFailure(setting, problem, 'Return an account_id for each, or for its licence.');
+    const problem = `None of the ${ownerless} characters belongs to an account.`;
+    const fix = "Return the account's id as account_id, for each character or its licence.";
+    throw new LinkFailure(setting, problem, fix);
   }
-  const summary = `${tally.read} read, and ${unowned} more that have no owner`;
+  const summary = `${tally.read - strays} read, and ${ownerless} more that have no owner`;
   return [summary, sample, tally.note].filter((line) => line !== undefined);
 }

@@ -70,11 +70,12 @@ async function checkAds(dir: string, ads: Settings['ads']): Promise<string[]> {
 export async function check(dir: string): Promise<void> {
   const { website, game, radio, live, ads } = readOwnerFile(dir, SETTINGS_FILE, parseSettings);
   const [accounts, characters] = [accountSourceOf(website), characterSourceOf(website)];
+  const accountIds = new Set<string>();
   const probes = {
     files: () => checkFiles(dir),
     accounts: () =>
-      accounts ? checkSqlAccounts(accounts) : website.hook && checkHook(website.hook),
-    characters: () => characters && checkSqlCharacters(characters),
+      accounts ? checkSqlAccounts(accounts, accountIds) : website.hook && checkHook(website.hook),
+    characters: () => characters && checkSqlCharacters(characters, accountIds),
     game: () => game && checkGame(game),
     radio: () => radio && checkRadio(radio),
     live: () => live && checkLive(live),

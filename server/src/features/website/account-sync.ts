@@ -82,17 +82,19 @@ export async function recheckSessionsByHook(
   const ids = await signedInIds(services);
   const feed = feedOf(services, 'hook');
   const gone: string[] = [];
+  let live: string | null = null;
   // With nobody signed in, one empty call still shows that the hook works.
   for (let start = 0; start === 0 || start < ids.length; start += RECHECK_BATCH) {
     stopping.throwIfAborted();
-    const { accounts, missing } = await recheckByHook(
+    const { accounts, missing, fault } = await recheckByHook(
       hook,
       ids.slice(start, start + RECHECK_BATCH),
     );
     gone.push(...missing);
+    if (fault) live = fault.message;
     await mirrorAccounts(services, accounts, feed);
   }
   const before = { asOf: feed.asOf, total: ids.length, empty: false };
   const halt = await deactivateMissing(services, gone, before);
-  await recordHealth(services, 'accounts', { live: null, cycle: halt });
+  await recordHealth(services, 'accounts', { live, cycle: halt });
 }

@@ -32,6 +32,7 @@ const CONNECTION_FIXES: Record<string, string> = {
   ER_HOST_NOT_PRIVILEGED: LOGIN_FIX,
   ER_SECURE_TRANSPORT_REQUIRED: 'Set `tls: true`.',
   PUBLIC_KEY_RETRIEVAL_NOT_ALLOWED: 'Set `tls: true` or `publicKey`, as docs/connect.md shows.',
+  ENOENT: 'Check the path under `socket`, and that the database is running.',
   ER_BAD_DB_ERROR: NAME_FIX,
   ER_DBACCESS_DENIED_ERROR: NAME_FIX,
   HANDSHAKE_NO_SSL_SUPPORT: 'Turn on TLS in the database, or remove `tls`.',
@@ -39,7 +40,8 @@ const CONNECTION_FIXES: Record<string, string> = {
 };
 
 const QUERY_FIXES: Record<string, string> = {
-  ER_NO_SUCH_TABLE: "Check the table's name, the database's name and website.tablePrefix.",
+  ER_NO_SUCH_TABLE:
+    "Check the preset or the table's name, the database's name and website.tablePrefix.",
   ER_TABLEACCESS_DENIED_ERROR: "Check the table's name, and grant the user SELECT on it.",
   ER_COLUMNACCESS_DENIED_ERROR: 'Grant the user SELECT on that column.',
   ER_BAD_FIELD_ERROR: 'Correct the column, or add the missing one with AS.',

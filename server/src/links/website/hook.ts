@@ -28,7 +28,7 @@ const accountSchema = accountRecordSchema
 
 const signInAnswer = z.object({ account: accountSchema.nullable() });
 const recheckAnswer = z.object({
-  accounts: z.array(accountSchema),
+  accounts: z.array(z.unknown()),
   gone: z.array(idSchema).default([]),
 });
 
@@ -52,6 +52,11 @@ function statusFailure(status: number): LinkFailure {
     : new LinkFailure('website.hook.url', problem, 'It must answer 200, without a redirect.');
 }
 
+function shapeFailure({ issues: [issue] }: z.ZodError): LinkFailure {
+  const problem = `The hook's answer is wrong at "${issue?.path.join('.')}" (${issue?.message}).`;
+  return new LinkFailure('website.hook.url', problem, SHAPE_FIX);
+}
+
 async function ask<Answer>(hook: HookSettings, question: object, shape: z.ZodType<Answer>) {
   let body: unknown;
   try {
@@ -73,9 +78,7 @@ async function ask<Answer>(hook: HookSettings, question: object, shape: z.ZodTyp
   }
   const answer = shape.safeParse(body);
   if (answer.success) return answer.data;
-  const [issue] = answer.error.issues;
-  const problem = `The hook's answer is wrong at "${issue?.path.join('.')}" (${issue?.message}).`;
-  throw new LinkFailure('website.hook.url', problem, SHAPE_FIX);
+  throw shapeFailure(answer.error);
 }
 
 /** The account, or null where the website does not accept the name and password. */
@@ -86,12 +89,21 @@ export const signInByHook = async (
 ): Promise<SiteAccount | null> =>
   (await ask(hook, { action: 'sign-in', username, password }, signInAnswer)).account;
 
-/** Only an id that the hook lists as gone is missing: one that it leaves out stays as it is. */
-export async function recheckByHook(hook: HookSettings, ids: string[]): Promise<Recheck> {
+/**
+ * Only an id that the hook lists as gone is missing: one that it leaves out stays as it is.
+ * A malformed account is a `fault` to report, and does not hold up the others' bans.
+ */
+export async function recheckByHook(
+  hook: HookSettings,
+  ids: string[],
+): Promise<Recheck & { fault?: LinkFailure }> {
   const { accounts, gone } = await ask(hook, { action: 'recheck', ids }, recheckAnswer);
   const asked = new Set(ids);
+  const checked = accounts.map((account) => accountSchema.safeParse(account));
+  const malformed = checked.find(({ error }) => error)?.error;
   return {
-    accounts: accounts.filter(({ id }) => asked.has(id)),
+    accounts: checked.flatMap(({ data }) => (data && asked.has(data.id) ? data : [])),
     missing: gone.filter((id) => asked.has(id)),
+    fault: malformed && shapeFailure(malformed),
   };
 }

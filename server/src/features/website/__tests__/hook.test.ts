@@ -81,6 +81,20 @@ it.each([
   expect(JSON.stringify(community.logged)).not.toContain(SECRET);
 });
 
+it("applies a ban though another member's account is malformed, and reports that one", async () => {
+  const { site, community, recheck } = await hookedCommunity();
+  const ann = await community.signIn('Ann', 'right');
+  const banned = { ...site.account, banned: true };
+  const accounts = [{ ...banned, id: 8, banUntil: '2030-01-31 18:00:00' }, banned];
+  site.fault = (response) => response.end(JSON.stringify({ accounts }));
+  await recheck();
+  expect((await ann.get('/me')).body.error).toBe('banned');
+  expect(await readLinkHealth(community.services.store.db, 'accounts')).toMatchObject({
+    failing: true,
+    lastError: expect.stringContaining('banUntil'),
+  });
+});
+
 it('gives up on a hook that never answers', async () => {
   const { site, attempt } = await hookedCommunity(0.2);
   site.fault = () => {};
