@@ -47,7 +47,7 @@ export class Jobs {
   /** Retention: `removeSome` deletes a bounded number of old rows, and is repeated until none is left. */
   prune(name: string, removeSome: (tx: Tx) => Promise<number>): void {
     this.every(`prune ${name}`, HOUR, async (stopping) => {
-      while (!stopping.aborted && (await this.store.write(removeSome)) > 0) await nextTurn();
+      while (!stopping.aborted && (await this.store.writeSlice(removeSome)) > 0) await nextTurn();
     });
   }
 

@@ -24,3 +24,23 @@ test('a failed write leaves no row and no event, and spares the writes committed
     1,
   ]);
 });
+
+test('a write overtakes waiting slices of bulk work, and is answered before they run', async () => {
+  const { store } = (await testCommunity()).services;
+  const order = [];
+  await Promise.all([
+    store.writeSlice(async () => order.push('first slice')),
+    store.writeSlice(async () => order.push('second slice')),
+    store.write(async () => {}).then(() => order.push('write answered')),
+  ]);
+  expect(order).toEqual(['write answered', 'first slice', 'second slice']);
+});
+
+test('writes that never pause do not starve bulk work', async () => {
+  const { store } = (await testCommunity()).services;
+  let sliced = false;
+  let writes = 0;
+  void store.writeSlice(async () => (sliced = true));
+  for (; !sliced && writes < 10; writes++) await store.write(async () => {});
+  expect(writes).toBeLessThanOrEqual(2);
+});

@@ -36,6 +36,8 @@ export interface Store extends Pick<Engine, 'dialect' | 'isLeader' | 'close'> {
   db: Db;
   /** Resolves once the write is on disk. `work` must wait for nothing but `tx.db`. */
   write<Result>(work: (tx: Tx) => Promise<Result>): Promise<Result>;
+  /** Like `write`, for one slice of bulk work. Other writes overtake it. */
+  writeSlice<Result>(work: (tx: Tx) => Promise<Result>): Promise<Result>;
 }
 
 interface StoreOptions {
@@ -71,7 +73,8 @@ export async function openStore({
   return {
     dialect: engine.dialect,
     db: engine.reader,
-    write: (work) => writer.write(work),
+    write: (work) => writer.write('prompt', work),
+    writeSlice: (work) => writer.write('bulk', work),
     isLeader: engine.isLeader,
     async close() {
       await writer.idle();

@@ -15,6 +15,10 @@ const SAVEPOINT = CompiledQuery.raw('savepoint one_write');
 const RELEASE = CompiledQuery.raw('release savepoint one_write');
 const UNDO = CompiledQuery.raw('rollback to savepoint one_write');
 
+/** The lanes take turns, so that someone's write waits for one commit of bulk work at most. */
+const LANES = ['prompt', 'bulk'] as const;
+type Lane = (typeof LANES)[number];
+
 interface Write {
   work(tx: Tx): Promise<unknown>;
   resolve(result: unknown): void;
@@ -26,7 +30,7 @@ interface Write {
  * savepoint. Transactions exclude each other, so sequence ids become visible in order.
  */
 export class Writer {
-  private readonly waiting: Write[] = [];
+  private readonly lanes: Record<Lane, Write[]> = { prompt: [], bulk: [] };
   private draining: Promise<void> | undefined;
 
   constructor(
@@ -36,9 +40,9 @@ export class Writer {
     private readonly log: Log,
   ) {}
 
-  write<Result>(work: (tx: Tx) => Promise<Result>): Promise<Result> {
+  write<Result>(lane: Lane, work: (tx: Tx) => Promise<Result>): Promise<Result> {
     return new Promise<Result>((resolve, reject) => {
-      this.waiting.push({ work, resolve, reject });
+      this.lanes[lane].push({ work, resolve, reject });
       this.draining ??= this.drain();
     });
   }
@@ -48,28 +52,31 @@ export class Writer {
   }
 
   private async drain(): Promise<void> {
-    while (this.waiting.length > 0) {
-      await nextTurn();
-      await this.commitBatch();
+    const queues = LANES.map((lane) => this.lanes[lane]);
+    while (queues.some((waiting) => waiting.length > 0)) {
+      for (const waiting of queues) {
+        await nextTurn();
+        if (waiting.length > 0) await this.commitBatch(waiting);
+      }
     }
     this.draining = undefined;
   }
 
-  private async commitBatch(): Promise<void> {
+  private async commitBatch(waiting: Write[]): Promise<void> {
     const batch: Write[] = [];
     const endings: (() => void)[] = [];
     try {
       await this.engine.exclusively(async (db) => {
         const deadline = performance.now() + BATCH_BUDGET_MS;
         do {
-          const write = this.waiting.shift()!;
+          const write = waiting.shift()!;
           batch.push(write);
           endings.push(await this.attempt(db, write));
-        } while (this.waiting.length > 0 && performance.now() < deadline);
+        } while (waiting.length > 0 && performance.now() < deadline);
       });
     } catch (error) {
       // With no transaction to be had, those waiting would only wait in vain, one after another.
-      for (const write of batch.length > 0 ? batch : this.waiting.splice(0)) write.reject(error);
+      for (const write of batch.length > 0 ? batch : waiting.splice(0)) write.reject(error);
       return;
     }
     for (const ending of endings) ending();

@@ -31,7 +31,7 @@ export async function applyBatch<Shape extends z.ZodType>(
       .map((record) => shape.safeParse(record));
     const good = checked.flatMap((check) => (check.success ? [check.data] : []));
     const outcomes = (
-      await store.write(async (tx) => (good.length > 0 ? applySlice(tx, good) : []))
+      await store.writeSlice(async (tx) => (good.length > 0 ? applySlice(tx, good) : []))
     ).values();
     for (const [offset, check] of checked.entries()) {
       const outcome: Outcome = check.success

@@ -101,5 +101,5 @@ export async function eraseMember(store: Store, userId: string, source: Source):
     return true;
   }
   let finished = false;
-  while (!finished) finished = await store.write(step);
+  while (!finished) finished = await store.writeSlice(step);
 }

@@ -15,7 +15,7 @@ export const presenceRoutes: Feature = (_api, { hub, jobs, store }) => {
     seen.clear();
     while (userIds.length > 0) {
       const some = userIds.splice(0, MEMBERS_PER_WRITE);
-      await store.write(({ db, now }) => upsertPresence(db, some, now));
+      await store.writeSlice(({ db, now }) => upsertPresence(db, some, now));
     }
   }
 

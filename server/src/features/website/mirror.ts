@@ -42,7 +42,7 @@ export async function mirrorAccounts(
       }));
     const plan = await planAccounts(store.db, records, feed);
     const changed = plan.writes.map(({ record }) => record);
-    if (changed.length > 0) await store.write((tx) => applyAccounts(tx, changed, feed));
+    if (changed.length > 0) await store.writeSlice((tx) => applyAccounts(tx, changed, feed));
     outcomes.push(...hasId.map((good) => (good ? plan.outcomes.shift()! : BAD_ID)));
     // SQLite answers without a turn of the event loop, and chat needs one.
     await nextTurn();
@@ -59,7 +59,9 @@ export async function deactivateMissing(
   const gone = { missing: ids.length, total, empty };
   const halt = await store.write((tx) => haltOnMassDisappearance(tx, 'accounts', gone));
   for (let start = 0; !halt && start < ids.length; start += SLICE_SIZE) {
-    await store.write((tx) => deactivateAccounts(tx, ids.slice(start, start + SLICE_SIZE), asOf));
+    await store.writeSlice((tx) =>
+      deactivateAccounts(tx, ids.slice(start, start + SLICE_SIZE), asOf),
+    );
   }
   return halt;
 }

@@ -28,7 +28,7 @@ export async function largestMoves(db: Db, span: MoverWindow, now: number) {
 export async function reviewDueMoves(store: Store, stopping: AbortSignal): Promise<void> {
   let reviewed = SLICE_SIZE;
   while (reviewed === SLICE_SIZE && !stopping.aborted) {
-    reviewed = await store.write(async ({ db, now }) => {
+    reviewed = await store.writeSlice(async ({ db, now }) => {
       const due = await queries.selectDueForReview(db, now, SLICE_SIZE);
       await queries.reviewMoves(db, due, now);
       return due.length;
