@@ -28,7 +28,6 @@ function SlidingCard({ title, onClose, children }: Omit<SheetProps, 'visible'>) 
       style={[styles.sheet, { marginTop: top + space.xl, transform: [{ translateY }] }]}
     >
       <View {...grip} style={styles.grip}>
-        {' '}
         <View style={styles.handle} />
         <View style={styles.bar}>
           <AppText role="heading" variant="title" numberOfLines={2} chrome style={styles.title}>

@@ -4,6 +4,7 @@ import { Modal } from 'react-native';
 import { SafeAreaInsetsContext } from 'react-native-safe-area-context';
 
 import { showToast } from '@/lib/toast';
+import { looseText } from '@/testing/loose-text';
 
 import { Field } from '../Field';
 import { PillButton } from '../PillButton';
@@ -33,6 +34,12 @@ it('ignores a press on a busy button', () => {
   render(<PillButton label="Send" busy onPress={onPress} />);
   fireEvent.press(screen.getByRole('button', { name: 'Send' }));
   expect(onPress).not.toHaveBeenCalled();
+});
+
+it('keeps all the text of a sheet inside Text, as a phone demands', () => {
+  render(<Sheet visible title="Report" onClose={() => {}} />, { wrapper });
+  expect(screen.getByRole('heading', { name: 'Report' })).toBeTruthy();
+  expect(looseText(screen.toJSON())).toEqual([]);
 });
 
 it('shows a toast once, above an open sheet, and keeps it when the sheet closes', () => {
