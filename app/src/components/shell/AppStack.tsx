@@ -7,7 +7,14 @@ import { usePalette } from '@/theme/themed-styles';
 export function AppStack({ children }: { children?: ReactNode }) {
   const { page } = usePalette();
   return (
-    <Stack screenOptions={{ headerShown: false, contentStyle: { backgroundColor: page } }}>
+    <Stack
+      screenOptions={{
+        headerShown: false,
+        contentStyle: { backgroundColor: page },
+        // From iOS 26 a swipe anywhere goes back, and so would a drag across a chart.
+        fullScreenGestureEnabled: false,
+      }}
+    >
       {children}
     </Stack>
   );
