@@ -22,9 +22,11 @@ const pathOf = (call: HttpCall, params: unknown): string =>
     encodeURIComponent(String((params as Record<string, unknown>)[name])),
   );
 
-function unanswered(error: unknown): CallFailure {
+function unanswered(error: unknown, waitedMs: number): CallFailure {
   if (axios.isCancel(error)) return new CallFailure('dropped');
-  const timedOut = axios.isAxiosError(error) && error.code === 'ETIMEDOUT';
+  // Android reports the end of the wait as a network error.
+  const timedOut =
+    waitedMs >= CALL_TIMEOUT_MS || (axios.isAxiosError(error) && error.code === 'ETIMEDOUT');
   return new CallFailure(timedOut ? 'timeout' : 'offline');
 }
 
@@ -46,6 +48,7 @@ export async function exchange<C extends HttpCall>(
   call: C,
   { params, query, body, token, signal }: Exchange = {},
 ): Promise<Answer<C>> {
+  const startedAt = Date.now();
   const response = await axios
     .request({
       method: call.method,
@@ -64,6 +67,6 @@ export async function exchange<C extends HttpCall>(
       validateStatus: null,
       signal,
     })
-    .catch((error: unknown) => Promise.reject(unanswered(error)));
+    .catch((error: unknown) => Promise.reject(unanswered(error, Date.now() - startedAt)));
   return interpret(call, response);
 }

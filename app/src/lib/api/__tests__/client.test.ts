@@ -13,6 +13,7 @@ import { closeApp, diskContents, signInAs, testCommunity } from '@/testing/phone
 
 import { request } from '../client';
 import { serverNow } from '../server-clock';
+import { CALL_TIMEOUT_MS } from '../transport';
 
 jest.mock('expo-application', () => ({
   __esModule: true,
@@ -64,6 +65,18 @@ it('tells a refusal from a proxy, a portal, silence and no server, and stays sig
   await community.pause();
   await expect(request(readMe)).rejects.toMatchObject({ kind: 'offline' });
   expect(sessionStore.get().status).toBe('signedIn');
+});
+
+it('takes a network error at the end of the wait for a timeout, as Android reports one', async () => {
+  await signInAs('ann');
+  const realNow = Date.now;
+  const now = jest.spyOn(Date, 'now');
+  await startImpostor(({ socket }) => {
+    now.mockImplementation(() => realNow() + CALL_TIMEOUT_MS);
+    socket.destroy();
+  });
+  const call = request(readMe).finally(() => now.mockRestore());
+  await expect(call).rejects.toMatchObject({ kind: 'timeout' });
 });
 
 it('serves a background launch, and does not take a locked keychain for a sign-out', async () => {
