@@ -10,6 +10,16 @@ const SHAPE_FIX = 'Have the hook answer as docs/connect.md shows.';
 /** PHP writes a numeric key as a number. */
 const idSchema = z.union([z.string(), z.int().transform(String)]);
 
+/** PHP writes a list that has been filtered as an object. */
+const phpList = <Item extends z.ZodType>(item: Item) =>
+  z.union(
+    [
+      z.array(item),
+      z.record(z.string().regex(/^\d+$/), item).transform((items) => Object.values(items)),
+    ],
+    { error: 'Use a list' },
+  );
+
 // The name and texts are judged by the mirror, so that a bad one cannot hold up a ban.
 const accountSchema = accountRecordSchema
   .omit({ password: true })
@@ -28,8 +38,8 @@ const accountSchema = accountRecordSchema
 
 const signInAnswer = z.object({ account: accountSchema.nullable() });
 const recheckAnswer = z.object({
-  accounts: z.array(z.unknown()),
-  gone: z.array(idSchema).default([]),
+  accounts: phpList(z.unknown()),
+  gone: phpList(idSchema).default([]),
 });
 
 function transportFailure(hook: HookSettings, error: Error): LinkFailure {

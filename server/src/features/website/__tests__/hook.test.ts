@@ -53,6 +53,11 @@ it.each([
   ['a ban', (site) => (site.account.banned = true), 'banned'],
   ['a new password', (site) => (site.account.passwordStamp = 'second'), 'unauthorized'],
   ['a deletion', (site) => site.gone.push(7), 'unauthorized'],
+  [
+    "a deletion in PHP's filtered list",
+    (site) => (site.fault = (response) => response.end('{"accounts":[],"gone":{"3":"7"}}')),
+    'unauthorized',
+  ],
 ])('brings %s to an idle socket', async (_, change, error) => {
   const { site, community, recheck } = await hookedCommunity();
   const socket = await (await community.signIn('Ann', 'right')).connect();
