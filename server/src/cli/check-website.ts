@@ -63,7 +63,9 @@ export async function checkSqlAccounts(source: AccountSource, ids: Set<string>):
     `${count.all} read (admins: ${count.admins}, banned: ${count.banned})`,
     describe(sample.account),
     ...(count.unreadable
-      ? [`${count.unreadable} cannot sign in, for want of a readable hash.`]
+      ? [
+          `${count.unreadable} cannot sign in: their hash is missing, or not in website.passwordScheme.`,
+        ]
       : []),
   ];
 }
