@@ -7,6 +7,7 @@ import {
   LineCounter,
   parseDocument,
   visit,
+  type YAMLError,
 } from 'yaml';
 import type { z } from 'zod';
 
@@ -28,6 +29,22 @@ const SYNTAX_ADVICE: Partial<Record<ErrorCode, string>> = {
   TAG_RESOLVE_FAILED: NEEDS_QUOTES,
   UNEXPECTED_TOKEN: NEEDS_QUOTES,
 };
+
+/** The parser notices some slips only lines later, so this goes back to where they were made. */
+function causeOf(document: Document, fault: YAMLError): [offset: number, problem: string] {
+  const { contents } = document;
+  // A slip in the first key turns its line into one plain text, and the next key gets the blame.
+  if (isScalar(contents) && contents.range) return [contents.range[0], NEEDS_PAIR];
+  let [offset] = fault.pos;
+  if (fault.code === 'MISSING_CHAR') {
+    visit(document, {
+      Scalar(_, { type, range }) {
+        if (type?.startsWith('QUOTE') && range?.[1] === fault.pos[0]) [offset] = range;
+      },
+    });
+  }
+  return [offset, SYNTAX_ADVICE[fault.code] ?? `${fault.message}.`];
+}
 
 /** Where the deepest part of the path that the file holds begins. */
 function offsetOf(document: Document, path: PropertyKey[]): number {
@@ -61,7 +78,7 @@ export const yamlParser =
 
     // An unknown tag is only a warning, and would read the password !abc as empty.
     const [fault] = [...document.errors, ...document.warnings];
-    if (fault) refuse(fault.pos[0], SYNTAX_ADVICE[fault.code] ?? `${fault.message}.`);
+    if (fault) refuse(...causeOf(document, fault));
 
     visit(document, {
       Alias: (_, alias) => void (alias.resolve(document) ?? refuse(alias.range![0], NEEDS_QUOTES)),
@@ -69,7 +86,10 @@ export const yamlParser =
         // Between braces, `password:abc` and what follows a comma in a password are read as keys.
         if (value === null && isScalar(key)) refuse(key.range![0], NEEDS_PAIR);
         if (!isScalar(value) || value.value !== null) return undefined;
-        return value.anchor ? refuse(value.range![0], NEEDS_QUOTES) : visit.REMOVE;
+        // The passwords &abc and #abc are read as an anchor and a comment, and leave no value.
+        const [start] = value.range!;
+        const isLost = value.anchor ?? /^ *#\S/.test(text.slice(start));
+        return isLost ? refuse(start, NEEDS_QUOTES) : visit.REMOVE;
       },
     });
     const result = shape.safeParse(document.toJS() ?? undefined, { error: plainWords });

@@ -32,6 +32,7 @@ it.each([
   '*hunter2',
   '!hunter2',
   '&hunter2',
+  '#hunter2',
   '|hunter2',
   '>hunter2',
   '@hunter2',
@@ -48,12 +49,28 @@ it.each([
 it.each([
   ["password:'hunter2'", 'a space after the colon'],
   ['password: ab,hunter2', 'single quotes'],
+  ['password: ‘hunter2’', 'not curly ones'],
   ['host: mysql://reader:hunter2@127.0.0.1/site', 'website.database.host: Write only the host'],
   ['host: server=127.0.0.1;password=hunter2', 'website.database.host: Write only the host'],
 ])('names the slip in the database setting %s, and does not repeat it', (slip, cause) => {
   const text = `name: A\nwebsite:\n  preset: mybb\n  database: { user: a, ${slip}, name: b }`;
   expect(() => parseSettings(text, 0)).toThrow(cause);
   expect(() => parseSettings(text, 0)).not.toThrow('hunter2');
+});
+
+it.each([
+  ['# Ours\nname:A\n\n# Ads\nads: {}', 2, 'a space after the colon'],
+  ['# Ours\nname:\u00a0A\n\n# Ads\nads: {}', 2, 'no-break space'],
+  ["name: A\nwebsite:\n  pepper: 'abc\n\n# Ads\nads: {}\n", 3, 'Missing closing'],
+  ["name: 'A\n\n# The game's money\ncurrency: '{amount}'\n", 1, 'Missing closing'],
+])('names the line of the slip in %j, not the one where it shows', (text, line, cause) => {
+  expect(() => parseSettings(text, 0)).toThrow(expect.objectContaining({ line }));
+  expect(() => parseSettings(text, 0)).toThrow(cause);
+});
+
+it('takes a key with only a comment as absent', () => {
+  const text = 'name: A #ours\ntermsUrl: # later\nprivacyUrl:\n#game:\nads: #mild\n  lock: off';
+  expect(parseSettings(text, 0)).toEqual(parseSettings('name: A\nads: { lock: off }', 0));
 });
 
 it('follows an alias to its anchor', () => {
@@ -76,6 +93,7 @@ it.each([
   ['name:A\nads: {}', 'a space after the colon'],
   ['name: A\nwebsite: { passwordEncoding: ansi }', 'website.passwordEncoding: Write a code page'],
   [`name: A\nwebsite:\n  queries:\n    signIn: SELECT ':username'`, 'signIn: Compare the name'],
+  ['name: A\nwebsite: { hook: { url: "http://a:b@127.0.0.1/" } }', 'url: Leave the user'],
   ['', 'The file is empty.'],
 ])('names the cause in %j', (text, cause) => {
   expect(() => parseSettings(text, 0)).toThrow(cause);

@@ -8,7 +8,9 @@ import { codePage, flag, looseText, webAddress, word } from './fields';
 
 const sql = z.string().trim().min(1);
 // As a number, 007 or 1e5 would silently become another secret.
-const secret = z.string('Put this in quotes.');
+const secret = z
+  .string('Put this in quotes.')
+  .refine((text) => !/^[‘’“”„].*[‘’“”]$/.test(text), "Use 'straight quotes', not curly ones.");
 const scheme = word(PASSWORD_SCHEMES);
 const schemes = z.union([scheme, z.array(scheme).min(1)], {
   error: `Use one of ${PASSWORD_SCHEMES.join(', ')}, or a list of them.`,
@@ -44,7 +46,10 @@ const databaseSchema = z.strictObject({
 });
 
 const hookSchema = z.strictObject({
-  url: webAddress,
+  url: webAddress.refine(
+    (url) => !/^\w+:\/\/[^/?#]*@/.test(url),
+    'Leave the user and password out of the address: the secret guards the hook.',
+  ),
   secret: secret.regex(/^[!-~]{16,}$/, 'Use 16 or more ASCII letters, digits or signs.'),
   timeoutSec: z.number().positive().max(10).default(5),
 });
