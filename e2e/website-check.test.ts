@@ -42,6 +42,10 @@ it('names the setting at fault, the cause and the fix', async () => {
       },
       /website\.characters\.query: None of the 20 characters belongs to an account/,
     ],
+    [
+      { queries: { signIn: 'SELECT id FROM accounts WHERE salt = :username' } },
+      /website\.queries\.signIn: .*finds no account by its name/,
+    ],
     [{ characters: { preset: 'esx' } }, /line \d+: website\.characters\.owners/],
   ]) {
     const { status, output } = await check({

@@ -21,16 +21,30 @@ const FIRST_ID = '1';
 
 const describe = ({ passwordMark: _secret, ...shown }: SiteAccount) => JSON.stringify(shown);
 
+/** A sign-in query may miss an odd name, as phpBB's does, but not this many in a row. */
+const NAMES_TO_TRY = 20;
+
+async function checkSignInQuery(source: AccountSource, names: string[], now: number) {
+  for (const name of names) {
+    if ((await findAccountsNamed(source, { name, knownIds: [], now })).length > 0) return;
+  }
+  const problem = `The query finds no account by its name, such as ${JSON.stringify(names[0])}.`;
+  const fix = 'Compare :username with the name that the accounts query returns.';
+  throw new LinkFailure(source.signIn.setting, problem, fix);
+}
+
 /** Adds each account's id to `ids`. */
 export async function checkSqlAccounts(source: AccountSource, ids: Set<string>): Promise<string[]> {
   const now = Date.now();
   const count = { all: 0, admins: 0, banned: 0, unreadable: 0 };
+  const names: string[] = [];
   let sample: SqlAccount | undefined;
   let hashProblem = 'No account has a password.';
   await readAllAccounts(source, { now, signal: never }, async (slice) => {
     for (const found of slice) {
       const problem = found.password && (await storedPasswordProblem(found.password));
       ids.add(found.account.id);
+      if (names.length < NAMES_TO_TRY) names.push(cleanText(found.account.username));
       count.all++;
       if (found.account.role === 'admin') count.admins++;
       if (found.account.banned) count.banned++;
@@ -59,6 +73,7 @@ export async function checkSqlAccounts(source: AccountSource, ids: Set<string>):
     const problem = `The account ${JSON.stringify(id)} is not found again by its id.`;
     throw new LinkFailure(source.accounts.setting, problem, 'Return an id that never changes.');
   }
+  await checkSignInQuery(source, names, now);
   return [
     `${count.all} read (admins: ${count.admins}, banned: ${count.banned})`,
     describe(sample.account),
