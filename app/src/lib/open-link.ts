@@ -8,8 +8,10 @@ export const isWebLink = (url: string): boolean => /^https?:\/\/\S/i.test(url);
 /** Opens an http(s) address in the browser, and ignores any other. */
 export function openLink(url: string): void {
   if (!isWebLink(url)) return;
+  // A phone's keyboard starts a message with "Https", which neither system opens.
+  const address = url.replace(/^https?/i, (scheme) => scheme.toLowerCase());
   // On the web expo-web-browser opens a pop-up that keeps a handle on our window; Linking does not.
-  const opening = Platform.OS === 'web' ? Linking.openURL(url) : openBrowserAsync(url);
+  const opening = Platform.OS === 'web' ? Linking.openURL(address) : openBrowserAsync(address);
   Promise.resolve(opening).catch(() =>
     showToast('The link could not be opened.', { tone: 'danger' }),
   );
