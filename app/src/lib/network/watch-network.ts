@@ -1,4 +1,5 @@
 import NetInfo from '@react-native-community/netinfo';
+import { AppState } from 'react-native';
 
 import { serverUrl } from '../api/build-settings';
 import { networkIdentity } from './identity';
@@ -14,9 +15,17 @@ export function watchNetwork(report: (online: boolean, serverInReach: boolean) =
     reachabilityLongTimeout: 5 * 60_000,
     useNativeReachability: false,
   });
-  return NetInfo.addEventListener(({ type, details, isConnected, isInternetReachable }) => {
+  const stop = NetInfo.addEventListener(({ type, details, isConnected, isInternetReachable }) => {
     report(isConnected !== false, isInternetReachable === true);
     const address = details && 'ipAddress' in details ? details.ipAddress : '';
     networkIdentity.set(`${isConnected} ${type} ${address}`);
   });
+  // iOS does not report a switch from one Wi-Fi to another that happened in the background.
+  const returns = AppState.addEventListener('change', (state) => {
+    if (state === 'active') void NetInfo.refresh();
+  });
+  return () => {
+    stop();
+    returns.remove();
+  };
 }

@@ -1,5 +1,6 @@
+import NetInfo from '@react-native-community/netinfo';
 import { focusManager } from '@tanstack/react-query';
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import { AppState } from 'react-native';
 
 import { slotStore } from '@/lib/ads/slot';
@@ -25,6 +26,20 @@ it('hangs up as the network goes, and dials as it returns or gives way to anothe
   setNetwork(true);
   expect(connectionStore.get()).toBe('connected');
   setNetwork(true, 'cellular');
+  expect(connectionStore.get()).toBe('connecting');
+  await screen.findByText('Live');
+});
+
+it('asks for the network on its return, and dials if that changed in the background', async () => {
+  jest.mocked(AppState.addEventListener).mockClear();
+  renderApp('/chat');
+  await screen.findByText('Live');
+  const [report] = jest.mocked(NetInfo.addEventListener).mock.lastCall;
+  NetInfo.refresh.mockImplementationOnce(async () =>
+    report({ type: 'wifi', isConnected: true, details: { ipAddress: '192.168.1.7' } }),
+  );
+
+  act(() => AppState.addEventListener.mock.calls.forEach(([, listener]) => listener('active')));
   expect(connectionStore.get()).toBe('connecting');
   await screen.findByText('Live');
 });
