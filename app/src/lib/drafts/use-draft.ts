@@ -11,8 +11,8 @@ export interface Draft<Values extends object> {
   clientKey: string | null;
   edit: (change: Partial<Values>) => void;
   discard: () => void;
-  /** False once it has been sent, discarded or emptied. */
-  isHeld: () => boolean;
+  /** The key at this moment. Null once it has been sent, discarded or emptied. */
+  heldKey: () => string | null;
   /** The content as it is now, with the key that makes sending it twice harmless. */
   seal: () => { values: Values; clientKey: string };
   /** Clears the draft, unless it was edited after `seal` gave this key. */
@@ -49,7 +49,7 @@ export function useDraft<Values extends object>(
       else hold(next);
     },
     discard: () => putDraft(name, null),
-    isHeld: () => held() !== undefined,
+    heldKey: () => held()?.clientKey ?? null,
     seal: () => ({ values: current(), clientKey: held()?.clientKey ?? hold(current()) }),
     settle(clientKey) {
       if (held()?.clientKey === clientKey) putDraft(name, null);

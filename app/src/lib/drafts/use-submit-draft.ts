@@ -13,16 +13,18 @@ interface Submission<Values, Result> {
   onSent?: (result: Result) => void;
   /** Refusals that come back as `problem`, to show beside a field, and not as a toast. */
   inline?: RefusalCode[];
+  /** Without this an edit withdraws Retry, which would skip the form's checks and questions. */
+  retriesEdits?: boolean;
 }
 
 /** Sends a draft once at a time. Success clears it; failure keeps it and shows the retry toast. */
 export function useSubmitDraft<Values extends object, Result>(
   draft: Draft<Values>,
-  { send, onSent, inline = [] }: Submission<Values, Result>,
+  { send, onSent, inline = [], retriesEdits = false }: Submission<Values, Result>,
 ) {
   const [sending, setSending] = useState(false);
   const [refused, setRefused] = useState<{ clientKey: string; message: string } | null>(null);
-  const status = useRef({ mounted: false, busy: false, offersRetry: false });
+  const status = useRef({ mounted: false, busy: false, failedKey: null as string | null });
 
   useEffect(() => {
     const { current } = status;
@@ -30,15 +32,23 @@ export function useSubmitDraft<Values extends object, Result>(
     return () => void (current.mounted = false);
   }, []);
 
+  useEffect(() => {
+    const { current } = status;
+    if (retriesEdits || !current.failedKey || current.failedKey === draft.clientKey) return;
+    current.failedKey = null;
+    dismissToast();
+  }, [draft.clientKey, retriesEdits]);
+
   async function submit(): Promise<void> {
     const { current } = status;
     if (current.busy) return;
-    if (current.offersRetry) dismissToast();
-    Object.assign(current, { busy: true, offersRetry: false });
+    if (current.failedKey) dismissToast();
+    Object.assign(current, { busy: true, failedKey: null });
     setSending(true);
     setRefused(null);
 
     const { values, clientKey } = draft.seal();
+    const canRetry = () => (retriesEdits ? !!draft.heldKey() : draft.heldKey() === clientKey);
     await send({ ...values, clientKey })
       .then(
         (result) => {
@@ -49,8 +59,9 @@ export function useSubmitDraft<Values extends object, Result>(
           if (current.mounted && isRefusal(error, ...inline)) {
             return setRefused({ clientKey, message: failureMessage(error) });
           }
-          current.offersRetry = true;
-          toastFailure(error, () => draft.isHeld() && void submit());
+          if (!canRetry()) return toastFailure(error);
+          current.failedKey = clientKey;
+          toastFailure(error, () => canRetry() && void submit());
         },
       )
       .finally(() => {

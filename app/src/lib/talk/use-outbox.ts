@@ -46,7 +46,7 @@ export function useOutbox({ draftName, memoryOnly, send }: Outbox, newestId: str
       .finally(() => underWay.get()[draftName] === attempt && mark(draftName, undefined));
   }
 
-  const { submit } = useSubmitDraft(draft, { send: deliver });
+  const { submit } = useSubmitDraft(draft, { send: deliver, retriesEdits: true });
   return {
     text: outgoing ? typedAfter(outgoing.text, draft.values.text) : draft.values.text,
     type: (typed: string) =>

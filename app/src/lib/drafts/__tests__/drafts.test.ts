@@ -74,6 +74,25 @@ it('keeps what is typed during a send, under a new key, and ignores a double tap
   expect(await bobsUnread()).toBe(2);
 });
 
+it('withdraws Retry from a form that is edited after or during its failed send', async () => {
+  const send = jest.fn(() => Promise.reject(new CallFailure('timeout')));
+  const form = composer({ send });
+  form.edit({ to: 'bob', text: 'Hello' });
+  await form.submit();
+  const { retry } = form.now().toast;
+  form.edit({ to: 'everyone' });
+  expect(form.now().toast).toBeNull();
+  await act(async () => retry());
+  expect(send).toHaveBeenCalledTimes(1);
+
+  await act(async () => {
+    const sending = form.now().submit();
+    form.now().draft.edit({ to: 'bob' });
+    await sending;
+  });
+  expect(form.now().toast).toEqual({ message: expect.stringMatching(/too long/), tone: 'danger' });
+});
+
 it('gives an inline refusal to the form until the next edit', async () => {
   const form = composer();
   form.edit({ to: 'nobody', text: 'Hello' });
