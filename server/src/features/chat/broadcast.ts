@@ -1,3 +1,5 @@
+import { setImmediate as nextTurn, setTimeout as sleep } from 'node:timers/promises';
+
 import {
   type Channel,
   chatArrived,
@@ -17,23 +19,33 @@ const GATHER_MS = 20;
 /** Sends at once when the channel is quiet. In a rush, one event carries many messages. */
 function gatherer(hub: Hub, room: string) {
   const waiting: ChatMessage[] = [];
-  let timer: NodeJS.Timeout | undefined;
+  let sending = false;
 
   function flush(): void {
-    clearTimeout(timer);
-    timer = undefined;
     if (waiting.length === 0) return;
     hub.emitHere(
       room,
       chatArrived,
       waiting.splice(0).sort((a, b) => Number(a.id) - Number(b.id)),
     );
-    timer = setTimeout(flush, GATHER_MS).unref();
+  }
+
+  async function sendUntilQuiet(): Promise<void> {
+    sending = true;
+    // The other messages of this commit join the first.
+    await nextTurn();
+    while (waiting.length > 0) {
+      flush();
+      // Writing to thousands of sockets would use up the pause, in which new messages are read.
+      await nextTurn();
+      await sleep(GATHER_MS, undefined, { ref: false });
+    }
+    sending = false;
   }
 
   function add(message: ChatMessage): void {
     waiting.push(message);
-    if (!timer) flush();
+    if (!sending) void sendUntilQuiet();
   }
 
   return { add, flush };
