@@ -52,7 +52,7 @@ export async function readChat(
   before: string | undefined,
 ): Promise<List<ChatMessage>> {
   if (channel === 'admin') requireAdmin(caller);
-  const rows = await queries.selectPage(db, { channel, before: cursorOf(before) });
+  const rows = await queries.selectPageOf[channel](db, { before: cursorOf(before) });
   const nameOf = await usernames(peopleIn(rows));
   return toPage(
     rows,

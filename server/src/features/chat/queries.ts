@@ -6,19 +6,26 @@ import type { Db } from '../../core/db/store';
 const messages = (db: Db) =>
   db.selectFrom('chatMessages').select(['id', 'authorId', 'text', 'createdAt', 'blockedBy']);
 
-export const selectPage = prepared((db, args: { channel: Channel; before: number }) =>
-  messages(db)
-    .where('channel', '=', args.channel)
-    .where('id', '<', args.before)
-    .orderBy('id', 'desc')
-    .limit((eb) => eb.lit(CHAT_PAGE_SIZE + 1)),
-);
+const pageWhereChannel = (comparison: '=' | '<>', channel: Channel) =>
+  prepared((db, { before }: { before: number }) =>
+    messages(db)
+      .where('channel', comparison, channel)
+      .where('id', '<', before)
+      .orderBy('id', 'desc')
+      .limit((eb) => eb.lit(CHAT_PAGE_SIZE + 1)),
+  );
+
+export const selectPageOf = {
+  // Nearly all messages are public, so reading along the table beats a lookup for each from the index.
+  public: pageWhereChannel('<>', 'admin'),
+  admin: pageWhereChannel('=', 'admin'),
+} satisfies Record<Channel, unknown>;
 
 export const selectMessage = preparedOne((db, { id }: { id: number }) =>
   messages(db).select('channel').where('id', '=', id),
 );
 
-export type ChatRow = Awaited<ReturnType<typeof selectPage>>[number];
+export type ChatRow = Awaited<ReturnType<typeof selectPageOf.public>>[number];
 
 export const insertMessage = preparedOne(
   (
