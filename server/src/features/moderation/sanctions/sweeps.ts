@@ -19,19 +19,21 @@ import { selectVisible } from '../writings/queries';
 import * as queries from './queries';
 import { readSweep, toSweep } from './views';
 
+/** Most members wrote little in the window, and each of their rows lies on a page of its own. */
+const FIRST_READ = 8;
+
 export async function countRecent(
   db: Db,
   authorId: string,
   { kind, hours }: ParsedInput<typeof previewSweep>['query'],
   now: number,
 ): Promise<Answer<typeof previewSweep>> {
-  const visible = await selectVisible(db, {
-    kind,
-    authorId,
-    before: cursorOf(undefined),
-    limit: SWEEP_LIMIT,
-  });
-  const oldest = visible.findLastIndex(({ createdAt }) => createdAt >= now - hours * HOUR);
+  const isRecent = ({ createdAt }: { createdAt: number }) => createdAt >= now - hours * HOUR;
+  const latest = (limit: number) =>
+    selectVisible(db, { kind, authorId, before: cursorOf(undefined), limit });
+  const few = await latest(FIRST_READ);
+  const visible = few.slice(FIRST_READ - 1).some(isRecent) ? await latest(SWEEP_LIMIT) : few;
+  const oldest = visible.findLastIndex(isRecent);
   if (oldest < 0) return { count: 0, order: null };
   const order = { kind, fromId: String(visible[oldest]!.id), throughId: String(visible[0]!.id) };
   return { count: oldest + 1, order };
