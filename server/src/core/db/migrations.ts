@@ -4,7 +4,7 @@ import type { Access } from './store';
 import { countRenames, createAccountsTables } from './tables/accounts';
 import { createAccessTables } from './tables/access';
 import { createHubTables } from './tables/hub';
-import { createCareTables } from './tables/care';
+import { createCareTables, indexCrashGroups } from './tables/care';
 import { createCharactersTables } from './tables/characters';
 import { createAdsTables } from './tables/ads';
 import { createModerationTables } from './tables/moderation';
@@ -35,7 +35,12 @@ async function firstRelease(ddl: Ddl): Promise<void> {
 }
 
 /** A released migration never changes: add the next one at the end. */
-const MIGRATIONS: ((ddl: Ddl) => Promise<void>)[] = [firstRelease, shrinkSearchPages, countRenames];
+const MIGRATIONS: ((ddl: Ddl) => Promise<void>)[] = [
+  firstRelease,
+  shrinkSearchPages,
+  countRenames,
+  indexCrashGroups,
+];
 
 export const migrate = ({ dialect, exclusively }: Access): Promise<void> =>
   exclusively(async (db) => {

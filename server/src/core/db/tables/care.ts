@@ -59,3 +59,7 @@ export async function createCareTables({ table, index, serial }: Ddl): Promise<v
   });
   await index('crashReports', ['createdAt']);
 }
+
+/** Grouping then reads no stack trace. */
+export const indexCrashGroups = ({ index }: Ddl): Promise<void> =>
+  index('crashReports', ['groupKey', 'device', 'createdAt', 'fatal']);
