@@ -2,10 +2,8 @@ import { fullPath, type HttpCall } from '@rpg/contract/call';
 import { refusalSchema } from '@rpg/contract/refusal';
 import { BUILD_HEADER, INTEGRITY_HEADER } from '@rpg/contract/session';
 import Fastify, { type FastifyInstance, type FastifyReply, type FastifyRequest } from 'fastify';
-import { z } from 'zod';
 
 import { SECOND } from '../../core/clock';
-import { describeIssue, Refusal } from '../../core/refusal';
 import type { Services } from '../../core/services';
 import type { Handler } from './api';
 import type { Caller } from './caller';
@@ -13,6 +11,7 @@ import { answerFailure } from './errors';
 import type { Gate } from './gate';
 import { networkOf } from './rate-limit';
 import { bearerOf } from './tokens';
+import { ZOD_SCHEMAS } from './zod-schemas';
 
 declare module 'fastify' {
   interface FastifyRequest {
@@ -41,22 +40,10 @@ export function createHttpServer({ settings, log }: Services): FastifyInstance {
     routerOptions: { maxParamLength: 1600 },
     frameworkErrors: refuse,
     return503OnClosing: false,
+    schemaController: ZOD_SCHEMAS,
   });
   fastify.decorateRequest('caller', null);
   fastify.setErrorHandler(refuse);
-
-  fastify.setValidatorCompiler<z.ZodType>(({ schema, httpPart }) => (input) => {
-    const result = schema.safeParse(input);
-    if (result.success) return { value: result.data };
-    return httpPart === 'params'
-      ? { error: new Refusal('not_found', 'Nothing has that id.') }
-      : { error: new Refusal('invalid', describeIssue(result.error)) };
-  });
-  // Parsing an answer strips whatever the contract does not declare.
-  fastify.setSerializerCompiler<z.ZodType>(({ schema }) => {
-    let compiled: z.ZodType | undefined;
-    return (answer) => JSON.stringify((compiled ??= z.compile(schema)).parse(answer));
-  });
 
   // Many clients name JSON on every request, with a body or without.
   const parseJson = fastify.getDefaultJsonParser('error', 'error');
