@@ -1,6 +1,4 @@
-const MINUTE = 60_000;
-const HOUR = 60 * MINUTE;
-const DAY = 24 * HOUR;
+import { DAY, HOUR, MINUTE } from '../../core/clock';
 
 interface Tier {
   /** From this age on, only the last point of each `step` is kept. */

@@ -2,6 +2,7 @@ import { listAdmins } from '@rpg/contract/admin-list';
 import { PAGE_KEYS, readInfoPage } from '@rpg/contract/pages';
 import { listVehicles } from '@rpg/contract/vehicles';
 
+import { wholeList } from '../../core/db/paging';
 import { found } from '../../core/refusal';
 import type { Feature } from '../access/api';
 import { adminList } from './actions';
@@ -16,6 +17,6 @@ export const pageRoutes: Feature = (api, { files, store, clock }) => {
     const page = pages.find(({ current }) => current.key === params.key);
     return found(page, 'The page').current;
   });
-  api.http(listVehicles, () => ({ items: vehicles.current, next: null }));
-  api.http(listAdmins, async () => ({ items: await adminList(store.db, clock()), next: null }));
+  api.http(listVehicles, () => wholeList(vehicles.current));
+  api.http(listAdmins, async () => wholeList(await adminList(store.db, clock())));
 };
