@@ -40,7 +40,6 @@ export function IdentityCard({ user }: { user: User }) {
         icon={user.banned ? 'ban-outline' : 'shield-checkmark-outline'}
         label="Ban status"
         value={banText(user)}
-        hint={user.banReason ?? undefined}
         danger={user.banned}
       />
     </Panel>

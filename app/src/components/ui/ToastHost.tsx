@@ -14,6 +14,8 @@ import { useIsTopLayer } from './use-is-top-layer';
 const ICONS = { success: 'checkmark-circle', danger: 'alert-circle' } as const;
 const SHOWN_MS = 4000;
 const SHOWN_WITH_RETRY_MS = 10_000;
+// A toast without a tone may carry a whole push, which would cover the screen.
+const NEWS_LINES = 4;
 // Under the header's buttons, where neither the keyboard nor a composer is in the way.
 const BELOW_HEADER_BAR = TOUCH_SIZE + space.xl;
 
@@ -41,7 +43,12 @@ export function ToastHost() {
     <View style={[styles.layer, { top: top + BELOW_HEADER_BAR }]}>
       <View role="alert" style={styles.toast}>
         <Glyph name={toast.tone ? ICONS[toast.tone] : 'information-circle'} color={onToast} />
-        <AppText variant="small" chrome style={styles.message}>
+        <AppText
+          variant="small"
+          chrome
+          numberOfLines={toast.tone ? undefined : NEWS_LINES}
+          style={styles.message}
+        >
           {toast.message}
         </AppText>
         {toast.retry && (

@@ -1,5 +1,6 @@
 import type { MemberFile } from '@rpg/contract/admin';
 import type { Mute } from '@rpg/contract/sanctions';
+import { excerpt } from '@rpg/contract/text';
 
 import { Notice } from '@/components/ui/Notice';
 import { formatMoment } from '@/lib/format/time';
@@ -18,7 +19,7 @@ function MuteNotice({ mute }: { mute: Mute }) {
       tone="warning"
       icon="volume-mute-outline"
       title={`Muted until ${formatMoment(mute.until)}`}
-      message={mute.reason}
+      message={excerpt(mute.reason)}
       action={{ label: 'Unmute', onPress }}
     />
   );
@@ -39,7 +40,7 @@ export function MemberAlerts({ file: { user, state } }: { file: MemberFile }) {
               ? `Banned until ${formatMoment(user.banUntil)}`
               : 'Banned with no end date'
           }
-          message={`${user.banReason ?? 'No reason given'} · Bans are changed on the website.`}
+          message={`${excerpt(user.banReason ?? 'No reason given.')}\nBans are changed on the website.`}
         />
       )}
       {mute && <MuteNotice mute={mute} />}

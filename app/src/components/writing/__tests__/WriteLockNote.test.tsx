@@ -1,6 +1,6 @@
 import { sendPrivateMessage } from '@rpg/contract/messages';
 import { AD_LOCK_NOTE } from '@rpg/contract/refusal';
-import { act, render, screen } from '@testing-library/react-native';
+import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { SafeAreaInsetsContext } from 'react-native-safe-area-context';
 import { QueryClientProvider } from '@tanstack/react-query';
 
@@ -46,6 +46,15 @@ it('shows a mute and its reason once a write is refused', async () => {
   await expect(write()).rejects.toMatchObject({ refusal: { error: 'muted' } });
   await screen.findByText(/^You are muted until/);
   expect(screen.getByText('Spam')).toBeTruthy();
+});
+
+it('shortens a long reason, and shows it whole on request', () => {
+  const reason = 'Advertising another server after three warnings. '.repeat(6).trim();
+  act(() => updateMe({ mute: { until: new Date(serverNow() + 60_000).toISOString(), reason } }));
+  expect(screen.getByText(/^Advertising.*…$/)).toBeTruthy();
+  expect(screen.queryByText(reason)).toBeNull();
+  fireEvent.press(screen.getByText('Read the reason'));
+  expect(screen.getByText(reason)).toBeTruthy();
 });
 
 it('lifts a mute by itself when its time is up', async () => {
