@@ -2,17 +2,21 @@ import { LinkHealth } from '@/components/admin/overview/LinkHealth';
 import { PanelMenu, TOOLS } from '@/components/admin/overview/PanelMenu';
 import { PlayersChart } from '@/components/admin/overview/PlayersChart';
 import { SearchDoor } from '@/components/admin/overview/SearchDoor';
+import { ErrorState } from '@/components/ui/ErrorState';
+import { LoadingState } from '@/components/ui/LoadingState';
 import { Notice } from '@/components/ui/Notice';
 import { Page } from '@/components/ui/Page';
-import { QueryView } from '@/components/ui/QueryView';
 import { SectionTitle } from '@/components/ui/SectionTitle';
+import { StaleLine } from '@/components/ui/StaleLine';
 import { failingLinks } from '@/lib/admin/link-labels';
 import { useOverview } from '@/lib/admin/queries';
 import { useOpenReportCount } from '@/lib/admin/use-open-reports';
+import { queryPhase } from '@/lib/query-phase';
 
 export default function AdminOverviewScreen() {
   const query = useOverview();
   const overview = query.data;
+  const phase = queryPhase(query);
   const openReports = useOpenReportCount();
   const failing = overview && failingLinks(overview.links);
   return (
@@ -26,6 +30,8 @@ export default function AdminOverviewScreen() {
       mastheadExtra={<SearchDoor />}
       onRefresh={query.refetch}
     >
+      {phase === 'failed' && <ErrorState compact error={query.error} onRetry={query.refetch} />}
+      <StaleLine query={query} />
       <PanelMenu
         entries={[
           { label: 'Reports', icon: 'flag-outline', href: '/panel/reports', count: openReports },
@@ -49,16 +55,15 @@ export default function AdminOverviewScreen() {
         <Notice key={problem} tone="warning" title="An edit is not in service" message={problem} />
       ))}
       <PanelMenu entries={TOOLS} />
-      <QueryView query={query} compact>
-        {(loaded) => (
-          <>
-            <SectionTitle title="Players in the last 24 hours" />
-            <PlayersChart overview={loaded} />
-            <SectionTitle title="Links" />
-            <LinkHealth links={loaded.links} now={Date.parse(loaded.now)} />
-          </>
-        )}
-      </QueryView>
+      {phase === 'loading' && <LoadingState compact />}
+      {overview && (
+        <>
+          <SectionTitle title="Players in the last 24 hours" />
+          <PlayersChart overview={overview} />
+          <SectionTitle title="Links" />
+          <LinkHealth links={overview.links} now={Date.parse(overview.now)} />
+        </>
+      )}
     </Page>
   );
 }

@@ -53,6 +53,20 @@ test('a mute that cannot be sent keeps its reason, and its retry mutes once', as
   expect((await admin.get('/admin/users/id-Suspect/moderation')).body.mutes).toHaveLength(1);
 });
 
+test('an overview that fails to load says so above the queues, and loads on Retry', async () => {
+  const { community } = await adminWithSuspect();
+  await community.pause();
+  renderApp('/admin');
+  await screen.findByText('Could not load this');
+  const [first] = screen.getAllByText(/^(Could not load this|Reports)$/);
+  expect(first).toHaveTextContent('Could not load this');
+
+  await community.restart();
+  await press('Retry');
+  await screen.findByText('Game server');
+  expect(screen.queryByText('Could not load this')).toBeNull();
+});
+
 test('a report appears in the open queue as it arrives, and dismissing it harms nobody', async () => {
   const { community, suspect } = await adminWithSuspect();
   const reporter = await community.member('Ann');
