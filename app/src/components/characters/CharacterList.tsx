@@ -53,7 +53,9 @@ export function CharacterList({ characters, onOpen }: CharacterListProps) {
           <AppText variant="small" tone="muted">
             {`Total of ${formatCount(count, 'character')}`}
           </AppText>
-          <AppText variant="display">{formatMoney(money, currency)}</AppText>
+          <AppText variant="display" chrome>
+            {formatMoney(money, currency)}
+          </AppText>
           {playMinutes !== null && (
             <AppText
               variant="small"

@@ -9,6 +9,9 @@ import { radius, space } from '@/theme/tokens';
 
 import { AppText } from '../ui/AppText';
 
+// Wide enough for usual figures, so that the tiles line up from card to card.
+const USUAL_WIDTHS = { money: 74, level: 30, playMinutes: 98 };
+
 /** A tile grows, or takes a line of its own, sooner than cut a figure short. */
 export function FigureTiles({ figures }: { figures: Figures }) {
   const styles = useStyles();
@@ -20,7 +23,11 @@ export function FigureTiles({ figures }: { figures: Figures }) {
           <AppText variant="meta" tone="muted">
             {FIGURE_LABELS[key]}
           </AppText>
-          <AppText bold tone={(figures[key] ?? 0) < 0 ? 'danger' : 'text'}>
+          <AppText
+            bold
+            tone={(figures[key] ?? 0) < 0 ? 'danger' : 'text'}
+            style={{ minWidth: USUAL_WIDTHS[key] }}
+          >
             {figureText(key, figures[key], currency)}
           </AppText>
         </View>

@@ -45,8 +45,11 @@ export function LineChart(props: LineChartProps) {
   const follow = (event: GestureResponderEvent) => setTouchedX(event.nativeEvent.locationX);
   return (
     <View style={styles.chart}>
-      <View testID="chart-readout" style={styles.readout}>
-        <AppText variant="title">{formatValue(shown.value)}</AppText>
+      {/* Side by side, they would wrap at some points and move the plot under the finger. */}
+      <View testID="chart-readout">
+        <AppText variant="title" chrome>
+          {formatValue(shown.value)}
+        </AppText>
         <AppText variant="meta" tone="muted">
           {formatAt(shown.at)}
         </AppText>
@@ -77,13 +80,4 @@ export function LineChart(props: LineChartProps) {
   );
 }
 
-const styles = StyleSheet.create({
-  chart: { gap: space.md },
-  readout: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'baseline',
-    justifyContent: 'space-between',
-    columnGap: space.md,
-  },
-});
+const styles = StyleSheet.create({ chart: { gap: space.sm } });

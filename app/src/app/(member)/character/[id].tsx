@@ -8,8 +8,9 @@ import { useCharacterStory } from '@/lib/characters/use-characters';
 
 export default function CharacterRoute() {
   const { query, gone } = useCharacterStory(useLocalSearchParams<{ id: string }>().id);
+  const name = gone ? undefined : query.data?.character.name;
   return (
-    <Page title="Character" back="/characters" onRefresh={query.refetch}>
+    <Page title={name ?? 'Character'} back="/characters" onRefresh={query.refetch}>
       {gone ? (
         <EmptyState
           icon="person-remove-outline"

@@ -68,7 +68,7 @@ describe('the characters screens', () => {
     const { report } = await signedIn();
     await report(1, [ADA]);
     renderApp('/character/c1');
-    await screen.findByText('Ada Vale');
+    await screen.findByRole('heading', { name: 'Ada Vale' });
     await report(0, [], ['c1']);
     await screen.findByText('This character is not on your account');
   });

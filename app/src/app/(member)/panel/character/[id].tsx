@@ -10,7 +10,7 @@ export default function CharacterDossierRoute() {
   const query = useCharacterDossier(useLocalSearchParams<{ id: string }>().id);
   return (
     <Page
-      title="Character"
+      title={query.data?.character.name ?? 'Character'}
       subtitle={query.data && `Owned by ${ownerText(query.data.owner)}`}
       back="/admin"
       onRefresh={query.refetch}
