@@ -9,6 +9,7 @@ import { Touchable } from '@/components/ui/Touchable';
 import { UserText } from '@/components/ui/UserText';
 import { formatMoment } from '@/lib/format/time';
 import { withTick } from '@/lib/haptics';
+import { useLargeText } from '@/theme/large-text';
 import { themedStyles } from '@/theme/themed-styles';
 import { space } from '@/theme/tokens';
 
@@ -24,13 +25,14 @@ interface PostCardProps {
 
 export function PostCard({ post, heading, marked, onOpenMenu, onOpenAuthor }: PostCardProps) {
   const styles = useStyles();
+  const large = useLargeText();
   const Author = onOpenAuthor ? Touchable : View;
   const facts = [`#${post.position}`, formatMoment(post.createdAt), post.editedAt && 'edited'];
   const content = (
     <Panel label={`Post ${post.position}`} style={[styles.card, marked && styles.marked]}>
       <View style={styles.top}>
         <Author onPress={onOpenAuthor} style={styles.author}>
-          <Initial name={post.authorName} size={36} />
+          {!large && <Initial name={post.authorName} size={36} />}
           <View style={styles.byline}>
             <AppText variant="small" bold numberOfLines={1}>
               {post.authorName}

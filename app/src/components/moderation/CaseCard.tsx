@@ -98,6 +98,12 @@ const styles = StyleSheet.create({
   body: { gap: space.md, paddingHorizontal: space.lg, paddingBottom: space.lg },
   buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
   button: { flexGrow: 1 },
-  foot: { minHeight: 48, flexDirection: 'row', alignItems: 'center', paddingHorizontal: space.lg },
-  closer: { flex: 1 },
+  foot: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+    paddingHorizontal: space.lg,
+  },
+  closer: { flexGrow: 1, maxWidth: '100%', paddingVertical: space.md },
 });

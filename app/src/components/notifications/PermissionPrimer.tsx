@@ -35,6 +35,6 @@ export function PermissionPrimer({ onAllow, onDecline }: PermissionPrimerProps) 
 
 const styles = StyleSheet.create({
   panel: { gap: space.md },
-  actions: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
+  actions: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center', gap: space.sm },
   wide: { flexGrow: 1 },
 });

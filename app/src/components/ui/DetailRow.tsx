@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { UNKNOWN } from '@/lib/format/number';
+import { useLargeText } from '@/theme/large-text';
 import { space } from '@/theme/tokens';
 
 import { AppText } from './AppText';
@@ -21,11 +22,12 @@ interface DetailRowProps {
 }
 
 export function DetailRow({ label, value, icon, hint, onPress, danger, count }: DetailRowProps) {
+  const large = useLargeText();
   const shown = value === null ? UNKNOWN : value;
   const isText = typeof shown === 'string' || typeof shown === 'number';
   const content = (
     <>
-      {icon && <IconSquare icon={icon} size={32} tone={danger ? 'danger' : 'accent'} />}
+      {icon && !large && <IconSquare icon={icon} size={32} tone={danger ? 'danger' : 'accent'} />}
       <View style={styles.pair}>
         <View style={styles.part}>
           <AppText tone={danger ? 'danger' : isText && !onPress ? 'muted' : 'text'}>

@@ -1,7 +1,7 @@
 import { View } from 'react-native';
 
 import { themedStyles, usePalette } from '@/theme/themed-styles';
-import { radius, space } from '@/theme/tokens';
+import { radius, space, TOUCH_SIZE } from '@/theme/tokens';
 
 import { AppText } from './AppText';
 import { Glyph, type GlyphName } from './Glyph';
@@ -56,6 +56,7 @@ const useStyles = themedStyles((palette) => ({
   raised: { backgroundColor: palette.card, boxShadow: palette.cardShadow },
   inset: { backgroundColor: palette.sunken },
   tab: {
+    minWidth: TOUCH_SIZE,
     flexGrow: 1,
     flexShrink: 1,
     flexDirection: 'row',

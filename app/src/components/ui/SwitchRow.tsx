@@ -1,5 +1,6 @@
 import { Platform, StyleSheet, Switch, View } from 'react-native';
 
+import { useLargeText } from '@/theme/large-text';
 import { usePalette } from '@/theme/themed-styles';
 import { space } from '@/theme/tokens';
 
@@ -19,6 +20,7 @@ interface SwitchRowProps {
 
 export function SwitchRow({ label, value, onChange, hint, icon, disabled }: SwitchRowProps) {
   const palette = usePalette();
+  const large = useLargeText();
   return (
     <View style={styles.row}>
       {/* The words widen the switch's target; screen readers meet only the switch itself. */}
@@ -30,7 +32,9 @@ export function SwitchRow({ label, value, onChange, hint, icon, disabled }: Swit
         onPress={() => onChange?.(!value)}
         style={styles.caption}
       >
-        {icon && <IconSquare icon={icon} size={32} tone={disabled ? 'neutral' : 'accent'} />}
+        {icon && !large && (
+          <IconSquare icon={icon} size={32} tone={disabled ? 'neutral' : 'accent'} />
+        )}
         <View style={styles.words}>
           <AppText tone={disabled ? 'muted' : 'text'}>{label}</AppText>
           {!!hint && (
