@@ -28,7 +28,7 @@ export function MemberAdLock({ userId }: { userId: string }) {
         {(lock) => (
           <Panel rows>
             <DetailRow
-              label="Writing"
+              label="Ad-block lock"
               hint={lock.lockState === 'enforced' ? undefined : LOCK_STATES[lock.lockState].title}
               value={<Badge {...standingOf(lock)} />}
             />

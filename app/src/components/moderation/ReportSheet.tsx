@@ -22,6 +22,7 @@ function ReportForm({ subject, onClose }: ReportSheetProps & { subject: ReportSu
   return (
     <>
       <AppText variant="small" tone="muted">
+        {'Choose a reason. '}
         {subject.kind === 'pm' &&
           'Admins will read this one message, and nothing else in the conversation. '}
         Only admins see who sent a report.

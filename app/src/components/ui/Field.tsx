@@ -52,7 +52,12 @@ export function Field({ label, error, hint, limit, secret, style, ...input }: Fi
     <FieldFrame
       label={label}
       foot={foot}
-      wellStyle={[styles.well, focused && styles.focused, !!error && styles.wrong]}
+      wellStyle={[
+        styles.well,
+        focused && styles.focused,
+        !!error && styles.wrong,
+        input.editable === false && styles.off,
+      ]}
     >
       <TextInput
         aria-label={label}
@@ -86,6 +91,7 @@ const useStyles = themedStyles((palette) => ({
   well: { flexDirection: 'row', alignItems: 'center' },
   focused: { borderColor: palette.accent },
   wrong: { borderColor: palette.danger },
+  off: { opacity: 0.6 },
   input: {
     flex: 1,
     minWidth: 0,
