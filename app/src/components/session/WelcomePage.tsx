@@ -1,13 +1,13 @@
 import { Image } from 'expo-image';
+import { LinearGradient } from 'expo-linear-gradient';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { AppText } from '@/components/ui/AppText';
-import { Gradient } from '@/components/ui/Gradient';
 import { useCommunity } from '@/lib/community/use-community';
 import { KeyboardAwareScrollView } from '@/lib/keyboard';
-import { themedStyles } from '@/theme/themed-styles';
+import { themedStyles, usePalette } from '@/theme/themed-styles';
 import { contentColumn, radius, space } from '@/theme/tokens';
 
 const MARK: number = require('../../../assets/splash.png');
@@ -18,23 +18,25 @@ const ROOM_BELOW_FIELD = 112;
 export function WelcomePage({ children }: { children: ReactNode }) {
   const styles = useStyles();
   const { top, bottom } = useSafeAreaInsets();
+  const { gradient } = usePalette();
   const { name } = useCommunity();
   return (
     <View style={styles.page}>
+      {/* The gradient runs straight down from this strip, so that no seam shows. */}
+      <View style={{ height: top, backgroundColor: gradient[0] }} />
       <KeyboardAwareScrollView
         bottomOffset={ROOM_BELOW_FIELD}
         keyboardShouldPersistTaps="handled"
         bounces={false}
       >
-        <Gradient style={[styles.hero, { paddingTop: top + 56 }]}>
+        <LinearGradient colors={gradient} style={styles.hero}>
           <Image source={MARK} accessibilityLabel="" style={styles.mark} contentFit="contain" />
           <AppText role="heading" variant="display" tone="onBrand" center chrome>
             {name}
           </AppText>
-        </Gradient>
+        </LinearGradient>
         <View style={[styles.body, { paddingBottom: bottom + space.xl }]}>{children}</View>
       </KeyboardAwareScrollView>
-      <View style={[styles.statusBar, { height: top }]} />
     </View>
   );
 }
@@ -45,17 +47,12 @@ const useStyles = themedStyles((palette) => ({
     alignItems: 'center',
     gap: space.md,
     paddingHorizontal: space.xl,
+    paddingTop: 56,
     paddingBottom: 2 * space.xxl,
     borderBottomLeftRadius: radius.xl,
     borderBottomRightRadius: radius.xl,
+    backgroundColor: palette.gradient[0],
   },
   mark: { width: 88, height: 88 },
   body: { ...contentColumn, gap: space.md, paddingHorizontal: space.lg, marginTop: -space.xxl },
-  statusBar: {
-    position: 'absolute',
-    top: 0,
-    left: 0,
-    right: 0,
-    backgroundColor: palette.gradient[0],
-  },
 }));
