@@ -1,5 +1,5 @@
 import { use } from 'react';
-import { PixelRatio, StyleSheet, Text, type TextProps } from 'react-native';
+import { PixelRatio, Platform, StyleSheet, Text, type TextProps } from 'react-native';
 
 import { InChrome } from '@/theme/large-text';
 import { usePalette } from '@/theme/themed-styles';
@@ -28,6 +28,7 @@ export function AppText(props: AppTextProps) {
       {...text}
       style={[
         variants[variant],
+        styles.breakable,
         { color },
         bold && styles.bold,
         center && styles.center,
@@ -41,6 +42,8 @@ export function AppText(props: AppTextProps) {
 const variants = StyleSheet.create(typeScale);
 
 const styles = StyleSheet.create({
+  // A phone breaks a word that is too long for its box. A browser would widen the box.
+  breakable: Platform.select<object>({ web: { overflowWrap: 'anywhere' }, default: {} }),
   bold: { fontWeight: '600' },
   center: { textAlign: 'center' },
   natural: { lineHeight: undefined },
