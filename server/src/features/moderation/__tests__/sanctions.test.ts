@@ -63,6 +63,17 @@ test('a sweep blocks exactly what was counted, and its undoing restores exactly 
   expect(await chat()).toEqual(['Long ago', 'One', '', 'Innocent', 'Two', 'After the count']);
 });
 
+test("a sweep's preview counts every message of a flood, and none from before its window", async () => {
+  const { community, admin, say } = await moderationScene();
+  await say('Long ago');
+  community.clock.advance(2 * HOUR);
+  for (let sent = 1; sent <= 12; sent++) {
+    await say(`Flood ${sent}`);
+    const preview = await admin.get('/admin/users/id-Troll/sweep?kind=chat&hours=1');
+    expect(preview.body.count).toBe(sent);
+  }
+});
+
 test('a hidden post leaves every preview but keeps its place, and admins read it in the panel', async () => {
   const { admin, troll, ann, startThread } = await moderationScene();
   const { threadId } = await startThread('Meeting', 'Tonight');
