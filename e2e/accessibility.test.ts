@@ -6,7 +6,8 @@ import { expect, onTestFinished, test } from 'vitest';
 
 import { darkPalette, lightPalette } from '../app/src/theme/palette';
 import { startDemo } from '../server/src/cli/start-demo';
-import { button, openPhone, submitSignIn } from './support/phone';
+import { webCommunity } from './support/community';
+import { button, memberPhone, openPhone, shown, submitSignIn } from './support/phone';
 import { TOURS, walkTo } from './support/tour';
 
 const ROUTES = join(import.meta.dirname, '../app/src/app');
@@ -91,3 +92,18 @@ test(
     expect([...unvisited]).toEqual([]);
   },
 );
+
+test('a long name without spaces pushes nothing off a narrow screen', async () => {
+  const viewport = { width: 360, height: 740 };
+  const name = 'W'.repeat(40);
+  const community = await webCommunity();
+  await community.account('root', { role: 'admin' });
+  await community.account(name);
+  const page = await memberPhone(community, 'root', { viewport, path: `/panel/member/id-${name}` });
+  const rightEdge = (part) => part.evaluate((box) => box.getBoundingClientRect().right);
+
+  await shown(page, 'Not banned').waitFor();
+  expect(await rightEdge(shown(page, name).last())).toBeLessThan(viewport.width);
+  await button(page, 'Mute').click();
+  expect(await rightEdge(button(page, 'Close'))).toBeLessThan(viewport.width);
+});

@@ -48,6 +48,7 @@ const PLAYER: Stop[] = [
   ['contact with errors', ['/contact', /^Send$/], 'Attach device info'],
   ['user data', ['/account'], 'Not banned'],
   ['erasure', [/^Erase my data/], 'Request erasure'],
+  ['erasure dialog', [/^Request erasure/], 'Send request'],
   ['notification settings', ['/notifications'], 'Not available yet'],
   ['latest notifications', [/^Latest notifications/], /^Private messages · /],
   ['ignored members', ['/ignored'], /^You are not ignoring/],
@@ -67,6 +68,7 @@ const ADMIN: Stop[] = [
   ['sweep sheet', ['/panel/member/2002?tab=activity', /^Block recent/], 'Block 2 messages'],
   ['exempt member', ['/panel/member/2004'], /^The campus network/],
   ['exemption sheet', [/^Replace the exemption/], 'Grant exemption'],
+  ['revoke dialog', [/^Close$/, /^Revoke the exemption/], 'Revoke the exemption?'],
   ['open reports', ['/panel/reports'], 'Take action'],
   ['verdict sheet', [/^Take action/], /still visible$/],
   ['closed reports', ['/panel/reports', /^Closed$/], /^Closed by/],
@@ -86,6 +88,8 @@ const AD_LOCKED: Stop[] = [
   ['ad-lock sheet', [/^How to unlock/], 'Private DNS'],
 ];
 
+const MUTED: Stop[] = [['muted chatbox', ['/chat'], /^You are muted until/]];
+
 /** Every screen of the demo, by who walks through it. A stop starts where the last one ended. */
 export const TOURS = [
   { username: null, stops: GUEST },
@@ -93,6 +97,7 @@ export const TOURS = [
   { username: 'Penny_Pretend', stops: PLAYER },
   { username: 'Ada_Pretend', stops: ADMIN },
   { username: 'Bea_Blocker', stops: AD_LOCKED, blocksAds: true },
+  { username: 'Flo_Flooder', stops: MUTED },
 ];
 
 export async function walkTo(page: Page, [, steps, shows]: Stop) {
