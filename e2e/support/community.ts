@@ -5,8 +5,7 @@ import { onTestFinished } from 'vitest';
 
 import { type CommunityOptions, startCommunity } from '../../server/src/testing/community';
 
-export const WEB_ROOT =
-  process.env.RPG_TEST_WEB_ROOT ?? join(import.meta.dirname, '../../dist/web');
+const WEB_ROOT = join(import.meta.dirname, '../../dist/web');
 
 /** A real server that also serves the built web app, until the calling test ends. */
 export async function webCommunity(options: CommunityOptions = {}) {
