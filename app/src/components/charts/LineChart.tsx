@@ -80,4 +80,4 @@ export function LineChart(props: LineChartProps) {
   );
 }
 
-const styles = StyleSheet.create({ chart: { gap: space.sm } });
+const styles = StyleSheet.create({ chart: { gap: space.md } });

@@ -81,7 +81,7 @@ const useStyles = themedStyles((palette) => ({
   message: {
     flex: 1,
     paddingHorizontal: space.sm,
-    paddingVertical: space.lg,
+    marginVertical: space.lg,
     color: palette.onToast,
   },
   button: { minWidth: TOUCH_SIZE, alignItems: 'center', justifyContent: 'center' },
