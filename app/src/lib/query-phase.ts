@@ -13,7 +13,7 @@ export interface QueryLike<Data = unknown> {
   fetchNextPage?: () => Promise<unknown>;
 }
 
-export type QueryPhase = 'loading' | 'failed' | 'stale' | 'fresh';
+type QueryPhase = 'loading' | 'failed' | 'stale' | 'fresh';
 
 export function queryPhase(query: QueryLike): QueryPhase {
   const offline = query.fetchStatus === 'paused';

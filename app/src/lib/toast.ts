@@ -1,11 +1,11 @@
 import { createStore, useStore } from './store';
 
-export interface ToastOptions {
+interface ToastOptions {
   tone?: 'success' | 'danger';
   retry?: () => void;
 }
 
-export interface Toast extends ToastOptions {
+interface Toast extends ToastOptions {
   message: string;
 }
 

@@ -24,7 +24,6 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
 // These two have no mock that does anything.
 jest.mock('expo-crypto', () => ({
   getRandomValues: (array) => require('node:crypto').getRandomValues(array),
-  randomUUID: () => require('node:crypto').randomUUID(),
 }));
 jest.mock('expo-secure-store', () => {
   const keychain = new Map();

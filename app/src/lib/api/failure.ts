@@ -9,7 +9,7 @@ const MESSAGES = {
 } as const;
 
 /** `unreadable` is typically a captive portal; `dropped` means cancelled, or signed out since. */
-export type FailureKind = 'refused' | keyof typeof MESSAGES;
+type FailureKind = 'refused' | keyof typeof MESSAGES;
 
 /** What every call rejects with. Its message is written for members. */
 export class CallFailure extends Error {

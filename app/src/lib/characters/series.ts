@@ -23,7 +23,7 @@ export function seriesOf(history: HistoryPoint[], key: FigureKey, range: ChartRa
   return { points: heldAcross(all, from, to), from, to };
 }
 
-export type MoneyStep = FigureChange & { balance: number };
+type MoneyStep = FigureChange & { balance: number };
 
 /** Each change of money between neighbouring points, which are given newest first. */
 export const moneySteps = (history: HistoryPoint[]): MoneyStep[] =>

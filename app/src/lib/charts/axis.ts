@@ -1,11 +1,10 @@
 import { formatCompact, formatNumber } from '../format/number';
-import { formatTime } from '../format/time';
+import { formatDay, formatTime } from '../format/time';
 
 const TWO_DAYS = 2 * 86_400_000;
-const day = new Intl.DateTimeFormat(undefined, { day: 'numeric', month: 'short' });
 
 export const timeLabel = (at: number, span: number): string =>
-  span <= TWO_DAYS ? formatTime(at) : day.format(at);
+  span <= TWO_DAYS ? formatTime(at) : formatDay(at);
 
 /** Short labels where those are exact enough to tell the ticks apart. */
 export function valueLabels(values: number[]): string[] {

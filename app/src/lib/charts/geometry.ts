@@ -15,7 +15,7 @@ export interface PlacedPoint {
   y: number;
 }
 
-export interface ChartFrame {
+interface ChartFrame {
   from: number;
   to: number;
   width: number;

@@ -11,7 +11,7 @@ const savedSchema = z.object({
   clientKey: z.string(),
 });
 
-export type HeldDraft = z.infer<typeof savedSchema> & { memoryOnly?: boolean };
+type HeldDraft = z.infer<typeof savedSchema> & { memoryOnly?: boolean };
 
 export const draftStore = createStore<ReadonlyMap<string, HeldDraft>>(new Map());
 

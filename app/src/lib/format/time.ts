@@ -25,6 +25,8 @@ function ifKnown(instant: Instant, write: (date: Date) => string): string {
 }
 
 export const formatTime = (at: Instant): string => ifKnown(at, (date) => clock.format(date));
+export const formatDay = (at: Instant): string => ifKnown(at, (date) => day.format(date));
+
 export const formatDate = (at: Instant): string => ifKnown(at, (date) => dayAndYear.format(date));
 export const formatDateTime = (at: Instant): string => ifKnown(at, (date) => full.format(date));
 

@@ -16,7 +16,7 @@ const bookmarkSchema = z.object({
   confirmedId: z.number(),
 });
 
-export type Bookmark = z.infer<typeof bookmarkSchema>;
+type Bookmark = z.infer<typeof bookmarkSchema>;
 
 export const saveBookmark = (bookmark: Bookmark): Promise<void> =>
   AsyncStorage.setItem(KEY, JSON.stringify(bookmark));

@@ -6,7 +6,7 @@ import { startBackgroundChecks } from './background-task';
 import { bookmarkFor } from './bookmark';
 import { type Arrival, arrivalHandlers } from './drain';
 
-export type PushTarget = 'global' | { userId: string };
+type PushTarget = 'global' | { userId: string };
 
 export interface PushGateway {
   /** Makes this device receive the notifications of the session that `token` names. */

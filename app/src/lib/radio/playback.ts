@@ -28,7 +28,7 @@ export interface AudioOutput {
 
 export type OpenOutput = (station: RadioStation, events: OutputEvents) => AudioOutput;
 
-export interface Playback {
+interface Playback {
   phase(): PlaybackPhase;
   start(station: OnAir): void;
   stop(): void;

@@ -14,7 +14,7 @@ const accountSchema = z.union([
   z.object({ ban: z.object({ reason: z.string().nullable(), until: z.string().nullable() }) }),
 ]);
 
-export type SavedSession = { token: string; me: Me } | { ban: Ban } | null;
+type SavedSession = { token: string; me: Me } | { ban: Ban } | null;
 
 /** Rejects while the keychain is locked. */
 export async function readSavedSession(): Promise<SavedSession> {

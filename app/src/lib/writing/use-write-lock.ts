@@ -3,7 +3,7 @@ import { useEffect, useState } from 'react';
 import { serverNow } from '../api/server-clock';
 import { useMe } from '../session/use-me';
 
-export type WriteLock = { kind: 'adblock' } | { kind: 'muted'; until: string; reason: string };
+type WriteLock = { kind: 'adblock' } | { kind: 'muted'; until: string; reason: string };
 
 const LONGEST_WAIT_MS = 60 * 60_000;
 
