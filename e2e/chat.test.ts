@@ -175,6 +175,30 @@ describe('the chatbox', () => {
     await expect.poll(() => inView(480)).toBe(true);
   });
 
+  it('does not jump when the member scrolls up again after the oldest messages went', async () => {
+    const community = await webCommunity();
+    await community.account('Ann');
+    const say = await speaker(await community.member('Bob'));
+    const page = await chatPhone(community, 'Ann');
+    const { list, inView } = linesOn(page);
+    async function scroll(top, state) {
+      await list.evaluate((node, by) => node.scrollBy({ top: by }), top);
+      await button(page, 'Go to the newest message').waitFor({ state });
+    }
+    async function receive(first, last) {
+      for (let line = first; line <= last; line++) await say(`Line ${line}`);
+      await expect.poll(() => inView(last)).toBe(true);
+      // The list ignores scrolling for a moment after its top has changed.
+      await page.evaluate('new Promise((resolve) => setTimeout(resolve, 500))');
+    }
+    await receive(1, 299);
+    await scroll(-100, 'visible');
+    await scroll(100, 'hidden');
+    await receive(300, 301);
+    await scroll(-100, 'visible');
+    expect(await inView(295)).toBe(true);
+  });
+
   it('shows markup as typed, and lets a player report a message and ignore its author', async () => {
     const community = await webCommunity();
     await community.account('Ann');

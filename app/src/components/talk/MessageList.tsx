@@ -13,6 +13,9 @@ import { DaySeparator } from './DaySeparator';
 import { OlderMessages } from './OlderMessages';
 import { useFollowing } from './use-following';
 
+/** FlashList ignores scroll events for 100 ms after its top changes, and a phone sends no more. */
+const DEAF_MS = 200;
+
 export interface MessageListProps<Item> {
   query: QueryLike;
   /** Newest first, as the server pages them. */
@@ -53,6 +56,12 @@ export function MessageList<Item extends Spoken>(props: MessageListProps<Item>) 
     return () => onAway?.(false);
   }, [away, onAway]);
 
+  const drawEnd = useEffectEvent(() => away || list.current?.scrollToEnd({ animated: false }));
+  useEffect(() => {
+    const timer = setTimeout(() => drawEnd(), DEAF_MS);
+    return () => clearTimeout(timer);
+  }, [topId]);
+
   function loadOlder(): void {
     // After a failure only the button asks again.
     if (hasOlder && !query.isFetchingNextPage && !query.isFetchNextPageError) {
@@ -78,7 +87,8 @@ export function MessageList<Item extends Spoken>(props: MessageListProps<Item>) 
           </View>
         )}
         ListHeaderComponent={<OlderMessages query={query} />}
-        maintainVisibleContentPosition={{ startRenderingFromBottom: true, disabled: !away }}
+        // Never disabled: turned on again, FlashList and iOS measure from an old anchor, and jump.
+        maintainVisibleContentPosition={{ startRenderingFromBottom: true }}
         onStartReached={loadOlder}
         onStartReachedThreshold={1}
         onScroll={onScroll}

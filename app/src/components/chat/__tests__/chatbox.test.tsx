@@ -91,6 +91,26 @@ describe('the chatbox on a phone', () => {
     expect(jest.mocked(Bubble).mock.calls.map(([{ text }]) => text)).toEqual(['three']);
   });
 
+  it('draws the newest of many missed messages without waiting for a scroll event', async () => {
+    for (let line = 1; line <= 80; line++) await say(`Line-${line}`);
+    await openChat();
+    await screen.findByText('Line-80');
+    for (const y of [900, 1500, 2156]) {
+      fireEvent.scroll(screen.getByTestId('transcript'), {
+        nativeEvent: {
+          contentOffset: { y },
+          contentSize: { height: y + 844 },
+          layoutMeasurement: { height: 844 },
+        },
+      });
+    }
+    await screen.findByText('Line-79');
+    setNetwork(false);
+    for (let line = 81; line <= 120; line++) await say(`Line-${line}`);
+    setNetwork(true);
+    expect(await screen.findByText('Line-120')).toBeOnTheScreen();
+  });
+
   it('saves an arriving message without rewriting the rest of the cache', async () => {
     await openChat();
     await say('first-line');
