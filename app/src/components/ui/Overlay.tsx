@@ -1,4 +1,5 @@
-import type { ReactNode } from 'react';
+import { usePathname } from 'expo-router';
+import { type ReactNode, useEffect, useState } from 'react';
 import { Modal, Pressable, StyleSheet, type ViewProps } from 'react-native';
 
 import { KeyboardAvoidingView } from '@/lib/keyboard';
@@ -13,6 +14,16 @@ interface OverlayProps {
   onClose: () => void;
   style: ViewProps['style'];
   children: ReactNode;
+}
+
+/** A modal would stay above the next screen, such as one that a notification opens. */
+function CloseOnLeaving({ onClose }: Pick<OverlayProps, 'onClose'>) {
+  const pathname = usePathname();
+  const [openedOn] = useState(pathname);
+  useEffect(() => {
+    if (pathname !== openedOn) onClose();
+  }, [pathname, openedOn, onClose]);
+  return null;
 }
 
 /** The dimmed layer under a sheet or a dialog. A tap on it, Back and Escape all close it. */
@@ -32,6 +43,7 @@ export function Overlay({ visible, label, onClose, style, children }: OverlayPro
         <InChrome value={false}>{children}</InChrome>
       </KeyboardAvoidingView>
       <ToastHost />
+      <CloseOnLeaving onClose={onClose} />
     </Modal>
   );
 }
