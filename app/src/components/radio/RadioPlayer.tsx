@@ -37,7 +37,7 @@ export function RadioPlayer({ station }: { station: OnAir }) {
           <AppText variant="title" center>
             {station.name}
           </AppText>
-          <AppText aria-live="polite" tone={unavailable ? 'danger' : 'muted'} center>
+          <AppText accessibilityLiveRegion="polite" tone={unavailable ? 'danger' : 'muted'} center>
             {stationLine(station, phase)}
           </AppText>
         </View>

@@ -33,7 +33,7 @@ export function Field({ label, error, hint, limit, secret, style, ...input }: Fi
     <View style={styles.foot}>
       <AppText
         role={error ? 'alert' : undefined}
-        aria-live="polite"
+        accessibilityLiveRegion="polite"
         variant="meta"
         tone={error ? 'danger' : 'muted'}
         style={styles.note}

@@ -8,7 +8,11 @@ export function LoadingState({ compact }: { compact?: boolean }) {
   const { accent } = usePalette();
   return (
     <Panel style={compact ? styles.compact : styles.roomy}>
-      <ActivityIndicator aria-label="Loading" color={accent} size={compact ? 'small' : 'large'} />
+      <ActivityIndicator
+        accessibilityLabel="Loading"
+        color={accent}
+        size={compact ? 'small' : 'large'}
+      />
     </Panel>
   );
 }

@@ -39,7 +39,7 @@ export function Notice({ message, tone = 'accent', title, icon, action }: Notice
         )}
         <AppText
           role={tone === 'danger' ? 'alert' : undefined}
-          aria-live="polite"
+          accessibilityLiveRegion="polite"
           variant="small"
           style={inked}
         >

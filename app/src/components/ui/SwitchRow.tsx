@@ -45,7 +45,8 @@ export function SwitchRow({ label, value, onChange, hint, icon, disabled }: Swit
         </View>
       </Touchable>
       <Switch
-        aria-label={label}
+        // A phone's Switch does not read `aria-label`.
+        accessibilityLabel={label}
         value={value}
         disabled={disabled}
         onValueChange={onChange}

@@ -7,8 +7,10 @@ import { showToast } from '@/lib/toast';
 import { looseText } from '@/testing/loose-text';
 
 import { Field } from '../Field';
+import { LoadingState } from '../LoadingState';
 import { PillButton } from '../PillButton';
 import { Sheet } from '../Sheet';
+import { SwitchRow } from '../SwitchRow';
 import { ToastHost } from '../ToastHost';
 
 const wrapper = ({ children }) => (
@@ -27,6 +29,19 @@ it('shows a password only after the eye is pressed', () => {
   expect(screen.getByLabelText('Password').props.secureTextEntry).toBe(true);
   fireEvent.press(screen.getByRole('button', { name: 'Show password' }));
   expect(screen.getByLabelText('Password').props.secureTextEntry).toBe(false);
+});
+
+it('names a switch and a spinner, and announces an error, by the props that a phone reads', () => {
+  render(
+    <>
+      <SwitchRow label="Live stream" value />
+      <LoadingState />
+      <Field label="Subject" value="" error="Write something first." />
+    </>,
+  );
+  expect(screen.getByRole('switch')).toHaveProp('accessibilityLabel', 'Live stream');
+  expect(screen.getByLabelText('Loading')).toHaveProp('accessibilityLabel', 'Loading');
+  expect(screen.getByRole('alert')).toHaveProp('accessibilityLiveRegion', 'polite');
 });
 
 it('ignores a press on a busy button', () => {
