@@ -36,7 +36,8 @@ export async function startPostgres() {
 
   await run('initdb', '-U', 'postgres', '-A', 'trust', '-E', 'UTF8', '--no-locale', '--no-sync');
   const port = await freePort();
-  const options = `-p ${port} -h 127.0.0.1 -k ${dir} -c fsync=off -c max_connections=500`;
+  // An ordinary role cannot drop a database by force while autovacuum is in it.
+  const options = `-p ${port} -h 127.0.0.1 -k ${dir} -c fsync=off -c max_connections=500 -c autovacuum=off`;
   const resume = () => run('pg_ctl', 'start', '-l', 'log', '-o', options);
   const crash = () => run('pg_ctl', 'stop', '-m', 'immediate');
   await resume();
