@@ -1,6 +1,8 @@
 import { randomBytes } from 'node:crypto';
 
 import type { IntegrityClaims } from '@rpg/contract/session';
+import { LRUCache } from 'lru-cache';
+import SemVer from 'semver/classes/semver.js';
 import isOlder from 'semver/functions/lt.js';
 
 import { Refusal } from '../../core/refusal';
@@ -9,6 +11,7 @@ import type { Settings } from '../../core/settings/settings';
 import { signToken } from './tokens';
 
 const WEB_APP = 'web';
+const parsed = new LRUCache<string, SemVer>({ max: 100, memoMethod: (text) => new SemVer(text) });
 
 type Identity = Pick<IntegrityClaims, 'app' | 'version' | 'build'>;
 
@@ -39,7 +42,7 @@ function isAccepted(
     app === settings.app.id &&
     (reported === undefined || reported === `${app}/${version}`) &&
     !settings.app.revokedBuilds.includes(build) &&
-    !isOlder(version, settings.app.minVersion)
+    !isOlder(parsed.memo(version), parsed.memo(settings.app.minVersion))
   );
 }
 

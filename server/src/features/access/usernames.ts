@@ -9,14 +9,20 @@ export type Usernames = (userIds: (string | null)[]) => Promise<NameOf>;
 /** About 25 MB. */
 const MOST_REMEMBERED = 250_000;
 
+/** Not a Map: most ids are numerals, which an object finds without hashing them. */
+const nobody = () => ({ names: Object.create(null) as Record<string, string>, count: 0 });
+
 export const usernamesIn =
-  (db: Db, known = new Map<string, string>()): Usernames =>
+  (db: Db, known = nobody()): Usernames =>
   async (userIds) => {
-    const missing = userIds.filter((id): id is string => id !== null && !known.has(id));
+    const { names } = known;
+    const missing = userIds.filter((id): id is string => id !== null && names[id] === undefined);
     if (missing.length > 0) {
-      for (const { id, username } of await selectUsernames(db, missing)) known.set(id, username);
+      const members = await selectUsernames(db, missing);
+      for (const { id, username } of members) names[id] = username;
+      known.count += members.length;
     }
-    return (id) => known.get(id) ?? id;
+    return (id) => names[id] ?? id;
   };
 
 /**
@@ -24,11 +30,11 @@ export const usernamesIn =
  * The gate reads the count of renames on every call, so no answer holds a name from before one.
  */
 export function rememberUsernames(db: Db): (caller: Caller) => Usernames {
-  let known = new Map<string, string>();
+  let known = nobody();
   let knownAfter = 0;
   return ({ renames }) => {
-    // A new map, so that a read still under way cannot put an old name into it.
-    if (renames > knownAfter || known.size > MOST_REMEMBERED) known = new Map();
+    // A new object, so that a read still under way cannot put an old name into it.
+    if (renames > knownAfter || known.count > MOST_REMEMBERED) known = nobody();
     knownAfter = Math.max(knownAfter, renames);
     return usernamesIn(db, known);
   };
