@@ -27,7 +27,7 @@ function routePatterns() {
     });
 }
 
-async function switchTo(page, colorScheme) {
+async function redrawIn(page, colorScheme) {
   await page.emulateMedia({ colorScheme });
   const ground = (colorScheme === 'dark' ? darkPalette : lightPalette).page;
   const rgb = [1, 3, 5].map((at) => parseInt(ground.slice(at, at + 2), 16)).join(', ');
@@ -79,7 +79,7 @@ test(
           ['dark', { runOnly: ['color-contrast', 'link-in-text-block'] }],
           ['light', {}],
         ] as const) {
-          await switchTo(page, colorScheme);
+          await redrawIn(page, colorScheme);
           const found = await graveFaults(page, options);
           faults.push(...found.map((fault) => `${stop[0]}, ${colorScheme}: ${fault}`));
         }
