@@ -2,7 +2,7 @@ import type { ChatMessage } from '@rpg/contract/chat';
 import type { Person } from '@rpg/contract/moderation';
 import { memo } from 'react';
 
-import { Bubble } from '@/components/talk/Bubble';
+import { Bubble } from '@/components/messaging/Bubble';
 
 interface ChatRowProps {
   message: ChatMessage;

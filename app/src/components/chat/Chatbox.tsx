@@ -4,8 +4,8 @@ import { TEXT_LIMITS } from '@rpg/contract/text';
 import { useState } from 'react';
 
 import { MemberSheet } from '@/components/members/MemberSheet';
-import { MessageMenu } from '@/components/talk/MessageMenu';
-import { Transcript } from '@/components/talk/Transcript';
+import { MessageMenu } from '@/components/messaging/MessageMenu';
+import { Transcript } from '@/components/messaging/Transcript';
 import { useChat } from '@/lib/chat/use-chat';
 import { useIsAdmin, useMe } from '@/lib/session/use-me';
 

@@ -5,9 +5,9 @@ import { router } from 'expo-router';
 import { useState } from 'react';
 
 import { MemberSheet } from '@/components/members/MemberSheet';
-import { Bubble } from '@/components/talk/Bubble';
-import { MessageMenu } from '@/components/talk/MessageMenu';
-import { Transcript } from '@/components/talk/Transcript';
+import { Bubble } from '@/components/messaging/Bubble';
+import { MessageMenu } from '@/components/messaging/MessageMenu';
+import { Transcript } from '@/components/messaging/Transcript';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Page } from '@/components/ui/Page';
 import { useConversation } from '@/lib/messages/use-conversation';

@@ -3,14 +3,14 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { impactAsync } from 'expo-haptics';
 import { Socket } from 'socket.io-client';
 
-import { Bubble } from '@/components/talk/Bubble';
+import { Bubble } from '@/components/messaging/Bubble';
 import { draftStore } from '@/lib/drafts/store';
 import { queryClient } from '@/lib/query/query-client';
 import { closeApp, diskContents, setNetwork, signInAs, testCommunity } from '@/testing/phone';
 import { renderApp } from '@/testing/render-app';
 
-jest.mock('@/components/talk/Bubble', () => ({
-  Bubble: jest.fn(jest.requireActual('@/components/talk/Bubble').Bubble),
+jest.mock('@/components/messaging/Bubble', () => ({
+  Bubble: jest.fn(jest.requireActual('@/components/messaging/Bubble').Bubble),
 }));
 
 jest.mock('expo-haptics', () => ({

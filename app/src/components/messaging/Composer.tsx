@@ -6,7 +6,7 @@ import { AppText } from '@/components/ui/AppText';
 import { IconButton } from '@/components/ui/IconButton';
 import { WriteLockNote } from '@/components/writing/WriteLockNote';
 import { formatNumber } from '@/lib/format/number';
-import { type Outbox, useOutbox } from '@/lib/talk/use-outbox';
+import { type Outbox, useOutbox } from '@/lib/messaging/use-outbox';
 import { useWriteLock } from '@/lib/writing/use-write-lock';
 import { themedStyles, usePalette } from '@/theme/themed-styles';
 import { radius, space, TOUCH_SIZE, typeScale } from '@/theme/tokens';

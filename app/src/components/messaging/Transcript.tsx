@@ -6,9 +6,9 @@ import { PageFrame, type PageFrameProps } from '@/components/ui/PageFrame';
 import { QueryView } from '@/components/ui/QueryView';
 import { StaleLine } from '@/components/ui/StaleLine';
 import { queryPhase } from '@/lib/query-phase';
-import { hasArrived } from '@/lib/talk/outgoing';
-import type { Spoken } from '@/lib/talk/transcript-rows';
-import { useOutgoing } from '@/lib/talk/use-outbox';
+import { hasArrived } from '@/lib/messaging/outgoing';
+import type { TranscriptItem } from '@/lib/messaging/transcript-rows';
+import { useOutgoing } from '@/lib/messaging/use-outbox';
 import { contentColumn, space } from '@/theme/tokens';
 
 import { Composer, type ComposerProps } from './Composer';
@@ -28,7 +28,7 @@ interface TranscriptProps<Item>
 }
 
 /** A whole screen of messages, the newest at the bottom, with the composer under them. */
-export function Transcript<Item extends Spoken>(props: TranscriptProps<Item>) {
+export function Transcript<Item extends TranscriptItem>(props: TranscriptProps<Item>) {
   const { query, items, renderItem, isOwn, onAway, ...rest } = props;
   const { empty, composer, note, readOnly, ...frame } = rest;
   const outgoing = useOutgoing(composer.draftName);

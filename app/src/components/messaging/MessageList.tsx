@@ -5,7 +5,11 @@ import { Platform, StyleSheet, View } from 'react-native';
 import { IconButton } from '@/components/ui/IconButton';
 import { ListCell } from '@/components/ui/ListCell';
 import type { QueryLike } from '@/lib/query-phase';
-import { type Spoken, type TranscriptRow, transcriptRows } from '@/lib/talk/transcript-rows';
+import {
+  type TranscriptItem,
+  type TranscriptRow,
+  transcriptRows,
+} from '@/lib/messaging/transcript-rows';
 import { contentColumn, space } from '@/theme/tokens';
 
 import { Bubble } from './Bubble';
@@ -30,7 +34,7 @@ export interface MessageListProps<Item> {
   onAway?: (away: boolean) => void;
 }
 
-export function MessageList<Item extends Spoken>(props: MessageListProps<Item>) {
+export function MessageList<Item extends TranscriptItem>(props: MessageListProps<Item>) {
   const { query, items, renderItem, isOwn, onAway, pendingText } = props;
   const list = useRef<FlashListRef<TranscriptRow<Item>>>(null);
   const { away, follow, resume, onScroll, onContentSizeChange } = useFollowing(() =>

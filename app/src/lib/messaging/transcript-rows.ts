@@ -1,6 +1,6 @@
 import { isSameDay } from 'date-fns/isSameDay';
 
-export interface Spoken {
+export interface TranscriptItem {
   id: string;
   text: string;
   createdAt: string;
@@ -17,7 +17,7 @@ const PAUSE_MS = 5 * 60_000;
  * Oldest first, with a row where the day changes. The oldest message gets one only at the very
  * beginning: otherwise it would vanish when the page before arrives, and the list would jump.
  */
-export function transcriptRows<Item extends Spoken>(
+export function transcriptRows<Item extends TranscriptItem>(
   newestFirst: readonly Item[],
   hasOlder: boolean,
   pendingText?: string,
