@@ -70,7 +70,7 @@ it.each(['light', 'dark'])(
     await shoot('movers');
     await button(page, /Lucky Loophole/).click();
     await shown(page, 'Owned by bob').waitFor();
-    await shoot('dossier');
+    await shoot('admin-character');
     expect(await page.getByRole('group', { name: 'Largest jumps' }).innerText()).toMatch(
       /^\+\$48,000,000\s+7 min played/,
     );
@@ -79,6 +79,6 @@ it.each(['light', 'dark'])(
       .getByRole('group', { name: 'Money changes' })
       .getByText('+$48,000,000')
       .scrollIntoViewIfNeeded();
-    await shoot('dossier-money');
+    await shoot('admin-character-money');
   },
 );

@@ -56,7 +56,7 @@ const observedBanSchema = z.object({
 
 export type ObservedBan = z.infer<typeof observedBanSchema>;
 
-const memberFileSchema = z.object({
+const memberDetailsSchema = z.object({
   user: userSchema,
   state: z.enum(['active', 'deactivated', 'erased']),
   online: z.boolean(),
@@ -66,13 +66,13 @@ const memberFileSchema = z.object({
   bans: z.array(observedBanSchema),
 });
 
-export type MemberFile = z.infer<typeof memberFileSchema>;
+export type MemberDetails = z.infer<typeof memberDetailsSchema>;
 
-export const readMemberFile = httpCall({
+export const readMemberDetails = httpCall({
   summary: "A member's user data, characters and bans. Each reading is entered in the audit log",
   method: 'GET',
   path: '/admin/users/:id',
   access: 'admin',
   params: externalParams,
-  answer: memberFileSchema,
+  answer: memberDetailsSchema,
 });

@@ -108,7 +108,7 @@ const storySchema = z.object({
 /** `username` is null while the character's account has not arrived. */
 const ownerSchema = z.object({ id: z.string(), username: z.string().nullable() });
 
-const dossierSchema = storySchema.extend({
+const adminViewSchema = storySchema.extend({
   owner: ownerSchema,
   /** The largest changes of money between two reports in the last 30 days. */
   jumps: z.array(changeSchema),
@@ -128,7 +128,7 @@ export type HistoryPoint = z.infer<typeof pointSchema>;
 export type FigureChange = z.infer<typeof changeSchema>;
 export type CharacterEvent = z.infer<typeof eventSchema>;
 export type CharacterStory = z.infer<typeof storySchema>;
-export type CharacterDossier = z.infer<typeof dossierSchema>;
+export type CharacterAdminView = z.infer<typeof adminViewSchema>;
 export type CharacterOwner = z.infer<typeof ownerSchema>;
 export type Mover = z.infer<typeof moverSchema>;
 export type Figures = Omit<HistoryPoint, 'at'>;
@@ -198,13 +198,13 @@ export const readCharacterStory = httpCall({
   answer: storySchema,
 });
 
-export const readCharacterDossier = httpCall({
+export const readCharacterAdminView = httpCall({
   summary: 'Any character with its owner, whole history, transfers and removals',
   method: 'GET',
   path: '/admin/characters/:id',
   access: 'admin',
   params: externalParams,
-  answer: dossierSchema,
+  answer: adminViewSchema,
 });
 
 export const listWholeCharacterHistory = httpCall({

@@ -15,7 +15,7 @@ export const FEEDBACK_PAGE_SIZE = 20;
 export const DEVICE_INFO_LIMIT = 1000;
 
 const contactTypeSchema = z.enum(['bug', 'idea']);
-const shelfSchema = z.enum(['open', 'handled']);
+const statusSchema = z.enum(['open', 'handled']);
 
 const feedbackSchema = z.object({
   id: z.string(),
@@ -39,7 +39,7 @@ const feedbackRequestSchema = z.object({
 });
 
 export type ContactType = z.infer<typeof contactTypeSchema>;
-export type FeedbackShelf = z.infer<typeof shelfSchema>;
+export type FeedbackStatus = z.infer<typeof statusSchema>;
 export type Feedback = z.infer<typeof feedbackSchema>;
 export type FeedbackRequest = z.infer<typeof feedbackRequestSchema>;
 
@@ -58,7 +58,7 @@ export const listFeedback = httpCall({
   method: 'GET',
   path: '/admin/feedback',
   access: 'admin',
-  query: pageQuery.extend({ shelf: shelfSchema.default('open') }),
+  query: pageQuery.extend({ status: statusSchema.default('open') }),
   answer: listOf(feedbackSchema),
 });
 

@@ -10,7 +10,7 @@ export type PublicKind = z.infer<typeof publicKindSchema>;
 export const personSchema = z.object({ id: z.string(), name: z.string() });
 export type Person = z.infer<typeof personSchema>;
 
-export const writingSchema = z.object({
+export const publicContentSchema = z.object({
   kind: publicKindSchema,
   id: z.string(),
   text: z.string(),
@@ -18,18 +18,18 @@ export const writingSchema = z.object({
   thread: z.object({ id: z.string(), title: z.string() }).nullable(),
   createdAt: timeSchema,
 });
-export type PublicWriting = z.infer<typeof writingSchema>;
+export type PublicContent = z.infer<typeof publicContentSchema>;
 
 export const adminWrite = { access: 'admin', lock: 'open' } as const;
 
-export const listWritings = httpCall({
+export const listMemberContent = httpCall({
   summary: "A member's public chat messages or posts, hidden ones included, newest first",
   method: 'GET',
-  path: '/admin/users/:id/writings',
+  path: '/admin/users/:id/content',
   access: 'admin',
   params: externalParams,
   query: pageQuery.extend({ kind: publicKindSchema }),
-  answer: listOf(writingSchema),
+  answer: listOf(publicContentSchema),
 });
 
 export const setPostHidden = httpCall({

@@ -1,8 +1,13 @@
 import { z } from 'zod';
 
 import { httpCall } from './call';
-import { adminWrite, personSchema, type PublicKind, writingSchema } from './moderation';
-import { muteOrderSchema, muteSchema, sweepOrderSchema, sweepSchema } from './sanctions';
+import { adminWrite, personSchema, type PublicKind, publicContentSchema } from './moderation';
+import {
+  muteOrderSchema,
+  muteSchema,
+  bulkRemovalOrderSchema,
+  bulkRemovalSchema,
+} from './sanctions';
 import {
   clientKeySchema,
   doneSchema,
@@ -29,7 +34,7 @@ export type SubjectKind = ReportSubject['kind'];
 export const isPublicKind = (kind: SubjectKind): kind is PublicKind =>
   kind === 'chat' || kind === 'post';
 
-const reportSchema = z.object({
+const filingSchema = z.object({
   id: z.string(),
   by: personSchema,
   reason: reportReasonSchema,
@@ -38,39 +43,39 @@ const reportSchema = z.object({
   text: z.string(),
   createdAt: timeSchema,
 });
-export type Report = z.infer<typeof reportSchema>;
+export type ReportFiling = z.infer<typeof filingSchema>;
 
 /** The reports about one subject, from the first until an admin closes them. */
-const caseSchema = z.object({
+const reportSchema = z.object({
   id: z.string(),
   subject: subjectSchema,
   /** Admins and erased members cannot be muted. */
   author: personSchema.extend({ canBeMuted: z.boolean(), mutedUntil: timeSchema.nullable() }),
   /** A public subject as it stands now. */
-  writing: writingSchema.nullable(),
+  content: publicContentSchema.nullable(),
   reporterCount: z.number(),
   /** The first twenty at most, oldest first. */
-  reports: z.array(reportSchema),
+  reports: z.array(filingSchema),
   closed: z
     .object({
       by: personSchema,
       at: timeSchema,
       mute: muteSchema.nullable(),
-      sweep: sweepSchema.nullable(),
+      bulkRemoval: bulkRemovalSchema.nullable(),
     })
     .nullable(),
 });
-export type ReportCase = z.infer<typeof caseSchema>;
+export type Report = z.infer<typeof reportSchema>;
 
-const caseStatusSchema = z.enum(['open', 'closed']);
-export type CaseStatus = z.infer<typeof caseStatusSchema>;
+const reportStatusSchema = z.enum(['open', 'closed']);
+export type ReportStatus = z.infer<typeof reportStatusSchema>;
 
-const verdictSchema = z.object({
+const resolutionSchema = z.object({
   hide: z.boolean().optional(),
-  sweep: sweepOrderSchema.optional(),
+  bulkRemoval: bulkRemovalOrderSchema.optional(),
   mute: muteOrderSchema.optional(),
 });
-export type Verdict = z.infer<typeof verdictSchema>;
+export type Resolution = z.infer<typeof resolutionSchema>;
 
 export const fileReport = httpCall({
   summary: 'Report a chat message, a post, a received private message or a member',
@@ -87,19 +92,19 @@ export const fileReport = httpCall({
   answer: doneSchema,
 });
 
-export const listCases = httpCall({
+export const listReports = httpCall({
   summary: 'Reports grouped by subject, newest first',
   method: 'GET',
   path: '/admin/reports',
   access: 'admin',
   query: pageQuery.extend({
-    status: caseStatusSchema.default('open'),
+    status: reportStatusSchema.default('open'),
     authorId: externalIdSchema.optional(),
   }),
-  answer: listOf(caseSchema),
+  answer: listOf(reportSchema),
 });
 
-export const countOpenCases = httpCall({
+export const countOpenReports = httpCall({
   summary: 'How many subjects have open reports',
   method: 'GET',
   path: '/admin/reports/count',
@@ -107,12 +112,13 @@ export const countOpenCases = httpCall({
   answer: z.object({ open: z.number() }),
 });
 
-export const closeCase = httpCall({
-  summary: "Close a subject's reports, with any of hiding, sweeping and muting in the same step",
+export const closeReport = httpCall({
+  summary:
+    "Close a subject's reports, with any of hiding, bulk removal and muting in the same step",
   method: 'POST',
   path: '/admin/reports/:id/close',
   ...adminWrite,
   params: serialParams,
-  body: verdictSchema.extend({ clientKey: clientKeySchema }),
-  answer: caseSchema,
+  body: resolutionSchema.extend({ clientKey: clientKeySchema }),
+  answer: reportSchema,
 });

@@ -12,8 +12,8 @@ import {
 import { TEXT_LIMITS, textSchema } from './text';
 
 export const MAX_MUTE_MINUTES = 365 * 24 * 60;
-/** One sweep takes the newest this many. A second one takes the rest. */
-export const SWEEP_LIMIT = 200;
+/** One bulk removal takes the newest this many. A second one takes the rest. */
+export const BULK_REMOVAL_LIMIT = 200;
 
 /** "3 days", in the largest unit that the length is a whole number of. */
 export function muteLength(minutes: number): string {
@@ -37,8 +37,11 @@ export const muteSchema = sanctionSchema.extend({
 export type Mute = z.infer<typeof muteSchema>;
 
 /** Several of one member's messages or posts, hidden together and restored together. */
-export const sweepSchema = sanctionSchema.extend({ kind: publicKindSchema, count: z.number() });
-export type Sweep = z.infer<typeof sweepSchema>;
+export const bulkRemovalSchema = sanctionSchema.extend({
+  kind: publicKindSchema,
+  count: z.number(),
+});
+export type BulkRemoval = z.infer<typeof bulkRemovalSchema>;
 
 export const muteOrderSchema = z.object({
   minutes: z.number().int().min(1).max(MAX_MUTE_MINUTES),
@@ -46,24 +49,24 @@ export const muteOrderSchema = z.object({
 });
 export type MuteOrder = z.infer<typeof muteOrderSchema>;
 
-/** Names exactly what the admin saw counted: nothing written since is swept unseen. */
-export const sweepOrderSchema = z.object({
+/** Names exactly what the admin saw counted: nothing written since is removed unseen. */
+export const bulkRemovalOrderSchema = z.object({
   kind: publicKindSchema,
   fromId: serialIdSchema,
   throughId: serialIdSchema,
 });
-export type SweepOrder = z.infer<typeof sweepOrderSchema>;
+export type BulkRemovalOrder = z.infer<typeof bulkRemovalOrderSchema>;
 
 const recordSchema = z.object({
   /** The latest twenty of each, newest first. */
   mutes: z.array(muteSchema),
-  sweeps: z.array(sweepSchema),
+  bulkRemovals: z.array(bulkRemovalSchema),
   reports: z.object({ open: z.number(), closed: z.number() }),
 });
 export type ModerationRecord = z.infer<typeof recordSchema>;
 
 export const readModerationRecord = httpCall({
-  summary: "A member's mutes and sweeps, and how often they were reported",
+  summary: "A member's mutes and bulk removals, and how often they were reported",
   method: 'GET',
   path: '/admin/users/:id/moderation',
   access: 'admin',
@@ -71,36 +74,36 @@ export const readModerationRecord = httpCall({
   answer: recordSchema,
 });
 
-export const previewSweep = httpCall({
+export const previewBulkRemoval = httpCall({
   summary: "Count a member's visible chat messages or posts of the last hours",
   method: 'GET',
-  path: '/admin/users/:id/sweep',
+  path: '/admin/users/:id/bulk-removal',
   access: 'admin',
   params: externalParams,
   query: z.object({
     kind: publicKindSchema,
     hours: z.coerce.number<number>().int().min(1).max(720),
   }),
-  answer: z.object({ count: z.number(), order: sweepOrderSchema.nullable() }),
+  answer: z.object({ count: z.number(), order: bulkRemovalOrderSchema.nullable() }),
 });
 
-export const sweepMember = httpCall({
+export const removeInBulk = httpCall({
   summary: 'Hide the messages or posts that were counted',
   method: 'POST',
-  path: '/admin/users/:id/sweeps',
+  path: '/admin/users/:id/bulk-removals',
   ...adminWrite,
   params: externalParams,
-  body: sweepOrderSchema.extend({ clientKey: clientKeySchema }),
-  answer: sweepSchema,
+  body: bulkRemovalOrderSchema.extend({ clientKey: clientKeySchema }),
+  answer: bulkRemovalSchema,
 });
 
-export const revokeSweep = httpCall({
-  summary: 'Restore what a sweep hid',
+export const revokeBulkRemoval = httpCall({
+  summary: 'Restore what a bulk removal hid',
   method: 'POST',
-  path: '/admin/sweeps/:id/revoke',
+  path: '/admin/bulk-removals/:id/revoke',
   ...adminWrite,
   params: serialParams,
-  answer: sweepSchema,
+  answer: bulkRemovalSchema,
 });
 
 export const muteMember = httpCall({

@@ -1,4 +1,4 @@
-import type { CharacterDossier, CharacterOwner, CharacterStory } from '@rpg/contract/characters';
+import type { CharacterAdminView, CharacterOwner, CharacterStory } from '@rpg/contract/characters';
 import { useState } from 'react';
 
 import { detailText, ownerText } from '@/lib/characters/labels';
@@ -20,25 +20,25 @@ const RECORDS = [
 ];
 
 interface CharacterViewProps {
-  /** A member's own story, or an admin's dossier of anyone's character. */
-  story: CharacterStory | CharacterDossier;
+  /** A member's own story, or an admin's view of anyone's character. */
+  story: CharacterStory | CharacterAdminView;
   onOpenOwner?: (owner: CharacterOwner) => void;
 }
 
 export function CharacterView({ story, onOpenOwner }: CharacterViewProps) {
   const { character, events } = story;
-  const dossier = 'owner' in story ? story : null;
+  const adminView = 'owner' in story ? story : null;
   const [record, setRecord] = useState('timeline');
   return (
     <>
       <CharacterCard character={character} />
       <HistoryChart story={story} />
 
-      {dossier && dossier.jumps.length > 0 && (
+      {adminView && adminView.jumps.length > 0 && (
         <>
           <SectionTitle title="Largest jumps in 30 days" />
           <Panel rows label="Largest jumps">
-            {dossier.jumps.map((jump) => (
+            {adminView.jumps.map((jump) => (
               <MoneyStepRow key={jump.to} step={jump} />
             ))}
           </Panel>
@@ -47,14 +47,14 @@ export function CharacterView({ story, onOpenOwner }: CharacterViewProps) {
 
       <SectionTitle title="Details" />
       <Panel rows label="Details">
-        {dossier && (
+        {adminView && (
           <DetailRow
             label="Owner"
-            value={ownerText(dossier.owner)}
-            onPress={dossier.owner.username ? () => onOpenOwner?.(dossier.owner) : undefined}
+            value={ownerText(adminView.owner)}
+            onPress={adminView.owner.username ? () => onOpenOwner?.(adminView.owner) : undefined}
           />
         )}
-        {dossier && <DetailRow label="Character ID" value={character.id} />}
+        {adminView && <DetailRow label="Character ID" value={character.id} />}
         <DetailRow label="Created" value={formatDate(character.createdAt)} />
         {Object.entries(character.details).map(([label, value]) => (
           <DetailRow key={label} label={label} value={detailText(value)} />
@@ -66,7 +66,7 @@ export function CharacterView({ story, onOpenOwner }: CharacterViewProps) {
       {record === 'timeline' ? (
         <Timeline events={events} />
       ) : (
-        <MoneyLedger characterId={character.id} whole={dossier !== null} />
+        <MoneyLedger characterId={character.id} whole={adminView !== null} />
       )}
     </>
   );

@@ -1,20 +1,20 @@
-import { type Mute, muteLength, type Sweep } from '@rpg/contract/sanctions';
+import { type Mute, muteLength, type BulkRemoval } from '@rpg/contract/sanctions';
 import { differenceInMinutes } from 'date-fns/differenceInMinutes';
 
 import { CardRow } from '@/components/ui/CardRow';
 import { IconSquare } from '@/components/ui/IconSquare';
 import { formatMoment } from '@/lib/format/time';
 import { countOf, HIDING_WORDS } from '@/lib/moderation/labels';
-import { liftMute, undoSweep } from '@/lib/moderation/use-deed';
+import { liftMute, undoBulkRemoval } from '@/lib/moderation/use-moderation-action';
 
-import { DeedButton } from './DeedButton';
+import { ModerationButton } from './ModerationButton';
 
-function history({ by, createdAt, revoked }: Mute | Sweep): string {
+function history({ by, createdAt, revoked }: Mute | BulkRemoval): string {
   const given = `By ${by.name}, ${formatMoment(createdAt)}`;
   return revoked ? `${given}\nUndone by ${revoked.by.name}, ${formatMoment(revoked.at)}` : given;
 }
 
-export function SanctionRow({ sanction }: { sanction: Mute | Sweep }) {
+export function SanctionRow({ sanction }: { sanction: Mute | BulkRemoval }) {
   if ('until' in sanction) {
     const { inForce, until, reason, createdAt } = sanction;
     return (
@@ -24,7 +24,7 @@ export function SanctionRow({ sanction }: { sanction: Mute | Sweep }) {
         title={`${inForce ? 'Muted' : 'Was muted'} for ${muteLength(differenceInMinutes(until, createdAt))}`}
         subtitle={reason}
         meta={history(sanction)}
-        trailing={inForce && <DeedButton label="Unmute" deed={liftMute(sanction)} />}
+        trailing={inForce && <ModerationButton label="Unmute" action={liftMute(sanction)} />}
       />
     );
   }
@@ -35,7 +35,7 @@ export function SanctionRow({ sanction }: { sanction: Mute | Sweep }) {
       leading={<IconSquare icon="albums-outline" tone={revoked ? 'neutral' : 'danger'} />}
       title={`${countOf(count, kind)} ${HIDING_WORDS[kind].hidden.toLowerCase()}`}
       meta={history(sanction)}
-      trailing={!revoked && <DeedButton label="Undo" deed={undoSweep(sanction)} />}
+      trailing={!revoked && <ModerationButton label="Undo" action={undoBulkRemoval(sanction)} />}
     />
   );
 }

@@ -10,7 +10,7 @@ export const TOPIC_LABELS: Record<AuditTopic, string> = {
   erasures: 'Erasures',
 };
 
-const DEEDS: Record<AuditAction, (whom: string) => string> = {
+const ACTION_LABELS: Record<AuditAction, (whom: string) => string> = {
   'chat.block': (whom) => `blocked a message by ${whom}`,
   'chat.unblock': (whom) => `unblocked a message by ${whom}`,
   'post.hide': (whom) => `hid a post by ${whom}`,
@@ -33,8 +33,8 @@ const DEEDS: Record<AuditAction, (whom: string) => string> = {
 /** A newer server may log actions that this build has no words for. */
 export function auditSentence({ actor, action, target }: AuditEntry): string {
   const whom = target?.name ?? (action === 'push.send' ? 'everyone' : 'a member');
-  const deed = Object.hasOwn(DEEDS, action)
-    ? DEEDS[action as AuditAction](whom)
+  const label = Object.hasOwn(ACTION_LABELS, action)
+    ? ACTION_LABELS[action as AuditAction](whom)
     : `did ${action}${target ? ` to ${whom}` : ''}`;
-  return `${actor.name} ${deed}`;
+  return `${actor.name} ${action}`;
 }

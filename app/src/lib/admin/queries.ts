@@ -1,4 +1,4 @@
-import { readMemberFile, readOverview } from '@rpg/contract/admin';
+import { readMemberDetails, readOverview } from '@rpg/contract/admin';
 import { type AuditFilter, listAudit } from '@rpg/contract/audit';
 import { useInfiniteQuery, useQuery } from '@tanstack/react-query';
 import { useIsFocused } from 'expo-router';
@@ -17,9 +17,9 @@ export const useOverview = () =>
   });
 
 /** The server logs each fetch as an opening: so one for each, and none behind the admin's back. */
-export const useMemberFile = (id: string) =>
+export const useMemberDetails = (id: string) =>
   useQuery({
-    ...callQuery(readMemberFile, { params: { id } }),
+    ...callQuery(readMemberDetails, { params: { id } }),
     refetchOnMount: 'always',
     refetchOnWindowFocus: false,
     refetchOnReconnect: false,

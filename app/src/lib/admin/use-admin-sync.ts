@@ -7,7 +7,7 @@ import { refreshModeration } from '../moderation/refresh';
 import { useIsAdmin } from '../session/use-me';
 import { useOnConnect, useServerEvent } from '../socket/hooks';
 
-/** A sweep is a burst of events, which needs one refresh. */
+/** A bulk removal is a burst of events, which needs one refresh. */
 const GATHER_MS = 250;
 
 /** Keeps the reports and the members' records live. It does nothing for players. */

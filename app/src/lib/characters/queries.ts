@@ -3,7 +3,7 @@ import {
   listCharacters,
   listWholeCharacterHistory,
   type MoverWindow,
-  readCharacterDossier,
+  readCharacterAdminView,
   readCharacterStory,
   readMovers,
 } from '@rpg/contract/characters';
@@ -14,7 +14,7 @@ const KEPT = { persist: true } as const;
 
 export const ownCharactersQuery = callQuery(listCharacters, {}, KEPT);
 export const storyQuery = (id: string) => callQuery(readCharacterStory, { params: { id } }, KEPT);
-export const dossierQuery = (id: string) => callQuery(readCharacterDossier, { params: { id } });
+export const adminViewQuery = (id: string) => callQuery(readCharacterAdminView, { params: { id } });
 export const moversQuery = (window: MoverWindow) => callQuery(readMovers, { query: { window } });
 
 export const historyQuery = (id: string, whole: boolean) =>

@@ -4,7 +4,7 @@ import {
   listCharacterHistory,
   listCharacters,
   listWholeCharacterHistory,
-  readCharacterDossier,
+  readCharacterAdminView,
   readCharacterStory,
   readMovers,
 } from '@rpg/contract/characters';
@@ -13,7 +13,7 @@ import { refreshCalls } from '../query/refresh';
 import { useOnConnect, useServerEvent } from '../socket/hooks';
 
 const OWN = [listCharacters, readCharacterStory, listCharacterHistory];
-const PANEL = [readCharacterDossier, listWholeCharacterHistory, readMovers];
+const PANEL = [readCharacterAdminView, listWholeCharacterHistory, readMovers];
 
 export function useCharacterSync(): void {
   useServerEvent(charactersChanged, () => refreshCalls(...OWN));

@@ -5,7 +5,13 @@ import { useEffect } from 'react';
 import { isRefusal } from '../api/failure';
 import { itemsOf } from '../query/options';
 import { queryClient } from '../query/query-client';
-import { dossierQuery, historyQuery, moversQuery, ownCharactersQuery, storyQuery } from './queries';
+import {
+  adminViewQuery,
+  historyQuery,
+  moversQuery,
+  ownCharactersQuery,
+  storyQuery,
+} from './queries';
 import { moneySteps } from './series';
 
 /** Bounds the requests for a member who holds very many characters. */
@@ -31,7 +37,7 @@ export function useCharacterStory(id: string) {
   return { query, gone: isRefusal(query.error, 'not_found') };
 }
 
-export const useCharacterDossier = (id: string) => useQuery(dossierQuery(id));
+export const useCharacterAdminView = (id: string) => useQuery(adminViewQuery(id));
 export const useMovers = (window: MoverWindow) => useQuery(moversQuery(window));
 
 export function useMoneySteps(id: string, whole: boolean) {

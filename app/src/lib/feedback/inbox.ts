@@ -1,4 +1,4 @@
-import { type FeedbackShelf, listFeedback, markFeedback } from '@rpg/contract/feedback';
+import { type FeedbackStatus, listFeedback, markFeedback } from '@rpg/contract/feedback';
 import { useInfiniteQuery, useMutation } from '@tanstack/react-query';
 
 import { request } from '../api/client';
@@ -7,8 +7,8 @@ import { pagedQuery } from '../query/options';
 import { refreshCalls } from '../query/refresh';
 import { showToast } from '../toast';
 
-export const useFeedbackInbox = (shelf: FeedbackShelf) =>
-  useInfiniteQuery({ ...pagedQuery(listFeedback, { query: { shelf } }), staleTime: 0, gcTime: 0 });
+export const useFeedbackInbox = (status: FeedbackStatus) =>
+  useInfiniteQuery({ ...pagedQuery(listFeedback, { query: { status } }), staleTime: 0, gcTime: 0 });
 
 export function useMarkFeedback(id: string) {
   const marking = useMutation({

@@ -1,5 +1,5 @@
 import type { PublicKind } from '@rpg/contract/moderation';
-import type { Report, ReportReason, SubjectKind } from '@rpg/contract/reports';
+import type { ReportFiling, ReportReason, SubjectKind } from '@rpg/contract/reports';
 
 import { formatCount } from '../format/number';
 
@@ -28,7 +28,7 @@ export const countOf = (count: number, kind: PublicKind): string =>
   formatCount(count, SUBJECT_NOUNS[kind]);
 
 /** The reason given most often, as the start of a mute's reason. */
-export function commonReason(reports: Pick<Report, 'reason'>[]): string {
+export function commonReason(reports: Pick<ReportFiling, 'reason'>[]): string {
   const reasons = reports.map(({ reason }) => reason).filter((reason) => reason !== 'other');
   const votes = (reason: ReportReason) => reasons.filter((given) => given === reason).length;
   const [first] = [...reasons].sort((a, b) => votes(b) - votes(a));

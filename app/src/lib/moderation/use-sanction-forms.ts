@@ -1,6 +1,11 @@
 import type { PublicKind } from '@rpg/contract/moderation';
-import { closeCase, type ReportCase } from '@rpg/contract/reports';
-import { type MuteOrder, muteMember, sweepMember, type SweepOrder } from '@rpg/contract/sanctions';
+import { closeReport, type Report } from '@rpg/contract/reports';
+import {
+  type MuteOrder,
+  muteMember,
+  removeInBulk,
+  type BulkRemovalOrder,
+} from '@rpg/contract/sanctions';
 import { TEXT_LIMITS, textProblem } from '@rpg/contract/text';
 import { useState } from 'react';
 
@@ -9,17 +14,17 @@ import { type Draft, useDraft } from '../drafts/use-draft';
 import { useSubmitDraft } from '../drafts/use-submit-draft';
 import { showToast } from '../toast';
 import { commonReason, countOf, HIDING_WORDS } from './labels';
-import { useSweepPreview } from './queries';
+import { useBulkRemovalPreview } from './queries';
 import { refreshModeration } from './refresh';
 
 export const MUTE_CHOICES = [60, 24 * 60, 7 * 24 * 60, 30 * 24 * 60];
-export const SWEEP_CHOICES = [1, 24, 7 * 24];
+export const BULK_REMOVAL_CHOICES = [1, 24, 7 * 24];
 
 const USUAL_MUTE_MINUTES = 24 * 60;
-const USUAL_SWEEP_HOURS = 24;
+const USUAL_BULK_REMOVAL_HOURS = 24;
 
 /** The count can move without an edit, and another count is another order. */
-const keyWith = (clientKey: string, order: SweepOrder | null | undefined) =>
+const keyWith = (clientKey: string, order: BulkRemovalOrder | null | undefined) =>
   order ? `${clientKey}:${order.fromId}-${order.throughId}` : clientKey;
 
 const IN_MEMORY = { memoryOnly: true };
@@ -72,15 +77,19 @@ export function useMuteForm(id: string, onDone: () => void) {
   });
 }
 
-export function useSweepForm(id: string, kind: PublicKind, onDone: () => void) {
-  const draft = useDraft(`sweep:${kind}:${id}`, { hours: USUAL_SWEEP_HOURS }, IN_MEMORY);
-  const preview = useSweepPreview(id, kind, draft.values.hours);
+export function useBulkRemovalForm(id: string, kind: PublicKind, onDone: () => void) {
+  const draft = useDraft(
+    `bulk-removal:${kind}:${id}`,
+    { hours: USUAL_BULK_REMOVAL_HOURS },
+    IN_MEMORY,
+  );
+  const preview = useBulkRemovalPreview(id, kind, draft.values.hours);
   const order = preview.data?.order;
   const form = useSending(draft, {
     async send({ clientKey }) {
       if (!order) return 'Nothing was left to remove.';
       const body = { ...order, clientKey: keyWith(clientKey, order) };
-      const { count } = await request(sweepMember, { params: { id }, body });
+      const { count } = await request(removeInBulk, { params: { id }, body });
       return `${HIDING_WORDS[kind].hidden}: ${countOf(count, kind)}.`;
     },
     onDone,
@@ -88,14 +97,14 @@ export function useSweepForm(id: string, kind: PublicKind, onDone: () => void) {
   return { ...form, preview };
 }
 
-/** Starts from what most reports call for. Only a sweep, which takes unseen text, is opt-in. */
-export function useVerdictForm({ id, author, writing, reports }: ReportCase, onDone: () => void) {
+/** Starts from what most reports call for. Only a bulk removal, which takes unseen text, is opt-in. */
+export function useResolutionForm({ id, author, content, reports }: Report, onDone: () => void) {
   const draft = useDraft(
-    `verdict:${id}`,
+    `resolution:${id}`,
     {
       hide: true,
-      sweep: false,
-      hours: USUAL_SWEEP_HOURS,
+      bulkRemoval: false,
+      hours: USUAL_BULK_REMOVAL_HOURS,
       mute: author.mutedUntil === null,
       minutes: USUAL_MUTE_MINUTES,
       reason: commonReason(reports),
@@ -103,22 +112,27 @@ export function useVerdictForm({ id, author, writing, reports }: ReportCase, onD
     IN_MEMORY,
   );
   const { values } = draft;
-  const kind = writing?.kind ?? 'chat';
-  const preview = useSweepPreview(author.id, kind, values.hours);
-  const hide = values.hide && writing?.hidden === false;
-  const sweep = (values.sweep && preview.data?.order) || undefined;
+  const kind = content?.kind ?? 'chat';
+  const preview = useBulkRemovalPreview(author.id, kind, values.hours);
+  const hide = values.hide && content?.hidden === false;
+  const bulkRemoval = (values.bulkRemoval && preview.data?.order) || undefined;
   const mutes = values.mute && author.canBeMuted;
 
   const form = useSending(draft, {
     async send({ minutes, reason, clientKey }) {
       const mute = mutes ? { minutes, reason } : undefined;
-      const body = { hide, sweep, mute, clientKey: keyWith(clientKey, sweep) };
-      await request(closeCase, { params: { id }, body });
+      const body = { hide, bulkRemoval, mute, clientKey: keyWith(clientKey, bulkRemoval) };
+      await request(closeReport, { params: { id }, body });
       return 'Done. You can undo it under Closed.';
     },
     onDone,
     reason: mutes ? values.reason : undefined,
   });
-  const counting = values.sweep && !preview.data;
-  return { ...form, kind, preview, ready: !counting && (hide || mutes || sweep !== undefined) };
+  const counting = values.bulkRemoval && !preview.data;
+  return {
+    ...form,
+    kind,
+    preview,
+    ready: !counting && (hide || mutes || bulkRemoval !== undefined),
+  };
 }

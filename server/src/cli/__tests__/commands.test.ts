@@ -123,7 +123,7 @@ describe('the commands', { timeout: 240_000 }, () => {
     for (const list of [
       'pushes',
       'feedback',
-      'feedback?shelf=handled',
+      'feedback?status=handled',
       'reports',
       'audit',
       'crashes',

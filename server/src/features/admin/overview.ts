@@ -5,7 +5,7 @@ import { DAY, toIso, toIsoOrNull } from '../../core/clock';
 import type { Db } from '../../core/db/store';
 import { LINK_NAMES, type LinkName, readLinkHealth } from '../../core/link-health';
 import type { Services } from '../../core/services';
-import { countCases } from '../moderation/reports/queries';
+import { countReports } from '../moderation/reports/queries';
 import { countMembers, memberSet } from '../search/queries';
 import { playerSamplesSince } from '../status/actions';
 import { countCrashesSince, countNewFeedback } from './queries';
@@ -29,7 +29,7 @@ export async function overviewOf({ store: { db }, files, clock }: Services): Pro
     online: await members('online'),
     muted: await members('muted'),
     adLocked: await members('adLocked'),
-    openReports: await countCases(db, 'open'),
+    openReports: await countReports(db, 'open'),
     newFeedback: (await countNewFeedback(db)).count,
     recentCrashes: (await countCrashesSince(db, now - DAY)).count,
     players: await playerSamplesSince(db, now - DAY),

@@ -4,7 +4,7 @@ import {
   listCharacters,
   listWholeCharacterHistory,
   readCharacter,
-  readCharacterDossier,
+  readCharacterAdminView,
   readCharacterStory,
   readMovers,
 } from '@rpg/contract/characters';
@@ -17,7 +17,7 @@ import { parseAsOf } from '../access/ingest';
 import { applyCharacters, charactersOf, openCharacter } from './actions';
 import { deleteExpiredPoints } from './feed/queries';
 import { largestMoves, reviewDueMoves } from './movers/actions';
-import { dossierOf, historyPage, storyOf, toCharacter } from './views';
+import { adminViewOf, historyPage, storyOf, toCharacter } from './views';
 
 export const characterRoutes: Feature = (api, services) => {
   const { clock, jobs, store } = services;
@@ -53,9 +53,9 @@ export const characterRoutes: Feature = (api, services) => {
     return storyOf(db, held, clock());
   });
 
-  api.http(readCharacterDossier, async ({ caller, params }) => {
+  api.http(readCharacterAdminView, async ({ caller, params }) => {
     const { held } = await openCharacter(db, params.id, caller, ['admin']);
-    return dossierOf(db, held, clock());
+    return adminViewOf(db, held, clock());
   });
 
   api.http(listWholeCharacterHistory, async ({ caller, params, query }) => {

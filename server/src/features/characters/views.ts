@@ -1,6 +1,6 @@
 import {
   type Character,
-  type CharacterDossier,
+  type CharacterAdminView,
   type CharacterEvent,
   type CharacterStory,
   type FigureChange,
@@ -100,11 +100,11 @@ async function readStory(db: Db, held: HeldCharacter, viewer: Viewer, now: numbe
 export const storyOf = async (db: Db, held: HeldCharacter, now: number): Promise<CharacterStory> =>
   (await readStory(db, held, 'owner', now)).story;
 
-export async function dossierOf(
+export async function adminViewOf(
   db: Db,
   held: HeldCharacter,
   now: number,
-): Promise<CharacterDossier> {
+): Promise<CharacterAdminView> {
   const { story, tracked } = await readStory(db, held, 'admin', now);
   const parties = story.events.flatMap(({ kind, from, to }) =>
     kind === 'transfer' && from && to ? [from, to] : [],

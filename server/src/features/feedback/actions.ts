@@ -3,7 +3,7 @@ import {
   type Feedback,
   FEEDBACK_PAGE_SIZE,
   type FeedbackRequest,
-  type FeedbackShelf,
+  type FeedbackStatus,
 } from '@rpg/contract/feedback';
 import type { List } from '@rpg/contract/shapes';
 
@@ -43,10 +43,10 @@ export function receiveFeedback(
 
 export async function feedbackInbox(
   db: Db,
-  shelf: FeedbackShelf,
+  status: FeedbackStatus,
   before: string | undefined,
 ): Promise<List<Feedback>> {
-  const rows = await queries.selectShelf(db, shelf, cursorOf(before));
+  const rows = await queries.selectByStatus(db, status, cursorOf(before));
   return toPage(rows, FEEDBACK_PAGE_SIZE, toFeedback, ({ id }) => id);
 }
 

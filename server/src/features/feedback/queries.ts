@@ -1,4 +1,4 @@
-import { FEEDBACK_PAGE_SIZE, type FeedbackShelf } from '@rpg/contract/feedback';
+import { FEEDBACK_PAGE_SIZE, type FeedbackStatus } from '@rpg/contract/feedback';
 import type { Insertable, Updateable } from 'kysely';
 
 import type { Schema } from '../../core/db/schema';
@@ -15,15 +15,15 @@ const feedback = (db: Db) =>
 export const selectFeedback = (db: Db, id: number) =>
   feedback(db).where('feedback.id', '=', id).executeTakeFirst();
 
-export const selectShelf = (db: Db, shelf: FeedbackShelf, before: number) =>
+export const selectByStatus = (db: Db, status: FeedbackStatus, before: number) =>
   feedback(db)
-    .where('feedback.handledAt', shelf === 'open' ? 'is' : 'is not', null)
+    .where('feedback.handledAt', status === 'open' ? 'is' : 'is not', null)
     .where('feedback.id', '<', before)
     .orderBy('feedback.id', 'desc')
     .limit(FEEDBACK_PAGE_SIZE + 1)
     .execute();
 
-export type FeedbackRow = Awaited<ReturnType<typeof selectShelf>>[number];
+export type FeedbackRow = Awaited<ReturnType<typeof selectByStatus>>[number];
 
 export const selectOpenErasureRequest = (db: Db, userId: string) =>
   db

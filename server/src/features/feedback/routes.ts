@@ -7,7 +7,7 @@ export const feedbackRoutes: Feature = (api, { store }) => {
   api.http(sendFeedback, ({ caller, body }) =>
     store.write((tx) => receiveFeedback(tx, caller.id, body)),
   );
-  api.http(listFeedback, ({ query }) => feedbackInbox(store.db, query.shelf, query.before));
+  api.http(listFeedback, ({ query }) => feedbackInbox(store.db, query.status, query.before));
   api.http(markFeedback, ({ caller, params, body }) =>
     store.write((tx) => setFeedbackHandled(tx, caller.id, Number(params.id), body.handled)),
   );

@@ -2,19 +2,19 @@ import type { ModerationRecord } from '@rpg/contract/sanctions';
 
 import type { Db, Tx } from '../../core/db/store';
 import { tellAdmins } from './announce';
-import { countCases, deleteReportsOf } from './reports/queries';
-import { deleteSanctionsOf, selectMutesOf, selectSweepsOf } from './sanctions/queries';
-import { toMute, toSweep } from './sanctions/views';
+import { countReports, deleteReportsOf } from './reports/queries';
+import { deleteSanctionsOf, selectMutesOf, selectBulkRemovalsOf } from './sanctions/queries';
+import { toMute, toBulkRemoval } from './sanctions/views';
 
 export async function recordOf(db: Db, userId: string, now: number): Promise<ModerationRecord> {
   const mutes = await selectMutesOf(db, userId);
-  const sweeps = await selectSweepsOf(db, userId);
+  const bulkRemovals = await selectBulkRemovalsOf(db, userId);
   return {
     mutes: await Promise.all(mutes.map((row) => toMute(db, row, now))),
-    sweeps: await Promise.all(sweeps.map((row) => toSweep(db, row))),
+    bulkRemovals: await Promise.all(bulkRemovals.map((row) => toBulkRemoval(db, row))),
     reports: {
-      open: await countCases(db, 'open', userId),
-      closed: await countCases(db, 'closed', userId),
+      open: await countReports(db, 'open', userId),
+      closed: await countReports(db, 'closed', userId),
     },
   };
 }

@@ -8,14 +8,14 @@ import { createOnce } from '../access/actions';
 import type { Feature } from '../access/api';
 import { rateLimit } from '../access/rate-limit';
 import { recordOf } from './actions';
-import { settleCase } from './reports/closing';
+import { resolveReport } from './reports/closing';
 import { recordReport } from './reports/filing';
-import { countCases } from './reports/queries';
-import { readCase, readCases } from './reports/views';
+import { countReports } from './reports/queries';
+import { readReport, readReports } from './reports/views';
 import { applyMute, liftMute } from './sanctions/mutes';
-import { applySweep, countRecent, undoSweep } from './sanctions/sweeps';
-import { readMute, readSweep } from './sanctions/views';
-import { setHidden, writingsOf } from './writings/actions';
+import { applyBulkRemoval, countRecent, undoBulkRemoval } from './sanctions/bulk-removals';
+import { readMute, readBulkRemoval } from './sanctions/views';
+import { setHidden, contentBy } from './content/actions';
 
 const reportRoutes: Feature = (api, services) => {
   const { store, clock } = services;
@@ -34,24 +34,26 @@ const reportRoutes: Feature = (api, services) => {
     return DONE;
   });
 
-  api.http(reports.listCases, ({ query }) => readCases(store.db, query, clock()));
+  api.http(reports.listReports, ({ query }) => readReports(store.db, query, clock()));
 
-  api.http(reports.countOpenCases, async () => ({ open: await countCases(store.db, 'open') }));
+  api.http(reports.countOpenReports, async () => ({ open: await countReports(store.db, 'open') }));
 
-  api.http(reports.closeCase, ({ caller, params, body: { clientKey, ...verdict } }) =>
+  api.http(reports.closeReport, ({ caller, params, body: { clientKey, ...resolution } }) =>
     store.write((tx) =>
       createOnce(
         tx,
-        { authorId: caller.id, clientKey, content: ['verdict', params.id, verdict] },
-        () => settleCase(tx, caller, Number(params.id), verdict),
-        (id) => readCase(tx.db, id, tx.now),
+        { authorId: caller.id, clientKey, content: ['resolution', params.id, resolution] },
+        () => resolveReport(tx, caller, Number(params.id), resolution),
+        (id) => readReport(tx.db, id, tx.now),
       ),
     ),
   );
 };
 
 const sanctionRoutes: Feature = (api, { store, clock }) => {
-  api.http(moderation.listWritings, ({ params, query }) => writingsOf(store.db, params.id, query));
+  api.http(moderation.listMemberContent, ({ params, query }) =>
+    contentBy(store.db, params.id, query),
+  );
 
   api.http(sanctions.readModerationRecord, ({ params }) => recordOf(store.db, params.id, clock()));
 
@@ -62,27 +64,27 @@ const sanctionRoutes: Feature = (api, { store, clock }) => {
     return DONE;
   });
 
-  api.http(sanctions.previewSweep, ({ params, query }) =>
+  api.http(sanctions.previewBulkRemoval, ({ params, query }) =>
     countRecent(store.db, params.id, query, clock()),
   );
 
-  api.http(sanctions.sweepMember, ({ caller, params, body: { clientKey, ...order } }) =>
+  api.http(sanctions.removeInBulk, ({ caller, params, body: { clientKey, ...order } }) =>
     store.write((tx) =>
       createOnce(
         tx,
-        { authorId: caller.id, clientKey, content: ['sweep', params.id, order] },
+        { authorId: caller.id, clientKey, content: ['bulkRemoval', params.id, order] },
         async () => {
-          const sweep = await applySweep(tx, caller, params.id, order);
-          if (!sweep) throw new Refusal('conflict', 'None of those is visible any more.');
-          return sweep;
+          const bulkRemoval = await applyBulkRemoval(tx, caller, params.id, order);
+          if (!bulkRemoval) throw new Refusal('conflict', 'None of those is visible any more.');
+          return bulkRemoval;
         },
-        (id) => readSweep(tx.db, id),
+        (id) => readBulkRemoval(tx.db, id),
       ),
     ),
   );
 
-  api.http(sanctions.revokeSweep, ({ caller, params }) =>
-    store.write((tx) => undoSweep(tx, caller, Number(params.id))),
+  api.http(sanctions.revokeBulkRemoval, ({ caller, params }) =>
+    store.write((tx) => undoBulkRemoval(tx, caller, Number(params.id))),
   );
 
   api.http(sanctions.muteMember, ({ caller, params, body: { clientKey, ...order } }) =>

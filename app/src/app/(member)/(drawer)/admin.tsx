@@ -1,7 +1,7 @@
 import { LinkHealth } from '@/components/admin/overview/LinkHealth';
 import { PanelMenu, TOOLS } from '@/components/admin/overview/PanelMenu';
 import { PlayersChart } from '@/components/admin/overview/PlayersChart';
-import { SearchDoor } from '@/components/admin/overview/SearchDoor';
+import { SearchButton } from '@/components/admin/overview/SearchButton';
 import { ErrorState } from '@/components/ui/ErrorState';
 import { LoadingState } from '@/components/ui/LoadingState';
 import { Notice } from '@/components/ui/Notice';
@@ -27,7 +27,7 @@ export default function AdminOverviewScreen() {
         { label: 'Muted', value: overview?.muted },
         { label: 'Ad-locked', value: overview?.adLocked },
       ]}
-      mastheadExtra={<SearchDoor />}
+      mastheadExtra={<SearchButton />}
       onRefresh={query.refetch}
     >
       {phase === 'failed' && <ErrorState compact error={query.error} onRetry={query.refetch} />}

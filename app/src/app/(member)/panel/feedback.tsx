@@ -1,4 +1,4 @@
-import type { FeedbackShelf } from '@rpg/contract/feedback';
+import type { FeedbackStatus } from '@rpg/contract/feedback';
 import { useState } from 'react';
 
 import { FeedbackCard } from '@/components/feedback/FeedbackCard';
@@ -7,7 +7,7 @@ import { SegmentedTabs } from '@/components/ui/SegmentedTabs';
 import { useFeedbackInbox } from '@/lib/feedback/inbox';
 import { itemsOf } from '@/lib/query/options';
 
-const SHELVES: { value: FeedbackShelf; label: string }[] = [
+const STATUSES: { value: FeedbackStatus; label: string }[] = [
   { value: 'open', label: 'Open' },
   { value: 'handled', label: 'Handled' },
 ];
@@ -18,20 +18,20 @@ const EMPTY = {
 };
 
 export default function FeedbackInboxRoute() {
-  const [shelf, setShelf] = useState<FeedbackShelf>('open');
-  const query = useFeedbackInbox(shelf);
+  const [status, setStatus] = useState<FeedbackStatus>('open');
+  const query = useFeedbackInbox(status);
   return (
     <ListPage
       title="Feedback"
       back="/admin"
       header={
-        <SegmentedTabs label="Feedback" options={SHELVES} value={shelf} onChange={setShelf} />
+        <SegmentedTabs label="Feedback" options={STATUSES} value={status} onChange={setStatus} />
       }
       query={query}
       items={itemsOf(query.data)}
       keyOf={({ id }) => id}
       renderItem={(feedback) => <FeedbackCard feedback={feedback} />}
-      empty={{ icon: 'bulb-outline', ...EMPTY[shelf] }}
+      empty={{ icon: 'bulb-outline', ...EMPTY[status] }}
     />
   );
 }

@@ -1,14 +1,14 @@
-import type { CaseStatus, ReportCase } from '@rpg/contract/reports';
+import type { ReportStatus, Report } from '@rpg/contract/reports';
 import { useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 
-import { CaseCard } from '@/components/moderation/CaseCard';
-import { VerdictSheet } from '@/components/moderation/VerdictSheet';
+import { ReportCard } from '@/components/moderation/ReportCard';
+import { ResolutionSheet } from '@/components/moderation/ResolutionSheet';
 import { ListPage } from '@/components/ui/ListPage';
 import { SegmentedTabs } from '@/components/ui/SegmentedTabs';
 import { personIn } from '@/lib/admin/places';
 import { useOpenReportCount } from '@/lib/admin/use-open-reports';
-import { useCases } from '@/lib/moderation/queries';
+import { useReports } from '@/lib/moderation/queries';
 import { itemsOf } from '@/lib/query/options';
 
 const TABS = [
@@ -32,9 +32,9 @@ const EMPTY = {
 
 export default function ReportsScreen() {
   const about = personIn(useLocalSearchParams<{ about?: string; name?: string }>());
-  const [status, setStatus] = useState<CaseStatus>('open');
-  const [acting, setActing] = useState<ReportCase | null>(null);
-  const query = useCases(status, about?.id);
+  const [status, setStatus] = useState<ReportStatus>('open');
+  const [acting, setActing] = useState<Report | null>(null);
+  const query = useReports(status, about?.id);
   const open = useOpenReportCount();
   return (
     <>
@@ -48,10 +48,10 @@ export default function ReportsScreen() {
         query={query}
         items={itemsOf(query.data)}
         keyOf={({ id }) => id}
-        renderItem={(item) => <CaseCard reportCase={item} onAct={() => setActing(item)} />}
+        renderItem={(item) => <ReportCard report={item} onAct={() => setActing(item)} />}
         empty={EMPTY[status]}
       />
-      {acting && <VerdictSheet reportCase={acting} onClose={() => setActing(null)} />}
+      {acting && <ResolutionSheet report={acting} onClose={() => setActing(null)} />}
     </>
   );
 }

@@ -1,24 +1,24 @@
 import type { Person, PublicKind } from '@rpg/contract/moderation';
 import { useState } from 'react';
 
-import { SweepSheet } from '@/components/moderation/SweepSheet';
-import { WritingRow } from '@/components/moderation/WritingRow';
+import { BulkRemovalSheet } from '@/components/moderation/BulkRemovalSheet';
+import { ContentRow } from '@/components/moderation/ContentRow';
 import { Chip } from '@/components/ui/Chip';
 import { DetailRow } from '@/components/ui/DetailRow';
 import { MoreButton } from '@/components/ui/MoreButton';
 import { Panel } from '@/components/ui/Panel';
 import { QueryView } from '@/components/ui/QueryView';
 import { HIDING_WORDS, SUBJECT_NOUNS } from '@/lib/moderation/labels';
-import { useWritings } from '@/lib/moderation/queries';
+import { useMemberContent } from '@/lib/moderation/queries';
 import { itemsOf } from '@/lib/query/options';
 
 import { Wrap } from '@/components/ui/Wrap';
 
 export function MemberActivity({ member }: { member: Person }) {
   const [kind, setKind] = useState<PublicKind>('chat');
-  const [sweeping, setSweeping] = useState(false);
-  const query = useWritings(member.id, kind);
-  const writings = itemsOf(query.data);
+  const [removing, setRemoving] = useState(false);
+  const query = useMemberContent(member.id, kind);
+  const contents = itemsOf(query.data);
   const nouns = `${SUBJECT_NOUNS[kind]}s`;
 
   return (
@@ -30,7 +30,7 @@ export function MemberActivity({ member }: { member: Person }) {
       <QueryView
         query={query}
         compact
-        isEmpty={() => writings.length === 0}
+        isEmpty={() => contents.length === 0}
         empty={{
           icon: 'chatbubble-outline',
           title: `No ${nouns} yet`,
@@ -39,25 +39,27 @@ export function MemberActivity({ member }: { member: Person }) {
       >
         {() => (
           <>
-            {writings.some(({ hidden }) => !hidden) && (
+            {contents.some(({ hidden }) => !hidden) && (
               <Panel rows>
                 <DetailRow
                   icon="albums-outline"
                   label={`${HIDING_WORDS[kind].hide} recent ${nouns}`}
-                  onPress={() => setSweeping(true)}
+                  onPress={() => setRemoving(true)}
                 />
               </Panel>
             )}
             <Panel rows>
-              {writings.map((writing) => (
-                <WritingRow key={writing.id} writing={writing} />
+              {contents.map((content) => (
+                <ContentRow key={content.id} content={content} />
               ))}
             </Panel>
             <MoreButton query={query} />
           </>
         )}
       </QueryView>
-      {sweeping && <SweepSheet member={member} kind={kind} onClose={() => setSweeping(false)} />}
+      {removing && (
+        <BulkRemovalSheet member={member} kind={kind} onClose={() => setRemoving(false)} />
+      )}
     </>
   );
 }

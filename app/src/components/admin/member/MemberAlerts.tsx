@@ -1,11 +1,11 @@
-import type { MemberFile } from '@rpg/contract/admin';
+import type { MemberDetails } from '@rpg/contract/admin';
 import type { Mute } from '@rpg/contract/sanctions';
 import { excerpt } from '@rpg/contract/text';
 
 import { Notice } from '@/components/ui/Notice';
 import { formatMoment } from '@/lib/format/time';
 import { useModerationRecord } from '@/lib/moderation/queries';
-import { liftMute, useDeed } from '@/lib/moderation/use-deed';
+import { liftMute, useModerationAction } from '@/lib/moderation/use-moderation-action';
 
 const STATE_NOTES = {
   deactivated: 'This account is no longer on the website, and cannot sign in.',
@@ -13,7 +13,7 @@ const STATE_NOTES = {
 };
 
 function MuteNotice({ mute }: { mute: Mute }) {
-  const { onPress } = useDeed(liftMute(mute));
+  const { onPress } = useModerationAction(liftMute(mute));
   return (
     <Notice
       tone="warning"
@@ -26,7 +26,7 @@ function MuteNotice({ mute }: { mute: Mute }) {
 }
 
 /** What keeps the member from taking part, whichever tab is open. */
-export function MemberAlerts({ file: { user, state } }: { file: MemberFile }) {
+export function MemberAlerts({ file: { user, state } }: { file: MemberDetails }) {
   const mute = useModerationRecord(user.id).data?.mutes.find(({ inForce }) => inForce);
   return (
     <>

@@ -1,4 +1,4 @@
-import type { MemberFile, ObservedBan } from '@rpg/contract/admin';
+import type { MemberDetails, ObservedBan } from '@rpg/contract/admin';
 
 import { IdentityCard } from '@/components/account/IdentityCard';
 import { MemberAdLock } from '@/components/ads/MemberAdLock';
@@ -20,7 +20,7 @@ function banHistory({ seenAt, state, liftedAt }: ObservedBan): string {
   return state === 'lifted' ? `${seen}\nLifted or changed ${formatMoment(liftedAt)}` : seen;
 }
 
-export function MemberProfile({ file: { user, formerNames, bans } }: { file: MemberFile }) {
+export function MemberProfile({ file: { user, formerNames, bans } }: { file: MemberDetails }) {
   return (
     <>
       <IdentityCard user={user} />

@@ -12,8 +12,8 @@ import { useModerationRecord } from '@/lib/moderation/queries';
 export function MemberRecord({ member }: { member: Person }) {
   return (
     <QueryView query={useModerationRecord(member.id)} compact>
-      {({ mutes, sweeps, reports }) => {
-        const sanctions = [...mutes, ...sweeps].sort((a, b) =>
+      {({ mutes, bulkRemovals, reports }) => {
+        const sanctions = [...mutes, ...bulkRemovals].sort((a, b) =>
           b.createdAt.localeCompare(a.createdAt),
         );
         return (

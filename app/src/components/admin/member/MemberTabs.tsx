@@ -1,4 +1,4 @@
-import type { MemberFile } from '@rpg/contract/admin';
+import type { MemberDetails } from '@rpg/contract/admin';
 import { router } from 'expo-router';
 import { useState } from 'react';
 
@@ -18,7 +18,7 @@ const TABS: { value: MemberTab; label: string }[] = [
   { value: 'record', label: 'Record' },
 ];
 
-export function MemberTabs({ file, firstTab }: { file: MemberFile; firstTab?: string }) {
+export function MemberTabs({ file, firstTab }: { file: MemberDetails; firstTab?: string }) {
   const [tab, setTab] = useState(TABS.find(({ value }) => value === firstTab)?.value ?? 'profile');
   const member = { id: file.user.id, name: file.user.username };
   return (

@@ -83,7 +83,7 @@ describe('the characters screens', () => {
     fireEvent.press(screen.getByText('Ada Vale'));
     await screen.findByText('Moved from id-ann to id-cy');
 
-    // Once a later read is on disk, the dossier would be there too.
+    // Once a later read is on disk, the admin view would be there too.
     act(() => router.navigate('/characters'));
     await waitFor(async () => expect(await diskContents()).toContain('Bo Reed'));
     expect(await diskContents()).not.toContain('Ada Vale');

@@ -16,13 +16,13 @@ interface Sanction {
 }
 
 export interface ModerationTables {
-  /** A subject has at most one open case. A report after its closing opens another. */
+  /** A subject has at most one open report. A report after its closing opens another. */
   reportCases: {
     id: Generated<number>;
     kind: SubjectKind;
     subjectId: string;
     authorId: string;
-    /** Numbers the cases in the order of their closing. Null while open. */
+    /** Numbers the reports in the order of their closing. Null while open. */
     closing: number | null;
     closedAt: number | null;
     closedBy: string | null;
@@ -43,9 +43,9 @@ export interface ModerationTables {
   sweptItems: { sweepId: number; itemId: number };
 }
 
-export type CaseRow = Selectable<ModerationTables['reportCases']>;
+export type ReportRow = Selectable<ModerationTables['reportCases']>;
 export type MuteRow = Selectable<ModerationTables['mutes']>;
-export type SweepRow = Selectable<ModerationTables['sweeps']>;
+export type BulkRemovalRow = Selectable<ModerationTables['sweeps']>;
 
 async function createReportTables({ table, index, serial }: Ddl): Promise<void> {
   await table('reportCases', {

@@ -51,15 +51,15 @@ describe("a character's history", () => {
     expect(JSON.stringify(story.body)).not.toMatch(/Ada|:9000|ann/);
     expect(story.body.changes.day.money).toBe(0);
 
-    const dossier = await root.get('/admin/characters/c1');
-    expect(told(dossier)).toEqual([
+    const adminView = await root.get('/admin/characters/c1');
+    expect(told(adminView)).toEqual([
       'transfer ann bob',
       'rename Ada Vale Bea Vale',
       'level 1 2',
       'seen',
     ]);
-    expect(dossier.body.owner).toEqual({ id: bob.id, username: 'bob' });
-    expect(dossier.body.jumps).toMatchObject([{ money: -8950 }, { money: 8900, playMinutes: 2 }]);
+    expect(adminView.body.owner).toEqual({ id: bob.id, username: 'bob' });
+    expect(adminView.body.jumps).toMatchObject([{ money: -8950 }, { money: 8900, playMinutes: 2 }]);
     expect(moneyIn(await root.get('/admin/characters/c1/history'))).toEqual([50, 9000, 100]);
   });
 

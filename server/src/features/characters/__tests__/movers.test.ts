@@ -60,10 +60,10 @@ describe('the largest gains and losses', () => {
       community.clock.advance(hours * HOUR);
       if (review) await community.services.jobs.run('review gains and losses');
       const admin = await community.signIn(root.username);
-      const dossier = (await admin.get('/admin/characters/c1')).body;
+      const adminView = (await admin.get('/admin/characters/c1')).body;
       for (const window of ['day', 'week']) {
         const { gains, losses } = (await admin.get(`/admin/movers?window=${window}`)).body;
-        expect([...gains, ...losses][0]?.change ?? 0).toBe(dossier.changes[window].money);
+        expect([...gains, ...losses][0]?.change ?? 0).toBe(adminView.changes[window].money);
       }
     }
   });

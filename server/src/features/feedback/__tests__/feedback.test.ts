@@ -40,16 +40,17 @@ it('holds the limits of the form', async () => {
 it('moves feedback between open and handled, and logs each move once', async () => {
   const { community, ann, mod } = await setUp();
   const path = `/admin/feedback/${(await ann.post('/feedback', BUG)).body.id}`;
-  const shelf = async (name: string) => (await mod.get(`/admin/feedback?shelf=${name}`)).body.items;
+  const status = async (name: string) =>
+    (await mod.get(`/admin/feedback?status=${name}`)).body.items;
 
   expect((await ann.patch(path, { handled: true })).status).toBe(403);
   await mod.patch(path, { handled: true });
   await mod.patch(path, { handled: true });
-  expect(await shelf('open')).toEqual([]);
-  expect(await shelf('handled')).toMatchObject([{ handled: { byName: 'mod' } }]);
+  expect(await status('open')).toEqual([]);
+  expect(await status('handled')).toMatchObject([{ handled: { byName: 'mod' } }]);
 
   await mod.patch(path, { handled: false });
-  expect(await shelf('open')).toMatchObject([{ handled: null }]);
+  expect(await status('open')).toMatchObject([{ handled: null }]);
   const log = community.services.store.db.selectFrom('auditEntries').select('action').orderBy('id');
   expect(await log.execute()).toEqual([
     { action: 'feedback.handle' },

@@ -3,7 +3,7 @@ import { expect, test } from 'vitest';
 import { eraseModeration } from '../actions';
 import { keyed, moderationScene } from './scene';
 
-test('reports about one subject make one case, of which only admins hear', async () => {
+test('reports about one subject make one report, of which only admins hear', async () => {
   const { community, admin, sockets, say, report, cases } = await moderationScene();
   const spam = await say('Cheap gold');
   await report('chat', spam.id);
@@ -12,7 +12,7 @@ test('reports about one subject make one case, of which only admins hear', async
   await report('member', 'id-Troll');
 
   expect(await cases()).toMatchObject([
-    { subject: { kind: 'member' }, writing: null },
+    { subject: { kind: 'member' }, content: null },
     {
       author: { name: 'Troll' },
       reporterCount: 2,
@@ -32,7 +32,7 @@ test('a report keeps the text as it was, whatever its author does next', async (
   expect(await cases()).toMatchObject([
     {
       reports: [{ text: 'Free money\n\nSend me your password' }],
-      writing: { text: 'Hello everyone' },
+      content: { text: 'Hello everyone' },
     },
   ]);
 });
@@ -73,40 +73,44 @@ test('a muted member can still report, within the rate limit', async () => {
   expect((await report('member', 'id-Troll')).body.error).toBe('rate_limited');
 });
 
-test('one verdict hides, sweeps, mutes and closes, and its retry changes nothing', async () => {
+test('one resolution hides, bulk removals, mutes and closes, and its retry changes nothing', async () => {
   const { admin, troll, say, report, cases, chat, audit } = await moderationScene();
   await say('Gold');
   await report('chat', (await say('More gold')).id);
   const [{ id }] = await cases();
-  const { order } = (await admin.get('/admin/users/id-Troll/sweep?kind=chat&hours=1')).body;
-  const verdict = keyed({ hide: true, sweep: order, mute: { minutes: 60, reason: 'Spam' } });
+  const { order } = (await admin.get('/admin/users/id-Troll/bulk-removal?kind=chat&hours=1')).body;
+  const resolution = keyed({
+    hide: true,
+    bulkRemoval: order,
+    mute: { minutes: 60, reason: 'Spam' },
+  });
 
-  const first = await admin.post(`/admin/reports/${id}/close`, verdict);
+  const first = await admin.post(`/admin/reports/${id}/close`, resolution);
   const entries = await audit();
   expect(first.body.closed).toMatchObject({
     by: { name: 'Ada' },
-    sweep: { count: 2 },
+    bulkRemoval: { count: 2 },
     mute: { inForce: true },
   });
-  expect((await admin.post(`/admin/reports/${id}/close`, verdict)).body).toEqual(first.body);
+  expect((await admin.post(`/admin/reports/${id}/close`, resolution)).body).toEqual(first.body);
   expect(await audit()).toEqual(entries);
   expect(await chat()).toEqual(['', '']);
   expect((await troll.get('/me')).body.mute.reason).toBe('Spam');
   expect([await cases(), await cases('status=closed')]).toEqual([[], [first.body]]);
 });
 
-test('a verdict of which a part is refused leaves everything as it was', async () => {
+test('a resolution of which a part is refused leaves everything as it was', async () => {
   const { community, admin, say, report, cases, chat } = await moderationScene();
   await report('chat', (await say('Gold')).id);
   await community.account('Troll', { role: 'admin' });
   const [{ id }] = await cases();
-  const verdict = keyed({ hide: true, mute: { minutes: 60, reason: 'Spam' } });
-  expect((await admin.post(`/admin/reports/${id}/close`, verdict)).status).toBe(400);
+  const resolution = keyed({ hide: true, mute: { minutes: 60, reason: 'Spam' } });
+  expect((await admin.post(`/admin/reports/${id}/close`, resolution)).status).toBe(400);
   expect(await chat()).toEqual(['Gold']);
   expect(await cases()).toHaveLength(1);
 });
 
-test('of two admins closing one case the second is told, and a later report opens a new one', async () => {
+test('of two admins closing one report the second is told, and a later report opens a new one', async () => {
   const { community, admin, report, cases } = await moderationScene();
   const other = await community.admin('Max');
   await report('member', 'id-Troll');
@@ -123,7 +127,7 @@ test('of two admins closing one case the second is told, and a later report open
   });
 });
 
-test('open cases page by arrival and closed ones by closing', async () => {
+test('open reports page by arrival and closed ones by closing', async () => {
   const { admin, say, report } = await moderationScene();
   async function everyId(status) {
     const first = (await admin.get(`/admin/reports?status=${status}`)).body;

@@ -42,7 +42,7 @@ test('a mute needs a player, a reason and a length', async () => {
   expect(replies.map(({ status }) => status)).toEqual([400, 404, 400, 400]);
 });
 
-test('a sweep blocks exactly what was counted, and its undoing restores exactly that', async () => {
+test('a bulk removal blocks exactly what was counted, and its undoing restores exactly that', async () => {
   const { community, admin, sockets, say, chat } = await moderationScene();
   await say('Long ago');
   community.clock.advance(2 * HOUR);
@@ -50,26 +50,27 @@ test('a sweep blocks exactly what was counted, and its undoing restores exactly 
   await sockets.admin.ask('message.block', { id: (await say('Blocked alone')).id });
   await say('Innocent', sockets.ann);
   await say('Two');
-  const { count, order } = (await admin.get('/admin/users/id-Troll/sweep?kind=chat&hours=1')).body;
+  const { count, order } = (await admin.get('/admin/users/id-Troll/bulk-removal?kind=chat&hours=1'))
+    .body;
   await say('After the count');
 
-  const sweep = (await admin.post('/admin/users/id-Troll/sweeps', keyed(order))).body;
-  expect([count, sweep.count]).toEqual([2, 2]);
+  const bulkRemoval = (await admin.post('/admin/users/id-Troll/bulk-removals', keyed(order))).body;
+  expect([count, bulkRemoval.count]).toEqual([2, 2]);
   expect(await chat()).toEqual(['Long ago', '', '', 'Innocent', '', 'After the count']);
   await expect.poll(() => sockets.ann.heard('message.blocked')).toHaveLength(3);
-  expect((await admin.post('/admin/users/id-Troll/sweeps', keyed(order))).status).toBe(409);
+  expect((await admin.post('/admin/users/id-Troll/bulk-removals', keyed(order))).status).toBe(409);
 
-  await admin.post(`/admin/sweeps/${sweep.id}/revoke`, {});
+  await admin.post(`/admin/bulk-removals/${bulkRemoval.id}/revoke`, {});
   expect(await chat()).toEqual(['Long ago', 'One', '', 'Innocent', 'Two', 'After the count']);
 });
 
-test("a sweep's preview counts every message of a flood, and none from before its window", async () => {
+test("a bulk removal's preview counts every message of a flood, and none from before its window", async () => {
   const { community, admin, say } = await moderationScene();
   await say('Long ago');
   community.clock.advance(2 * HOUR);
   for (let sent = 1; sent <= 12; sent++) {
     await say(`Flood ${sent}`);
-    const preview = await admin.get('/admin/users/id-Troll/sweep?kind=chat&hours=1');
+    const preview = await admin.get('/admin/users/id-Troll/bulk-removal?kind=chat&hours=1');
     expect(preview.body.count).toBe(sent);
   }
 });
@@ -87,7 +88,7 @@ test('a hidden post leaves every preview but keeps its place, and admins read it
   await admin.put(`/admin/posts/${spam.id}/hidden`, { hidden: true });
   expect(await seenByAnn()).not.toContain('Cheap gold');
   expect((await ann.get(paths[0]!)).body.items[2]).toMatchObject({ position: 3, hidden: true });
-  expect((await admin.get('/admin/users/id-Troll/writings?kind=post')).body.items).toMatchObject([
+  expect((await admin.get('/admin/users/id-Troll/content?kind=post')).body.items).toMatchObject([
     { text: 'Cheap gold', hidden: true, thread: { title: 'Meeting' } },
     { text: 'Tonight', hidden: false },
   ]);
@@ -95,11 +96,11 @@ test('a hidden post leaves every preview but keeps its place, and admins read it
   expect(await seenByAnn()).toContain('Cheap gold');
 });
 
-test("a member's writings leave out the admin chatbox", async () => {
+test("a member's messages leave out the admin chatbox", async () => {
   const { admin, sockets, say } = await moderationScene();
   await say('In public', sockets.admin);
   await say('Among admins', sockets.admin, 'admin');
-  expect((await admin.get('/admin/users/id-Ada/writings?kind=chat')).body.items).toMatchObject([
+  expect((await admin.get('/admin/users/id-Ada/content?kind=chat')).body.items).toMatchObject([
     { text: 'In public' },
   ]);
 });

@@ -5,7 +5,7 @@ import type { Db, Tx } from '../../../core/db/store';
 import { found, Refusal } from '../../../core/refusal';
 import { tellAdmins } from '../announce';
 import { selectMember } from '../sanctions/queries';
-import { selectWriting } from '../writings/queries';
+import { selectContent } from '../content/queries';
 import * as queries from './queries';
 
 type Complaint = Omit<ParsedInput<typeof fileReport>['body'], 'clientKey'>;
@@ -17,12 +17,12 @@ async function evidenceOf(db: Db, { kind, id }: ReportSubject, reporterId: strin
     return member && { authorId: member.id, text: member.username };
   }
   if (kind === 'pm') return queries.selectReceivedMessage(db, Number(id), reporterId);
-  const row = await selectWriting(db, kind, Number(id));
+  const row = await selectContent(db, kind, Number(id));
   // The title belongs to the opening post, and is hidden with it.
   return row?.position === 1 ? { ...row, text: `${row.title}\n\n${row.text}` } : row;
 }
 
-/** Returns the id of the case that the report joined. */
+/** Returns the id of the report that the report joined. */
 export async function recordReport(
   tx: Tx,
   reporterId: string,
@@ -36,13 +36,13 @@ export async function recordReport(
   );
   if (authorId === reporterId) throw new Refusal('invalid', 'You cannot report yourself.');
 
-  const caseId = await queries.openCaseFor(db, subject, authorId);
+  const caseId = await queries.openReportFor(db, subject, authorId);
   const report = { caseId, reporterId, reason, note, text, createdAt: now };
-  const saysNothingNew = (await queries.selectOwnReports(db, report)).some(
+  const saysNothingNew = (await queries.selectOwnFilings(db, report)).some(
     (earlier) => earlier.reason === reason && earlier.note === note && earlier.text === text,
   );
   if (!saysNothingNew) {
-    await queries.insertReport(db, report);
+    await queries.insertFiling(db, report);
     tellAdmins(tx);
   }
   return { id: String(caseId) };

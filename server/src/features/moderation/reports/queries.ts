@@ -1,4 +1,4 @@
-import type { CaseStatus, ReportSubject } from '@rpg/contract/reports';
+import type { ReportStatus, ReportSubject } from '@rpg/contract/reports';
 import type { Insertable, Updateable } from 'kysely';
 
 import type { Schema } from '../../../core/db/schema';
@@ -6,7 +6,7 @@ import type { Db } from '../../../core/db/store';
 
 const REPORTS_SHOWN = 20;
 
-type NewReport = Insertable<Schema['reports']>;
+type NewFiling = Insertable<Schema['reports']>;
 
 /** Finds it only for the participant who did not send it. */
 export const selectReceivedMessage = (db: Db, id: number, recipientId: string) =>
@@ -19,7 +19,7 @@ export const selectReceivedMessage = (db: Db, id: number, recipientId: string) =
     .where('senderId', '!=', recipientId)
     .executeTakeFirst();
 
-export async function openCaseFor(
+export async function openReportFor(
   db: Db,
   { kind, id }: ReportSubject,
   authorId: string,
@@ -40,7 +40,7 @@ export async function openCaseFor(
   return opened.id;
 }
 
-export const selectOwnReports = (db: Db, { caseId, reporterId }: NewReport) =>
+export const selectOwnFilings = (db: Db, { caseId, reporterId }: NewFiling) =>
   db
     .selectFrom('reports')
     .select(['reason', 'note', 'text'])
@@ -48,28 +48,28 @@ export const selectOwnReports = (db: Db, { caseId, reporterId }: NewReport) =>
     .where('caseId', '=', caseId)
     .execute();
 
-export const insertReport = (db: Db, report: NewReport) =>
+export const insertFiling = (db: Db, report: NewFiling) =>
   db.insertInto('reports').values(report).execute();
 
-export const selectCase = (db: Db, id: number) =>
+export const selectReport = (db: Db, id: number) =>
   db.selectFrom('reportCases').selectAll().where('id', '=', id).executeTakeFirst();
 
-function casesWith(db: Db, status: CaseStatus, authorId: string | undefined) {
+function reportsWith(db: Db, status: ReportStatus, authorId: string | undefined) {
   const cases = db
     .selectFrom('reportCases')
     .where('closing', status === 'open' ? 'is' : 'is not', null);
   return authorId === undefined ? cases : cases.where('authorId', '=', authorId);
 }
 
-interface CaseSlice {
-  status: CaseStatus;
+interface ReportQuery {
+  status: ReportStatus;
   authorId: string | undefined;
   before: number;
   limit: number;
 }
 
-export const selectCases = (db: Db, { status, authorId, before, limit }: CaseSlice) =>
-  casesWith(db, status, authorId)
+export const selectReports = (db: Db, { status, authorId, before, limit }: ReportQuery) =>
+  reportsWith(db, status, authorId)
     .selectAll()
     .where(status === 'open' ? 'id' : 'closing', '<', before)
     .orderBy('closing', 'desc')
@@ -77,12 +77,16 @@ export const selectCases = (db: Db, { status, authorId, before, limit }: CaseSli
     .limit(limit)
     .execute();
 
-export async function countCases(db: Db, status: CaseStatus, authorId?: string): Promise<number> {
-  const counted = casesWith(db, status, authorId).select(db.fn.countAll<number>().as('count'));
+export async function countReports(
+  db: Db,
+  status: ReportStatus,
+  authorId?: string,
+): Promise<number> {
+  const counted = reportsWith(db, status, authorId).select(db.fn.countAll<number>().as('count'));
   return (await counted.executeTakeFirstOrThrow()).count;
 }
 
-export const selectReports = (db: Db, caseId: number) =>
+export const selectFilings = (db: Db, caseId: number) =>
   db
     .selectFrom('reports')
     .selectAll()
@@ -116,7 +120,7 @@ export async function markClosed(
     .execute();
 }
 
-/** The cases about the member, the reports by them, and the cases that had no other reporter. */
+/** The reports about the member, the reports by them, and the reports that had no other reporter. */
 export async function deleteReportsOf(db: Db, userId: string): Promise<void> {
   const about = db.selectFrom('reportCases').select('id').where('authorId', '=', userId);
   await db.deleteFrom('reports').where('caseId', 'in', about).execute();

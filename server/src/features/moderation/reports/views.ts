@@ -1,45 +1,45 @@
 import type { ParsedInput } from '@rpg/contract/call';
-import { isPublicKind, type listCases, type ReportCase } from '@rpg/contract/reports';
+import { isPublicKind, type listReports, type Report } from '@rpg/contract/reports';
 import type { List } from '@rpg/contract/shapes';
 
 import { toIso } from '../../../core/clock';
 import { cursorOf, toPage } from '../../../core/db/paging';
 import type { Db } from '../../../core/db/store';
-import type { CaseRow } from '../../../core/db/tables/moderation';
+import type { ReportRow } from '../../../core/db/tables/moderation';
 import { found } from '../../../core/refusal';
 import { type People, peopleOf } from '../../audit/people';
 import { selectMember } from '../sanctions/queries';
-import { readMute, readSweep } from '../sanctions/views';
-import { toWriting } from '../writings/actions';
-import { selectWriting } from '../writings/queries';
+import { readMute, readBulkRemoval } from '../sanctions/views';
+import { toContent } from '../content/actions';
+import { selectContent } from '../content/queries';
 import * as queries from './queries';
 
 const PAGE_SIZE = 20;
 
-async function writingOf(db: Db, { kind, subjectId }: CaseRow): Promise<ReportCase['writing']> {
+async function contentOf(db: Db, { kind, subjectId }: ReportRow): Promise<Report['content']> {
   if (!isPublicKind(kind)) return null;
-  const row = await selectWriting(db, kind, Number(subjectId));
-  return row ? toWriting(kind, row) : null;
+  const row = await selectContent(db, kind, Number(subjectId));
+  return row ? toContent(kind, row) : null;
 }
 
 async function outcomeOf(
   db: Db,
-  row: CaseRow,
+  row: ReportRow,
   person: People,
   now: number,
-): Promise<ReportCase['closed']> {
+): Promise<Report['closed']> {
   const { closedBy, closedAt, muteId, sweepId } = row;
   if (closedBy === null || closedAt === null) return null;
   return {
     by: person(closedBy),
     at: toIso(closedAt),
     mute: muteId === null ? null : await readMute(db, muteId, now),
-    sweep: sweepId === null ? null : await readSweep(db, sweepId),
+    bulkRemoval: sweepId === null ? null : await readBulkRemoval(db, sweepId),
   };
 }
 
-async function toCase(db: Db, row: CaseRow, now: number): Promise<ReportCase> {
-  const reports = await queries.selectReports(db, row.id);
+async function toReport(db: Db, row: ReportRow, now: number): Promise<Report> {
+  const reports = await queries.selectFilings(db, row.id);
   const author = await selectMember(db, row.authorId);
   const person = await peopleOf(db, [
     row.authorId,
@@ -55,7 +55,7 @@ async function toCase(db: Db, row: CaseRow, now: number): Promise<ReportCase> {
       canBeMuted: author?.role === 'player',
       mutedUntil: mutedUntil > now ? toIso(mutedUntil) : null,
     },
-    writing: await writingOf(db, row),
+    content: await contentOf(db, row),
     reporterCount: await queries.countReporters(db, row.id),
     reports: reports.map(({ id, reporterId, reason, note, text, createdAt }) => ({
       id: String(id),
@@ -69,15 +69,15 @@ async function toCase(db: Db, row: CaseRow, now: number): Promise<ReportCase> {
   };
 }
 
-export const readCase = async (db: Db, id: number, now: number): Promise<ReportCase> =>
-  toCase(db, found(await queries.selectCase(db, id), 'The report'), now);
+export const readReport = async (db: Db, id: number, now: number): Promise<Report> =>
+  toReport(db, found(await queries.selectReport(db, id), 'The report'), now);
 
-export async function readCases(
+export async function readReports(
   db: Db,
-  { status, authorId, before }: ParsedInput<typeof listCases>['query'],
+  { status, authorId, before }: ParsedInput<typeof listReports>['query'],
   now: number,
-): Promise<List<ReportCase>> {
-  const rows = await queries.selectCases(db, {
+): Promise<List<Report>> {
+  const rows = await queries.selectReports(db, {
     status,
     authorId,
     before: cursorOf(before),
@@ -86,7 +86,7 @@ export async function readCases(
   const { items, next } = toPage(
     rows,
     PAGE_SIZE,
-    (row) => toCase(db, row, now),
+    (row) => toReport(db, row, now),
     ({ closing, id }) => closing ?? id,
   );
   return { items: await Promise.all(items), next };

@@ -44,14 +44,14 @@ export const revokeMutesOf = (db: Db, userId: string, revokedBy: string, now: nu
     .where('until', '>', now)
     .execute();
 
-export async function insertSweep(
+export async function insertBulkRemoval(
   db: Db,
-  sweep: Omit<Insertable<Schema['sweeps']>, 'count'>,
+  bulkRemoval: Omit<Insertable<Schema['sweeps']>, 'count'>,
   itemIds: number[],
 ) {
   const row = await db
     .insertInto('sweeps')
-    .values({ ...sweep, count: itemIds.length })
+    .values({ ...bulkRemoval, count: itemIds.length })
     .returningAll()
     .executeTakeFirstOrThrow();
   await db
@@ -61,10 +61,10 @@ export async function insertSweep(
   return row;
 }
 
-export const selectSweep = (db: Db, id: number) =>
+export const selectBulkRemoval = (db: Db, id: number) =>
   db.selectFrom('sweeps').selectAll().where('id', '=', id).executeTakeFirst();
 
-export const selectSweepsOf = (db: Db, userId: string) =>
+export const selectBulkRemovalsOf = (db: Db, userId: string) =>
   db
     .selectFrom('sweeps')
     .selectAll()
@@ -73,7 +73,7 @@ export const selectSweepsOf = (db: Db, userId: string) =>
     .limit(RECORD_LENGTH)
     .execute();
 
-export const selectSweptItems = (db: Db, sweepId: number) =>
+export const selectRemovedItems = (db: Db, sweepId: number) =>
   db
     .selectFrom('sweptItems')
     .select('itemId')
@@ -81,12 +81,12 @@ export const selectSweptItems = (db: Db, sweepId: number) =>
     .orderBy('itemId')
     .execute();
 
-export const markSweepRevoked = (db: Db, id: number, revokedBy: string, revokedAt: number) =>
+export const markBulkRemovalRevoked = (db: Db, id: number, revokedBy: string, revokedAt: number) =>
   db.updateTable('sweeps').set({ revokedBy, revokedAt }).where('id', '=', id).execute();
 
 export async function deleteSanctionsOf(db: Db, userId: string): Promise<void> {
-  const sweeps = db.selectFrom('sweeps').select('id').where('userId', '=', userId);
-  await db.deleteFrom('sweptItems').where('sweepId', 'in', sweeps).execute();
+  const bulkRemovals = db.selectFrom('sweeps').select('id').where('userId', '=', userId);
+  await db.deleteFrom('sweptItems').where('sweepId', 'in', bulkRemovals).execute();
   await db.deleteFrom('sweeps').where('userId', '=', userId).execute();
   await db.deleteFrom('mutes').where('userId', '=', userId).execute();
 }

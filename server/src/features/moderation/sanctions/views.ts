@@ -1,13 +1,13 @@
-import type { Mute, Sweep } from '@rpg/contract/sanctions';
+import type { Mute, BulkRemoval } from '@rpg/contract/sanctions';
 
 import { toIso } from '../../../core/clock';
 import type { Db } from '../../../core/db/store';
-import type { MuteRow, SweepRow } from '../../../core/db/tables/moderation';
+import type { MuteRow, BulkRemovalRow } from '../../../core/db/tables/moderation';
 import { found } from '../../../core/refusal';
 import { peopleOf } from '../../audit/people';
-import { selectMute, selectSweep } from './queries';
+import { selectMute, selectBulkRemoval } from './queries';
 
-async function toSanction(db: Db, row: MuteRow | SweepRow) {
+async function toSanction(db: Db, row: MuteRow | BulkRemovalRow) {
   const { id, adminId, createdAt, revokedAt, revokedBy } = row;
   const person = await peopleOf(db, [adminId, revokedBy]);
   return {
@@ -28,7 +28,7 @@ export const toMute = async (db: Db, row: MuteRow, now: number): Promise<Mute> =
   inForce: row.revokedAt === null && row.until > now,
 });
 
-export const toSweep = async (db: Db, row: SweepRow): Promise<Sweep> => ({
+export const toBulkRemoval = async (db: Db, row: BulkRemovalRow): Promise<BulkRemoval> => ({
   ...(await toSanction(db, row)),
   kind: row.kind,
   count: row.count,
@@ -37,5 +37,5 @@ export const toSweep = async (db: Db, row: SweepRow): Promise<Sweep> => ({
 export const readMute = async (db: Db, id: number, now: number): Promise<Mute> =>
   toMute(db, found(await selectMute(db, id), 'The mute'), now);
 
-export const readSweep = async (db: Db, id: number): Promise<Sweep> =>
-  toSweep(db, found(await selectSweep(db, id), 'The sweep'));
+export const readBulkRemoval = async (db: Db, id: number): Promise<BulkRemoval> =>
+  toBulkRemoval(db, found(await selectBulkRemoval(db, id), 'The bulk removal'));

@@ -4,10 +4,10 @@ import { CharacterView } from '@/components/characters/CharacterView';
 import { Page } from '@/components/ui/Page';
 import { QueryView } from '@/components/ui/QueryView';
 import { ownerText } from '@/lib/characters/labels';
-import { useCharacterDossier } from '@/lib/characters/use-characters';
+import { useCharacterAdminView } from '@/lib/characters/use-characters';
 
-export default function CharacterDossierRoute() {
-  const query = useCharacterDossier(useLocalSearchParams<{ id: string }>().id);
+export default function CharacterAdminViewRoute() {
+  const query = useCharacterAdminView(useLocalSearchParams<{ id: string }>().id);
   return (
     <Page
       title={query.data?.character.name ?? 'Character'}
@@ -16,9 +16,9 @@ export default function CharacterDossierRoute() {
       onRefresh={query.refetch}
     >
       <QueryView query={query}>
-        {(dossier) => (
+        {(adminView) => (
           <CharacterView
-            story={dossier}
+            story={adminView}
             onOpenOwner={({ id }) =>
               router.push({ pathname: '/panel/member/[id]', params: { id } })
             }

@@ -5,7 +5,7 @@ import { MemberTabs } from '@/components/admin/member/MemberTabs';
 import { Page } from '@/components/ui/Page';
 import { QueryView } from '@/components/ui/QueryView';
 import { presenceLine } from '@/lib/admin/member-labels';
-import { useMemberFile } from '@/lib/admin/queries';
+import { useMemberDetails } from '@/lib/admin/queries';
 import { refreshModeration } from '@/lib/moderation/refresh';
 import { useMe } from '@/lib/session/use-me';
 import { useNow } from '@/lib/use-now';
@@ -14,7 +14,7 @@ export default function MemberScreen() {
   const { id, tab } = useLocalSearchParams<{ id: string; tab?: string }>();
   const me = useMe();
   const now = useNow();
-  const query = useMemberFile(id);
+  const query = useMemberDetails(id);
   const file = query.data;
   return (
     <Page

@@ -1,5 +1,5 @@
 import type { Person, PublicKind } from '@rpg/contract/moderation';
-import { SWEEP_LIMIT } from '@rpg/contract/sanctions';
+import { BULK_REMOVAL_LIMIT } from '@rpg/contract/sanctions';
 
 import { AppText } from '@/components/ui/AppText';
 import { Notice } from '@/components/ui/Notice';
@@ -7,18 +7,18 @@ import { PillButton } from '@/components/ui/PillButton';
 import { QueryView } from '@/components/ui/QueryView';
 import { Sheet } from '@/components/ui/Sheet';
 import { countOf, HIDING_WORDS, SUBJECT_NOUNS } from '@/lib/moderation/labels';
-import { useSweepForm } from '@/lib/moderation/use-sanction-forms';
+import { useBulkRemovalForm } from '@/lib/moderation/use-sanction-forms';
 
-import { SweepPeriod } from './SweepPeriod';
+import { BulkRemovalPeriod } from './BulkRemovalPeriod';
 
-interface SweepSheetProps {
+interface BulkRemovalSheetProps {
   member: Person;
   kind: PublicKind;
   onClose: () => void;
 }
 
-export function SweepSheet({ member, kind, onClose }: SweepSheetProps) {
-  const { values, edit, preview, problem, sending, submit } = useSweepForm(
+export function BulkRemovalSheet({ member, kind, onClose }: BulkRemovalSheetProps) {
+  const { values, edit, preview, problem, sending, submit } = useBulkRemovalForm(
     member.id,
     kind,
     onClose,
@@ -27,9 +27,9 @@ export function SweepSheet({ member, kind, onClose }: SweepSheetProps) {
   return (
     <Sheet visible onClose={onClose} title={`${hide} recent ${SUBJECT_NOUNS[kind]}s`}>
       <AppText variant="small" tone="muted">
-        {`What ${member.name} wrote in this period, up to ${SWEEP_LIMIT} at a time. You can undo it under Record.`}
+        {`What ${member.name} wrote in this period, up to ${BULK_REMOVAL_LIMIT} at a time. You can undo it under Record.`}
       </AppText>
-      <SweepPeriod hours={values.hours} onChange={(hours) => edit({ hours })} />
+      <BulkRemovalPeriod hours={values.hours} onChange={(hours) => edit({ hours })} />
       {problem && <Notice tone="danger" message={problem} />}
       <QueryView query={preview} compact>
         {({ count }) => (

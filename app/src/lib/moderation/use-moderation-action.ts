@@ -1,7 +1,12 @@
 import { blockChat, unblockChat } from '@rpg/contract/chat';
-import { type PublicWriting, setPostHidden } from '@rpg/contract/moderation';
-import { closeCase, type ReportCase } from '@rpg/contract/reports';
-import { type Mute, revokeMute, revokeSweep, type Sweep } from '@rpg/contract/sanctions';
+import { type PublicContent, setPostHidden } from '@rpg/contract/moderation';
+import { closeReport, type Report } from '@rpg/contract/reports';
+import {
+  type Mute,
+  revokeMute,
+  revokeBulkRemoval,
+  type BulkRemoval,
+} from '@rpg/contract/sanctions';
 import { useMutation } from '@tanstack/react-query';
 
 import { request } from '../api/client';
@@ -12,12 +17,12 @@ import { countOf, HIDING_WORDS, SUBJECT_NOUNS } from './labels';
 import { refreshModeration } from './refresh';
 
 /** Moderation that takes one tap, and is safe to repeat. */
-export interface Deed {
+export interface ModerationAction {
   run: () => Promise<unknown>;
   done: string;
 }
 
-export const toggleHidden = ({ kind, id, hidden }: PublicWriting): Deed => ({
+export const toggleHidden = ({ kind, id, hidden }: PublicContent): ModerationAction => ({
   run: () =>
     kind === 'chat'
       ? emitCall(hidden ? unblockChat : blockChat, { id })
@@ -25,27 +30,27 @@ export const toggleHidden = ({ kind, id, hidden }: PublicWriting): Deed => ({
   done: `${HIDING_WORDS[kind][hidden ? 'restored' : 'hidden']}: one ${SUBJECT_NOUNS[kind]}.`,
 });
 
-export const liftMute = ({ id }: Mute): Deed => ({
+export const liftMute = ({ id }: Mute): ModerationAction => ({
   run: () => request(revokeMute, { params: { id } }),
   done: 'The mute is lifted.',
 });
 
-export const undoSweep = ({ id, kind, count }: Sweep): Deed => ({
-  run: () => request(revokeSweep, { params: { id } }),
+export const undoBulkRemoval = ({ id, kind, count }: BulkRemoval): ModerationAction => ({
+  run: () => request(revokeBulkRemoval, { params: { id } }),
   done: `${HIDING_WORDS[kind].restored}: ${countOf(count, kind)}.`,
 });
 
-export const dismissCase = ({ id }: ReportCase): Deed => ({
-  run: () => request(closeCase, { params: { id }, body: { clientKey: `dismiss:${id}` } }),
+export const dismissReport = ({ id }: Report): ModerationAction => ({
+  run: () => request(closeReport, { params: { id }, body: { clientKey: `dismiss:${id}` } }),
   done: 'Report closed.',
 });
 
 /** Busy until the screen shows the result. */
-export function useDeed({ run, done }: Deed) {
+export function useModerationAction({ run, done }: ModerationAction) {
   const { mutate, isPending } = useMutation({
-    mutationFn: (deed: Deed) => deed.run(),
-    onSuccess: (_, deed) => showToast(deed.done, { tone: 'success' }),
-    onError: (error, deed): void => toastFailure(error, () => mutate(deed)),
+    mutationFn: (action: ModerationAction) => action.run(),
+    onSuccess: (_, action) => showToast(action.done, { tone: 'success' }),
+    onError: (error, action): void => toastFailure(error, () => mutate(action)),
     onSettled: (_, error) => (error ? void refreshModeration() : refreshModeration()),
   });
   return { onPress: () => mutate({ run, done }), busy: isPending };

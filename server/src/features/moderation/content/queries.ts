@@ -20,9 +20,9 @@ const posts = (db: Db) =>
     .innerJoin('threads', 'threads.id', 'posts.threadId')
     .select(['posts.id', 'posts.authorId', 'body as text', 'createdAt', 'hiddenBy'])
     .select(['threadId', 'title', 'position'])
-    .$castTo<WritingRow>();
+    .$castTo<ContentRow>();
 
-export interface WritingRow {
+export interface ContentRow {
   id: number;
   authorId: string;
   text: string;
@@ -34,29 +34,29 @@ export interface WritingRow {
 }
 
 /** Chat messages and posts in one shape. Both databases flatten the subquery. */
-const writings = (db: Db, kind: PublicKind) =>
-  db.selectFrom((kind === 'chat' ? publicChat(db).$castTo<WritingRow>() : posts(db)).as('w'));
+const contents = (db: Db, kind: PublicKind) =>
+  db.selectFrom((kind === 'chat' ? publicChat(db).$castTo<ContentRow>() : posts(db)).as('w'));
 
 const byAuthor = (db: Db, kind: PublicKind, authorId: string, before: number) =>
-  writings(db, kind)
+  contents(db, kind)
     .where('authorId', '=', authorId)
     .where('id', '<', before)
     .orderBy('id', 'desc');
 
-export const selectWriting = (db: Db, kind: PublicKind, id: number) =>
-  writings(db, kind).selectAll().where('id', '=', id).executeTakeFirst();
+export const selectContent = (db: Db, kind: PublicKind, id: number) =>
+  contents(db, kind).selectAll().where('id', '=', id).executeTakeFirst();
 
-interface Stretch {
+interface ContentQuery {
   kind: PublicKind;
   authorId: string;
   before: number;
   limit: number;
 }
 
-export const selectWritings = (db: Db, { kind, authorId, before, limit }: Stretch) =>
+export const selectContentBy = (db: Db, { kind, authorId, before, limit }: ContentQuery) =>
   byAuthor(db, kind, authorId, before).selectAll().limit(limit).execute();
 
-export const selectVisible = (db: Db, { kind, authorId, before, limit }: Stretch) =>
+export const selectVisible = (db: Db, { kind, authorId, before, limit }: ContentQuery) =>
   byAuthor(db, kind, authorId, before)
     .select(['id', 'createdAt'])
     .where('hiddenBy', 'is', null)

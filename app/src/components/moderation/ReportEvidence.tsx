@@ -1,4 +1,4 @@
-import type { ReportCase } from '@rpg/contract/reports';
+import type { Report } from '@rpg/contract/reports';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
@@ -9,19 +9,19 @@ import { space } from '@/theme/tokens';
 
 import { Quote } from './Quote';
 
-export function CaseEvidence({ reportCase }: { reportCase: ReportCase }) {
-  const { subject, author, writing, reports, reporterCount } = reportCase;
+export function ReportEvidence({ report }: { report: Report }) {
+  const { subject, author, content, reports, reporterCount } = report;
   const now = useNow();
   const texts = [...new Set(reports.map(({ text }) => text))].filter(
     (text) => subject.kind !== 'member' || text !== author.name,
   );
   // An opening post is reported together with its thread's title.
   const editedTo =
-    writing &&
-    ![writing.text, `${writing.thread?.title}\n\n${writing.text}`].some((text) =>
+    content &&
+    ![content.text, `${content.thread?.title}\n\n${content.text}`].some((text) =>
       texts.includes(text),
     )
-      ? writing.text
+      ? content.text
       : null;
   const captioned = editedTo !== null || texts.length > 1 || subject.kind === 'member';
   const unlisted = reporterCount - new Set(reports.map(({ by }) => by.id)).size;

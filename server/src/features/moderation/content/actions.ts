@@ -1,4 +1,4 @@
-import type { PublicKind, PublicWriting } from '@rpg/contract/moderation';
+import type { PublicKind, PublicContent } from '@rpg/contract/moderation';
 import type { List } from '@rpg/contract/shapes';
 
 import { toIso } from '../../../core/clock';
@@ -7,11 +7,11 @@ import type { Db, Tx } from '../../../core/db/store';
 import type { Caller } from '../../access/caller';
 import { setChatBlocked } from '../../chat/actions';
 import { setPostHidden } from '../../forum/actions';
-import { selectWritings, type WritingRow } from './queries';
+import { selectContentBy, type ContentRow } from './queries';
 
 const PAGE_SIZE = 10;
 
-export const toWriting = (kind: PublicKind, row: WritingRow): PublicWriting => ({
+export const toContent = (kind: PublicKind, row: ContentRow): PublicContent => ({
   kind,
   id: String(row.id),
   text: row.text,
@@ -20,17 +20,17 @@ export const toWriting = (kind: PublicKind, row: WritingRow): PublicWriting => (
   createdAt: toIso(row.createdAt),
 });
 
-export async function writingsOf(
+export async function contentBy(
   db: Db,
   authorId: string,
   { kind, before }: { kind: PublicKind; before?: string },
-): Promise<List<PublicWriting>> {
-  const stretch = { kind, authorId, before: cursorOf(before), limit: PAGE_SIZE + 1 };
-  const rows = await selectWritings(db, stretch);
+): Promise<List<PublicContent>> {
+  const range = { kind, authorId, before: cursorOf(before), limit: PAGE_SIZE + 1 };
+  const rows = await selectContentBy(db, range);
   return toPage(
     rows,
     PAGE_SIZE,
-    (row) => toWriting(kind, row),
+    (row) => toContent(kind, row),
     ({ id }) => id,
   );
 }

@@ -1,5 +1,5 @@
-import type { PublicWriting } from '@rpg/contract/moderation';
-import type { ReportCase, SubjectKind } from '@rpg/contract/reports';
+import type { PublicContent } from '@rpg/contract/moderation';
+import type { Report, SubjectKind } from '@rpg/contract/reports';
 import { router } from 'expo-router';
 import { StyleSheet, View } from 'react-native';
 
@@ -14,11 +14,11 @@ import { memberLink } from '@/lib/admin/places';
 import { formatCount } from '@/lib/format/number';
 import { formatMoment } from '@/lib/format/time';
 import { HIDING_WORDS, SUBJECT_NOUNS } from '@/lib/moderation/labels';
-import { dismissCase, toggleHidden } from '@/lib/moderation/use-deed';
+import { dismissReport, toggleHidden } from '@/lib/moderation/use-moderation-action';
 import { space } from '@/theme/tokens';
 
-import { CaseEvidence } from './CaseEvidence';
-import { DeedButton } from './DeedButton';
+import { ReportEvidence } from './ReportEvidence';
+import { ModerationButton } from './ModerationButton';
 import { SanctionRow } from './SanctionRow';
 
 const PLACES: Record<SubjectKind, string> = {
@@ -28,17 +28,17 @@ const PLACES: Record<SubjectKind, string> = {
   member: 'Reported as a member',
 };
 
-function toggleLabel({ kind, hidden }: PublicWriting): string {
+function toggleLabel({ kind, hidden }: PublicContent): string {
   return `${HIDING_WORDS[kind][hidden ? 'restore' : 'hide']} ${SUBJECT_NOUNS[kind]}`;
 }
 
-interface CaseCardProps {
-  reportCase: ReportCase;
+interface ReportCardProps {
+  report: Report;
   onAct: () => void;
 }
 
-export function CaseCard({ reportCase, onAct }: CaseCardProps) {
-  const { subject, author, writing, reporterCount, closed } = reportCase;
+export function ReportCard({ report, onAct }: ReportCardProps) {
+  const { subject, author, content, reporterCount, closed } = report;
   return (
     <Panel rows label={`Report about ${author.name}`}>
       <View>
@@ -46,7 +46,7 @@ export function CaseCard({ reportCase, onAct }: CaseCardProps) {
           plain
           leading={<Initial name={author.name} size={40} />}
           title={author.name}
-          meta={writing?.thread ? `In “${writing.thread.title}”` : PLACES[subject.kind]}
+          meta={content?.thread ? `In “${content.thread.title}”` : PLACES[subject.kind]}
           chevron
           onPress={() => router.push(memberLink(author.id, 'activity'))}
         />
@@ -57,22 +57,22 @@ export function CaseCard({ reportCase, onAct }: CaseCardProps) {
               tone={closed ? 'neutral' : 'danger'}
               label={formatCount(reporterCount, 'report')}
             />
-            {writing?.hidden && (
+            {content?.hidden && (
               <Badge
                 tone="neutral"
                 icon="eye-off-outline"
-                label={HIDING_WORDS[writing.kind].hidden}
+                label={HIDING_WORDS[content.kind].hidden}
               />
             )}
             {author.mutedUntil && <Badge tone="warning" icon="volume-mute-outline" label="Muted" />}
           </Wrap>
-          <CaseEvidence reportCase={reportCase} />
+          <ReportEvidence report={report} />
           {!closed && (
             <View style={styles.buttons}>
-              <DeedButton
+              <ModerationButton
                 variant="secondary"
-                label={writing?.hidden ? 'Close' : 'Dismiss'}
-                deed={dismissCase(reportCase)}
+                label={content?.hidden ? 'Close' : 'Dismiss'}
+                action={dismissReport(report)}
                 style={styles.button}
               />
               <PillButton label="Take action" onPress={onAct} style={styles.button} />
@@ -80,14 +80,16 @@ export function CaseCard({ reportCase, onAct }: CaseCardProps) {
           )}
         </View>
       </View>
-      {closed?.sweep && <SanctionRow sanction={closed.sweep} />}
+      {closed?.bulkRemoval && <SanctionRow sanction={closed.bulkRemoval} />}
       {closed?.mute && <SanctionRow sanction={closed.mute} />}
       {closed && (
         <View style={styles.foot}>
           <AppText variant="meta" tone="muted" style={styles.closer}>
             {`Closed by ${closed.by.name}, ${formatMoment(closed.at)}`}
           </AppText>
-          {writing && <DeedButton label={toggleLabel(writing)} deed={toggleHidden(writing)} />}
+          {content && (
+            <ModerationButton label={toggleLabel(content)} action={toggleHidden(content)} />
+          )}
         </View>
       )}
     </Panel>

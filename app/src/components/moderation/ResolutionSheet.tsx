@@ -1,4 +1,4 @@
-import type { ReportCase } from '@rpg/contract/reports';
+import type { Report } from '@rpg/contract/reports';
 import { StyleSheet, View } from 'react-native';
 
 import { Notice } from '@/components/ui/Notice';
@@ -7,20 +7,20 @@ import { Sheet } from '@/components/ui/Sheet';
 import { SwitchRow } from '@/components/ui/SwitchRow';
 import { formatMoment } from '@/lib/format/time';
 import { countOf, HIDING_WORDS, SUBJECT_NOUNS } from '@/lib/moderation/labels';
-import { useVerdictForm } from '@/lib/moderation/use-sanction-forms';
+import { useResolutionForm } from '@/lib/moderation/use-sanction-forms';
 import { space } from '@/theme/tokens';
 
 import { MuteFields } from './MuteFields';
-import { SweepPeriod } from './SweepPeriod';
+import { BulkRemovalPeriod } from './BulkRemovalPeriod';
 
-interface VerdictSheetProps {
-  reportCase: ReportCase;
+interface ResolutionSheetProps {
+  report: Report;
   onClose: () => void;
 }
 
-export function VerdictSheet({ reportCase, onClose }: VerdictSheetProps) {
-  const { author, writing } = reportCase;
-  const form = useVerdictForm(reportCase, onClose);
+export function ResolutionSheet({ report, onClose }: ResolutionSheetProps) {
+  const { author, content } = report;
+  const form = useResolutionForm(report, onClose);
   const { values, edit, kind, preview } = form;
   const { hide } = HIDING_WORDS[kind];
   const noun = SUBJECT_NOUNS[kind];
@@ -29,7 +29,7 @@ export function VerdictSheet({ reportCase, onClose }: VerdictSheetProps) {
   return (
     <Sheet visible onClose={onClose} title={`Deal with ${author.name}`}>
       <View style={styles.switches}>
-        {writing?.hidden === false && (
+        {content?.hidden === false && (
           <SwitchRow
             icon="eye-off-outline"
             label={`${hide} this ${noun}`}
@@ -41,12 +41,12 @@ export function VerdictSheet({ reportCase, onClose }: VerdictSheetProps) {
           icon="albums-outline"
           label={`${hide} their recent ${kind === 'chat' ? 'chat messages' : 'posts'}`}
           hint={counted ?? (preview.isError ? 'Could not count them' : 'Counting…')}
-          value={values.sweep}
-          onChange={(sweep) => edit({ sweep })}
+          value={values.bulkRemoval}
+          onChange={(bulkRemoval) => edit({ bulkRemoval })}
         />
-        {values.sweep && (
+        {values.bulkRemoval && (
           <View style={styles.choices}>
-            <SweepPeriod hours={values.hours} onChange={(hours) => edit({ hours })} />
+            <BulkRemovalPeriod hours={values.hours} onChange={(hours) => edit({ hours })} />
           </View>
         )}
         <SwitchRow
@@ -75,7 +75,7 @@ export function VerdictSheet({ reportCase, onClose }: VerdictSheetProps) {
   );
 }
 
-function muteHint({ canBeMuted, mutedUntil }: ReportCase['author']): string | undefined {
+function muteHint({ canBeMuted, mutedUntil }: Report['author']): string | undefined {
   if (!canBeMuted) return 'An admin cannot be muted';
   return mutedUntil ? `Replaces the mute until ${formatMoment(mutedUntil)}` : undefined;
 }

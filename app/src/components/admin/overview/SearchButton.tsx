@@ -7,10 +7,10 @@ import { themedStyles } from '@/theme/themed-styles';
 import { radius, space } from '@/theme/tokens';
 
 /** Looks like the search box that it opens. */
-export function SearchDoor() {
+export function SearchButton() {
   const styles = useStyles();
   return (
-    <Touchable onPress={() => router.push('/panel/search')} style={styles.door}>
+    <Touchable onPress={() => router.push('/panel/search')} style={styles.button}>
       <Glyph name="search-outline" />
       <AppText tone="muted">Find a member or character</AppText>
     </Touchable>
@@ -18,7 +18,7 @@ export function SearchDoor() {
 }
 
 const useStyles = themedStyles((palette) => ({
-  door: {
+  button: {
     flexDirection: 'row',
     alignItems: 'center',
     gap: space.sm,

@@ -1,23 +1,23 @@
 import type { Answer, ParsedInput } from '@rpg/contract/call';
 import {
-  type previewSweep,
-  type Sweep,
-  SWEEP_LIMIT,
-  type SweepOrder,
+  type previewBulkRemoval,
+  type BulkRemoval,
+  BULK_REMOVAL_LIMIT,
+  type BulkRemovalOrder,
 } from '@rpg/contract/sanctions';
 
 import { HOUR } from '../../../core/clock';
 import { cursorOf } from '../../../core/db/paging';
 import type { Db, Tx } from '../../../core/db/store';
-import type { SweepRow } from '../../../core/db/tables/moderation';
+import type { BulkRemovalRow } from '../../../core/db/tables/moderation';
 import { found } from '../../../core/refusal';
 import type { Caller } from '../../access/caller';
 import { recordAudit } from '../../audit/actions';
 import { tellAdmins } from '../announce';
-import { setHidden } from '../writings/actions';
-import { selectVisible } from '../writings/queries';
+import { setHidden } from '../content/actions';
+import { selectVisible } from '../content/queries';
 import * as queries from './queries';
-import { readSweep, toSweep } from './views';
+import { readBulkRemoval, toBulkRemoval } from './views';
 
 /** Most members wrote little in the window, and each of their rows lies on a page of its own. */
 const FIRST_READ = 8;
@@ -25,14 +25,14 @@ const FIRST_READ = 8;
 export async function countRecent(
   db: Db,
   authorId: string,
-  { kind, hours }: ParsedInput<typeof previewSweep>['query'],
+  { kind, hours }: ParsedInput<typeof previewBulkRemoval>['query'],
   now: number,
-): Promise<Answer<typeof previewSweep>> {
+): Promise<Answer<typeof previewBulkRemoval>> {
   const isRecent = ({ createdAt }: { createdAt: number }) => createdAt >= now - hours * HOUR;
   const latest = (limit: number) =>
     selectVisible(db, { kind, authorId, before: cursorOf(undefined), limit });
   const few = await latest(FIRST_READ);
-  const visible = few.slice(FIRST_READ - 1).some(isRecent) ? await latest(SWEEP_LIMIT) : few;
+  const visible = few.slice(FIRST_READ - 1).some(isRecent) ? await latest(BULK_REMOVAL_LIMIT) : few;
   const oldest = visible.findLastIndex(isRecent);
   if (oldest < 0) return { count: 0, order: null };
   const order = { kind, fromId: String(visible[oldest]!.id), throughId: String(visible[0]!.id) };
@@ -42,57 +42,62 @@ export async function countRecent(
 async function carryOut(
   tx: Tx,
   admin: Caller,
-  sweep: SweepRow,
+  bulkRemoval: BulkRemovalRow,
   itemIds: number[],
   hidden: boolean,
 ) {
-  const { kind, count } = sweep;
+  const { kind, count } = bulkRemoval;
   for (const id of itemIds) await setHidden(tx, admin, { kind, id }, hidden);
   await recordAudit(tx, {
     actorId: admin.id,
     action: hidden ? 'sweep.apply' : 'sweep.revoke',
-    targetUserId: sweep.userId,
-    subject: `sweep:${sweep.id}`,
+    targetUserId: bulkRemoval.userId,
+    subject: `sweep:${bulkRemoval.id}`,
     detail: `${count} ${kind === 'chat' ? 'chat message' : 'post'}${count === 1 ? '' : 's'}`,
   });
   tellAdmins(tx);
 }
 
 /** Null when nothing of what was counted is still visible. */
-export async function applySweep(
+export async function applyBulkRemoval(
   tx: Tx,
   admin: Caller,
   userId: string,
-  { kind, fromId, throughId }: SweepOrder,
-): Promise<Sweep | null> {
+  { kind, fromId, throughId }: BulkRemovalOrder,
+): Promise<BulkRemoval | null> {
   const { db, now } = tx;
-  const stretch = { kind, authorId: userId, before: Number(throughId) + 1, limit: SWEEP_LIMIT };
-  const itemIds = (await selectVisible(db, stretch))
+  const range = {
+    kind,
+    authorId: userId,
+    before: Number(throughId) + 1,
+    limit: BULK_REMOVAL_LIMIT,
+  };
+  const itemIds = (await selectVisible(db, range))
     .map(({ id }) => id)
     .filter((id) => id >= Number(fromId));
   if (itemIds.length === 0) return null;
 
-  const sweep = await queries.insertSweep(
+  const bulkRemoval = await queries.insertBulkRemoval(
     db,
     { userId, kind, adminId: admin.id, createdAt: now },
     itemIds,
   );
-  await carryOut(tx, admin, sweep, itemIds, true);
-  return toSweep(db, sweep);
+  await carryOut(tx, admin, bulkRemoval, itemIds, true);
+  return toBulkRemoval(db, bulkRemoval);
 }
 
-export async function undoSweep(tx: Tx, admin: Caller, id: number): Promise<Sweep> {
-  const sweep = found(await queries.selectSweep(tx.db, id), 'The sweep');
-  if (sweep.revokedAt === null) {
-    await queries.markSweepRevoked(tx.db, id, admin.id, tx.now);
-    const items = await queries.selectSweptItems(tx.db, id);
+export async function undoBulkRemoval(tx: Tx, admin: Caller, id: number): Promise<BulkRemoval> {
+  const bulkRemoval = found(await queries.selectBulkRemoval(tx.db, id), 'The bulk removal');
+  if (bulkRemoval.revokedAt === null) {
+    await queries.markBulkRemovalRevoked(tx.db, id, admin.id, tx.now);
+    const items = await queries.selectRemovedItems(tx.db, id);
     await carryOut(
       tx,
       admin,
-      sweep,
+      bulkRemoval,
       items.map(({ itemId }) => itemId),
       false,
     );
   }
-  return readSweep(tx.db, id);
+  return readBulkRemoval(tx.db, id);
 }

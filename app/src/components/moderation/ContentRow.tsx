@@ -1,4 +1,4 @@
-import type { PublicWriting } from '@rpg/contract/moderation';
+import type { PublicContent } from '@rpg/contract/moderation';
 import { router } from 'expo-router';
 import { StyleSheet, View } from 'react-native';
 
@@ -9,14 +9,14 @@ import { Wrap } from '@/components/ui/Wrap';
 import { formatMoment } from '@/lib/format/time';
 import { postLink } from '@/lib/forum/places';
 import { HIDING_WORDS } from '@/lib/moderation/labels';
-import { toggleHidden } from '@/lib/moderation/use-deed';
+import { toggleHidden } from '@/lib/moderation/use-moderation-action';
 import { space } from '@/theme/tokens';
 
-import { DeedButton } from './DeedButton';
+import { ModerationButton } from './ModerationButton';
 import { Quote } from './Quote';
 
-export function WritingRow({ writing }: { writing: PublicWriting }) {
-  const { kind, id, text, hidden, thread, createdAt } = writing;
+export function ContentRow({ content }: { content: PublicContent }) {
+  const { kind, id, text, hidden, thread, createdAt } = content;
   const words = HIDING_WORDS[kind];
   return (
     <View style={styles.row}>
@@ -39,7 +39,10 @@ export function WritingRow({ writing }: { writing: PublicWriting }) {
           </AppText>
           {hidden && <Badge tone="neutral" icon="eye-off-outline" label={words.hidden} />}
         </Wrap>
-        <DeedButton label={hidden ? words.restore : words.hide} deed={toggleHidden(writing)} />
+        <ModerationButton
+          label={hidden ? words.restore : words.hide}
+          action={toggleHidden(content)}
+        />
       </View>
     </View>
   );

@@ -1,4 +1,4 @@
-import type { MemberFile, ObservedBan } from '@rpg/contract/admin';
+import type { MemberDetails, ObservedBan } from '@rpg/contract/admin';
 
 import { toIso, toIsoOrNull } from '../../core/clock';
 import type { Store } from '../../core/db/store';
@@ -26,12 +26,12 @@ function toBan({ id, reason, until, seenAt, liftedAt }: BanRow, now: number): Ob
 }
 
 /** The opening is on disk before anything is shown. */
-export async function openMemberFile(
+export async function openMemberDetails(
   store: Store,
   adminId: string,
   userId: string,
   now: number,
-): Promise<MemberFile> {
+): Promise<MemberDetails> {
   const { db } = store;
   const profile = found((await selectProfiles(db, [userId]))[0], 'The member');
   await store.write((tx) =>

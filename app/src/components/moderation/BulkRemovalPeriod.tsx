@@ -1,8 +1,8 @@
 import { Chip } from '@/components/ui/Chip';
 import { Wrap } from '@/components/ui/Wrap';
-import { SWEEP_CHOICES } from '@/lib/moderation/use-sanction-forms';
+import { BULK_REMOVAL_CHOICES } from '@/lib/moderation/use-sanction-forms';
 
-interface SweepPeriodProps {
+interface BulkRemovalPeriodProps {
   hours: number;
   onChange: (hours: number) => void;
 }
@@ -10,10 +10,10 @@ interface SweepPeriodProps {
 const periodLabel = (hours: number) =>
   hours === 1 ? 'Last hour' : hours > 24 ? `Last ${hours / 24} days` : `Last ${hours} hours`;
 
-export function SweepPeriod({ hours, onChange }: SweepPeriodProps) {
+export function BulkRemovalPeriod({ hours, onChange }: BulkRemovalPeriodProps) {
   return (
     <Wrap label="Period">
-      {SWEEP_CHOICES.map((choice) => (
+      {BULK_REMOVAL_CHOICES.map((choice) => (
         <Chip
           key={choice}
           label={periodLabel(choice)}
