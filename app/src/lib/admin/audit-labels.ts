@@ -36,5 +36,5 @@ export function auditSentence({ actor, action, target }: AuditEntry): string {
   const label = Object.hasOwn(ACTION_LABELS, action)
     ? ACTION_LABELS[action as AuditAction](whom)
     : `did ${action}${target ? ` to ${whom}` : ''}`;
-  return `${actor.name} ${action}`;
+  return `${actor.name} ${label}`;
 }
