@@ -7,6 +7,8 @@ export interface QueryLike<Data = unknown> {
   fetchStatus: FetchStatus;
   dataUpdatedAt: number;
   refetch: () => Promise<unknown>;
+  /** Older than its polling allows: see `useOverdue`. */
+  overdue?: boolean;
   hasNextPage?: boolean;
   isFetchingNextPage?: boolean;
   isFetchNextPageError?: boolean;
@@ -20,5 +22,6 @@ export function queryPhase(query: QueryLike): QueryPhase {
   if (query.data === undefined) {
     return offline || (query.error && query.fetchStatus === 'idle') ? 'failed' : 'loading';
   }
-  return offline || (query.error && !query.isFetchNextPageError) ? 'stale' : 'fresh';
+  const refreshFailed = query.error && !query.isFetchNextPageError;
+  return offline || refreshFailed || query.overdue ? 'stale' : 'fresh';
 }

@@ -2,6 +2,8 @@ import type { RadioStation } from '@rpg/contract/radio';
 import { useQuery } from '@tanstack/react-query';
 import { useIsFocused } from 'expo-router';
 
+import { useOverdue } from '@/lib/polling';
+import { queryPhase } from '@/lib/query-phase';
 import { useStore } from '@/lib/store';
 
 import { isOn, type PlaybackPhase } from './playback';
@@ -21,7 +23,13 @@ export const usePlaybackPhase = (): PlaybackPhase => useStore(playbackPhase);
 export function useStation() {
   const inView = useIsFocused();
   const playing = isOn(usePlaybackPhase());
-  return useQuery({ ...stationQuery, refetchInterval: inView && !playing && IDLE_REFRESH_MS });
+  const query = useOverdue(
+    useQuery({ ...stationQuery, refetchInterval: inView && !playing && IDLE_REFRESH_MS }),
+    inView && IDLE_REFRESH_MS,
+  );
+  // An old title would name a song that has ended.
+  const isOld = queryPhase(query) === 'stale';
+  return { ...query, data: query.data && isOld ? { ...query.data, title: null } : query.data };
 }
 
 /** The line under the station's name. */

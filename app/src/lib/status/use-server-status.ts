@@ -1,8 +1,9 @@
 import { readStatus, STATUS_REFRESH_MS } from '@rpg/contract/status';
-import { useQuery } from '@tanstack/react-query';
 
 import { useOnline } from '@/lib/network/use-online';
+import { usePolledQuery } from '@/lib/polling';
 import { callQuery } from '@/lib/query/options';
+import { queryPhase } from '@/lib/query-phase';
 import { useNow } from '@/lib/use-now';
 
 import { statusView } from './status-view';
@@ -11,8 +12,8 @@ const statusQuery = callQuery(readStatus, {}, { persist: true });
 
 /** React Query holds the interval while the app is in the background. */
 export function useServerStatus() {
-  const query = useQuery({ ...statusQuery, refetchInterval: STATUS_REFRESH_MS });
-  const reach = { phoneOnline: useOnline(), refreshFailed: query.isError };
+  const query = usePolledQuery({ ...statusQuery, refetchInterval: STATUS_REFRESH_MS });
+  const reach = { phoneOnline: useOnline(), refreshFailed: queryPhase(query) === 'stale' };
   const now = useNow();
   return { query, view: query.data && statusView(query.data, reach, now) };
 }
