@@ -1,4 +1,4 @@
-import { router, useLocalSearchParams } from 'expo-router';
+import { router } from 'expo-router';
 
 import { AdSlot } from '@/components/ads/AdSlot';
 import { ThreadRow } from '@/components/forum/ThreadRow';
@@ -11,9 +11,10 @@ import { useCategory, useThreads } from '@/lib/forum/use-forum';
 import { itemsOf } from '@/lib/query/options';
 import { useNow } from '@/lib/use-now';
 import { useWriteLock } from '@/lib/writing/use-write-lock';
+import { useRouteParams } from '@/lib/use-route-params';
 
 export default function CategoryScreen() {
-  const { id } = useLocalSearchParams<{ id: string }>();
+  const { id } = useRouteParams<{ id: string }>();
   const category = useCategory(id);
   const threads = useThreads(id);
   const locked = useWriteLock() !== null;

@@ -1,8 +1,7 @@
-import { useLocalSearchParams } from 'expo-router';
-
 import { ConversationView } from '@/components/messages/ConversationView';
+import { useRouteParams } from '@/lib/use-route-params';
 
 export default function ConversationScreen() {
-  const { id } = useLocalSearchParams<{ id: string }>();
+  const { id } = useRouteParams<{ id: string }>();
   return <ConversationView key={id} id={id} />;
 }

@@ -1,8 +1,7 @@
-import { useLocalSearchParams } from 'expo-router';
-
 import { NewMessageForm } from '@/components/messages/NewMessageForm';
+import { useRouteParams } from '@/lib/use-route-params';
 
 export default function NewMessageScreen() {
-  const { to } = useLocalSearchParams();
+  const { to } = useRouteParams<{ to?: string }>();
   return <NewMessageForm recipient={typeof to === 'string' ? to : ''} />;
 }

@@ -1,6 +1,5 @@
 import type { AuditTopic } from '@rpg/contract/audit';
 import type { Person } from '@rpg/contract/moderation';
-import { useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 import { View } from 'react-native';
 
@@ -13,9 +12,10 @@ import { TOPIC_LABELS } from '@/lib/admin/audit-labels';
 import { personIn } from '@/lib/admin/places';
 import { useAuditLog } from '@/lib/admin/queries';
 import { itemsOf } from '@/lib/query/options';
+import { useRouteParams } from '@/lib/use-route-params';
 
 export default function AuditLogScreen() {
-  const params = useLocalSearchParams<{ about?: string; name?: string }>();
+  const params = useRouteParams<{ about?: string; name?: string }>();
   const [topic, setTopic] = useState<AuditTopic>();
   const [actor, setActor] = useState<Person | null>(null);
   const [target, setTarget] = useState(personIn(params));

@@ -1,4 +1,4 @@
-import { router, useLocalSearchParams } from 'expo-router';
+import { router } from 'expo-router';
 
 import { PushFields } from '@/components/pushes/PushFields';
 import { ConfirmDialog } from '@/components/ui/ConfirmDialog';
@@ -7,6 +7,7 @@ import { PillButton } from '@/components/ui/PillButton';
 import { usePushForm } from '@/lib/pushes/use-push-form';
 import { describeReach } from '@/lib/pushes/wording';
 import { showToast } from '@/lib/toast';
+import { useRouteParams } from '@/lib/use-route-params';
 
 function showHistory() {
   showToast('Push sent.', { tone: 'success' });
@@ -14,7 +15,7 @@ function showHistory() {
 }
 
 export default function PushComposerScreen() {
-  const { to, name } = useLocalSearchParams<{ to?: string; name?: string }>();
+  const { to, name } = useRouteParams<{ to?: string; name?: string }>();
   const form = usePushForm(to ? { id: to, name: name ?? to } : null, showHistory);
   return (
     <Page

@@ -1,5 +1,4 @@
 import type { ReportStatus, Report } from '@rpg/contract/reports';
-import { useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 
 import { ReportCard } from '@/components/moderation/ReportCard';
@@ -10,6 +9,7 @@ import { personIn } from '@/lib/admin/places';
 import { useOpenReportCount } from '@/lib/admin/use-open-reports';
 import { useReports } from '@/lib/moderation/queries';
 import { itemsOf } from '@/lib/query/options';
+import { useRouteParams } from '@/lib/use-route-params';
 
 const TABS = [
   { value: 'open', label: 'Open' },
@@ -31,7 +31,7 @@ const EMPTY = {
 } as const;
 
 export default function ReportsScreen() {
-  const about = personIn(useLocalSearchParams<{ about?: string; name?: string }>());
+  const about = personIn(useRouteParams<{ about?: string; name?: string }>());
   const [status, setStatus] = useState<ReportStatus>('open');
   const [acting, setActing] = useState<Report | null>(null);
   const query = useReports(status, about?.id);

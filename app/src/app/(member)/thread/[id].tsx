@@ -1,4 +1,4 @@
-import { router, useLocalSearchParams } from 'expo-router';
+import { router } from 'expo-router';
 import { useRef } from 'react';
 import type { ScrollView } from 'react-native';
 
@@ -9,9 +9,10 @@ import { QueryView } from '@/components/ui/QueryView';
 import { formatCount } from '@/lib/format/number';
 import { categoryLink, placeOf } from '@/lib/forum/places';
 import { useThreadPage } from '@/lib/forum/use-forum';
+import { useRouteParams } from '@/lib/use-route-params';
 
 export default function ThreadScreen() {
-  const { id, ...address } = useLocalSearchParams<{ id: string; post?: string; page?: string }>();
+  const { id, ...address } = useRouteParams<{ id: string; post?: string; page?: string }>();
   const place = placeOf(address);
   const { query, thread, pageCount } = useThreadPage(id, place);
   const scroller = useRef<ScrollView>(null);

@@ -1,4 +1,4 @@
-import { router, useLocalSearchParams } from 'expo-router';
+import { router } from 'expo-router';
 
 import { PostEditor } from '@/components/forum/PostEditor';
 import { EmptyState } from '@/components/ui/EmptyState';
@@ -8,9 +8,10 @@ import { postLink } from '@/lib/forum/places';
 import { useThreadPage } from '@/lib/forum/use-forum';
 import { publishEdit } from '@/lib/forum/writes';
 import { useMe } from '@/lib/session/use-me';
+import { useRouteParams } from '@/lib/use-route-params';
 
 export default function EditPostScreen() {
-  const { id, thread: threadId } = useLocalSearchParams<{ id: string; thread: string }>();
+  const { id, thread: threadId } = useRouteParams<{ id: string; thread: string }>();
   const me = useMe();
   const { query, thread } = useThreadPage(threadId, { post: id });
   const post = query.data?.items.find((item) => item.id === id);

@@ -1,12 +1,13 @@
-import { router, useLocalSearchParams } from 'expo-router';
+import { router } from 'expo-router';
 
 import { PostEditor } from '@/components/forum/PostEditor';
 import { cachedPages } from '@/lib/forum/cache';
 import { postLink, threadLink } from '@/lib/forum/places';
 import { publishReply } from '@/lib/forum/writes';
+import { useRouteParams } from '@/lib/use-route-params';
 
 export default function ReplyScreen() {
-  const { id } = useLocalSearchParams<{ id: string }>();
+  const { id } = useRouteParams<{ id: string }>();
   return (
     <PostEditor
       heading="Reply"

@@ -1,12 +1,13 @@
-import { router, useLocalSearchParams } from 'expo-router';
+import { router } from 'expo-router';
 
 import { PostEditor } from '@/components/forum/PostEditor';
 import { categoryLink, threadLink } from '@/lib/forum/places';
 import { useCategory } from '@/lib/forum/use-forum';
 import { publishThread } from '@/lib/forum/writes';
+import { useRouteParams } from '@/lib/use-route-params';
 
 export default function NewThreadScreen() {
-  const { id } = useLocalSearchParams<{ id: string }>();
+  const { id } = useRouteParams<{ id: string }>();
   return (
     <PostEditor
       heading="New thread"

@@ -1,5 +1,3 @@
-import { useLocalSearchParams } from 'expo-router';
-
 import { MemberShortcuts } from '@/components/admin/member/MemberShortcuts';
 import { MemberTabs } from '@/components/admin/member/MemberTabs';
 import { Page } from '@/components/ui/Page';
@@ -9,9 +7,10 @@ import { useMemberDetails } from '@/lib/admin/queries';
 import { refreshModeration } from '@/lib/moderation/refresh';
 import { useMe } from '@/lib/session/use-me';
 import { useNow } from '@/lib/use-now';
+import { useRouteParams } from '@/lib/use-route-params';
 
 export default function MemberScreen() {
-  const { id, tab } = useLocalSearchParams<{ id: string; tab?: string }>();
+  const { id, tab } = useRouteParams<{ id: string; tab?: string }>();
   const me = useMe();
   const now = useNow();
   const query = useMemberDetails(id);
