@@ -19,6 +19,7 @@ import { pageRoutes } from './features/pages/routes';
 import { presenceRoutes } from './features/presence/routes';
 import { pushRoutes } from './features/pushes/routes';
 import { radioRoutes } from './features/radio/routes';
+import { sendRoutes } from './features/sends/routes';
 import { statusRoutes } from './features/status/routes';
 import { websiteRoutes } from './features/website/routes';
 
@@ -29,6 +30,7 @@ export const FEATURES: Feature[] = [
   presenceRoutes,
   chatRoutes,
   messageRoutes,
+  sendRoutes,
   ignoreRoutes,
   forumRoutes,
   statusRoutes,

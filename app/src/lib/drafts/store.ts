@@ -6,12 +6,17 @@ import { parseStored } from '../stored-json';
 
 const PREFIX = 'rpg.draft.v1/';
 
-const savedSchema = z.object({
+const contentSchema = z.object({
   values: z.record(z.string(), z.unknown()),
   clientKey: z.string(),
 });
 
-type HeldDraft = z.infer<typeof savedSchema> & { memoryOnly?: boolean };
+const savedSchema = contentSchema.extend({
+  /** What was last sent from this draft. The server may have it, although no answer said so. */
+  unsettled: contentSchema.optional(),
+});
+
+export type HeldDraft = z.infer<typeof savedSchema> & { memoryOnly?: boolean };
 
 export const draftStore = createStore<ReadonlyMap<string, HeldDraft>>(new Map());
 

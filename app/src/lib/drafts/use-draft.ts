@@ -1,7 +1,12 @@
 import { useSyncExternalStore } from 'react';
 
 import { newClientKey } from './client-key';
-import { draftStore, putDraft } from './store';
+import { draftStore, type HeldDraft, putDraft } from './store';
+
+export interface Sealed<Values> {
+  values: Values;
+  clientKey: string;
+}
 
 export interface Draft<Values extends object> {
   values: Values;
@@ -14,12 +19,15 @@ export interface Draft<Values extends object> {
   /** The key at this moment. Null once it has been sent, discarded or emptied. */
   heldKey: () => string | null;
   /** The content as it is now, with the key that makes sending it twice harmless. */
-  seal: () => { values: Values; clientKey: string };
+  seal: () => Sealed<Values>;
+  /** The last send that may have been stored. It outlives edits and restarts. */
+  unsettled: () => Sealed<Values> | undefined;
+  setUnsettled: (sent: Sealed<Values> | undefined) => void;
   /** Clears the draft, unless it was edited after `seal` gave this key. */
   settle: (clientKey: string) => void;
 }
 
-const isSame = <Values extends object>(a: Values, b: Values) =>
+export const isSame = <Values extends object>(a: Values, b: Values) =>
   (Object.keys(a) as (keyof Values)[]).every((field) => a[field] === b[field]);
 
 /** Text in the making, kept under `name` across screens and restarts until it is sent. */
@@ -32,8 +40,12 @@ export function useDraft<Values extends object>(
   const current = (): Values => ({ ...initial, ...held()?.values });
   const hold = (values: Values) => {
     const clientKey = newClientKey();
-    putDraft(name, { values: values as Record<string, unknown>, clientKey, memoryOnly });
+    putDraft(name, { ...held(), values: values as HeldDraft['values'], clientKey, memoryOnly });
     return clientKey;
+  };
+  const setUnsettled = (sent: Sealed<Values> | undefined) => {
+    const draft = held();
+    if (draft) putDraft(name, { ...draft, unsettled: sent as HeldDraft['unsettled'] });
   };
 
   const shown = useSyncExternalStore(draftStore.subscribe, held);
@@ -51,8 +63,11 @@ export function useDraft<Values extends object>(
     discard: () => putDraft(name, null),
     heldKey: () => held()?.clientKey ?? null,
     seal: () => ({ values: current(), clientKey: held()?.clientKey ?? hold(current()) }),
+    unsettled: () => held()?.unsettled as Sealed<Values> | undefined,
+    setUnsettled,
     settle(clientKey) {
       if (held()?.clientKey === clientKey) putDraft(name, null);
+      else if (held()?.unsettled?.clientKey === clientKey) setUnsettled(undefined);
     },
   };
 }

@@ -3,12 +3,11 @@ import { useEffect, useRef, useState } from 'react';
 
 import { failureMessage, isRefusal } from '../api/failure';
 import { toastFailure } from '../api/toast-failure';
-import { dismissToast } from '../toast';
+import { dismissToast, showToast } from '../toast';
+import { ALREADY_SENT, deliverDraft, type Delivery } from './deliver-draft';
 import type { Draft } from './use-draft';
 
-interface Submission<Values, Result> {
-  /** Makes the call and updates the cache. */
-  send: (body: Values & { clientKey: string }) => Promise<Result>;
+interface Submission<Values, Result> extends Delivery<Values, Result> {
   /** For the screen's own next step. Skipped if the screen has closed meanwhile. */
   onSent?: (result: Result) => void;
   /** Refusals that come back as `problem`, to show beside a field, and not as a toast. */
@@ -20,7 +19,7 @@ interface Submission<Values, Result> {
 /** Sends a draft once at a time. Success clears it; failure keeps it and shows the retry toast. */
 export function useSubmitDraft<Values extends object, Result>(
   draft: Draft<Values>,
-  { send, onSent, inline = [], retriesEdits = false }: Submission<Values, Result>,
+  { send, amend, onSent, inline = [], retriesEdits = false }: Submission<Values, Result>,
 ) {
   const [sending, setSending] = useState(false);
   const [refused, setRefused] = useState<{ clientKey: string; message: string } | null>(null);
@@ -47,11 +46,17 @@ export function useSubmitDraft<Values extends object, Result>(
     setSending(true);
     setRefused(null);
 
-    const { values, clientKey } = draft.seal();
+    const sealed = draft.seal();
+    const { clientKey } = sealed;
     const canRetry = () => (retriesEdits ? !!draft.heldKey() : draft.heldKey() === clientKey);
-    await send({ ...values, clientKey })
+    await deliverDraft(draft, sealed, { send, amend })
       .then(
         (result) => {
+          if (result === ALREADY_SENT) {
+            return showToast(
+              'This was sent before you changed it. Send again to add the new version.',
+            );
+          }
           draft.settle(clientKey);
           if (current.mounted) onSent?.(result);
         },

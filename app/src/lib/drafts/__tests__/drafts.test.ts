@@ -14,10 +14,14 @@ const deliver = (body) => request(sendPrivateMessage, { body });
 let community;
 let bob;
 
-function composer({ send = deliver, memoryOnly = false } = {}) {
+function composer({ send = deliver, amend = undefined, memoryOnly = false } = {}) {
   const { result } = renderHook(() => {
     const draft = useDraft('letter', { to: '', text: '' }, { memoryOnly });
-    return { draft, toast: useToast(), ...useSubmitDraft(draft, { send, inline: ['not_found'] }) };
+    return {
+      draft,
+      toast: useToast(),
+      ...useSubmitDraft(draft, { send, amend, inline: ['not_found'] }),
+    };
   });
   return {
     now: () => result.current,
@@ -56,6 +60,58 @@ it('offers Retry when the answer is lost, and sends one message in all, across a
   expect(again.now().draft.dirty).toBe(false);
   expect(await diskContents()).not.toContain('Hello');
   expect(await bobsUnread()).toBe(1);
+});
+
+describe('an edit after a send without an answer', () => {
+  const loseAnswer = (body) => deliver(body).then(() => Promise.reject(new CallFailure('timeout')));
+
+  async function editedAfter(send, options = {}) {
+    const first = composer({ send });
+    first.edit({ to: 'bob', text: 'Helo' });
+    await first.submit();
+    first.edit({ text: 'Hello' });
+    await relaunch();
+    return composer(options);
+  }
+
+  it('amends what was stored', async () => {
+    const amend = jest.fn(async () => null);
+    const form = await editedAfter(loseAnswer, { amend });
+    await form.submit();
+
+    const [{ lastId }] = (await bob.get('/conversations')).body.items;
+    expect(amend).toHaveBeenCalledWith(lastId, { to: 'bob', text: 'Hello' });
+    expect(form.now().draft.dirty).toBe(false);
+    expect(await bobsUnread()).toBe(1);
+  });
+
+  it('says that it was stored where nothing can be amended, and waits for a second press', async () => {
+    const form = await editedAfter(loseAnswer);
+    await form.submit();
+    expect(form.now().toast.message).toMatch(/sent before you changed it/);
+    expect(await bobsUnread()).toBe(1);
+
+    await form.submit();
+    expect(await bobsUnread()).toBe(2);
+  });
+
+  it('counts as sent when the edit was taken back', async () => {
+    const form = await editedAfter(loseAnswer);
+    form.edit({ text: 'Helo' });
+    await form.submit();
+    expect(form.now().draft.dirty).toBe(false);
+    expect(await bobsUnread()).toBe(1);
+  });
+
+  it('replaces a send that is held up, which can then no longer arrive', async () => {
+    const heldUp = jest.fn(() => Promise.reject(new CallFailure('timeout')));
+    await (await editedAfter(heldUp)).submit();
+
+    await expect(deliver(heldUp.mock.calls[0][0])).rejects.toBeInstanceOf(CallFailure);
+    expect((await bob.get('/conversations')).body.items).toMatchObject([
+      { lastText: 'Hello', unread: 1 },
+    ]);
+  });
 });
 
 it('keeps what is typed during a send, under a new key, and ignores a double tap', async () => {
