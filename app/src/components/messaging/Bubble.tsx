@@ -35,7 +35,7 @@ export function Bubble(props: BubbleProps) {
   const named = own || continues ? undefined : author;
   const stamp = at ? formatTime(at) : 'Sending…';
   // A link may not sit inside a button, so such a bubble gets a button beside it.
-  const hasLink = !removed && splitLinks(text).some((piece) => piece.isLink);
+  const hasLink = !removed && splitLinks(text).some((piece) => piece.url);
   const isButton = !!onPress && !hasLink;
 
   return (
