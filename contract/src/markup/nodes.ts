@@ -1,4 +1,4 @@
-/** No tree is deeper or larger than this, so that drawing one cannot freeze a phone. */
+/** Tags past this depth or number stay text, so that drawing a tree cannot freeze a phone. */
 export const MAX_DEPTH = 20;
 export const MAX_ELEMENTS = 2000;
 
@@ -43,3 +43,21 @@ export type MarkupElement =
 
 /** A string is text, line breaks included. Bare addresses in it become links when it is drawn. */
 export type MarkupNode = string | MarkupElement;
+
+const BLOCKS = new Set<MarkupElement['type']>([
+  'align',
+  'attachment',
+  'code',
+  'image',
+  'list',
+  'quote',
+  'rule',
+  'spoiler',
+  'table',
+  'video',
+  'website',
+]);
+
+/** Whether a node takes lines of its own. A block may stand inside a style or a link. */
+export const isBlock = (node: MarkupNode | undefined): boolean =>
+  typeof node === 'object' && BLOCKS.has(node.type);
