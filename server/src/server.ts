@@ -11,7 +11,6 @@ import { createHttpServer, mountHttpCall } from './features/access/http-calls';
 import { publishOpenApi } from './features/access/open-api';
 import { serveSockets } from './features/access/socket-calls';
 import { reviewSockets } from './features/access/socket-review';
-import { rememberUsernames } from './features/access/usernames';
 import { serveWebApp } from './features/web/routes';
 
 const SHUTDOWN_GRACE = 5 * SECOND;
@@ -40,7 +39,6 @@ async function createApi(services: Services, webRoot: string): Promise<Api> {
   const api: Api = {
     fastify,
     gate,
-    usernames: rememberUsernames(services.store.db),
     calls: [],
     reviewSockets: review.all,
     http(call, handle) {
@@ -55,7 +53,7 @@ async function createApi(services: Services, webRoot: string): Promise<Api> {
 
   await publishOpenApi(fastify);
   fastify.get('/health', async () => {
-    await services.store.db.selectFrom('migrations').select('version').execute();
+    await services.store.db.selectFrom('sharedValues').select('key').limit(1).execute();
     return { ok: true };
   });
   for (const feature of FEATURES) await feature(api, services);

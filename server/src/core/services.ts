@@ -1,5 +1,6 @@
 import type { Clock } from './clock';
-import { openStore, type Store } from './db/store';
+import { openStore } from './db/open';
+import type { Store } from './db/store';
 import { Hub } from './hub';
 import { Jobs } from './jobs';
 import { createLog, type Log } from './log';

@@ -18,7 +18,7 @@ const RELEASES = [
   { version: '1.0.0', writtenAt: '2027-01-06T11:13:00Z', password: 'a3765b6cee5b' },
 ];
 
-const NOT_THE_COMMUNITYS = /^(sqlite_|searchPieces|migrations$|backupFiles$)/;
+const NOT_THE_COMMUNITYS = /^(sqlite_|searchPieces|migrations$|sharedValues$|backupFiles$)/;
 
 async function restored({ version, writtenAt }) {
   const scratch = mkdtempSync(join(tmpdir(), 'rpg-release-'));

@@ -5,10 +5,11 @@ import Database from 'better-sqlite3';
 import { sql } from 'kysely';
 
 import { OwnerError } from '../refusal';
-import { migrate } from './migrations';
+import { migrate, MIGRATION_TABLES } from './migrate';
+import { openMigratedSqlite } from './open';
 import { maintainPostgres } from './postgres';
 import { DATABASE_FILE } from './sqlite';
-import { type Db, openMigratedSqlite } from './store';
+import type { Db } from './store';
 
 /** Keeps the widest table under PostgreSQL's 65,535 parameters. */
 const ROWS_PER_INSERT = 1000;
@@ -29,11 +30,11 @@ function openAlone(path: string): Database.Database {
 export const tablesOf = (source: Database.Database): string[] =>
   source
     .prepare<[], string>(
-      `select name from pragma_table_list
-       where type = 'table' and name not glob 'sqlite_*' and name <> 'migrations'`,
+      `select name from pragma_table_list where type = 'table' and name not glob 'sqlite_*'`,
     )
     .pluck()
-    .all();
+    .all()
+    .filter((name) => !MIGRATION_TABLES.includes(name));
 
 async function copyTable(source: Database.Database, db: Db, name: string): Promise<number> {
   const table = sql.table(name);

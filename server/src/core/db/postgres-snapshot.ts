@@ -4,6 +4,7 @@ import Database from 'better-sqlite3';
 import { sql } from 'kysely';
 
 import { OwnerError } from '../refusal';
+import { isUpToDate } from './migrate';
 import { migrateSqliteIn, serialKeysOf, tablesOf } from './move';
 import { maintainPostgres } from './postgres';
 import { DATABASE_FILE } from './sqlite';
@@ -11,13 +12,12 @@ import type { Db } from './store';
 
 const FETCH = sql<Record<string, unknown>>`fetch 5000 from copying`;
 
-async function requireSameRelease(db: Db, target: Database.Database): Promise<void> {
+async function requireSameRelease(db: Db): Promise<void> {
   const { rows } = await sql<{ found: unknown }>`select to_regclass('migrations') found`.execute(
     db,
   );
   if (!rows[0]!.found) throw new OwnerError('The database at DATABASE_URL holds no community.');
-  const applied = await db.selectFrom('migrations').select('version').execute();
-  if (applied.length !== target.prepare('select * from migrations').all().length)
+  if (!(await isUpToDate(db)))
     throw new OwnerError('Another release wrote this database. Back it up with that release.');
 }
 
@@ -69,7 +69,7 @@ export async function snapshotPostgres(databaseUrl: string, dir: string): Promis
         .transaction()
         .setIsolationLevel('repeatable read')
         .execute(async (db) => {
-          await requireSameRelease(db, target);
+          await requireSameRelease(db);
           for (const name of tablesOf(target)) await copyTable(db, target, name);
           await copySequences(db, target);
         }),

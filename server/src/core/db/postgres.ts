@@ -3,11 +3,11 @@ import type pg from 'pg';
 
 import type { Hub } from '../hub';
 import type { Log } from '../log';
-import { migrate } from './migrations';
+import { migrate } from './migrate';
 import { shareEvents } from './postgres-events';
 import { createMaintenancePool, createServingPool, keepBeating } from './postgres-pool';
 import type { Schema } from './schema';
-import type { Access, Engine } from './store';
+import type { Connection, Engine } from './store';
 
 const WRITE_LOCK = 7_270_001;
 const LEADER_LOCK = 7_270_002;
@@ -45,7 +45,7 @@ function contestLeadership(pool: pg.Pool) {
   return { isLeader, resign };
 }
 
-function accessThrough(pool: pg.Pool): Access {
+function connectThrough(pool: pg.Pool): Connection {
   const db = new Kysely<Schema>({ dialect: new PostgresDialect({ pool }) });
   return {
     dialect: 'postgres',
@@ -61,10 +61,10 @@ function accessThrough(pool: pg.Pool): Access {
 /** For work whose statements may take minutes. */
 export async function maintainPostgres<Result>(
   connectionString: string,
-  work: (access: Access) => Promise<Result>,
+  work: (connection: Connection) => Promise<Result>,
 ): Promise<Result> {
   const pool = createMaintenancePool(connectionString);
-  return work(accessThrough(pool)).finally(() => pool.end());
+  return work(connectThrough(pool)).finally(() => pool.end());
 }
 
 /** Migrates first. */
@@ -77,7 +77,7 @@ export async function openPostgres(connectionString: string, hub: Hub, log: Log)
   );
 
   return {
-    ...accessThrough(pool),
+    ...connectThrough(pool),
     isLeader: leadership.isLeader,
     async close() {
       leadership.resign();

@@ -1,9 +1,12 @@
-import type { AccountsTables } from './tables/accounts';
 import type { AccessTables } from './tables/access';
-import type { HubTables } from './tables/hub';
-import type { CareTables } from './tables/care';
-import type { CharactersTables } from './tables/characters';
+import type { AccountsTables } from './tables/accounts';
 import type { AdsTables } from './tables/ads';
+import type { CharactersTables } from './tables/characters';
+import type { ChatTables } from './tables/chat';
+import type { CrashesTables } from './tables/crashes';
+import type { FeedbackTables } from './tables/feedback';
+import type { ForumTables } from './tables/forum';
+import type { MessagesTables } from './tables/messages';
 import type { ModerationTables } from './tables/moderation';
 import type { NotificationsTables } from './tables/notifications';
 import type { SearchTables } from './tables/search';
@@ -11,16 +14,18 @@ import type { StatusTables } from './tables/status';
 
 export interface Schema
   extends
-    AccountsTables,
     AccessTables,
-    HubTables,
-    CareTables,
-    CharactersTables,
+    AccountsTables,
     AdsTables,
+    CharactersTables,
+    ChatTables,
+    CrashesTables,
+    FeedbackTables,
+    ForumTables,
+    MessagesTables,
     ModerationTables,
     NotificationsTables,
     SearchTables,
     StatusTables {
-  migrations: { version: number };
   sharedValues: { key: string; value: string };
 }

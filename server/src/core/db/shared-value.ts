@@ -1,8 +1,8 @@
-import { preparedOne } from './prepared';
+import { type Params, preparedOne } from './prepared';
 import type { Db, Tx } from './store';
 
-const selectValue = preparedOne((db, { key }: { key: string }) =>
-  db.selectFrom('sharedValues').select('value').where('key', '=', key),
+const selectValue = preparedOne((db, param: Params<{ key: string }>) =>
+  db.selectFrom('sharedValues').select('value').where('key', '=', param('key')),
 );
 
 /** A small JSON value that all instances see and that outlives a restart. */

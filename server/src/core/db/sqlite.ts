@@ -19,28 +19,10 @@ const MAPPED_BYTES = 256 * 1024 * 1024;
 /** A checkpoint holds up every call while it scatters this many pages over the disk. */
 const CHECKPOINT_PAGES = 300;
 
-/** Builds rows from arrays here, which is faster than the driver's building of objects. */
-function withPlainRows(statement: Database.Statement): SqliteStatement {
-  if (!statement.reader) return statement;
-  const names = statement.columns().map(({ name }) => name);
-  const blank = Object.fromEntries<unknown>(names.map((name) => [name, null]));
-  function toRow(values: unknown) {
-    const row = { ...blank };
-    for (let n = 0; n < names.length; n++) row[names[n]!] = (values as unknown[])[n];
-    return row;
-  }
-  return {
-    reader: true,
-    all: (parameters) => statement.raw(true).all(parameters).map(toRow),
-    run: (parameters) => statement.run(parameters),
-    iterate: (parameters) => statement.raw(false).iterate(parameters),
-  };
-}
-
 function withStatementCache(connection: Database.Database): Db {
   const statements = new LRUCache<string, SqliteStatement>({
     max: 400,
-    memoMethod: (sql) => withPlainRows(connection.prepare(sql)),
+    memoMethod: (sql) => connection.prepare(sql),
   });
   const database = {
     prepare: (sql: string) => statements.memo(sql),

@@ -1,11 +1,7 @@
 import type { Kysely } from 'kysely';
 
-import type { Clock } from '../clock';
 import type { Hub } from '../hub';
-import type { Log } from '../log';
-import { migrate } from './migrations';
 import type { Schema } from './schema';
-import { Writer } from './writer';
 
 export type Db = Kysely<Schema>;
 export type Dialect = 'sqlite' | 'postgres';
@@ -18,7 +14,7 @@ export interface Tx {
   afterCommit(publish: (hub: Hub) => void): void;
 }
 
-export interface Access {
+export interface Connection {
   dialect: Dialect;
   reader: Db;
   /** Runs `work` in a transaction that excludes all others, on any instance. */
@@ -26,7 +22,7 @@ export interface Access {
 }
 
 /** What differs between the two databases. */
-export interface Engine extends Access {
+export interface Engine extends Connection {
   isLeader(): Promise<boolean>;
   close(): Promise<void>;
 }
@@ -38,47 +34,4 @@ export interface Store extends Pick<Engine, 'dialect' | 'isLeader' | 'close'> {
   write<Result>(work: (tx: Tx) => Promise<Result>): Promise<Result>;
   /** Like `write`, for one slice of bulk work. Other writes overtake it. */
   writeSlice<Result>(work: (tx: Tx) => Promise<Result>): Promise<Result>;
-}
-
-interface StoreOptions {
-  dir: string;
-  databaseUrl: string | undefined;
-  clock: Clock;
-  log: Log;
-  hub: Hub;
-}
-
-export async function openMigratedSqlite(dir: string): Promise<Engine> {
-  const engine = (await import('./sqlite')).openSqlite(dir);
-  try {
-    await migrate(engine);
-    return engine;
-  } catch (error) {
-    await engine.close();
-    throw error;
-  }
-}
-
-export async function openStore({
-  dir,
-  databaseUrl,
-  clock,
-  log,
-  hub,
-}: StoreOptions): Promise<Store> {
-  const engine = databaseUrl
-    ? await (await import('./postgres')).openPostgres(databaseUrl, hub, log)
-    : await openMigratedSqlite(dir);
-  const writer = new Writer(engine, clock, hub, log);
-  return {
-    dialect: engine.dialect,
-    db: engine.reader,
-    write: (work) => writer.write('prompt', work),
-    writeSlice: (work) => writer.write('bulk', work),
-    isLeader: engine.isLeader,
-    async close() {
-      await writer.idle();
-      await engine.close();
-    },
-  };
 }

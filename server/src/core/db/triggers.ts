@@ -31,3 +31,6 @@ export async function makeAppendOnly(ddl: Ddl, table: string): Promise<void> {
     });
   }
 }
+
+export const dropTrigger = ({ dialect, run }: Ddl, name: string): Promise<void> =>
+  run(dialect === 'sqlite' ? `drop trigger "${name}"` : `drop function "${name}"() cascade`);

@@ -4,7 +4,6 @@ import type { FastifyInstance } from 'fastify';
 import type { Services } from '../../core/services';
 import type { Caller } from './caller';
 import type { Gate } from './gate';
-import type { Usernames } from './usernames';
 
 type Request<C extends Call> = ParsedInput<C> &
   (C['access'] extends 'member' | 'admin' ? { caller: Caller } : { address: string });
@@ -18,8 +17,6 @@ export interface Api {
   /** For the few routes outside the contract, which pass no gate: files and crash reports. */
   fastify: FastifyInstance;
   gate: Gate;
-  /** For lists on hot paths. A write uses `usernamesIn(tx.db)`. */
-  usernames(caller: Caller): Usernames;
   /** Every call mounted so far. */
   calls: Call[];
   /** Passes this instance's sockets through the gate again, after a change that affects all. */

@@ -32,8 +32,6 @@ export interface Caller
   extends ProfileRow, Pick<UserRow, 'adExemptUntil' | 'mutedUntil' | 'muteReason'> {
   sessionId: string;
   slotBlocked: number;
-  /** How often anyone's username has changed. */
-  renames: number;
 }
 
 export const isBanned = (

@@ -7,7 +7,6 @@ import { SECOND } from '../../core/clock';
 import type { Services } from '../../core/services';
 import type { Handler } from './api';
 import type { Caller } from './caller';
-import { joinConvoy } from './convoy';
 import { answerFailure } from './errors';
 import type { Gate } from './gate';
 import { networkOf } from './rate-limit';
@@ -97,7 +96,6 @@ export function mountHttpCall<C extends HttpCall>(
       if (access === 'ingest') return gate.checkIngestKey(bearerOf(headers.authorization));
       gate.checkBuild(headers[INTEGRITY_HEADER], headers[BUILD_HEADER]);
       if (access === 'build') return void (await gate.limitSignedOut(networkOf(request.ip)));
-      await joinConvoy();
       request.caller = await gate.admit(gate.sessionOf(bearerOf(headers.authorization)), call);
     },
     async handler(request) {

@@ -1,32 +1,26 @@
-import { type Insertable, sql } from 'kysely';
+import type { Insertable } from 'kysely';
 
-import { prepared, preparedOne } from '../../core/db/prepared';
+import { type Params, prepared, preparedOne } from '../../core/db/prepared';
 import { deleteSome } from '../../core/db/retention';
 import type { Schema } from '../../core/db/schema';
 import type { Db } from '../../core/db/store';
-import { RENAMES } from '../../core/db/tables/accounts';
 import { PROFILE_COLUMNS } from './caller';
 
-const renames = sql<number>`coalesce(
-  (select cast("value" as bigint) from "sharedValues" where "key" = ${sql.lit(RENAMES)}), 0)`;
-
-export const selectCaller = preparedOne(
-  (db, { sessionId, now }: { sessionId: string; now: number }) =>
-    db
-      .selectFrom('sessions')
-      .innerJoin('users', 'users.id', 'sessions.userId')
-      .select(PROFILE_COLUMNS)
-      .select([
-        'adExemptUntil',
-        'mutedUntil',
-        'muteReason',
-        'slotBlocked',
-        'sessions.id as sessionId',
-      ])
-      .select(renames.as('renames'))
-      .where('sessions.id', '=', sessionId)
-      .where('expiresAt', '>', now)
-      .where('state', '=', 'active'),
+export const selectCaller = preparedOne((db, param: Params<{ sessionId: string; now: number }>) =>
+  db
+    .selectFrom('sessions')
+    .innerJoin('users', 'users.id', 'sessions.userId')
+    .select(PROFILE_COLUMNS)
+    .select([
+      'adExemptUntil',
+      'mutedUntil',
+      'muteReason',
+      'slotBlocked',
+      'sessions.id as sessionId',
+    ])
+    .where('sessions.id', '=', param('sessionId'))
+    .where('expiresAt', '>', param('now'))
+    .where('state', '=', 'active'),
 );
 
 export const selectUsernames = (db: Db, ids: string[]) =>
@@ -59,11 +53,11 @@ export const insertAccessChanges = (db: Db, userIds: string[], createdAt: number
     .values(userIds.map((userId) => ({ userId, createdAt })))
     .execute();
 
-export const selectAccessChanges = prepared((db, { after }: { after: number }) =>
+export const selectAccessChanges = prepared((db, param: Params<{ after: number }>) =>
   db
     .selectFrom('accessChanges')
     .select(['id', 'userId'])
-    .where('id', '>', after)
+    .where('id', '>', param('after'))
     .orderBy('id')
     .limit(1000),
 );
@@ -78,17 +72,23 @@ export async function selectLastAccessChange(db: Db): Promise<number> {
   return row?.id ?? 0;
 }
 
-export const selectReceipt = preparedOne((db, key: { authorId: string; clientKey: string }) =>
-  db
-    .selectFrom('receipts')
-    .select(['digest', 'resultId'])
-    .where('authorId', '=', key.authorId)
-    .where('clientKey', '=', key.clientKey),
+export const selectReceipt = preparedOne(
+  (db, param: Params<{ authorId: string; clientKey: string }>) =>
+    db
+      .selectFrom('receipts')
+      .select(['digest', 'resultId'])
+      .where('authorId', '=', param('authorId'))
+      .where('clientKey', '=', param('clientKey')),
 );
 
-export const insertReceipt = prepared(
-  (db, { authorId, clientKey, digest, resultId, createdAt }: Schema['receipts']) =>
-    db.insertInto('receipts').values({ authorId, clientKey, digest, resultId, createdAt }),
+export const insertReceipt = prepared((db, param: Params<Schema['receipts']>) =>
+  db.insertInto('receipts').values({
+    authorId: param('authorId'),
+    clientKey: param('clientKey'),
+    digest: param('digest'),
+    resultId: param('resultId'),
+    createdAt: param('createdAt'),
+  }),
 );
 
 export const deleteExpiredSessions = (db: Db, now: number) =>

@@ -11,7 +11,7 @@ import {
 } from '@rpg/contract/text';
 
 import { fromIsoOrNull } from '../../core/clock';
-import { toFlag } from '../../core/db/ddl';
+import { toFlag } from '../../core/db/flag';
 import type { Db, Tx } from '../../core/db/store';
 import type { AccountSource, UserRow } from '../../core/db/tables/accounts';
 import { accessChanged, closeAllSessions } from '../access/actions';

@@ -1,6 +1,6 @@
 import type { Insertable, Updateable } from 'kysely';
 
-import { prepared } from '../../core/db/prepared';
+import { type Params, prepared } from '../../core/db/prepared';
 import type { Schema } from '../../core/db/schema';
 import type { Db } from '../../core/db/store';
 
@@ -8,11 +8,11 @@ export const selectUsers = (db: Db, ids: string[]) =>
   db.selectFrom('users').selectAll().where('id', 'in', ids).execute();
 
 /** The active accounts that claim a name, newest claim first. */
-export const selectClaimants = prepared((db, { nameKey }: { nameKey: string }) =>
+export const selectClaimants = prepared((db, param: Params<{ nameKey: string }>) =>
   db
     .selectFrom('users')
     .selectAll()
-    .where('nameKey', '=', nameKey)
+    .where('nameKey', '=', param('nameKey'))
     .where('state', '=', 'active')
     .orderBy('claimedAt', 'desc')
     .orderBy('id', 'desc'),

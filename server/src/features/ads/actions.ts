@@ -2,7 +2,7 @@ import type { grantExemption as grantCall, reportSlot } from '@rpg/contract/ads'
 import type { ParsedInput } from '@rpg/contract/call';
 
 import { DAY } from '../../core/clock';
-import { toFlag } from '../../core/db/ddl';
+import { toFlag } from '../../core/db/flag';
 import type { Db, Store, Tx } from '../../core/db/store';
 import { found, Refusal } from '../../core/refusal';
 import { accessChanged, createOnce } from '../access/actions';

@@ -1,6 +1,6 @@
 import { type Insertable, sql } from 'kysely';
 
-import type { Flag } from '../../core/db/ddl';
+import type { Flag } from '../../core/db/flag';
 import { deleteSome } from '../../core/db/retention';
 import type { Schema } from '../../core/db/schema';
 import type { Db } from '../../core/db/store';

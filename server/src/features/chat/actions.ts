@@ -8,7 +8,7 @@ import type { Db, Tx } from '../../core/db/store';
 import { found, Refusal } from '../../core/refusal';
 import { createOnce } from '../access/actions';
 import { type Caller, requireAdmin } from '../access/caller';
-import { type NameOf, type Usernames, usernamesIn } from '../access/usernames';
+import { type NameOf, lookUpNames } from '../access/usernames';
 import { recordAudit } from '../audit/actions';
 import { chatModerated, chatStored } from './broadcast';
 import * as queries from './queries';
@@ -41,19 +41,18 @@ const peopleIn = (rows: queries.ChatRow[]) => [
 
 async function readMessage(db: Db, caller: Caller, id: number): Promise<ChatMessage> {
   const row = found(await queries.selectMessage(db, { id }), 'The message');
-  return toMessage(row, row.channel, await usernamesIn(db)(peopleIn([row])), caller);
+  return toMessage(row, row.channel, await lookUpNames(db, peopleIn([row])), caller);
 }
 
 export async function readChat(
   db: Db,
-  usernames: Usernames,
   caller: Caller,
   channel: Channel,
   before: string | undefined,
 ): Promise<List<ChatMessage>> {
   if (channel === 'admin') requireAdmin(caller);
   const rows = await queries.selectPageOf[channel](db, { before: cursorOf(before) });
-  const nameOf = await usernames(peopleIn(rows));
+  const nameOf = await lookUpNames(db, peopleIn(rows));
   return toPage(
     rows,
     CHAT_PAGE_SIZE,

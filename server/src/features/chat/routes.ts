@@ -8,7 +8,7 @@ export const chatRoutes: Feature = (api, { hub, store }) => {
   broadcastChat(hub);
 
   api.http(listChat, ({ caller, params, query }) =>
-    readChat(store.db, api.usernames(caller), caller, params.channel, query.before),
+    readChat(store.db, caller, params.channel, query.before),
   );
   api.socket(sendChat, ({ caller, body }) => store.write((tx) => postChat(tx, caller, body)));
   api.socket(blockChat, ({ caller, body }) =>

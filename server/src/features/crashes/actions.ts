@@ -4,7 +4,7 @@ import { CRASH_RETENTION_DAYS, type CrashGroup } from '@rpg/contract/crashes';
 import type { List } from '@rpg/contract/shapes';
 
 import { DAY, toIso } from '../../core/clock';
-import { toFlag } from '../../core/db/ddl';
+import { toFlag } from '../../core/db/flag';
 import { cursorOf, toPage } from '../../core/db/paging';
 import type { Db, Tx } from '../../core/db/store';
 import { deleteSurplus, insertReportOnce, selectGroups } from './queries';

@@ -1,13 +1,13 @@
 import { type ForumPost, type ForumThread, postModerated } from '@rpg/contract/forum';
 import { excerpt } from '@rpg/contract/text';
 
-import { toFlag } from '../../core/db/ddl';
+import { toFlag } from '../../core/db/flag';
 import type { Tx } from '../../core/db/store';
 import { EVERYONE } from '../../core/hub';
 import { Refusal } from '../../core/refusal';
 import { createOnce } from '../access/actions';
 import type { Caller } from '../access/caller';
-import { usernamesIn } from '../access/usernames';
+import { lookUpNames } from '../access/usernames';
 import { recordAudit } from '../audit/actions';
 import { notify, withdrawNotifications } from '../notifications/actions';
 import * as queries from './queries';
@@ -41,7 +41,7 @@ export function openThread(
 
   async function recall(id: number): Promise<ForumThread> {
     const thread = await findThread(tx.db, id);
-    return toThread(thread, await usernamesIn(tx.db)(peopleIn([thread])));
+    return toThread(thread, await lookUpNames(tx.db, peopleIn([thread])));
   }
 
   async function create(): Promise<ForumThread> {
@@ -133,7 +133,7 @@ export async function setPostHidden(
     subject: `post:${id}`,
   });
   const news = {
-    post: toPost({ ...held, hiddenBy }, await usernamesIn(tx.db)([held.authorId])),
+    post: toPost({ ...held, hiddenBy }, await lookUpNames(tx.db, [held.authorId])),
     threadTitle: titleOf(await findThread(tx.db, held.threadId)),
   };
   tx.afterCommit((hub) => hub.emit(EVERYONE, postModerated, news));

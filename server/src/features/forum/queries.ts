@@ -1,37 +1,37 @@
 import { RECENT_POST_COUNT, THREADS_PER_PAGE } from '@rpg/contract/forum';
 import type { Insertable, Updateable } from 'kysely';
 
-import type { Flag } from '../../core/db/ddl';
-import { prepared, preparedOne } from '../../core/db/prepared';
+import type { Flag } from '../../core/db/flag';
+import { type Params, prepared, preparedOne } from '../../core/db/prepared';
 import type { Schema } from '../../core/db/schema';
 import type { Db } from '../../core/db/store';
 
 const threads = (db: Db) => db.selectFrom('threads').selectAll();
 const posts = (db: Db) => db.selectFrom('posts').selectAll('posts');
 
-export const selectThreads = prepared((db, args: { categoryId: string; before: number }) =>
+export const selectThreads = prepared((db, param: Params<{ categoryId: string; before: number }>) =>
   threads(db)
-    .where('categoryId', '=', args.categoryId)
-    .where('lastPostId', '<', args.before)
+    .where('categoryId', '=', param('categoryId'))
+    .where('lastPostId', '<', param('before'))
     .orderBy('lastPostId', 'desc')
     .limit((eb) => eb.lit(THREADS_PER_PAGE + 1)),
 );
 
-export const selectThread = preparedOne((db, { id }: { id: number }) =>
-  threads(db).where('threads.id', '=', id),
+export const selectThread = preparedOne((db, param: Params<{ id: number }>) =>
+  threads(db).where('threads.id', '=', param('id')),
 );
 
 export const selectPosts = prepared(
-  (db, args: { threadId: number; after: number; through: number }) =>
+  (db, param: Params<{ threadId: number; after: number; through: number }>) =>
     posts(db)
-      .where('threadId', '=', args.threadId)
-      .where('position', '>', args.after)
-      .where('position', '<=', args.through)
+      .where('threadId', '=', param('threadId'))
+      .where('position', '>', param('after'))
+      .where('position', '<=', param('through'))
       .orderBy('position'),
 );
 
-export const selectPost = preparedOne((db, { id }: { id: number }) =>
-  posts(db).where('posts.id', '=', id),
+export const selectPost = preparedOne((db, param: Params<{ id: number }>) =>
+  posts(db).where('posts.id', '=', param('id')),
 );
 
 export const selectRecentPosts = prepared((db) =>
@@ -67,24 +67,29 @@ export async function insertThread(db: Db, thread: Insertable<Schema['threads']>
 
 type NewPost = Pick<PostRow, 'threadId' | 'position' | 'authorId' | 'createdAt' | 'body'>;
 
-export const insertPost = preparedOne(
-  (db, { threadId, position, authorId, createdAt, body }: NewPost) =>
-    db
-      .insertInto('posts')
-      .values({ threadId, position, authorId, createdAt, body })
-      .returning('id'),
+export const insertPost = preparedOne((db, param: Params<NewPost>) =>
+  db
+    .insertInto('posts')
+    .values({
+      threadId: param('threadId'),
+      position: param('position'),
+      authorId: param('authorId'),
+      createdAt: param('createdAt'),
+      body: param('body'),
+    })
+    .returning('id'),
 );
 
-export const updateLastPost = prepared((db, post: NewPost & { id: number }) =>
+export const updateLastPost = prepared((db, param: Params<NewPost & { id: number }>) =>
   db
     .updateTable('threads')
     .set({
-      lastPostId: post.id,
-      lastPosterId: post.authorId,
-      lastPostAt: post.createdAt,
-      postCount: post.position,
+      lastPostId: param('id'),
+      lastPosterId: param('authorId'),
+      lastPostAt: param('createdAt'),
+      postCount: param('position'),
     })
-    .where('id', '=', post.threadId),
+    .where('id', '=', param('threadId')),
 );
 
 export const updatePost = (db: Db, id: number, change: Updateable<Schema['posts']>) =>

@@ -15,7 +15,7 @@ import { toIso, toIsoOrNull } from '../../core/clock';
 import { cursorOf, toPage } from '../../core/db/paging';
 import type { Db } from '../../core/db/store';
 import { found } from '../../core/refusal';
-import type { NameOf, Usernames } from '../access/usernames';
+import { lookUpNames, type NameOf } from '../access/usernames';
 import type { Category } from './categories';
 import * as queries from './queries';
 
@@ -70,12 +70,11 @@ export async function readCategories(db: Db, categories: Category[]): Promise<Fo
 
 export async function readThreads(
   db: Db,
-  usernames: Usernames,
   categoryId: string,
   before: string | undefined,
 ): Promise<List<ForumThread>> {
   const rows = await queries.selectThreads(db, { categoryId, before: cursorOf(before) });
-  const nameOf = await usernames(peopleIn(rows));
+  const nameOf = await lookUpNames(db, peopleIn(rows));
   return toPage(
     rows,
     THREADS_PER_PAGE,
@@ -85,9 +84,12 @@ export async function readThreads(
 }
 
 /** Each body is cut to a preview. */
-export async function readRecentPosts(db: Db, usernames: Usernames): Promise<RecentPost[]> {
+export async function readRecentPosts(db: Db): Promise<RecentPost[]> {
   const rows = await queries.selectRecentPosts(db, {});
-  const nameOf = await usernames(rows.map((row) => row.authorId));
+  const nameOf = await lookUpNames(
+    db,
+    rows.map((row) => row.authorId),
+  );
   return rows.map((row) =>
     Object.assign(toPost(row, nameOf), { body: excerpt(row.body), threadTitle: titleOf(row) }),
   );
@@ -101,7 +103,6 @@ async function pageHolding(db: Db, threadId: number, postId: number): Promise<nu
 /** A page past the end gives the last one. */
 export async function readPosts(
   db: Db,
-  usernames: Usernames,
   threadId: number,
   place: { page?: number; post?: string },
 ): Promise<ThreadPage> {
@@ -117,7 +118,7 @@ export async function readPosts(
     after: through - POSTS_PER_PAGE,
     through,
   });
-  const nameOf = await usernames([...peopleIn([thread]), ...rows.map((row) => row.authorId)]);
+  const nameOf = await lookUpNames(db, [...peopleIn([thread]), ...rows.map((row) => row.authorId)]);
   const items = rows.map((row) => toPost(row, nameOf));
   return { thread: toThread(thread, nameOf), items, page, pageCount };
 }

@@ -18,14 +18,12 @@ export const forumRoutes: Feature = (api, { files, store }) => {
   api.http(calls.listCategories, async () =>
     wholeList(await readCategories(store.db, categories.current)),
   );
-  api.http(calls.listRecentPosts, async ({ caller }) =>
-    wholeList(await readRecentPosts(store.db, api.usernames(caller))),
+  api.http(calls.listRecentPosts, async ({ caller }) => wholeList(await readRecentPosts(store.db)));
+  api.http(calls.listThreads, ({ params, query }) =>
+    readThreads(store.db, listed(params.id), query.before),
   );
-  api.http(calls.listThreads, ({ caller, params, query }) =>
-    readThreads(store.db, api.usernames(caller), listed(params.id), query.before),
-  );
-  api.http(calls.readThreadPage, ({ caller, params, query }) =>
-    readPosts(store.db, api.usernames(caller), Number(params.id), query),
+  api.http(calls.readThreadPage, ({ params, query }) =>
+    readPosts(store.db, Number(params.id), query),
   );
   api.http(calls.startThread, ({ caller, params, body }) =>
     store.write((tx) => openThread(tx, caller, listed(params.id), body)),

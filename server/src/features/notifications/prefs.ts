@@ -5,7 +5,7 @@ import {
   type NotificationToggles,
 } from '@rpg/contract/notifications';
 
-import { toFlag } from '../../core/db/ddl';
+import { toFlag } from '../../core/db/flag';
 import type { Db, Tx } from '../../core/db/store';
 import { Refusal } from '../../core/refusal';
 import type { Caller } from '../access/caller';

@@ -1,8 +1,7 @@
 import { NOTIFICATION_MAX_AGE_MS, NOTIFICATION_PAGE_SIZE } from '@rpg/contract/notifications';
 import type { Role } from '@rpg/contract/user';
-import type { Insertable } from 'kysely';
 
-import { prepared, preparedOne } from '../../core/db/prepared';
+import { type Params, prepared, preparedOne } from '../../core/db/prepared';
 import { deleteSome, RETENTION_SLICE } from '../../core/db/retention';
 import type { Schema } from '../../core/db/schema';
 import type { Db } from '../../core/db/store';
@@ -22,19 +21,19 @@ export const viewOf = ({ id, role }: { id: string; role: Role }, after: number, 
 
 type View = ReturnType<typeof viewOf>;
 
-const inbox = (db: Db, { userId, own, group, after, oldest }: View) =>
+const inbox = (db: Db, param: Params<View>) =>
   db
     .selectFrom('notifications as n')
     .leftJoin('notificationPrefs as pref', (join) =>
-      join.on('pref.userId', '=', userId).onRef('pref.kind', '=', 'n.kind'),
+      join.on('pref.userId', '=', param('userId')).onRef('pref.kind', '=', 'n.kind'),
     )
-    .where('n.recipient', 'in', [own, group, 'everyone'])
-    .where('n.id', '>', after)
-    .where('n.createdAt', '>=', oldest)
+    .where('n.recipient', 'in', [param('own'), param('group'), 'everyone'])
+    .where('n.id', '>', param('after'))
+    .where('n.createdAt', '>=', param('oldest'))
     .where(
       'n.storedAt',
       '>=',
-      db.selectFrom('users').select('firstSeenAt').where('id', '=', userId),
+      db.selectFrom('users').select('firstSeenAt').where('id', '=', param('userId')),
     )
     .where((eb) =>
       eb.or([
@@ -44,8 +43,8 @@ const inbox = (db: Db, { userId, own, group, after, oldest }: View) =>
     );
 
 const pageBy = (direction: 'asc' | 'desc') =>
-  prepared((db, view: View) =>
-    inbox(db, view)
+  prepared((db, param: Params<View>) =>
+    inbox(db, param)
       .select(ITEM_COLUMNS)
       .orderBy('n.id', direction)
       .limit(NOTIFICATION_PAGE_SIZE + 1),
@@ -57,27 +56,36 @@ export const selectNewestFirst = pageBy('desc');
 export type ItemRow = Awaited<ReturnType<typeof selectOldestFirst>>[number];
 
 const countPushes = (figure: 'delivered' | 'optedOut') =>
-  prepared((db, view: View & { through: number }) =>
+  prepared((db, param: Params<View & { through: number }>) =>
     db
       .updateTable('pushes')
       .set((eb) => ({ [figure]: eb(figure, '+', 1) }))
       .where(
         'notificationId',
         'in',
-        inbox(db, view).select('n.id').where('n.id', '<=', view.through),
+        inbox(db, param).select('n.id').where('n.id', '<=', param('through')),
       ),
   );
 
 export const countPushesDelivered = countPushes('delivered');
 export const countPushesOptedOut = countPushes('optedOut');
 
-export const insertNotification = preparedOne((db, row: Insertable<Schema['notifications']>) => {
-  const { recipient, kind, title, body, link, subject, createdAt, storedAt } = row;
-  return db
-    .insertInto('notifications')
-    .values({ recipient, kind, title, body, link, subject, createdAt, storedAt })
-    .returning('id');
-});
+export const insertNotification = preparedOne(
+  (db, param: Params<Omit<Schema['notifications'], 'id'>>) =>
+    db
+      .insertInto('notifications')
+      .values({
+        recipient: param('recipient'),
+        kind: param('kind'),
+        title: param('title'),
+        body: param('body'),
+        link: param('link'),
+        subject: param('subject'),
+        createdAt: param('createdAt'),
+        storedAt: param('storedAt'),
+      })
+      .returning('id'),
+);
 
 export const deleteBySubjects = (db: Db, subjects: string[]) =>
   db.deleteFrom('notifications').where('subject', 'in', subjects).returning('recipient').execute();
@@ -89,18 +97,20 @@ const selectLatest = preparedOne((db) =>
 export const selectLatestId = async (db: Db): Promise<number> =>
   (await selectLatest(db, {}))?.id ?? 0;
 
-const selectCursor = preparedOne((db, { userId }: { userId: string }) =>
-  db.selectFrom('inboxCursors').select('confirmedId').where('userId', '=', userId),
+const selectCursor = preparedOne((db, param: Params<{ userId: string }>) =>
+  db.selectFrom('inboxCursors').select('confirmedId').where('userId', '=', param('userId')),
 );
 
 export const selectConfirmedId = async (db: Db, userId: string): Promise<number> =>
   (await selectCursor(db, { userId }))?.confirmedId ?? 0;
 
-export const upsertCursor = prepared((db, { userId, confirmedId }: Schema['inboxCursors']) =>
+export const upsertCursor = prepared((db, param: Params<Schema['inboxCursors']>) =>
   db
     .insertInto('inboxCursors')
-    .values({ userId, confirmedId })
-    .onConflict((conflict) => conflict.column('userId').doUpdateSet({ confirmedId })),
+    .values({ userId: param('userId'), confirmedId: param('confirmedId') })
+    .onConflict((conflict) =>
+      conflict.column('userId').doUpdateSet({ confirmedId: param('confirmedId') }),
+    ),
 );
 
 export const selectSwitchedOff = (db: Db, userId: string) =>

@@ -1,6 +1,6 @@
 import type { Generated } from 'kysely';
 
-import type { Ddl, Flag } from '../ddl';
+import type { Flag } from '../flag';
 
 export interface AccessTables {
   sessions: {
@@ -31,56 +31,4 @@ export interface AccessTables {
     detail: string | null;
     createdAt: number;
   };
-}
-
-export async function createAccessTables({ table, index, serial }: Ddl): Promise<void> {
-  await table(
-    'sessions',
-    {
-      id: 'text not null',
-      userId: 'text not null',
-      createdAt: 'bigint not null',
-      expiresAt: 'bigint not null',
-      slotSeq: 'bigint not null default 0',
-      slotBlocked: 'integer not null default 0',
-    },
-    ['id'],
-  );
-  await index('sessions', ['userId']);
-  await index('sessions', ['expiresAt']);
-
-  await table('accessChanges', {
-    id: serial,
-    userId: 'text not null',
-    createdAt: 'bigint not null',
-  });
-
-  await table(
-    'receipts',
-    {
-      authorId: 'text not null',
-      clientKey: 'text not null',
-      digest: 'text not null',
-      resultId: 'bigint not null',
-      createdAt: 'bigint not null',
-    },
-    ['authorId', 'clientKey'],
-  );
-  await index('receipts', ['createdAt']);
-
-  await table('presence', { userId: 'text not null', seenAt: 'bigint not null' }, ['userId']);
-  await index('presence', ['seenAt']);
-
-  await table('auditEntries', {
-    id: serial,
-    actorId: 'text not null',
-    action: 'text not null',
-    targetUserId: 'text',
-    subject: 'text',
-    detail: 'text',
-    createdAt: 'bigint not null',
-  });
-  await index('auditEntries', ['actorId', 'id']);
-  await index('auditEntries', ['targetUserId', 'id']);
-  await index('auditEntries', ['action', 'id']);
 }

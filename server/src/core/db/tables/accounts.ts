@@ -1,8 +1,7 @@
 import type { Role } from '@rpg/contract/user';
 import type { Generated, Selectable } from 'kysely';
 
-import type { Ddl, Flag } from '../ddl';
-import { createTrigger } from '../triggers';
+import type { Flag } from '../flag';
 
 export type AccountSource = 'command' | 'ingest' | 'sql' | 'hook';
 
@@ -47,60 +46,3 @@ export interface AccountsTables {
 }
 
 export type UserRow = Selectable<AccountsTables['users']>;
-
-export async function createAccountsTables({ table, index, serial }: Ddl): Promise<void> {
-  await table(
-    'users',
-    {
-      id: 'text not null',
-      source: 'text not null',
-      state: 'text not null',
-      username: 'text not null',
-      nameKey: 'text not null',
-      searchKey: 'text not null',
-      claimedAt: 'bigint not null',
-      role: 'text not null',
-      rank: 'text',
-      registeredAt: 'bigint',
-      banned: 'integer not null',
-      banReason: 'text',
-      banUntil: 'bigint',
-      password: 'text',
-      fingerprint: 'text',
-      asOf: 'bigint not null',
-      firstSeenAt: 'bigint not null',
-      lastLoginAt: 'bigint',
-      adblockFlag: 'integer not null default 0',
-      adExemptUntil: 'bigint',
-      mutedUntil: 'bigint',
-      muteReason: 'text',
-    },
-    ['id'],
-  );
-  await index('users', ['nameKey']);
-  await index('users', ['role'], { where: `"role" = 'admin'` });
-
-  await table('observedBans', {
-    id: serial,
-    userId: 'text not null',
-    reason: 'text',
-    until: 'bigint',
-    seenAt: 'bigint not null',
-    liftedAt: 'bigint',
-  });
-  await index('observedBans', ['userId']);
-}
-
-/** The key of the shared value that counts changes of username, whichever process makes them. */
-export const RENAMES = 'renames';
-
-export const countRenames = (ddl: Ddl): Promise<void> =>
-  createTrigger(ddl, {
-    name: 'users_renames_counted',
-    after: 'update of "username" on "users"',
-    when: 'new."username" <> old."username"',
-    statements: [
-      `insert into "sharedValues" ("key", "value") values ('${RENAMES}', '1') on conflict ("key")
-       do update set "value" = cast(cast("sharedValues"."value" as bigint) + 1 as text)`,
-    ],
-  });

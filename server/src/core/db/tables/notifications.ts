@@ -1,7 +1,7 @@
 import type { NotificationKind } from '@rpg/contract/notifications';
 import type { Generated } from 'kysely';
 
-import type { Ddl, Flag } from '../ddl';
+import type { Flag } from '../flag';
 
 export interface NotificationsTables {
   /** One row however many members it is for. */
@@ -35,57 +35,4 @@ export interface NotificationsTables {
     delivered: number;
     optedOut: number;
   };
-}
-
-export async function createNotificationsTables({ table, index, serial }: Ddl): Promise<void> {
-  await table('notifications', {
-    id: serial,
-    recipient: 'text not null',
-    kind: 'text not null',
-    title: 'text not null',
-    body: 'text not null',
-    link: 'text',
-    subject: 'text not null',
-    createdAt: 'bigint not null',
-    storedAt: 'bigint not null',
-  });
-  await index('notifications', ['recipient', 'id']);
-  await index('notifications', ['subject']);
-
-  await table('inboxCursors', { userId: 'text not null', confirmedId: 'bigint not null' }, [
-    'userId',
-  ]);
-
-  await table(
-    'notificationPrefs',
-    {
-      userId: 'text not null',
-      kind: 'text not null',
-      enabled: 'integer not null',
-      sinceId: 'bigint not null',
-    },
-    ['userId', 'kind'],
-  );
-  await index('notificationPrefs', ['kind', 'enabled']);
-
-  await table('outsideEvents', { id: 'text not null', receivedAt: 'bigint not null' }, ['id']);
-  await index('outsideEvents', ['receivedAt']);
-
-  await table('pushes', {
-    id: serial,
-    targetUserId: 'text',
-    title: 'text not null',
-    body: 'text not null',
-    sentBy: 'text not null',
-    createdAt: 'bigint not null',
-    notificationId: 'bigint',
-    audience: 'integer not null',
-    delivered: 'integer not null',
-    optedOut: 'integer not null',
-  });
-  await index('pushes', ['notificationId']);
-  await index('pushes', ['targetUserId']);
-
-  // Lets a push count its audience without reading every account.
-  await index('users', ['state', 'id'], { where: `"state" <> 'active'` });
 }

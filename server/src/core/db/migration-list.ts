@@ -1,0 +1,23 @@
+import { sql } from 'kysely';
+
+import type { Ddl } from './ddl';
+
+type Change = { up(ddl: Ddl): Promise<void> };
+
+/** 1.0.0 listed what it had applied by number, in a table of its own. */
+const fromFirstRelease = (version: number, load: () => Promise<Change>) => async () => ({
+  async up(ddl: Ddl) {
+    await ddl.run('create table if not exists "migrations" ("version" integer primary key)');
+    const listing = sql`insert into "migrations" values (${version}) on conflict do nothing`;
+    if ((await listing.execute(ddl.db)).numAffectedRows) await (await load()).up(ddl);
+  },
+});
+
+/** Applied in the order of their numbers. A released migration never changes. */
+export const MIGRATIONS: Record<string, () => Promise<Change>> = {
+  '001': fromFirstRelease(1, () => import('./migrations/001-first-release')),
+  '002': fromFirstRelease(2, () => import('./migrations/002-search-pages')),
+  '003': fromFirstRelease(3, () => import('./migrations/003-rename-counter')),
+  '004': fromFirstRelease(4, () => import('./migrations/004-crash-groups')),
+  '005': () => import('./migrations/005-drop-rename-counter'),
+};

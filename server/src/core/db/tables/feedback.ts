@@ -1,0 +1,15 @@
+import type { Generated } from 'kysely';
+
+export interface FeedbackTables {
+  feedback: {
+    id: Generated<number>;
+    userId: string;
+    type: 'bug' | 'idea' | 'erasure';
+    subject: string;
+    text: string;
+    deviceInfo: string | null;
+    createdAt: number;
+    handledAt: number | null;
+    handledBy: string | null;
+  };
+}
