@@ -1,15 +1,11 @@
 import { build } from 'esbuild';
 
-import manifest from '../package.json' with { type: 'json' };
 import type { BuildTarget } from './build-target';
 import { ROOT } from './checkout';
 
-/** Bundled CommonJS calls `require` for Node's own modules. */
-const COMMONJS_REQUIRE = `const require = process.getBuiltinModule('module').createRequire(import.meta.url);`;
-
 export const serverTarget: BuildTarget = {
   name: 'server',
-  inputs: ['server/src', 'contract/src', 'package.json', 'scripts/build-server.ts'],
+  inputs: ['server/src', 'contract/src', 'scripts/build-server.ts'],
   async write(outdir) {
     await build({
       absWorkingDir: ROOT,
@@ -21,9 +17,9 @@ export const serverTarget: BuildTarget = {
       format: 'esm',
       platform: 'node',
       target: 'node20',
-      // Libraries of many small files are dev dependencies, so that they are bundled and load sooner.
-      external: Object.keys(manifest.dependencies),
-      banner: { js: COMMONJS_REQUIRE },
+      packages: 'external',
+      // The contract is part of this package.
+      alias: { '@rpg/contract': './contract/src' },
       logLevel: 'warning',
     });
   },
