@@ -21,4 +21,7 @@ export const userSchema = z.object({
 
 export type User = z.infer<typeof userSchema>;
 
+/** The name of every erased member, which no other account is given. */
 export const DELETED_MEMBER_NAME = 'Deleted member';
+
+export const isErased = (name: string): boolean => name === DELETED_MEMBER_NAME;

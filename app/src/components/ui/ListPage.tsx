@@ -8,6 +8,7 @@ import type { EmptyStateProps } from './EmptyState';
 import { MoreButton } from './MoreButton';
 import { PageFrame, type PageFrameProps } from './PageFrame';
 import { QueryView } from './QueryView';
+import { useRowsJustMoved } from './use-double-tap-guard';
 
 interface ListPageProps<Item> extends PageFrameProps {
   query: QueryLike;
@@ -21,6 +22,7 @@ interface ListPageProps<Item> extends PageFrameProps {
 
 export function ListPage<Item>(props: ListPageProps<Item>) {
   const { query, items = [], renderItem, keyOf, empty, header, trailer, ...frame } = props;
+  const rowStyle = useRowsJustMoved(items.map(keyOf)) && styles.untouchable;
   const hasState = items.length === 0 || queryPhase(query) !== 'fresh';
   const loadMore = () => void query.fetchNextPage?.();
   // After a failure only the button asks again, or the end of the list would ask for ever.
@@ -49,7 +51,7 @@ export function ListPage<Item>(props: ListPageProps<Item>) {
           {...scrolling}
           data={items}
           keyExtractor={(item) => keyOf(item)}
-          renderItem={({ item }) => renderItem(item)}
+          renderItem={({ item }) => <View style={rowStyle}>{renderItem(item)}</View>}
           initialNumToRender={20}
           onEndReached={pagesByItself ? loadMore : undefined}
           onEndReachedThreshold={0.5}
@@ -61,4 +63,7 @@ export function ListPage<Item>(props: ListPageProps<Item>) {
   );
 }
 
-const styles = StyleSheet.create({ stack: { gap: space.md } });
+const styles = StyleSheet.create({
+  stack: { gap: space.md },
+  untouchable: { pointerEvents: 'none' },
+});

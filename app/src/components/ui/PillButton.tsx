@@ -6,6 +6,7 @@ import { radius, space } from '@/theme/tokens';
 import { AppText } from './AppText';
 import { Glyph, type GlyphName } from './Glyph';
 import { Touchable } from './Touchable';
+import { useLastingBusy } from './use-double-tap-guard';
 
 export interface LabelledAction {
   label: string;
@@ -28,7 +29,8 @@ const INK = {
 } as const;
 
 export function PillButton(props: PillButtonProps) {
-  const { label, onPress, variant = 'primary', icon, busy, disabled, style } = props;
+  const { label, onPress, variant = 'primary', icon, disabled, style } = props;
+  const busy = useLastingBusy(props.busy ?? false);
   const styles = useStyles();
   const tone = disabled ? 'muted' : INK[variant];
   const ink = usePalette()[tone];
