@@ -30,7 +30,7 @@ async function signInCrowd({ ingest, services, api }): Promise<string[]> {
     ids.map((id) => services.store.write((tx) => openSession(tx, id))),
   );
   return Promise.all(
-    sessions.map(async (id) => api.gate.grant(await api.gate.loadCaller(id)).token),
+    sessions.map(async (id) => (await api.gate.grant(await api.gate.loadCaller(id))).token),
   );
 }
 

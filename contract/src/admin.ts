@@ -39,7 +39,7 @@ export const readOverview = httpCall({
   summary: 'What needs attention, the players of the last 24 hours and the health of each link',
   method: 'GET',
   path: '/admin/overview',
-  access: 'admin',
+  access: 'staff',
   answer: overviewSchema,
 });
 
@@ -72,7 +72,7 @@ export const readMemberDetails = httpCall({
   summary: "A member's user data, characters and bans. Each reading is entered in the audit log",
   method: 'GET',
   path: '/admin/users/:id',
-  access: 'admin',
+  access: ['members'],
   params: externalParams,
   answer: memberDetailsSchema,
 });

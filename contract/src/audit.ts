@@ -52,7 +52,7 @@ export const listAudit = httpCall({
   summary: 'Who did what to whom and when, newest first',
   method: 'GET',
   path: '/admin/audit',
-  access: 'admin',
+  access: ['audit'],
   query: pageQuery.extend(auditFilterSchema.shape),
   answer: listOf(auditEntrySchema),
 });

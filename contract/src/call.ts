@@ -1,7 +1,9 @@
 import type { z } from 'zod';
 
+import type { Requirement } from './groups';
+
 /** Who may make a call. Every level but `ingest` also needs a valid integrity token. */
-export type Access = 'build' | 'member' | 'admin' | 'ingest';
+export type Access = Requirement | 'build' | 'ingest';
 
 /** A `locked` write is refused while its sender is muted or runs an ad blocker. */
 export type WriteLock = 'locked' | 'open';
@@ -28,7 +30,7 @@ export type HttpCall = HttpBase &
 
 export interface SocketCall extends CallBase {
   event: string;
-  access: 'member' | 'admin';
+  access: Requirement;
   lock: WriteLock;
   body: z.ZodType;
 }
@@ -45,6 +47,10 @@ export type CallInput<C extends Call> = { [P in Part & keyof C]: z.input<C[P]> }
 /** The same after parsing, as the server's handler sees it. */
 export type ParsedInput<C extends Call> = { [P in Part & keyof C]: z.output<C[P]> };
 export type Answer<C extends Call> = z.output<C['answer']>;
+
+/** Whether the call needs a permission. */
+export const isStaffCall = ({ access }: Call): boolean =>
+  access !== 'build' && access !== 'ingest' && access !== 'member';
 
 export const fullPath = (call: HttpCall): string =>
   `${call.access === 'ingest' ? '/ingest' : '/api'}${call.path}`;

@@ -202,7 +202,7 @@ export const readCharacterAdminView = httpCall({
   summary: 'Any character with its owner, whole history, transfers and removals',
   method: 'GET',
   path: '/admin/characters/:id',
-  access: 'admin',
+  access: ['characters'],
   params: externalParams,
   answer: adminViewSchema,
 });
@@ -210,7 +210,7 @@ export const readCharacterAdminView = httpCall({
 export const listWholeCharacterHistory = httpCall({
   summary: "A character's figures under all its owners, newest first",
   path: '/admin/characters/:id/history',
-  access: 'admin',
+  access: ['characters'],
   ...history,
 });
 
@@ -218,7 +218,7 @@ export const readMovers = httpCall({
   summary: 'The largest gains and losses of money over 24 hours or 7 days',
   method: 'GET',
   path: '/admin/movers',
-  access: 'admin',
+  access: ['characters'],
   query: z.object({ window: moverWindowSchema.default('day') }),
   answer: z.object({ now: timeSchema, gains: z.array(moverSchema), losses: z.array(moverSchema) }),
 });

@@ -49,7 +49,7 @@ export const sendChat = socketCall({
 });
 
 const moderation = {
-  access: 'admin',
+  access: ['moderate'],
   lock: 'open',
   body: z.object({ id: serialIdSchema }),
   answer: chatMessageSchema,

@@ -29,7 +29,7 @@ export const listCrashes = httpCall({
   summary: 'Crash reports grouped by stack and version, the latest first',
   method: 'GET',
   path: '/admin/crashes',
-  access: 'admin',
+  access: ['support'],
   query: pageQuery,
   answer: listOf(crashGroupSchema),
 });

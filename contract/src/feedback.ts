@@ -57,7 +57,7 @@ export const listFeedback = httpCall({
   summary: 'Open or handled feedback, newest first',
   method: 'GET',
   path: '/admin/feedback',
-  access: 'admin',
+  access: ['support'],
   query: pageQuery.extend({ status: statusSchema.default('open') }),
   answer: listOf(feedbackSchema),
 });
@@ -66,7 +66,7 @@ export const markFeedback = httpCall({
   summary: 'Mark feedback as handled, or reopen it',
   method: 'PATCH',
   path: '/admin/feedback/:id',
-  access: 'admin',
+  access: ['support'],
   lock: 'open',
   params: serialParams,
   body: z.object({ handled: z.boolean() }),

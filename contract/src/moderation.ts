@@ -20,13 +20,13 @@ export const publicContentSchema = z.object({
 });
 export type PublicContent = z.infer<typeof publicContentSchema>;
 
-export const adminWrite = { access: 'admin', lock: 'open' } as const;
+export const adminWrite = { access: ['moderate'], lock: 'open' } as const;
 
 export const listMemberContent = httpCall({
   summary: "A member's public chat messages or posts, hidden ones included, newest first",
   method: 'GET',
   path: '/admin/users/:id/content',
-  access: 'admin',
+  access: ['moderate'],
   params: externalParams,
   query: pageQuery.extend({ kind: publicKindSchema }),
   answer: listOf(publicContentSchema),

@@ -52,7 +52,7 @@ export const sendPush = httpCall({
   summary: 'Send a push message to one member or to everyone',
   method: 'POST',
   path: '/admin/pushes',
-  access: 'admin',
+  access: ['push', 'push.everyone'],
   lock: 'open',
   body: pushRequestSchema,
   answer: pushSchema,
@@ -62,7 +62,7 @@ export const listPushes = httpCall({
   summary: 'Sent push messages with their delivery figures, newest first',
   method: 'GET',
   path: '/admin/pushes',
-  access: 'admin',
+  access: ['push', 'push.everyone'],
   query: pageQuery,
   answer: listOf(pushSchema),
 });
@@ -74,7 +74,7 @@ export const readPushAudience = httpCall({
   summary: 'How many members a push would address now: the one named, or else everyone',
   method: 'GET',
   path: '/admin/push-audience',
-  access: 'admin',
+  access: ['push', 'push.everyone'],
   query: z.object({ userId: externalIdSchema.optional() }),
   answer: audienceSchema,
 });

@@ -96,7 +96,7 @@ export const listReports = httpCall({
   summary: 'Reports grouped by subject, newest first',
   method: 'GET',
   path: '/admin/reports',
-  access: 'admin',
+  access: ['moderate'],
   query: pageQuery.extend({
     status: reportStatusSchema.default('open'),
     authorId: externalIdSchema.optional(),
@@ -108,7 +108,7 @@ export const countOpenReports = httpCall({
   summary: 'How many subjects have open reports',
   method: 'GET',
   path: '/admin/reports/count',
-  access: 'admin',
+  access: ['moderate'],
   answer: z.object({ open: z.number() }),
 });
 

@@ -69,7 +69,7 @@ export const readModerationRecord = httpCall({
   summary: "A member's mutes and bulk removals, and how often they were reported",
   method: 'GET',
   path: '/admin/users/:id/moderation',
-  access: 'admin',
+  access: ['moderate'],
   params: externalParams,
   answer: recordSchema,
 });
@@ -78,7 +78,7 @@ export const previewBulkRemoval = httpCall({
   summary: "Count a member's visible chat messages or posts of the last hours",
   method: 'GET',
   path: '/admin/users/:id/bulk-removal',
-  access: 'admin',
+  access: ['moderate'],
   params: externalParams,
   query: z.object({
     kind: publicKindSchema,

@@ -31,7 +31,7 @@ export const searchMembers = httpCall({
   summary: 'Find members by id, or by any part of a present or former username or character name',
   method: 'GET',
   path: '/admin/users',
-  access: 'admin',
+  access: ['members'],
   query: pageQuery.extend({
     q: storableSchema(SEARCH_MAX_LENGTH).default(''),
     filter: z.enum(MEMBER_FILTERS).optional(),

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
 import { httpCall, serverEvent } from './call';
+import { groupSchema } from './groups';
 import type { RefusalBody } from './refusal';
 import { doneSchema, timeSchema } from './shapes';
 import { type Role, userSchema } from './user';
@@ -39,6 +40,10 @@ export const meSchema = userSchema.extend({
   /** Whether this session's writes are refused with `adblock`. */
   adLocked: z.boolean(),
   mute: z.object({ until: timeSchema, reason: z.string() }).nullable(),
+  fullAdmin: z.boolean(),
+  /** Not an enum, as a later server may name more. */
+  permissions: z.array(z.string()),
+  groups: z.array(groupSchema.extend({ chat: z.boolean() })),
 });
 
 export type Me = z.infer<typeof meSchema>;
@@ -89,7 +94,7 @@ export const readMe = httpCall({
   answer: meSchema,
 });
 
-/** Sent when the member's name, role, mute or ad-block lock changes. */
+/** Sent when the member's name, rights, mute or ad-block lock changes. */
 export const meChanged = serverEvent<Me>('me.changed');
 /** Followed by a close. A refused connection carries the same body as its error's `data`. */
 export const sessionEnded = serverEvent<RefusalBody>('session.ended');

@@ -31,6 +31,12 @@ server:
   # `debug` adds a line for each call.
   logLevel: info
 
+# What the members of your groups may do. docs/groups.md lists the permissions, and
+# `rpg-community check DIR` lists the ids of your website's groups.
+# groups:
+#   helpers: { title: Helper, permissions: [members, push] }
+#   police: { title: Police, chat: true }
+
 # Crash reports go to this server and show in the admin panel, unless you name a Sentry project.
 # crashes:
 #   sentryDsn: https://key@sentry.example.com/1

@@ -1,10 +1,16 @@
 import { EventEmitter } from 'node:events';
 
 import type { ServerEvent } from '@rpg/contract/call';
+import type { Permission } from '@rpg/contract/groups';
 import { Server } from 'socket.io';
 
 export const EVERYONE = 'members';
+/** Anyone with a permission. */
+export const STAFF = 'staff';
+/** Full admins. */
 export const ADMINS = 'admins';
+export const permissionRoom = (permission: Permission): string => `permission:${permission}`;
+export const groupRoom = (groupId: string): string => `group:${groupId}`;
 export const roomOf = (userId: string): string => `user:${userId}`;
 
 /** A message between server instances. `payload` exists only as a type, and travels as JSON. */

@@ -7,6 +7,7 @@ import { stringify } from 'yaml';
 
 import { createDataFolder } from '../core/data-folder';
 import { createLog } from '../core/log';
+import { setGroups } from '../features/access/groups/actions';
 import { issueBuildToken } from '../features/access/integrity';
 import { openServer } from '../server';
 import { connectSocket, httpClient } from './client';
@@ -33,9 +34,16 @@ export async function startCommunity(options: CommunityOptions = {}) {
     mkdirSync(dirname(join(dir, name)), { recursive: true });
     writeFileSync(join(dir, name), content);
   };
-  const settingsText = (settings?: object) => stringify({ name: 'Test Community', ...settings });
+  let ownSettings: { groups?: object } | undefined = options.settings;
+  const staffGroups: Record<string, object> = {};
+  const settingsText = () =>
+    stringify({
+      name: 'Test Community',
+      ...ownSettings,
+      groups: { ...staffGroups, ...ownSettings?.groups },
+    });
   createDataFolder(dir);
-  write('community.yaml', settingsText(options.settings));
+  write('community.yaml', settingsText());
   for (const [name, content] of Object.entries(options.files ?? {})) write(name, content);
 
   let offset = 0;
@@ -80,6 +88,8 @@ export async function startCommunity(options: CommunityOptions = {}) {
     });
     if (body.accepted !== 1)
       throw new Error(`The account was not accepted: ${JSON.stringify(body)}`);
+    const { id: userId, groups = [] } = record as { id: string; groups?: string[] };
+    await server.services.store.write((tx) => setGroups(tx, 'account', [{ userId, groups }]));
     return record;
   }
 
@@ -120,6 +130,18 @@ export async function startCommunity(options: CommunityOptions = {}) {
     server.services.files.refresh();
   }
 
+  function setSettings(next: object | undefined) {
+    ownSettings = next;
+    writeFile('community.yaml', settingsText());
+  }
+
+  /** A member of a group of their own, `NAME-group`, with these permissions. Call it again to change them. */
+  function staff(name: string, permissions: string[], fields: object = {}) {
+    staffGroups[`${name}-group`] = { permissions };
+    setSettings(ownSettings);
+    return member(name, { groups: [`${name}-group`], ...fields });
+  }
+
   return {
     url,
     port,
@@ -148,7 +170,8 @@ export async function startCommunity(options: CommunityOptions = {}) {
     member,
     admin: (name: string, fields: object = {}) => member(name, { role: 'admin', ...fields }),
     writeFile,
-    setSettings: (next: object) => writeFile('community.yaml', settingsText(next)),
+    staff,
+    setSettings,
     pause,
     restart,
     async stop() {

@@ -1,4 +1,4 @@
-import type { Answer, HttpCall } from '@rpg/contract/call';
+import { type Answer, type HttpCall, isStaffCall } from '@rpg/contract/call';
 import type { List } from '@rpg/contract/shapes';
 import {
   type InfiniteData,
@@ -19,7 +19,7 @@ export const callKey = (call: HttpCall): QueryKey => [call.path];
 
 function keeping(call: HttpCall, meta: CacheMeta) {
   if (!meta.persist) return { meta };
-  if (call.access === 'admin') throw new Error(`${call.path} is admin data: keep it in memory.`);
+  if (isStaffCall(call)) throw new Error(`${call.path} is admin data: keep it in memory.`);
   return { meta, gcTime: Infinity };
 }
 

@@ -1,3 +1,4 @@
+import { isStaff } from '@rpg/contract/groups';
 import type { RefusalBody } from '@rpg/contract/refusal';
 import type { Grant, Me } from '@rpg/contract/session';
 import { replaceEqualDeep } from '@tanstack/react-query';
@@ -110,6 +111,13 @@ export async function endByRefusal({ error, banReason, banUntil }: RefusalBody):
   }
 }
 
+/** All that decides what a member may see, as one list. */
+const rightsOf = ({ fullAdmin, permissions, groups }: Me): string[] => [
+  ...(fullAdmin ? ['admin'] : []),
+  ...permissions,
+  ...groups.map(({ id }) => `group:${id}`),
+];
+
 /** Applies what the server has said about the signed-in member. */
 export function updateMe(change: Partial<Me>): void {
   const session = activeSession();
@@ -119,10 +127,10 @@ export function updateMe(change: Partial<Me>): void {
   sessionStore.set({ ...session, me });
   void inTurn(async () => session.lifetime.signal.aborted || saveProfile(me));
 
-  if (me.role === session.me.role) return;
-  if (me.role === 'admin') return void queryClient.invalidateQueries();
-  dropMemoryOnlyDrafts();
-  dropAdminData();
+  const [before, after] = [rightsOf(session.me), rightsOf(me)];
+  if (isStaff(session.me) && !isStaff(me)) dropMemoryOnlyDrafts();
+  if (before.some((right) => !after.includes(right))) dropAdminData();
+  else if (after.length > before.length) void queryClient.invalidateQueries();
 }
 
 export async function updateToken(token: string): Promise<void> {

@@ -9,8 +9,15 @@ import { vault } from './vault';
 
 const KEY = 'rpg.account.v1';
 
+const savedMeSchema = meSchema.extend({
+  // 1.0.0 saved none of these.
+  fullAdmin: meSchema.shape.fullAdmin.default(false),
+  permissions: meSchema.shape.permissions.default([]),
+  groups: meSchema.shape.groups.default([]),
+});
+
 const accountSchema = z.union([
-  z.object({ me: meSchema }),
+  z.object({ me: savedMeSchema }),
   z.object({ ban: z.object({ reason: z.string().nullable(), until: z.string().nullable() }) }),
 ]);
 
@@ -24,8 +31,8 @@ export async function readSavedSession(): Promise<SavedSession> {
   const token = await vault.read();
   const claims = token === null ? null : claimsOf(token);
   if (token === null || claims?.sub !== account.me.id) return null;
-  const role = account.me.role === 'admin' ? claims.role : account.me.role;
-  return { token, me: { ...account.me, role } };
+  if (claims.role === 'admin') return { token, me: account.me };
+  return { token, me: { ...account.me, role: 'player', fullAdmin: false, permissions: [] } };
 }
 
 export const saveProfile = (me: Me) => AsyncStorage.setItem(KEY, JSON.stringify({ me }));

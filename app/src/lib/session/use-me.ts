@@ -1,3 +1,4 @@
+import { meets, type Permission, type Requirement } from '@rpg/contract/groups';
 import type { Me } from '@rpg/contract/session';
 import { createContext, useContext } from 'react';
 
@@ -9,5 +10,10 @@ export function useMe(): Me {
   if (!me) throw new Error('useMe was called outside the signed-in routes.');
   return me;
 }
+
+/** Whether the member meets a requirement, such as `'staff'` or a call's `access`. */
+export const useMeets = (requirement: Requirement): boolean => meets(useMe(), requirement);
+
+export const useCan = (permission: Permission): boolean => useMeets([permission]);
 
 export const useIsAdmin = (): boolean => useMe().role === 'admin';

@@ -20,4 +20,5 @@ export const MIGRATIONS: Record<string, () => Promise<Change>> = {
   '003': fromFirstRelease(3, () => import('./migrations/003-rename-counter')),
   '004': fromFirstRelease(4, () => import('./migrations/004-crash-groups')),
   '005': () => import('./migrations/005-drop-rename-counter'),
+  '006': () => import('./migrations/006-groups'),
 };

@@ -6,6 +6,7 @@ import type { ChatTables } from './tables/chat';
 import type { CrashesTables } from './tables/crashes';
 import type { FeedbackTables } from './tables/feedback';
 import type { ForumTables } from './tables/forum';
+import type { GroupsTables } from './tables/groups';
 import type { MessagesTables } from './tables/messages';
 import type { ModerationTables } from './tables/moderation';
 import type { NotificationsTables } from './tables/notifications';
@@ -15,6 +16,7 @@ import type { StatusTables } from './tables/status';
 export interface Schema
   extends
     AccessTables,
+    GroupsTables,
     AccountsTables,
     AdsTables,
     CharactersTables,

@@ -6,6 +6,7 @@ import { yamlParser } from '../owner-yaml';
 import { adSettings } from './ads';
 import { flag, looseText, webAddress, word } from './fields';
 import { gameSettings } from './game';
+import { groupSettings } from './groups';
 import { liveSettings } from './live';
 import { radioSettings } from './radio';
 import { websiteSettings } from './website';
@@ -52,6 +53,7 @@ export const settingsSchema = z.strictObject({
     })
     .prefault({}),
   crashes: z.strictObject({ sentryDsn: webAddress.optional() }).prefault({}),
+  groups: groupSettings,
   website: websiteSettings,
   game: gameSettings,
   radio: radioSettings,

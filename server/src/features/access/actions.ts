@@ -9,6 +9,7 @@ import * as queries from './queries';
 export const SESSION_LIFETIME = 90 * DAY;
 
 export const accessChangesWaiting = signal('access.changes');
+export const everyonesAccessChanged = signal('access.everyone');
 
 /** Makes these members' open sockets pass the gate again, whichever process holds them. */
 export async function accessChanged(tx: Tx, userIds: string[]): Promise<void> {

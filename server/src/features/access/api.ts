@@ -1,4 +1,5 @@
 import type { Answer, Call, HttpCall, ParsedInput, SocketCall } from '@rpg/contract/call';
+import type { Requirement } from '@rpg/contract/groups';
 import type { FastifyInstance } from 'fastify';
 
 import type { Services } from '../../core/services';
@@ -6,7 +7,7 @@ import type { Caller } from './caller';
 import type { Gate } from './gate';
 
 type Request<C extends Call> = ParsedInput<C> &
-  (C['access'] extends 'member' | 'admin' ? { caller: Caller } : { address: string });
+  (C['access'] extends Requirement ? { caller: Caller } : { address: string });
 
 export type Handler<C extends Call> = (request: Request<C>) => Answer<C> | Promise<Answer<C>>;
 

@@ -4,6 +4,9 @@ import type { User } from '@rpg/contract/user';
 import { toIso, toIsoOrNull } from '../../core/clock';
 import type { UserRow } from '../../core/db/tables/accounts';
 import { Refusal } from '../../core/refusal';
+import type { GroupSettings } from '../../core/settings/groups';
+import { GROUP_IDS } from './groups/queries';
+import { requireRight, type RightsColumns, rightsFrom, type RightsHolder, roleOf } from './rights';
 
 type BanColumns = Pick<UserRow, 'banned' | 'banReason' | 'banUntil'>;
 
@@ -19,17 +22,18 @@ export const PROFILE_COLUMNS = [
   'users.banReason',
   'users.banUntil',
   'users.adblockFlag',
+  GROUP_IDS,
 ] as const;
 
-export type ProfileRow = BanColumns &
+export type ProfileRow = BanColumns & RightsColumns &
   Pick<
     UserRow,
-    'id' | 'username' | 'role' | 'rank' | 'registeredAt' | 'lastLoginAt' | 'adblockFlag'
+    'id' | 'username' | 'rank' | 'registeredAt' | 'lastLoginAt' | 'adblockFlag'
   >;
 
 /** A member who has passed the gate, as the database holds them at this moment. */
 export interface Caller
-  extends ProfileRow, Pick<UserRow, 'adExemptUntil' | 'mutedUntil' | 'muteReason'> {
+  extends ProfileRow, RightsHolder, Pick<UserRow, 'adExemptUntil' | 'mutedUntil' | 'muteReason'> {
   sessionId: string;
   slotBlocked: number;
 }
@@ -47,16 +51,14 @@ export function refuseIfBanned(user: BanColumns, now: number): void {
   });
 }
 
-export function requireAdmin({ role }: Caller): void {
-  if (role !== 'admin') throw new Refusal('forbidden', 'Only admins can do this.');
-}
+export const requireAdmin = (caller: Caller): void => requireRight(caller, 'admin');
 
-export function toUser(row: ProfileRow, now: number): User {
+export function toUser(row: ProfileRow, now: number, groups: GroupSettings = new Map()): User {
   const banned = isBanned(row, now);
   return {
     id: row.id,
     username: row.username,
-    role: row.role,
+    role: roleOf(rightsFrom(row, groups)),
     rank: row.rank,
     registeredAt: toIsoOrNull(row.registeredAt),
     lastLoginAt: toIsoOrNull(row.lastLoginAt),

@@ -1,6 +1,7 @@
 import { hash, timingSafeEqual } from 'node:crypto';
 
-import type { Call } from '@rpg/contract/call';
+import type { WriteLock } from '@rpg/contract/call';
+import type { Requirement } from '@rpg/contract/groups';
 import { AD_LOCK_NOTE } from '@rpg/contract/refusal';
 import type { Grant, IntegrityClaims, Me, SessionClaims } from '@rpg/contract/session';
 
@@ -8,10 +9,12 @@ import { SECOND } from '../../core/clock';
 import { Refusal } from '../../core/refusal';
 import type { Services } from '../../core/services';
 import { SESSION_LIFETIME } from './actions';
-import { type Caller, muteOf, refuseIfBanned, requireAdmin, runsAdBlocker, toUser } from './caller';
+import { type Caller, muteOf, refuseIfBanned, runsAdBlocker, toUser } from './caller';
+import { lookUpGroups } from './groups/views';
 import { requireAcceptedBuild } from './integrity';
 import { selectCaller, selectReceipt } from './queries';
 import { rateLimit } from './rate-limit';
+import { requireRight, rightsFrom } from './rights';
 import { signToken, tokenReader } from './tokens';
 
 const signedOut = () => new Refusal('unauthorized', 'Sign in again.');
@@ -34,15 +37,28 @@ export function createGate(services: Services) {
 
   async function loadCaller(sessionId: string): Promise<Caller> {
     const now = clock();
-    const caller = await selectCaller(store.db, { sessionId, now });
-    if (!caller) throw signedOut();
-    refuseIfBanned(caller, now);
-    return caller;
+    const row = await selectCaller(store.db, { sessionId, now });
+    if (!row) throw signedOut();
+    refuseIfBanned(row, now);
+    const groupSettings = settings.current.groups;
+    return { ...row, rights: rightsFrom(row, groupSettings), groupSettings };
   }
 
-  function describe(caller: Caller): Me {
+  async function describe(caller: Caller): Promise<Me> {
+    const { rights, groupSettings } = caller;
+    const show = await lookUpGroups(store.db, groupSettings, rights, rights.groups);
     const now = clock();
-    return { ...toUser(caller, now), adLocked: isAdLocked(caller), mute: muteOf(caller, now) };
+    return {
+      ...toUser(caller, now, groupSettings),
+      adLocked: isAdLocked(caller),
+      mute: muteOf(caller, now),
+      fullAdmin: rights.fullAdmin,
+      permissions: [...rights.permissions],
+      groups: show(rights.groups).map((group) => ({
+        ...group,
+        chat: groupSettings.get(group.id)!.chat,
+      })),
+    };
   }
 
   return {
@@ -66,13 +82,13 @@ export function createGate(services: Services) {
     /** Session and ban, from the database. */
     loadCaller,
 
-    /** Session, ban, role and rate. */
+    /** Session, ban, permission and rate. */
     async admit(
       sessionId: string,
-      { access, lock }: Pick<Call, 'access' | 'lock'>,
+      { access, lock }: { access: Requirement; lock?: WriteLock },
     ): Promise<Caller> {
       const caller = await loadCaller(sessionId);
-      if (access === 'admin') requireAdmin(caller);
+      requireRight(caller, access);
       await limits[lock ?? 'read'].spend(caller.id);
       return caller;
     },
@@ -91,19 +107,21 @@ export function createGate(services: Services) {
       isAdLockEnforced = condition;
     },
 
+    isAdLocked,
     describe,
 
-    grant(caller: Caller): Grant {
+    async grant(caller: Caller): Promise<Grant> {
+      const user = await describe(caller);
       const iat = Math.floor(clock() / SECOND);
       const exp = iat + SESSION_LIFETIME / SECOND;
       const claims: SessionClaims = {
         sub: caller.id,
         sid: caller.sessionId,
-        role: caller.role,
+        role: user.role,
         iat,
         exp,
       };
-      return { token: signToken(secrets.sessionKey, claims), user: describe(caller) };
+      return { token: signToken(secrets.sessionKey, claims), user };
     },
   };
 }

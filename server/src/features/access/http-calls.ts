@@ -96,7 +96,8 @@ export function mountHttpCall<C extends HttpCall>(
       if (access === 'ingest') return gate.checkIngestKey(bearerOf(headers.authorization));
       gate.checkBuild(headers[INTEGRITY_HEADER], headers[BUILD_HEADER]);
       if (access === 'build') return void (await gate.limitSignedOut(networkOf(request.ip)));
-      request.caller = await gate.admit(gate.sessionOf(bearerOf(headers.authorization)), call);
+      const sessionId = gate.sessionOf(bearerOf(headers.authorization));
+      request.caller = await gate.admit(sessionId, { access, lock: call.lock });
     },
     async handler(request) {
       const { caller } = request;

@@ -36,7 +36,8 @@ export function serveSockets({ hub, log }: Services, gate: Gate, review: SocketR
       integrity,
       build,
       sessionId: caller.sessionId,
-      me: gate.describe(caller),
+      me: await gate.describe(caller),
+      rights: caller.rights,
       reviewsBefore,
     };
   }

@@ -5,18 +5,20 @@ import { type Me, meChanged, sessionEnded } from '@rpg/contract/session';
 import type { Socket } from 'socket.io';
 
 import { SECOND } from '../../core/clock';
-import { ADMINS, EVERYONE, roomOf } from '../../core/hub';
+import { roomOf } from '../../core/hub';
 import { Refusal } from '../../core/refusal';
 import type { Services } from '../../core/services';
-import { accessChangesWaiting } from './actions';
+import { accessChangesWaiting, everyonesAccessChanged } from './actions';
 import type { Gate } from './gate';
 import { selectAccessChanges, selectLastAccessChange } from './queries';
+import { type Rights, roomsOf } from './rights';
 
 interface AdmittedSocket {
   integrity: string;
   build: string | undefined;
   sessionId: string;
   me: Me;
+  rights: Rights;
   reviewsBefore: number;
 }
 
@@ -25,7 +27,7 @@ export const stateOf = (socket: Socket): AdmittedSocket => socket.data;
 const JOB = 'review sockets';
 const SOCKETS_PER_TURN = 200;
 
-/** Keeps open sockets in step with bans, roles, sessions and accepted builds. */
+/** Keeps open sockets in step with bans, rights, sessions and accepted builds. */
 export async function reviewSockets(services: Services, gate: Gate) {
   const { hub, jobs, log, settings, store } = services;
   const { sockets, adapter } = hub.io.sockets;
@@ -33,20 +35,24 @@ export async function reviewSockets(services: Services, gate: Gate) {
   let reviews = 0;
   let everyoneIsDue = false;
 
-  function seat(socket: Socket, { id, role }: Me): void {
-    void socket.join([EVERYONE, roomOf(id)]);
-    void (role === 'admin' ? socket.join(ADMINS) : socket.leave(ADMINS));
+  function joinRooms(socket: Socket): void {
+    const { me, rights } = stateOf(socket);
+    const rooms = [socket.id, roomOf(me.id), ...roomsOf(rights)];
+    for (const room of socket.rooms) if (!rooms.includes(room)) void socket.leave(room);
+    void socket.join(rooms);
   }
 
   async function review(socket: Socket): Promise<void> {
     const state = stateOf(socket);
     try {
       gate.checkBuild(state.integrity, state.build);
-      const me = gate.describe(await gate.loadCaller(state.sessionId));
-      if (!socket.connected || isDeepStrictEqual(me, state.me)) return;
-      state.me = me;
-      seat(socket, me);
-      socket.emit(meChanged.name, me);
+      const caller = await gate.loadCaller(state.sessionId);
+      const me = await gate.describe(caller);
+      if (!socket.connected) return;
+      const changed = !isDeepStrictEqual(me, state.me);
+      Object.assign(state, { me, rights: caller.rights });
+      joinRooms(socket);
+      if (changed) socket.emit(meChanged.name, me);
     } catch (error) {
       if (error instanceof Refusal) {
         socket.emit(sessionEnded.name, error.body);
@@ -91,16 +97,16 @@ export async function reviewSockets(services: Services, gate: Gate) {
   // The signal makes it immediate. The poll finds what a command in another process wrote.
   jobs.every(JOB, SECOND / 2, catchUp, { onEveryInstance: true });
   hub.on(accessChangesWaiting, () => void jobs.run(JOB));
+  hub.on(everyonesAccessChanged, all);
   settings.onChange(all);
 
   return {
     all,
     count: () => reviews,
     welcome(socket: Socket): void {
-      const { me, reviewsBefore } = stateOf(socket);
-      seat(socket, me);
+      joinRooms(socket);
       // A review that ran during the handshake could not see this socket.
-      if (reviews !== reviewsBefore) void review(socket);
+      if (reviews !== stateOf(socket).reviewsBefore) void review(socket);
     },
   };
 }

@@ -53,7 +53,7 @@ export const adRoutes: Feature = async (api, services) => {
     const result = await store.write((tx) =>
       actions.recordReport(tx, caller, { ...body, believed }),
     );
-    const { adblockFlag, adLocked } = api.gate.describe(
+    const { adblockFlag, adLocked } = await api.gate.describe(
       await api.gate.loadCaller(caller.sessionId),
     );
     return { ...result, adblockFlag, adLocked };
