@@ -39,7 +39,7 @@ export async function untypedRequest<C extends HttpCall>(
   call: C,
   input: Exchange = {},
 ): Promise<Answer<C>> {
-  if (call.access === 'build') return exchange(call, input).catch(heedAndRethrow);
+  if (call.access === 'build') return exchange(call, input).catch(applyAndRethrow);
 
   if (!activeSession()) await restoreSession();
   const session = activeSession();
@@ -50,19 +50,19 @@ export async function untypedRequest<C extends HttpCall>(
     .finally(() => {
       if (lifetime.signal.aborted) throw new CallFailure('dropped');
     })
-    .catch(heedAndRethrow);
+    .catch(applyAndRethrow);
   renewIfDue();
   return answer;
 }
 
-function heedAndRethrow(error: unknown): never {
+function applyAndRethrow(error: unknown): never {
   const refusal = refusalOf(error);
-  if (refusal) heedRefusal(refusal);
+  if (refusal) applyRefusal(refusal);
   throw error;
 }
 
 /** Applies what a refusal says about the build, the session or the member. */
-export function heedRefusal(refusal: RefusalBody): void {
+export function applyRefusal(refusal: RefusalBody): void {
   switch (refusal.error) {
     case 'unauthorized':
     case 'banned':

@@ -28,7 +28,7 @@ function check(): void {
 }
 
 // Android stops timers in the background, so there a wait might never end.
-const heedNudge = ({ spreadMs }: { spreadMs: number }): void =>
+const onInboxChanged = ({ spreadMs }: { spreadMs: number }): void =>
   spreadMs === 0 || isInBackground() ? check() : checkAfter(Math.random() * spreadMs);
 
 /** Messages and replies show in their own lists, but a push would otherwise pass unseen. */
@@ -45,7 +45,7 @@ export function useNotificationDelivery(): void {
     if (token) pushGateway.register(token).then(check, () => undefined);
     const resumes = AppState.addEventListener('change', (state) => state === 'active' && check());
     const stops = [
-      onServerEvent(inboxChanged, heedNudge),
+      onServerEvent(inboxChanged, onInboxChanged),
       pushGateway.onReceive(toastUnshown),
       onTrayTap(openNotificationLink),
     ];

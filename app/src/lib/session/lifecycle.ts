@@ -10,7 +10,7 @@ import { retryRevocations, revoke } from './revocation';
 import { eraseSavedSession, readSavedSession, saveProfile } from './saved';
 import { activeSession, type Session, sessionStore } from './state';
 import { claimsOf } from './token';
-import { vault } from './vault';
+import { tokenStorage } from './token-storage';
 import { runWipers } from './wipe';
 
 let queue: Promise<unknown> = Promise.resolve();
@@ -79,7 +79,7 @@ export const acceptGrant = ({ token, user }: Grant): Promise<void> =>
     if (activeSession()) void leave({ status: 'loading' });
     retryRevocations();
     // With no room to save it, the session still lasts until the app closes.
-    await Promise.allSettled([saveProfile(user), vault.write(token)]);
+    await Promise.allSettled([saveProfile(user), tokenStorage.write(token)]);
     await enter(token, user);
   });
 
@@ -137,5 +137,5 @@ export async function updateToken(token: string): Promise<void> {
   const session = activeSession();
   if (!session) return;
   sessionStore.set({ ...session, token });
-  await inTurn(async () => session.lifetime.signal.aborted || vault.write(token));
+  await inTurn(async () => session.lifetime.signal.aborted || tokenStorage.write(token));
 }

@@ -5,7 +5,7 @@ import { z } from 'zod';
 import { parseStored } from '../stored-json';
 import type { Ban } from './state';
 import { claimsOf } from './token';
-import { vault } from './vault';
+import { tokenStorage } from './token-storage';
 
 const KEY = 'rpg.account.v1';
 
@@ -28,7 +28,7 @@ export async function readSavedSession(): Promise<SavedSession> {
   const account = parseStored(accountSchema, await AsyncStorage.getItem(KEY));
   // iOS keeps the keychain when the app is deleted, so a token alone is not a session.
   if (!account || 'ban' in account) return account;
-  const token = await vault.read();
+  const token = await tokenStorage.read();
   const claims = token === null ? null : claimsOf(token);
   if (token === null || claims?.sub !== account.me.id) return null;
   if (claims.role === 'admin') return { token, me: account.me };
@@ -40,7 +40,8 @@ export const saveProfile = (me: Me) => AsyncStorage.setItem(KEY, JSON.stringify(
 export const eraseSavedSession = (ban: Ban | null) =>
   Promise.allSettled([
     ban ? AsyncStorage.setItem(KEY, JSON.stringify({ ban })) : AsyncStorage.removeItem(KEY),
-    vault.erase(),
+    tokenStorage.erase(),
   ]);
 
-export const watchSavedSession = (onChange: () => void) => vault.watchOtherTabs([KEY], onChange);
+export const watchSavedSession = (onChange: () => void) =>
+  tokenStorage.watchOtherTabs([KEY], onChange);

@@ -5,7 +5,7 @@ import { onlineManager } from '@tanstack/react-query';
 import { io, type Socket } from 'socket.io-client';
 
 import { buildIdentity, integrityToken, serverUrl } from '../api/build-settings';
-import { heedRefusal } from '../api/client';
+import { applyRefusal } from '../api/client';
 import { CallFailure } from '../api/failure';
 import { CALL_TIMEOUT_MS } from '../api/transport';
 import { networkIdentity } from '../network/identity';
@@ -45,7 +45,7 @@ function retryLater(reason?: unknown): void {
   hangUp();
   retryTimer = setTimeout(dial, reconnectDelay(failures++));
   const refusal = refusalSchema.safeParse(reason).data;
-  if (refusal) heedRefusal(refusal);
+  if (refusal) applyRefusal(refusal);
 }
 
 /** Each try gets a new socket, so it carries the newest token and no earlier send. */
@@ -121,7 +121,7 @@ export async function emitCall<C extends SocketCall>(
 
   const refusal = refusalSchema.safeParse(reply).data;
   if (refusal) {
-    heedRefusal(refusal);
+    applyRefusal(refusal);
     throw new CallFailure(refusal);
   }
   const answer = call.answer.safeParse(reply);

@@ -52,7 +52,10 @@ export const groupSettings = z
     }
   })
   .transform((groups): GroupSettings => {
-    const listed = Object.entries({ ...groups, [MODERATORS]: groups[MODERATORS] ?? { chat: false } });
+    const listed = Object.entries({
+      ...groups,
+      [MODERATORS]: groups[MODERATORS] ?? { chat: false },
+    });
     return new Map(
       listed.map(([id, group]) => [
         id,

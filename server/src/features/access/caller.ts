@@ -25,11 +25,9 @@ export const PROFILE_COLUMNS = [
   GROUP_IDS,
 ] as const;
 
-export type ProfileRow = BanColumns & RightsColumns &
-  Pick<
-    UserRow,
-    'id' | 'username' | 'rank' | 'registeredAt' | 'lastLoginAt' | 'adblockFlag'
-  >;
+export type ProfileRow = BanColumns &
+  RightsColumns &
+  Pick<UserRow, 'id' | 'username' | 'rank' | 'registeredAt' | 'lastLoginAt' | 'adblockFlag'>;
 
 /** A member who has passed the gate, as the database holds them at this moment. */
 export interface Caller

@@ -1,4 +1,4 @@
-import { fullPath } from '@rpg/contract/call';
+import { fullPath, isStaffCall } from '@rpg/contract/call';
 import { expect, test } from 'vitest';
 
 import { connectSocket, examplePath } from '../../../testing/client';
@@ -20,8 +20,7 @@ test('every admin call and event refuses a player, a signed-out caller and a jus
   await community.account('Max', { role: 'player' });
 
   const calls: any[] = community.api.calls.filter(
-    (call) =>
-      call.access === 'admin' || ('path' in call && fullPath(call).startsWith('/api/admin/')),
+    (call) => isStaffCall(call) || ('path' in call && fullPath(call).startsWith('/api/admin/')),
   );
   const routes = calls.filter((call) => call.path);
   const events = calls.filter((call) => call.event);

@@ -4,7 +4,7 @@ const KEY = 'rpg.token';
 // A background task runs while the phone is locked.
 const OPTIONS = { keychainAccessible: SecureStore.AFTER_FIRST_UNLOCK };
 
-export const vault = {
+export const tokenStorage = {
   read: (): Promise<string | null> => SecureStore.getItemAsync(KEY, OPTIONS),
   write: (token: string): Promise<void> => SecureStore.setItemAsync(KEY, token, OPTIONS),
   erase: (): Promise<void> => SecureStore.deleteItemAsync(KEY, OPTIONS),

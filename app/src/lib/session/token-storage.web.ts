@@ -1,6 +1,6 @@
 const KEY = 'rpg.token';
 
-export const vault = {
+export const tokenStorage = {
   read: async (): Promise<string | null> => localStorage.getItem(KEY),
   write: async (token: string): Promise<void> => localStorage.setItem(KEY, token),
   erase: async (): Promise<void> => localStorage.removeItem(KEY),
