@@ -18,6 +18,8 @@ export class LineError extends Error {
 /** Gets the text without a BOM and with `\n` line ends. */
 export type OwnerParser<Value> = (text: string, modifiedAt: number) => Value;
 
+const MAX_BYTES = 1024 * 1024;
+
 const READ_PROBLEMS: Record<string, string> = {
   ENOENT: 'the file is missing. `rpg-community init DIR` makes a folder with every file.',
   ERR_ENCODING_INVALID_ENCODED_DATA: 'the file is not UTF-8 text. Save it again as UTF-8.',
@@ -26,8 +28,11 @@ const READ_PROBLEMS: Record<string, string> = {
 export function readOwnerFile<Value>(dir: string, name: string, parse: OwnerParser<Value>): Value {
   const path = join(dir, name);
   try {
+    const stats = statSync(path);
+    if (!stats.isFile()) throw new Error('this is not a file.');
+    if (stats.size > MAX_BYTES) throw new Error('the file is larger than 1 MiB.');
     const text = new TextDecoder('utf-8', { fatal: true }).decode(readFileSync(path));
-    return parse(text.replace(/\r\n?/g, '\n'), Math.floor(statSync(path).mtimeMs));
+    return parse(text.replace(/\r\n?/g, '\n'), Math.floor(stats.mtimeMs));
   } catch (error) {
     const { code = '', message } = error as NodeJS.ErrnoException;
     const place = error instanceof LineError ? `${name}, line ${error.line}` : name;

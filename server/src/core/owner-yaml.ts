@@ -6,12 +6,15 @@ import {
   isScalar,
   LineCounter,
   parseDocument,
+  type Scalar,
   visit,
   type YAMLError,
+  type YAMLMap,
 } from 'yaml';
 import type { z } from 'zod';
 
 import { LineError, type OwnerParser } from './owner-file';
+import { checkYamlSize } from './yaml-size';
 
 /** In the indentation or after the key. Text copied from a web page brings no-break spaces. */
 const ODD_SPACE = /^[ -]*(\t|(\w+:)?\u00a0)/;
@@ -56,6 +59,14 @@ function offsetOf(document: Document, path: PropertyKey[]): number {
   return isNode(node) && node.range ? node.range[0] : offsetOf(document, path.slice(0, -1));
 }
 
+function repeatedKey({ items }: YAMLMap): Scalar | undefined {
+  const seen = new Set<unknown>();
+  return items
+    .map(({ key }) => key)
+    .filter(isScalar)
+    .find(({ value }) => seen.size === seen.add(value).size);
+}
+
 const plainWords: z.core.$ZodErrorMap = (issue) => {
   if (issue.input === undefined)
     return issue.path?.length ? 'This is missing.' : 'The file is empty.';
@@ -67,9 +78,11 @@ const plainWords: z.core.$ZodErrorMap = (issue) => {
 export const yamlParser =
   <Shape extends z.ZodType>(shape: Shape): OwnerParser<z.output<Shape>> =>
   (text) => {
+    checkYamlSize(text);
     const lineCounter = new LineCounter();
-    // Pretty errors quote the line, which may hold a password.
-    const document = parseDocument(text, { lineCounter, prettyErrors: false });
+    // Pretty errors quote the line, which may hold a password. The library's search for repeated
+    // keys compares every pair, so they are found below.
+    const document = parseDocument(text, { lineCounter, prettyErrors: false, uniqueKeys: false });
     function refuse(offset: number, problem: string): never {
       const { line } = lineCounter.linePos(offset);
       const hasOddSpace = ODD_SPACE.test(text.split('\n')[line - 1] ?? '');
@@ -80,8 +93,15 @@ export const yamlParser =
     const [fault] = [...document.errors, ...document.warnings];
     if (fault) refuse(...causeOf(document, fault));
 
+    const anchors = new Set<string | undefined>();
     visit(document, {
-      Alias: (_, alias) => void (alias.resolve(document) ?? refuse(alias.range![0], NEEDS_QUOTES)),
+      Alias: (_, { source, range }) =>
+        void (anchors.has(source) || refuse(range![0], NEEDS_QUOTES)),
+      Value(_, node) {
+        anchors.add(node.anchor);
+        const repeated = isMap(node) && repeatedKey(node);
+        if (repeated) refuse(repeated.range![0], 'Map keys must be unique.');
+      },
       Pair(_, { key, value }) {
         // Between braces, `password:abc` and what follows a comma in a password are read as keys.
         if (value === null && isScalar(key)) refuse(key.range![0], NEEDS_PAIR);

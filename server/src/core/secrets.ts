@@ -7,7 +7,8 @@ import { readOwnerFile } from './owner-file';
 import { yamlParser } from './owner-yaml';
 import { OwnerError } from './refusal';
 
-const key = z.string().min(32);
+const KEY_LENGTH = 32;
+const key = z.string().min(KEY_LENGTH);
 
 const secretsSchema = z.object({
   sessionKey: key,
@@ -38,6 +39,11 @@ export function writeFreshSecrets(dir: string): void {
 
 export function readSecrets(dir: string, env: NodeJS.ProcessEnv): Secrets {
   const secrets = readOwnerFile(dir, SECRETS_FILE, yamlParser(secretsSchema));
-  if (env.RPG_INGEST_KEY === '') throw new OwnerError('RPG_INGEST_KEY is empty: set or unset it.');
-  return { ...secrets, ingestKey: env.RPG_INGEST_KEY ?? secrets.ingestKey };
+  const ingestKey = env.RPG_INGEST_KEY ?? secrets.ingestKey;
+  if (ingestKey.trim().length < KEY_LENGTH) {
+    throw new OwnerError(
+      `RPG_INGEST_KEY needs at least ${KEY_LENGTH} characters. Make one with \`openssl rand -hex 32\`, or unset it.`,
+    );
+  }
+  return { ...secrets, ingestKey };
 }

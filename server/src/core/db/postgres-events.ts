@@ -11,11 +11,13 @@ import { isOutage } from './outage';
 import { createServingPool, keepBeating } from './postgres-pool';
 
 const RETRY_PAUSE = SECOND;
+/** The adapter's default is one more than NOTIFY takes. Larger events go through a table. */
+const NOTIFY_MAX_BYTES = 7999;
 const PEER_SILENCE_LIMIT = 15 * SECOND;
 
 export const instanceHeard = signal<{ instance: string; running: boolean }>('instance');
 
-/** Apps catch up when they reconnect, which mends any event that they have missed. */
+/** Apps catch up when they reconnect, so no event stays missed. */
 function reconnectApps(hub: Hub): void {
   for (const socket of hub.io.sockets.sockets.values()) socket.conn.close();
 }
@@ -95,7 +97,12 @@ export function shareEvents(connectionString: string, hub: Hub, report: (error: 
     }));
   }
 
-  hub.joinCluster(createAdapter({ query, connect } as pg.Pool, { errorHandler: report }));
+  hub.joinCluster(
+    createAdapter({ query, connect } as pg.Pool, {
+      errorHandler: report,
+      payloadThreshold: NOTIFY_MAX_BYTES,
+    }),
+  );
 
   return async (): Promise<void> => {
     stopping = true;

@@ -9,6 +9,7 @@ import type { Handler } from './api';
 import type { Caller } from './caller';
 import { answerFailure } from './errors';
 import type { Gate } from './gate';
+import { readJsonBodies } from './json-body';
 import { networkOf } from './rate-limit';
 import { bearerOf } from './tokens';
 import { ZOD_SCHEMAS } from './zod-schemas';
@@ -44,15 +45,7 @@ export function createHttpServer({ settings, log }: Services): FastifyInstance {
   });
   fastify.decorateRequest('caller', null);
   fastify.setErrorHandler(refuse);
-
-  // Many clients name JSON on every request, with a body or without.
-  const parseJson = fastify.getDefaultJsonParser('error', 'error');
-  fastify.addContentTypeParser<string>(
-    'application/json',
-    { parseAs: 'string' },
-    (request, body, done) =>
-      body === '' ? done(null, undefined) : void parseJson(request, body, done),
-  );
+  readJsonBodies(fastify);
 
   if (log.isLevelEnabled('debug')) {
     fastify.addHook('onResponse', async ({ method, routeOptions }, { statusCode, elapsedTime }) =>

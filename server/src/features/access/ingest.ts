@@ -1,6 +1,7 @@
 import type { IngestResult } from '@rpg/contract/ingest';
 import type { z } from 'zod';
 
+import { countValues } from '../../core/bounded-json';
 import { MINUTE } from '../../core/clock';
 import type { Store, Tx } from '../../core/db/store';
 import { describeIssue, Refusal } from '../../core/refusal';
@@ -10,6 +11,32 @@ export type Outcome = 'accepted' | 'stale' | { refused: string };
 
 /** Small enough that no slice holds up chat. */
 export const SLICE_SIZE = 200;
+
+/** Above what the largest valid record holds. Checking a record costs by its values. */
+const RECORD_VALUES = 5000;
+const SLICE_VALUES = 10_000;
+
+type Checked<Data> = { data: Data } | { refused: string };
+
+/** Checks records one by one, and hands them over in slices of bounded cost. */
+export function* checkedSlices<Shape extends z.ZodType>(records: unknown[], shape: Shape) {
+  let slice: Checked<z.output<Shape>>[] = [];
+  let sliceValues = 0;
+  for (const record of records) {
+    const values = countValues(record, RECORD_VALUES);
+    if (values > RECORD_VALUES) {
+      slice.push({ refused: `The record holds more than ${RECORD_VALUES} values.` });
+    } else {
+      const check = shape.safeParse(record);
+      slice.push(check.success ? { data: check.data } : { refused: describeIssue(check.error) });
+    }
+    sliceValues += values;
+    if (slice.length < SLICE_SIZE && sliceValues < SLICE_VALUES) continue;
+    yield slice;
+    [slice, sliceValues] = [[], 0];
+  }
+  if (slice.length > 0) yield slice;
+}
 
 export function parseAsOf(asOf: string, now: number, field = 'asOf'): number {
   const time = Date.parse(asOf);
@@ -25,20 +52,17 @@ export async function applyBatch<Shape extends z.ZodType>(
   applySlice: (tx: Tx, records: z.output<Shape>[]) => Promise<Outcome[]>,
 ): Promise<IngestResult> {
   const result: IngestResult = { accepted: 0, stale: 0, refused: [] };
-  for (let start = 0; start < records.length; start += SLICE_SIZE) {
-    const checked = records
-      .slice(start, start + SLICE_SIZE)
-      .map((record) => shape.safeParse(record));
-    const good = checked.flatMap((check) => (check.success ? [check.data] : []));
+  let index = 0;
+  for (const checked of checkedSlices(records, shape)) {
+    const good = checked.flatMap((check) => ('data' in check ? [check.data] : []));
     const outcomes = (
       await store.writeSlice(async (tx) => (good.length > 0 ? applySlice(tx, good) : []))
     ).values();
-    for (const [offset, check] of checked.entries()) {
-      const outcome: Outcome = check.success
-        ? outcomes.next().value!
-        : { refused: describeIssue(check.error) };
+    for (const check of checked) {
+      const outcome: Outcome = 'data' in check ? outcomes.next().value! : check;
       if (typeof outcome === 'string') result[outcome]++;
-      else result.refused.push({ index: start + offset, message: outcome.refused });
+      else result.refused.push({ index, message: outcome.refused });
+      index++;
     }
   }
   return result;

@@ -13,9 +13,14 @@ import type { CrashReport } from './report';
 const GROUPS_PER_PAGE = 20;
 const REPORTS_KEPT = 10_000;
 
+/** A library loads at another page on every launch, which leaves only an address's last digits. */
+const withoutLoadAddresses = (stack: string) => stack.replace(/ 0x[0-9a-f]+(?=[0-9a-f]{3})/g, ' ');
+
 export async function recordCrash({ db, now }: Tx, report: CrashReport): Promise<void> {
   const { appVersion, stack, fatal } = report;
-  const groupKey = createHash('sha256').update(`${appVersion}\n${stack}`).digest('base64url');
+  const groupKey = createHash('sha256')
+    .update(`${appVersion}\n${withoutLoadAddresses(stack)}`)
+    .digest('base64url');
   await insertReportOnce(db, { ...report, groupKey, fatal: toFlag(fatal), createdAt: now });
 }
 

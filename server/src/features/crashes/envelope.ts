@@ -3,9 +3,14 @@ import { gunzip } from 'node:zlib';
 
 import { z } from 'zod';
 
+import { checkJsonSize, type JsonLimits } from '../../core/bounded-json';
 import { Refusal } from '../../core/refusal';
 
 const MAX_INFLATED_BYTES = 1024 * 1024;
+const MAX_ITEMS = 100;
+const HEADER_JSON: JsonLimits = { entries: 500, containers: 500, values: 1000 };
+/** A native crash lists every thread and every loaded library. */
+const EVENT_JSON: JsonLimits = { entries: 5000, containers: 20_000, values: 100_000 };
 const NEWLINE = 0x0a;
 
 const headerSchema = z.object({ event_id: z.string().optional(), dsn: z.string().optional() });
@@ -17,6 +22,7 @@ export interface Envelope {
   event?: unknown;
 }
 
+const tooLarge = () => new Refusal('too_large', 'The report is too large.');
 const unreadable = () => new Refusal('invalid', 'That is not a Sentry envelope.');
 
 export async function inflate(body: Buffer, encoding = 'identity'): Promise<Buffer> {
@@ -24,11 +30,15 @@ export async function inflate(body: Buffer, encoding = 'identity'): Promise<Buff
   if (encoding !== 'gzip') throw new Refusal('invalid', 'Send the report plain or as gzip.');
   return promisify(gunzip)(body, { maxOutputLength: MAX_INFLATED_BYTES }).catch(
     ({ code }: NodeJS.ErrnoException) => {
-      throw code === 'ERR_BUFFER_TOO_LARGE'
-        ? new Refusal('too_large', 'The report is too large.')
-        : unreadable();
+      throw code === 'ERR_BUFFER_TOO_LARGE' ? tooLarge() : unreadable();
     },
   );
+}
+
+function json(part: Buffer, limits: JsonLimits): unknown {
+  const text = part.toString();
+  checkJsonSize(text, limits);
+  return JSON.parse(text);
 }
 
 /** The format: https://develop.sentry.dev/sdk/data-model/envelopes/ */
@@ -40,17 +50,17 @@ export function parseEnvelope(bytes: Buffer): Envelope {
     at += part.length + 1;
     return part;
   }
-  const json = (part: Buffer): unknown => JSON.parse(part.toString());
 
   try {
-    const header = headerSchema.parse(json(take()));
-    while (at < bytes.length) {
-      const { type, length } = itemHeaderSchema.parse(json(take()));
+    const header = headerSchema.parse(json(take(), HEADER_JSON));
+    for (let items = 0; at < bytes.length; items++) {
+      if (items === MAX_ITEMS) throw tooLarge();
+      const { type, length } = itemHeaderSchema.parse(json(take(), HEADER_JSON));
       const payload = take(length);
-      if (type === 'event') return { header, event: json(payload) };
+      if (type === 'event') return { header, event: json(payload, EVENT_JSON) };
     }
     return { header };
-  } catch {
-    throw unreadable();
+  } catch (error) {
+    throw error instanceof Refusal ? error : unreadable();
   }
 }

@@ -11,9 +11,25 @@ const UNKNOWN = 'unknown';
 /** One short line that both databases can hold. Anything but text counts as missing. */
 const label = z
   .string()
-  .transform((text) => excerpt(text.replace(/[\p{Cc}\p{Cs}]/gu, ' '), 160).trim())
+  .transform((text) =>
+    excerpt(text, 160)
+      .replace(/[\p{Cc}\p{Cs}]/gu, ' ')
+      .trim(),
+  )
   .catch('');
 const position = z.int().optional().catch(undefined);
+
+const address = z
+  .string()
+  .regex(/^0x[0-9a-f]{1,16}$/i)
+  .toLowerCase()
+  .catch('');
+
+/** Drops all but the end of a list before its entries are read. */
+const lastOf = <Entry extends z.ZodType>(count: number, entry: Entry) =>
+  z
+    .preprocess((list) => (Array.isArray(list) ? list.slice(-count) : list), z.array(entry))
+    .nullish();
 
 const frameSchema = z.object({
   module: label,
@@ -22,12 +38,14 @@ const frameSchema = z.object({
   package: label,
   lineno: position,
   colno: position,
+  instruction_addr: address,
+  image_addr: address,
 });
 
 // An error's message, breadcrumbs and the rest can hold a member's text, so they are never read.
 const exceptionSchema = z.object({
   type: label,
-  stacktrace: z.object({ frames: z.array(frameSchema).nullish() }).nullish(),
+  stacktrace: z.object({ frames: lastOf(MAX_FRAMES, frameSchema) }).nullish(),
 });
 
 const eventSchema = z.object({
@@ -40,7 +58,7 @@ const eventSchema = z.object({
       os: z.object({ name: label, version: label }).nullish(),
     })
     .nullish(),
-  exception: z.object({ values: z.array(exceptionSchema).nullish() }).nullish(),
+  exception: z.object({ values: lastOf(MAX_CAUSES, exceptionSchema) }).nullish(),
 });
 
 export interface CrashReport {
@@ -57,11 +75,15 @@ function frameLine(frame: z.infer<typeof frameSchema>): string {
   // A query may hold a name or a token, and a folder differs from phone to phone.
   const file = (frame.filename || frame.package).replace(/[?#].*/, '').replace(/.*\//, '');
   const name = joined([frame.module, frame.function], '.') || '?';
-  return `  at ${name} (${joined([file || UNKNOWN, frame.lineno, frame.colno], ':')})`;
+  const place = joined([file || UNKNOWN, frame.lineno, frame.colno], ':');
+  // A native frame has no name in a release build. Its two addresses lead back to the source.
+  const addresses =
+    frame.instruction_addr && joined([frame.instruction_addr, frame.image_addr], ' in ');
+  return joined([`  at ${name} (${place})`, addresses], ' ');
 }
 
 function exceptionText({ type, stacktrace }: z.infer<typeof exceptionSchema>): string {
-  const frames = (stacktrace?.frames ?? []).slice(-MAX_FRAMES).reverse();
+  const frames = (stacktrace?.frames ?? []).toReversed();
   return [/^[\w$.]+$/.test(type) ? type : 'Error', ...frames.map(frameLine)].join('\n');
 }
 
@@ -81,7 +103,7 @@ export function reportOf({ header, event }: Envelope): CrashReport | null {
     // A release is named application@version+build.
     appVersion: release.replace(/^.*@|\+.*$/g, '') || UNKNOWN,
     device: joined([contexts?.device?.model, system], ', ') || UNKNOWN,
-    stack: exception.values.slice(-MAX_CAUSES).reverse().map(exceptionText).join('\nCaused by '),
+    stack: exception.values.toReversed().map(exceptionText).join('\nCaused by '),
     fatal: level === 'fatal',
   };
 }

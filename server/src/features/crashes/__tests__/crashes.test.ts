@@ -6,8 +6,11 @@ import fc from 'fast-check';
 import { expect, test } from 'vitest';
 
 import { DAY } from '../../../core/clock';
+import { Refusal } from '../../../core/refusal';
+import { expectLinearWork } from '../../../testing/linear-work';
 import { testCommunity } from '../../../testing/test-community';
 import { parseEnvelope } from '../envelope';
+import { reportOf } from '../report';
 
 const FRAMES = [
   { function: 'onPress', filename: 'app:///index.android.bundle', lineno: 1, colno: 20 },
@@ -149,4 +152,69 @@ test('the event is found behind any attachments', () => {
     },
   );
   fc.assert(property, { seed: 1 });
+});
+
+const withFrames = (frames) => envelope({ exception: { values: [{ stacktrace: { frames } }] } });
+const read = (text) => reportOf(parseEnvelope(Buffer.from(text)));
+
+test('a small upload that inflates to endless frames, causes or items is refused', async () => {
+  const { zipped, rows } = await monitored();
+  const bombs = [
+    withFrames(Array(349_000).fill({})),
+    envelope({ exception: { values: Array(300_000).fill({}) } }),
+    `{}\n${'{"type":"a"}\n\n'.repeat(70_000)}`,
+    '['.repeat(1_000_000),
+  ];
+  for (const bomb of bombs) expect(await zipped(gzipSync(bomb))).toBe(413);
+  expect(await rows()).toEqual([]);
+});
+
+test('a stack overflow keeps its innermost frames, and the others are not read', () => {
+  const frames = [...Array(3000).fill('unreadable'), ...Array(40).fill({ function: 'again' })];
+  expect(read(withFrames(frames)).stack.split('\n')).toHaveLength(41);
+});
+
+test('native frames keep their addresses, and group wherever the library was loaded', async () => {
+  const { community, upload } = await monitored();
+  const crash = (instruction_addr, image_addr) =>
+    upload(withFrames([{ package: '/data/app/x/libhermes.so', instruction_addr, image_addr }]));
+  await crash('0x7a10004abc', '0x7a10000000');
+  await crash('0x6f22334abc', '0x6f22330000');
+  await crash('0x6f22334def');
+
+  expect((await (await community.admin('ann')).get('/admin/crashes')).body.items).toMatchObject([
+    { count: 1, stack: 'Error\n  at ? (libhermes.so) 0x6f22334def' },
+    { count: 2, stack: 'Error\n  at ? (libhermes.so) 0x6f22334abc in 0x6f22330000' },
+  ]);
+});
+
+test('a damaged envelope gives a storable report or a refusal', () => {
+  const junk = fc.oneof(fc.jsonValue({ maxDepth: 2 }), fc.string({ unit: 'binary' }));
+  const frame = fc.record({ function: junk, filename: junk, lineno: junk, instruction_addr: junk });
+  const whole = fc.oneof(
+    fc.array(fc.oneof(frame, junk)).map(withFrames),
+    fc.record({ release: junk, contexts: junk, level: junk }).map((fields) => envelope(fields)),
+  );
+  const cut = fc
+    .tuple(whole, fc.nat(300), fc.string())
+    .map(([text, at, patch]) => text.slice(0, at) + patch + text.slice(at + 1));
+  const property = fc.property(fc.oneof(whole, cut), (text) => {
+    let report;
+    try {
+      report = read(text);
+    } catch (error) {
+      return error instanceof Refusal;
+    }
+    return !/[\0\p{Cs}]/u.test(Object.values(report ?? {}).join());
+  });
+  fc.assert(property, { seed: 1, numRuns: 500 });
+});
+
+test.each([
+  ['frames', (size) => withFrames(Array(size).fill({}))],
+  ['a file name', (size) => withFrames([{ filename: '/?'.repeat(size) }])],
+  ['a release', (size) => envelope({ release: '+ '.repeat(size) })],
+  ['line breaks', (size) => `{}${'\n'.repeat(size)}`],
+])('the work on %s grows no faster than the envelope', (_, inputOf) => {
+  expectLinearWork(inputOf, read);
 });
