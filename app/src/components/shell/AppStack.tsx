@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 
 import { usePalette } from '@/theme/themed-styles';
 
-/** Every screen draws its own masthead. */
+/** Every screen draws its own header. */
 export function AppStack({ children }: { children?: ReactNode }) {
   const { page } = usePalette();
   return (

@@ -1,12 +1,12 @@
 import { router } from 'expo-router';
 
-import { MastheadShortcuts } from '@/components/ui/MastheadShortcuts';
+import { HeaderShortcuts } from '@/components/ui/HeaderShortcuts';
 import { useUnreadTotal } from '@/lib/messages/use-inbox';
 
 export function HomeShortcuts() {
   const unread = useUnreadTotal();
   return (
-    <MastheadShortcuts
+    <HeaderShortcuts
       shortcuts={[
         { label: 'Chat', icon: 'chatbubbles-outline', onPress: () => router.navigate('/chat') },
         {

@@ -14,10 +14,10 @@ import { InChrome } from '@/theme/large-text';
 import { themedStyles, usePalette } from '@/theme/themed-styles';
 import { CARD_OVERLAP, contentColumn, space } from '@/theme/tokens';
 
-import { Masthead, type MastheadProps } from './Masthead';
+import { PageHeader, type PageHeaderProps } from './PageHeader';
 
-export interface PageFrameProps extends Omit<MastheadProps, 'children' | 'lift'> {
-  mastheadExtra?: ReactNode;
+export interface PageFrameProps extends Omit<PageHeaderProps, 'children' | 'lift'> {
+  headerExtra?: ReactNode;
   onRefresh?: () => unknown;
   footer?: ReactNode;
 }
@@ -48,7 +48,7 @@ function usePullToRefresh(onRefresh: PageFrameProps['onRefresh']) {
 
 /** What Page and ListPage share: all that is around the scroll view, and the props for it. */
 export function PageFrame(props: PageFrameProps & Scroller) {
-  const { mastheadExtra, onRefresh, footer, overlap = true, children, ...masthead } = props;
+  const { headerExtra, onRefresh, footer, overlap = true, children, ...header } = props;
   const styles = useStyles();
   const { bottom } = useSafeAreaInsets();
   const [lift] = useState(() => new Animated.Value(0));
@@ -76,9 +76,9 @@ export function PageFrame(props: PageFrameProps & Scroller) {
       keyboardVerticalOffset={-bottom}
       style={styles.page}
     >
-      <Masthead {...masthead} overlap={overlap} lift={lift}>
-        {mastheadExtra}
-      </Masthead>
+      <PageHeader {...header} overlap={overlap} lift={lift}>
+        {headerExtra}
+      </PageHeader>
       {/* A scroll view would clip its first card's negative margin, so it moves up itself. */}
       <View style={[styles.body, overlap && styles.raised]}>{children(scrolling)}</View>
       {!!footer && (

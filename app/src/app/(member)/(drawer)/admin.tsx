@@ -27,7 +27,7 @@ export default function AdminOverviewScreen() {
         { label: 'Muted', value: overview?.muted },
         { label: 'Ad-locked', value: overview?.adLocked },
       ]}
-      mastheadExtra={<SearchButton />}
+      headerExtra={<SearchButton />}
       onRefresh={query.refetch}
     >
       {phase === 'failed' && <ErrorState compact error={query.error} onRetry={query.refetch} />}

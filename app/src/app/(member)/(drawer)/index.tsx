@@ -16,7 +16,7 @@ export default function HomeScreen() {
     <Page
       title={name}
       subtitle={`Welcome, ${username}`}
-      mastheadExtra={<HomeShortcuts />}
+      headerExtra={<HomeShortcuts />}
       onRefresh={() => queryClient.refetchQueries({ type: 'active' })}
     >
       <StatusCard />

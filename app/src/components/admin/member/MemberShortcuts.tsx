@@ -3,7 +3,7 @@ import { router } from 'expo-router';
 import { useState } from 'react';
 
 import { MuteSheet } from '@/components/moderation/MuteSheet';
-import { MastheadShortcuts, type Shortcut } from '@/components/ui/MastheadShortcuts';
+import { HeaderShortcuts, type Shortcut } from '@/components/ui/HeaderShortcuts';
 
 interface MemberShortcutsProps {
   member: Person;
@@ -29,7 +29,7 @@ export function MemberShortcuts({ member, canMessage, canMute }: MemberShortcuts
   ];
   return (
     <>
-      <MastheadShortcuts shortcuts={offered.filter((shortcut) => shortcut !== false)} />
+      <HeaderShortcuts shortcuts={offered.filter((shortcut) => shortcut !== false)} />
       {muting && <MuteSheet member={member} onClose={() => setMuting(false)} />}
     </>
   );

@@ -20,7 +20,7 @@ export default function MemberScreen() {
       title={file?.user.username ?? 'Member'}
       subtitle={file && `${presenceLine({ ...file.user, online: file.online }, now)} · ID ${id}`}
       back="/panel/search"
-      mastheadExtra={
+      headerExtra={
         file?.state === 'active' && (
           <MemberShortcuts
             member={{ id, name: file.user.username }}

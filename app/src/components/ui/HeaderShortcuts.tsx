@@ -16,7 +16,7 @@ export interface Shortcut extends LabelledAction {
   count?: number;
 }
 
-export function MastheadShortcuts({ shortcuts }: { shortcuts: Shortcut[] }) {
+export function HeaderShortcuts({ shortcuts }: { shortcuts: Shortcut[] }) {
   const styles = useStyles();
   const { onBrand } = usePalette();
   const large = useLargeText();

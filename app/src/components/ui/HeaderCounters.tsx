@@ -11,7 +11,7 @@ export interface Counter {
   value: string | number | null | undefined;
 }
 
-export function MastheadCounters({ counters }: { counters: Counter[] }) {
+export function HeaderCounters({ counters }: { counters: Counter[] }) {
   const styles = useStyles();
   return (
     <View style={styles.row}>

@@ -9,10 +9,10 @@ import { CARD_OVERLAP, contentColumn, radius, space, TOUCH_SIZE } from '@/theme/
 import { AppText } from './AppText';
 import { Gradient } from './Gradient';
 import { IconButton, type IconButtonProps } from './IconButton';
-import { MastheadCounters, type Counter } from './MastheadCounters';
+import { HeaderCounters, type Counter } from './HeaderCounters';
 import { SearchBox, type SearchBoxProps } from './SearchBox';
 
-export interface MastheadProps {
+export interface PageHeaderProps {
   title: string;
   subtitle?: string;
   /** Where Back leads when there is no history, as after a tap on a notification. */
@@ -42,7 +42,7 @@ function BackButton({ fallback }: { fallback: Href }) {
   return <IconButton icon="chevron-back" label="Back" variant="onBrand" onPress={leave} />;
 }
 
-export function Masthead(props: MastheadProps) {
+export function PageHeader(props: PageHeaderProps) {
   const { title, subtitle, back, bare, action, search, counters, overlap, lift, children } = props;
   const insets = useSafeAreaInsets();
   const padding = {
@@ -74,7 +74,7 @@ export function Masthead(props: MastheadProps) {
             {action && <IconButton {...action} variant="onBrand" />}
           </View>
           {search && <SearchBox {...search} />}
-          {counters && <MastheadCounters counters={counters} />}
+          {counters && <HeaderCounters counters={counters} />}
           {children}
         </View>
       </View>
