@@ -1,5 +1,7 @@
 import { z } from 'zod';
 
+import { codedSchema, type Phrase, phrase } from './phrase';
+
 export const REFUSAL_STATUS = {
   invalid: 400,
   unauthorized: 401,
@@ -20,7 +22,9 @@ export type RefusalCode = keyof typeof REFUSAL_STATUS;
 
 export const refusalSchema = z.object({
   error: z.enum(Object.keys(REFUSAL_STATUS) as [RefusalCode, ...RefusalCode[]]),
+  /** In English, for scripts. The app words `code` and `data` instead. */
   message: z.string(),
+  ...codedSchema.partial().shape,
   banReason: z.string().nullable().optional(),
   banUntil: z.string().nullable().optional(),
   retryAfterSec: z.number().optional(),
@@ -29,3 +33,23 @@ export const refusalSchema = z.object({
 export type RefusalBody = z.infer<typeof refusalSchema>;
 
 export const AD_LOCK_NOTE = 'Writing is disabled while an ad blocker is active.';
+
+export const nothingHere = phrase('call.notFound', 'Nothing is here.');
+export const memberNotFound = phrase('member.notFound', 'The member was not found.');
+export const signInAgain = phrase('session.ended', 'Sign in again.');
+export const updateRequired = phrase(
+  'build.updateRequired',
+  'This version of the app is no longer accepted. Update it.',
+);
+
+const retryInSeconds = phrase<{ seconds: number }>(
+  'call.retryInSeconds',
+  'Too many attempts. Try again in {seconds, plural, one {# second} other {# seconds}}.',
+);
+const retryInMinutes = phrase<{ minutes: number }>(
+  'call.retryInMinutes',
+  'Too many attempts. Try again in {minutes, plural, one {# minute} other {# minutes}}.',
+);
+
+export const tooManyAttempts = (seconds: number): Phrase =>
+  seconds < 60 ? retryInSeconds({ seconds }) : retryInMinutes({ minutes: Math.ceil(seconds / 60) });

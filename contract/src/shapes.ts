@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
-import { isStorable } from './text';
+import { isStorable, unstorable } from './text';
+import { failsWith } from './validation';
 
 /** A time in an answer: ISO 8601 in UTC. The server makes these, so only the type is checked. */
 export const timeSchema = z.string().meta({ format: 'date-time' });
@@ -13,7 +14,7 @@ export const timeInputSchema = z.iso.datetime({
 
 /** Any string that both databases can hold. */
 export const storableSchema = (max: number) =>
-  z.string().max(max).refine(isStorable, 'The text holds a character that cannot be stored.');
+  z.string().max(max).refine(isStorable, failsWith(unstorable));
 
 /** An id chosen by the website, the game or the owner. */
 export const externalIdSchema = storableSchema(128).min(1);

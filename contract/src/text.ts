@@ -1,5 +1,8 @@
 import { z } from 'zod';
 
+import { type Phrase, phrase } from './phrase';
+import { blank, tooLong, tooShort } from './validation';
+
 export interface TextLimit {
   min: number;
   max: number;
@@ -24,48 +27,66 @@ const UNSTORABLE = /[\u0000\uD800-\uDFFF]/u;
 const VISIBLE = /[^\s\p{Cc}\p{Cf}\p{M}\p{Default_Ignorable_Code_Point}\u2800]/u;
 // Normalising shrinks text by a small factor at most, so anything longer is refused unread.
 const RAW_UNITS_PER_CHARACTER = 16;
+// Normalising sorts each run of marks, in quadratic time. Unicode's stream-safe limit is 30.
+// The two halfwidth katakana sound marks are letters that decompose to marks.
+const LONG_MARK_RUN = /[\p{M}\uFF9E\uFF9F]{31}/u;
 
-export const cleanText = (raw: string): string => raw.normalize('NFC').trim();
+export const unstorable = phrase(
+  'input.unstorable',
+  'The text holds a character that cannot be stored.',
+);
+const tooManyMarks = phrase('input.tooManyMarks', 'The text has too many accents on one letter.');
+
+/** Text with a longer run of marks than any script needs is left as it is. */
+const normalize = (raw: string, form: 'NFC' | 'NFKD'): string =>
+  LONG_MARK_RUN.test(raw) ? raw : raw.normalize(form);
+
+export const cleanText = (raw: string): string => normalize(raw, 'NFC').trim();
 
 /** The length that counters show and limits apply to. */
 export const textLength = (raw: string): number => Array.from(cleanText(raw)).length;
 
 export const isStorable = (raw: string): boolean => !UNSTORABLE.test(raw);
 
-/** Why the text cannot be sent, in words for its writer, or null. */
-export function textProblem(raw: string, { min, max }: TextLimit): string | null {
-  const tooLong = `Use at most ${max} characters.`;
-  if (raw.length > max * RAW_UNITS_PER_CHARACTER) return tooLong;
-  if (!isStorable(raw)) return 'The text holds a character that cannot be stored.';
-  if (!VISIBLE.test(raw)) return 'Write something first.';
+function findProblem(raw: string, { min, max }: TextLimit): Phrase | null {
+  if (raw.length > max * RAW_UNITS_PER_CHARACTER) return tooLong({ max });
+  if (!isStorable(raw)) return unstorable();
+  if (LONG_MARK_RUN.test(raw)) return tooManyMarks();
+  if (!VISIBLE.test(raw)) return blank();
   const length = textLength(raw);
-  if (length < min) return `Use at least ${min} characters.`;
-  return length > max ? tooLong : null;
+  if (length < min) return tooShort({ min });
+  return length > max ? tooLong({ max }) : null;
 }
+
+/** Why the text cannot be sent, in words for its writer, or null. */
+export const textProblem = (raw: string, limit: TextLimit): string | null =>
+  findProblem(raw, limit)?.message ?? null;
 
 export const textSchema = (limit: TextLimit) =>
   z
     .string()
     .superRefine((raw, context) => {
-      const message = textProblem(raw, limit);
-      if (message) context.addIssue({ code: 'custom', message, continue: false });
+      const found = findProblem(raw, limit);
+      if (!found) return;
+      const params = { problem: () => found };
+      context.addIssue({ code: 'custom', message: found.message, params, continue: false });
     })
     .overwrite(cleanText)
     .describe(`${limit.min} to ${limit.max} code points after NFC and trimming`);
 
 /** The form under which usernames match. Upper case comes between so that ß, ẞ and ς fold too. */
 export const nameKey = (name: string): string =>
-  cleanText(name)
-    .toLowerCase()
-    .toUpperCase()
-    .toLowerCase()
-    .replace(/i\u0307/g, 'i')
-    .normalize('NFC');
+  cleanText(
+    cleanText(name)
+      .toLowerCase()
+      .toUpperCase()
+      .toLowerCase()
+      .replace(/i\u0307/g, 'i'),
+  );
 
 /** Looser than `nameKey`: search also ignores accents, strokes included. */
 export const searchKey = (name: string): string =>
-  nameKey(name)
-    .normalize('NFKD')
+  normalize(nameKey(name), 'NFKD')
     .replace(/\p{M}/gu, '')
     .replace(/[łøđħς]/g, (letter) => 'lodhσ'.charAt('łøđħς'.indexOf(letter)));
 

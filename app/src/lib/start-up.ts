@@ -1,4 +1,5 @@
 import './api/no-eval';
+import './language/set-up';
 
 import { preventAutoHideAsync } from 'expo-splash-screen';
 

@@ -1,12 +1,14 @@
+import { msg, t } from '@lingui/core/macro';
+import { translate } from '@rpg/contract/phrase';
 import type { RefusalBody, RefusalCode } from '@rpg/contract/refusal';
 
 const MESSAGES = {
-  offline: 'No connection. Check your network and try again.',
-  timeout: 'The server took too long to answer. Try again.',
-  server: 'The server is having trouble. Try again in a moment.',
-  unreadable: 'Something other than the server answered. This network may need a sign-in.',
-  dropped: 'The request was cancelled.',
-} as const;
+  offline: msg`No connection. Check your network and try again.`,
+  timeout: msg`The server took too long to answer. Try again.`,
+  server: msg`The server is having trouble. Try again in a moment.`,
+  unreadable: msg`Something other than the server answered. This network may need a sign-in.`,
+  dropped: msg`The request was cancelled.`,
+};
 
 /** `unreadable` is typically a captive portal; `dropped` means cancelled, or signed out since. */
 type FailureKind = 'refused' | keyof typeof MESSAGES;
@@ -17,7 +19,7 @@ export class CallFailure extends Error {
   readonly refusal: RefusalBody | null;
 
   constructor(cause: RefusalBody | keyof typeof MESSAGES) {
-    super(typeof cause === 'string' ? MESSAGES[cause] : cause.message);
+    super(typeof cause === 'string' ? t(MESSAGES[cause]) : translate(cause, cause.message));
     this.name = 'CallFailure';
     this.kind = typeof cause === 'string' ? cause : 'refused';
     this.refusal = typeof cause === 'string' ? null : cause;
@@ -40,4 +42,4 @@ export const isTemporary = (error: unknown): boolean =>
   refusalOf(error) ? isRefusal(error, 'unavailable', 'rate_limited') : !isDropped(error);
 
 export const failureMessage = (error: unknown): string =>
-  error instanceof CallFailure ? error.message : 'Something went wrong. Try again.';
+  error instanceof CallFailure ? error.message : t`Something went wrong. Try again.`;

@@ -1,3 +1,5 @@
+import { t } from '@lingui/core/macro';
+
 export const UNKNOWN = '—';
 
 const MINUS = '−';
@@ -9,10 +11,10 @@ const whole = new Intl.NumberFormat(undefined, { maximumFractionDigits: 2 });
 const short = new Intl.NumberFormat(undefined, { maximumFractionDigits: 1 });
 
 const MAGNITUDES = [
-  [1e12, 'T'],
-  [1e9, 'B'],
-  [1e6, 'M'],
-  [1e3, 'k'],
+  [1e12, (trillions: string) => t`${trillions}T`],
+  [1e9, (billions: string) => t`${billions}B`],
+  [1e6, (millions: string) => t`${millions}M`],
+  [1e3, (thousands: string) => t`${thousands}k`],
 ] as const;
 
 /** Puts the sign outside whatever is written around the figure: −$500, not $−500. */
@@ -34,8 +36,8 @@ export const formatSigned = (value: Figure): string =>
 /** 1.2k or 3B, for chart axes. Hermes has no compact notation on iOS. */
 export const formatCompact = (value: Figure): string =>
   withSign(value, '', (size) => {
-    const [unit, suffix] = MAGNITUDES.find(([from]) => size >= from * 0.99995) ?? [1, ''];
-    return short.format(size / unit) + suffix;
+    const [unit, write] = MAGNITUDES.find(([from]) => size >= from * 0.99995) ?? [1, String];
+    return write(short.format(size / unit));
   });
 
 /** `currency` is the community's template, such as `{amount} zł`. */

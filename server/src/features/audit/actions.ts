@@ -1,3 +1,5 @@
+import { textOf, type Wording } from '@rpg/contract/phrase';
+
 import type { Tx } from '../../core/db/store';
 import { insertAuditEntry } from './queries';
 
@@ -9,9 +11,13 @@ export interface AuditEntry {
   /** Such as `chat:12`. */
   subject?: string;
   /** Never a member's own text: entries outlive erasure. */
-  detail?: string;
+  detail?: Wording;
 }
 
 export async function recordAudit({ db, now }: Tx, entry: AuditEntry): Promise<void> {
-  await insertAuditEntry(db, { ...entry, createdAt: now });
+  await insertAuditEntry(db, {
+    ...entry,
+    detail: entry.detail && textOf(entry.detail),
+    createdAt: now,
+  });
 }

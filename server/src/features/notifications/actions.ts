@@ -4,6 +4,7 @@ import {
   isKindAvailable,
   type NotificationKind,
 } from '@rpg/contract/notifications';
+import { textOf, type Wording } from '@rpg/contract/phrase';
 
 import { MINUTE } from '../../core/clock';
 import type { Tx } from '../../core/db/store';
@@ -19,8 +20,8 @@ export type Audience = { userId: string } | 'everyone' | 'admins';
 export interface Notice {
   kind: NotificationKind;
   audience: Audience;
-  title: string;
-  body: string;
+  title: Wording;
+  body: Wording;
   /** What a tap opens, such as `/thread/3?post=91`. */
   link: string | null;
   /** The cause, such as `post:91`, by which it can be withdrawn. */
@@ -39,13 +40,31 @@ function nudge(hub: Hub, recipient: string): void {
 
 /** Answers the notification's id, or null when it is too old or its kind is switched off. */
 export async function notify(tx: Tx, notice: Notice): Promise<number | null> {
-  const { audience, createdAt = tx.now, ...content } = notice;
+  const { audience, createdAt = tx.now, title, body, ...content } = notice;
   if (!isKindAvailable(notice.kind) || !isFresh(createdAt, tx.now)) return null;
   const recipient = typeof audience === 'string' ? audience : queries.recipientOf(audience.userId);
-  const row = { ...content, recipient, createdAt, storedAt: tx.now };
+  const row = {
+    ...content,
+    title: textOf(title),
+    body: textOf(body),
+    recipient,
+    createdAt,
+    storedAt: tx.now,
+  };
   const { id } = (await queries.insertNotification(tx.db, row))!;
   tx.afterCommit((hub) => nudge(hub, recipient));
   return id;
+}
+
+/** Rewords the notifications of a subject that was edited, in the inbox and where they show. */
+export async function reviseNotifications(
+  tx: Tx,
+  subject: string,
+  { title, body }: Partial<Pick<Notice, 'title' | 'body'>>,
+): Promise<void> {
+  const changes = { title: title && textOf(title), body: body && textOf(body) };
+  const rows = await queries.updateBySubject(tx.db, subject, changes);
+  tx.afterCommit((hub) => rows.forEach(({ recipient }) => nudge(hub, recipient)));
 }
 
 /** Takes notifications out of the inbox, and so off the screens that already show them. */

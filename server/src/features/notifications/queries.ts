@@ -1,5 +1,6 @@
 import { NOTIFICATION_MAX_AGE_MS, NOTIFICATION_PAGE_SIZE } from '@rpg/contract/notifications';
 import type { Role } from '@rpg/contract/user';
+import type { Insertable, Updateable } from 'kysely';
 
 import { type Params, prepared, preparedOne } from '../../core/db/prepared';
 import { deleteSome, RETENTION_SLICE } from '../../core/db/retention';
@@ -86,6 +87,18 @@ export const insertNotification = preparedOne(
       })
       .returning('id'),
 );
+
+export const updateBySubject = (
+  db: Db,
+  subject: string,
+  changes: Updateable<Schema['notifications']>,
+) =>
+  db
+    .updateTable('notifications')
+    .set(changes)
+    .where('subject', '=', subject)
+    .returning('recipient')
+    .execute();
 
 export const deleteBySubjects = (db: Db, subjects: string[]) =>
   db.deleteFrom('notifications').where('subject', 'in', subjects).returning('recipient').execute();

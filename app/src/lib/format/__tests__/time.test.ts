@@ -38,7 +38,7 @@ it('says "as of" with the date once it is not today', () => {
 
 it('writes durations in two units, and play time in hours', () => {
   expect([42, 3599, 3660, 86_400, 93_600].map(formatDuration)).toEqual([
-    '42 s',
+    '42 seconds',
     '59 min',
     '1 h 1 min',
     '1 d',

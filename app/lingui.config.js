@@ -1,0 +1,37 @@
+/** The contract runs without Babel, so it declares its sentences as `phrase(code, english)`. */
+const phraseExtractor = {
+  match: (filename) => /contract[\\/]src[\\/]/.test(filename),
+  extract(filename, code, onMessage) {
+    const ts = require('typescript');
+    const visit = (node) => {
+      if (ts.isCallExpression(node) && node.expression.text === 'phrase') {
+        if (!node.arguments.every(ts.isStringLiteralLike))
+          throw new Error(`${filename}: phrase() takes two string literals.`);
+        const [id, message] = node.arguments.map((literal) => literal.text);
+        onMessage({ id, message, origin: [filename, 0] });
+      }
+      ts.forEachChild(node, visit);
+    };
+    visit(ts.createSourceFile(filename, code, ts.ScriptTarget.Latest));
+  },
+};
+
+const macroExtractor = {
+  match: (filename) => !phraseExtractor.match(filename) && /\.tsx?$/.test(filename),
+  extract: (...input) => require('@lingui/cli/api').extractor.extract(...input),
+};
+
+module.exports = {
+  sourceLocale: 'en',
+  locales: ['en'],
+  catalogs: [
+    {
+      path: '<rootDir>/locales/{locale}',
+      include: ['<rootDir>/src', '<rootDir>/../contract/src'],
+      exclude: ['**/__tests__/**', '**/testing/**'],
+    },
+  ],
+  formatOptions: { lineNumbers: false },
+  extractors: [phraseExtractor, macroExtractor],
+  runtimeConfigModule: { i18n: ['@rpg/contract/i18n', 'i18n'] },
+};

@@ -1,0 +1,42 @@
+import lingui from 'eslint-plugin-lingui';
+import typescript from 'typescript-eslint';
+
+/** Props whose value is shown or read aloud, even when it is one word in lower case. */
+const SHOWN = '/^(label|title|subtitle|message|hint|placeholder|caption|aria-label)$/';
+const WORD = '/[A-Za-z]{2}/';
+const message = 'Members see this, so write it as t`…`.';
+
+/** Every word that the app shows comes from the catalogue. */
+export default [
+  {
+    files: ['app/src/{app,components,lib}/**/*.{ts,tsx}'],
+    ignores: ['**/__tests__/**'],
+    languageOptions: { parser: typescript.parser },
+    plugins: { lingui },
+    rules: {
+      'lingui/no-unlocalized-strings': [
+        'error',
+        {
+          // Keys, routes and units: no space, and not a capitalised word.
+          ignore: ['^(?![A-Z][a-z]+[.!?…:]?$)\\S+$'],
+          ignoreNames: ['name', 'displayName', 'Authorization', 'fontFamily', 'boxShadow', 'd'],
+          ignoreFunctions: ['Error', 'console.*', '*.querySelector', 'themedStyles', 'require'],
+        },
+      ],
+      'lingui/t-call-in-function': 'error',
+      'lingui/no-single-variables-to-translate': 'error',
+      'lingui/no-expression-in-message': 'error',
+      'no-restricted-syntax': [
+        'error',
+        { selector: `JSXText[value=${WORD}]`, message },
+        { selector: `JSXAttribute[name.name=${SHOWN}] > Literal[value=${WORD}]`, message },
+        { selector: `Property[key.name=${SHOWN}] > Literal.value[value=${WORD}]`, message },
+        {
+          selector:
+            'TemplateLiteral:not(TaggedTemplateExpression > *):not(NewExpression > *) > TemplateElement[value.raw=/(^| )[a-z]{2,} | [a-z]{2,}$/]',
+          message,
+        },
+      ],
+    },
+  },
+];
