@@ -1,6 +1,6 @@
 import { NOTIFICATION_MAX_AGE_MS, NOTIFICATION_PAGE_SIZE } from '@rpg/contract/notifications';
 import type { Role } from '@rpg/contract/user';
-import type { Insertable, Updateable } from 'kysely';
+import type { Updateable } from 'kysely';
 
 import { type Params, prepared, preparedOne } from '../../core/db/prepared';
 import { deleteSome, RETENTION_SLICE } from '../../core/db/retention';
