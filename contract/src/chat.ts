@@ -25,6 +25,15 @@ export const chatMessageSchema = z.object({
 
 export type ChatMessage = z.infer<typeof chatMessageSchema>;
 
+export interface BulkModeration extends Pick<
+  ChatMessage,
+  'channel' | 'blockedBy' | 'blockedByName'
+> {
+  ids: string[];
+  blocked: boolean;
+  spreadMs: number;
+}
+
 export const listChat = httpCall({
   summary: 'A page of a chatbox, newest first',
   method: 'GET',
@@ -77,3 +86,9 @@ export const chatBlocked =
   );
 
 export const chatRestored = serverEvent<ChatMessage>('message.restored');
+
+/**
+ * Stands for all the events of a bulk removal, or of its undoing. It carries no text: an app that
+ * holds a restored message fetches it after a random part of `spreadMs`.
+ */
+export const chatModeratedInBulk = serverEvent<BulkModeration>('messages.moderated');

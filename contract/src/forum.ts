@@ -145,3 +145,6 @@ export const editPost = httpCall({
 export const postModerated = serverEvent<{ post: ForumPost; threadTitle: string }>(
   'post.moderated',
 );
+
+/** Stands for all the events of a bulk removal, or of its undoing. Apps fetch again within `spreadMs`. */
+export const postsModeratedInBulk = serverEvent<{ spreadMs: number }>('posts.moderated');

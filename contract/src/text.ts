@@ -84,11 +84,18 @@ export const nameKey = (name: string): string =>
       .replace(/i\u0307/g, 'i'),
   );
 
-/** Looser than `nameKey`: search also ignores accents, strokes included. */
+const APOSTROPHES = /['`´‘’ʼ]/g;
+const SEPARATORS = /[\s_.\u2010-\u2015-]+/g;
+
+/**
+ * Looser than `nameKey`: search also ignores accents, strokes, apostrophes and how words are
+ * joined. Keys are stored, so a change here needs a migration.
+ */
 export const searchKey = (name: string): string =>
-  normalize(nameKey(name), 'NFKD')
+  normalize(nameKey(name.replace(APOSTROPHES, '')), 'NFKD')
     .replace(/\p{M}/gu, '')
-    .replace(/[łøđħς]/g, (letter) => 'lodhσ'.charAt('łøđħς'.indexOf(letter)));
+    .replace(/[łøđħς]/g, (letter) => 'lodhσ'.charAt('łøđħς'.indexOf(letter)))
+    .replace(SEPARATORS, ' ');
 
 const UNTIDY_SPACE = /\s{2,}|[^\S ]/g;
 const SURROGATE = /[\uD800-\uDFFF]/;

@@ -13,6 +13,8 @@ export const permissionRoom = (permission: Permission): string => `permission:${
 export const groupRoom = (groupId: string): string => `group:${groupId}`;
 export const roomOf = (userId: string): string => `user:${userId}`;
 
+const SPREAD_MS_PER_SOCKET = 2;
+
 /** A message between server instances. `payload` exists only as a type, and travels as JSON. */
 export interface Signal<Payload> {
   signal: string;
@@ -69,6 +71,11 @@ export class Hub {
     except: string[] = [],
   ): void {
     this.io.local.to(room).except(except).emit(event.name, payload);
+  }
+
+  /** The time over which apps spread the fetch that an event to everyone causes. */
+  get spreadMs(): number {
+    return this.io.sockets.sockets.size * SPREAD_MS_PER_SOCKET;
   }
 
   raise<Payload>({ signal: name }: Signal<Payload>, payload: NoInfer<Payload>): void {

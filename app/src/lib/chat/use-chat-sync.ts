@@ -1,4 +1,10 @@
-import { type Channel, chatArrived, chatBlocked, chatRestored } from '@rpg/contract/chat';
+import {
+  type Channel,
+  chatArrived,
+  chatBlocked,
+  chatModeratedInBulk,
+  chatRestored,
+} from '@rpg/contract/chat';
 import { useQuery } from '@tanstack/react-query';
 import { useEffect, useRef } from 'react';
 
@@ -39,4 +45,9 @@ export function useChatSync(): void {
   useServerEvent(chatRestored, (message) =>
     chatboxes[message.channel].apply({ kind: 'restored', message }),
   );
+  useServerEvent(chatModeratedInBulk, ({ channel, ids, blocked, spreadMs, ...blocker }) => {
+    const { apply, catchUp } = chatboxes[channel];
+    if (blocked) ids.forEach((id) => apply({ kind: 'blocked', block: { id, ...blocker } }));
+    else setTimeout(() => void catchUp(), Math.random() * spreadMs);
+  });
 }

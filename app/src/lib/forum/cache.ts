@@ -31,6 +31,13 @@ export const cachedPages = (threadId: string): { page: ThreadPage; fetchedAt: nu
 export const refreshForum = (): void =>
   void refreshCalls(listCategories, listRecentPosts, listThreads, readThreadPage);
 
+/** What is not on screen is not fetched again, and may hold text that has been removed. */
+export function dropClosedForumScreens(): void {
+  for (const call of [listRecentPosts, listThreads, readThreadPage]) {
+    queryClient.removeQueries({ queryKey: callKey(call), type: 'inactive' });
+  }
+}
+
 /** A patch changes one post, so the rest keeps its age for the "as of" line. */
 function patch<Data>(filter: Pick<Query, 'queryKey'>, change: (data: Data) => Data): void {
   for (const { queryKey, state } of queryClient.getQueryCache().findAll(filter)) {

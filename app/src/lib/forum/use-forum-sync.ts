@@ -1,9 +1,13 @@
-import { postModerated } from '@rpg/contract/forum';
+import { postModerated, postsModeratedInBulk } from '@rpg/contract/forum';
 
 import { useOnConnect, useServerEvent } from '../socket/hooks';
-import { refreshForum, replacePost } from './cache';
+import { dropClosedForumScreens, refreshForum, replacePost } from './cache';
 
 export function useForumSync(): void {
   useServerEvent(postModerated, ({ post, threadTitle }) => replacePost(post, threadTitle));
+  useServerEvent(postsModeratedInBulk, ({ spreadMs }) => {
+    dropClosedForumScreens();
+    setTimeout(refreshForum, Math.random() * spreadMs);
+  });
   useOnConnect(refreshForum);
 }

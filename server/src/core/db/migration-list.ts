@@ -21,4 +21,5 @@ export const MIGRATIONS: Record<string, () => Promise<Change>> = {
   '004': fromFirstRelease(4, () => import('./migrations/004-crash-groups')),
   '005': () => import('./migrations/005-drop-rename-counter'),
   '006': () => import('./migrations/006-groups'),
+  '008': () => import('./migrations/008-moderation'),
 };

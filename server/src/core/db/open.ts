@@ -40,6 +40,7 @@ export async function openStore({
     db: engine.reader,
     write: (work) => writer.write('prompt', work),
     writeSlice: (work) => writer.write('bulk', work),
+    purger: engine.purger,
     isLeader: engine.isLeader,
     async close() {
       await writer.idle();

@@ -6,6 +6,7 @@ import { CompiledQuery, Kysely, SqliteDialect, type SqliteStatement } from 'kyse
 import { LRUCache } from 'lru-cache';
 
 import type { Schema } from './schema';
+import { createPurger } from './sqlite-purge';
 import type { Db, Engine } from './store';
 
 export const DATABASE_FILE = 'community.db';
@@ -39,6 +40,7 @@ export function openSqlite(dir: string): Engine {
   writing.pragma('journal_mode = WAL');
   writing.pragma('synchronous = FULL');
   writing.pragma('foreign_keys = ON');
+  writing.pragma('secure_delete = ON');
   writing.pragma(`wal_autocheckpoint = ${CHECKPOINT_PAGES}`);
   // Otherwise each write's savepoint keeps its undo log in a file.
   writing.pragma('temp_store = MEMORY');
@@ -60,6 +62,7 @@ export function openSqlite(dir: string): Engine {
         if (writing.inTransaction) writing.exec('rollback');
       }
     },
+    purger: createPurger(writing),
     isLeader: async () => true,
     async close() {
       reading.close();

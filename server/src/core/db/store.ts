@@ -21,13 +21,23 @@ export interface Connection {
   exclusively(work: (db: Db) => Promise<void>): Promise<void>;
 }
 
+/** Takes deleted rows out of the files in the data folder. */
+export interface Purger {
+  /** Does all that is quick enough for a running server. */
+  purgeDeleted(): Promise<void>;
+  /** Does the rest, which holds up every call, so it is for the start of the server. */
+  finishPurge(): Promise<void>;
+}
+
 /** What differs between the two databases. */
 export interface Engine extends Connection {
+  /** Absent on PostgreSQL, which keeps no file there. */
+  purger?: Purger;
   isLeader(): Promise<boolean>;
   close(): Promise<void>;
 }
 
-export interface Store extends Pick<Engine, 'dialect' | 'isLeader' | 'close'> {
+export interface Store extends Pick<Engine, 'dialect' | 'purger' | 'isLeader' | 'close'> {
   /** For reads only. It sees what is committed. */
   db: Db;
   /** Resolves once the write is on disk. `work` must wait for nothing but `tx.db`. */

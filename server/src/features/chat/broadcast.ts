@@ -1,10 +1,12 @@
 import { setImmediate as nextTurn, setTimeout as sleep } from 'node:timers/promises';
 
 import {
+  type BulkModeration,
   type Channel,
   chatArrived,
   chatBlocked,
   type ChatMessage,
+  chatModeratedInBulk,
   chatRestored,
 } from '@rpg/contract/chat';
 
@@ -13,6 +15,7 @@ import { ADMINS, EVERYONE, type Hub, signal } from '../../core/hub';
 export const chatStored = signal<ChatMessage>('chat.stored');
 /** Carries the admins' view of the message. */
 export const chatModerated = signal<ChatMessage>('chat.moderated');
+export const bulkModerated = signal<Omit<BulkModeration, 'spreadMs'>>('chat.moderatedInBulk');
 
 const GATHER_MS = 20;
 
@@ -67,5 +70,12 @@ export function broadcastChat(hub: Hub): void {
     if (message.status === 'visible') return hub.emitHere(EVERYONE, chatRestored, message);
     hub.emitHere(EVERYONE, chatBlocked, { id, channel }, [ADMINS]);
     hub.emitHere(ADMINS, chatBlocked, { id, channel, blockedBy, blockedByName });
+  });
+
+  hub.on(bulkModerated, ({ blockedBy, blockedByName, ...change }) => {
+    channels[change.channel].flush();
+    const news = { ...change, spreadMs: hub.spreadMs };
+    hub.emitHere(EVERYONE, chatModeratedInBulk, news, [ADMINS]);
+    hub.emitHere(ADMINS, chatModeratedInBulk, { ...news, blockedBy, blockedByName });
   });
 }

@@ -6,6 +6,7 @@ import type { Store, Tx } from '../../core/db/store';
 import type { UserRow } from '../../core/db/tables/accounts';
 import { roomOf } from '../../core/hub';
 import { closeAllSessions } from '../access/actions';
+import { eraseGroups } from '../access/groups/actions';
 import { selectUsers } from '../accounts/queries';
 import { eraseLockHistory } from '../ads/actions';
 import { recordAudit } from '../audit/actions';
@@ -14,7 +15,7 @@ import { eraseModeration } from '../moderation/actions';
 import { eraseNotificationsOf, withdrawNotifications } from '../notifications/actions';
 import * as queries from './queries';
 
-const MESSAGES_PER_WRITE = 500;
+const MESSAGES_PER_WRITE = 200;
 /** The audit log shows an actor who is no member by this id. */
 const OWNER = 'The owner';
 
@@ -46,9 +47,22 @@ const tombstone = (id: string, source: Source, now: number): UserRow => ({
   muteReason: null,
 });
 
+/** A deletion moves the rows beside it, and SQLite may keep their old copies in the file. */
+async function overwriteMessages(store: Store, userId: string): Promise<void> {
+  for (const { conversationId } of await queries.selectConversations(store.db, userId).execute()) {
+    for (let after = 0; ;) {
+      const done = await store.writeSlice(({ db }) =>
+        queries.overwriteSomeMessages(db, conversationId, after, MESSAGES_PER_WRITE),
+      );
+      if (done.length < MESSAGES_PER_WRITE) break;
+      after = Math.max(...done.map(({ id }) => id));
+    }
+  }
+}
+
 /** Answers false once the member has no conversation left. */
 async function eraseSomeMessages(tx: Tx, userId: string): Promise<boolean> {
-  const side = await queries.selectAnyConversation(tx.db, userId);
+  const side = await queries.selectConversations(tx.db, userId).limit(1).executeTakeFirst();
   if (!side) return false;
   const gone = await queries.deleteSomeMessages(tx.db, side.conversationId, MESSAGES_PER_WRITE);
   await withdrawNotifications(
@@ -79,7 +93,13 @@ async function eraseProfile(tx: Tx, userId: string, source: Source): Promise<voi
   await closeAllSessions(tx, [userId]);
   await queries.deleteTracesOf(tx.db, userId);
   await withdrawReplyNotifications(tx, userId);
-  for (const erase of [eraseCharacters, eraseModeration, eraseNotificationsOf, eraseLockHistory]) {
+  for (const erase of [
+    eraseGroups,
+    eraseCharacters,
+    eraseModeration,
+    eraseNotificationsOf,
+    eraseLockHistory,
+  ]) {
     await erase(tx, userId);
   }
   await recordAudit(tx, {
@@ -91,10 +111,15 @@ async function eraseProfile(tx: Tx, userId: string, source: Source): Promise<voi
 }
 
 /**
- * Private messages go first, in slices. The profile goes in the write that finds none left, so an
- * interrupted erasure can be run again under the same name.
+ * Whatever can be large goes first, in slices. The profile goes in the write that finds none left,
+ * so an interrupted erasure can be run again under the same name.
  */
 export async function eraseMember(store: Store, userId: string, source: Source): Promise<void> {
+  await overwriteMessages(store, userId);
+  for (const deleteSome of queries.LARGE_SETS) {
+    while ((await store.writeSlice(({ db }) => deleteSome(db, userId))) > 0);
+  }
+
   async function step(tx: Tx): Promise<boolean> {
     if (await eraseSomeMessages(tx, userId)) return false;
     await eraseProfile(tx, userId, source);
@@ -102,4 +127,5 @@ export async function eraseMember(store: Store, userId: string, source: Source):
   }
   let finished = false;
   while (!finished) finished = await store.writeSlice(step);
+  await store.purger?.purgeDeleted();
 }

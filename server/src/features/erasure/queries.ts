@@ -1,28 +1,66 @@
+import { TEXT_LIMITS } from '@rpg/contract/text';
 import { type Insertable, sql } from 'kysely';
 
 import { deleteSome } from '../../core/db/retention';
 import type { Schema } from '../../core/db/schema';
 import type { Db } from '../../core/db/store';
+import { recipientOf } from '../notifications/queries';
 
+/** A character takes up to four bytes. */
+const FILLER = ' '.repeat(TEXT_LIMITS.privateMessage.max * 4);
 const OWN_TABLES = ['presence', 'observedBans', 'ignores', 'feedback'] as const;
 
-export const selectAnyConversation = (db: Db, userId: string) =>
-  db
-    .selectFrom('inboxes')
-    .select(['conversationId', 'counterpartId'])
-    .where('userId', '=', userId)
-    .limit(1)
-    .executeTakeFirst();
+export const selectConversations = (db: Db, userId: string) =>
+  db.selectFrom('inboxes').select(['conversationId', 'counterpartId']).where('userId', '=', userId);
 
-export function deleteSomeMessages(db: Db, conversationId: number, limit: number) {
-  const oldest = db
+const someMessages = (db: Db, conversationId: number, limit: number) =>
+  db
     .selectFrom('privateMessages')
     .select('id')
     .where('conversationId', '=', conversationId)
     .orderBy('id')
     .limit(limit);
-  return db.deleteFrom('privateMessages').where('id', 'in', oldest).returning('id').execute();
-}
+
+/** With as many bytes as the text had, so that each row is overwritten where it lies. */
+export const overwriteSomeMessages = (
+  db: Db,
+  conversationId: number,
+  after: number,
+  limit: number,
+) =>
+  db
+    .updateTable('privateMessages')
+    .set({ text: sql`substr(${FILLER}, 1, octet_length("text"))` })
+    .where('id', 'in', someMessages(db, conversationId, limit).where('id', '>', after))
+    .returning('id')
+    .execute();
+
+export const deleteSomeMessages = (db: Db, conversationId: number, limit: number) =>
+  db
+    .deleteFrom('privateMessages')
+    .where('id', 'in', someMessages(db, conversationId, limit))
+    .returning('id')
+    .execute();
+
+/** Each deletes one slice of the rows that an active member has by the thousand. */
+export const LARGE_SETS: ((db: Db, userId: string) => Promise<number>)[] = [
+  (db, userId) =>
+    deleteSome(db, 'receipts', ['authorId', 'clientKey'], (rows) =>
+      rows.where('authorId', '=', userId),
+    ),
+  (db, userId) =>
+    deleteSome(db, 'notifications', ['id'], (rows) =>
+      rows.where('recipient', '=', recipientOf(userId)),
+    ),
+  (db, userId) =>
+    deleteSome(db, 'characterPoints', ['characterId', 'at'], (rows) =>
+      rows.where(
+        'characterId',
+        'in',
+        db.selectFrom('characters').select('id').where('userId', '=', userId),
+      ),
+    ),
+];
 
 export async function deleteConversation(db: Db, id: number): Promise<void> {
   await db.deleteFrom('inboxes').where('conversationId', '=', id).execute();

@@ -6,7 +6,11 @@ import { erasureRequestOf, fileErasureRequest } from '../feedback/actions';
 import { eraseMember } from './actions';
 import { deletePresenceOfErased } from './queries';
 
-export const erasureRoutes: Feature = (api, { jobs, store }) => {
+export const erasureRoutes: Feature = async (api, { jobs, log, store }) => {
+  await store.purger
+    ?.finishPurge()
+    .catch((err) => log.error({ err }, 'purge of deleted rows failed'));
+
   api.http(readErasureRequest, ({ caller }) => erasureRequestOf(store.db, caller.id));
   api.http(requestErasure, ({ caller }) => store.write((tx) => fileErasureRequest(tx, caller.id)));
   api.http(eraseAccount, async ({ params }) => {

@@ -1,15 +1,12 @@
-import { type ForumPost, type ForumThread, postModerated } from '@rpg/contract/forum';
+import { type ForumPost, type ForumThread } from '@rpg/contract/forum';
 import { excerpt } from '@rpg/contract/text';
 
-import { toFlag } from '../../core/db/flag';
 import type { Tx } from '../../core/db/store';
-import { EVERYONE } from '../../core/hub';
 import { Refusal } from '../../core/refusal';
 import { createOnce } from '../access/actions';
 import type { Caller } from '../access/caller';
 import { lookUpNames } from '../access/usernames';
-import { recordAudit } from '../audit/actions';
-import { notify, withdrawNotifications } from '../notifications/actions';
+import { notify } from '../notifications/actions';
 import * as queries from './queries';
 import { findPost, findThread, peopleIn, titleOf, toPost, toThread } from './reading';
 
@@ -101,40 +98,4 @@ export async function revisePost(
   const change = { body, editedAt: now };
   await queries.updatePost(db, id, change);
   return toPost({ ...post, ...change }, () => editor.username);
-}
-
-/** The post keeps its place. An opening post takes the thread's title with it. */
-export async function setPostHidden(
-  tx: Tx,
-  admin: Caller,
-  id: number,
-  hidden: boolean,
-): Promise<void> {
-  const held = await findPost(tx.db, id);
-  if ((held.hiddenBy !== null) === hidden) return;
-  const opensThread = held.position === 1;
-  const hiddenBy = hidden ? admin.id : null;
-
-  await queries.updatePost(tx.db, id, { hiddenBy });
-  if (opensThread) await queries.updateTitleHidden(tx.db, held.threadId, toFlag(hidden));
-  if (hidden) {
-    // Every reply's notification quotes the title.
-    const quoted = opensThread ? await queries.selectPostIds(tx.db, held.threadId) : [held];
-    await withdrawNotifications(
-      tx,
-      quoted.map((post) => `post:${post.id}`),
-    );
-  }
-  const action = hidden ? 'post.hide' : 'post.restore';
-  await recordAudit(tx, {
-    actorId: admin.id,
-    action,
-    targetUserId: held.authorId,
-    subject: `post:${id}`,
-  });
-  const news = {
-    post: toPost({ ...held, hiddenBy }, await lookUpNames(tx.db, [held.authorId])),
-    threadTitle: titleOf(await findThread(tx.db, held.threadId)),
-  };
-  tx.afterCommit((hub) => hub.emit(EVERYONE, postModerated, news));
 }

@@ -27,14 +27,16 @@ const reportRoutes: Feature = (api, services) => {
       createOnce(
         tx,
         { authorId: caller.id, clientKey, content: ['report', complaint] },
-        () => recordReport(tx, caller.id, complaint),
+        () => recordReport(tx, caller, complaint),
         async (id) => ({ id: String(id) }),
       ),
     );
     return DONE;
   });
 
-  api.http(reports.listReports, ({ query }) => readReports(store.db, query, clock()));
+  api.http(reports.listReports, ({ caller, query }) =>
+    readReports(store.db, caller, query, clock()),
+  );
 
   api.http(reports.countOpenReports, async () => ({ open: await countReports(store.db, 'open') }));
 
@@ -44,15 +46,15 @@ const reportRoutes: Feature = (api, services) => {
         tx,
         { authorId: caller.id, clientKey, content: ['resolution', params.id, resolution] },
         () => resolveReport(tx, caller, Number(params.id), resolution),
-        (id) => readReport(tx.db, id, tx.now),
+        (id) => readReport(tx.db, caller, id, tx.now),
       ),
     ),
   );
 };
 
 const sanctionRoutes: Feature = (api, { store, clock }) => {
-  api.http(moderation.listMemberContent, ({ params, query }) =>
-    contentBy(store.db, params.id, query),
+  api.http(moderation.listMemberContent, ({ caller, params, query }) =>
+    contentBy(store.db, caller, params.id, query),
   );
 
   api.http(sanctions.readModerationRecord, ({ params }) => recordOf(store.db, params.id, clock()));
@@ -64,8 +66,8 @@ const sanctionRoutes: Feature = (api, { store, clock }) => {
     return DONE;
   });
 
-  api.http(sanctions.previewBulkRemoval, ({ params, query }) =>
-    countRecent(store.db, params.id, query, clock()),
+  api.http(sanctions.previewBulkRemoval, ({ caller, params, query }) =>
+    countRecent(store.db, caller, params.id, query, clock()),
   );
 
   api.http(sanctions.removeInBulk, ({ caller, params, body: { clientKey, ...order } }) =>

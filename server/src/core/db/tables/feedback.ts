@@ -11,5 +11,7 @@ export interface FeedbackTables {
     createdAt: number;
     handledAt: number | null;
     handledBy: string | null;
+    /** Only on a declined request for erasure. */
+    declineReason: string | null;
   };
 }

@@ -2,6 +2,8 @@ import type { PublicKind } from '@rpg/contract/moderation';
 import type { ReportReason, SubjectKind } from '@rpg/contract/reports';
 import type { Generated, Selectable } from 'kysely';
 
+import type { Flag } from '../flag';
+
 /** A revoked sanction keeps its row. */
 interface Sanction {
   id: Generated<number>;
@@ -14,7 +16,7 @@ interface Sanction {
 
 export interface ModerationTables {
   /** A subject has at most one open report. A report after its closing opens another. */
-  reportCases: {
+  reports: {
     id: Generated<number>;
     kind: SubjectKind;
     subjectId: string;
@@ -24,22 +26,24 @@ export interface ModerationTables {
     closedAt: number | null;
     closedBy: string | null;
     muteId: number | null;
-    sweepId: number | null;
+    bulkRemovalId: number | null;
   };
-  reports: {
+  /** One member's reason for reporting a subject. */
+  reportFilings: {
     id: Generated<number>;
-    caseId: number;
+    reportId: number;
     reporterId: string;
     reason: ReportReason;
     note: string | null;
     text: string;
     createdAt: number;
   };
-  mutes: Sanction & { reason: string; until: number };
-  sweeps: Sanction & { kind: PublicKind; count: number };
-  sweptItems: { sweepId: number; itemId: number };
+  mutes: Sanction & { reason: string; until: number; replaced: Generated<Flag> };
+  bulkRemovals: Sanction & { kind: PublicKind; count: number };
+  /** What each bulk removal still keeps hidden. A trigger deletes the row of an item that is restored. */
+  bulkRemovalItems: { kind: PublicKind; itemId: number; bulkRemovalId: number };
 }
 
-export type ReportRow = Selectable<ModerationTables['reportCases']>;
+export type ReportRow = Selectable<ModerationTables['reports']>;
 export type MuteRow = Selectable<ModerationTables['mutes']>;
-export type BulkRemovalRow = Selectable<ModerationTables['sweeps']>;
+export type BulkRemovalRow = Selectable<ModerationTables['bulkRemovals']>;

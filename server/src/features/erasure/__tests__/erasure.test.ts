@@ -83,7 +83,13 @@ it('leaves nothing personal in any table, and the id only beside what is public'
   const { community, ann } = await livedInCommunity();
   const socket = await ann.connect();
   expect(await tablesHolding(community, 'secret')).toEqual(
-    expect.arrayContaining(['characters', 'notifications', 'observedBans', 'reports', 'users']),
+    expect.arrayContaining([
+      'characters',
+      'notifications',
+      'observedBans',
+      'reportFilings',
+      'users',
+    ]),
   );
 
   await accepted(community.ingest.delete('/accounts/gone-1'));

@@ -6,7 +6,8 @@ import { cursorOf, toPage } from '../../../core/db/paging';
 import type { Db, Tx } from '../../../core/db/store';
 import type { Caller } from '../../access/caller';
 import { setChatBlocked } from '../../chat/actions';
-import { setPostHidden } from '../../forum/actions';
+import { setMessagesBlocked } from '../../chat/moderation';
+import { setPostHidden, setPostsHidden } from '../../forum/moderation';
 import { selectContentBy, type ContentRow } from './queries';
 
 const PAGE_SIZE = 10;
@@ -16,17 +17,18 @@ export const toContent = (kind: PublicKind, row: ContentRow): PublicContent => (
   id: String(row.id),
   text: row.text,
   hidden: row.hiddenBy !== null,
-  thread: row.title === null ? null : { id: String(row.threadId), title: row.title },
+  thread: row.title === undefined ? null : { id: String(row.threadId), title: row.title },
   createdAt: toIso(row.createdAt),
 });
 
 export async function contentBy(
   db: Db,
+  viewer: Caller,
   authorId: string,
   { kind, before }: { kind: PublicKind; before?: string },
 ): Promise<List<PublicContent>> {
   const range = { kind, authorId, before: cursorOf(before), limit: PAGE_SIZE + 1 };
-  const rows = await selectContentBy(db, range);
+  const rows = await selectContentBy(db, viewer, range);
   return toPage(
     rows,
     PAGE_SIZE,
@@ -43,3 +45,11 @@ export async function setHidden(
 ): Promise<void> {
   await (kind === 'chat' ? setChatBlocked : setPostHidden)(tx, admin, id, hidden);
 }
+
+export const setAllHidden = (
+  tx: Tx,
+  admin: Caller,
+  kind: PublicKind,
+  ids: number[],
+  hidden: boolean,
+) => (kind === 'chat' ? setMessagesBlocked : setPostsHidden)(tx, admin, ids, hidden);

@@ -1,26 +1,9 @@
 import type { PublicKind } from '@rpg/contract/moderation';
-import { sql } from 'kysely';
 
 import type { Db } from '../../../core/db/store';
-
-const publicChat = (db: Db) =>
-  db
-    .selectFrom('chatMessages')
-    .select(['id', 'authorId', 'text', 'createdAt', 'blockedBy as hiddenBy'])
-    .select([
-      sql<number | null>`null`.as('threadId'),
-      sql<string | null>`null`.as('title'),
-      sql<number | null>`null`.as('position'),
-    ])
-    .where('channel', '=', 'public');
-
-const posts = (db: Db) =>
-  db
-    .selectFrom('posts')
-    .innerJoin('threads', 'threads.id', 'posts.threadId')
-    .select(['posts.id', 'posts.authorId', 'body as text', 'createdAt', 'hiddenBy'])
-    .select(['threadId', 'title', 'position'])
-    .$castTo<ContentRow>();
+import type { Caller } from '../../access/caller';
+import { readableMessages } from '../../chat/moderation';
+import { readablePosts } from '../../forum/moderation';
 
 export interface ContentRow {
   id: number;
@@ -28,23 +11,28 @@ export interface ContentRow {
   text: string;
   createdAt: number;
   hiddenBy: string | null;
-  threadId: number | null;
-  title: string | null;
-  position: number | null;
+  /** These three belong to posts. */
+  threadId?: number;
+  title?: string;
+  position?: number;
 }
 
-/** Chat messages and posts in one shape. Both databases flatten the subquery. */
-const contents = (db: Db, kind: PublicKind) =>
-  db.selectFrom((kind === 'chat' ? publicChat(db).$castTo<ContentRow>() : posts(db)).as('w'));
+/** Chat messages or posts in one shape. Both databases flatten the subquery. */
+export const readableContent = (db: Db, viewer: Caller, kind: PublicKind) =>
+  db.selectFrom(
+    kind === 'chat'
+      ? readableMessages(db, viewer).$castTo<ContentRow>().as('content')
+      : readablePosts(db, viewer).$castTo<ContentRow>().as('content'),
+  );
 
-const byAuthor = (db: Db, kind: PublicKind, authorId: string, before: number) =>
-  contents(db, kind)
-    .where('authorId', '=', authorId)
-    .where('id', '<', before)
-    .orderBy('id', 'desc');
+export const selectContent = (db: Db, viewer: Caller, kind: PublicKind, id: number) =>
+  readableContent(db, viewer, kind).selectAll().where('id', '=', id).executeTakeFirst();
 
-export const selectContent = (db: Db, kind: PublicKind, id: number) =>
-  contents(db, kind).selectAll().where('id', '=', id).executeTakeFirst();
+export async function selectReadableIds(db: Db, viewer: Caller, kind: PublicKind, ids: number[]) {
+  if (ids.length === 0) return [];
+  const readable = readableContent(db, viewer, kind).select('id').where('id', 'in', ids);
+  return (await readable.execute()).map(({ id }) => id);
+}
 
 interface ContentQuery {
   kind: PublicKind;
@@ -53,12 +41,15 @@ interface ContentQuery {
   limit: number;
 }
 
-export const selectContentBy = (db: Db, { kind, authorId, before, limit }: ContentQuery) =>
-  byAuthor(db, kind, authorId, before).selectAll().limit(limit).execute();
+const byAuthor = (db: Db, viewer: Caller, { kind, authorId, before, limit }: ContentQuery) =>
+  readableContent(db, viewer, kind)
+    .where('authorId', '=', authorId)
+    .where('id', '<', before)
+    .orderBy('id', 'desc')
+    .limit(limit);
 
-export const selectVisible = (db: Db, { kind, authorId, before, limit }: ContentQuery) =>
-  byAuthor(db, kind, authorId, before)
-    .select(['id', 'createdAt'])
-    .where('hiddenBy', 'is', null)
-    .limit(limit)
-    .execute();
+export const selectContentBy = (db: Db, viewer: Caller, query: ContentQuery) =>
+  byAuthor(db, viewer, query).selectAll().execute();
+
+export const selectVisible = (db: Db, viewer: Caller, query: ContentQuery) =>
+  byAuthor(db, viewer, query).select(['id', 'createdAt']).where('hiddenBy', 'is', null).execute();

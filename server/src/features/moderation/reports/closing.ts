@@ -26,21 +26,21 @@ export async function resolveReport(
     throw new Refusal('conflict', `${person(closedBy).name} has already closed this report.`);
   }
 
-  // The bulk removal goes first, so that it holds as many as were counted and its undoing restores them all.
-  const bulkRemoval =
-    resolution.bulkRemoval && (await applyBulkRemoval(tx, admin, authorId, resolution.bulkRemoval));
   if (resolution.hide) {
     if (!isPublicKind(kind))
       throw new Refusal('invalid', 'Only chat messages and posts can be hidden.');
     await setHidden(tx, admin, { kind, id: Number(subjectId) }, true);
   }
+  // After the hiding, so that undoing the bulk removal leaves the reported item hidden.
+  const bulkRemoval =
+    resolution.bulkRemoval && (await applyBulkRemoval(tx, admin, authorId, resolution.bulkRemoval));
   const mute = resolution.mute && (await applyMute(tx, admin, authorId, resolution.mute));
 
   await markClosed(db, id, {
     closedAt: now,
     closedBy: admin.id,
     muteId: mute ? Number(mute.id) : null,
-    sweepId: bulkRemoval ? Number(bulkRemoval.id) : null,
+    bulkRemovalId: bulkRemoval ? Number(bulkRemoval.id) : null,
   });
   await recordAudit(tx, {
     actorId: admin.id,
@@ -49,5 +49,5 @@ export async function resolveReport(
     subject: `${kind}:${subjectId}`,
   });
   tellAdmins(tx);
-  return readReport(db, id, now);
+  return readReport(db, admin, id, now);
 }

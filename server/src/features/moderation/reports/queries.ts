@@ -6,7 +6,7 @@ import type { Db } from '../../../core/db/store';
 
 const REPORTS_SHOWN = 20;
 
-type NewFiling = Insertable<Schema['reports']>;
+type NewFiling = Insertable<Schema['reportFilings']>;
 
 /** Finds it only for the participant who did not send it. */
 export const selectReceivedMessage = (db: Db, id: number, recipientId: string) =>
@@ -25,7 +25,7 @@ export async function openReportFor(
   authorId: string,
 ): Promise<number> {
   const open = await db
-    .selectFrom('reportCases')
+    .selectFrom('reports')
     .select('id')
     .where('kind', '=', kind)
     .where('subjectId', '=', id)
@@ -33,30 +33,30 @@ export async function openReportFor(
     .executeTakeFirst();
   if (open) return open.id;
   const opened = await db
-    .insertInto('reportCases')
+    .insertInto('reports')
     .values({ kind, subjectId: id, authorId })
     .returning('id')
     .executeTakeFirstOrThrow();
   return opened.id;
 }
 
-export const selectOwnFilings = (db: Db, { caseId, reporterId }: NewFiling) =>
+export const selectOwnFilings = (db: Db, { reportId, reporterId }: NewFiling) =>
   db
-    .selectFrom('reports')
+    .selectFrom('reportFilings')
     .select(['reason', 'note', 'text'])
     .where('reporterId', '=', reporterId)
-    .where('caseId', '=', caseId)
+    .where('reportId', '=', reportId)
     .execute();
 
 export const insertFiling = (db: Db, report: NewFiling) =>
-  db.insertInto('reports').values(report).execute();
+  db.insertInto('reportFilings').values(report).execute();
 
 export const selectReport = (db: Db, id: number) =>
-  db.selectFrom('reportCases').selectAll().where('id', '=', id).executeTakeFirst();
+  db.selectFrom('reports').selectAll().where('id', '=', id).executeTakeFirst();
 
 function reportsWith(db: Db, status: ReportStatus, authorId: string | undefined) {
   const cases = db
-    .selectFrom('reportCases')
+    .selectFrom('reports')
     .where('closing', status === 'open' ? 'is' : 'is not', null);
   return authorId === undefined ? cases : cases.where('authorId', '=', authorId);
 }
@@ -86,20 +86,20 @@ export async function countReports(
   return (await counted.executeTakeFirstOrThrow()).count;
 }
 
-export const selectFilings = (db: Db, caseId: number) =>
+export const selectFilings = (db: Db, reportId: number) =>
   db
-    .selectFrom('reports')
+    .selectFrom('reportFilings')
     .selectAll()
-    .where('caseId', '=', caseId)
+    .where('reportId', '=', reportId)
     .orderBy('id')
     .limit(REPORTS_SHOWN)
     .execute();
 
-export async function countReporters(db: Db, caseId: number): Promise<number> {
+export async function countReporters(db: Db, reportId: number): Promise<number> {
   const { count } = await db
-    .selectFrom('reports')
+    .selectFrom('reportFilings')
     .select((eb) => eb.fn.count<number>('reporterId').distinct().as('count'))
-    .where('caseId', '=', caseId)
+    .where('reportId', '=', reportId)
     .executeTakeFirstOrThrow();
   return count;
 }
@@ -107,14 +107,14 @@ export async function countReporters(db: Db, caseId: number): Promise<number> {
 export async function markClosed(
   db: Db,
   id: number,
-  outcome: Updateable<Schema['reportCases']>,
+  outcome: Updateable<Schema['reports']>,
 ): Promise<void> {
   const { last } = await db
-    .selectFrom('reportCases')
+    .selectFrom('reports')
     .select((eb) => eb.fn.max<number | null>('closing').as('last'))
     .executeTakeFirstOrThrow();
   await db
-    .updateTable('reportCases')
+    .updateTable('reports')
     .set({ ...outcome, closing: (last ?? 0) + 1 })
     .where('id', '=', id)
     .execute();
@@ -122,22 +122,26 @@ export async function markClosed(
 
 /** The reports about the member, the reports by them, and the reports that had no other reporter. */
 export async function deleteReportsOf(db: Db, userId: string): Promise<void> {
-  const about = db.selectFrom('reportCases').select('id').where('authorId', '=', userId);
-  await db.deleteFrom('reports').where('caseId', 'in', about).execute();
-  await db.deleteFrom('reportCases').where('authorId', '=', userId).execute();
+  const about = db.selectFrom('reports').select('id').where('authorId', '=', userId);
+  await db.deleteFrom('reportFilings').where('reportId', 'in', about).execute();
+  await db.deleteFrom('reports').where('authorId', '=', userId).execute();
   await db
-    .deleteFrom('reportCases')
-    .where('id', 'in', db.selectFrom('reports').select('caseId').where('reporterId', '=', userId))
+    .deleteFrom('reports')
+    .where(
+      'id',
+      'in',
+      db.selectFrom('reportFilings').select('reportId').where('reporterId', '=', userId),
+    )
     .where(({ not, exists, selectFrom }) =>
       not(
         exists(
-          selectFrom('reports')
-            .select('reports.id')
-            .whereRef('caseId', '=', 'reportCases.id')
+          selectFrom('reportFilings')
+            .select('reportFilings.id')
+            .whereRef('reportId', '=', 'reports.id')
             .where('reporterId', '!=', userId),
         ),
       ),
     )
     .execute();
-  await db.deleteFrom('reports').where('reporterId', '=', userId).execute();
+  await db.deleteFrom('reportFilings').where('reporterId', '=', userId).execute();
 }

@@ -7,6 +7,7 @@ import { cursorOf, toPage } from '../../../core/db/paging';
 import type { Db } from '../../../core/db/store';
 import type { ReportRow } from '../../../core/db/tables/moderation';
 import { found } from '../../../core/refusal';
+import type { Caller } from '../../access/caller';
 import { type People, peopleOf } from '../../audit/people';
 import { selectMember } from '../sanctions/queries';
 import { readMute, readBulkRemoval } from '../sanctions/views';
@@ -16,9 +17,13 @@ import * as queries from './queries';
 
 const PAGE_SIZE = 20;
 
-async function contentOf(db: Db, { kind, subjectId }: ReportRow): Promise<Report['content']> {
+async function contentOf(
+  db: Db,
+  viewer: Caller,
+  { kind, subjectId }: ReportRow,
+): Promise<Report['content']> {
   if (!isPublicKind(kind)) return null;
-  const row = await selectContent(db, kind, Number(subjectId));
+  const row = await selectContent(db, viewer, kind, Number(subjectId));
   return row ? toContent(kind, row) : null;
 }
 
@@ -28,17 +33,17 @@ async function outcomeOf(
   person: People,
   now: number,
 ): Promise<Report['closed']> {
-  const { closedBy, closedAt, muteId, sweepId } = row;
+  const { closedBy, closedAt, muteId, bulkRemovalId } = row;
   if (closedBy === null || closedAt === null) return null;
   return {
     by: person(closedBy),
     at: toIso(closedAt),
     mute: muteId === null ? null : await readMute(db, muteId, now),
-    bulkRemoval: sweepId === null ? null : await readBulkRemoval(db, sweepId),
+    bulkRemoval: bulkRemovalId === null ? null : await readBulkRemoval(db, bulkRemovalId),
   };
 }
 
-async function toReport(db: Db, row: ReportRow, now: number): Promise<Report> {
+async function toReport(db: Db, viewer: Caller, row: ReportRow, now: number): Promise<Report> {
   const reports = await queries.selectFilings(db, row.id);
   const author = await selectMember(db, row.authorId);
   const person = await peopleOf(db, [
@@ -55,7 +60,7 @@ async function toReport(db: Db, row: ReportRow, now: number): Promise<Report> {
       canBeMuted: author?.role === 'player',
       mutedUntil: mutedUntil > now ? toIso(mutedUntil) : null,
     },
-    content: await contentOf(db, row),
+    content: await contentOf(db, viewer, row),
     reporterCount: await queries.countReporters(db, row.id),
     reports: reports.map(({ id, reporterId, reason, note, text, createdAt }) => ({
       id: String(id),
@@ -69,11 +74,17 @@ async function toReport(db: Db, row: ReportRow, now: number): Promise<Report> {
   };
 }
 
-export const readReport = async (db: Db, id: number, now: number): Promise<Report> =>
-  toReport(db, found(await queries.selectReport(db, id), 'The report'), now);
+export const readReport = async (
+  db: Db,
+  viewer: Caller,
+  id: number,
+  now: number,
+): Promise<Report> =>
+  toReport(db, viewer, found(await queries.selectReport(db, id), 'The report'), now);
 
 export async function readReports(
   db: Db,
+  viewer: Caller,
   { status, authorId, before }: ParsedInput<typeof listReports>['query'],
   now: number,
 ): Promise<List<Report>> {
@@ -86,7 +97,7 @@ export async function readReports(
   const { items, next } = toPage(
     rows,
     PAGE_SIZE,
-    (row) => toReport(db, row, now),
+    (row) => toReport(db, viewer, row, now),
     ({ closing, id }) => closing ?? id,
   );
   return { items: await Promise.all(items), next };

@@ -14,8 +14,8 @@ import { found } from '../../../core/refusal';
 import type { Caller } from '../../access/caller';
 import { recordAudit } from '../../audit/actions';
 import { tellAdmins } from '../announce';
-import { setHidden } from '../content/actions';
-import { selectVisible } from '../content/queries';
+import { setAllHidden } from '../content/actions';
+import { selectReadableIds, selectVisible } from '../content/queries';
 import * as queries from './queries';
 import { readBulkRemoval, toBulkRemoval } from './views';
 
@@ -24,13 +24,14 @@ const FIRST_READ = 8;
 
 export async function countRecent(
   db: Db,
+  viewer: Caller,
   authorId: string,
   { kind, hours }: ParsedInput<typeof previewBulkRemoval>['query'],
   now: number,
 ): Promise<Answer<typeof previewBulkRemoval>> {
   const isRecent = ({ createdAt }: { createdAt: number }) => createdAt >= now - hours * HOUR;
   const latest = (limit: number) =>
-    selectVisible(db, { kind, authorId, before: cursorOf(undefined), limit });
+    selectVisible(db, viewer, { kind, authorId, before: cursorOf(undefined), limit });
   const few = await latest(FIRST_READ);
   const visible = few.slice(FIRST_READ - 1).some(isRecent) ? await latest(BULK_REMOVAL_LIMIT) : few;
   const oldest = visible.findLastIndex(isRecent);
@@ -47,7 +48,7 @@ async function carryOut(
   hidden: boolean,
 ) {
   const { kind, count } = bulkRemoval;
-  for (const id of itemIds) await setHidden(tx, admin, { kind, id }, hidden);
+  if (itemIds.length > 0) await setAllHidden(tx, admin, kind, itemIds, hidden);
   await recordAudit(tx, {
     actorId: admin.id,
     action: hidden ? 'sweep.apply' : 'sweep.revoke',
@@ -72,7 +73,7 @@ export async function applyBulkRemoval(
     before: Number(throughId) + 1,
     limit: BULK_REMOVAL_LIMIT,
   };
-  const itemIds = (await selectVisible(db, range))
+  const itemIds = (await selectVisible(db, admin, range))
     .map(({ id }) => id)
     .filter((id) => id >= Number(fromId));
   if (itemIds.length === 0) return null;
@@ -91,11 +92,12 @@ export async function undoBulkRemoval(tx: Tx, admin: Caller, id: number): Promis
   if (bulkRemoval.revokedAt === null) {
     await queries.markBulkRemovalRevoked(tx.db, id, admin.id, tx.now);
     const items = await queries.selectRemovedItems(tx.db, id);
+    const ids = items.map(({ itemId }) => itemId);
     await carryOut(
       tx,
       admin,
       bulkRemoval,
-      items.map(({ itemId }) => itemId),
+      await selectReadableIds(tx.db, admin, bulkRemoval.kind, ids),
       false,
     );
   }

@@ -46,47 +46,47 @@ export const revokeMutesOf = (db: Db, userId: string, revokedBy: string, now: nu
 
 export async function insertBulkRemoval(
   db: Db,
-  bulkRemoval: Omit<Insertable<Schema['sweeps']>, 'count'>,
+  bulkRemoval: Omit<Insertable<Schema['bulkRemovals']>, 'count'>,
   itemIds: number[],
 ) {
   const row = await db
-    .insertInto('sweeps')
+    .insertInto('bulkRemovals')
     .values({ ...bulkRemoval, count: itemIds.length })
     .returningAll()
     .executeTakeFirstOrThrow();
   await db
-    .insertInto('sweptItems')
-    .values(itemIds.map((itemId) => ({ sweepId: row.id, itemId })))
+    .insertInto('bulkRemovalItems')
+    .values(itemIds.map((itemId) => ({ kind: row.kind, itemId, bulkRemovalId: row.id })))
     .execute();
   return row;
 }
 
 export const selectBulkRemoval = (db: Db, id: number) =>
-  db.selectFrom('sweeps').selectAll().where('id', '=', id).executeTakeFirst();
+  db.selectFrom('bulkRemovals').selectAll().where('id', '=', id).executeTakeFirst();
 
 export const selectBulkRemovalsOf = (db: Db, userId: string) =>
   db
-    .selectFrom('sweeps')
+    .selectFrom('bulkRemovals')
     .selectAll()
     .where('userId', '=', userId)
     .orderBy('id', 'desc')
     .limit(RECORD_LENGTH)
     .execute();
 
-export const selectRemovedItems = (db: Db, sweepId: number) =>
+export const selectRemovedItems = (db: Db, bulkRemovalId: number) =>
   db
-    .selectFrom('sweptItems')
+    .selectFrom('bulkRemovalItems')
     .select('itemId')
-    .where('sweepId', '=', sweepId)
+    .where('bulkRemovalId', '=', bulkRemovalId)
     .orderBy('itemId')
     .execute();
 
 export const markBulkRemovalRevoked = (db: Db, id: number, revokedBy: string, revokedAt: number) =>
-  db.updateTable('sweeps').set({ revokedBy, revokedAt }).where('id', '=', id).execute();
+  db.updateTable('bulkRemovals').set({ revokedBy, revokedAt }).where('id', '=', id).execute();
 
 export async function deleteSanctionsOf(db: Db, userId: string): Promise<void> {
-  const bulkRemovals = db.selectFrom('sweeps').select('id').where('userId', '=', userId);
-  await db.deleteFrom('sweptItems').where('sweepId', 'in', bulkRemovals).execute();
-  await db.deleteFrom('sweeps').where('userId', '=', userId).execute();
+  const bulkRemovals = db.selectFrom('bulkRemovals').select('id').where('userId', '=', userId);
+  await db.deleteFrom('bulkRemovalItems').where('bulkRemovalId', 'in', bulkRemovals).execute();
+  await db.deleteFrom('bulkRemovals').where('userId', '=', userId).execute();
   await db.deleteFrom('mutes').where('userId', '=', userId).execute();
 }
