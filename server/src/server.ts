@@ -17,7 +17,7 @@ const SHUTDOWN_GRACE = 5 * SECOND;
 /** After a restart every app dials at once. Past the default of 511, they would wait on retries. */
 const WAITING_CONNECTIONS = 8192;
 
-export interface ServerOptions extends ServiceOptions {
+export interface ServerOptions extends Omit<ServiceOptions, 'serving'> {
   /** Where the exported web app is. */
   webRoot?: string;
 }
@@ -64,7 +64,7 @@ async function createApi(services: Services, webRoot: string): Promise<Api> {
 }
 
 export async function openServer(options: ServerOptions): Promise<CommunityServer> {
-  const services = await openServices(options);
+  const services = await openServices({ ...options, serving: true });
   const api = await createApi(services, options.webRoot ?? packageFile('dist', 'web')).catch(
     async (error: unknown) => {
       await services.close();

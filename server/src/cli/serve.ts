@@ -1,5 +1,6 @@
 import { openServer } from '../server';
-import { type Address, closeOnSignal, localOrigin } from './listening';
+import { type Address, localOrigin } from './listening';
+import { closeOnSignal } from './signals';
 
 export async function serve(dir: string, { port, host }: Address): Promise<void> {
   const server = await openServer({ dir });

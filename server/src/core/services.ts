@@ -1,10 +1,15 @@
+import { join } from 'node:path';
+
 import type { Clock } from './clock';
 import { openStore } from './db/open';
+import { DATABASE_FILE } from './db/sqlite';
 import type { Store } from './db/store';
+import { tryLock } from './file-lock';
 import { Hub } from './hub';
 import { Jobs } from './jobs';
 import { createLog, type Log } from './log';
 import { type OwnerFile, OwnerFiles, readOwnerFile } from './owner-file';
+import { OwnerError } from './refusal';
 import { readSecrets, type Secrets } from './secrets';
 import { parseSettings, type Settings, SETTINGS_FILE } from './settings/settings';
 
@@ -27,6 +32,15 @@ export interface ServiceOptions {
   env?: NodeJS.ProcessEnv;
   clock?: Clock;
   log?: Log;
+  /** Set by a server. Commands may run beside one. */
+  serving?: boolean;
+}
+
+/** On SQLite, a second server's members would miss the events of the first. */
+function lockFolder(dir: string): () => void {
+  const unlock = tryLock(join(dir, `${DATABASE_FILE}-lock`));
+  if (unlock) return unlock;
+  throw new OwnerError(`${dir} is already being served. Several instances need PostgreSQL.`);
 }
 
 /** Opens a data folder and its database. Commands use this without starting a server. */
@@ -36,7 +50,12 @@ export async function openServices(options: ServiceOptions): Promise<Services> {
   const log = options.log ?? createLog(logLevel);
   const secrets = readSecrets(dir, env);
   const hub = new Hub();
-  const store = await openStore({ dir, databaseUrl: env.DATABASE_URL, clock, log, hub });
+  const databaseUrl = env.DATABASE_URL;
+  const unlock = options.serving && !databaseUrl ? lockFolder(dir) : undefined;
+  const store = await openStore({ dir, databaseUrl, clock, log, hub }).catch((error: unknown) => {
+    unlock?.();
+    throw error;
+  });
   const files = new OwnerFiles(dir, log);
   const jobs = new Jobs(store, log);
   return {
@@ -53,6 +72,7 @@ export async function openServices(options: ServiceOptions): Promise<Services> {
       files.close();
       await jobs.stop();
       await store.close();
+      unlock?.();
     },
   };
 }

@@ -6,7 +6,8 @@ import { describe, expect, it, onTestFinished } from 'vitest';
 import { openServer } from '../../server';
 import { httpClient } from '../../testing/client';
 import { testCommunity } from '../../testing/test-community';
-import { restoreBackup, writeBackup } from '../db/backup';
+import { writeBackup } from '../db/backup';
+import { restoreBackup } from '../db/restore';
 import { createLog } from '../log';
 
 const PICTURE = Buffer.from([0, 255, 13, 10, 128]);
@@ -70,7 +71,7 @@ describe('a backup', () => {
   });
 
   it('is refused when cut short or of another kind, and leaves no file', async () => {
-    const { community, file, dir } = await setUp();
+    const { community, outside, file, dir } = await setUp();
     await writeBackup(community.dir, file);
     await community.pause();
     const whole = readFileSync(file);
@@ -79,7 +80,7 @@ describe('a backup', () => {
     for (const content of [whole.subarray(0, whole.length / 2), bareDatabase, 'Dear diary', '']) {
       writeFileSync(file, content);
       await expect(restoreBackup(file, dir)).rejects.toThrow('is not a backup, or is damaged');
-      expect(readdirSync(dir)).toEqual([]);
+      expect(readdirSync(outside)).toEqual(['night.backup']);
     }
   });
 });

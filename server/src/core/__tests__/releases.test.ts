@@ -10,7 +10,7 @@ import { issueBuildToken } from '../../features/access/integrity';
 import { openServer } from '../../server';
 import { httpClient } from '../../testing/client';
 import { createTestDatabase } from '../../testing/database';
-import { restoreBackup } from '../db/backup';
+import { restoreBackup } from '../db/restore';
 import { createLog } from '../log';
 
 // Each is the demo's `backup`, as that release wrote it. Never write one again.

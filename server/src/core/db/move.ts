@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { existsSync } from 'node:fs';
 import { join } from 'node:path';
 
@@ -5,6 +6,7 @@ import Database from 'better-sqlite3';
 import { sql } from 'kysely';
 
 import { OwnerError } from '../refusal';
+import { postgresIdentity, readRecord, writeRecord } from './folder-database';
 import { migrate, MIGRATION_TABLES } from './migrate';
 import { openMigratedSqlite } from './open';
 import { maintainPostgres } from './postgres';
@@ -82,20 +84,39 @@ async function copySequences(source: Database.Database, db: Db): Promise<void> {
 export const migrateSqliteIn = async (dir: string): Promise<void> =>
   (await openMigratedSqlite(dir)).close();
 
-/** Copies everything or nothing, and leaves the SQLite file in place. Resolves to the row count. */
-export async function copyToPostgres(dir: string, databaseUrl: string): Promise<number> {
+/** An interrupted command may have left a copy that no folder uses. */
+async function dropPendingCopy(db: Db, tables: string[]): Promise<void> {
+  if (!(await postgresIdentity.read(db))?.pending) return;
+  await sql`truncate ${sql.join(tables.map((name) => sql.table(name)))}`.execute(db);
+}
+
+/**
+ * Copies everything or nothing, and ties the folder to the copy. The command can be repeated
+ * until `publish` has run. Resolves to the row count.
+ */
+export async function copyToPostgres(dir: string, databaseUrl: string, publish = () => {}) {
+  if (readRecord(dir)?.database === 'postgres')
+    throw new OwnerError(`${dir} already keeps its community in PostgreSQL.`);
   const path = join(dir, DATABASE_FILE);
   if (!existsSync(path)) throw new OwnerError(`${dir} holds no ${DATABASE_FILE} to move.`);
   await migrateSqliteIn(dir);
 
   const source = openAlone(path);
+  const id = randomUUID();
   let copied = 0;
   await maintainPostgres(databaseUrl, async (target) => {
     await migrate(target);
     await target.exclusively(async (db) => {
-      for (const name of tablesOf(source)) copied += await copyTable(source, db, name);
+      const tables = tablesOf(source);
+      await dropPendingCopy(db, tables);
+      for (const name of tables) copied += await copyTable(source, db, name);
       await copySequences(source, db);
+      await postgresIdentity.write({ db }, { id, pending: true });
     });
+    writeRecord(dir, { database: 'postgres', id });
+    source.close();
+    publish();
+    await target.exclusively((db) => postgresIdentity.write({ db }, { id }));
   }).finally(() => source.close());
   return copied;
 }

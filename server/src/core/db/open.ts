@@ -1,7 +1,9 @@
 import type { Clock } from '../clock';
 import type { Hub } from '../hub';
 import type { Log } from '../log';
+import { rememberDatabase, requireOwnPostgres, requireOwnSqlite } from './folder-database';
 import { migrate } from './migrate';
+import { openSqlite } from './sqlite';
 import type { Engine, Store } from './store';
 import { Writer } from './writer';
 
@@ -14,7 +16,7 @@ interface StoreOptions {
 }
 
 export async function openMigratedSqlite(dir: string): Promise<Engine> {
-  const engine = (await import('./sqlite')).openSqlite(dir);
+  const engine = openSqlite(dir);
   try {
     await migrate(engine);
     return engine;
@@ -22,6 +24,23 @@ export async function openMigratedSqlite(dir: string): Promise<Engine> {
     await engine.close();
     throw error;
   }
+}
+
+async function openOwnSqlite(dir: string): Promise<Engine> {
+  requireOwnSqlite(dir);
+  const engine = await openMigratedSqlite(dir);
+  await rememberDatabase(dir, engine);
+  return engine;
+}
+
+async function openOwnPostgres(dir: string, url: string, hub: Hub, log: Log): Promise<Engine> {
+  const { maintainPostgres, openPostgres } = await import('./postgres');
+  await maintainPostgres(url, async (connection) => {
+    await requireOwnPostgres(dir, connection.reader);
+    await migrate(connection);
+    await rememberDatabase(dir, connection);
+  });
+  return openPostgres(url, hub, log);
 }
 
 export async function openStore({
@@ -32,8 +51,8 @@ export async function openStore({
   hub,
 }: StoreOptions): Promise<Store> {
   const engine = databaseUrl
-    ? await (await import('./postgres')).openPostgres(databaseUrl, hub, log)
-    : await openMigratedSqlite(dir);
+    ? await openOwnPostgres(dir, databaseUrl, hub, log)
+    : await openOwnSqlite(dir);
   const writer = new Writer(engine, clock, hub, log);
   return {
     dialect: engine.dialect,

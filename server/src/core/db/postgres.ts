@@ -3,7 +3,6 @@ import type pg from 'pg';
 
 import type { Hub } from '../hub';
 import type { Log } from '../log';
-import { migrate } from './migrate';
 import { shareEvents } from './postgres-events';
 import { createMaintenancePool, createServingPool, keepBeating } from './postgres-pool';
 import type { Schema } from './schema';
@@ -67,9 +66,8 @@ export async function maintainPostgres<Result>(
   return work(connectThrough(pool)).finally(() => pool.end());
 }
 
-/** Migrates first. */
-export async function openPostgres(connectionString: string, hub: Hub, log: Log): Promise<Engine> {
-  await maintainPostgres(connectionString, migrate);
+/** The database must be migrated. */
+export function openPostgres(connectionString: string, hub: Hub, log: Log): Engine {
   const pool = createServingPool(connectionString, 10);
   const leadership = contestLeadership(pool);
   const stopSharing = shareEvents(connectionString, hub, (error) =>

@@ -11,7 +11,7 @@ export const sharedValue = <Value>(key: string) => ({
     const row = await selectValue(db, { key });
     return row && (JSON.parse(row.value) as Value);
   },
-  async write({ db }: Tx, next: Value): Promise<void> {
+  async write({ db }: Pick<Tx, 'db'>, next: Value): Promise<void> {
     const value = JSON.stringify(next);
     await db
       .insertInto('sharedValues')
