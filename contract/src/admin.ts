@@ -17,15 +17,16 @@ const linkSchema = z.object({
 
 export type LinkReport = z.infer<typeof linkSchema>;
 
+/** A figure is null, and a list empty, for staff who may not see it. */
 const overviewSchema = z.object({
   now: timeSchema,
   online: z.number(),
-  openReports: z.number(),
-  newFeedback: z.number(),
+  openReports: z.number().nullable(),
+  newFeedback: z.number().nullable(),
   /** In the last 24 hours. */
-  recentCrashes: z.number(),
-  adLocked: z.number(),
-  muted: z.number(),
+  recentCrashes: z.number().nullable(),
+  adLocked: z.number().nullable(),
+  muted: z.number().nullable(),
   /** The last 24 hours, oldest first. */
   players: z.array(playerSampleSchema),
   links: z.array(linkSchema),

@@ -16,6 +16,7 @@ export const AUDIT_TOPICS = {
     'mute.apply',
     'mute.revoke',
   ],
+  bans: ['ban.apply', 'ban.lift'],
   reports: ['report.settle', 'report.dismiss'],
   views: ['member.view'],
   pushes: ['push.send'],

@@ -11,6 +11,8 @@ export type WriteLock = 'locked' | 'open';
 interface CallBase {
   summary: string;
   access: Access;
+  /** Set on the one call that a banned member's session may still make. */
+  evenIfBanned?: true;
   answer: z.ZodType;
 }
 

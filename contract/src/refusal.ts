@@ -27,6 +27,8 @@ export const refusalSchema = z.object({
   ...codedSchema.partial().shape,
   banReason: z.string().nullable().optional(),
   banUntil: z.string().nullable().optional(),
+  /** Reads this ban, and does nothing else. */
+  banToken: z.string().optional(),
   retryAfterSec: z.number().optional(),
 });
 
@@ -35,6 +37,12 @@ export type RefusalBody = z.infer<typeof refusalSchema>;
 export const AD_LOCK_NOTE = 'Writing is disabled while an ad blocker is active.';
 
 export const nothingHere = phrase('call.notFound', 'Nothing is here.');
+export const requestTooLarge = phrase('call.tooLarge', 'The request is too large.');
+export const databaseUnavailable = phrase(
+  'call.databaseUnavailable',
+  'The server’s database is unavailable or full. Try again soon.',
+);
+export const serverFault = phrase('call.fault', 'Something went wrong on the server.');
 export const memberNotFound = phrase('member.notFound', 'The member was not found.');
 export const signInAgain = phrase('session.ended', 'Sign in again.');
 export const updateRequired = phrase(

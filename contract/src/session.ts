@@ -2,6 +2,7 @@ import { z } from 'zod';
 
 import { httpCall, serverEvent } from './call';
 import { groupSchema } from './groups';
+import { phrase } from './phrase';
 import type { RefusalBody } from './refusal';
 import { doneSchema, timeSchema } from './shapes';
 import { type Role, userSchema } from './user';
@@ -73,8 +74,34 @@ export const endSession = httpCall({
   method: 'DELETE',
   path: '/session',
   access: 'member',
+  evenIfBanned: true,
   lock: 'open',
   answer: doneSchema,
+});
+
+/** A session's id is random and known only to its holder, and alone it can do nothing but this. */
+export const revokeSession = httpCall({
+  summary: 'End a session by its id, which is the `sid` of its token',
+  method: 'POST',
+  path: '/session/revoke',
+  access: 'build',
+  lock: 'open',
+  body: z.object({ sessionId: z.uuid() }),
+  answer: doneSchema,
+});
+
+export const banSchema = z.object({ reason: z.string().nullable(), until: timeSchema.nullable() });
+export type Ban = z.infer<typeof banSchema>;
+
+/** A POST, so that the token stays out of proxies' logs. */
+export const readOwnBan = httpCall({
+  summary: 'The ban that a `banToken` was issued for, or null once it is over',
+  method: 'POST',
+  path: '/session/ban',
+  access: 'build',
+  lock: 'open',
+  body: z.object({ banToken: z.string().max(2000) }),
+  answer: z.object({ ban: banSchema.nullable() }),
 });
 
 export const renewSession = httpCall({
@@ -93,6 +120,18 @@ export const readMe = httpCall({
   access: 'member',
   answer: meSchema,
 });
+
+export const accountBanned = phrase('session.banned', 'This account is banned.');
+export const youAreMuted = phrase<{ reason: string }>('session.muted', 'You are muted: {reason}');
+export const adBlockerActive = phrase(
+  'session.adLocked',
+  'Writing is disabled while an ad blocker is active.',
+);
+export const permissionMissing = phrase('rights.missing', 'You do not have permission to do this.');
+export const memberOutranksYou = phrase(
+  'rights.outranked',
+  'This member holds a permission that you lack.',
+);
 
 /** Sent when the member's name, rights, mute or ad-block lock changes. */
 export const meChanged = serverEvent<Me>('me.changed');

@@ -2,7 +2,9 @@ import type { Feature } from './features/access/api';
 import { accessRoutes } from './features/access/routes';
 import { accountRoutes } from './features/accounts/routes';
 import { adminRoutes } from './features/admin/routes';
+import { adminListRoutes } from './features/admin-list/routes';
 import { adRoutes } from './features/ads/routes';
+import { banRoutes } from './features/bans/routes';
 import { characterRoutes } from './features/characters/routes';
 import { chatRoutes } from './features/chat/routes';
 import { communityRoutes } from './features/community/routes';
@@ -36,6 +38,7 @@ export const FEATURES: Feature[] = [
   statusRoutes,
   radioRoutes,
   pageRoutes,
+  adminListRoutes,
   characterRoutes,
   adRoutes,
   notificationRoutes,
@@ -43,6 +46,7 @@ export const FEATURES: Feature[] = [
   liveRoutes,
   websiteRoutes,
   moderationRoutes,
+  banRoutes,
   feedbackRoutes,
   crashRoutes,
   erasureRoutes,

@@ -2,6 +2,7 @@ import type { AuditAction, AuditEntry, AuditTopic } from '@rpg/contract/audit';
 
 export const TOPIC_LABELS: Record<AuditTopic, string> = {
   moderation: 'Moderation',
+  bans: 'Bans',
   reports: 'Reports',
   views: 'Views',
   pushes: 'Pushes',
@@ -19,6 +20,8 @@ const ACTION_LABELS: Record<AuditAction, (whom: string) => string> = {
   'sweep.revoke': (whom) => `restored what ${whom} had written`,
   'mute.apply': (whom) => `muted ${whom}`,
   'mute.revoke': (whom) => `lifted the mute on ${whom}`,
+  'ban.apply': (whom) => `banned ${whom} from the app`,
+  'ban.lift': (whom) => `lifted the ban on ${whom}`,
   'report.settle': (whom) => `acted on a report about ${whom}`,
   'report.dismiss': (whom) => `closed a report about ${whom}`,
   'member.view': (whom) => `opened the page of ${whom}`,

@@ -1,6 +1,7 @@
 import type { AccessTables } from './tables/access';
 import type { AccountsTables } from './tables/accounts';
 import type { AdsTables } from './tables/ads';
+import type { BansTables } from './tables/bans';
 import type { CharactersTables } from './tables/characters';
 import type { ChatTables } from './tables/chat';
 import type { CrashesTables } from './tables/crashes';
@@ -17,6 +18,7 @@ export interface Schema
   extends
     AccessTables,
     GroupsTables,
+    BansTables,
     AccountsTables,
     AdsTables,
     CharactersTables,

@@ -1,5 +1,7 @@
 import { hash, randomUUID } from 'node:crypto';
 
+import { phrase } from '@rpg/contract/phrase';
+
 import { DAY } from '../../core/clock';
 import type { Tx } from '../../core/db/store';
 import { signal } from '../../core/hub';
@@ -40,6 +42,8 @@ export async function closeAllSessions(tx: Tx, userIds: string[]): Promise<void>
   await accessChanged(tx, userIds);
 }
 
+const keyReused = phrase('send.keyReused', 'This clientKey was already used for something else.');
+
 interface Send {
   authorId: string;
   clientKey: string;
@@ -57,7 +61,7 @@ export async function createOnce<Result extends { id: string }>(
   const digest = hash('sha256', JSON.stringify(content), 'base64url').slice(0, 22);
   const receipt = await queries.selectReceipt(db, { authorId, clientKey });
   if (receipt?.digest === digest) return recall(receipt.resultId);
-  if (receipt) throw new Refusal('conflict', 'This clientKey was already used for something else.');
+  if (receipt) throw new Refusal('conflict', keyReused());
 
   const result = await create();
   await queries.insertReceipt(db, {

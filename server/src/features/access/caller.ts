@@ -3,12 +3,10 @@ import type { User } from '@rpg/contract/user';
 
 import { toIso, toIsoOrNull } from '../../core/clock';
 import type { UserRow } from '../../core/db/tables/accounts';
-import { Refusal } from '../../core/refusal';
 import type { GroupSettings } from '../../core/settings/groups';
+import { BAN_COLUMNS, type BanColumns, banOf } from './bans';
 import { GROUP_IDS } from './groups/queries';
 import { requireRight, type RightsColumns, rightsFrom, type RightsHolder, roleOf } from './rights';
-
-type BanColumns = Pick<UserRow, 'banned' | 'banReason' | 'banUntil'>;
 
 /** The columns that `toUser` needs. */
 export const PROFILE_COLUMNS = [
@@ -18,9 +16,7 @@ export const PROFILE_COLUMNS = [
   'users.rank',
   'users.registeredAt',
   'users.lastLoginAt',
-  'users.banned',
-  'users.banReason',
-  'users.banUntil',
+  ...BAN_COLUMNS,
   'users.adblockFlag',
   GROUP_IDS,
 ] as const;
@@ -36,23 +32,10 @@ export interface Caller
   slotBlocked: number;
 }
 
-export const isBanned = (
-  { banned, banUntil }: Omit<BanColumns, 'banReason'>,
-  now: number,
-): boolean => banned === 1 && (banUntil === null || banUntil > now);
-
-export function refuseIfBanned(user: BanColumns, now: number): void {
-  if (!isBanned(user, now)) return;
-  throw new Refusal('banned', 'This account is banned.', {
-    banReason: user.banReason,
-    banUntil: toIsoOrNull(user.banUntil),
-  });
-}
-
 export const requireAdmin = (caller: Caller): void => requireRight(caller, 'admin');
 
 export function toUser(row: ProfileRow, now: number, groups: GroupSettings = new Map()): User {
-  const banned = isBanned(row, now);
+  const ban = banOf(row, now);
   return {
     id: row.id,
     username: row.username,
@@ -60,9 +43,9 @@ export function toUser(row: ProfileRow, now: number, groups: GroupSettings = new
     rank: row.rank,
     registeredAt: toIsoOrNull(row.registeredAt),
     lastLoginAt: toIsoOrNull(row.lastLoginAt),
-    banned,
-    banReason: banned ? row.banReason : null,
-    banUntil: banned ? toIsoOrNull(row.banUntil) : null,
+    banned: ban !== null,
+    banReason: ban?.reason ?? null,
+    banUntil: ban?.until ?? null,
     adblockFlag: row.adblockFlag === 1,
   };
 }

@@ -2,14 +2,23 @@ import { hash, timingSafeEqual } from 'node:crypto';
 
 import type { WriteLock } from '@rpg/contract/call';
 import type { Requirement } from '@rpg/contract/groups';
-import { AD_LOCK_NOTE } from '@rpg/contract/refusal';
-import type { Grant, IntegrityClaims, Me, SessionClaims } from '@rpg/contract/session';
+import { phrase } from '@rpg/contract/phrase';
+import { signInAgain } from '@rpg/contract/refusal';
+import {
+  adBlockerActive,
+  type Grant,
+  type IntegrityClaims,
+  type Me,
+  type SessionClaims,
+  youAreMuted,
+} from '@rpg/contract/session';
 
 import { SECOND } from '../../core/clock';
 import { Refusal } from '../../core/refusal';
 import type { Services } from '../../core/services';
 import { SESSION_LIFETIME } from './actions';
-import { type Caller, muteOf, refuseIfBanned, runsAdBlocker, toUser } from './caller';
+import { refuseIfBanned } from './bans';
+import { type Caller, muteOf, runsAdBlocker, toUser } from './caller';
 import { lookUpGroups } from './groups/views';
 import { requireAcceptedBuild } from './integrity';
 import { selectCaller, selectReceipt } from './queries';
@@ -17,16 +26,35 @@ import { rateLimit } from './rate-limit';
 import { requireRight, rightsFrom } from './rights';
 import { signToken, tokenReader } from './tokens';
 
-const signedOut = () => new Refusal('unauthorized', 'Sign in again.');
+/** What a request or a socket's handshake presents. */
+export interface Visitor {
+  address: string;
+  token?: unknown;
+  integrity?: unknown;
+  build?: unknown;
+}
+
+interface MemberCall {
+  access: Requirement;
+  lock?: WriteLock;
+  evenIfBanned?: true;
+}
+
+const ingestKeyNeeded = phrase(
+  'ingest.keyNeeded',
+  'Send the ingest key as "Authorization: Bearer KEY".',
+);
+const signedOut = () => new Refusal('unauthorized', signInAgain());
 const digestOf = (text: string) => hash('sha256', text, 'buffer');
 
-/** The checks that every HTTP call and socket event passes, in the order of their methods. */
+/** The checks that every HTTP call and socket event passes. */
 export function createGate(services: Services) {
   const { clock, secrets, settings, store } = services;
   const readIntegrity = tokenReader<IntegrityClaims>(secrets.integrityKey);
   const readSession = tokenReader<SessionClaims>(secrets.sessionKey);
   const limits = {
     signedOut: rateLimit(services, 600, 60),
+    wrongIngestKey: rateLimit(services, 20, 60),
     read: rateLimit(services, 1200, 60),
     open: rateLimit(services, 300, 60),
     locked: rateLimit(services, 30, 10),
@@ -35,13 +63,30 @@ export function createGate(services: Services) {
 
   const isAdLocked = (caller: Caller) => runsAdBlocker(caller, clock()) && isAdLockEnforced();
 
-  async function loadCaller(sessionId: string): Promise<Caller> {
+  function checkBuild({ integrity, build }: Omit<Visitor, 'address'>): void {
+    requireAcceptedBuild(readIntegrity(integrity), build, settings.current);
+  }
+
+  function sessionOf(token: unknown): string {
+    const claims = readSession(token);
+    if (!claims || claims.exp * SECOND <= clock()) throw signedOut();
+    return claims.sid;
+  }
+
+  /** Session, ban and rights, from the database. */
+  async function loadCaller(sessionId: string, call?: MemberCall): Promise<Caller> {
     const now = clock();
     const row = await selectCaller(store.db, { sessionId, now });
     if (!row) throw signedOut();
-    refuseIfBanned(row, now);
+    if (!call?.evenIfBanned) refuseIfBanned(row, now, secrets);
     const groupSettings = settings.current.groups;
     return { ...row, rights: rightsFrom(row, groupSettings), groupSettings };
+  }
+
+  /** Rate and permission. */
+  async function authorize(caller: Caller, { access, lock }: MemberCall): Promise<void> {
+    await limits[lock ?? 'read'].spend(caller.id);
+    requireRight(caller, access);
   }
 
   async function describe(caller: Caller): Promise<Me> {
@@ -62,36 +107,37 @@ export function createGate(services: Services) {
   }
 
   return {
-    checkIngestKey(key = ''): void {
-      if (timingSafeEqual(digestOf(key), digestOf(secrets.ingestKey))) return;
-      throw new Refusal('unauthorized', 'Send the ingest key as "Authorization: Bearer KEY".');
+    /** Past the limit the right key is refused too, or guessing could go on. */
+    async admitIngest({ token, address }: Visitor): Promise<void> {
+      await limits.wrongIngestKey.spend(address);
+      if (!timingSafeEqual(digestOf(String(token)), digestOf(secrets.ingestKey))) {
+        throw new Refusal('unauthorized', ingestKeyNeeded());
+      }
+      limits.wrongIngestKey.refund(address);
     },
 
-    checkBuild(integrity: unknown, reported: unknown): void {
-      requireAcceptedBuild(readIntegrity(integrity), reported, settings.current);
+    async admitGuest(visitor: Visitor): Promise<void> {
+      await limits.signedOut.spend(visitor.address);
+      checkBuild(visitor);
     },
 
-    limitSignedOut: limits.signedOut.spend,
-
-    sessionOf(token: unknown): string {
-      const claims = readSession(token);
-      if (!claims || claims.exp * SECOND <= clock()) throw signedOut();
-      return claims.sid;
-    },
-
-    /** Session and ban, from the database. */
-    loadCaller,
-
-    /** Session, ban, permission and rate. */
-    async admit(
-      sessionId: string,
-      { access, lock }: { access: Requirement; lock?: WriteLock },
-    ): Promise<Caller> {
-      const caller = await loadCaller(sessionId);
-      requireRight(caller, access);
-      await limits[lock ?? 'read'].spend(caller.id);
+    /** Whoever turns out not to be signed in is counted with the signed-out calls. */
+    async admitMember(visitor: Visitor, call: MemberCall): Promise<Caller> {
+      let caller: Caller;
+      try {
+        checkBuild(visitor);
+        caller = await loadCaller(sessionOf(visitor.token), call);
+      } catch (error) {
+        if (error instanceof Refusal) await limits.signedOut.spend(visitor.address);
+        throw error;
+      }
+      await authorize(caller, call);
       return caller;
     },
+
+    checkBuild,
+    loadCaller,
+    authorize,
 
     /** Mute and ad-block lock. A retry of what is already stored passes: it writes nothing. */
     async checkWriteLock(caller: Caller, { clientKey }: { clientKey?: string }): Promise<void> {
@@ -99,8 +145,8 @@ export function createGate(services: Services) {
       if (!mute && !isAdLocked(caller)) return;
       if (clientKey && (await selectReceipt(store.db, { authorId: caller.id, clientKey }))) return;
       throw mute
-        ? new Refusal('muted', `You are muted: ${mute.reason}`)
-        : new Refusal('adblock', AD_LOCK_NOTE);
+        ? new Refusal('muted', youAreMuted({ reason: mute.reason }))
+        : new Refusal('adblock', adBlockerActive());
     },
 
     enforceAdLockWhile(condition: () => boolean): void {

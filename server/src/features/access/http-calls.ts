@@ -86,11 +86,15 @@ export function mountHttpCall<C extends HttpCall>(
     async onRequest(request, reply) {
       const { headers } = request;
       reply.header('cache-control', 'no-store').header('x-content-type-options', 'nosniff');
-      if (access === 'ingest') return gate.checkIngestKey(bearerOf(headers.authorization));
-      gate.checkBuild(headers[INTEGRITY_HEADER], headers[BUILD_HEADER]);
-      if (access === 'build') return void (await gate.limitSignedOut(networkOf(request.ip)));
-      const sessionId = gate.sessionOf(bearerOf(headers.authorization));
-      request.caller = await gate.admit(sessionId, { access, lock: call.lock });
+      const visitor = {
+        token: bearerOf(headers.authorization),
+        integrity: headers[INTEGRITY_HEADER],
+        build: headers[BUILD_HEADER],
+        address: networkOf(request.ip),
+      };
+      if (access === 'ingest') await gate.admitIngest(visitor);
+      else if (access === 'build') await gate.admitGuest(visitor);
+      else request.caller = await gate.admitMember(visitor, { ...call, access });
     },
     async handler(request) {
       const { caller } = request;

@@ -1,5 +1,6 @@
 import { randomBytes } from 'node:crypto';
 
+import { updateRequired } from '@rpg/contract/refusal';
 import type { IntegrityClaims } from '@rpg/contract/session';
 import { LRUCache } from 'lru-cache';
 import SemVer from 'semver/classes/semver.js';
@@ -53,5 +54,5 @@ export function requireAcceptedBuild(
   settings: Settings,
 ): void {
   if (claims && isAccepted(claims, reported, settings)) return;
-  throw new Refusal('update_required', 'This version of the app is no longer accepted. Update it.');
+  throw new Refusal('update_required', updateRequired());
 }

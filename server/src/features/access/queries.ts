@@ -4,6 +4,7 @@ import { type Params, prepared, preparedOne } from '../../core/db/prepared';
 import { deleteSome } from '../../core/db/retention';
 import type { Schema } from '../../core/db/schema';
 import type { Db } from '../../core/db/store';
+import { BAN_COLUMNS } from './bans';
 import { PROFILE_COLUMNS } from './caller';
 
 export const selectCaller = preparedOne((db, param: Params<{ sessionId: string; now: number }>) =>
@@ -40,6 +41,17 @@ export async function insertSession(
 
 export const extendSession = (db: Db, id: string, expiresAt: number) =>
   db.updateTable('sessions').set({ expiresAt }).where('id', '=', id).execute();
+
+export const selectSession = (db: Db, id: string) =>
+  db.selectFrom('sessions').select('userId').where('id', '=', id).executeTakeFirst();
+
+export const selectBanState = (db: Db, userId: string) =>
+  db
+    .selectFrom('users')
+    .select([...BAN_COLUMNS, 'lastLoginAt'])
+    .where('id', '=', userId)
+    .where('state', '=', 'active')
+    .executeTakeFirst();
 
 export const deleteSession = (db: Db, id: string) =>
   db.deleteFrom('sessions').where('id', '=', id).execute();

@@ -1,13 +1,15 @@
+import { tooManyAttempts } from '@rpg/contract/refusal';
 import ipaddr from 'ipaddr.js';
 import { LRUCache } from 'lru-cache';
+import { RateLimiterMemory, type RateLimiterRes } from 'rate-limiter-flexible';
 
 import { SECOND } from '../../core/clock';
 import { Refusal } from '../../core/refusal';
 import type { Services } from '../../core/services';
 
 /** For each limit. A flood of new keys pushes out those that have been quiet the longest. */
-const MEMORY_BYTES = 8 * 1024 * 1024;
-const ENTRY_BYTES = 150;
+const MEMORY_BYTES = 16 * 1024 * 1024;
+const ENTRY_BYTES = 500;
 
 export interface RateLimit {
   /** Counts one attempt, and refuses past the limit. Resolves to the count so far. */
@@ -29,26 +31,34 @@ export function rateLimit(
   attempts: number,
   seconds: number,
 ): RateLimit {
-  const windows = new LRUCache<string, { count: number; endsAt: number }>({
+  const limiter = new RateLimiterMemory({ points: attempts, duration: seconds, keyPrefix: '' });
+  // The library holds any number of keys.
+  const keys = new LRUCache<string, true>({
     maxSize: MEMORY_BYTES,
     sizeCalculation: (_, key) => ENTRY_BYTES + 2 * key.length,
+    dispose: (_, key) => void limiter.delete(key),
+    noDisposeOnSet: true,
   });
+
+  function refund(key: string): void {
+    // After its window has ended, a refund would open the next one below zero.
+    void limiter.get(key).then(async (held) => {
+      if (held?.consumedPoints) await limiter.reward(key);
+    });
+  }
+
   return {
     async spend(key) {
       if (!rateLimits.enabled) return 0;
-      const now = performance.now();
-      let window = windows.get(key);
-      if (!window || window.endsAt <= now)
-        windows.set(key, (window = { count: 0, endsAt: now + seconds * SECOND }));
-      if (window.count < attempts) return ++window.count;
-      const retryAfterSec = Math.ceil((window.endsAt - now) / SECOND);
-      throw new Refusal('rate_limited', `Too many attempts. Try again in ${retryAfterSec} s.`, {
-        retryAfterSec,
-      });
+      keys.set(key, true);
+      try {
+        return (await limiter.consume(key)).consumedPoints;
+      } catch (refused) {
+        refund(key);
+        const retryAfterSec = Math.ceil((refused as RateLimiterRes).msBeforeNext / SECOND);
+        throw new Refusal('rate_limited', tooManyAttempts(retryAfterSec), { retryAfterSec });
+      }
     },
-    refund(key) {
-      const window = windows.get(key);
-      if (window?.count) window.count--;
-    },
+    refund,
   };
 }

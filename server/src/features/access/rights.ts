@@ -7,6 +7,7 @@ import {
   type Powers,
   type Requirement,
 } from '@rpg/contract/groups';
+import { memberOutranksYou, permissionMissing } from '@rpg/contract/session';
 import type { Role } from '@rpg/contract/user';
 
 import type { Db } from '../../core/db/store';
@@ -65,7 +66,7 @@ export const roleOf = (rights: Rights): Role => (isStaff(rights) ? 'admin' : 'pl
 
 export function requireRight({ rights }: RightsHolder, requirement: Requirement): void {
   if (meets(rights, requirement)) return;
-  throw new Refusal('forbidden', 'You do not have permission to do this.');
+  throw new Refusal('forbidden', permissionMissing());
 }
 
 /** For every staff action that has a member as its target. */
@@ -75,7 +76,7 @@ export async function requireAuthorityOver(
   userId: string,
 ): Promise<void> {
   if (mayActOn(rights, await rightsOf(db, groupSettings, userId))) return;
-  throw new Refusal('forbidden', 'This member holds a permission that you lack.');
+  throw new Refusal('forbidden', memberOutranksYou());
 }
 
 /** A query of the `id` of everyone who meets a staff requirement, active or not. */

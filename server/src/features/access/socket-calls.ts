@@ -1,37 +1,44 @@
+import proxyAddr from '@fastify/proxy-addr';
 import type { SocketCall } from '@rpg/contract/call';
+import { nothingHere } from '@rpg/contract/refusal';
 import type { SocketAuth } from '@rpg/contract/session';
 import type { Socket } from 'socket.io';
 
-import { describeIssue, Refusal } from '../../core/refusal';
+import { invalidInput, Refusal } from '../../core/refusal';
 import type { Services } from '../../core/services';
 import type { Handler } from './api';
 import { answerFailure } from './errors';
 import type { Gate } from './gate';
+import { networkOf } from './rate-limit';
 import { dropWhenFarBehind } from './slow-listeners';
 import { type SocketReview, stateOf } from './socket-review';
 
 /** Admits sockets and answers their events. Returns the way to mount a call. */
-export function serveSockets({ hub, log }: Services, gate: Gate, review: SocketReview) {
+export function serveSockets({ hub, log, settings }: Services, gate: Gate, review: SocketReview) {
+  const isTrustedProxy = proxyAddr.compile(settings.current.server.trustProxy);
   const mounted = new Map<string, { call: SocketCall; handle: (request: never) => unknown }>();
 
   async function answer(socket: Socket, event: string, payload: unknown): Promise<unknown> {
     const entry = mounted.get(event);
-    if (!entry) throw new Refusal('not_found', 'There is no such event.');
+    if (!entry) throw new Refusal('not_found', nothingHere());
     const { call, handle } = entry;
-    const { integrity, build, sessionId } = stateOf(socket);
-    gate.checkBuild(integrity, build);
-    const caller = await gate.admit(sessionId, call);
+    gate.checkBuild(stateOf(socket));
+    const caller = await gate.loadCaller(stateOf(socket).sessionId);
+    await gate.authorize(caller, call);
     const parsed = call.body.safeParse(payload);
-    if (!parsed.success) throw new Refusal('invalid', describeIssue(parsed.error));
+    if (!parsed.success) throw invalidInput(parsed.error);
     if (call.lock === 'locked') await gate.checkWriteLock(caller, parsed.data as object);
     return call.answer.parse(await handle({ caller, body: parsed.data } as never));
   }
 
   async function admit(socket: Socket): Promise<void> {
     const { token, integrity, build }: Partial<SocketAuth> = socket.handshake.auth;
-    gate.checkBuild(integrity, build);
+    const address = networkOf(proxyAddr(socket.request, isTrustedProxy) ?? '');
     const reviewsBefore = review.count();
-    const caller = await gate.admit(gate.sessionOf(token), { access: 'member' });
+    const caller = await gate.admitMember(
+      { token, integrity, build, address },
+      { access: 'member' },
+    );
     socket.data = {
       integrity,
       build,
@@ -48,6 +55,8 @@ export function serveSockets({ hub, log }: Services, gate: Gate, review: SocketR
       (error: unknown) => {
         const { body } = answerFailure(error, 'connect', log);
         next(Object.assign(new Error(body.error), { data: body }));
+        // Socket.IO leaves the connection open for more handshakes. The refusal is sent first.
+        if (body.error === 'rate_limited') setImmediate(() => socket.conn.close());
       },
     );
   });

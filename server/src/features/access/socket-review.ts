@@ -45,7 +45,7 @@ export async function reviewSockets(services: Services, gate: Gate) {
   async function review(socket: Socket): Promise<void> {
     const state = stateOf(socket);
     try {
-      gate.checkBuild(state.integrity, state.build);
+      gate.checkBuild(state);
       const caller = await gate.loadCaller(state.sessionId);
       const me = await gate.describe(caller);
       if (!socket.connected) return;

@@ -1,3 +1,4 @@
+import { nothingHere } from '@rpg/contract/refusal';
 import type {
   FastifySchemaCompiler,
   FastifySerializerCompiler,
@@ -5,7 +6,7 @@ import type {
 } from 'fastify';
 import { z } from 'zod';
 
-import { describeIssue, Refusal } from '../../core/refusal';
+import { invalidInput, Refusal } from '../../core/refusal';
 
 const checkInput: FastifySchemaCompiler<z.ZodType> =
   ({ schema, httpPart }) =>
@@ -13,8 +14,8 @@ const checkInput: FastifySchemaCompiler<z.ZodType> =
     const result = schema.safeParse(input);
     if (result.success) return { value: result.data };
     return httpPart === 'params'
-      ? { error: new Refusal('not_found', 'Nothing has that id.') }
-      : { error: new Refusal('invalid', describeIssue(result.error)) };
+      ? { error: new Refusal('not_found', nothingHere()) }
+      : { error: invalidInput(result.error) };
   };
 
 /** Parsing an answer strips whatever the contract does not declare. */

@@ -6,7 +6,7 @@ import { Refusal } from '../../core/refusal';
 import type { Services } from '../../core/services';
 import { verifyOrStall } from '../../links/passwords/verify';
 import { openSession } from '../access/actions';
-import { refuseIfBanned } from '../access/caller';
+import { refuseIfBanned } from '../access/bans';
 import { rateLimit } from '../access/rate-limit';
 import { claimantsOf } from './actions';
 import { selectUsers } from './queries';
@@ -74,7 +74,7 @@ export function createSignIn(services: Services, liveCheck: () => LiveCheck | nu
       if (identity.fingerprint && latest.fingerprint !== identity.fingerprint) {
         throw wrongCredentials();
       }
-      refuseIfBanned(latest, tx.now);
+      refuseIfBanned(latest, tx.now, services.secrets);
       return openSession(tx, identity.id);
     });
   };

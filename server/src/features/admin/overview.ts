@@ -1,10 +1,12 @@
 import type { LinkReport, Overview } from '@rpg/contract/admin';
+import { meets, type Requirement } from '@rpg/contract/groups';
 import type { MemberFilter } from '@rpg/contract/search';
 
 import { DAY, toIso, toIsoOrNull } from '../../core/clock';
 import type { Db } from '../../core/db/store';
 import { LINK_NAMES, type LinkName, readLinkHealth } from '../../core/link-health';
 import type { Services } from '../../core/services';
+import type { Caller } from '../access/caller';
 import { countReports } from '../moderation/reports/queries';
 import { countMembers, memberSet } from '../search/queries';
 import { playerSamplesSince } from '../status/actions';
@@ -21,19 +23,28 @@ async function reportOn(db: Db, name: LinkName): Promise<LinkReport> {
   };
 }
 
-export async function overviewOf({ store: { db }, files, clock }: Services): Promise<Overview> {
+export async function overviewOf(
+  { store: { db }, files, clock }: Services,
+  caller: Caller,
+): Promise<Overview> {
   const now = clock();
   const members = (filter: MemberFilter) => countMembers(db, memberSet(db, filter, now));
+  const figure = (requirement: Requirement, count: () => Promise<number>) =>
+    meets(caller.rights, requirement) ? count() : null;
+  const { fullAdmin } = caller.rights;
   return {
     now: toIso(now),
     online: await members('online'),
-    muted: await members('muted'),
-    adLocked: await members('adLocked'),
-    openReports: await countReports(db, 'open'),
-    newFeedback: (await countNewFeedback(db)).count,
-    recentCrashes: (await countCrashesSince(db, now - DAY)).count,
+    muted: await figure(['moderate', 'members'], () => members('muted')),
+    adLocked: await figure(['ads', 'members'], () => members('adLocked')),
+    openReports: await figure(['moderate'], () => countReports(db, 'open')),
+    newFeedback: await figure(['support'], async () => (await countNewFeedback(db)).count),
+    recentCrashes: await figure(
+      ['support'],
+      async () => (await countCrashesSince(db, now - DAY)).count,
+    ),
     players: await playerSamplesSince(db, now - DAY),
-    links: await Promise.all(LINK_NAMES.map((name) => reportOn(db, name))),
-    badEdits: files.problems(),
+    links: fullAdmin ? await Promise.all(LINK_NAMES.map((name) => reportOn(db, name))) : [],
+    badEdits: fullAdmin ? files.problems() : [],
   };
 }

@@ -10,7 +10,7 @@ import { overviewOf } from './overview';
 
 export const adminRoutes: Feature = (api, services) => {
   const { store, clock } = services;
-  api.http(readOverview, () => overviewOf(services));
+  api.http(readOverview, ({ caller }) => overviewOf(services, caller));
   api.http(searchMembers, ({ query }) => findMembers(store, query, clock()));
   api.http(readMemberDetails, ({ caller, params }) =>
     openMemberDetails(store, caller.id, params.id, clock()),

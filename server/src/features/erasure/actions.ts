@@ -36,6 +36,8 @@ const tombstone = (id: string, source: Source, now: number): UserRow => ({
   banned: 0,
   banReason: null,
   banUntil: null,
+  appBanReason: null,
+  appBanUntil: null,
   password: null,
   fingerprint: null,
   asOf: now,

@@ -1,15 +1,13 @@
-import { listAdmins } from '@rpg/contract/admin-list';
 import { PAGE_KEYS, readInfoPage } from '@rpg/contract/pages';
 import { listVehicles } from '@rpg/contract/vehicles';
 
 import { wholeList } from '../../core/db/paging';
 import { found } from '../../core/refusal';
 import type { Feature } from '../access/api';
-import { adminList } from './actions';
 import { pageFileName, pageParser } from './page-file';
 import { parseVehicles, VEHICLES_FILE } from './vehicle-file';
 
-export const pageRoutes: Feature = (api, { files, store, clock }) => {
+export const pageRoutes: Feature = (api, { files }) => {
   const pages = PAGE_KEYS.map((key) => files.watch(pageFileName(key), pageParser(key)));
   const vehicles = files.watch(VEHICLES_FILE, parseVehicles);
 
@@ -18,5 +16,4 @@ export const pageRoutes: Feature = (api, { files, store, clock }) => {
     return found(page, 'The page').current;
   });
   api.http(listVehicles, () => wholeList(vehicles.current));
-  api.http(listAdmins, async () => wholeList(await adminList(store.db, clock())));
 };

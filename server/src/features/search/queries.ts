@@ -4,6 +4,7 @@ import { type SelectQueryBuilder, sql, type SqlBool } from 'kysely';
 import type { Schema } from '../../core/db/schema';
 import type { Db, Dialect } from '../../core/db/store';
 import { PIECE_SIZES, STANDING } from '../../core/db/tables/search';
+import { bannedCondition } from '../access/bans';
 import { PROFILE_COLUMNS } from '../access/caller';
 import { onlineSince } from '../presence/queries';
 import type { Name, Tier } from './ranking';
@@ -28,7 +29,7 @@ export function memberSet(db: Db, filter: MemberFilter, now: number): MemberSet 
   }
   const conditions = {
     admins: sql<SqlBool>`"role" = 'admin'`,
-    banned: sql<SqlBool>`"banned" = 1 and coalesce("banUntil", ${now + 1}) > ${now}`,
+    banned: bannedCondition(now),
     muted: sql<SqlBool>`"mutedUntil" > ${now}`,
     adLocked: sql<SqlBool>`"adblockFlag" = 1 and coalesce("adExemptUntil", 0) <= ${now}`,
   };

@@ -10,6 +10,7 @@ import { formatMoment } from '@/lib/format/time';
 
 const ICONS: Record<AuditTopic, GlyphName> = {
   moderation: 'shield-outline',
+  bans: 'ban-outline',
   reports: 'flag-outline',
   views: 'eye-outline',
   pushes: 'megaphone-outline',

@@ -9,7 +9,7 @@ interface PanelEntry {
   icon: GlyphName;
   href: Href;
   hint?: string;
-  count?: number;
+  count?: number | null;
 }
 
 export const TOOLS: PanelEntry[] = [
@@ -23,11 +23,11 @@ export const TOOLS: PanelEntry[] = [
 export function PanelMenu({ entries }: { entries: PanelEntry[] }) {
   return (
     <Panel rows>
-      {entries.map(({ href, ...row }) => (
+      {entries.map(({ href, count, ...row }) => (
         <DetailRow
           key={row.label}
           {...row}
-
+          count={count ?? undefined}
           onPress={() => router.push(href)}
         />
       ))}

@@ -1,6 +1,6 @@
 import type { Ddl } from '../ddl';
 
-export async function up({ table, index }: Ddl): Promise<void> {
+export async function up({ table, index, run, serial }: Ddl): Promise<void> {
   await table(
     'memberGroups',
     { userId: 'text not null', groupId: 'text not null', source: 'text not null' },
@@ -19,4 +19,19 @@ export async function up({ table, index }: Ddl): Promise<void> {
     },
     ['id'],
   );
+
+  await table('appBans', {
+    id: serial,
+    userId: 'text not null',
+    bannedBy: 'text not null',
+    reason: 'text not null',
+    until: 'bigint',
+    createdAt: 'bigint not null',
+    liftedBy: 'text',
+    liftedAt: 'bigint',
+  });
+  await index('appBans', ['userId', 'id']);
+  await run('alter table "users" add column "appBanReason" text');
+  await run('alter table "users" add column "appBanUntil" bigint');
+  await index('users', ['appBanUntil'], { where: '"appBanReason" is not null' });
 }

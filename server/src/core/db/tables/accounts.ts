@@ -16,12 +16,16 @@ export interface AccountsTables {
     searchKey: string;
     /** When the account took its name: of two claims, the newer wins. */
     claimedAt: number;
+    /** As the source states it. `admin` is a full admin. */
     role: Role;
     rank: string | null;
     registeredAt: number | null;
     banned: Flag;
     banReason: string | null;
     banUntil: number | null;
+    /** The app's own ban, which always has a reason. */
+    appBanReason: Generated<string | null>;
+    appBanUntil: Generated<number | null>;
     /** A StoredPassword as JSON, for accounts whose password we check ourselves. */
     password: string | null;
     /** A keyed digest of the password's hash, by which a change is noticed. */
