@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { openBrowserAsync } from 'expo-web-browser';
 import { Linking, Platform } from 'react-native';
 
@@ -13,6 +14,6 @@ export function openLink(url: string): void {
   // On the web expo-web-browser opens a pop-up that keeps a handle on our window; Linking does not.
   const opening = Platform.OS === 'web' ? Linking.openURL(address) : openBrowserAsync(address);
   Promise.resolve(opening).catch(() =>
-    showToast('The link could not be opened.', { tone: 'danger' }),
+    showToast(t`The link could not be opened.`, { tone: 'danger' }),
   );
 }

@@ -1,6 +1,5 @@
+import { withoutDirectionControls } from '@rpg/contract/bidi';
 import LinkifyIt, { type Match } from 'linkify-it';
-
-import { withoutDirectionControls } from './bidi';
 
 export interface TextPiece {
   text: string;

@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { ScrollView, View } from 'react-native';
 
 import { themedStyles } from '@/theme/themed-styles';
@@ -20,7 +21,7 @@ interface ConfirmDialogProps {
 }
 
 export function ConfirmDialog(props: ConfirmDialogProps) {
-  const { visible, title, message, onYes, onNo, yesLabel = 'Yes', noLabel = 'No' } = props;
+  const { visible, title, message, onYes, onNo, yesLabel = t`Yes`, noLabel = t`No` } = props;
   const styles = useStyles();
   return (
     <Overlay visible={visible} label={title} onClose={onNo} style={styles.centred}>

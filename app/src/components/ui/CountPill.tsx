@@ -1,3 +1,4 @@
+import { plural, t } from '@lingui/core/macro';
 import { View } from 'react-native';
 
 import { themedStyles } from '@/theme/themed-styles';
@@ -15,7 +16,7 @@ interface CountPillProps {
 
 /** What a screen reader says for a control that shows a count. */
 export const countedLabel = (label: string, count: CountPillProps['count']): string =>
-  count ? `${label}, ${count} new` : label;
+  count ? t`${label}, ${plural(count, { one: '# new', other: '# new' })}` : label;
 
 export function CountPill({ count, onBrand }: CountPillProps) {
   const styles = useStyles();

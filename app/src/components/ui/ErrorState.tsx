@@ -1,4 +1,6 @@
-import { isRefusal } from '@/lib/api/failure';
+import { t } from '@lingui/core/macro';
+
+import { failureMessage, isRefusal } from '@/lib/api/failure';
 import { useOnline } from '@/lib/network/use-online';
 
 import { EmptyState } from './EmptyState';
@@ -17,7 +19,7 @@ export function ErrorState({ error, onRetry, compact }: ErrorStateProps) {
       <EmptyState
         icon="map-outline"
         title={error.message}
-        hint="It may have been removed, or the link may be old."
+        hint={t`It may have been removed, or the link may be old.`}
         compact={compact}
       />
     );
@@ -26,9 +28,9 @@ export function ErrorState({ error, onRetry, compact }: ErrorStateProps) {
     <EmptyState
       icon={failure ? 'alert-circle-outline' : 'cloud-offline-outline'}
       tone={failure ? 'danger' : 'warning'}
-      title={failure ? 'Could not load this' : 'You are offline'}
-      hint={failure ? failure.message : 'This will load once you are connected again.'}
-      action={{ label: 'Retry', onPress: () => void onRetry() }}
+      title={failure ? t`Could not load this` : t`You are offline`}
+      hint={failure ? failureMessage(failure) : t`This will load once you are connected again.`}
+      action={{ label: t`Retry`, onPress: () => void onRetry() }}
       compact={compact}
     />
   );

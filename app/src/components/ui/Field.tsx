@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { textLength, type TextLimit } from '@rpg/contract/text';
 import { useState, type Ref } from 'react';
 import { TextInput, View, type TextInputProps } from 'react-native';
@@ -79,7 +80,7 @@ export function Field({ label, error, hint, limit, secret, style, ...input }: Fi
       {secret && (
         <IconButton
           icon={revealed ? 'eye-off-outline' : 'eye-outline'}
-          label={revealed ? 'Hide password' : 'Show password'}
+          label={revealed ? t`Hide password` : t`Show password`}
           onPress={() => setRevealed(!revealed)}
         />
       )}

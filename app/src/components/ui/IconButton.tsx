@@ -5,6 +5,7 @@ import { radius, TOUCH_SIZE } from '@/theme/tokens';
 
 import { Glyph, type GlyphName } from './Glyph';
 import { Touchable } from './Touchable';
+import { useSinglePress } from './use-double-tap-guard';
 
 export interface IconButtonProps {
   icon: GlyphName;
@@ -20,6 +21,7 @@ const INK = { plain: 'muted', tinted: 'accent', filled: 'onBrand', onBrand: 'onB
 
 export function IconButton(props: IconButtonProps) {
   const { icon, label, onPress, variant = 'plain', busy, disabled, size = TOUCH_SIZE } = props;
+  const press = useSinglePress(onPress, busy !== undefined);
   const styles = useStyles();
   const ink = usePalette()[INK[variant]];
   return (
@@ -27,7 +29,7 @@ export function IconButton(props: IconButtonProps) {
       aria-label={label}
       aria-busy={busy}
       disabled={disabled || busy}
-      onPress={() => onPress()}
+      onPress={press}
       style={[styles.round, styles[variant], { width: size, height: size }, disabled && styles.off]}
     >
       {busy ? (

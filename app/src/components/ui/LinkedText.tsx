@@ -1,7 +1,7 @@
+import { hasRightToLeft, leftToRight } from '@rpg/contract/bidi';
 import { useMemo } from 'react';
 import { StyleSheet, Text } from 'react-native';
 
-import { hasRightToLeft, leftToRight } from '@/lib/bidi';
 import { openLink } from '@/lib/open-link';
 import { splitLinks } from '@/lib/split-links';
 import { usePalette } from '@/theme/themed-styles';

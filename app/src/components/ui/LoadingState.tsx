@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { ActivityIndicator, StyleSheet } from 'react-native';
 
 import { usePalette } from '@/theme/themed-styles';
@@ -9,7 +10,7 @@ export function LoadingState({ compact }: { compact?: boolean }) {
   return (
     <Panel style={compact ? styles.compact : styles.roomy}>
       <ActivityIndicator
-        accessibilityLabel="Loading"
+        accessibilityLabel={t`Loading`}
         color={accent}
         size={compact ? 'small' : 'large'}
       />

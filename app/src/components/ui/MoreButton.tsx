@@ -1,14 +1,16 @@
+import { t } from '@lingui/core/macro';
+
 import type { QueryLike } from '@/lib/query-phase';
 
 import { PillButton } from './PillButton';
 
 /** Fetches a paged query's next page. Draws nothing after the last. */
-export function MoreButton({ query, label = 'Load more' }: { query: QueryLike; label?: string }) {
+export function MoreButton({ query, label = t`Load more` }: { query: QueryLike; label?: string }) {
   if (!query.hasNextPage) return null;
   return (
     <PillButton
       variant="quiet"
-      label={query.isFetchNextPageError ? 'Could not load more. Retry' : label}
+      label={query.isFetchNextPageError ? t`Could not load more. Retry` : label}
       busy={query.isFetchingNextPage}
       onPress={() => void query.fetchNextPage?.()}
     />

@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { router, useNavigation, type Href } from 'expo-router';
 import type { ReactNode } from 'react';
 import { Animated, StyleSheet, View } from 'react-native';
@@ -34,12 +35,12 @@ export interface PageHeaderProps {
 function DrawerButton() {
   const navigation = useNavigation();
   const open = () => navigation.dispatch({ type: 'OPEN_DRAWER' });
-  return <IconButton icon="menu" label="Open menu" variant="onBrand" onPress={open} />;
+  return <IconButton icon="menu" label={t`Open menu`} variant="onBrand" onPress={open} />;
 }
 
 function BackButton({ fallback }: { fallback: Href }) {
   const leave = () => (router.canGoBack() ? router.back() : router.replace(fallback));
-  return <IconButton icon="chevron-back" label="Back" variant="onBrand" onPress={leave} />;
+  return <IconButton icon="chevron-back" label={t`Back`} variant="onBrand" onPress={leave} />;
 }
 
 export function PageHeader(props: PageHeaderProps) {

@@ -6,7 +6,7 @@ import { radius, space } from '@/theme/tokens';
 import { AppText } from './AppText';
 import { Glyph, type GlyphName } from './Glyph';
 import { Touchable } from './Touchable';
-import { useLastingBusy } from './use-double-tap-guard';
+import { useLastingBusy, useSinglePress } from './use-double-tap-guard';
 
 export interface LabelledAction {
   label: string;
@@ -31,6 +31,7 @@ const INK = {
 export function PillButton(props: PillButtonProps) {
   const { label, onPress, variant = 'primary', icon, disabled, style } = props;
   const busy = useLastingBusy(props.busy ?? false);
+  const press = useSinglePress(onPress, props.busy !== undefined);
   const styles = useStyles();
   const tone = disabled ? 'muted' : INK[variant];
   const ink = usePalette()[tone];
@@ -40,7 +41,7 @@ export function PillButton(props: PillButtonProps) {
       aria-label={label}
       aria-busy={busy}
       disabled={disabled || busy}
-      onPress={() => onPress()}
+      onPress={press}
       style={[styles.pill, flat ? styles.flat : styles[variant], style]}
     >
       {busy && <ActivityIndicator aria-hidden color={ink} />}

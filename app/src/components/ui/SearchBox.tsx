@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { TextInput, View } from 'react-native';
 
 import { themedStyles, usePalette } from '@/theme/themed-styles';
@@ -33,7 +34,7 @@ export function SearchBox({ label, ...input }: SearchBoxProps) {
         style={styles.input}
       />
       {input.value !== '' && (
-        <IconButton icon="close-circle" label="Clear" onPress={() => input.onChangeText('')} />
+        <IconButton icon="close-circle" label={t`Clear`} onPress={() => input.onChangeText('')} />
       )}
     </View>
   );

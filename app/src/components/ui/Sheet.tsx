@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import type { ReactNode } from 'react';
 import { Animated, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -33,7 +34,7 @@ function SlidingCard({ title, onClose, children }: Omit<SheetProps, 'visible'>) 
           <AppText role="heading" variant="title" numberOfLines={2} chrome style={styles.title}>
             {title}
           </AppText>
-          <IconButton icon="close" label="Close" onPress={onClose} />
+          <IconButton icon="close" label={t`Close`} onPress={onClose} />
         </View>
       </View>
       <ScrollView

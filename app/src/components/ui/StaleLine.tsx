@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { View } from 'react-native';
 
 import { formatAsOf } from '@/lib/format/time';
@@ -15,12 +16,12 @@ export function StaleLine({ query }: { query: QueryLike }) {
   const { warning } = usePalette();
   const online = useOnline();
   if (queryPhase(query) !== 'stale') return null;
-  const cause = online ? 'Could not refresh' : 'You are offline';
+  const asOf = formatAsOf(query.dataUpdatedAt);
   return (
     <View role="status" style={styles.line}>
       <Glyph name="cloud-offline-outline" size={16} color={warning} />
       <AppText variant="meta" tone="warning" style={styles.words}>
-        {`${cause}. Shown ${formatAsOf(query.dataUpdatedAt)}.`}
+        {online ? t`Could not refresh. Shown ${asOf}.` : t`You are offline. Shown ${asOf}.`}
       </AppText>
     </View>
   );

@@ -1,7 +1,6 @@
-import { useEffect, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 
-/** The second tap of a double tap lands within this time. */
-const DOUBLE_TAP_MS = 500;
+import { DOUBLE_TAP_MS } from '@/lib/double-tap';
 
 /** True for the length of a double tap after each change of `count`. */
 function useJustChanged(count: number): boolean {
@@ -29,4 +28,17 @@ export function useLastingBusy(busy: boolean): boolean {
   const [last, setLast] = useState({ busy, starts: 0 });
   if (busy !== last.busy) setLast({ busy, starts: last.starts + Number(busy) });
   return useJustChanged(last.starts) || busy;
+}
+
+/** A button that can be busy ignores a tap that comes before it has been drawn again. */
+export function useSinglePress(onPress: () => void, canBeBusy: boolean): () => void {
+  const pressedAt = useRef(-Infinity);
+  useEffect(() => {
+    pressedAt.current = -Infinity;
+  });
+  return () => {
+    if (canBeBusy && performance.now() - pressedAt.current < DOUBLE_TAP_MS) return;
+    pressedAt.current = performance.now();
+    onPress();
+  };
 }

@@ -1,7 +1,9 @@
 import type { Answer, CallInput, HttpCall } from '@rpg/contract/call';
+import { translate } from '@rpg/contract/phrase';
 import type { RefusalBody } from '@rpg/contract/refusal';
 import { type Grant, readMe, renewSession, startSession } from '@rpg/contract/session';
 
+import { joinRepeat } from '../double-tap';
 import {
   acceptGrant,
   endByRefusal,
@@ -46,7 +48,12 @@ export async function untypedRequest<C extends HttpCall>(
   if (!session) throw new CallFailure('dropped');
 
   const { token, lifetime } = session;
-  const answer = await exchange(call, { ...input, token, signal: lifetime.signal })
+  const send = () => exchange(call, { ...input, token, signal: lifetime.signal });
+  const sending =
+    call.method === 'GET'
+      ? send()
+      : joinRepeat(JSON.stringify([token, call.method, call.path, input]), send);
+  const answer = await sending
     .finally(() => {
       if (lifetime.signal.aborted) throw new CallFailure('dropped');
     })
@@ -68,7 +75,7 @@ export function applyRefusal(refusal: RefusalBody): void {
     case 'banned':
       return void endByRefusal(refusal);
     case 'update_required':
-      return updateNotice.set(refusal.message);
+      return updateNotice.set(translate(refusal, refusal.message));
     case 'adblock':
       return updateMe({ adLocked: true });
     case 'muted':

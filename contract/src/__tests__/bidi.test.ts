@@ -1,3 +1,5 @@
+import { expect, it } from 'vitest';
+
 import { isolate } from '../bidi';
 
 it('leaves a plain name as it is', () => expect(isolate('Zoë 李')).toBe('Zoë 李'));
