@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import Svg, { Circle, Defs, Line, LinearGradient, Path, Stop } from 'react-native-svg';
 
 import { timeLabel, valueLabels } from '@/lib/charts/axis';
-import type { ChartGeometry, PlacedPoint } from '@/lib/charts/geometry';
+import { type ChartGeometry, type PlacedPoint, TIME_LABEL_WIDTH } from '@/lib/charts/geometry';
 import { usePalette } from '@/theme/themed-styles';
 import { space } from '@/theme/tokens';
 
@@ -11,7 +11,6 @@ import { AppText } from '../ui/AppText';
 
 const HEADROOM = 12;
 const AXIS_HEIGHT = 20;
-const TIME_LABEL_WIDTH = 72;
 
 interface ChartPlotProps {
   geometry: ChartGeometry;
@@ -28,7 +27,6 @@ export function ChartPlot({ geometry, marked, width, height, span, suffix }: Cha
   const fade = `fade${useId().replace(/\W/g, '')}`;
   const { valueTicks, timeTicks } = geometry;
   const labels = valueLabels(valueTicks.map(({ value }) => value));
-  const fits = (x: number) => x >= TIME_LABEL_WIDTH / 3 && x <= width - TIME_LABEL_WIDTH / 3;
 
   return (
     <View aria-hidden style={[styles.plot, { height: height + AXIS_HEIGHT }]}>
@@ -64,20 +62,18 @@ export function ChartPlot({ geometry, marked, width, height, span, suffix }: Cha
           {labels[index] + suffix}
         </AppText>
       ))}
-      {timeTicks
-        .filter(({ x }) => fits(x))
-        .map(({ at, x }) => (
-          <AppText
-            key={at}
-            variant="tiny"
-            tone="muted"
-            center
-            chrome
-            style={[styles.time, { left: x - TIME_LABEL_WIDTH / 2 }]}
-          >
-            {timeLabel(at, span)}
-          </AppText>
-        ))}
+      {timeTicks.map(({ at, x }) => (
+        <AppText
+          key={at}
+          variant="tiny"
+          tone="muted"
+          center
+          chrome
+          style={[styles.time, { left: x - TIME_LABEL_WIDTH / 2 }]}
+        >
+          {timeLabel(at, span)}
+        </AppText>
+      ))}
     </View>
   );
 }

@@ -9,6 +9,7 @@ import { AppText } from '@/components/ui/AppText';
 import { isWebLink, openLink } from '@/lib/open-link';
 
 import { useMarkdownStyles } from './markdown-styles';
+import { MarkdownCell, MarkdownTable } from './MarkdownTable';
 
 const parser = MarkdownIt({ linkify: true });
 parser.validateLink = isWebLink;
@@ -17,6 +18,12 @@ const heading: RenderFunction = (node, children, _parents, styles) => (
   <Text key={node.key} role="heading" style={node.index > 0 && styles.afterText}>
     {children}
   </Text>
+);
+
+const cell: RenderFunction = (node, children) => (
+  <MarkdownCell key={node.key} node={node}>
+    {children}
+  </MarkdownCell>
 );
 
 const rules: RenderRules = {
@@ -39,6 +46,13 @@ const rules: RenderRules = {
   ),
   // A link around a picture or a line break.
   blocklink: (node, children, parents, styles) => rules.link?.(node, children, parents, styles),
+  table: (node, children) => (
+    <MarkdownTable key={node.key} node={node}>
+      {children}
+    </MarkdownTable>
+  ),
+  th: cell,
+  td: cell,
   hardbreak: () => null,
   // The library's own rule draws a bullet for a numbered list inside a bulleted one.
   list_item: (node, children, [list], styles) => (

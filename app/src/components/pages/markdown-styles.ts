@@ -13,7 +13,6 @@ export const useMarkdownStyles = themedStyles((palette) => {
     backgroundColor: palette.sunken,
   };
   const smallHeading = typeScale.heading;
-  const cell = { ...typeScale.small, flex: 1, padding: space.sm };
   return {
     body: { ...typeScale.body, lineHeight: 24, color: palette.text, gap: space.md },
     heading1: typeScale.display,
@@ -43,14 +42,13 @@ export const useMarkdownStyles = themedStyles((palette) => {
     code_inline: { ...code, color: palette.accent, backgroundColor: palette.accentTint },
     code_block: codeBlock,
     fence: codeBlock,
-    table: {},
     thead: { borderRadius: radius.sm, backgroundColor: palette.sunken },
     tr: {
       flexDirection: 'row',
       borderBottomWidth: StyleSheet.hairlineWidth,
       borderColor: palette.border,
     },
-    th: { ...cell, fontWeight: '600' },
-    td: cell,
+    th: { ...typeScale.small, fontWeight: '600' },
+    td: typeScale.small,
   };
 });

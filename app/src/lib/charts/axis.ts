@@ -1,10 +1,17 @@
 import { formatCompact, formatNumber } from '../format/number';
-import { formatDay, formatTime } from '../format/time';
+import { formatDate, formatDay, formatTime } from '../format/time';
 
-const TWO_DAYS = 2 * 86_400_000;
+const DAY = 86_400_000;
+/** Over a longer span, times of day would not say which day is meant. */
+export const LONGEST_CLOCK_SPAN = 2 * DAY;
+const LONGEST_SPAN_WITHOUT_YEAR = 300 * DAY;
 
-export const timeLabel = (at: number, span: number): string =>
-  span <= TWO_DAYS ? formatTime(at) : formatDay(at);
+export const isDayStart = (at: number): boolean => new Date(at).setHours(0, 0, 0, 0) === at;
+
+export function timeLabel(at: number, span: number): string {
+  if (!isDayStart(at)) return formatTime(at);
+  return span > LONGEST_SPAN_WITHOUT_YEAR ? formatDate(at) : formatDay(at);
+}
 
 /** Short labels where those are exact enough to tell the ticks apart. */
 export function valueLabels(values: number[]): string[] {

@@ -1,5 +1,7 @@
-import { scaleLinear, scaleTime } from 'd3-scale';
+import { scaleLinear, type ScaleTime, scaleTime } from 'd3-scale';
 import { area, curveLinear, curveStepAfter, line } from 'd3-shape';
+
+import { isDayStart, LONGEST_CLOCK_SPAN, timeLabel } from './axis';
 
 export interface ChartPoint {
   /** Milliseconds since 1970. */
@@ -40,7 +42,9 @@ export const PLOT_INSET = 6;
 /** Room for the value labels, left of the line. */
 const VALUE_GUTTER = 40;
 const TICKS = 3;
-const TIME_TICK_GAP = 56;
+/** Finer ticks are tried until two different labels have room. */
+const TIME_TICK_COUNTS = [3, 5, 8, 12];
+export const TIME_LABEL_WIDTH = 76;
 
 function valueDomain(values: number[], fromZero = false): [number, number] {
   if (values.length === 0) return [0, 1];
@@ -49,6 +53,22 @@ function valueDomain(values: number[], fromZero = false): [number, number] {
   if (low !== high) return [Math.floor(low), Math.ceil(high)];
   const margin = Math.max(1, Math.round(Math.abs(high) / 10));
   return [low >= 0 ? Math.max(0, low - margin) : low - margin, high + margin];
+}
+
+function timeTicksOf(x: ScaleTime<number, number>, { from, to, width }: ChartFrame) {
+  let ticks: ChartGeometry['timeTicks'] = [];
+  for (const count of TIME_TICK_COUNTS) {
+    ticks = [];
+    for (const at of x.ticks(count).map(Number)) {
+      if (to - from > LONGEST_CLOCK_SPAN && !isDayStart(at)) continue;
+      // The last label moves in from the edge, where it would be cut.
+      const centre = Math.min(x(at), width - TIME_LABEL_WIDTH / 2);
+      if (centre - (ticks.at(-1)?.x ?? -Infinity) >= TIME_LABEL_WIDTH)
+        ticks.push({ at, x: centre });
+    }
+    if (new Set(ticks.map(({ at }) => timeLabel(at, to - from))).size >= 2) break;
+  }
+  return ticks;
 }
 
 /** Lays out whole-number values, given in time order. */
@@ -78,11 +98,7 @@ export function chartGeometry(points: ChartPoint[], frame: ChartFrame): ChartGeo
       .ticks(TICKS)
       .filter(Number.isInteger)
       .map((value) => ({ value, y: y(value) })),
-    // At a month's end two ticks can fall a single day apart.
-    timeTicks: x
-      .ticks(TICKS)
-      .map((date) => ({ at: date.getTime(), x: x(date) }))
-      .filter((tick, index, all) => (all[index + 1]?.x ?? Infinity) - tick.x >= TIME_TICK_GAP),
+    timeTicks: timeTicksOf(x, frame),
   };
 }
 

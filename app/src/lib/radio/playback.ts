@@ -4,6 +4,8 @@ const RETRIES = 3;
 export const RETRY_GAP_MS = 5000;
 /** A player that loses its network may wait for ever without reporting an error. */
 export const STALL_MS = 15_000;
+/** Less sound than this is no recovery, or a station that keeps dropping would retry for ever. */
+export const RECOVERED_AFTER_MS = 30_000;
 
 export type PlaybackPhase = 'stopped' | 'connecting' | 'playing' | 'retrying' | 'unavailable';
 export type OnAir = RadioStation & { streamUrl: string };
@@ -47,6 +49,8 @@ interface Run {
   output: AudioOutput;
   retries: number;
   position: number | null;
+  /** When this try first gave sound. */
+  soundSince: number | null;
   /** Set between two tries. */
   retryAt: number | null;
 }
@@ -80,7 +84,7 @@ export function createPlayback(openOutput: OpenOutput, observer: Observer): Play
 
   function attempt(): void {
     if (!run) return;
-    run.retryAt = run.position = null;
+    run.retryAt = run.position = run.soundSince = null;
     after(STALL_MS, failed);
     run.output.play(run.station.streamUrl);
   }
@@ -106,7 +110,8 @@ export function createPlayback(openOutput: OpenOutput, observer: Observer): Play
     const moved = run.position !== null && position > run.position;
     run.position = position;
     if (!moved) return;
-    run.retries = 0;
+    run.soundSince ??= Date.now();
+    if (Date.now() - run.soundSince >= RECOVERED_AFTER_MS) run.retries = 0;
     after(STALL_MS, failed);
     enter('playing');
     observer.heard();
@@ -120,7 +125,7 @@ export function createPlayback(openOutput: OpenOutput, observer: Observer): Play
     start(station) {
       if (run) return;
       const output = openOutput(station, { advanced, failed, paused: stop });
-      run = { station, output, retries: 0, position: null, retryAt: null };
+      run = { station, output, retries: 0, position: null, soundSince: null, retryAt: null };
       enter('connecting');
       attempt();
     },

@@ -1,6 +1,6 @@
 import type { AudioStatus } from 'expo-audio';
 
-type StatusMeaning = 'advanced' | 'failed' | 'paused' | 'nothing';
+export type StatusMeaning = 'advanced' | 'failed' | 'paused' | 'nothing';
 
 /** What one of expo-audio's status events means for a live stream, on Android and iOS alike. */
 export function meaningOf(status: AudioStatus): StatusMeaning {

@@ -13,7 +13,7 @@ export function isLocalHost(hostname: string): boolean {
 }
 
 export const CLEARTEXT_PROBLEM =
-  'Release builds of the phone app refuse an http:// stream on a public address. ' +
+  'Release builds of the phone app refuse an http:// stream. ' +
   "Use the station's https:// address, or put the stream behind your HTTPS reverse proxy.";
 
 export function isPublicCleartext(address: string): boolean {

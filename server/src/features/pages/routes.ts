@@ -4,11 +4,11 @@ import { listVehicles } from '@rpg/contract/vehicles';
 import { wholeList } from '../../core/db/paging';
 import { found } from '../../core/refusal';
 import type { Feature } from '../access/api';
-import { pageFileName, pageParser } from './page-file';
+import { pageFileName, servedPageParser } from './page-file';
 import { parseVehicles, VEHICLES_FILE } from './vehicle-file';
 
-export const pageRoutes: Feature = (api, { files }) => {
-  const pages = PAGE_KEYS.map((key) => files.watch(pageFileName(key), pageParser(key)));
+export const pageRoutes: Feature = (api, { log, files }) => {
+  const pages = PAGE_KEYS.map((key) => files.watch(pageFileName(key), servedPageParser(key, log)));
   const vehicles = files.watch(VEHICLES_FILE, parseVehicles);
 
   api.http(readInfoPage, ({ params }) => {

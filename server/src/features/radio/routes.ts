@@ -1,19 +1,19 @@
 import { readRadio } from '@rpg/contract/radio';
 
 import type { Feature } from '../access/api';
-import { createTuner } from './tuner';
+import { cachedStation } from './station-cache';
 
 export const radioRoutes: Feature = (api, services) => {
   const { settings } = services;
   const closing = new AbortController();
 
-  function tuneIn() {
+  function fromSettings() {
     const { radio } = settings.current;
-    return radio && createTuner(services, radio, closing.signal);
+    return radio && cachedStation(services, radio, closing.signal);
   }
 
-  let tuner = tuneIn();
-  settings.onChange(() => (tuner = tuneIn()));
+  let station = fromSettings();
+  settings.onChange(() => (station = fromSettings()));
   api.fastify.addHook('preClose', async () => closing.abort());
 
   api.http(readRadio, async () => {
@@ -22,7 +22,7 @@ export const radioRoutes: Feature = (api, services) => {
       name: radio?.name ?? `${name} Radio`,
       streamUrl: null,
       title: null,
-      ...(await tuner?.()),
+      ...(await station?.()),
     };
   });
 };

@@ -10,7 +10,7 @@ import { sharedValue } from '../../core/db/shared-value';
 import type { Db, Tx } from '../../core/db/store';
 import { recordLinkResult } from '../../core/link-health';
 import type { Services } from '../../core/services';
-import { type Observation, observe, toStatus } from './observation';
+import { type Observation, observe, type SourcedReport, toStatus } from './observation';
 import { deleteSamples, raiseSample, selectSamples } from './queries';
 
 const SAMPLE_RETENTION = 30 * DAY;
@@ -21,7 +21,7 @@ export const currentStatus = async ({ store, settings, clock }: Services): Promi
   toStatus(await latest.read(store.db), settings.current.name, clock());
 
 /** False when a newer report is held. */
-export async function recordStatus(tx: Tx, report: StatusReport, at: number): Promise<boolean> {
+export async function recordStatus(tx: Tx, report: SourcedReport, at: number): Promise<boolean> {
   const held = await latest.read(tx.db);
   if (held && at < held.at) return false;
   await latest.write(tx, observe(held, report, at));
@@ -38,7 +38,7 @@ export async function recordIngestedStatus(
   at: number,
 ): Promise<boolean> {
   await recordLinkResult(tx, 'game', null);
-  return recordStatus(tx, report, at);
+  return recordStatus(tx, { ...report, source: 'ingest' }, at);
 }
 
 /** Oldest first. A period in which nothing was heard has no sample. */

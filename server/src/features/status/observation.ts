@@ -11,20 +11,28 @@ export interface Observation extends Omit<
   name: string | null;
   lastRestartAt: number | null;
   at: number;
+  source?: StatusSource;
 }
 
-function restartTime(held: Observation | undefined, report: StatusReport, at: number) {
+export type StatusSource = 'poll' | 'ingest';
+export type SourcedReport = StatusReport & { source: StatusSource };
+
+/** A game's script may name its version otherwise than its query port, so sources do not mix. */
+const versionChanged = (held: Observation, { version, source }: SourcedReport): boolean =>
+  (held.source ?? source) === source && !!held.version && !!version && held.version !== version;
+
+function restartTime(held: Observation | undefined, report: SourcedReport, at: number) {
   if (report.lastRestartAt) return fromIsoOrNull(report.lastRestartAt);
   if (report.online && report.uptimeSec != null) return at - report.uptimeSec * SECOND;
   // While nobody was watching, it may have restarted any number of times.
   if (!held || at - held.at > STALE_AFTER) return null;
-  return report.online && !held.online ? at : held.lastRestartAt;
+  return report.online && (!held.online || versionChanged(held, report)) ? at : held.lastRestartAt;
 }
 
 /** What is known after one more report. The name, slots and version outlast an outage. */
 export function observe(
   held: Observation | undefined,
-  report: StatusReport,
+  report: SourcedReport,
   at: number,
 ): Observation {
   const lastRestartAt = restartTime(held, report, at);
@@ -41,6 +49,7 @@ export function observe(
     version: report.version ?? held?.version ?? null,
     lastRestartAt,
     at,
+    source: report.source,
   };
 }
 
@@ -61,9 +70,13 @@ export function toStatus(
   now: number,
 ): ServerStatus {
   if (!held) return { name: communityName, ...NOTHING_KNOWN };
-  const { at, name, lastRestartAt, ...figures } = held;
+  const { at, name, lastRestartAt, online, players, maxPlayers, uptimeSec, version } = held;
   return {
-    ...figures,
+    online,
+    players,
+    maxPlayers,
+    uptimeSec,
+    version,
     name: name ?? communityName,
     lastRestartAt: toIsoOrNull(lastRestartAt),
     fetchedAt: toIso(at),

@@ -29,7 +29,7 @@ export async function pollGame(
     return store.write((tx) => recordLinkResult(tx, 'game', answer.message));
   }
   await store.write(async (tx) => {
-    await recordStatus(tx, { online: answer !== null, ...answer }, tx.now);
+    await recordStatus(tx, { online: answer !== null, ...answer, source: 'poll' }, tx.now);
     await recordLinkResult(tx, 'game', answer ? null : `${game.host} did not answer the query.`);
   });
 }

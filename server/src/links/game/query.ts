@@ -1,6 +1,7 @@
 import { excerpt } from '@rpg/contract/text';
-import type { QueryOptions, QueryResult } from 'gamedig';
+import type { QueryOptions } from 'gamedig';
 
+import { queryFivem } from './fivem';
 import { resolveGameType } from './game-types';
 
 export interface GameAddress {
@@ -21,6 +22,7 @@ export interface GameAnswer {
 /** One lost packet fails an attempt, so a single attempt would call a healthy server down. */
 const ATTEMPTS = 3;
 const PACKET_TIMEOUT_MS = 2000;
+const FIVEM_PORT = 30_120;
 const MAX_COUNT = 1_000_000;
 const COLOUR_CODES = /\^\d|\{[\da-f]{6}\}/gi;
 
@@ -30,20 +32,25 @@ function label(text: string | undefined): string | null {
 }
 
 /** FiveM sends its counts as strings. */
-function count(value: number | string): number | null {
+function count(value: number | string | undefined): number | null {
   const number = Number(value);
   return Number.isInteger(number) && number >= 0 && number <= MAX_COUNT ? number : null;
 }
 
-function toAnswer(result: QueryResult): GameAnswer {
-  const { info } = (result.raw ?? {}) as { info?: { server?: string } };
+interface RawAnswer {
+  name?: string;
+  numplayers?: number | string;
+  maxplayers?: number | string;
+  version?: string;
+}
+
+function toAnswer(result: RawAnswer): GameAnswer {
   return {
     name: label(result.name),
     // Never the length of the list: SA-MP sends none from 100 players up.
     players: count(result.numplayers),
     maxPlayers: count(result.maxplayers),
-    // For FiveM, gamedig's `version` is a checksum of the resource list.
-    version: label(typeof info?.server === 'string' ? info.server : result.version),
+    version: label(result.version),
   };
 }
 
@@ -54,8 +61,14 @@ export async function queryGame(
 ): Promise<GameAnswer | null> {
   // It is large, and a community that reports by ingest never needs it.
   const { GameDig, games } = await import('gamedig');
+  const type = resolveGameType(game.type, games);
+  if (games[type]?.options.protocol === 'fivem') {
+    const address = { host: game.host, port: game.port ?? FIVEM_PORT };
+    const result = await queryFivem(address, ATTEMPTS, packetTimeoutMs);
+    return result && toAnswer(result);
+  }
   const options: QueryOptions & Pick<GameAddress, 'encoding'> = {
-    type: resolveGameType(game.type, games),
+    type,
     host: game.host,
     // gamedig lays these options over the game's own, so an undefined one would erase its default.
     ...(game.port && { port: game.port }),

@@ -5,7 +5,8 @@ import iconv from 'iconv-lite';
 export const ICY_BLOCK_UNIT = 16;
 
 // Nothing is escaped, so a title ends only where another field or the block's padding begins.
-const STREAM_TITLE = /StreamTitle='(.*?)';(?=\w+='|\0|$)/s;
+const TITLE_END = /';(?=\w+='|\0|$)/;
+const TITLE_START = "StreamTitle='";
 // Stations send a lone dash when the artist and the song are both blank.
 const BLANK = /^[\s-]*$/;
 
@@ -32,7 +33,13 @@ export async function* metadataBlocks(
 }
 
 export function titleOf(block: Buffer, encoding = 'utf8'): string | null {
-  const written = STREAM_TITLE.exec(iconv.decode(block, encoding))?.[1] ?? '';
-  const title = decodeHTMLStrict(written).trim();
+  const text = iconv.decode(block, encoding);
+  const start = text.indexOf(TITLE_START);
+  const rest = text.slice(start + TITLE_START.length);
+  const end = rest.search(TITLE_END);
+  if (start < 0 || end < 0) return null;
+  const title = decodeHTMLStrict(rest.slice(0, end))
+    .replace(/\p{Cc}/gu, ' ')
+    .trim();
   return BLANK.test(title) ? null : excerpt(title, 300);
 }

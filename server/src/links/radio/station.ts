@@ -3,7 +3,7 @@ import type { IncomingMessage } from 'node:http';
 import { CLEARTEXT_PROBLEM, isPublicCleartext } from '../../core/settings/radio';
 import { listenTo } from './connect';
 import { metadataBlocks, titleOf } from './icy';
-import { firstEntry, isHls, isPlaylist } from './playlist';
+import { firstEntry, isHls, isPlaylist, looksLikeHls } from './playlist';
 
 export interface StationReading {
   /** What a player can open: the address given, or the stream that its playlist names. */
@@ -18,7 +18,7 @@ interface ReadOptions {
   onEntry?(streamUrl: string): void;
 }
 
-type Step = { title: string | null } | { next: URL; isEntry: boolean };
+type Step = { title: string | null; isHls?: boolean } | { next: URL; isEntry: boolean };
 
 const TIMEOUT_MS = 8000;
 const MAX_HOPS = 6;
@@ -55,12 +55,9 @@ async function step(url: URL, response: IncomingMessage, encoding?: string): Pro
   if (statusCode !== 200) throw new Error(`${url.host} answered ${statusCode}.`);
   if (isPlaylist(url, contentType)) {
     const playlist = await readPlaylist(response);
-    if (isHls(playlist)) return { title: null };
+    if (isHls(playlist)) return { title: null, isHls: true };
     const next = firstEntry(playlist, url);
     if (!next) throw new Error('The playlist names no stream.');
-    if (isPublicCleartext(next.href)) {
-      throw new Error(`The playlist names a stream at ${next.origin}. ${CLEARTEXT_PROBLEM}`);
-    }
     return { next, isEntry: true };
   }
   if (contentType.startsWith('text/html')) {
@@ -69,7 +66,14 @@ async function step(url: URL, response: IncomingMessage, encoding?: string): Pro
   return { title: await readTitle(response, encoding) };
 }
 
-/** Listens just long enough to hear the title. Throws when there is no stream to hear. */
+const HLS_PROBLEM =
+  'This is an HLS stream, which Android plays only from an address whose path ends in .m3u8. ' +
+  'Use such an address, or give the stream one on your reverse proxy.';
+
+const leadsToCleartext = (from: URL, to: URL): boolean =>
+  isPublicCleartext(to.href) || (from.protocol === 'https:' && to.protocol === 'http:');
+
+/** Listens just long enough to hear the title. Throws when phones could not play the stream. */
 export async function readStation(
   address: string,
   options: ReadOptions = {},
@@ -87,7 +91,14 @@ export async function readStation(
       const unreached = error.syscall || error.name === 'AggregateError';
       throw unreached ? new Error(`${url.host} could not be reached (${error.code}).`) : error;
     });
-    if ('title' in found) return { streamUrl, title: found.title };
+    if ('title' in found) {
+      if (found.isHls && !looksLikeHls(new URL(streamUrl))) throw new Error(HLS_PROBLEM);
+      return { streamUrl, title: found.title };
+    }
+    if (leadsToCleartext(url, found.next)) {
+      const lead = found.isEntry ? 'The playlist names a stream at' : `${url.host} redirects to`;
+      throw new Error(`${lead} ${found.next.origin}. ${CLEARTEXT_PROBLEM}`);
+    }
     url = found.next;
     // A redirect may be good for one listener only, so players are left to follow their own.
     if (found.isEntry) {

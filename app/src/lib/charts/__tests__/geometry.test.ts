@@ -1,5 +1,6 @@
 import fc from 'fast-check';
 
+import { timeLabel } from '../axis';
 import { describeChart } from '../describe';
 import { chartGeometry, heldAcross, nearestPoint, PLOT_INSET } from '../geometry';
 
@@ -35,6 +36,25 @@ describe('chart geometry', () => {
         }
       }),
       { seed: 3 },
+    );
+  });
+
+  it('has at least two different time labels at any range, on a small phone too', () => {
+    const spans = fc.double({ min: 0, max: 4.5, noNaN: true }).map((power) => 10 ** power);
+    const ends = fc.integer({ min: Date.UTC(2026, 0), max: Date.UTC(2029, 0) });
+    const hours = fc.oneof(
+      spans,
+      fc.integer({ min: 1, max: 30_000 }),
+      fc.integer({ min: 24, max: 240 }),
+    );
+    fc.assert(
+      fc.property(ends, hours, fc.integer({ min: 256, max: 460 }), (to, length, width) => {
+        const span = Math.round(length * 3_600_000);
+        const { timeTicks } = chartGeometry([], { ...frame, from: to - span, to, width });
+        const labels = timeTicks.map(({ at }) => timeLabel(at, span));
+        expect(new Set(labels).size).toBeGreaterThanOrEqual(2);
+      }),
+      { seed: 3, numRuns: 2000 },
     );
   });
 

@@ -1,4 +1,4 @@
-import { createPlayback, RETRY_GAP_MS, STALL_MS } from '../playback';
+import { createPlayback, RECOVERED_AFTER_MS, RETRY_GAP_MS, STALL_MS } from '../playback';
 
 const STATION = { name: 'Harbour FM', streamUrl: 'https://radio.example/live', title: null };
 
@@ -45,14 +45,27 @@ describe('playback', () => {
     expect(output.play).toHaveBeenCalledTimes(1);
   });
 
-  it('has all three retries again after a success', () => {
-    const { playback, sound, failAndWait } = started();
+  it('has all three retries again after half a minute of sound', () => {
+    const { playback, events, failAndWait } = started();
     [1, 2, 3].forEach(failAndWait);
-    sound();
+    for (let second = 0; second <= RECOVERED_AFTER_MS / 1000 + 1; second++) {
+      events.advanced(second);
+      jest.advanceTimersByTime(1000);
+    }
     expect(playback.phase()).toBe('playing');
     [1, 2, 3].forEach(failAndWait);
     expect(playback.phase()).toBe('retrying');
     failAndWait();
+    expect(playback.phase()).toBe('unavailable');
+  });
+
+  it('gives up on a station that connects and drops again and again', () => {
+    const { playback, sound, failAndWait } = started();
+    for (let drops = 0; drops < 4; drops++) {
+      sound();
+      expect(playback.phase()).toBe('playing');
+      failAndWait();
+    }
     expect(playback.phase()).toBe('unavailable');
   });
 

@@ -70,7 +70,7 @@ describe('the radio on a phone', () => {
     const idle = { ...NOT_PLAYING, isLoaded: false, playbackState: 'idle' };
     [{ ...idle, error: 'Source error' }, idle].forEach(report);
     await screen.findByText('Reconnecting…');
-    await waitFor(() => expect(player.play).toHaveBeenCalledTimes(2));
+    await waitFor(() => expect(player.replace).toHaveBeenCalledTimes(2));
     expect(player.release).not.toHaveBeenCalled();
   });
 

@@ -26,6 +26,15 @@ describe('pages', () => {
     expect((await ada.get('/pages/changelog')).body.body).toBe('## 1.10\nNew\n\n## 1.9\nŻółw');
   });
 
+  it('starts on a changelog whose order is unclear, and refuses such an edit', async () => {
+    const unclear = '## 2027-01-05 Doors\n## 2027-01-05 Cars';
+    const community = await testCommunity({ files: { 'pages/changelog.md': unclear } });
+    const ada = await community.member('Ada');
+    community.writeFile('pages/changelog.md', `${unclear}\n- More`);
+    expect((await ada.get('/pages/changelog')).body.body).toBe(unclear);
+    expect(community.services.files.problems()).toEqual([expect.stringMatching(/line 2.*unclear/)]);
+  });
+
   it.each([
     [Buffer.from('Règles', 'latin1'), 'not UTF-8'],
     [Buffer.from('Rules', 'utf16le'), 'not UTF-8'],

@@ -59,6 +59,24 @@ describe('the polled status', () => {
     expect(await health()).toMatchObject({ failing: false });
   });
 
+  it('counts a new version between two polls as a restart', async () => {
+    let version = '0.3.7';
+    const game = await startGameServer(() => ({ ...BUSY, version }));
+    onTestFinished(game.close);
+    const address = { type: 'samp', host: '127.0.0.1', port: game.port, pollSeconds: 120 };
+    const { community, status, poll, report } = await watched(address);
+    community.clock.freeze();
+    await poll();
+    await report({ online: true, version: 'Gamemode 2.1' });
+    await poll();
+    expect(await status()).toMatchObject({ lastRestartAt: null });
+
+    version = '0.3.DL';
+    await poll();
+    const lastRestartAt = toIso(community.clock.now());
+    expect(await status()).toMatchObject({ version, uptimeSec: 0, lastRestartAt });
+  });
+
   it('is unknown, not down, when the game type is mistyped', async () => {
     const { status, poll, health } = await watched({ type: 'sampp', host: '127.0.0.1' });
     await poll();

@@ -15,6 +15,19 @@ async function sampPort(state) {
   return game.port;
 }
 
+async function fivemPort(answerHttp) {
+  const web = createServer((_, response) => answerHttp(response));
+  await once(web.listen(0, host), 'listening');
+  const { port } = web.address();
+  const info = '\\sv_maxclients\\64\\clients\\12\\hostname\\^1Red ^7City\\iv\\1234567';
+  const udp = createSocket('udp4', (_, sender) =>
+    udp.send(Buffer.from(`\xff\xff\xff\xffinfoResponse\n${info}`, 'latin1'), sender.port, host),
+  );
+  await once(udp.bind(port, host), 'listening');
+  onTestFinished(() => void (web.close().closeAllConnections(), udp.close()));
+  return port;
+}
+
 describe('the game query', () => {
   it('counts 545 of 1,000 on SA-MP, which then sends no player list', async () => {
     const port = await sampPort(() => BUSY);
@@ -39,20 +52,9 @@ describe('the game query', () => {
   });
 
   it("turns FiveM's strings into counts and drops its colour codes", async () => {
-    const web = createServer((request, response) =>
-      response.end(
-        request.url === '/info.json' ? '{"version":1234567,"server":"FXServer v1"}' : '[]',
-      ),
+    const port = await fivemPort((response) =>
+      response.end('{"version":1,"server":"FXServer v1"}'),
     );
-    await once(web.listen(0, host), 'listening');
-    const { port } = web.address();
-    const info = '\\sv_maxclients\\64\\clients\\12\\hostname\\^1Red ^7City\\iv\\1234567';
-    const udp = createSocket('udp4', (_, sender) =>
-      udp.send(Buffer.from(`\xff\xff\xff\xffinfoResponse\n${info}`, 'latin1'), sender.port, host),
-    );
-    await once(udp.bind(port, host), 'listening');
-    onTestFinished(() => void (web.close(), udp.close()));
-
     expect(await queryGame({ type: 'fivem', host, port })).toEqual({
       name: 'Red City',
       players: 12,
@@ -61,8 +63,18 @@ describe('the game query', () => {
     });
   });
 
-  it('answers null for a silent server', async () => {
+  it.each([
+    ['cuts connections', (response) => response.destroy()],
+    ['stays silent', () => {}],
+    ['refuses', (response) => response.writeHead(403).end('Nope.')],
+  ])('counts FiveM players over UDP while its HTTP port %s', async (_, answerHttp) => {
+    const port = await fivemPort(answerHttp);
+    const answer = await queryGame({ type: 'fivem', host, port }, 500);
+    expect(answer).toEqual({ name: 'Red City', players: 12, maxPlayers: 64, version: null });
+  });
+
+  it.each(['samp', 'fivem'])('answers null for a silent %s server', async (type) => {
     const port = await sampPort(() => null);
-    expect(await queryGame({ type: 'samp', host, port }, 30)).toBeNull();
+    expect(await queryGame({ type, host, port }, 30)).toBeNull();
   });
 });

@@ -79,10 +79,20 @@ describe('reading a station', () => {
     [ok('audio/x-mpegurl', '#EXTM3U\n'), 'names no stream'],
     [ok('audio/x-mpegurl', 'mms://127.0.0.1/live'), 'not an http(s) address'],
     ['HTTP/1.0 302 Found\r\nLocation: /\r\n\r\n', 'in a circle'],
+    [ok('application/vnd.apple.mpegurl', '#EXTM3U\n#EXT-X-VERSION:3\n'), 'ends in .m3u8'],
     ['', 'hang up'],
   ])('says what is wrong with the answer %j', async (answer, problem) => {
     const { origin } = await serve({ '/': answer });
     await expect(readStation(origin)).rejects.toThrow(problem);
+  });
+
+  it('names a redirect to an http:// address that phones refuse', async () => {
+    const answers = { '/live': SHOUTCAST };
+    const { origin } = await serve(answers);
+    // It reaches this test's own server, under an address that does not count as local.
+    const elsewhere = origin.replace('127.0.0.1', '0.0.0.0');
+    answers['/'] = `HTTP/1.0 302 Found\r\nLocation: ${elsewhere}/live\r\n\r\n`;
+    await expect(readStation(origin)).rejects.toThrow(`redirects to ${elsewhere}`);
   });
 
   it('fails when nothing listens on the port', async () => {
