@@ -17,6 +17,15 @@ const linkSchema = z.object({
 
 export type LinkReport = z.infer<typeof linkSchema>;
 
+/** Who may see each of the overview's figures. */
+export const OVERVIEW_FIGURES = {
+  openReports: ['moderate'],
+  newFeedback: ['support'],
+  recentCrashes: ['support'],
+  adLocked: ['ads', 'members'],
+  muted: ['moderate', 'members'],
+} as const;
+
 /** A figure is null, and a list empty, for staff who may not see it. */
 const overviewSchema = z.object({
   now: timeSchema,

@@ -3,7 +3,14 @@ import { z } from 'zod';
 import { httpCall } from './call';
 import { personSchema } from './moderation';
 import { phrase } from './phrase';
-import { clientKeySchema, externalParams, listOf, serialParams, timeSchema } from './shapes';
+import {
+  clientKeySchema,
+  externalParams,
+  listOf,
+  pageQuery,
+  serialParams,
+  timeSchema,
+} from './shapes';
 import { TEXT_LIMITS, textSchema } from './text';
 
 export const MAX_BAN_MINUTES = 10 * 365 * 24 * 60;
@@ -11,12 +18,15 @@ export const MAX_BAN_MINUTES = 10 * 365 * 24 * 60;
 /** A ban that staff gave in the app. It adds to the website's, which only the website changes. */
 const appBanSchema = z.object({
   id: z.string(),
+  member: personSchema,
   by: personSchema,
   createdAt: timeSchema,
   reason: z.string(),
   /** Null for good. */
   until: timeSchema.nullable(),
   inForce: z.boolean(),
+  /** By the caller. */
+  canLift: z.boolean(),
   lifted: z.object({ by: personSchema, at: timeSchema }).nullable(),
 });
 
@@ -28,10 +38,16 @@ export const listAppBans = httpCall({
   path: '/admin/users/:id/bans',
   access: ['bans', 'members'],
   params: externalParams,
-  answer: listOf(appBanSchema).extend({
-    /** Whether the caller may ban this member, or lift their ban. */
-    canChange: z.boolean(),
-  }),
+  answer: listOf(appBanSchema).extend({ canBan: z.boolean() }),
+});
+
+export const listBansInForce = httpCall({
+  summary: 'The bans from the app that are in force, newest first',
+  method: 'GET',
+  path: '/admin/bans',
+  access: ['bans'],
+  query: pageQuery,
+  answer: listOf(appBanSchema),
 });
 
 export const banMember = httpCall({

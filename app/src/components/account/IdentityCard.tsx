@@ -1,9 +1,12 @@
+import { t } from '@lingui/core/macro';
+import type { Group } from '@rpg/contract/groups';
 import type { User } from '@rpg/contract/user';
 import { StyleSheet, View } from 'react-native';
 
 import { formatDate, formatDateTime } from '@/lib/format/time';
 import { space } from '@/theme/tokens';
 
+import { GroupBadges } from '../members/GroupBadges';
 import { AppText } from '../ui/AppText';
 import { Badge } from '../ui/Badge';
 import { DetailRow } from '../ui/DetailRow';
@@ -11,11 +14,12 @@ import { Initial } from '../ui/Initial';
 import { Panel } from '../ui/Panel';
 
 function banText({ banned, banUntil }: User): string {
-  if (!banned) return 'Not banned';
-  return banUntil ? `Banned until ${formatDateTime(banUntil)}` : 'Banned with no end date';
+  if (!banned) return t`Not banned`;
+  const end = formatDateTime(banUntil);
+  return banUntil ? t`Banned until ${end}` : t`Banned with no end date`;
 }
 
-export function IdentityCard({ user }: { user: User }) {
+export function IdentityCard({ user, groups = [] }: { user: User; groups?: Group[] }) {
   return (
     <Panel rows>
       <View style={styles.head}>
@@ -28,17 +32,26 @@ export function IdentityCard({ user }: { user: User }) {
             <Badge label={user.rank} tone="accent" icon="ribbon-outline" />
           </View>
         )}
+        <GroupBadges groups={groups} centred />
       </View>
       <DetailRow
         icon="person-outline"
-        label="Role"
-        value={user.role === 'admin' ? 'Admin' : 'Player'}
+        label={t`Role`}
+        value={user.role === 'admin' ? t`Admin` : t`Player`}
       />
-      <DetailRow icon="calendar-outline" label="Registered" value={formatDate(user.registeredAt)} />
-      <DetailRow icon="time-outline" label="Last login" value={formatDateTime(user.lastLoginAt)} />
+      <DetailRow
+        icon="calendar-outline"
+        label={t`Registered`}
+        value={formatDate(user.registeredAt)}
+      />
+      <DetailRow
+        icon="time-outline"
+        label={t`Last login`}
+        value={formatDateTime(user.lastLoginAt)}
+      />
       <DetailRow
         icon={user.banned ? 'ban-outline' : 'shield-checkmark-outline'}
-        label="Ban status"
+        label={t`Ban status`}
         value={banText(user)}
         danger={user.banned}
       />

@@ -1,13 +1,16 @@
 import { Stack } from 'expo-router';
-import type { ReactNode } from 'react';
+import type { ComponentProps } from 'react';
 
 import { usePalette } from '@/theme/themed-styles';
 
+type AppStackProps = Pick<ComponentProps<typeof Stack>, 'children' | 'screenLayout'>;
+
 /** Every screen draws its own header. */
-export function AppStack({ children }: { children?: ReactNode }) {
+export function AppStack({ children, screenLayout }: AppStackProps) {
   const { page } = usePalette();
   return (
     <Stack
+      screenLayout={screenLayout}
       screenOptions={{
         headerShown: false,
         contentStyle: { backgroundColor: page },

@@ -1,3 +1,5 @@
+import { t } from '@lingui/core/macro';
+import { meets } from '@rpg/contract/groups';
 import { type DrawerContentComponentProps, useDrawerStatus } from 'expo-router/drawer';
 import { useState } from 'react';
 import { Platform, ScrollView, StyleSheet, View } from 'react-native';
@@ -27,7 +29,7 @@ export function DrawerMenu({ state, navigation }: DrawerContentComponentProps) {
     messages: useUnreadTotal(),
     admin: useOpenReportCount(),
   };
-  const groups = SECTION_GROUPS.filter(({ adminOnly }) => !adminOnly || me.role === 'admin');
+  const groups = SECTION_GROUPS.filter(({ access = 'member' }) => meets(me, access));
 
   const open = (route: string) => {
     navigation.navigate(route);
@@ -51,14 +53,14 @@ export function DrawerMenu({ state, navigation }: DrawerContentComponentProps) {
         contentContainerStyle={[styles.list, { paddingBottom: insets.bottom + space.lg }]}
       >
         {groups.map(({ title, sections }) => (
-          <View key={title}>
+          <View key={title.id}>
             <AppText variant="meta" tone="muted" bold style={styles.title}>
-              {title}
+              {t(title)}
             </AppText>
             {sections.map(({ route, label, icon }) => (
               <DrawerRow
                 key={route}
-                label={label}
+                label={t(label)}
                 icon={icon}
                 count={counts[route]}
                 selected={state.routes[state.index]?.name === route}
@@ -67,14 +69,14 @@ export function DrawerMenu({ state, navigation }: DrawerContentComponentProps) {
             ))}
           </View>
         ))}
-        <DrawerRow label="Sign out" icon="log-out" onPress={() => setLeaving(true)} />
+        <DrawerRow label={t`Sign out`} icon="log-out" onPress={() => setLeaving(true)} />
       </ScrollView>
       <ConfirmDialog
         visible={leaving}
-        title="Sign out?"
-        message="Your unsent drafts, and what is saved for reading offline, will be removed from this device."
-        yesLabel="Sign out"
-        noLabel="Stay"
+        title={t`Sign out?`}
+        message={t`Your unsent drafts, and what is saved for reading offline, will be removed from this device.`}
+        yesLabel={t`Sign out`}
+        noLabel={t`Stay`}
         danger
         onYes={() => void signOut()}
         onNo={() => setLeaving(false)}

@@ -7,7 +7,8 @@ import { radius, space } from '@/theme/tokens';
 
 import type { Section } from './sections';
 
-interface DrawerRowProps extends Pick<Section, 'label' | 'icon'> {
+interface DrawerRowProps extends Pick<Section, 'icon'> {
+  label: string;
   selected?: boolean;
   count?: number | null;
   onPress: () => void;

@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { router } from 'expo-router';
 
 import { HeaderShortcuts } from '@/components/ui/HeaderShortcuts';
@@ -8,14 +9,14 @@ export function HomeShortcuts() {
   return (
     <HeaderShortcuts
       shortcuts={[
-        { label: 'Chat', icon: 'chatbubbles-outline', onPress: () => router.navigate('/chat') },
+        { label: t`Chat`, icon: 'chatbubbles-outline', onPress: () => router.navigate('/chat') },
         {
-          label: 'Messages',
+          label: t`Messages`,
           icon: 'mail-outline',
           count: unread,
           onPress: () => router.navigate('/messages'),
         },
-        { label: 'Forum', icon: 'library-outline', onPress: () => router.navigate('/forum') },
+        { label: t`Forum`, icon: 'library-outline', onPress: () => router.navigate('/forum') },
       ]}
     />
   );

@@ -1,3 +1,7 @@
+import { msg } from '@lingui/core/macro';
+import type { MessageDescriptor } from '@lingui/core';
+import type { Requirement } from '@rpg/contract/groups';
+
 import type { GlyphName } from '@/components/ui/Glyph';
 
 type FilledIcon<Name = GlyphName> = Name extends `${infer Filled}-outline` ? Filled : never;
@@ -5,65 +9,64 @@ type FilledIcon<Name = GlyphName> = Name extends `${infer Filled}-outline` ? Fil
 export interface Section {
   /** Its file in the drawer's route group. */
   route: string;
-  label: string;
+  label: MessageDescriptor;
   icon: FilledIcon;
 }
 
 interface SectionGroup {
-  title: string;
-  adminOnly?: boolean;
+  title: MessageDescriptor;
+  access?: Requirement;
   sections: Section[];
 }
 
 export const SECTION_GROUPS: SectionGroup[] = [
   {
-    title: 'Community',
+    title: msg`Community`,
     sections: [
-      { route: 'index', label: 'Home', icon: 'home' },
-      { route: 'chat', label: 'Chatbox', icon: 'chatbubbles' },
-      { route: 'messages', label: 'Private messages', icon: 'mail' },
-      { route: 'forum', label: 'Forum', icon: 'library' },
-      { route: 'recent', label: 'Recent posts', icon: 'time' },
-      { route: 'radio', label: 'Radio', icon: 'radio' },
+      { route: 'index', label: msg`Home`, icon: 'home' },
+      { route: 'chat', label: msg`Chatbox`, icon: 'chatbubbles' },
+      { route: 'messages', label: msg`Private messages`, icon: 'mail' },
+      { route: 'forum', label: msg`Forum`, icon: 'library' },
+      { route: 'recent', label: msg`Recent posts`, icon: 'time' },
+      { route: 'radio', label: msg`Radio`, icon: 'radio' },
     ],
   },
   {
-    title: 'Admin',
-    adminOnly: true,
+    title: msg`Admin`,
+    access: 'staff',
     sections: [
-      { route: 'admin', label: 'Admin panel', icon: 'shield-checkmark' },
-      { route: 'admin-chat', label: 'Admin chatbox', icon: 'chatbox-ellipses' },
+      { route: 'admin', label: msg`Admin panel`, icon: 'shield-checkmark' },
+      { route: 'admin-chat', label: msg`Admin chatbox`, icon: 'chatbox-ellipses' },
     ],
   },
   {
-    title: 'Game',
+    title: msg`Game`,
     sections: [
-      { route: 'characters', label: 'Characters', icon: 'id-card' },
-      { route: 'server', label: 'Server data', icon: 'server' },
-      { route: 'vehicles', label: 'Vehicle repair helper', icon: 'construct' },
-      { route: 'admins', label: 'Admin list', icon: 'people' },
+      { route: 'characters', label: msg`Characters`, icon: 'id-card' },
+      { route: 'server', label: msg`Server data`, icon: 'server' },
+      { route: 'vehicles', label: msg`Vehicle repair helper`, icon: 'construct' },
+      { route: 'admins', label: msg`Admin list`, icon: 'people' },
     ],
   },
   {
-    title: 'Help',
+    title: msg`Help`,
     sections: [
-      { route: 'rules', label: 'Rules', icon: 'document-text' },
-      { route: 'guide', label: 'Quick guide', icon: 'compass' },
-      { route: 'changes', label: 'Version changes', icon: 'sparkles' },
-      { route: 'contact', label: 'Contact', icon: 'bug' },
+      { route: 'rules', label: msg`Rules`, icon: 'document-text' },
+      { route: 'guide', label: msg`Quick guide`, icon: 'compass' },
+      { route: 'changes', label: msg`Version changes`, icon: 'sparkles' },
+      { route: 'contact', label: msg`Contact`, icon: 'bug' },
     ],
   },
   {
-    title: 'Account',
+    title: msg`Account`,
     sections: [
-      { route: 'account', label: 'User data', icon: 'person-circle' },
-      { route: 'notifications', label: 'Notification settings', icon: 'notifications' },
-      { route: 'ignored', label: 'Ignored members', icon: 'eye-off' },
+      { route: 'account', label: msg`User data`, icon: 'person-circle' },
+      { route: 'notifications', label: msg`Notification settings`, icon: 'notifications' },
+      { route: 'ignored', label: msg`Ignored members`, icon: 'eye-off' },
     ],
   },
 ];
 
-export const isAdminSection = (route: string): boolean =>
-  SECTION_GROUPS.some(
-    ({ adminOnly, sections }) => adminOnly && sections.some((section) => section.route === route),
-  );
+export const sectionAccess = (route: string): Requirement =>
+  SECTION_GROUPS.find(({ sections }) => sections.some((section) => section.route === route))
+    ?.access ?? 'member';

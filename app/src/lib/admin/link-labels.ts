@@ -1,30 +1,33 @@
+import { msg, t } from '@lingui/core/macro';
 import type { LinkReport } from '@rpg/contract/admin';
 
 import { formatRelative } from '../format/time';
 
-export const LINK_LABELS: Record<LinkReport['name'], string> = {
-  accounts: 'Accounts',
-  characters: 'Characters',
-  game: 'Game server',
-  radio: 'Radio',
-  live: 'Live stream',
-  ads: 'Ads',
+const LINK_LABELS = {
+  accounts: msg`Accounts`,
+  characters: msg`Characters`,
+  game: msg`Game server`,
+  radio: msg`Radio`,
+  live: msg`Live stream`,
+  ads: msg`Ads`,
 };
 
+export const linkLabel = ({ name }: LinkReport): string => t(LINK_LABELS[name]);
+
 export function linkHistory(link: LinkReport, now: number): string | null {
-  const { state, lastSuccessAt, lastErrorAt, lastError } = link;
+  const { state, lastSuccessAt, lastErrorAt } = link;
   if (state === 'unused') return null;
-  const success = lastSuccessAt
-    ? `Last success ${formatRelative(lastSuccessAt, now)}`
-    : 'Never succeeded';
+  const succeeded = formatRelative(lastSuccessAt, now);
+  const success = lastSuccessAt ? t`Last success ${succeeded}` : t`Never succeeded`;
   if (!lastErrorAt) return success;
-  const cause = state === 'failing' ? '' : `: ${lastError}`;
-  return `${success}\nLast error ${formatRelative(lastErrorAt, now)}${cause}`;
+  const failed = formatRelative(lastErrorAt, now);
+  const cause = link.lastError ?? '';
+  const error = state === 'failing' ? t`Last error ${failed}` : t`Last error ${failed}: ${cause}`;
+  return [success, error].join('\n');
 }
 
 export function failingLinks(links: LinkReport[]): string | null {
-  const names = links
-    .filter(({ state }) => state === 'failing')
-    .map(({ name }) => LINK_LABELS[name]);
-  return names.length > 0 ? `Failing: ${names.join(', ')}. See Links below.` : null;
+  const failing = links.filter(({ state }) => state === 'failing');
+  const names = failing.map(linkLabel).join(', ');
+  return failing.length > 0 ? t`Failing: ${names}. See Links below.` : null;
 }

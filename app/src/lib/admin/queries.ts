@@ -3,13 +3,14 @@ import { type AuditFilter, listAudit } from '@rpg/contract/audit';
 import { useInfiniteQuery, useQuery } from '@tanstack/react-query';
 import { useIsFocused } from 'expo-router';
 
+import { usePolledQuery } from '../polling';
 import { callQuery, pagedQuery } from '../query/options';
 
 const OVERVIEW_REFRESH_MS = 30_000;
 
 /** The drawer keeps the overview mounted, so it asks only while it is the screen in front. */
 export const useOverview = () =>
-  useQuery({
+  usePolledQuery({
     ...callQuery(readOverview, {}),
     enabled: useIsFocused(),
     staleTime: 0,

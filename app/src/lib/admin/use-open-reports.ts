@@ -2,11 +2,11 @@ import { countOpenReports } from '@rpg/contract/reports';
 import { useQuery } from '@tanstack/react-query';
 
 import { callQuery } from '../query/options';
-import { useIsAdmin } from '../session/use-me';
+import { useMeets } from '../session/use-me';
 
-/** Always 0 for players. */
+/** Always 0 without the permission. */
 export function useOpenReportCount(): number {
-  const isAdmin = useIsAdmin();
-  const { data } = useQuery({ ...callQuery(countOpenReports, {}), enabled: isAdmin });
-  return isAdmin ? (data?.open ?? 0) : 0;
+  const allowed = useMeets(countOpenReports.access);
+  const { data } = useQuery({ ...callQuery(countOpenReports, {}), enabled: allowed });
+  return allowed ? (data?.open ?? 0) : 0;
 }

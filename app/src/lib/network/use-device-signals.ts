@@ -10,7 +10,7 @@ import { watchNetwork } from './watch-network';
 
 function catchUp(): void {
   reconnectNow();
-  retryRevocations();
+  void retryRevocations();
 }
 
 /** Restores the session, and feeds the network, app focus and other tabs to what depends on them. */
@@ -20,6 +20,7 @@ export function useDeviceSignals(): void {
     const inFront = AppState.currentState !== 'background';
     focusManager.setFocused(inFront);
     void (inFront ? restoreOrAskToSignIn() : restoreSession());
+    void retryRevocations();
     const stopTabs = watchSavedSession(() => void followOtherTab());
     const stopNetwork = watchNetwork((online, serverInReach) => {
       onlineManager.setOnline(online);

@@ -1,6 +1,6 @@
 import { isStaff } from '@rpg/contract/groups';
 import type { RefusalBody } from '@rpg/contract/refusal';
-import type { Grant, Me } from '@rpg/contract/session';
+import type { Ban, Grant, Me } from '@rpg/contract/session';
 import { replaceEqualDeep } from '@tanstack/react-query';
 
 import { closeDrafts, dropMemoryOnlyDrafts, eraseDrafts, openDrafts } from '../drafts/store';
@@ -77,38 +77,52 @@ export const followOtherTab = (): Promise<void> => inTurn(adoptSavedSession).cat
 export const acceptGrant = ({ token, user }: Grant): Promise<void> =>
   inTurn(async () => {
     if (activeSession()) void leave({ status: 'loading' });
-    retryRevocations();
+    void retryRevocations();
     // With no room to save it, the session still lasts until the app closes.
     await Promise.allSettled([saveProfile(user), tokenStorage.write(token)]);
     await enter(token, user);
   });
 
 async function end(next: Session, { keepDrafts }: { keepDrafts: boolean }): Promise<void> {
+  const token = activeSession()?.token;
   const wiped = leave(next);
-  await inTurn(() =>
-    Promise.allSettled([
+  await inTurn(async () => {
+    // Before the token is erased, or closing the app now would leave the session open.
+    if (token) await revoke(token);
+    await Promise.allSettled([
       eraseSavedSession(next.status === 'banned' ? next.ban : null),
       eraseCache(),
       keepDrafts || eraseDrafts(),
-    ]),
-  );
+    ]);
+  });
   await wiped;
 }
 
 /** Never waits for the network. */
-export function signOut(): Promise<void> {
-  const session = activeSession();
-  if (session) void revoke(session.token);
-  return end({ status: 'signedOut', expired: false }, { keepDrafts: false });
-}
+export const signOut = (): Promise<void> =>
+  end({ status: 'signedOut', expired: false }, { keepDrafts: false });
 
-export async function endByRefusal({ error, banReason, banUntil }: RefusalBody): Promise<void> {
+export async function endByRefusal(refusal: RefusalBody): Promise<void> {
+  const { error, banReason, banUntil, banToken } = refusal;
   if (error === 'banned') {
-    const ban = { reason: banReason ?? null, until: banUntil ?? null };
+    const ban = { reason: banReason ?? null, until: banUntil ?? null, token: banToken };
     await end({ status: 'banned', ban }, { keepDrafts: false });
   } else if (activeSession()) {
     await end({ status: 'signedOut', expired: true }, { keepDrafts: true });
   }
+}
+
+/** Applies the server's answer about the ban on screen. False if the member has left it meanwhile. */
+export async function updateBan(token: string, ban: Ban | null): Promise<boolean> {
+  const session = sessionStore.get();
+  if (session.status !== 'banned' || session.ban.token !== token) return false;
+  if (!ban) await signOut();
+  else if (ban.reason !== session.ban.reason || ban.until !== session.ban.until) {
+    const changed = { ...ban, token };
+    sessionStore.set({ status: 'banned', ban: changed });
+    await inTurn(() => eraseSavedSession(changed));
+  }
+  return true;
 }
 
 /** All that decides what a member may see, as one list. */

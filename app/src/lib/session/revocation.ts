@@ -1,17 +1,35 @@
-import { endSession } from '@rpg/contract/session';
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { revokeSession } from '@rpg/contract/session';
 
-import { isTemporary } from '../api/failure';
+import { isRefusal } from '../api/failure';
 import { exchange } from '../api/transport';
+import { claimsOf } from './token';
 
-// In memory only: the next person to hold the phone must find no token on its disk.
-const unrevoked = new Set<string>();
+// A key for each session, so that two browser tabs never overwrite each other's.
+const PREFIX = 'rpg.revoke.v1:';
 
-/** Tells the server of a sign-out. One made offline waits for `retryRevocations`. */
-export async function revoke(token: string): Promise<void> {
-  unrevoked.delete(token);
-  await exchange(endSession, { token }).catch((error: unknown) => {
-    if (isTemporary(error)) unrevoked.add(token);
-  });
+async function send(sessionId: string): Promise<void> {
+  try {
+    await exchange(revokeSession, { body: { sessionId } });
+  } catch (error) {
+    if (!isRefusal(error, 'invalid')) return;
+  }
+  await AsyncStorage.removeItem(PREFIX + sessionId).catch(() => undefined);
 }
 
-export const retryRevocations = (): void => [...unrevoked].forEach((token) => void revoke(token));
+/**
+ * Ends a session on the server, now or at the next contact. The disk keeps only its id, which can
+ * do nothing else. Resolves once that is saved, without waiting for the network.
+ */
+export async function revoke(token: string): Promise<void> {
+  const sessionId = claimsOf(token)?.sid;
+  if (!sessionId) return;
+  await AsyncStorage.setItem(PREFIX + sessionId, 'pending').catch(() => undefined);
+  void send(sessionId);
+}
+
+export async function retryRevocations(): Promise<void> {
+  const keys = await AsyncStorage.getAllKeys().catch(() => []);
+  const pending = keys.filter((key) => key.startsWith(PREFIX));
+  await Promise.all(pending.map((key) => send(key.slice(PREFIX.length))));
+}

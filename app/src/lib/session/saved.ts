@@ -1,9 +1,9 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { type Me, meSchema } from '@rpg/contract/session';
+import { banSchema, type Me, meSchema } from '@rpg/contract/session';
 import { z } from 'zod';
 
 import { parseStored } from '../stored-json';
-import type { Ban } from './state';
+import type { SavedBan } from './state';
 import { claimsOf } from './token';
 import { tokenStorage } from './token-storage';
 
@@ -18,10 +18,10 @@ const savedMeSchema = meSchema.extend({
 
 const accountSchema = z.union([
   z.object({ me: savedMeSchema }),
-  z.object({ ban: z.object({ reason: z.string().nullable(), until: z.string().nullable() }) }),
+  z.object({ ban: banSchema.extend({ token: z.string().optional() }) }),
 ]);
 
-type SavedSession = { token: string; me: Me } | { ban: Ban } | null;
+type SavedSession = { token: string; me: Me } | { ban: SavedBan } | null;
 
 /** Rejects while the keychain is locked. */
 export async function readSavedSession(): Promise<SavedSession> {
@@ -37,7 +37,7 @@ export async function readSavedSession(): Promise<SavedSession> {
 
 export const saveProfile = (me: Me) => AsyncStorage.setItem(KEY, JSON.stringify({ me }));
 
-export const eraseSavedSession = (ban: Ban | null) =>
+export const eraseSavedSession = (ban: SavedBan | null) =>
   Promise.allSettled([
     ban ? AsyncStorage.setItem(KEY, JSON.stringify({ ban })) : AsyncStorage.removeItem(KEY),
     tokenStorage.erase(),

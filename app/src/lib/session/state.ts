@@ -1,10 +1,10 @@
-import type { Me } from '@rpg/contract/session';
+import type { Ban, Me } from '@rpg/contract/session';
 
 import { createStore } from '../store';
 
-export interface Ban {
-  reason: string | null;
-  until: string | null;
+export interface SavedBan extends Ban {
+  /** Reads this ban, and does nothing else. */
+  token?: string;
 }
 
 export interface ActiveSession {
@@ -18,7 +18,7 @@ export interface ActiveSession {
 export type Session =
   | { status: 'loading' }
   | { status: 'signedOut'; expired: boolean }
-  | { status: 'banned'; ban: Ban }
+  | { status: 'banned'; ban: SavedBan }
   | ActiveSession;
 
 export const sessionStore = createStore<Session>({ status: 'loading' });

@@ -1,5 +1,5 @@
-import type { LinkReport, Overview } from '@rpg/contract/admin';
-import { meets, type Requirement } from '@rpg/contract/groups';
+import { type LinkReport, type Overview, OVERVIEW_FIGURES } from '@rpg/contract/admin';
+import { meets } from '@rpg/contract/groups';
 import type { MemberFilter } from '@rpg/contract/search';
 
 import { DAY, toIso, toIsoOrNull } from '../../core/clock';
@@ -29,18 +29,18 @@ export async function overviewOf(
 ): Promise<Overview> {
   const now = clock();
   const members = (filter: MemberFilter) => countMembers(db, memberSet(db, filter, now));
-  const figure = (requirement: Requirement, count: () => Promise<number>) =>
-    meets(caller.rights, requirement) ? count() : null;
+  const figure = (name: keyof typeof OVERVIEW_FIGURES, count: () => Promise<number>) =>
+    meets(caller.rights, OVERVIEW_FIGURES[name]) ? count() : null;
   const { fullAdmin } = caller.rights;
   return {
     now: toIso(now),
     online: await members('online'),
-    muted: await figure(['moderate', 'members'], () => members('muted')),
-    adLocked: await figure(['ads', 'members'], () => members('adLocked')),
-    openReports: await figure(['moderate'], () => countReports(db, 'open')),
-    newFeedback: await figure(['support'], async () => (await countNewFeedback(db)).count),
+    muted: await figure('muted', () => members('muted')),
+    adLocked: await figure('adLocked', () => members('adLocked')),
+    openReports: await figure('openReports', () => countReports(db, 'open')),
+    newFeedback: await figure('newFeedback', async () => (await countNewFeedback(db)).count),
     recentCrashes: await figure(
-      ['support'],
+      'recentCrashes',
       async () => (await countCrashesSince(db, now - DAY)).count,
     ),
     players: await playerSamplesSince(db, now - DAY),

@@ -6,70 +6,33 @@ import {
   bannedUntil,
   banNotFound,
   cannotBanSelf,
-  type listAppBans,
 } from '@rpg/contract/bans';
-import type { Answer, ParsedInput } from '@rpg/contract/call';
-import { can, mayActOn } from '@rpg/contract/groups';
+import type { ParsedInput } from '@rpg/contract/call';
 import { memberNotFound } from '@rpg/contract/refusal';
 
-import { MINUTE, toIso, toIsoOrNull } from '../../core/clock';
-import type { Db, Tx } from '../../core/db/store';
+import { MINUTE, toIso } from '../../core/clock';
+import type { Tx } from '../../core/db/store';
 import type { AppBanRow } from '../../core/db/tables/bans';
 import { found, Refusal } from '../../core/refusal';
 import { accessChanged, createOnce } from '../access/actions';
 import type { Caller } from '../access/caller';
-import { requireAuthorityOver, rightsOf } from '../access/rights';
-import { lookUpNames } from '../access/usernames';
+import { requireAuthorityOver } from '../access/rights';
 import { recordAudit } from '../audit/actions';
 import * as queries from './queries';
+import { isInForce, toBans } from './views';
 
-const isInForce = ({ liftedAt, until }: AppBanRow, now: number): boolean =>
-  liftedAt === null && (until === null || until > now);
-
-async function toBans(db: Db, rows: AppBanRow[], now: number): Promise<AppBan[]> {
-  const nameOf = await lookUpNames(
+async function readBan({ db, now }: Tx, caller: Caller, id: number): Promise<AppBan> {
+  const [ban] = await toBans(
     db,
-    rows.flatMap(({ bannedBy, liftedBy }) => [bannedBy, liftedBy]),
+    caller,
+    [found(await queries.selectBan(db, id), banNotFound)],
+    now,
   );
-  const person = (id: string) => ({ id, name: nameOf(id) });
-  return rows.map((row) => ({
-    id: String(row.id),
-    by: person(row.bannedBy),
-    createdAt: toIso(row.createdAt),
-    reason: row.reason,
-    until: toIsoOrNull(row.until),
-    inForce: isInForce(row, now),
-    lifted:
-      row.liftedBy !== null && row.liftedAt !== null
-        ? { by: person(row.liftedBy), at: toIso(row.liftedAt) }
-        : null,
-  }));
-}
-
-async function readBan({ db, now }: Tx, id: number): Promise<AppBan> {
-  const [ban] = await toBans(db, [found(await queries.selectBan(db, id), banNotFound)], now);
   return ban!;
 }
 
 const banInForce = async ({ db, now }: Tx, userId: string) =>
   (await queries.selectBansOf(db, userId)).find((row) => isInForce(row, now));
-
-export async function bansOf(
-  db: Db,
-  { id, rights, groupSettings }: Caller,
-  userId: string,
-  now: number,
-): Promise<Answer<typeof listAppBans>> {
-  return {
-    items: await toBans(db, await queries.selectBansOf(db, userId), now),
-    next: null,
-    canChange:
-      can(rights, 'bans') &&
-      id !== userId &&
-      (await queries.selectUnerasedMember(db, userId)) !== undefined &&
-      mayActOn(rights, await rightsOf(db, groupSettings, userId)),
-  };
-}
 
 export function applyBan(
   tx: Tx,
@@ -97,11 +60,11 @@ export function applyBan(
       subject: `ban:${id}`,
       detail: until === null ? bannedForGood() : bannedUntil({ until: toIso(until) }),
     });
-    return readBan(tx, id);
+    return readBan(tx, caller, id);
   }
   const content = ['ban', userId, minutes, reason];
   return createOnce(tx, { authorId: caller.id, clientKey, content }, create, (id) =>
-    readBan(tx, id),
+    readBan(tx, caller, id),
   );
 }
 
@@ -121,7 +84,7 @@ export async function liftBanById(tx: Tx, caller: Caller, id: number): Promise<A
   const row = found(await queries.selectBan(tx.db, id), banNotFound);
   await requireAuthorityOver(tx.db, caller, row.userId);
   if (isInForce(row, tx.now)) await lift(tx, caller.id, row);
-  return readBan(tx, id);
+  return readBan(tx, caller, id);
 }
 
 /** For the owner's command. Answers whether there was a ban to lift. */

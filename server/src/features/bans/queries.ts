@@ -18,6 +18,17 @@ export const selectBansOf = (db: Db, userId: string) =>
     .limit(BANS_SHOWN)
     .execute();
 
+export const selectInForce = (db: Db, now: number, before: number, limit: number) =>
+  db
+    .selectFrom('appBans')
+    .selectAll()
+    .where('liftedAt', 'is', null)
+    .where((eb) => eb.or([eb('until', 'is', null), eb('until', '>', now)]))
+    .where('id', '<', before)
+    .orderBy('id', 'desc')
+    .limit(limit)
+    .execute();
+
 export const selectUnerasedMember = (db: Db, id: string) =>
   db
     .selectFrom('users')

@@ -1,10 +1,14 @@
-import { banMember, liftBan, listAppBans } from '@rpg/contract/bans';
+import { banMember, liftBan, listAppBans, listBansInForce } from '@rpg/contract/bans';
 
 import type { Feature } from '../access/api';
-import { applyBan, bansOf, liftBanById } from './actions';
+import { applyBan, liftBanById } from './actions';
+import { bansInForce, bansOf } from './views';
 
 export const banRoutes: Feature = (api, { clock, store }) => {
   api.http(listAppBans, ({ caller, params }) => bansOf(store.db, caller, params.id, clock()));
+  api.http(listBansInForce, ({ caller, query }) =>
+    bansInForce(store.db, caller, query.before, clock()),
+  );
   api.http(banMember, ({ caller, params, body }) =>
     store.write((tx) => applyBan(tx, caller, params.id, body)),
   );

@@ -10,6 +10,7 @@ import { eraseGroups } from '../access/groups/actions';
 import { selectUsers } from '../accounts/queries';
 import { eraseLockHistory } from '../ads/actions';
 import { recordAudit } from '../audit/actions';
+import { eraseBans } from '../bans/actions';
 import { eraseCharacters } from '../characters/actions';
 import { eraseModeration } from '../moderation/actions';
 import { eraseNotificationsOf, withdrawNotifications } from '../notifications/actions';
@@ -97,6 +98,7 @@ async function eraseProfile(tx: Tx, userId: string, source: Source): Promise<voi
   await withdrawReplyNotifications(tx, userId);
   for (const erase of [
     eraseGroups,
+    eraseBans,
     eraseCharacters,
     eraseModeration,
     eraseNotificationsOf,

@@ -1,9 +1,10 @@
+import { t } from '@lingui/core/macro';
 import { Drawer } from 'expo-router/drawer';
 import { useWindowDimensions } from 'react-native';
 
-import { AdminOnly } from '@/components/shell/AdminOnly';
 import { DrawerMenu } from '@/components/shell/DrawerMenu';
-import { isAdminSection } from '@/components/shell/sections';
+import { Restricted } from '@/components/shell/Restricted';
+import { sectionAccess } from '@/components/shell/sections';
 import { usePalette } from '@/theme/themed-styles';
 
 export default function DrawerLayout() {
@@ -13,15 +14,15 @@ export default function DrawerLayout() {
     <Drawer
       backBehavior="firstRoute"
       drawerContent={(props) => <DrawerMenu {...props} />}
-      screenLayout={({ route, children }) =>
-        isAdminSection(route.name) ? <AdminOnly>{children}</AdminOnly> : children
-      }
+      screenLayout={({ route, children }) => (
+        <Restricted to={sectionAccess(route.name)}>{children}</Restricted>
+      )}
       screenOptions={{
         headerShown: false,
         drawerType: 'front',
         drawerStyle: { width, backgroundColor: palette.card },
         overlayColor: palette.scrim,
-        overlayAccessibilityLabel: 'Close menu',
+        overlayAccessibilityLabel: t`Close menu`,
         sceneStyle: { backgroundColor: palette.page },
       }}
     >

@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { router } from 'expo-router';
 
 import { IdentityCard } from '@/components/account/IdentityCard';
@@ -8,24 +9,25 @@ import { Panel } from '@/components/ui/Panel';
 import { useMe } from '@/lib/session/use-me';
 
 export default function UserDataRoute() {
+  const me = useMe();
   return (
-    <Page title="User data">
-      <IdentityCard user={useMe()} />
+    <Page title={t`User data`}>
+      <IdentityCard user={me} groups={me.groups} />
       <Panel rows>
         <DetailRow
           icon="people-outline"
-          label="My characters"
+          label={t`My characters`}
           onPress={() => router.navigate('/characters')}
         />
         <DetailRow
           icon="trash-outline"
-          label="Erase my data"
+          label={t`Erase my data`}
           danger
           onPress={() => router.push('/erasure')}
         />
       </Panel>
       <AppText variant="meta" tone="muted" center>
-        {"Your name and password are changed on the community's website."}
+        {t`Your name and password are changed on the community’s website.`}
       </AppText>
     </Page>
   );

@@ -1,5 +1,10 @@
+import { t } from '@lingui/core/macro';
+import { meets } from '@rpg/contract/groups';
+import { OVERVIEW_FIGURES } from '@rpg/contract/admin';
+
 import { LinkHealth } from '@/components/admin/overview/LinkHealth';
-import { PanelMenu, TOOLS } from '@/components/admin/overview/PanelMenu';
+import { PanelQueues } from '@/components/admin/overview/PanelQueues';
+import { PanelTools } from '@/components/admin/overview/PanelTools';
 import { PlayersChart } from '@/components/admin/overview/PlayersChart';
 import { SearchButton } from '@/components/admin/overview/SearchButton';
 import { ErrorState } from '@/components/ui/ErrorState';
@@ -9,58 +14,52 @@ import { Page } from '@/components/ui/Page';
 import { SectionTitle } from '@/components/ui/SectionTitle';
 import { StaleLine } from '@/components/ui/StaleLine';
 import { failingLinks } from '@/lib/admin/link-labels';
+import { panelAccess } from '@/lib/admin/panel-access';
 import { useOverview } from '@/lib/admin/queries';
-import { useOpenReportCount } from '@/lib/admin/use-open-reports';
 import { queryPhase } from '@/lib/query-phase';
+import { useMe } from '@/lib/session/use-me';
 
 export default function AdminOverviewScreen() {
+  const me = useMe();
   const query = useOverview();
   const overview = query.data;
   const phase = queryPhase(query);
-  const openReports = useOpenReportCount();
   const failing = overview && failingLinks(overview.links);
+  const counters = [
+    { label: t`Online`, value: overview?.online },
+    meets(me, OVERVIEW_FIGURES.muted) && { label: t`Muted`, value: overview?.muted },
+    meets(me, OVERVIEW_FIGURES.adLocked) && { label: t`Ad-locked`, value: overview?.adLocked },
+  ];
   return (
     <Page
-      title="Admin panel"
-      counters={[
-        { label: 'Online', value: overview?.online },
-        { label: 'Muted', value: overview?.muted },
-        { label: 'Ad-locked', value: overview?.adLocked },
-      ]}
-      headerExtra={<SearchButton />}
+      title={t`Admin panel`}
+      counters={counters.filter((counter) => counter !== false)}
+      headerExtra={meets(me, panelAccess('search')) && <SearchButton />}
       onRefresh={query.refetch}
     >
       {phase === 'failed' && <ErrorState compact error={query.error} onRetry={query.refetch} />}
       <StaleLine query={query} />
-      <PanelMenu
-        entries={[
-          { label: 'Reports', icon: 'flag-outline', href: '/panel/reports', count: openReports },
-          {
-            label: 'Feedback',
-            icon: 'bulb-outline',
-            href: '/panel/feedback',
-            count: overview?.newFeedback,
-          },
-          {
-            label: 'Crashes',
-            hint: 'Counted over 24 hours',
-            icon: 'bug-outline',
-            href: '/panel/crashes',
-            count: overview?.recentCrashes,
-          },
-        ]}
-      />
+      <PanelQueues overview={overview} />
       {failing && <Notice tone="danger" message={failing} />}
       {overview?.badEdits.map((problem) => (
-        <Notice key={problem} tone="warning" title="An edit is not in service" message={problem} />
+        <Notice
+          key={problem}
+          tone="warning"
+          title={t`An edit is not in service`}
+          message={problem}
+        />
       ))}
-      <PanelMenu entries={TOOLS} />
+      <PanelTools />
       {phase === 'loading' && <LoadingState compact />}
       {overview && (
         <>
-          <SectionTitle title="Players in the last 24 hours" />
+          <SectionTitle title={t`Players in the last 24 hours`} />
           <PlayersChart overview={overview} />
-          <SectionTitle title="Links" />
+        </>
+      )}
+      {overview && overview.links.length > 0 && (
+        <>
+          <SectionTitle title={t`Links`} />
           <LinkHealth links={overview.links} now={Date.parse(overview.now)} />
         </>
       )}

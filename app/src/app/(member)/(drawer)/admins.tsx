@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import type { Person } from '@rpg/contract/moderation';
 import { useState } from 'react';
 
@@ -17,7 +18,7 @@ export default function AdminsScreen() {
   return (
     <>
       <ListPage
-        title="Admin list"
+        title={t`Admin list`}
         query={admins}
         items={admins.data?.items}
         keyOf={({ userId }) => userId}
@@ -34,8 +35,8 @@ export default function AdminsScreen() {
         )}
         empty={{
           icon: 'shield-outline',
-          title: 'No admins yet',
-          hint: 'Use Contact to reach the team.',
+          title: t`No admins yet`,
+          hint: t`Use Contact to reach the team.`,
         }}
         trailer={<AdSlot />}
       />

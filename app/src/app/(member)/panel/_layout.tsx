@@ -1,10 +1,13 @@
-import { AdminOnly } from '@/components/shell/AdminOnly';
 import { AppStack } from '@/components/shell/AppStack';
+import { Restricted } from '@/components/shell/Restricted';
+import { panelAccess } from '@/lib/admin/panel-access';
 
 export default function PanelLayout() {
   return (
-    <AdminOnly>
-      <AppStack />
-    </AdminOnly>
+    <AppStack
+      screenLayout={({ route, children }) => (
+        <Restricted to={panelAccess(route.name)}>{children}</Restricted>
+      )}
+    />
   );
 }

@@ -2,6 +2,7 @@ import type { MemberDetails, ObservedBan } from '@rpg/contract/admin';
 
 import { IdentityCard } from '@/components/account/IdentityCard';
 import { MemberAdLock } from '@/components/ads/MemberAdLock';
+import { MemberBans } from '@/components/bans/MemberBans';
 import { Badge } from '@/components/ui/Badge';
 import { CardRow } from '@/components/ui/CardRow';
 import { DetailRow } from '@/components/ui/DetailRow';
@@ -33,6 +34,7 @@ export function MemberProfile({ file: { user, formerNames, bans } }: { file: Mem
           />
         </Panel>
       )}
+      <MemberBans member={{ id: user.id, name: user.username }} />
       <SectionTitle title="Bans observed" />
       <Panel rows>
         {bans.length === 0 && (

@@ -1,34 +1,34 @@
+import { meets } from '@rpg/contract/groups';
 import { type Href, router } from 'expo-router';
 
 import { DetailRow } from '@/components/ui/DetailRow';
 import type { GlyphName } from '@/components/ui/Glyph';
 import { Panel } from '@/components/ui/Panel';
+import { panelAccess } from '@/lib/admin/panel-access';
+import { useMe } from '@/lib/session/use-me';
 
 interface PanelEntry {
   label: string;
   icon: GlyphName;
-  href: Href;
+  /** Its file under `panel/`. */
+  screen: string;
   hint?: string;
   count?: number | null;
 }
 
-export const TOOLS: PanelEntry[] = [
-  { label: 'Send a push', icon: 'megaphone-outline', href: '/panel/push' },
-  { label: 'Push history', icon: 'paper-plane-outline', href: '/panel/pushes' },
-  { label: 'Gains and losses', icon: 'trending-up-outline', href: '/panel/movers' },
-  { label: 'Ad figures', icon: 'stats-chart-outline', href: '/panel/ads' },
-  { label: 'Audit log', icon: 'receipt-outline', href: '/panel/audit' },
-];
-
+/** Shows only the entries that the member may open. */
 export function PanelMenu({ entries }: { entries: PanelEntry[] }) {
+  const me = useMe();
+  const allowed = entries.filter(({ screen }) => meets(me, panelAccess(screen)));
+  if (allowed.length === 0) return null;
   return (
     <Panel rows>
-      {entries.map(({ href, count, ...row }) => (
+      {allowed.map(({ screen, count, ...row }) => (
         <DetailRow
-          key={row.label}
+          key={screen}
           {...row}
           count={count ?? undefined}
-          onPress={() => router.push(href)}
+          onPress={() => router.push(`/panel/${screen}` as Href)}
         />
       ))}
     </Panel>

@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import type { Overview } from '@rpg/contract/admin';
 import { WINDOW_MS } from '@rpg/contract/characters';
 import { useMemo } from 'react';
@@ -17,15 +18,15 @@ export function PlayersChart({ overview: { players, now } }: { overview: Overvie
       <EmptyState
         compact
         icon="pulse-outline"
-        title="No player counts yet"
-        hint="They are recorded once the game server answers."
+        title={t`No player counts yet`}
+        hint={t`They are recorded once the game server answers.`}
       />
     );
   }
   return (
     <Panel>
       <LineChart
-        label="Players over 24 hours"
+        label={t`Players over 24 hours`}
         points={points}
         from={to - WINDOW_MS.day}
         to={to}

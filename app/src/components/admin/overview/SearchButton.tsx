@@ -1,18 +1,23 @@
+import { t } from '@lingui/core/macro';
 import { router } from 'expo-router';
 
 import { AppText } from '@/components/ui/AppText';
 import { Glyph } from '@/components/ui/Glyph';
 import { Touchable } from '@/components/ui/Touchable';
+import { useCan } from '@/lib/session/use-me';
 import { themedStyles } from '@/theme/themed-styles';
 import { radius, space } from '@/theme/tokens';
 
 /** Looks like the search box that it opens. */
 export function SearchButton() {
   const styles = useStyles();
+  const withCharacters = useCan('characters');
   return (
     <Touchable onPress={() => router.push('/panel/search')} style={styles.button}>
       <Glyph name="search-outline" />
-      <AppText tone="muted">Find a member or character</AppText>
+      <AppText tone="muted">
+        {withCharacters ? t`Find a member or character` : t`Find a member`}
+      </AppText>
     </Touchable>
   );
 }

@@ -1,0 +1,30 @@
+import { readMemberDetails } from '@rpg/contract/admin';
+import { readAdFigures } from '@rpg/contract/ads';
+import { listAudit } from '@rpg/contract/audit';
+import { listBansInForce } from '@rpg/contract/bans';
+import { readMovers } from '@rpg/contract/characters';
+import { listCrashes } from '@rpg/contract/crashes';
+import { listFeedback } from '@rpg/contract/feedback';
+import type { Requirement } from '@rpg/contract/groups';
+import { listPushes, sendPush } from '@rpg/contract/pushes';
+import { listReports } from '@rpg/contract/reports';
+import { searchMembers } from '@rpg/contract/search';
+
+/** Each screen under `panel/` needs what its main call needs. */
+const SCREENS: Record<string, { access: Requirement }> = {
+  ads: readAdFigures,
+  audit: listAudit,
+  bans: listBansInForce,
+  'character/[id]': readMovers,
+  crashes: listCrashes,
+  feedback: listFeedback,
+  'member/[id]': readMemberDetails,
+  movers: readMovers,
+  push: sendPush,
+  pushes: listPushes,
+  reports: listReports,
+  search: searchMembers,
+};
+
+/** A screen that is not listed opens only for full admins. */
+export const panelAccess = (screen: string): Requirement => SCREENS[screen]?.access ?? 'admin';
