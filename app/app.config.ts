@@ -4,7 +4,7 @@ import { withEntitlementsPlist } from 'expo/config-plugins';
 const BRAND = '#0055c7';
 const BRAND_IN_THE_DARK = '#0c3577';
 
-// An owner's own build sets these two.
+// An owner's own build sets these two, and RPG_APPLE_TEAM_ID.
 const name = process.env.RPG_APP_NAME || 'RPG Community';
 const applicationId = process.env.RPG_APP_ID || 'community.rpg.app';
 
@@ -46,7 +46,11 @@ const config: ExpoConfig = {
   userInterfaceStyle: 'automatic',
   icon: './assets/icon.png',
   primaryColor: BRAND,
-  ios: { bundleIdentifier: applicationId, config: { usesNonExemptEncryption: false } },
+  ios: {
+    bundleIdentifier: applicationId,
+    appleTeamId: process.env.RPG_APPLE_TEAM_ID || undefined,
+    config: { usesNonExemptEncryption: false },
+  },
   android: {
     package: applicationId,
     // The cache holds private messages.
@@ -63,6 +67,9 @@ const config: ExpoConfig = {
   plugins: [
     'expo-router',
     'expo-background-task',
+    ['expo-build-properties', { ios: { enableSceneSupport: true } }],
+    './plugins/with-background-launch',
+    './plugins/with-release-signing',
     [
       'expo-audio',
       { enableBackgroundPlayback: true, microphonePermission: false, recordAudioAndroid: false },

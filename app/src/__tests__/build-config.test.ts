@@ -1,6 +1,14 @@
 /** @jest-environment node */
 import { execFileSync, spawnSync } from 'node:child_process';
-import { existsSync, mkdtempSync, readdirSync, readFileSync, rmSync } from 'node:fs';
+import {
+  cpSync,
+  existsSync,
+  mkdtempSync,
+  readdirSync,
+  readFileSync,
+  rmSync,
+  symlinkSync,
+} from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 
@@ -100,6 +108,51 @@ describe('the native configuration', () => {
       ios: { bundleIdentifier: 'org.example.bay' },
     });
   });
+});
+
+describe('the native projects that prebuild writes', () => {
+  let project;
+  const read = (path) => readFileSync(join(project, path), 'utf8');
+  beforeAll(() => {
+    project = mkdtempSync(join(tmpdir(), 'rpg-prebuild-'));
+    for (const name of ['app.config.ts', 'package.json', 'assets', 'plugins'])
+      cpSync(join(APP, name), join(project, name), { recursive: true });
+    symlinkSync(MODULES, join(project, 'node_modules'));
+    const template = join(MODULES, 'expo/template.tgz');
+    execFileSync(process.execPath, [EXPO, 'prebuild', '--no-install', '--template', template], {
+      ...run({ RPG_APPLE_TEAM_ID: 'ABCDE12345' }),
+      cwd: project,
+    });
+  }, 300_000);
+  afterAll(() => rmSync(project, { recursive: true }));
+
+  it('use the scene life cycle, and still start JavaScript for the background task', () => {
+    expect(read('ios/RPGCommunity/Info.plist')).toContain('EXExpoAppSceneDelegate');
+    const delegate = read('ios/RPGCommunity/AppDelegate.swift');
+    expect(delegate).not.toContain('startReactNative');
+    expect(delegate).toMatch(/guard self.window == nil[^]*initializeReactHost/);
+  });
+
+  it("are signed from the owner's settings", () => {
+    expect(read('android/app/build.gradle')).toContain(
+      'release.signingConfig = android.signingConfigs.upload',
+    );
+    expect(read('ios/RPGCommunity.xcodeproj/project.pbxproj')).toMatch(
+      /DEVELOPMENT_TEAM = "?ABCDE12345/,
+    );
+  });
+});
+
+it('type-checks against no library that holds what Hermes lacks', () => {
+  const compiler = join(MODULES, 'typescript/bin/tsc');
+  const files = execFileSync(process.execPath, [compiler, '--listFilesOnly'], {
+    ...run(),
+    maxBuffer: 2 ** 26,
+  });
+  expect(files).toContain('contract/src/text.ts');
+  expect(files).not.toMatch(
+    /lib\.(es2023\.array|es2024\.object|esnext\.array|es(next|2025)\.iterator)/,
+  );
 });
 
 it('refuses a release build for a phone that lacks its integrity token', () => {

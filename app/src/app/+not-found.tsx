@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { Redirect, router } from 'expo-router';
 
 import { EmptyState } from '@/components/ui/EmptyState';
@@ -9,12 +10,12 @@ export default function NotFoundScreen() {
   if (status !== 'signedIn')
     return <Redirect href={status === 'banned' ? '/banned' : '/sign-in'} />;
   return (
-    <Page title="Not found" back="/">
+    <Page title={t`Not found`} back="/">
       <EmptyState
         icon="map-outline"
-        title="There is nothing at this address"
-        hint="The link may be old or mistyped."
-        action={{ label: 'Go to Home', onPress: () => router.dismissTo('/') }}
+        title={t`There is nothing at this address`}
+        hint={t`The link may be old or mistyped.`}
+        action={{ label: t`Go to Home`, onPress: () => router.dismissTo('/') }}
       />
     </Page>
   );

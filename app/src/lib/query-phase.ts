@@ -6,7 +6,9 @@ export interface QueryLike<Data = unknown> {
   error: Error | null;
   fetchStatus: FetchStatus;
   dataUpdatedAt: number;
-  refetch: () => Promise<unknown>;
+  refetch: (options?: { cancelRefetch?: boolean }) => Promise<unknown>;
+  isEnabled?: boolean;
+  isFetchedAfterMount?: boolean;
   /** Older than its polling allows: see `useOverdue`. */
   overdue?: boolean;
   hasNextPage?: boolean;

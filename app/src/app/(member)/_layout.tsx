@@ -6,6 +6,9 @@ import { claimsOf } from '@/lib/session/token';
 import { MeContext } from '@/lib/session/use-me';
 import { useSession } from '@/lib/session/use-session';
 
+/** Puts Home under a screen that a link opened, so that Back leads there. */
+export const unstable_settings = { anchor: '(drawer)' };
+
 export default function MemberLayout() {
   const session = useSession();
   if (session.status !== 'signedIn') return null;

@@ -1,3 +1,4 @@
+import { plural, t } from '@lingui/core/macro';
 import type { CrashGroup } from '@rpg/contract/crashes';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -8,7 +9,6 @@ import { IconSquare } from '@/components/ui/IconSquare';
 import { Panel } from '@/components/ui/Panel';
 import { PillButton } from '@/components/ui/PillButton';
 import { RowContent } from '@/components/ui/RowContent';
-import { formatCount } from '@/lib/format/number';
 import { formatMoment } from '@/lib/format/time';
 import { MONOSPACE, space } from '@/theme/tokens';
 
@@ -19,23 +19,25 @@ export function CrashCard({ group }: { group: CrashGroup }) {
   const [expanded, setExpanded] = useState(false);
   const [type = '', ...frames] = stack.split('\n').map((line) => line.trim());
   const tone = fatal ? 'danger' : 'warning';
+  const others = deviceCount - 1;
+  const [first, last] = [formatMoment(firstAt), formatMoment(lastAt)];
 
   return (
     <Panel style={styles.card}>
       <RowContent
         leading={<IconSquare icon="bug-outline" tone={tone} />}
         title={type}
-        meta={`Version ${appVersion} · ${formatCount(count, 'report')}`}
-        trailing={<Badge label={fatal ? 'Fatal' : 'Not fatal'} tone={tone} />}
+        meta={t`Version ${appVersion} · ${plural(count, { one: '# report', other: '# reports' })}`}
+        trailing={<Badge label={fatal ? t`Fatal` : t`Not fatal`} tone={tone} />}
       />
       <View>
         <AppText variant="small">
-          {device}
-          {deviceCount > 1 && ` and ${formatCount(deviceCount - 1, 'other device')}`}
+          {others > 0
+            ? t`${device} and ${plural(others, { one: '# other device', other: '# other devices' })}`
+            : device}
         </AppText>
         <AppText variant="meta" tone="muted">
-          Last seen {formatMoment(lastAt)}
-          {count > 1 && ` · first seen ${formatMoment(firstAt)}`}
+          {count > 1 ? t`Last seen ${last} · first seen ${first}` : t`Last seen ${last}`}
         </AppText>
       </View>
       {frames.length > 0 && (
@@ -46,7 +48,7 @@ export function CrashCard({ group }: { group: CrashGroup }) {
       {frames.length > FRAMES_AT_FIRST && (
         <PillButton
           variant="quiet"
-          label={expanded ? 'Show less' : 'Show the whole stack'}
+          label={expanded ? t`Show less` : t`Show the whole stack`}
           onPress={() => setExpanded(!expanded)}
         />
       )}

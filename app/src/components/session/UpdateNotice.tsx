@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { readCommunity } from '@rpg/contract/community';
 import { useMutation } from '@tanstack/react-query';
 import { Platform } from 'react-native';
@@ -18,24 +19,24 @@ export function UpdateNotice({ message }: { message: string }) {
   const stillRefused = isRefusal(check.error, 'update_required');
 
   return (
-    <Page title="Update required" bare>
+    <Page title={t`Update required`} bare>
       <EmptyState
         icon="cloud-download-outline"
         title={message}
-        hint="Updating does not sign you out, and your drafts are kept."
+        hint={t`Updating does not sign you out, and your drafts are kept.`}
       />
       {check.isError && (
         <Notice
           tone="warning"
           message={
-            stillRefused ? 'This version is still not accepted.' : failureMessage(check.error)
+            stillRefused ? t`This version is still not accepted.` : failureMessage(check.error)
           }
         />
       )}
       {Platform.OS === 'web' ? (
-        <PillButton label="Reload" onPress={() => window.location.reload()} />
+        <PillButton label={t`Reload`} onPress={() => window.location.reload()} />
       ) : (
-        <PillButton label="Check again" busy={check.isPending} onPress={() => check.mutate()} />
+        <PillButton label={t`Check again`} busy={check.isPending} onPress={() => check.mutate()} />
       )}
     </Page>
   );

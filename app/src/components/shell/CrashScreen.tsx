@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import type { ErrorBoundaryProps } from 'expo-router';
 import { hideAsync } from 'expo-splash-screen';
 import { useEffect } from 'react';
@@ -13,13 +14,13 @@ export function CrashScreen({ error, retry }: ErrorBoundaryProps) {
   }, [error]);
 
   return (
-    <Page title="Something went wrong" bare>
+    <Page title={t`Something went wrong`} bare>
       <EmptyState
         icon="bug-outline"
         tone="danger"
-        title="This screen could not be shown"
-        hint="Your drafts are safe. If it happens again, tell us through Contact."
-        action={{ label: 'Try again', onPress: () => void retry() }}
+        title={t`This screen could not be shown`}
+        hint={t`Your drafts are safe. If it happens again, tell us through Contact.`}
+        action={{ label: t`Try again`, onPress: () => void retry() }}
       />
     </Page>
   );

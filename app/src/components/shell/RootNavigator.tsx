@@ -3,6 +3,7 @@ import { hideAsync } from 'expo-splash-screen';
 import { useEffect } from 'react';
 
 import { UpdateNotice } from '@/components/session/UpdateNotice';
+import { useLinkAfterSignIn } from '@/lib/deep-link';
 import { updateNotice } from '@/lib/session/state';
 import { useSession } from '@/lib/session/use-session';
 import { useStore } from '@/lib/store';
@@ -14,6 +15,7 @@ export function RootNavigator() {
   const refusal = useStore(updateNotice);
   const loading = status === 'loading';
 
+  useLinkAfterSignIn(status);
   useEffect(() => {
     if (!loading) void hideAsync();
   }, [loading]);

@@ -2,12 +2,13 @@ import type { ReactElement, ReactNode } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
 
 import { queryPhase, type QueryLike } from '@/lib/query-phase';
+import { useRefreshOnFocus } from '@/lib/query/use-refresh-on-focus';
 import { space } from '@/theme/tokens';
 
 import type { EmptyStateProps } from './EmptyState';
 import { MoreButton } from './MoreButton';
 import { PageFrame, type PageFrameProps } from './PageFrame';
-import { QueryView } from './QueryView';
+import { QueryState } from './QueryView';
 import { useRowsJustMoved } from './use-double-tap-guard';
 
 interface ListPageProps<Item> extends PageFrameProps {
@@ -23,6 +24,7 @@ interface ListPageProps<Item> extends PageFrameProps {
 export function ListPage<Item>(props: ListPageProps<Item>) {
   const { query, items = [], renderItem, keyOf, empty, header, trailer, ...frame } = props;
   const rowStyle = useRowsJustMoved(items.map(keyOf)) && styles.untouchable;
+  useRefreshOnFocus(query);
   const hasState = items.length === 0 || queryPhase(query) !== 'fresh';
   const loadMore = () => void query.fetchNextPage?.();
   // After a failure only the button asks again, or the end of the list would ask for ever.
@@ -32,9 +34,9 @@ export function ListPage<Item>(props: ListPageProps<Item>) {
   const top = (!!header || hasState) && (
     <View style={styles.stack}>
       {header}
-      <QueryView query={query} isEmpty={() => items.length === 0} empty={empty}>
+      <QueryState query={query} isEmpty={() => items.length === 0} empty={empty}>
         {() => null}
-      </QueryView>
+      </QueryState>
     </View>
   );
   const end = (!!trailer || query.hasNextPage) && (

@@ -6,9 +6,9 @@ import {
   makeFetchTransport,
 } from '@sentry/browser';
 
-import { sentryOptions } from './options';
+import { isWorthRetrying, sentryOptions } from './options';
 
-// Only a rejected send is queued, and a proxy answers for a backend that is down.
+// Only a rejected send is queued.
 const makeStrictTransport: typeof makeFetchTransport = (options) => {
   const transport = makeFetchTransport(options);
   return {
@@ -16,7 +16,7 @@ const makeStrictTransport: typeof makeFetchTransport = (options) => {
     async send(envelope) {
       const answer = await transport.send(envelope);
       const { statusCode = 200 } = answer;
-      if (statusCode >= 500 || statusCode === 429) throw new Error('The report was not taken.');
+      if (isWorthRetrying(statusCode)) throw new Error('The report was not taken.');
       return answer;
     },
   };

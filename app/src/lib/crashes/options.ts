@@ -9,6 +9,9 @@ import { scrubEvent } from './scrub';
 // The others collect breadcrumbs, sessions and addresses, or wrap the browser's functions.
 const INTEGRATIONS = ['ReactNativeErrorHandlers', 'Dedupe', 'RewriteFrames'];
 
+/** A proxy answers for a backend that is down. */
+export const isWorthRetrying = (status: number): boolean => status >= 500 || status === 429;
+
 /** Null in development, and in a build without a readable integrity token. */
 export function sentryOptions(clientOfSdk: typeof getClient) {
   const claims = claimsOf<IntegrityClaims>(integrityToken());

@@ -1,13 +1,14 @@
 import { captureException, getClient, init } from '@sentry/react-native';
 
 import { sentryOptions } from './options';
+import { makeStoredTransport } from './stored-transport';
 
-/** Sentry's native side keeps each report on disk until it is sent, at the next launch if need be. */
 export function setUpCrashReports(): void {
   const sentry = sentryOptions(getClient);
   if (!sentry) return;
   init({
     ...sentry.options,
+    transport: makeStoredTransport,
     enableAutoSessionTracking: false,
     enableAutoPerformanceTracing: false,
   });

@@ -22,7 +22,6 @@ function scrubException(exception: Exception, parse?: StackParser): Exception {
   }));
   return {
     type: type ?? 'Error',
-    // The phone's SDK reads this to store a hard crash before the app closes.
     mechanism: mechanism && { type: mechanism.type, handled: mechanism.handled },
     stacktrace: { frames },
   };

@@ -1,3 +1,4 @@
+import { plural, t } from '@lingui/core/macro';
 import { CRASH_RETENTION_DAYS, listCrashes } from '@rpg/contract/crashes';
 import { useInfiniteQuery } from '@tanstack/react-query';
 
@@ -7,10 +8,14 @@ import { itemsOf, pagedQuery } from '@/lib/query/options';
 
 export default function CrashesScreen() {
   const query = useInfiniteQuery(pagedQuery(listCrashes, {}));
+  const days = CRASH_RETENTION_DAYS;
   return (
     <ListPage
-      title="Crashes"
-      subtitle={`The last ${CRASH_RETENTION_DAYS} days, by stack and version`}
+      title={t`Crashes`}
+      subtitle={plural(days, {
+        one: 'The last day, by stack and version',
+        other: 'The last # days, by stack and version',
+      })}
       back="/admin"
       query={query}
       items={itemsOf(query.data)}
@@ -18,8 +23,8 @@ export default function CrashesScreen() {
       renderItem={(group) => <CrashCard key={group.key} group={group} />}
       empty={{
         icon: 'bug-outline',
-        title: 'No crashes reported',
-        hint: 'The app sends reports on its own. If the owner has set a Sentry DSN, look there.',
+        title: t`No crashes reported`,
+        hint: t`The app sends reports on its own. If the owner has set a Sentry DSN, look there.`,
       }}
     />
   );
