@@ -3,7 +3,7 @@ import { join } from 'node:path';
 
 import { afterAll, beforeAll, expect, test } from 'vitest';
 
-import { instanceHeard } from '../server/src/core/db/postgres-events';
+import { instanceHeartbeat } from '../server/src/core/db/postgres-events';
 import { SECRETS_FILE } from '../server/src/core/secrets';
 import { testCommunity } from '../server/src/testing/test-community';
 import { heardTexts, say } from './support/chat';
@@ -76,7 +76,7 @@ test('an instance cut off in a write gives up both locks, and the others have th
   const bob = await far.signIn('Bob');
   const listener = await bob.connect();
   const instances = new Set();
-  far.services.hub.on(instanceHeard, ({ instance }) => instances.add(instance));
+  far.services.hub.on(instanceHeartbeat, ({ instance }) => instances.add(instance));
   await expect.poll(() => instances.size).toBe(2);
 
   relay.silenceAt('Never finished');

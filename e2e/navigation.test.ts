@@ -49,7 +49,7 @@ test('a link opens after sign-in, and Back leads to Home', async () => {
     path: `/panel/member/${encodeURIComponent('a b%20')}`,
   });
   await submitSignIn(page, 'root');
-  await page.getByRole('heading', { name: 'Odd' }).waitFor();
+  await page.getByRole('heading', { name: 'Odd' }).first().waitFor();
 
   await page.reload();
   await button(page, 'Back').click();

@@ -82,12 +82,12 @@ export async function openServer(options: ServerOptions): Promise<CommunityServe
       return (fastify.server.address() as AddressInfo).port;
     },
     async close() {
-      const impatience = setTimeout(() => fastify.server.closeAllConnections(), SHUTDOWN_GRACE);
+      const deadline = setTimeout(() => fastify.server.closeAllConnections(), SHUTDOWN_GRACE);
       // Closing the transports, unlike a disconnect, lets apps reconnect by themselves.
       fastify.server.removeAllListeners('upgrade');
       services.hub.io.engine.close();
       await fastify.close();
-      clearTimeout(impatience);
+      clearTimeout(deadline);
       await services.close();
     },
   };

@@ -6,7 +6,7 @@ import { OwnerError } from './refusal';
 import { SECRETS_FILE, writeFreshSecrets } from './secrets';
 import { SETTINGS_FILE } from './settings/settings';
 
-/** Fills a folder with the starter files and fresh secrets, for its owner alone. It never replaces a file. */
+/** Fills a folder with private starter files and fresh secrets. It never replaces a file. */
 export function createDataFolder(dir: string): void {
   mkdirSync(dir, { recursive: true, mode: 0o700 });
   if (readdirSync(dir).some((name) => name === SETTINGS_FILE || name === SECRETS_FILE)) {

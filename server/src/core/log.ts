@@ -2,7 +2,7 @@ import { type DestinationStream, type Logger, pino } from 'pino';
 
 export type Log = Logger;
 
-/** Drivers hang the failing row's values on their errors, so only these fields are kept. */
+/** Database errors can hold the failing row's values, so only these fields are kept. */
 const withoutValues = (error: NodeJS.ErrnoException) => ({
   type: error.name,
   code: error.code,
@@ -10,7 +10,7 @@ const withoutValues = (error: NodeJS.ErrnoException) => ({
   stack: error.stack,
 });
 
-// On a full disk, lines are lost. Pino's own stream would end the process, or hoard them.
+// On a full disk this drops lines. Pino's own stream would crash, or buffer them without limit.
 process.stdout.on('error', () => {});
 
 export const createLog = (level: string, destination: DestinationStream = process.stdout): Log =>

@@ -16,7 +16,7 @@ import type { z } from 'zod';
 import { LineError, type OwnerParser } from './owner-file';
 import { checkYamlSize } from './yaml-size';
 
-/** In the indentation or after the key. Text copied from a web page brings no-break spaces. */
+/** A tab or a no-break space, as copied from a web page, in the indentation or after the key. */
 const ODD_SPACE = /^[ -]*(\t|(\w+:)?\u00a0)/;
 const NEEDS_SPACES = 'This line has a tab or a no-break space. Type ordinary spaces instead.';
 const NEEDS_QUOTES =
@@ -33,10 +33,10 @@ const SYNTAX_ADVICE: Partial<Record<ErrorCode, string>> = {
   UNEXPECTED_TOKEN: NEEDS_QUOTES,
 };
 
-/** The parser notices some slips only lines later, so this goes back to where they were made. */
+/** The parser reports some mistakes several lines late, so this finds where they were made. */
 function causeOf(document: Document, fault: YAMLError): [offset: number, problem: string] {
   const { contents } = document;
-  // A slip in the first key turns its line into one plain text, and the next key gets the blame.
+  // A mistake in the first key makes its line plain text, and the parser reports the next key.
   if (isScalar(contents) && contents.range) return [contents.range[0], NEEDS_PAIR];
   let [offset] = fault.pos;
   if (fault.code === 'MISSING_CHAR') {

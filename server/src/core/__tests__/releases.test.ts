@@ -82,10 +82,14 @@ async function opened(release) {
 const holds = (rows, old) =>
   rows.some((row) => {
     const values = Object.values(row);
-    return Object.values(old).every((value) => values.includes(value) && values.splice(values.indexOf(value), 1));
+    return Object.values(old).every(
+      (value) => values.includes(value) && values.splice(values.indexOf(value), 1),
+    );
   });
 
-const CASES = RELEASES.flatMap((release) => ['data folder', 'backup'].map((kind) => ({ ...release, kind })));
+const CASES = RELEASES.flatMap((release) =>
+  ['data folder', 'backup'].map((kind) => ({ ...release, kind })),
+);
 
 describe.each(CASES)('a $kind written by $version', (release) => {
   it('keeps every file, and every value of every row', async () => {
@@ -104,10 +108,13 @@ describe.each(CASES)('a $kind written by $version', (release) => {
     for (const table of tables) {
       const stored = original.prepare(`select * from "${table}"`).all();
       for (const row of stored)
-        for (const column of Object.keys(row)) if (DERIVED.includes(`${table}.${column}`)) delete row[column];
+        for (const column of Object.keys(row))
+          if (DERIVED.includes(`${table}.${column}`)) delete row[column];
       // A migration may rename a table, so any one table that holds all of its rows will do.
       const isKept = [...today.values()].some((rows) => stored.every((old) => holds(rows, old)));
-      const changed = isKept ? undefined : stored.find((old) => !holds(today.get(table) ?? [], old));
+      const changed = isKept
+        ? undefined
+        : stored.find((old) => !holds(today.get(table) ?? [], old));
       expect.soft(changed, `a row of ${table}`).toBeUndefined();
     }
   });
@@ -118,16 +125,25 @@ describe.each(CASES)('a $kind written by $version', (release) => {
     const url = await server.api.fastify.listen({ port: 0, host: '127.0.0.1' });
     const { settings, secrets } = server.services;
     const integrity = issueBuildToken('1.0.0', settings.current, secrets).token;
-    const client = (headers) => httpClient(() => `${url}/api`, { 'x-app-integrity': integrity, ...headers });
+    const client = (headers) =>
+      httpClient(() => `${url}/api`, { 'x-app-integrity': integrity, ...headers });
     const { token, password } = release;
     const ada = client({ authorization: `Bearer ${token}` });
 
     expect((await ada.get('/me')).body).toMatchObject({ username: 'Ada_Pretend', role: 'admin' });
     expect((await ada.post('/session/renew')).status).toBe(200);
     (await connectSocket(url, { token, integrity })).close();
-    expect((await client({}).post('/session', { username: 'Ada_Pretend', password })).status).toBe(200);
+    expect((await client({}).post('/session', { username: 'Ada_Pretend', password })).status).toBe(
+      200,
+    );
 
-    const lists = ['/chat/public/messages', '/conversations', '/characters', '/admin/audit', '/forum/recent'];
+    const lists = [
+      '/chat/public/messages',
+      '/conversations',
+      '/characters',
+      '/admin/audit',
+      '/forum/recent',
+    ];
     for (const path of lists) expect((await ada.get(path)).body.items, path).not.toHaveLength(0);
     expect((await ada.get('/admin/users?q=enny_')).body.items).toMatchObject([
       { username: 'Penny_Pretend' },

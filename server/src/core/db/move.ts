@@ -54,7 +54,7 @@ async function copyTable(source: Database.Database, db: Db, name: string): Promi
     copied += rows.length;
   }
 
-  // What the triggers would write is among the rows being copied.
+  // Triggers are off, since the rows that they would write are copied too.
   await sql`alter table ${table} disable trigger user`.execute(db);
   for (const row of select.iterate()) if (waiting.push(row) === ROWS_PER_INSERT) await insert();
   if (waiting.length > 0) await insert();

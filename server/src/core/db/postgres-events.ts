@@ -8,21 +8,21 @@ import type pg from 'pg';
 import { SECOND } from '../clock';
 import { type Hub, signal } from '../hub';
 import { isOutage } from './outage';
-import { createServingPool, keepBeating } from './postgres-pool';
+import { createServingPool, sendHeartbeats } from './postgres-pool';
 
 const RETRY_PAUSE = SECOND;
 /** The adapter's default is one more than NOTIFY takes. Larger events go through a table. */
 const NOTIFY_MAX_BYTES = 7999;
 const PEER_SILENCE_LIMIT = 15 * SECOND;
 
-export const instanceHeard = signal<{ instance: string; running: boolean }>('instance');
+export const instanceHeartbeat = signal<{ instance: string; running: boolean }>('instance');
 
 /** Apps catch up when they reconnect, so no event stays missed. */
 function reconnectApps(hub: Hub): void {
   for (const socket of hub.io.sockets.sockets.values()) socket.conn.close();
 }
 
-/** An instance that vanishes may have committed a write without telling of it. */
+/** An instance that vanishes may have committed a write without sending its event. */
 function watchPeers(hub: Hub) {
   const self = randomUUID();
   const deadlines = new Map<string, NodeJS.Timeout>();
@@ -32,7 +32,7 @@ function watchPeers(hub: Hub) {
     deadlines.delete(instance);
   }
 
-  hub.on(instanceHeard, ({ instance, running }) => {
+  hub.on(instanceHeartbeat, ({ instance, running }) => {
     forget(instance);
     if (!running || instance === self) return;
     const vanished = () => (forget(instance), reconnectApps(hub));
@@ -40,14 +40,14 @@ function watchPeers(hub: Hub) {
   });
 
   return {
-    announce: (running: boolean) => hub.raise(instanceHeard, { instance: self, running }),
+    announce: (running: boolean) => hub.raise(instanceHeartbeat, { instance: self, running }),
     forgetAll: () => [...deadlines.keys()].forEach(forget),
   };
 }
 
 /** Carries the hub's events between instances. Returns the way to stop. */
 export function shareEvents(connectionString: string, hub: Hub, report: (error: Error) => void) {
-  // One to listen and one to tell, so that events never queue behind reads.
+  // One connection for LISTEN and one for NOTIFY, so that events never queue behind reads.
   const pool = createServingPool(connectionString, 2);
   const peers = watchPeers(hub);
   const inOrder = pLimit(1);
@@ -56,7 +56,7 @@ export function shareEvents(connectionString: string, hub: Hub, report: (error: 
   let stopping = false;
   let givenUp: unknown;
 
-  /** One at a time and through an outage, or a block could overtake its message, or be lost. */
+  /** Sends events one at a time, so they stay in order, and retries them during an outage. */
   const query = (text: string, values?: unknown[]) =>
     inOrder(async () => {
       while (!givenUp) {
@@ -81,7 +81,7 @@ export function shareEvents(connectionString: string, hub: Hub, report: (error: 
     if (hasListened) reconnectApps(hub);
     hasListened = true;
     peers.announce(true);
-    void keepBeating(() =>
+    void sendHeartbeats(() =>
       client.query('select 1').finally(() => stopping || peers.announce(true)),
     );
     return client;
@@ -89,7 +89,7 @@ export function shareEvents(connectionString: string, hub: Hub, report: (error: 
 
   /** The adapter takes a connection of its own only to listen. */
   function connect(): Promise<pg.PoolClient> {
-    // After a failed LISTEN it retries twice over, and would then deliver every event twice.
+    // After a failed LISTEN the adapter starts two retries, and would deliver every event twice.
     if (listening || stopping) return new Promise(() => {});
     return (listening = pool.connect().then(hold, (error: unknown) => {
       listening = undefined;
@@ -106,7 +106,7 @@ export function shareEvents(connectionString: string, hub: Hub, report: (error: 
 
   return async (): Promise<void> => {
     stopping = true;
-    // Closed before its LISTEN is through, the adapter would keep the connection for ever.
+    // If it is closed before LISTEN has finished, the adapter never releases the connection.
     await listening?.then((client) => client.query('select 1')).catch(() => {});
     peers.announce(false);
     peers.forgetAll();

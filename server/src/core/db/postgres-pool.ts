@@ -36,14 +36,14 @@ function createPool(connectionString: string, limits: string, max: number): pg.P
     onConnect: (client) =>
       client.query({ text: limits, query_timeout: CONNECT_LIMIT } as pg.QueryConfig),
   });
-  // An error event that nobody hears ends the process. The failed query reports it.
+  // An error event without a listener ends the process. The failed query reports the error.
   return pool.on('error', ignore).on('connect', (client) => client.on('error', ignore));
 }
 
 export const createMaintenancePool = (connectionString: string): pg.Pool =>
   createPool(connectionString, MAINTENANCE_LIMITS, 1);
 
-/** One silent connection ends them all, or each would cost another call the same wait. */
+/** When one connection times out, all are closed, so that later calls do not each wait too. */
 export function createServingPool(connectionString: string, max: number): pg.Pool {
   const streams = new Set<Socket>();
   function endAll(): void {
@@ -57,8 +57,8 @@ export function createServingPool(connectionString: string, max: number): pg.Poo
   });
 }
 
-/** Keeps a connection that is held for long from falling silent, until `query` fails. */
-export async function keepBeating(query: () => Promise<unknown>): Promise<void> {
+/** Runs `query` at intervals, so that a held connection is not closed as idle, until it fails. */
+export async function sendHeartbeats(query: () => Promise<unknown>): Promise<void> {
   const succeeds = () => query().then(Boolean, () => false);
   do await sleep(HEARTBEAT, undefined, { ref: false });
   while (await succeeds());

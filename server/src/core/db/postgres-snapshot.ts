@@ -46,7 +46,7 @@ async function copyTable(db: Db, target: Database.Database, name: string): Promi
   await sql`close copying`.execute(db);
 }
 
-/** So that a deleted row's id is not used again. */
+/** Copies the id counters, so that a deleted row's id is not used again. */
 async function copySequences(db: Db, target: Database.Database): Promise<void> {
   target.exec('delete from sqlite_sequence');
   const insert = target.prepare('insert into sqlite_sequence values (?, cast(? as integer))');

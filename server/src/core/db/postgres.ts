@@ -4,7 +4,7 @@ import type pg from 'pg';
 import type { Hub } from '../hub';
 import type { Log } from '../log';
 import { shareEvents } from './postgres-events';
-import { createMaintenancePool, createServingPool, keepBeating } from './postgres-pool';
+import { createMaintenancePool, createServingPool, sendHeartbeats } from './postgres-pool';
 import type { Schema } from './schema';
 import type { Connection, Engine } from './store';
 
@@ -12,9 +12,9 @@ const WRITE_LOCK = 7_270_001;
 const LEADER_LOCK = 7_270_002;
 
 /** The leader holds a lock on a connection of its own, which ends with the instance. */
-function contestLeadership(pool: pg.Pool) {
+function electLeader(pool: pg.Pool) {
   let held: pg.PoolClient | undefined;
-  let contest: Promise<boolean> | undefined;
+  let attempt: Promise<boolean> | undefined;
 
   function resign(client = held): void {
     if (client !== held) return;
@@ -24,7 +24,7 @@ function contestLeadership(pool: pg.Pool) {
 
   function lead(client: pg.PoolClient): void {
     held = client.once('error', () => resign(client));
-    void keepBeating(() => client.query('select 1')).then(() => resign(client));
+    void sendHeartbeats(() => client.query('select 1')).then(() => resign(client));
   }
 
   async function tryLock(): Promise<boolean> {
@@ -39,7 +39,7 @@ function contestLeadership(pool: pg.Pool) {
   }
 
   const isLeader = async (): Promise<boolean> =>
-    held !== undefined || (contest ??= tryLock().finally(() => (contest = undefined)));
+    held !== undefined || (attempt ??= tryLock().finally(() => (attempt = undefined)));
 
   return { isLeader, resign };
 }
@@ -69,7 +69,7 @@ export async function maintainPostgres<Result>(
 /** The database must be migrated. */
 export function openPostgres(connectionString: string, hub: Hub, log: Log): Engine {
   const pool = createServingPool(connectionString, 10);
-  const leadership = contestLeadership(pool);
+  const leadership = electLeader(pool);
   const stopSharing = shareEvents(connectionString, hub, (error) =>
     log.error({ err: error }, 'sharing events failed'),
   );

@@ -62,7 +62,7 @@ function skipUsedIds(db: Database.Database): void {
     if (raise.run(floor, name).changes === 0) start.run(floor, name);
 }
 
-/** An existing folder may be a mount, which no rename can replace. It is unusable without settings. */
+/** An existing folder may be a mount, which a rename cannot replace. The settings go in last. */
 function moveEntries(scratch: string, dir: string): void {
   const staged = join(scratch, STAGED);
   const names = readdirSync(staged).filter((name) => name !== SETTINGS_FILE);

@@ -14,10 +14,10 @@ export const DATABASE_FILE = 'community.db';
 const BEGIN = CompiledQuery.raw('begin immediate');
 const COMMIT = CompiledQuery.raw('commit');
 
-/** Reads from this much of the file copy nothing, and the system may take the memory back. */
+/** How much of the file is read through a memory map, which saves a copy. */
 const MAPPED_BYTES = 256 * 1024 * 1024;
 
-/** A checkpoint holds up every call while it scatters this many pages over the disk. */
+/** Small, because a checkpoint blocks every call while it writes this many pages. */
 const CHECKPOINT_PAGES = 300;
 
 function withStatementCache(connection: Database.Database): Db {

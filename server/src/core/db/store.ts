@@ -10,7 +10,7 @@ export type Dialect = 'sqlite' | 'postgres';
 export interface Tx {
   db: Db;
   now: number;
-  /** The only way to the hub from a write, so that no event tells of what never happened. */
+  /** Events are sent only through this, so a write that is rolled back sends none. */
   afterCommit(publish: (hub: Hub) => void): void;
 }
 

@@ -15,9 +15,9 @@ const SAVEPOINT = CompiledQuery.raw('savepoint one_write');
 const RELEASE = CompiledQuery.raw('release savepoint one_write');
 const UNDO = CompiledQuery.raw('rollback to savepoint one_write');
 
-/** The lanes take turns, so that someone's write waits for one commit of bulk work at most. */
-const LANES = ['prompt', 'bulk'] as const;
-type Lane = (typeof LANES)[number];
+/** The two queues take turns, so that a member's write waits for one commit of bulk work at most. */
+const QUEUES = ['prompt', 'bulk'] as const;
+type Queue = (typeof QUEUES)[number];
 
 interface Write {
   work(tx: Tx): Promise<unknown>;
@@ -30,7 +30,7 @@ interface Write {
  * savepoint. Transactions exclude each other, so sequence ids become visible in order.
  */
 export class Writer {
-  private readonly lanes: Record<Lane, Write[]> = { prompt: [], bulk: [] };
+  private readonly queues: Record<Queue, Write[]> = { prompt: [], bulk: [] };
   private draining: Promise<void> | undefined;
 
   constructor(
@@ -40,9 +40,9 @@ export class Writer {
     private readonly log: Log,
   ) {}
 
-  write<Result>(lane: Lane, work: (tx: Tx) => Promise<Result>): Promise<Result> {
+  write<Result>(queue: Queue, work: (tx: Tx) => Promise<Result>): Promise<Result> {
     return new Promise<Result>((resolve, reject) => {
-      this.lanes[lane].push({ work, resolve, reject });
+      this.queues[queue].push({ work, resolve, reject });
       this.draining ??= this.drain();
     });
   }
@@ -52,7 +52,7 @@ export class Writer {
   }
 
   private async drain(): Promise<void> {
-    const queues = LANES.map((lane) => this.lanes[lane]);
+    const queues = QUEUES.map((queue) => this.queues[queue]);
     while (queues.some((waiting) => waiting.length > 0)) {
       for (const waiting of queues) {
         await nextTurn();
@@ -75,7 +75,7 @@ export class Writer {
         } while (waiting.length > 0 && performance.now() < deadline);
       });
     } catch (error) {
-      // With no transaction to be had, those waiting would only wait in vain, one after another.
+      // No transaction could be started, so the waiting writes fail together instead of one by one.
       for (const write of batch.length > 0 ? batch : waiting.splice(0)) write.reject(error);
       return;
     }
