@@ -22,6 +22,8 @@ interface HttpBase extends CallBase {
   params?: z.ZodType;
   query?: z.ZodType;
   body?: z.ZodType;
+  /** In bytes, for a body that may be larger than usual. */
+  bodyLimit?: number;
 }
 
 export type HttpCall = HttpBase &

@@ -44,6 +44,8 @@ export const meSchema = userSchema.extend({
   fullAdmin: z.boolean(),
   /** Not an enum, as a later server may name more. */
   permissions: z.array(z.string()),
+  /** The boards that they may read, by id: as `own` (their own threads), `read` or `moderate`. */
+  boards: z.record(z.string(), z.string()),
   groups: z.array(groupSchema.extend({ chat: z.boolean() })),
 });
 

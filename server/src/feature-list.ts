@@ -14,6 +14,7 @@ import { feedbackRoutes } from './features/feedback/routes';
 import { forumRoutes } from './features/forum/routes';
 import { ignoreRoutes } from './features/ignores/routes';
 import { liveRoutes } from './features/live/routes';
+import { memberRoutes } from './features/members/routes';
 import { messageRoutes } from './features/messages/routes';
 import { moderationRoutes } from './features/moderation/routes';
 import { notificationRoutes } from './features/notifications/routes';
@@ -35,6 +36,7 @@ export const FEATURES: Feature[] = [
   sendRoutes,
   ignoreRoutes,
   forumRoutes,
+  memberRoutes,
   statusRoutes,
   radioRoutes,
   pageRoutes,

@@ -5,7 +5,7 @@ import { readSecrets } from '../core/secrets';
 import { parseSettings, type Settings, SETTINGS_FILE } from '../core/settings/settings';
 import { ADS_FILE, catalogParser, fileNameOf, runningAds } from '../features/ads/catalog';
 import { adHostProblem } from '../features/ads/host';
-import { CATEGORIES_FILE, parseCategories } from '../features/forum/categories';
+import { CATEGORIES_FILE, strictCategoriesParser } from '../features/access/boards/categories-file';
 import { pageFileName, pageParser } from '../features/pages/page-file';
 import { parseVehicles, VEHICLES_FILE } from '../features/pages/vehicle-file';
 import { queryGame } from '../links/game/query';
@@ -43,7 +43,9 @@ async function checkLive({ owncast }: NonNullable<Settings['live']>): Promise<st
 /** A bad one of these stops the server from starting. */
 function checkFiles(dir: string): string[] {
   const parsers: Record<string, OwnerParser<unknown>> = {
-    [CATEGORIES_FILE]: parseCategories,
+    [CATEGORIES_FILE]: strictCategoriesParser(
+      readOwnerFile(dir, SETTINGS_FILE, parseSettings).groups,
+    ),
     [VEHICLES_FILE]: parseVehicles,
     ...Object.fromEntries(PAGE_KEYS.map((key) => [pageFileName(key), pageParser(key)])),
   };

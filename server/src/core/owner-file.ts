@@ -50,6 +50,7 @@ export interface OwnerFile<Value> {
 export class OwnerFiles {
   private readonly refreshers: (() => void)[] = [];
   private readonly failures = new Map<string, string>();
+  private readonly warnings = new Map<string, string>();
   // Polling also sees editors that replace the file, and folders on network mounts.
   private readonly timer = setInterval(() => this.refresh(), SECOND).unref();
 
@@ -85,9 +86,21 @@ export class OwnerFiles {
     return file;
   }
 
-  /** The edits that are not in service, each naming its file and line. */
+  /** Tells the owner what a stricter parser finds in a file that stays in service. */
+  warnOf(name: string, parse: OwnerParser<unknown>): void {
+    this.warnings.delete(name);
+    try {
+      readOwnerFile(this.dir, name, parse);
+    } catch (error) {
+      const { message } = error as OwnerError;
+      this.warnings.set(name, message);
+      this.log.warn(message);
+    }
+  }
+
+  /** The edits that are not in service and the warnings, each naming its file and line. */
   problems(): string[] {
-    return [...this.failures.values()];
+    return [...new Map([...this.warnings, ...this.failures]).values()];
   }
 
   refresh(): void {

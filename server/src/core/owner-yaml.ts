@@ -74,9 +74,12 @@ const plainWords: z.core.$ZodErrorMap = (issue) => {
   return wantsNumber ? 'Write a number, without quotes or a unit.' : undefined;
 };
 
-/** Parses YAML against a shape. A key left without a value counts as absent. */
+/** Parses YAML against a shape. A key left without a value counts as absent, but for `needValue`. */
 export const yamlParser =
-  <Shape extends z.ZodType>(shape: Shape): OwnerParser<z.output<Shape>> =>
+  <Shape extends z.ZodType>(
+    shape: Shape,
+    { needValue = [] as string[] } = {},
+  ): OwnerParser<z.output<Shape>> =>
   (text) => {
     checkYamlSize(text);
     const lineCounter = new LineCounter();
@@ -106,6 +109,8 @@ export const yamlParser =
         // Between braces, `password:abc` and what follows a comma in a password are read as keys.
         if (value === null && isScalar(key)) refuse(key.range![0], NEEDS_PAIR);
         if (!isScalar(value) || value.value !== null) return undefined;
+        if (isScalar(key) && needValue.includes(String(key.value)))
+          refuse(key.range![0], `${key.value}: Give this a value, or remove the line.`);
         // The passwords &abc and #abc are read as an anchor and a comment, and leave no value.
         const [start] = value.range!;
         const isLost = value.anchor ?? /^ *#\S/.test(text.slice(start));

@@ -1,4 +1,4 @@
-import type { ForumCategory } from '@rpg/contract/forum';
+import type { ForumCategory } from '@rpg/contract/forum-shapes';
 
 import { CardRow } from '@/components/ui/CardRow';
 import { IconSquare } from '@/components/ui/IconSquare';

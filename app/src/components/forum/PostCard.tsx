@@ -1,4 +1,4 @@
-import type { ForumPost } from '@rpg/contract/forum';
+import type { ForumPost } from '@rpg/contract/forum-shapes';
 import { View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';

@@ -1,4 +1,4 @@
-import type { ForumPost, ThreadPage } from '@rpg/contract/forum';
+import type { ForumPost, ThreadPage } from '@rpg/contract/forum-shapes';
 import type { Person } from '@rpg/contract/moderation';
 import { useRef, useState } from 'react';
 import { type LayoutChangeEvent, View } from 'react-native';
@@ -43,9 +43,9 @@ export function PostList({ page, markedId, onMarkPlaced }: PostListProps) {
             marked={post.id === markedId}
             onOpenMenu={() => setChosen(post)}
             onOpenAuthor={
-              post.authorId === me.id
+              post.authorId === me.id || post.authorId === null
                 ? undefined
-                : () => setAuthor({ id: post.authorId, name: post.authorName })
+                : () => setAuthor({ id: post.authorId!, name: post.authorName })
             }
           />
         </View>

@@ -1,4 +1,4 @@
-import type { ForumPost } from '@rpg/contract/forum';
+import type { ForumPost } from '@rpg/contract/forum-shapes';
 import { router } from 'expo-router';
 import { useState } from 'react';
 

@@ -1,4 +1,4 @@
-import type { RecentPost } from '@rpg/contract/forum';
+import type { RecentPost } from '@rpg/contract/forum-shapes';
 import { excerpt } from '@rpg/contract/text';
 
 import { CardRow } from '@/components/ui/CardRow';

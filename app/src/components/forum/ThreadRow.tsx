@@ -1,4 +1,4 @@
-import type { ForumThread } from '@rpg/contract/forum';
+import type { ForumThread } from '@rpg/contract/forum-shapes';
 
 import { CardRow } from '@/components/ui/CardRow';
 import { Initial } from '@/components/ui/Initial';

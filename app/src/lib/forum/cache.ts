@@ -1,12 +1,5 @@
-import {
-  type ForumPost,
-  type ForumThread,
-  listCategories,
-  listRecentPosts,
-  listThreads,
-  readThreadPage,
-  type ThreadPage,
-} from '@rpg/contract/forum';
+import { listCategories, listRecentPosts, listThreads, readThreadPage } from '@rpg/contract/forum';
+import type { ForumPost, ForumThread, ThreadPage } from '@rpg/contract/forum-shapes';
 import type { List } from '@rpg/contract/shapes';
 import type { InfiniteData, Query } from '@tanstack/react-query';
 

@@ -1,4 +1,4 @@
-import type { ForumPost, ForumThread, RecentPost, ThreadPage } from '@rpg/contract/forum';
+import type { ForumPost, ForumThread, RecentPost, ThreadPage } from '@rpg/contract/forum-shapes';
 import type { List } from '@rpg/contract/shapes';
 
 export const pageWithPost =
@@ -17,7 +17,11 @@ export const recentWithPost =
     items: list.items
       .map((held) => {
         if (held.threadId !== post.threadId) return held;
-        return { ...(held.id === post.id ? post : held), threadTitle: title ?? held.threadTitle };
+        return {
+          ...held,
+          ...(held.id === post.id && post),
+          threadTitle: title ?? held.threadTitle,
+        };
       })
       .filter(({ hidden }) => !hidden),
   });

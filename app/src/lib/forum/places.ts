@@ -1,4 +1,4 @@
-import type { ForumPost, ThreadPage } from '@rpg/contract/forum';
+import type { ForumPost, ThreadPage } from '@rpg/contract/forum-shapes';
 
 import type { ThreadPlace } from './queries';
 

@@ -126,10 +126,11 @@ export async function updateBan(token: string, ban: Ban | null): Promise<boolean
 }
 
 /** All that decides what a member may see, as one list. */
-const rightsOf = ({ fullAdmin, permissions, groups }: Me): string[] => [
+const rightsOf = ({ fullAdmin, permissions, groups, boards }: Me): string[] => [
   ...(fullAdmin ? ['admin'] : []),
   ...permissions,
   ...groups.map(({ id }) => `group:${id}`),
+  ...Object.entries(boards).map(([id, level]) => `board:${id}:${level}`),
 ];
 
 /** Applies what the server has said about the signed-in member. */

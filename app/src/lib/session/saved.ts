@@ -11,6 +11,7 @@ const KEY = 'rpg.account.v1';
 
 const savedMeSchema = meSchema.extend({
   // 1.0.0 saved none of these.
+  boards: meSchema.shape.boards.default({}),
   fullAdmin: meSchema.shape.fullAdmin.default(false),
   permissions: meSchema.shape.permissions.default([]),
   groups: meSchema.shape.groups.default([]),

@@ -22,4 +22,5 @@ export const MIGRATIONS: Record<string, () => Promise<Change>> = {
   '005': () => import('./migrations/005-drop-rename-counter'),
   '006': () => import('./migrations/006-groups'),
   '008': () => import('./migrations/008-moderation'),
+  '013': () => import('./migrations/013-forum'),
 };

@@ -5,6 +5,7 @@ import { z } from 'zod';
 import { yamlParser } from '../owner-yaml';
 import { adSettings } from './ads';
 import { flag, looseText, webAddress, word } from './fields';
+import { forumSettings } from './forum';
 import { gameSettings } from './game';
 import { groupSettings } from './groups';
 import { liveSettings } from './live';
@@ -55,6 +56,7 @@ export const settingsSchema = z.strictObject({
   crashes: z.strictObject({ sentryDsn: webAddress.optional() }).prefault({}),
   groups: groupSettings,
   website: websiteSettings,
+  forum: forumSettings,
   game: gameSettings,
   radio: radioSettings,
   live: liveSettings,

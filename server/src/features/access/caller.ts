@@ -5,6 +5,7 @@ import { toIso, toIsoOrNull } from '../../core/clock';
 import type { UserRow } from '../../core/db/tables/accounts';
 import type { GroupSettings } from '../../core/settings/groups';
 import { BAN_COLUMNS, type BanColumns, banOf } from './bans';
+import type { BoardAccess } from './boards/board-access';
 import { GROUP_IDS } from './groups/queries';
 import { requireRight, type RightsColumns, rightsFrom, type RightsHolder, roleOf } from './rights';
 
@@ -29,6 +30,7 @@ export type ProfileRow = BanColumns &
 export interface Caller
   extends ProfileRow, RightsHolder, Pick<UserRow, 'adExemptUntil' | 'mutedUntil' | 'muteReason'> {
   sessionId: string;
+  boards: BoardAccess;
   slotBlocked: number;
 }
 

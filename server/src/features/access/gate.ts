@@ -18,6 +18,8 @@ import { Refusal } from '../../core/refusal';
 import type { Services } from '../../core/services';
 import { SESSION_LIFETIME } from './actions';
 import { refuseIfBanned } from './bans';
+import { BoardAccess, type BoardSource } from './boards/board-access';
+import { ownBoards } from './boards/own-boards';
 import { type Caller, muteOf, runsAdBlocker, toUser } from './caller';
 import { lookUpGroups } from './groups/views';
 import { requireAcceptedBuild } from './integrity';
@@ -59,6 +61,7 @@ export function createGate(services: Services) {
     open: rateLimit(services, 300, 60),
     locked: rateLimit(services, 30, 10),
   };
+  const boardSources: BoardSource[] = [ownBoards(services)];
   let isAdLockEnforced = () => false;
 
   const isAdLocked = (caller: Caller) => runsAdBlocker(caller, clock()) && isAdLockEnforced();
@@ -80,7 +83,9 @@ export function createGate(services: Services) {
     if (!row) throw signedOut();
     if (!call?.evenIfBanned) refuseIfBanned(row, now, secrets);
     const groupSettings = settings.current.groups;
-    return { ...row, rights: rightsFrom(row, groupSettings), groupSettings };
+    const rights = rightsFrom(row, groupSettings);
+    const boards = boardSources.map((source) => source({ id: row.id, rights }));
+    return { ...row, rights, groupSettings, boards: new BoardAccess(row.id, boards) };
   }
 
   /** Rate and permission. */
@@ -99,6 +104,7 @@ export function createGate(services: Services) {
       mute: muteOf(caller, now),
       fullAdmin: rights.fullAdmin,
       permissions: [...rights.permissions],
+      boards: caller.boards.levels(),
       groups: show(rights.groups).map((group) => ({
         ...group,
         chat: groupSettings.get(group.id)!.chat,
@@ -153,6 +159,8 @@ export function createGate(services: Services) {
       isAdLockEnforced = condition;
     },
 
+    /** Their boards are listed in this order. */
+    boardSources,
     isAdLocked,
     describe,
 

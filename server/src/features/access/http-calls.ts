@@ -73,7 +73,7 @@ export function mountHttpCall<C extends HttpCall>(
   fastify.route({
     method: call.method,
     url: fullPath(call),
-    bodyLimit: access === 'ingest' ? INGEST_BODY_LIMIT : BODY_LIMIT,
+    bodyLimit: call.bodyLimit ?? (access === 'ingest' ? INGEST_BODY_LIMIT : BODY_LIMIT),
     schema: {
       summary: call.summary,
       security: [securityOf(call)],

@@ -45,6 +45,7 @@ export function serveSockets({ hub, log, settings }: Services, gate: Gate, revie
       sessionId: caller.sessionId,
       me: await gate.describe(caller),
       rights: caller.rights,
+      boards: caller.boards,
       reviewsBefore,
     };
   }

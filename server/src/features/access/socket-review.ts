@@ -9,6 +9,7 @@ import { roomOf } from '../../core/hub';
 import { Refusal } from '../../core/refusal';
 import type { Services } from '../../core/services';
 import { accessChangesWaiting, everyonesAccessChanged } from './actions';
+import type { BoardAccess } from './boards/board-access';
 import type { Gate } from './gate';
 import { selectAccessChanges, selectLastAccessChange } from './queries';
 import { type Rights, roomsOf } from './rights';
@@ -19,6 +20,7 @@ interface AdmittedSocket {
   sessionId: string;
   me: Me;
   rights: Rights;
+  boards: BoardAccess;
   reviewsBefore: number;
 }
 
@@ -50,7 +52,7 @@ export async function reviewSockets(services: Services, gate: Gate) {
       const me = await gate.describe(caller);
       if (!socket.connected) return;
       const changed = !isDeepStrictEqual(me, state.me);
-      Object.assign(state, { me, rights: caller.rights });
+      Object.assign(state, { me, rights: caller.rights, boards: caller.boards });
       joinRooms(socket);
       if (changed) socket.emit(meChanged.name, me);
     } catch (error) {

@@ -12,6 +12,7 @@ import { eraseLockHistory } from '../ads/actions';
 import { recordAudit } from '../audit/actions';
 import { eraseBans } from '../bans/actions';
 import { eraseCharacters } from '../characters/actions';
+import { eraseForumData } from '../forum/actions';
 import { eraseModeration } from '../moderation/actions';
 import { eraseNotificationsOf, withdrawNotifications } from '../notifications/actions';
 import * as queries from './queries';
@@ -100,6 +101,7 @@ async function eraseProfile(tx: Tx, userId: string, source: Source): Promise<voi
     eraseGroups,
     eraseBans,
     eraseCharacters,
+    eraseForumData,
     eraseModeration,
     eraseNotificationsOf,
     eraseLockHistory,

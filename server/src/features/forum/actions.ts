@@ -1,101 +1,147 @@
-import { type ForumPost, type ForumThread } from '@rpg/contract/forum';
-import { excerpt } from '@rpg/contract/text';
+import {
+  cannotPost,
+  deleteProblem,
+  editConflict,
+  editProblem,
+  replyProblem,
+  type ThreadContext,
+} from '@rpg/contract/forum-rules';
+import type { Board, ForumPost, ForumThread } from '@rpg/contract/forum-shapes';
+import type { Phrase } from '@rpg/contract/phrase';
+import { textLength } from '@rpg/contract/text';
+import { tooLong } from '@rpg/contract/validation';
 
 import type { Tx } from '../../core/db/store';
+import type { PostRow, ThreadRow } from '../../core/db/tables/forum';
 import { Refusal } from '../../core/refusal';
 import { createOnce } from '../access/actions';
-import type { Caller } from '../access/caller';
-import { lookUpNames } from '../access/usernames';
-import { notify } from '../notifications/actions';
-import * as queries from './queries';
-import { findPost, findThread, peopleIn, titleOf, toPost, toThread } from './reading';
+import type { BoardAccess } from '../access/boards/board-access';
+import { notifyLastPoster } from './notifications';
+import { findPost, findThread } from './reading/find';
+import { showThread } from './reading/lists';
+import { readPost } from './reading/posts';
+import { scopeOf, selectPosition } from './reading/queries';
+import { threadFlagsOf } from './reading/views';
+import { deletePost, nextSequence, storePosts, updatePost } from './storage/posts';
+import { deleteVersionsBy } from './storage/queries';
+import { storeThread } from './storage/threads';
+import { markReadThrough, setFollowing } from './unread/actions';
+import { deleteFollows, deleteReadMarks } from './unread/queries';
 
-interface Writing {
+interface PostInput {
   body: string;
   clientKey: string;
 }
 
-async function appendPost(
-  { db, now }: Tx,
-  author: Caller,
-  threadId: number,
-  position: number,
-  body: string,
-): Promise<ForumPost> {
-  const fresh = { threadId, position, authorId: author.id, createdAt: now, body };
-  const row = { ...fresh, id: (await queries.insertPost(db, fresh))!.id };
-  await queries.updateLastPost(db, row);
-  return toPost({ ...row, editedAt: null, hiddenBy: null }, () => author.username);
+export const contextOf = (access: BoardAccess, thread: ThreadRow): ThreadContext => ({
+  userId: access.userId,
+  board: access.require(thread.categoryId),
+  thread: threadFlagsOf(thread),
+});
+
+export function refuseOn(problem: Phrase | null): void {
+  if (problem) throw new Refusal('forbidden', problem);
 }
 
-export function openThread(
-  tx: Tx,
-  author: Caller,
-  categoryId: string,
-  { title, body, clientKey }: Writing & { title: string },
-): Promise<ForumThread> {
-  const authorId = author.id;
+function requireFit(body: string, { maxPostLength: max }: Board): void {
+  if (body.length > max && textLength(body) > max) throw new Refusal('invalid', tooLong({ max }));
+}
 
-  async function recall(id: number): Promise<ForumThread> {
-    const thread = await findThread(tx.db, id);
-    return toThread(thread, await lookUpNames(tx.db, peopleIn([thread])));
-  }
+const ownershipOf = (post: PostRow) => ({
+  authorId: post.authorId,
+  hidden: post.hiddenBy !== null,
+});
+
+async function addPost(tx: Tx, access: BoardAccess, thread: ThreadRow, body: string) {
+  requireFit(body, access.require(thread.categoryId));
+  const stored = await storePosts(tx, thread, [
+    {
+      sequence: await nextSequence(tx),
+      authorId: access.userId,
+      createdAt: tx.now,
+      text: { body, format: 'bbcode', tree: null },
+    },
+  ]);
+  const post = stored.posts[0]!;
+  await markReadThrough(tx, access.userId, post);
+  return post;
+}
+
+export function startThread(
+  tx: Tx,
+  access: BoardAccess,
+  categoryId: string,
+  { title, body, clientKey }: PostInput & { title: string },
+): Promise<ForumThread> {
+  const authorId = access.userId;
+  const recall = async (id: number) =>
+    showThread(tx.db, authorId, await findThread(tx.db, access, id));
 
   async function create(): Promise<ForumThread> {
-    const empty = { lastPostId: 0, lastPosterId: authorId, lastPostAt: tx.now, postCount: 0 };
-    const id = await queries.insertThread(tx.db, { categoryId, title, authorId, ...empty });
-    await appendPost(tx, author, id, 1, body);
-    return recall(id);
+    refuseOn(access.require(categoryId).canPost ? null : cannotPost());
+    const thread = await storeThread(tx, { categoryId, title, authorId });
+    await addPost(tx, access, thread, body);
+    await setFollowing(tx, authorId, thread.id, true);
+    return recall(thread.id);
   }
 
-  return createOnce(
-    tx,
-    { authorId, clientKey, content: ['thread', categoryId, title, body] },
-    create,
-    recall,
-  );
+  const content = ['thread', categoryId, title, body];
+  return createOnce(tx, { authorId, clientKey, content }, create, recall);
 }
 
 export function reply(
   tx: Tx,
-  author: Caller,
+  access: BoardAccess,
   threadId: number,
-  { body, clientKey }: Writing,
+  { body, clientKey }: PostInput,
 ): Promise<ForumPost> {
+  const recall = (id: number) => readPost(tx.db, access, id);
+
   async function create(): Promise<ForumPost> {
-    const thread = await findThread(tx.db, threadId);
-    const post = await appendPost(tx, author, threadId, thread.postCount + 1, body);
-    if (thread.lastPosterId === author.id) return post;
-    await notify(tx, {
-      kind: 'forumReply',
-      audience: { userId: thread.lastPosterId },
-      title: `${author.username} replied in ${titleOf(thread)}`,
-      body: excerpt(body),
-      link: `/thread/${threadId}?post=${post.id}`,
-      subject: `post:${post.id}`,
-    });
-    return post;
+    const thread = await findThread(tx.db, access, threadId);
+    refuseOn(replyProblem(contextOf(access, thread)));
+    const post = await addPost(tx, access, thread, body);
+    await notifyLastPoster(tx, thread, post);
+    return recall(post.id);
   }
 
-  return createOnce(
-    tx,
-    { authorId: author.id, clientKey, content: ['post', threadId, body] },
-    create,
-    async (id) => toPost(await findPost(tx.db, id), () => author.username),
-  );
+  const content = ['post', threadId, body];
+  return createOnce(tx, { authorId: access.userId, clientKey, content }, create, recall);
 }
 
-export async function revisePost(
-  { db, now }: Tx,
-  editor: Caller,
+/** The same text again is no edit and no conflict, which makes a retry safe. */
+export async function editPost(
+  tx: Tx,
+  access: BoardAccess,
   id: number,
-  body: string,
+  { body, version }: { body: string; version?: number },
 ): Promise<ForumPost> {
-  const post = await findPost(db, id);
-  if (post.authorId !== editor.id)
-    throw new Refusal('forbidden', 'Only its author can edit a post.');
-  if (post.hiddenBy !== null) throw new Refusal('forbidden', 'A removed post cannot be edited.');
-  const change = { body, editedAt: now };
-  await queries.updatePost(db, id, change);
-  return toPost({ ...post, ...change }, () => editor.username);
+  const { post, thread } = await findPost(tx.db, access, id);
+  refuseOn(editProblem(contextOf(access, thread), ownershipOf(post)));
+  if (body !== post.body) {
+    requireFit(body, access.require(thread.categoryId));
+    if (version !== undefined && version !== post.version)
+      throw new Refusal('conflict', editConflict());
+    await updatePost(tx, post, {
+      text: { body, format: post.format, tree: null },
+      editedAt: tx.now,
+    });
+  }
+  return readPost(tx.db, access, id);
+}
+
+export async function deleteOwnPost(tx: Tx, access: BoardAccess, id: number): Promise<void> {
+  const { post, thread } = await findPost(tx.db, access, id);
+  const scope = scopeOf(access, thread);
+  const isLast =
+    (await selectPosition(tx.db, scope, post.sequence)) === (await selectPosition(tx.db, scope));
+  refuseOn(deleteProblem(contextOf(access, thread), ownershipOf(post), isLast));
+  await deletePost(tx, post);
+}
+
+/** A member's posts stay, and what only they or moderators could see goes. */
+export async function eraseForumData({ db }: Tx, userId: string): Promise<void> {
+  await deleteReadMarks(db, userId);
+  await deleteFollows(db, { userId });
+  await deleteVersionsBy(db, userId);
 }

@@ -1,74 +1,108 @@
-import { postModerated, postsModeratedInBulk } from '@rpg/contract/forum';
+import type { AuditAction } from '@rpg/contract/audit';
+import type { ParsedInput } from '@rpg/contract/call';
+import type { changeThread } from '@rpg/contract/forum';
+import { boardNotFound, cannotPost, retitleProblem } from '@rpg/contract/forum-rules';
+import type { ForumThread } from '@rpg/contract/forum-shapes';
 
 import { toFlag } from '../../core/db/flag';
-import type { Db, Tx } from '../../core/db/store';
-import { EVERYONE } from '../../core/hub';
+import type { Tx } from '../../core/db/store';
+import type { ThreadRow } from '../../core/db/tables/forum';
+import { Refusal } from '../../core/refusal';
+import type { BoardAccess } from '../access/boards/board-access';
 import type { Caller } from '../access/caller';
-import { lookUpNames } from '../access/usernames';
+import { requireAuthorityOver } from '../access/rights';
 import { recordAudit } from '../audit/actions';
-import { withdrawNotifications } from '../notifications/actions';
-import * as queries from './queries';
-import { findPost, findThread, titleOf, toPost } from './reading';
+import { contextOf, refuseOn } from './actions';
+import { findPost, findThread } from './reading/find';
+import { showThread } from './reading/lists';
+import { requireModerator } from './reading/posts';
+import { selectModeratedIds } from './reading/queries';
+import { updateHiddenPosts, updatePost } from './storage/posts';
+import { type ThreadFields, updateThread } from './storage/threads';
 
-/** The posts that the viewer can report or moderate, hidden ones included. */
-export const readablePosts = (db: Db, _viewer: Caller) =>
-  db
-    .selectFrom('posts')
-    .innerJoin('threads', 'threads.id', 'posts.threadId')
-    .select(['posts.id', 'posts.authorId', 'body as text', 'createdAt', 'hiddenBy'])
-    .select(['threadId', 'title', 'position']);
+type ThreadInput = ParsedInput<typeof changeThread>['body'];
+type Step = [AuditAction, Partial<ThreadFields>];
 
-/** A post keeps its place. An opening post takes the thread's title with it. */
-async function updateHidden(tx: Tx, ids: number[], hiddenBy: string | null): Promise<void> {
-  const posts = await tx.db
-    .updateTable('posts')
-    .set({ hiddenBy })
-    .where('id', 'in', ids)
-    .returning(['threadId', 'position'])
-    .execute();
-  const quoted = [...ids];
-  for (const { threadId } of posts.filter(({ position }) => position === 1)) {
-    await queries.updateTitleHidden(tx.db, threadId, toFlag(hiddenBy !== null));
-    // Every reply's notification quotes the title.
-    for (const { id } of await queries.selectPostIds(tx.db, threadId)) quoted.push(id);
-  }
-  if (hiddenBy === null) return;
-  await withdrawNotifications(
-    tx,
-    quoted.map((id) => `post:${id}`),
-  );
+/** What the input would really change, each with its name in the audit log. */
+function stepsOf(thread: ThreadRow, input: ThreadInput, actorId: string): Step[] {
+  const { pinned, locked, hidden, categoryId, title } = input;
+  const steps: Step[] = [];
+  if (pinned === (thread.pinned === 0))
+    steps.push([pinned ? 'thread.pin' : 'thread.unpin', { pinned: toFlag(pinned) }]);
+  if (locked === (thread.locked === 0))
+    steps.push([locked ? 'thread.lock' : 'thread.unlock', { locked: toFlag(locked) }]);
+  if (hidden === (thread.hiddenBy === null))
+    steps.push([hidden ? 'thread.hide' : 'thread.restore', { hiddenBy: hidden ? actorId : null }]);
+  if (categoryId && categoryId !== thread.categoryId) steps.push(['thread.move', { categoryId }]);
+  if (title && title !== thread.title) steps.push(['thread.retitle', { title }]);
+  return steps;
 }
 
+function requireDestination(access: BoardAccess, from: string, to: string): void {
+  if (!access.haveSameSource(from, to)) throw new Refusal('not_found', boardNotFound());
+  const { canPost, canModerate } = access.require(to);
+  refuseOn(canPost || canModerate ? null : cannotPost());
+}
+
+/** A moderator's change, or an author's new title. */
+export async function reviseThread(
+  tx: Tx,
+  caller: Caller,
+  id: number,
+  input: ThreadInput,
+): Promise<ForumThread> {
+  const { boards: access } = caller;
+  const thread = await findThread(tx.db, access, id);
+  const { title, ...tools } = input;
+  if (Object.keys(tools).length > 0) requireModerator(access, thread.categoryId);
+  if (title) refuseOn(retitleProblem(contextOf(access, thread)));
+  if (input.categoryId) requireDestination(access, thread.categoryId, input.categoryId);
+
+  const steps = stepsOf(thread, input, caller.id);
+  const change: Partial<ThreadFields> = Object.assign({}, ...steps.map(([, fields]) => fields));
+  // Hiding and retitling act on the author's words. The rest only keeps the board in order.
+  if ('hiddenBy' in change || 'title' in change)
+    await requireAuthorityOver(tx.db, caller, thread.authorId);
+
+  for (const [action] of steps) {
+    if (action === 'thread.retitle' && thread.authorId === caller.id) continue;
+    await recordAudit(tx, {
+      actorId: caller.id,
+      action,
+      targetUserId: thread.authorId || undefined,
+      subject: `thread:${id}`,
+    });
+  }
+  return showThread(tx.db, caller.id, await updateThread(tx, thread, change));
+}
+
+/** The post keeps its place. A first post takes the thread's title with it, and closes the thread. */
 export async function setPostHidden(
   tx: Tx,
-  admin: Caller,
+  caller: Caller,
   id: number,
   hidden: boolean,
 ): Promise<void> {
-  const held = await findPost(tx.db, id);
-  if ((held.hiddenBy !== null) === hidden) return;
-  const hiddenBy = hidden ? admin.id : null;
-  await updateHidden(tx, [id], hiddenBy);
+  const { post, thread } = await findPost(tx.db, caller.boards, id);
+  requireModerator(caller.boards, thread.categoryId);
+  await requireAuthorityOver(tx.db, caller, post.authorId);
+  if ((post.hiddenBy !== null) === hidden) return;
+  await updatePost(tx, post, { hiddenBy: hidden ? caller.id : null });
   await recordAudit(tx, {
-    actorId: admin.id,
+    actorId: caller.id,
     action: hidden ? 'post.hide' : 'post.restore',
-    targetUserId: held.authorId,
+    targetUserId: post.authorId || undefined,
     subject: `post:${id}`,
   });
-  const news = {
-    post: toPost({ ...held, hiddenBy }, await lookUpNames(tx.db, [held.authorId])),
-    threadTitle: titleOf(await findThread(tx.db, held.threadId)),
-  };
-  tx.afterCommit((hub) => hub.emit(EVERYONE, postModerated, news));
 }
 
-/** For ids from `readablePosts`. One event tells of them all, and the caller audits it. */
+/** Skips posts on boards that the caller does not moderate. The caller audits the lot. */
 export async function setPostsHidden(
   tx: Tx,
-  admin: Caller,
+  caller: Caller,
   ids: number[],
   hidden: boolean,
 ): Promise<void> {
-  await updateHidden(tx, ids, hidden ? admin.id : null);
-  tx.afterCommit((hub) => hub.emit(EVERYONE, postsModeratedInBulk, { spreadMs: hub.spreadMs }));
+  const moderated = (await selectModeratedIds(tx.db, caller.boards, ids)).map(({ id }) => id);
+  if (moderated.length > 0) await updateHiddenPosts(tx, moderated, hidden ? caller.id : null);
 }

@@ -1,37 +1,102 @@
 import * as calls from '@rpg/contract/forum';
+import { searchForum } from '@rpg/contract/forum-search';
+import * as unreadCalls from '@rpg/contract/forum-unread';
+import { listMemberPosts } from '@rpg/contract/members';
+import { DONE } from '@rpg/contract/shapes';
 
+import { SECOND } from '../../core/clock';
 import { wholeList } from '../../core/db/paging';
-import { found } from '../../core/refusal';
+import type { Tx } from '../../core/db/store';
 import type { Feature } from '../access/api';
-import { openThread, reply, revisePost } from './actions';
-import { CATEGORIES_FILE, parseCategories } from './categories';
-import { readCategories, readPosts, readRecentPosts, readThreads } from './reading';
+import { findProfile } from '../members/profiles';
+import { deleteOwnPost, editPost, reply, startThread } from './actions';
+import { deliverForumEvents } from './events';
+import { reviseThread, setPostHidden } from './moderation';
+import { findPostIn, findThread } from './reading/find';
+import { readCategories, readRecentPosts, readThreads } from './reading/lists';
+import { readPost, readThreadPage, readVersions } from './reading/posts';
+import { readPostsBy, searchPosts } from './search/actions';
+import { indexSomePosts } from './search/indexing';
+import { markAllRead, markReadThrough, readUnreadThreads, setFollowing } from './unread/actions';
 
-export const forumRoutes: Feature = (api, { files, store }) => {
-  const categories = files.watch(CATEGORIES_FILE, parseCategories);
-  const listed = (id: string) =>
-    found(
-      categories.current.find((category) => category.id === id),
-      'The category',
-    ).id;
+export const INDEX_JOB = 'index posts';
 
-  api.http(calls.listCategories, async () =>
-    wholeList(await readCategories(store.db, categories.current)),
+export const forumRoutes: Feature = (api, { store, hub, jobs }) => {
+  const { db } = store;
+  const done = (work: (tx: Tx) => Promise<void>) => store.write(work).then(() => DONE);
+
+  deliverForumEvents(hub);
+  jobs.every(INDEX_JOB, SECOND, async (stopping) => {
+    while (!stopping.aborted && (await indexSomePosts(store)));
+  });
+
+  api.http(calls.listCategories, async ({ caller }) =>
+    wholeList(await readCategories(db, caller.boards)),
   );
-  api.http(calls.listRecentPosts, async ({ caller }) => wholeList(await readRecentPosts(store.db)));
-  api.http(calls.listThreads, ({ params, query }) =>
-    readThreads(store.db, listed(params.id), query.before),
+  api.http(calls.listRecentPosts, async ({ caller }) =>
+    wholeList(await readRecentPosts(db, caller.boards)),
   );
-  api.http(calls.readThreadPage, ({ params, query }) =>
-    readPosts(store.db, Number(params.id), query),
+  api.http(calls.listThreads, ({ caller, params, query }) =>
+    readThreads(db, caller.boards, params.id, query.before),
   );
+  api.http(calls.readThreadPage, ({ caller, params, query }) =>
+    readThreadPage(db, caller, Number(params.id), query),
+  );
+  api.http(calls.readPost, ({ caller, params }) => readPost(db, caller.boards, Number(params.id)));
+  api.http(calls.listPostVersions, ({ caller, params, query }) =>
+    readVersions(db, caller.boards, Number(params.id), query.before),
+  );
+  api.http(searchForum, ({ caller, query }) => searchPosts(store, caller.boards, query));
+  api.http(listMemberPosts, async ({ caller, params, query }) => {
+    const { id } = await findProfile(db, caller, params.id);
+    return readPostsBy(store, caller.boards, id, query.before);
+  });
+
   api.http(calls.startThread, ({ caller, params, body }) =>
-    store.write((tx) => openThread(tx, caller, listed(params.id), body)),
+    store.write((tx) => startThread(tx, caller.boards, params.id, body)),
   );
   api.http(calls.replyToThread, ({ caller, params, body }) =>
-    store.write((tx) => reply(tx, caller, Number(params.id), body)),
+    store.write((tx) => reply(tx, caller.boards, Number(params.id), body)),
   );
   api.http(calls.editPost, ({ caller, params, body }) =>
-    store.write((tx) => revisePost(tx, caller, Number(params.id), body.body)),
+    store.write((tx) => editPost(tx, caller.boards, Number(params.id), body)),
+  );
+  api.http(calls.deletePost, ({ caller, params }) =>
+    done((tx) => deleteOwnPost(tx, caller.boards, Number(params.id))),
+  );
+  api.http(calls.changeThread, async ({ caller, params, body }) => {
+    const { authorId } = await findThread(db, caller.boards, Number(params.id));
+    if (body.title && authorId === caller.id) await api.gate.checkWriteLock(caller, {});
+    return store.write((tx) => reviseThread(tx, caller, Number(params.id), body));
+  });
+  api.http(calls.hidePost, ({ caller, params, body }) =>
+    store.write(async (tx) => {
+      await setPostHidden(tx, caller, Number(params.id), body.hidden);
+      return readPost(tx.db, caller.boards, Number(params.id));
+    }),
+  );
+
+  api.http(unreadCalls.listUnreadThreads, ({ caller, query }) =>
+    readUnreadThreads(db, caller.boards, query.before),
+  );
+  api.http(unreadCalls.markThreadRead, ({ caller, params, body }) =>
+    done(async (tx) => {
+      const post = await findPostIn(
+        tx.db,
+        caller.boards,
+        Number(params.id),
+        Number(body.throughId),
+      );
+      await markReadThrough(tx, caller.id, post);
+    }),
+  );
+  api.http(unreadCalls.markAllRead, ({ caller, body }) =>
+    done((tx) => markAllRead(tx, caller.boards, body.categoryId)),
+  );
+  api.http(unreadCalls.followThread, ({ caller, params, body }) =>
+    done(async (tx) => {
+      const thread = await findThread(tx.db, caller.boards, Number(params.id));
+      await setFollowing(tx, caller.id, thread.id, body.following);
+    }),
   );
 };

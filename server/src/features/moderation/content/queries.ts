@@ -3,7 +3,7 @@ import type { PublicKind } from '@rpg/contract/moderation';
 import type { Db } from '../../../core/db/store';
 import type { Caller } from '../../access/caller';
 import { readableMessages } from '../../chat/moderation';
-import { readablePosts } from '../../forum/moderation';
+import { reportablePosts } from '../../forum/reading/queries';
 
 export interface ContentRow {
   id: number;
@@ -14,7 +14,7 @@ export interface ContentRow {
   /** These three belong to posts. */
   threadId?: number;
   title?: string;
-  position?: number;
+  firstPostId?: number;
 }
 
 /** Chat messages or posts in one shape. Both databases flatten the subquery. */
@@ -22,7 +22,7 @@ export const readableContent = (db: Db, viewer: Caller, kind: PublicKind) =>
   db.selectFrom(
     kind === 'chat'
       ? readableMessages(db, viewer).$castTo<ContentRow>().as('content')
-      : readablePosts(db, viewer).$castTo<ContentRow>().as('content'),
+      : reportablePosts(db, viewer.boards).$castTo<ContentRow>().as('content'),
   );
 
 export const selectContent = (db: Db, viewer: Caller, kind: PublicKind, id: number) =>

@@ -20,7 +20,7 @@ async function evidenceOf(db: Db, { kind, id }: ReportSubject, reporter: Caller)
   if (kind === 'pm') return queries.selectReceivedMessage(db, Number(id), reporter.id);
   const row = await selectContent(db, reporter, kind, Number(id));
   // The title belongs to the opening post, and is hidden with it.
-  return row?.position === 1 ? { ...row, text: `${row.title}\n\n${row.text}` } : row;
+  return row && row.firstPostId === row.id ? { ...row, text: `${row.title}\n\n${row.text}` } : row;
 }
 
 /** Returns the id of the report that the report joined. */

@@ -1,0 +1,59 @@
+import type { Board } from '@rpg/contract/forum-shapes';
+import { type Expression, expressionBuilder, type SqlBool } from 'kysely';
+
+import type { Schema } from '../../../core/db/schema';
+import type { BoardAccess } from './board-access';
+
+const eb = expressionBuilder<Schema, 'threads' | 'posts'>();
+
+const isOn = (boards: Board[]): Expression<SqlBool> =>
+  boards.length === 0
+    ? eb.lit(false)
+    : eb(
+        'threads.categoryId',
+        'in',
+        boards.map(({ id }) => id),
+      );
+
+export const moderatedThreads = (access: BoardAccess): Expression<SqlBool> =>
+  isOn(access.all().filter((board) => board.canModerate));
+
+/** For a query on `threads`: those that the member may open. It is `canRead` in SQL. */
+export function readableThreads(access: BoardAccess): Expression<SqlBool> {
+  const boards = access.all();
+  const isShared = eb.and([
+    eb.not(isOn(boards.filter((board) => board.ownThreads))),
+    eb('threads.postCount', '>', 0),
+  ]);
+  const isOwn = eb('threads.authorId', '=', access.userId);
+  return eb.and([
+    isOn(boards),
+    eb.or([
+      moderatedThreads(access),
+      eb.and([eb.or([isOwn, isShared]), eb('threads.hiddenBy', 'is', null)]),
+    ]),
+  ]);
+}
+
+/** Those that count in lists of many boards: readable, and neither hidden nor pending. */
+export const publishedThreads = (access: BoardAccess): Expression<SqlBool> =>
+  eb.and([
+    readableThreads(access),
+    eb('threads.hiddenBy', 'is', null),
+    eb('threads.postCount', '>', 0),
+  ]);
+
+/** For a query on `posts` joined with `threads`: the same for posts. */
+export const publishedPosts = (access: BoardAccess): Expression<SqlBool> =>
+  eb.and([publishedThreads(access), eb('posts.hiddenBy', 'is', null), eb('posts.pending', '=', 0)]);
+
+/** Those that the member is given in a thread, where a hidden one keeps its place. */
+export const readablePosts = (access: BoardAccess): Expression<SqlBool> =>
+  eb.and([
+    readableThreads(access),
+    eb.or([
+      eb('posts.pending', '=', 0),
+      eb('posts.authorId', '=', access.userId),
+      moderatedThreads(access),
+    ]),
+  ]);

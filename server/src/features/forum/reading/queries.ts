@@ -1,0 +1,190 @@
+import { POSTS_PER_PAGE, RECENT_POST_COUNT, THREADS_PER_PAGE } from '@rpg/contract/forum';
+import { type Expression, sql, type SqlBool } from 'kysely';
+
+import { toFlag } from '../../../core/db/flag';
+import { type Params, prepared, preparedOne } from '../../../core/db/prepared';
+import type { Db } from '../../../core/db/store';
+import type { ThreadRow } from '../../../core/db/tables/forum';
+import type { BoardAccess } from '../../access/boards/board-access';
+import {
+  moderatedThreads,
+  publishedPosts,
+  publishedThreads,
+  readablePosts,
+  readableThreads,
+} from '../../access/boards/conditions';
+
+export const VERSIONS_PER_PAGE = 10;
+
+const threads = (db: Db, access: BoardAccess) =>
+  db.selectFrom('threads').selectAll().where(readableThreads(access));
+
+export const selectPinnedThreads = (db: Db, access: BoardAccess) =>
+  threads(db, access)
+    // A literal, as a partial index is not chosen for a bound parameter.
+    .where('pinned', '>', sql.lit(0))
+    .orderBy('pinned', 'desc')
+    .orderBy('lastSequence', 'desc')
+    .execute();
+
+export const selectUnpinnedThreads = (db: Db, access: BoardAccess, before: number) =>
+  threads(db, access)
+    .where('pinned', '=', 0)
+    .where('lastSequence', '<', before)
+    .orderBy('lastSequence', 'desc')
+    .limit(THREADS_PER_PAGE + 1)
+    .execute();
+
+export const selectThreadsById = async (db: Db, access: BoardAccess, ids: number[]) =>
+  ids.length === 0
+    ? []
+    : (await db.selectFrom('threads').selectAll().where('id', 'in', ids).execute()).filter(
+        (thread) => access.canRead(thread),
+      );
+
+export const selectThreadCounts = prepared((db) => db.selectFrom('threadCounts').selectAll());
+
+export const countOwnThreads = (db: Db, access: BoardAccess) =>
+  db
+    .selectFrom('threads')
+    .select(['categoryId', db.fn.countAll<number>().as('threads')])
+    .where('authorId', '=', access.userId)
+    .where(publishedThreads(access))
+    .groupBy('categoryId')
+    .execute();
+
+/** Posts of many threads, with what their rows in a list show. */
+export const listedPosts = (db: Db, access: BoardAccess) =>
+  db
+    .selectFrom('posts')
+    .innerJoin('threads', 'threads.id', 'posts.threadId')
+    .select(['posts.id', 'threadId', 'sequence', 'posts.authorId', 'posts.guestName'])
+    .select(['createdAt', 'editedAt', 'preview', 'body', 'categoryId', 'title', 'titleHidden'])
+    .where(publishedPosts(access));
+
+/** The latest posts lie in the threads with the latest last posts, however few boards are open. */
+export async function selectRecentPosts(db: Db, access: BoardAccess) {
+  const active = await db
+    .selectFrom('threads')
+    .select(['id', 'lastSequence'])
+    .where(publishedThreads(access))
+    .where((eb) => eb('titleHidden', '=', 0).or('lastPostId', '<>', eb.ref('firstPostId')))
+    .orderBy('lastSequence', 'desc')
+    .limit(RECENT_POST_COUNT)
+    .execute();
+  if (active.length === 0) return [];
+  const newest = db
+    .selectFrom('posts')
+    .select('id')
+    .where(
+      'threadId',
+      'in',
+      active.map(({ id }) => id),
+    )
+    .where('sequence', '>=', active[RECENT_POST_COUNT - 1]?.lastSequence ?? 0)
+    .where('pending', '=', 0)
+    .where('hiddenBy', 'is', null)
+    .orderBy('sequence', 'desc')
+    .limit(RECENT_POST_COUNT);
+  return listedPosts(db, access)
+    .where('posts.id', 'in', newest)
+    .orderBy('sequence', 'desc')
+    .execute();
+}
+
+/** One member's view of one thread. It is empty unless they may read the thread. */
+export const scopeOf = (access: BoardAccess, thread: ThreadRow) => ({
+  threadId: access.canRead(thread) ? thread.id : 0,
+  userId: access.userId,
+  mostPending: toFlag(access.get(thread.categoryId)?.canModerate === true),
+});
+
+type Scope = ReturnType<typeof scopeOf>;
+
+/** Read from the index alone, so that counting and skipping stay quick in a long thread. */
+const postsIn = (db: Db, param: Params<Scope>) =>
+  db
+    .selectFrom('posts')
+    .where('threadId', '=', param('threadId'))
+    .where((eb) => eb('pending', '<=', param('mostPending')).or('authorId', '=', param('userId')));
+
+const countThrough = preparedOne((db, param: Params<Scope & { sequence: number }>) =>
+  postsIn(db, param)
+    .select(db.fn.countAll<number>().as('count'))
+    .where('sequence', '<=', param('sequence')),
+);
+
+/** Without a sequence, that of the thread's last post. */
+export const selectPosition = async (db: Db, scope: Scope, sequence = Number.MAX_SAFE_INTEGER) =>
+  (await countThrough(db, { ...scope, sequence }))!.count;
+
+export const selectPage = prepared((db, param: Params<Scope & { skipped: number }>) => {
+  const start = postsIn(db, param)
+    .select('sequence')
+    .orderBy('sequence')
+    .limit(1)
+    .offset(param('skipped'));
+  return postsIn(db, param)
+    .selectAll()
+    .where('sequence', '>=', start)
+    .orderBy('sequence')
+    .limit(sql.lit(POSTS_PER_PAGE));
+});
+
+export const selectFirstPostAfter = preparedOne((db, param: Params<Scope & { sequence: number }>) =>
+  postsIn(db, param)
+    .select(['id', 'sequence'])
+    .where('sequence', '>', param('sequence'))
+    .where('hiddenBy', 'is', null)
+    .orderBy('sequence')
+    .limit(1),
+);
+
+export const selectVersions = (db: Db, scope: Scope, postId: number, before: number) =>
+  db
+    .selectFrom('postVersions')
+    .innerJoin('posts', 'posts.id', 'postId')
+    .selectAll('postVersions')
+    .where('postId', '=', postId)
+    .where('threadId', '=', scope.threadId)
+    .where('postVersions.version', '<', before)
+    .orderBy('postVersions.version', 'desc')
+    .limit(VERSIONS_PER_PAGE + 1)
+    .execute();
+
+/** The posts that the member can report or moderate. What is hidden has text only for moderators. */
+export const reportablePosts = (db: Db, access: BoardAccess) =>
+  db
+    .selectFrom('posts')
+    .innerJoin('threads', 'threads.id', 'posts.threadId')
+    .select([
+      'posts.id',
+      'posts.authorId',
+      'createdAt',
+      'posts.hiddenBy',
+      'threadId',
+      'firstPostId',
+    ])
+    .select((eb) => {
+      const shown = (column: 'body' | 'title', isPublic: Expression<SqlBool>) =>
+        eb
+          .case()
+          .when(eb.or([isPublic, moderatedThreads(access)]))
+          .then(eb.ref(column))
+          .else('')
+          .end();
+      return [
+        shown('body', eb('posts.hiddenBy', 'is', null)).as('text'),
+        shown('title', eb('titleHidden', '=', 0)).as('title'),
+      ];
+    })
+    .where(readablePosts(access));
+
+export const selectModeratedIds = (db: Db, access: BoardAccess, ids: number[]) =>
+  db
+    .selectFrom('posts')
+    .innerJoin('threads', 'threads.id', 'posts.threadId')
+    .select('posts.id')
+    .where('posts.id', 'in', ids)
+    .where(moderatedThreads(access))
+    .execute();

@@ -1,0 +1,91 @@
+import { sql } from 'kysely';
+
+import type { Db, Dialect } from '../../../core/db/store';
+import type { BoardAccess } from '../../access/boards/board-access';
+import { listedPosts } from '../reading/queries';
+
+export const insertQueued = (db: Db, sequences: number[]) =>
+  db
+    .insertInto('postsToIndex')
+    .values(sequences.map((sequence) => ({ sequence })))
+    .onConflict((conflict) => conflict.doNothing())
+    .execute();
+
+export const insertQueuedOfThread = (db: Db, threadId: number, postIds?: number[]) =>
+  db
+    .insertInto('postsToIndex')
+    .columns(['sequence'])
+    .expression(
+      db
+        .selectFrom('posts')
+        .select('sequence')
+        .where('threadId', '=', threadId)
+        .$if(postIds !== undefined, (posts) => posts.where('id', 'in', postIds!)),
+    )
+    .onConflict((conflict) => conflict.doNothing())
+    .execute();
+
+export const selectQueued = (db: Db, limit: number) =>
+  db
+    .selectFrom('postsToIndex')
+    .select('sequence')
+    .orderBy('sequence', 'desc')
+    .limit(limit)
+    .execute();
+
+/** Those of these posts that search may find. */
+export const selectIndexable = (db: Db, sequences: number[]) =>
+  db
+    .selectFrom('posts')
+    .innerJoin('threads', 'threads.id', 'posts.threadId')
+    .select(['posts.id', 'sequence', 'posts.authorId', 'body', 'format', 'tree'])
+    .select(['categoryId', 'threads.authorId as starterId', 'title', 'firstPostId'])
+    .where('sequence', 'in', sequences)
+    .where('posts.hiddenBy', 'is', null)
+    .where('threads.hiddenBy', 'is', null)
+    .where('pending', '=', 0)
+    .orderBy('sequence', 'desc')
+    .execute();
+
+export async function deleteEntries(db: Db, sequences: number[]): Promise<void> {
+  await db.deleteFrom('postsToIndex').where('sequence', 'in', sequences).execute();
+  await db.deleteFrom('postTerms').where('sequence', 'in', sequences).execute();
+}
+
+export const insertTerms = (db: Db, rows: { sequence: number; terms: string }[]) =>
+  db.insertInto('postTerms').values(rows).execute();
+
+export interface Match {
+  /** A post holds all of these. */
+  all: string[];
+  /** And one of these. */
+  any: string[];
+  before: number;
+  limit: number;
+}
+
+/** Keys hold only letters, digits and `§`, so they need no escaping. */
+export async function selectMatches(db: Db, dialect: Dialect, match: Match): Promise<number[]> {
+  const { all, any, before, limit } = match;
+  const [quote, and, or] = dialect === 'sqlite' ? ['"', ' AND ', ' OR '] : ["'", ' & ', ' | '];
+  const quoted = (keys: string[]) => keys.map((key) => quote + key + quote);
+  const query = [...quoted(all), `(${quoted(any).join(or)})`].join(and);
+  const matches =
+    dialect === 'sqlite'
+      ? sql`select rowid as "sequence" from "postIndex"
+          where "postIndex" match ${query} and rowid < cast(${before} as integer) order by rowid desc`
+      : sql`select "sequence" from "postTerms"
+          where "terms" @@ ${query}::tsquery and "sequence" < ${before} order by "sequence" desc`;
+  const { rows } = await sql<{ sequence: number }>`${matches} limit ${limit}`.execute(db);
+  return rows.map(({ sequence }) => sequence);
+}
+
+/** The index may lag behind a move, so rights are checked here. */
+export const selectFoundPosts = async (db: Db, access: BoardAccess, sequences: number[]) =>
+  sequences.length === 0
+    ? []
+    : listedPosts(db, access)
+        .select(['format', 'tree'])
+        .where('sequence', 'in', sequences)
+        .orderBy('sequence', 'desc')
+        .execute();

@@ -1,0 +1,27 @@
+import type { Db } from '../../core/db/store';
+import { STANDING } from '../../core/db/tables/search';
+import { GROUP_IDS } from '../access/groups/queries';
+
+const MEMBERS_FOUND = 20;
+const AFTER_ANY_CHARACTER = '\u{10FFFF}';
+
+export const selectProfiles = (db: Db, ids: string[]) =>
+  db
+    .selectFrom('users')
+    .select(['id', 'username', 'role', 'rank', 'registeredAt', 'state', GROUP_IDS])
+    .where('id', 'in', ids)
+    .execute();
+
+/** Present usernames only: former names and characters are for staff. */
+export const selectIdsByPrefix = (db: Db, key: string) =>
+  db
+    .selectFrom('searchNames')
+    .innerJoin('users', 'users.id', 'searchNames.userId')
+    .select('users.id')
+    .where('standing', '=', STANDING.username)
+    .where('key', '>=', key)
+    .where('key', '<', key + AFTER_ANY_CHARACTER)
+    .where('state', '=', 'active')
+    .orderBy('key')
+    .limit(MEMBERS_FOUND)
+    .execute();
