@@ -1,4 +1,4 @@
-# The forum's categories, in the order shown.
+# The forum's boards, in the order shown.
 # Threads belong to an id, so change a title freely but keep its id.
 
 - id: general
@@ -20,3 +20,7 @@
 - id: help
   title: Help and questions
   description: Ask how things work. Bug reports and ideas go through Contact.
+# Boards can be closed to groups, and nested. docs/forum.md has every key.
+# - { id: pd, title: Police, read: [police], moderators: [police-chiefs] }
+# - { id: pd-cases, title: Cases, parent: pd }
+# - { id: complaints, title: Complaints, ownThreads: true, moderators: [staff] }

@@ -8,7 +8,7 @@ import { deleteSome, RETENTION_SLICE } from '../db/retention';
 import { packageFile } from '../package-files';
 
 // These hold nothing of their own: the schema's version and SQLite's search index.
-const INTERNAL = /^(migrations|appliedMigrations|migrationLock|searchPieces)/;
+const INTERNAL = /^(migrations|appliedMigrations|migrationLock|searchPieces|postIndex)/;
 
 test('the docs state a retention for every table', async () => {
   const { services } = await testCommunity();
