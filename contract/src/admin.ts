@@ -71,6 +71,10 @@ const memberDetailsSchema = z.object({
   state: z.enum(['active', 'deactivated', 'erased']),
   online: z.boolean(),
   formerNames: z.array(z.string()),
+  /** False when the member holds a permission that the viewer lacks. */
+  canAct: z.boolean(),
+  canBeMuted: z.boolean(),
+  /** Empty without the `characters` permission. */
   characters: z.array(characterSchema),
   /** Newest first. */
   bans: z.array(observedBanSchema),

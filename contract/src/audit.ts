@@ -19,19 +19,22 @@ export const AUDIT_TOPICS = {
     'thread.retitle',
     'thread.hide',
     'thread.restore',
-    'sweep.apply',
-    'sweep.revoke',
+    'bulkRemoval.apply',
+    'bulkRemoval.revoke',
     'mute.apply',
     'mute.revoke',
   ],
   bans: ['ban.apply', 'ban.lift'],
-  reports: ['report.settle', 'report.dismiss'],
+  reports: ['report.settle', 'report.dismiss', 'report.reopen'],
   views: ['member.view'],
   pushes: ['push.send'],
   exemptions: ['exemption.grant', 'exemption.revoke'],
   feedback: ['feedback.handle', 'feedback.reopen'],
-  erasures: ['member.erase'],
+  erasures: ['member.erase', 'erasure.decline'],
 } as const;
+
+/** The id of the actor in what is done by a command or with the ingest key. */
+export const OWNER_ID = 'The owner';
 
 export type AuditTopic = keyof typeof AUDIT_TOPICS;
 export type AuditAction = (typeof AUDIT_TOPICS)[AuditTopic][number];

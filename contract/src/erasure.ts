@@ -1,10 +1,15 @@
 import { z } from 'zod';
 
 import { httpCall } from './call';
+import { phrase } from './phrase';
 import { doneSchema, externalParams, timeSchema } from './shapes';
 
 /** `requestedAt` is null while no request of the member's is open. */
-const erasureRequestSchema = z.object({ requestedAt: timeSchema.nullable() });
+const erasureRequestSchema = z.object({
+  requestedAt: timeSchema.nullable(),
+  /** Present when the latest request was declined. */
+  declined: z.object({ at: timeSchema, reason: z.string() }).optional(),
+});
 
 export type ErasureRequest = z.infer<typeof erasureRequestSchema>;
 
@@ -34,3 +39,8 @@ export const eraseAccount = httpCall({
   params: externalParams,
   answer: doneSchema,
 });
+
+/** The reason of an `unauthorized` refusal, on which the app erases the member's drafts too. */
+export const accountErased = phrase('erasure.done', 'This account was erased.');
+export const erasedByCommand = phrase('erasure.byCommand', 'By command');
+export const erasedByIngest = phrase('erasure.byIngest', 'By ingest');

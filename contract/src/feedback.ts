@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
 import { httpCall } from './call';
+import { phrase } from './phrase';
 import {
   clientKeySchema,
   listOf,
@@ -28,6 +29,8 @@ const feedbackSchema = z.object({
   deviceInfo: z.string().nullable(),
   createdAt: timeSchema,
   handled: z.object({ byName: z.string(), at: timeSchema }).nullable(),
+  /** Why a request for erasure was declined. */
+  declineReason: z.string().nullable(),
 });
 
 const feedbackRequestSchema = z.object({
@@ -50,7 +53,7 @@ export const sendFeedback = httpCall({
   access: 'member',
   lock: 'open',
   body: feedbackRequestSchema,
-  answer: feedbackSchema.omit({ username: true, handled: true }),
+  answer: feedbackSchema.omit({ username: true, handled: true, declineReason: true }),
 });
 
 export const listFeedback = httpCall({
@@ -72,3 +75,21 @@ export const markFeedback = httpCall({
   body: z.object({ handled: z.boolean() }),
   answer: feedbackSchema,
 });
+
+export const declineErasure = httpCall({
+  summary: 'Decline a request for erasure, with a reason that the member is told',
+  method: 'POST',
+  path: '/admin/feedback/:id/decline',
+  access: ['support'],
+  lock: 'open',
+  params: serialParams,
+  body: z.object({ reason: textSchema(TEXT_LIMITS.reason) }),
+  answer: feedbackSchema,
+});
+
+export const feedbackNotFound = phrase('feedback.notFound', 'The feedback was not found.');
+export const erasureStaysOpen = phrase(
+  'erasure.staysOpen',
+  'A request for erasure stays open until it is carried out or declined.',
+);
+export const erasureDeclined = phrase('erasure.declined', 'Your request for erasure was declined');

@@ -1,9 +1,10 @@
 import { z } from 'zod';
 
 import { httpCall, serverEvent } from './call';
+import { phrase } from './phrase';
 import { doneSchema, externalParams, listOf, pageQuery, serialParams, timeSchema } from './shapes';
 
-/** What everyone can read, and admins can therefore hide. */
+/** What is written for others to read, and moderators can therefore hide. */
 export const publicKindSchema = z.enum(['chat', 'post']);
 export type PublicKind = z.infer<typeof publicKindSchema>;
 
@@ -42,5 +43,14 @@ export const setPostHidden = httpCall({
   answer: doneSchema,
 });
 
-/** To admins, after a report or a sanction. It carries nothing: they fetch what they show. */
+export const contentNotFound = phrase(
+  'moderation.contentNotFound',
+  'The message or post was not found.',
+);
+export const notOnYourself = phrase(
+  'moderation.notOnYourself',
+  'Someone else on the staff must do this for you.',
+);
+
+/** To moderators, after a report or a sanction. It carries nothing: they fetch what they show. */
 export const moderationChanged = serverEvent('moderation.changed');

@@ -20,7 +20,14 @@ export const isFresh = (createdAt: number, now: number): boolean =>
   now - createdAt <= NOTIFICATION_MAX_AGE_MS;
 
 const GAME_KINDS = ['sms', 'payment', 'restart'] as const;
-export const NOTIFICATION_KINDS = ['pm', 'live', 'forumReply', 'push', ...GAME_KINDS] as const;
+export const NOTIFICATION_KINDS = [
+  'pm',
+  'live',
+  'forumReply',
+  'push',
+  'report',
+  ...GAME_KINDS,
+] as const;
 
 const kindSchema = z.enum(NOTIFICATION_KINDS);
 export type NotificationKind = z.infer<typeof kindSchema>;
@@ -93,6 +100,7 @@ const togglesSchema = z.object({
   live: z.boolean(),
   forumReply: z.boolean(),
   push: z.boolean(),
+  report: z.boolean(),
   sms: z.boolean(),
   payment: z.boolean(),
   restart: z.boolean(),

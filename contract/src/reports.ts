@@ -2,6 +2,7 @@ import { z } from 'zod';
 
 import { httpCall } from './call';
 import { adminWrite, personSchema, type PublicKind, publicContentSchema } from './moderation';
+import { phrase } from './phrase';
 import {
   muteOrderSchema,
   muteSchema,
@@ -36,7 +37,8 @@ export const isPublicKind = (kind: SubjectKind): kind is PublicKind =>
 
 const filingSchema = z.object({
   id: z.string(),
-  by: personSchema,
+  /** Null in a report about the viewer, which also has no note and no private text. */
+  by: personSchema.nullable(),
   reason: reportReasonSchema,
   note: z.string().nullable(),
   /** The subject's text when it was reported, whatever became of it. */
@@ -49,7 +51,8 @@ export type ReportFiling = z.infer<typeof filingSchema>;
 const reportSchema = z.object({
   id: z.string(),
   subject: subjectSchema,
-  /** Admins and erased members cannot be muted. */
+  /** False when the author holds a permission that the viewer lacks. */
+  canAct: z.boolean(),
   author: personSchema.extend({ canBeMuted: z.boolean(), mutedUntil: timeSchema.nullable() }),
   /** A public subject as it stands now. */
   content: publicContentSchema.nullable(),
@@ -122,3 +125,36 @@ export const closeReport = httpCall({
   body: resolutionSchema.extend({ clientKey: clientKeySchema }),
   answer: reportSchema,
 });
+
+export const reopenReport = httpCall({
+  summary: 'Open a closed report again. What was hidden or muted stays so',
+  method: 'POST',
+  path: '/admin/reports/:id/reopen',
+  ...adminWrite,
+  params: serialParams,
+  answer: reportSchema,
+});
+
+export const reportNotFound = phrase('report.notFound', 'The report was not found.');
+export const subjectNotFound = phrase(
+  'report.subjectNotFound',
+  'What you are reporting was not found.',
+);
+export const reportingYourself = phrase('report.yourself', 'You cannot report yourself.');
+export const alreadyClosed = phrase<{ name: string }>(
+  'report.alreadyClosed',
+  '{name} has already closed this report.',
+);
+export const notHideable = phrase(
+  'report.notHideable',
+  'Only chat messages and posts can be hidden.',
+);
+export const reportHandled = phrase('report.handled', 'Your report was dealt with');
+export const actionWasTaken = phrase<{ name: string }>(
+  'report.actionTaken',
+  'The staff acted on your report about {name}. Thank you.',
+);
+export const reportWasReviewed = phrase<{ name: string }>(
+  'report.reviewed',
+  'The staff reviewed your report about {name} and closed it. Thank you.',
+);

@@ -2,6 +2,7 @@ import { z } from 'zod';
 
 import { httpCall } from './call';
 import { adminWrite, personSchema, publicKindSchema } from './moderation';
+import { phrase } from './phrase';
 import {
   clientKeySchema,
   externalParams,
@@ -15,11 +16,12 @@ export const MAX_MUTE_MINUTES = 365 * 24 * 60;
 /** One bulk removal takes the newest this many. A second one takes the rest. */
 export const BULK_REMOVAL_LIMIT = 200;
 
-/** "3 days", in the largest unit that the length is a whole number of. */
-export function muteLength(minutes: number): string {
-  const [unit, size] =
-    minutes % 1440 === 0 ? ['day', 1440] : minutes % 60 === 0 ? ['hour', 60] : ['minute', 1];
-  return `${minutes / size} ${unit}${minutes === size ? '' : 's'}`;
+/** In the largest unit that the length is a whole number of. */
+export function muteLength(minutes: number): { unit: 'day' | 'hour' | 'minute'; count: number } {
+  if (minutes % 1440 === 0) return { unit: 'day', count: minutes / 1440 };
+  return minutes % 60 === 0
+    ? { unit: 'hour', count: minutes / 60 }
+    : { unit: 'minute', count: minutes };
 }
 
 const sanctionSchema = z.object({
@@ -33,6 +35,8 @@ export const muteSchema = sanctionSchema.extend({
   reason: z.string(),
   until: timeSchema,
   inForce: z.boolean(),
+  /** Whether it was `revoked` by a new mute, and not lifted. */
+  replaced: z.boolean(),
 });
 export type Mute = z.infer<typeof muteSchema>;
 
@@ -46,6 +50,8 @@ export type BulkRemoval = z.infer<typeof bulkRemovalSchema>;
 export const muteOrderSchema = z.object({
   minutes: z.number().int().min(1).max(MAX_MUTE_MINUTES),
   reason: textSchema(TEXT_LIMITS.reason),
+  /** Without this, a mute in force that ends later stays as it is. */
+  shorten: z.boolean().optional(),
 });
 export type MuteOrder = z.infer<typeof muteOrderSchema>;
 
@@ -98,7 +104,7 @@ export const removeInBulk = httpCall({
 });
 
 export const revokeBulkRemoval = httpCall({
-  summary: 'Restore what a bulk removal hid',
+  summary: 'Restore what a bulk removal still keeps hidden',
   method: 'POST',
   path: '/admin/bulk-removals/:id/revoke',
   ...adminWrite,
@@ -107,7 +113,7 @@ export const revokeBulkRemoval = httpCall({
 });
 
 export const muteMember = httpCall({
-  summary: 'Mute a member for a time, in place of any mute in force',
+  summary: 'Mute a member for a time. Answers the mute that is then in force',
   method: 'POST',
   path: '/admin/users/:id/mutes',
   ...adminWrite,
@@ -124,3 +130,22 @@ export const revokeMute = httpCall({
   params: serialParams,
   answer: muteSchema,
 });
+
+export const muteNotFound = phrase('mute.notFound', 'The mute was not found.');
+export const adminNotMutable = phrase(
+  'mute.admin',
+  'An admin cannot be muted. Change their role on the website first.',
+);
+export const mutedFor = phrase<{ unit: string; count: number; reason: string }>(
+  'mute.given',
+  '{unit, select, day {For {count, plural, one {# day} other {# days}}: {reason}} hour {For {count, plural, one {# hour} other {# hours}}: {reason}} other {For {count, plural, one {# minute} other {# minutes}}: {reason}}}',
+);
+export const bulkRemovalNotFound = phrase(
+  'bulkRemoval.notFound',
+  'The bulk removal was not found.',
+);
+export const nothingToRemove = phrase('bulkRemoval.empty', 'None of those is visible any more.');
+export const itemCount = phrase<{ kind: string; count: number }>(
+  'bulkRemoval.count',
+  '{kind, select, chat {{count, plural, one {# chat message} other {# chat messages}}} other {{count, plural, one {# post} other {# posts}}}}',
+);

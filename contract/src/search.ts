@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
 import { httpCall } from './call';
+import { phrase } from './phrase';
 import { listOf, pageQuery, storableSchema } from './shapes';
 import { userSchema } from './user';
 
@@ -28,7 +29,8 @@ const memberHitSchema = userSchema.extend({
 export type MemberHit = z.infer<typeof memberHitSchema>;
 
 export const searchMembers = httpCall({
-  summary: 'Find members by id, or by any part of a present or former username or character name',
+  summary:
+    'Find members by id or any part of a present or former username, and with `characters` by character name',
   method: 'GET',
   path: '/admin/users',
   access: ['members'],
@@ -38,3 +40,20 @@ export const searchMembers = httpCall({
   }),
   answer: listOf(memberHitSchema),
 });
+
+const characterHitSchema = z.object({ id: z.string(), name: z.string(), former: z.boolean() });
+export type CharacterHit = z.infer<typeof characterHitSchema>;
+
+export const searchCharacters = httpCall({
+  summary: "Find each member's best matching character by any part of a present or former name",
+  method: 'GET',
+  path: '/admin/character-search',
+  access: ['characters'],
+  query: pageQuery.extend({ q: storableSchema(SEARCH_MAX_LENGTH).default('') }),
+  answer: listOf(characterHitSchema),
+});
+
+export const resultsChanged = phrase(
+  'search.resultsChanged',
+  'The results have changed. Search again.',
+);

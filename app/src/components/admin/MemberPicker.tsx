@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import type { Person } from '@rpg/contract/moderation';
 import { SEARCH_MAX_LENGTH } from '@rpg/contract/search';
 import { useState } from 'react';
@@ -7,7 +8,9 @@ import { Field } from '@/components/ui/Field';
 import { MoreButton } from '@/components/ui/MoreButton';
 import { QueryView } from '@/components/ui/QueryView';
 import { Sheet } from '@/components/ui/Sheet';
+import { searchLabel } from '@/lib/admin/member-labels';
 import { useMemberSearch } from '@/lib/admin/use-member-search';
+import { useCan } from '@/lib/session/use-me';
 import { space } from '@/theme/tokens';
 
 import { MemberRow } from './MemberRow';
@@ -22,11 +25,12 @@ interface MemberPickerProps {
 
 function Results({ onPick }: Pick<MemberPickerProps, 'onPick'>) {
   const [text, setText] = useState('');
+  const label = searchLabel(useCan('characters'));
   const { query, members } = useMemberSearch(text);
   return (
     <>
       <Field
-        label="Username, ID or character"
+        label={label}
         value={text}
         onChangeText={setText}
         maxLength={SEARCH_MAX_LENGTH}
@@ -40,7 +44,7 @@ function Results({ onPick }: Pick<MemberPickerProps, 'onPick'>) {
           query={query}
           compact
           isEmpty={() => members.length === 0}
-          empty={{ icon: 'search-outline', title: 'Nobody matches', hint: 'Try fewer letters.' }}
+          empty={{ icon: 'search-outline', title: t`Nobody matches`, hint: t`Try fewer letters.` }}
         >
           {() =>
             members.map((member) => (
@@ -65,7 +69,7 @@ export function MemberPicker({ visible, onClose, onPick, title }: MemberPickerPr
     onClose();
   };
   return (
-    <Sheet visible={visible} onClose={onClose} title={title ?? 'Choose a member'}>
+    <Sheet visible={visible} onClose={onClose} title={title ?? t`Choose a member`}>
       <Results onPick={pick} />
     </Sheet>
   );

@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import type { MemberHit } from '@rpg/contract/search';
 import { StyleSheet, View } from 'react-native';
 
@@ -17,11 +18,11 @@ interface MemberRowProps {
 export function MemberRow({ member, onPress, plain }: MemberRowProps) {
   const now = useNow();
   const badges = [
-    member.role === 'admin' && <Badge key="admin" label="Admin" tone="accent" />,
-    member.banned && <Badge key="banned" label="Banned" tone="danger" />,
-    member.muted && <Badge key="muted" label="Muted" tone="warning" />,
-    member.adblockFlag && <Badge key="flag" label="Ad blocker" tone="warning" />,
-    !member.active && <Badge key="gone" label="Deactivated" tone="neutral" />,
+    member.role === 'admin' && <Badge key="admin" label={t`Staff`} tone="accent" />,
+    member.banned && <Badge key="banned" label={t`Banned`} tone="danger" />,
+    member.muted && <Badge key="muted" label={t`Muted`} tone="warning" />,
+    member.adblockFlag && <Badge key="flag" label={t`Ad blocker`} tone="warning" />,
+    !member.active && <Badge key="gone" label={t`Deactivated`} tone="neutral" />,
   ].filter(Boolean);
   return (
     <CardRow

@@ -2,23 +2,25 @@ import type { Person } from '@rpg/contract/moderation';
 import { useState } from 'react';
 
 import { Chip } from '@/components/ui/Chip';
+import { useCan } from '@/lib/session/use-me';
 
 import { MemberPicker } from './MemberPicker';
 
 interface PersonChipProps {
-  /** Such as "By" or "About". */
-  relation: string;
+  label: string;
   person: Person | null;
   onChange: (person: Person | null) => void;
 }
 
 /** Narrows a list to one member, and lets go of them at the next tap. */
-export function PersonChip({ relation, person, onChange }: PersonChipProps) {
+export function PersonChip({ label, person, onChange }: PersonChipProps) {
   const [picking, setPicking] = useState(false);
+  // Choosing someone takes the member search.
+  if (!useCan('members') && !person) return null;
   return (
     <>
       <Chip
-        label={`${relation} ${person?.name ?? 'anyone'}`}
+        label={label}
         icon={person ? 'close' : 'person-outline'}
         selected={person !== null}
         onPress={() => (person ? onChange(null) : setPicking(true))}

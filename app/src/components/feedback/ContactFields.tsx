@@ -1,3 +1,4 @@
+import { msg, t } from '@lingui/core/macro';
 import { TEXT_LIMITS } from '@rpg/contract/text';
 import { StyleSheet } from 'react-native';
 
@@ -9,14 +10,15 @@ import { describeDevice } from '@/lib/feedback/device-info';
 import type { ContactForm } from '@/lib/feedback/use-contact-form';
 import { space } from '@/theme/tokens';
 
-const TYPES = [
-  { value: 'bug', label: 'Bug' },
-  { value: 'idea', label: 'Idea' },
-] as const;
+const types = () =>
+  [
+    { value: 'bug', label: t`Bug` },
+    { value: 'idea', label: t`Idea` },
+  ] as const;
 
 const PROMPTS = {
-  bug: 'What did you do, and what went wrong?',
-  idea: 'What would you like, and why?',
+  bug: msg`What did you do, and what went wrong?`,
+  idea: msg`What would you like, and why?`,
 };
 
 export function ContactFields({ form: { values, edit, problems } }: { form: ContactForm }) {
@@ -24,21 +26,21 @@ export function ContactFields({ form: { values, edit, problems } }: { form: Cont
     <>
       <Panel style={styles.fields}>
         <PickerField
-          label="Type"
-          options={TYPES}
+          label={t`Type`}
+          options={types()}
           value={values.type}
           onChange={(type) => edit({ type })}
         />
         <Field
-          label="Subject"
+          label={t`Subject`}
           value={values.subject}
           onChangeText={(subject) => edit({ subject })}
           limit={TEXT_LIMITS.feedbackSubject}
           error={problems?.subject}
         />
         <Field
-          label="Text"
-          placeholder={PROMPTS[values.type]}
+          label={t`Text`}
+          placeholder={t(PROMPTS[values.type])}
           value={values.text}
           onChangeText={(text) => edit({ text })}
           limit={TEXT_LIMITS.feedbackText}
@@ -49,7 +51,7 @@ export function ContactFields({ form: { values, edit, problems } }: { form: Cont
       <Panel rows>
         <SwitchRow
           icon="phone-portrait-outline"
-          label="Attach device info"
+          label={t`Attach device info`}
           hint={describeDevice()}
           value={values.attachDevice}
           onChange={(attachDevice) => edit({ attachDevice })}

@@ -1,5 +1,6 @@
+import { msg, t } from '@lingui/core/macro';
 import type { Feedback } from '@rpg/contract/feedback';
-import { router } from 'expo-router';
+import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
@@ -10,58 +11,76 @@ import { Panel } from '@/components/ui/Panel';
 import { PillButton } from '@/components/ui/PillButton';
 import { UserText } from '@/components/ui/UserText';
 import { Wrap } from '@/components/ui/Wrap';
-import { memberLink } from '@/lib/admin/places';
+import { useOpenMember } from '@/lib/admin/use-open-member';
 import { useMarkFeedback } from '@/lib/feedback/inbox';
 import { formatMoment } from '@/lib/format/time';
 import { space } from '@/theme/tokens';
 
+import { DeclineSheet } from './DeclineSheet';
+
 const BADGES = {
-  bug: { label: 'Bug', icon: 'bug-outline', tone: 'warning' },
-  idea: { label: 'Idea', icon: 'bulb-outline', tone: 'accent' },
-  erasure: { label: 'Erasure', icon: 'trash-outline', tone: 'danger' },
+  bug: { label: msg`Bug`, icon: 'bug-outline', tone: 'warning' },
+  idea: { label: msg`Idea`, icon: 'bulb-outline', tone: 'accent' },
+  erasure: { label: msg`Erasure`, icon: 'trash-outline', tone: 'danger' },
 } as const;
 
+function handledLine(
+  { byName: name, at }: NonNullable<Feedback['handled']>,
+  reason: string | null,
+) {
+  const moment = formatMoment(at);
+  return reason ? t`Declined by ${name} · ${moment}: ${reason}` : t`Handled by ${name} · ${moment}`;
+}
+
 export function FeedbackCard({ feedback }: { feedback: Feedback }) {
-  const { userId, handled, deviceInfo } = feedback;
-  const marking = useMarkFeedback(feedback.id);
+  const { id, type, userId, username, handled, deviceInfo } = feedback;
+  const marking = useMarkFeedback(id);
+  const openSender = useOpenMember(userId);
+  const [declining, setDeclining] = useState(false);
+  const isErasure = type === 'erasure';
   return (
     <Panel style={styles.card}>
       <Wrap>
-        <Badge {...BADGES[feedback.type]} />
+        <Badge {...BADGES[type]} label={t(BADGES[type].label)} />
         <AppText variant="meta" tone="muted">
           {formatMoment(feedback.createdAt)}
         </AppText>
       </Wrap>
-      <AppText variant="heading">{feedback.subject}</AppText>
-      <UserText variant="small" text={feedback.text} />
+      <AppText variant="heading">{isErasure ? t`Request for erasure` : feedback.subject}</AppText>
+      {!isErasure && <UserText variant="small" text={feedback.text} />}
       {deviceInfo !== null && (
         <AppText variant="meta" tone="muted" selectable>
           {deviceInfo}
         </AppText>
       )}
-      {feedback.type === 'erasure' && !handled && (
+      {isErasure && !handled && (
         <Notice
-          message={`Ask the server's owner to erase the account with the id ${userId}. The request then disappears. Marking it as handled erases nothing.`}
+          message={t`Ask the server's owner to erase the account with the id ${userId}. The request stays open until that is done, or until you decline it.`}
         />
       )}
       <Wrap>
-        <Chip
-          icon="person-outline"
-          label={feedback.username}
-          onPress={() => router.push(memberLink(userId))}
-        />
+        {openSender ? (
+          <Chip icon="person-outline" label={username} onPress={openSender} />
+        ) : (
+          <Badge icon="person-outline" tone="neutral" label={username} />
+        )}
       </Wrap>
       {handled && (
-        <AppText variant="meta" tone="success">
-          Handled by {handled.byName} · {formatMoment(handled.at)}
+        <AppText variant="meta" tone={isErasure ? 'muted' : 'success'}>
+          {handledLine(handled, feedback.declineReason)}
         </AppText>
       )}
-      <PillButton
-        label={handled ? 'Reopen' : 'Mark as handled'}
-        variant="secondary"
-        busy={marking.isPending}
-        onPress={() => marking.mutate(!handled)}
-      />
+      {isErasure && !handled ? (
+        <PillButton label={t`Decline`} variant="secondary" onPress={() => setDeclining(true)} />
+      ) : (
+        <PillButton
+          label={handled ? t`Reopen` : t`Mark as handled`}
+          variant="secondary"
+          busy={marking.isPending}
+          onPress={() => marking.mutate(!handled)}
+        />
+      )}
+      {declining && <DeclineSheet id={id} onClose={() => setDeclining(false)} />}
     </Panel>
   );
 }

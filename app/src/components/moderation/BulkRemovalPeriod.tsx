@@ -1,3 +1,4 @@
+import { plural, t } from '@lingui/core/macro';
 import { Chip } from '@/components/ui/Chip';
 import { Wrap } from '@/components/ui/Wrap';
 import { BULK_REMOVAL_CHOICES } from '@/lib/moderation/use-sanction-forms';
@@ -7,12 +8,16 @@ interface BulkRemovalPeriodProps {
   onChange: (hours: number) => void;
 }
 
-const periodLabel = (hours: number) =>
-  hours === 1 ? 'Last hour' : hours > 24 ? `Last ${hours / 24} days` : `Last ${hours} hours`;
+function periodLabel(hours: number): string {
+  const days = hours / 24;
+  return days > 1
+    ? plural(days, { one: 'Last # day', other: 'Last # days' })
+    : plural(hours, { 1: 'Last hour', one: 'Last # hour', other: 'Last # hours' });
+}
 
 export function BulkRemovalPeriod({ hours, onChange }: BulkRemovalPeriodProps) {
   return (
-    <Wrap label="Period">
+    <Wrap label={t`Period`}>
       {BULK_REMOVAL_CHOICES.map((choice) => (
         <Chip
           key={choice}

@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import type { Person, PublicKind } from '@rpg/contract/moderation';
 import { BULK_REMOVAL_LIMIT } from '@rpg/contract/sanctions';
 
@@ -6,7 +7,7 @@ import { Notice } from '@/components/ui/Notice';
 import { PillButton } from '@/components/ui/PillButton';
 import { QueryView } from '@/components/ui/QueryView';
 import { Sheet } from '@/components/ui/Sheet';
-import { countOf, HIDING_WORDS, SUBJECT_NOUNS } from '@/lib/moderation/labels';
+import { wordsFor } from '@/lib/moderation/labels';
 import { useBulkRemovalForm } from '@/lib/moderation/use-sanction-forms';
 
 import { BulkRemovalPeriod } from './BulkRemovalPeriod';
@@ -23,11 +24,13 @@ export function BulkRemovalSheet({ member, kind, onClose }: BulkRemovalSheetProp
     kind,
     onClose,
   );
-  const { hide } = HIDING_WORDS[kind];
+  const words = wordsFor(kind);
+  const { name } = member;
+  const limit = BULK_REMOVAL_LIMIT;
   return (
-    <Sheet visible onClose={onClose} title={`${hide} recent ${SUBJECT_NOUNS[kind]}s`}>
+    <Sheet visible onClose={onClose} title={words.hideRecent}>
       <AppText variant="small" tone="muted">
-        {`What ${member.name} wrote in this period, up to ${BULK_REMOVAL_LIMIT} at a time. You can undo it under Record.`}
+        {t`What ${name} wrote in this period, up to ${limit} at a time. You can undo it under Record.`}
       </AppText>
       <BulkRemovalPeriod hours={values.hours} onChange={(hours) => edit({ hours })} />
       {problem && <Notice tone="danger" message={problem} />}
@@ -35,7 +38,7 @@ export function BulkRemovalSheet({ member, kind, onClose }: BulkRemovalSheetProp
         {({ count }) => (
           <PillButton
             variant="danger"
-            label={count === 0 ? 'Nothing in this period' : `${hide} ${countOf(count, kind)}`}
+            label={count === 0 ? t`Nothing in this period` : words.hideCount(count)}
             disabled={count === 0}
             busy={sending}
             onPress={submit}

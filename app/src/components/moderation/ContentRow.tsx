@@ -8,16 +8,16 @@ import { Touchable } from '@/components/ui/Touchable';
 import { Wrap } from '@/components/ui/Wrap';
 import { formatMoment } from '@/lib/format/time';
 import { postLink } from '@/lib/forum/places';
-import { HIDING_WORDS } from '@/lib/moderation/labels';
+import { wordsFor } from '@/lib/moderation/labels';
 import { toggleHidden } from '@/lib/moderation/use-moderation-action';
-import { space } from '@/theme/tokens';
+import { space, TOUCH_SIZE } from '@/theme/tokens';
 
 import { ModerationButton } from './ModerationButton';
 import { Quote } from './Quote';
 
-export function ContentRow({ content }: { content: PublicContent }) {
+export function ContentRow({ content, canAct }: { content: PublicContent; canAct: boolean }) {
   const { kind, id, text, hidden, thread, createdAt } = content;
-  const words = HIDING_WORDS[kind];
+  const words = wordsFor(kind);
   return (
     <View style={styles.row}>
       {thread && (
@@ -39,10 +39,12 @@ export function ContentRow({ content }: { content: PublicContent }) {
           </AppText>
           {hidden && <Badge tone="neutral" icon="eye-off-outline" label={words.hidden} />}
         </Wrap>
-        <ModerationButton
-          label={hidden ? words.restore : words.hide}
-          action={toggleHidden(content)}
-        />
+        {canAct && (
+          <ModerationButton
+            label={hidden ? words.restore : words.hide}
+            action={toggleHidden(content)}
+          />
+        )}
       </View>
     </View>
   );
@@ -52,6 +54,7 @@ const styles = StyleSheet.create({
   row: { paddingHorizontal: space.lg, paddingTop: space.md },
   thread: { justifyContent: 'center', marginTop: -space.sm },
   foot: {
+    minHeight: TOUCH_SIZE,
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',

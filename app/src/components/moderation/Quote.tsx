@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { excerpt } from '@rpg/contract/text';
 import { useState } from 'react';
 import { View } from 'react-native';
@@ -22,7 +23,9 @@ export function Quote({ text, caption }: { text: string; caption?: string }) {
         </AppText>
       )}
       <AppText selectable>{folded ? excerpt(text, FOLDED_LENGTH) : text}</AppText>
-      {folded && <PillButton variant="quiet" label="Show all" onPress={() => setUnfolded(true)} />}
+      {folded && (
+        <PillButton variant="quiet" label={t`Show all`} onPress={() => setUnfolded(true)} />
+      )}
     </View>
   );
 }

@@ -1,3 +1,5 @@
+import { plural, t } from '@lingui/core/macro';
+import { isolate } from '@rpg/contract/bidi';
 import type { Report } from '@rpg/contract/reports';
 import { StyleSheet, View } from 'react-native';
 
@@ -13,7 +15,7 @@ export function ReportEvidence({ report }: { report: Report }) {
   const { subject, author, content, reports, reporterCount } = report;
   const now = useNow();
   const texts = [...new Set(reports.map(({ text }) => text))].filter(
-    (text) => subject.kind !== 'member' || text !== author.name,
+    (text) => text !== '' && (subject.kind !== 'member' || text !== author.name),
   );
   // An opening post is reported together with its thread's title.
   const editedTo =
@@ -24,26 +26,32 @@ export function ReportEvidence({ report }: { report: Report }) {
       ? content.text
       : null;
   const captioned = editedTo !== null || texts.length > 1 || subject.kind === 'member';
-  const unlisted = reporterCount - new Set(reports.map(({ by }) => by.id)).size;
+  const unlisted = reporterCount - new Set(reports.map(({ id, by }) => by?.id ?? id)).size;
 
   return (
     <View style={styles.evidence}>
       {texts.map((text) => (
-        <Quote key={text} text={text} caption={captioned ? 'As reported' : undefined} />
+        <Quote key={text} text={text} caption={captioned ? t`As reported` : undefined} />
       ))}
       {editedTo !== null && <Quote text={editedTo} caption="As it reads now" />}
       {reports.map(({ id, by, reason, note, createdAt }) => (
         <View key={id}>
           <AppText variant="small" tone="muted">
             <AppText variant="small" bold>
-              {REASON_LABELS[reason]}
+              {t(REASON_LABELS[reason])}
             </AppText>
-            {` · ${by.name} · ${formatRelative(createdAt, now)}`}
+            {['', by ? isolate(by.name) : t`Reporter hidden`, formatRelative(createdAt, now)].join(
+              ' · ',
+            )}
           </AppText>
-          {!!note && <AppText variant="small">{`“${note}”`}</AppText>}
+          {!!note && <AppText variant="small">{t`“${note}”`}</AppText>}
         </View>
       ))}
-      {unlisted > 0 && <AppText variant="small" tone="muted">{`and ${unlisted} more`}</AppText>}
+      {unlisted > 0 && (
+        <AppText variant="small" tone="muted">
+          {plural(unlisted, { one: 'and # more', other: 'and # more' })}
+        </AppText>
+      )}
     </View>
   );
 }

@@ -1,3 +1,4 @@
+import { msg, t } from '@lingui/core/macro';
 import { REPORT_REASONS, type ReportSubject } from '@rpg/contract/reports';
 import { TEXT_LIMITS } from '@rpg/contract/text';
 
@@ -8,8 +9,15 @@ import { Notice } from '@/components/ui/Notice';
 import { PillButton } from '@/components/ui/PillButton';
 import { Sheet } from '@/components/ui/Sheet';
 import { Wrap } from '@/components/ui/Wrap';
-import { REASON_LABELS, SUBJECT_NOUNS } from '@/lib/moderation/labels';
+import { REASON_LABELS } from '@/lib/moderation/labels';
 import { useReportForm } from '@/lib/moderation/use-report-form';
+
+const TITLES = {
+  chat: msg`Report this message`,
+  post: msg`Report this post`,
+  pm: msg`Report this private message`,
+  member: msg`Report this member`,
+};
 
 interface ReportSheetProps {
   subject: ReportSubject | null;
@@ -22,23 +30,22 @@ function ReportForm({ subject, onClose }: ReportSheetProps & { subject: ReportSu
   return (
     <>
       <AppText variant="small" tone="muted">
-        {'Choose a reason. '}
-        {subject.kind === 'pm' &&
-          'Admins will read this one message, and nothing else in the conversation. '}
-        Only admins see who sent a report.
+        {subject.kind === 'pm'
+          ? t`Choose a reason. Moderators will read this one message, and nothing else in the conversation. Only they see who sent a report.`
+          : t`Choose a reason. Only moderators see who sent a report, and never one whom it is about.`}
       </AppText>
-      <Wrap label="Reason">
+      <Wrap label={t`Reason`}>
         {REPORT_REASONS.map((option) => (
           <Chip
             key={option}
-            label={REASON_LABELS[option]}
+            label={t(REASON_LABELS[option])}
             selected={option === reason}
             onPress={() => draft.edit({ reason: option })}
           />
         ))}
       </Wrap>
       <Field
-        label={reason === 'other' ? 'What is wrong?' : 'Details (optional)'}
+        label={reason === 'other' ? t`What is wrong?` : t`Details (optional)`}
         value={note}
         onChangeText={(text) => draft.edit({ note: text })}
         limit={TEXT_LIMITS.reason}
@@ -46,7 +53,7 @@ function ReportForm({ subject, onClose }: ReportSheetProps & { subject: ReportSu
         multiline
       />
       {problem && <Notice tone="danger" message={problem} />}
-      <PillButton label="Send report" disabled={!reason} busy={sending} onPress={send} />
+      <PillButton label={t`Send report`} disabled={!reason} busy={sending} onPress={send} />
     </>
   );
 }
@@ -54,7 +61,7 @@ function ReportForm({ subject, onClose }: ReportSheetProps & { subject: ReportSu
 export function ReportSheet({ subject, onClose }: ReportSheetProps) {
   if (!subject) return null;
   return (
-    <Sheet visible onClose={onClose} title={`Report this ${SUBJECT_NOUNS[subject.kind]}`}>
+    <Sheet visible onClose={onClose} title={t(TITLES[subject.kind])}>
       <ReportForm subject={subject} onClose={onClose} />
     </Sheet>
   );

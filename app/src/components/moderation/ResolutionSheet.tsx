@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import type { Report } from '@rpg/contract/reports';
 import { StyleSheet, View } from 'react-native';
 
@@ -6,7 +7,7 @@ import { PillButton } from '@/components/ui/PillButton';
 import { Sheet } from '@/components/ui/Sheet';
 import { SwitchRow } from '@/components/ui/SwitchRow';
 import { formatMoment } from '@/lib/format/time';
-import { countOf, HIDING_WORDS, SUBJECT_NOUNS } from '@/lib/moderation/labels';
+import { wordsFor } from '@/lib/moderation/labels';
 import { useResolutionForm } from '@/lib/moderation/use-sanction-forms';
 import { space } from '@/theme/tokens';
 
@@ -22,25 +23,25 @@ export function ResolutionSheet({ report, onClose }: ResolutionSheetProps) {
   const { author, content } = report;
   const form = useResolutionForm(report, onClose);
   const { values, edit, kind, preview } = form;
-  const { hide } = HIDING_WORDS[kind];
-  const noun = SUBJECT_NOUNS[kind];
-  const counted = preview.data && `${countOf(preview.data.count, kind)} still visible`;
+  const { name } = author;
+  const words = wordsFor(kind);
+  const counted = preview.data && words.visibleCount(preview.data.count);
 
   return (
-    <Sheet visible onClose={onClose} title={`Deal with ${author.name}`}>
+    <Sheet visible onClose={onClose} title={t`Deal with ${name}`}>
       <View style={styles.switches}>
         {content?.hidden === false && (
           <SwitchRow
             icon="eye-off-outline"
-            label={`${hide} this ${noun}`}
+            label={words.hideThis}
             value={values.hide}
             onChange={(on) => edit({ hide: on })}
           />
         )}
         <SwitchRow
           icon="albums-outline"
-          label={`${hide} their recent ${kind === 'chat' ? 'chat messages' : 'posts'}`}
-          hint={counted ?? (preview.isError ? 'Could not count them' : 'Counting…')}
+          label={words.hideTheirRecent}
+          hint={counted ?? (preview.isError ? t`Could not count them` : t`Counting…`)}
           value={values.bulkRemoval}
           onChange={(bulkRemoval) => edit({ bulkRemoval })}
         />
@@ -51,7 +52,7 @@ export function ResolutionSheet({ report, onClose }: ResolutionSheetProps) {
         )}
         <SwitchRow
           icon="volume-mute-outline"
-          label="Mute them"
+          label={t`Mute them`}
           hint={muteHint(author)}
           value={values.mute && author.canBeMuted}
           disabled={!author.canBeMuted}
@@ -59,14 +60,14 @@ export function ResolutionSheet({ report, onClose }: ResolutionSheetProps) {
         />
         {values.mute && author.canBeMuted && (
           <View style={styles.choices}>
-            <MuteFields {...form} />
+            <MuteFields {...form} mutedUntil={author.mutedUntil} />
           </View>
         )}
       </View>
       {form.problem && <Notice tone="danger" message={form.problem} />}
       <PillButton
         variant="danger"
-        label="Apply and close report"
+        label={t`Apply and close report`}
         disabled={!form.ready}
         busy={form.sending}
         onPress={form.submit}
@@ -76,8 +77,9 @@ export function ResolutionSheet({ report, onClose }: ResolutionSheetProps) {
 }
 
 function muteHint({ canBeMuted, mutedUntil }: Report['author']): string | undefined {
-  if (!canBeMuted) return 'An admin cannot be muted';
-  return mutedUntil ? `Replaces the mute until ${formatMoment(mutedUntil)}` : undefined;
+  if (!canBeMuted) return t`You cannot mute this member`;
+  const until = formatMoment(mutedUntil);
+  return mutedUntil ? t`Already muted until ${until}` : undefined;
 }
 
 const styles = StyleSheet.create({

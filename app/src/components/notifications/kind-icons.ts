@@ -7,6 +7,7 @@ export const KIND_ICONS: Record<NotificationKind, GlyphName> = {
   live: 'videocam-outline',
   forumReply: 'chatbubble-ellipses-outline',
   push: 'megaphone-outline',
+  report: 'flag-outline',
   sms: 'phone-portrait-outline',
   payment: 'cash-outline',
   restart: 'refresh-outline',

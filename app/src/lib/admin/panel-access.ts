@@ -8,7 +8,7 @@ import { listFeedback } from '@rpg/contract/feedback';
 import type { Requirement } from '@rpg/contract/groups';
 import { listPushes, sendPush } from '@rpg/contract/pushes';
 import { listReports } from '@rpg/contract/reports';
-import { searchMembers } from '@rpg/contract/search';
+import { searchCharacters, searchMembers } from '@rpg/contract/search';
 
 /** Each screen under `panel/` needs what its main call needs. */
 const SCREENS: Record<string, { access: Requirement }> = {
@@ -23,7 +23,7 @@ const SCREENS: Record<string, { access: Requirement }> = {
   push: sendPush,
   pushes: listPushes,
   reports: listReports,
-  search: searchMembers,
+  search: { access: [...searchMembers.access, ...searchCharacters.access] },
 };
 
 /** A screen that is not listed opens only for full admins. */

@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import type { Person } from '@rpg/contract/moderation';
 
 export type MemberTab = 'profile' | 'characters' | 'activity' | 'record';
@@ -11,3 +12,5 @@ export const aboutLink = (pathname: '/panel/reports' | '/panel/audit', { id, nam
 
 export const personIn = ({ about, name }: { about?: string; name?: string }): Person | null =>
   about ? { id: about, name: name ?? about } : null;
+
+export const aboutLabel = ({ name }: Person): string => t`About ${name}`;

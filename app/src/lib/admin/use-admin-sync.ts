@@ -4,20 +4,20 @@ import { moderationChanged } from '@rpg/contract/moderation';
 import { useEffect, useRef } from 'react';
 
 import { refreshModeration } from '../moderation/refresh';
-import { useIsAdmin } from '../session/use-me';
+import { useCan } from '../session/use-me';
 import { useOnConnect, useServerEvent } from '../socket/hooks';
 
-/** A bulk removal is a burst of events, which needs one refresh. */
+/** A resolution is several events, which need one refresh. */
 const GATHER_MS = 250;
 
-/** Keeps the reports and the members' records live. It does nothing for players. */
+/** Keeps the reports and the members' records live. It does nothing without `moderate`. */
 export function useAdminSync(): void {
-  const isAdmin = useIsAdmin();
+  const moderates = useCan('moderate');
   const timer = useRef<ReturnType<typeof setTimeout>>(undefined);
   useEffect(() => () => clearTimeout(timer.current), []);
 
   function refreshSoon(): void {
-    if (!isAdmin) return;
+    if (!moderates) return;
     timer.current ??= setTimeout(() => {
       timer.current = undefined;
       void refreshModeration();

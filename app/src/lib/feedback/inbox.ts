@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { type FeedbackStatus, listFeedback, markFeedback } from '@rpg/contract/feedback';
 import { useInfiniteQuery, useMutation } from '@tanstack/react-query';
 
@@ -14,7 +15,7 @@ export function useMarkFeedback(id: string) {
   const marking = useMutation({
     mutationFn: (handled: boolean) => request(markFeedback, { params: { id }, body: { handled } }),
     onSuccess({ handled }) {
-      showToast(handled ? 'Marked as handled.' : 'Reopened.', { tone: 'success' });
+      showToast(handled ? t`Marked as handled.` : t`Reopened.`, { tone: 'success' });
       return refreshCalls(listFeedback);
     },
     onError: (error, handled): void => toastFailure(error, () => marking.mutate(handled)),

@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { type ContactType, sendFeedback } from '@rpg/contract/feedback';
 import { TEXT_LIMITS, textProblem } from '@rpg/contract/text';
 import { useState } from 'react';
@@ -18,7 +19,7 @@ export function useContactForm() {
       request(sendFeedback, {
         body: { ...values, deviceInfo: attachDevice ? describeDevice() : null },
       }),
-    onSent: () => showToast('Sent to the team. Thank you!', { tone: 'success' }),
+    onSent: () => showToast(t`Sent to the team. Thank you!`, { tone: 'success' }),
   });
 
   const { values } = draft;

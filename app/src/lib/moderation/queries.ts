@@ -3,7 +3,9 @@ import { type ReportStatus, listReports } from '@rpg/contract/reports';
 import { previewBulkRemoval, readModerationRecord } from '@rpg/contract/sanctions';
 import { useInfiniteQuery, useQuery } from '@tanstack/react-query';
 
+import { usePolledQuery } from '../polling';
 import { callQuery, pagedQuery } from '../query/options';
+import { useCan } from '../session/use-me';
 
 /** A spammer may still be writing while the admin looks at the count. */
 const RECOUNT_MS = 4000;
@@ -18,10 +20,17 @@ export const useMemberContent = (id: string, kind: PublicKind) =>
   });
 
 export const useModerationRecord = (id: string) =>
-  useQuery({ ...callQuery(readModerationRecord, { params: { id } }), staleTime: 0 });
+  useQuery({
+    ...callQuery(readModerationRecord, { params: { id } }),
+    enabled: useCan('moderate'),
+    staleTime: 0,
+  });
+
+export const useMuteInForce = (id: string) =>
+  useModerationRecord(id).data?.mutes.find(({ inForce }) => inForce);
 
 export const useBulkRemovalPreview = (id: string, kind: PublicKind, hours: number) =>
-  useQuery({
+  usePolledQuery({
     ...callQuery(previewBulkRemoval, { params: { id }, query: { kind, hours } }),
     gcTime: 0,
     refetchInterval: RECOUNT_MS,

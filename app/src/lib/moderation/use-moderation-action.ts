@@ -1,24 +1,26 @@
+import { t } from '@lingui/core/macro';
 import { blockChat, unblockChat } from '@rpg/contract/chat';
 import { type PublicContent, setPostHidden } from '@rpg/contract/moderation';
-import { closeReport, type Report } from '@rpg/contract/reports';
+import { closeReport, reopenReport, type Report } from '@rpg/contract/reports';
 import {
-  type Mute,
-  revokeMute,
-  revokeBulkRemoval,
   type BulkRemoval,
+  type Mute,
+  revokeBulkRemoval,
+  revokeMute,
 } from '@rpg/contract/sanctions';
 import { useMutation } from '@tanstack/react-query';
 
 import { request } from '../api/client';
 import { toastFailure } from '../api/toast-failure';
+import { newClientKey } from '../drafts/client-key';
 import { emitCall } from '../socket/connection';
 import { showToast } from '../toast';
-import { countOf, HIDING_WORDS, SUBJECT_NOUNS } from './labels';
+import { wordsFor } from './labels';
 import { refreshModeration } from './refresh';
 
-/** Moderation that takes one tap, and is safe to repeat. */
+/** Moderation that takes one tap. A retry gets the same key, so it is safe to repeat. */
 export interface ModerationAction {
-  run: () => Promise<unknown>;
+  run: (clientKey: string) => Promise<unknown>;
   done: string;
 }
 
@@ -27,31 +29,36 @@ export const toggleHidden = ({ kind, id, hidden }: PublicContent): ModerationAct
     kind === 'chat'
       ? emitCall(hidden ? unblockChat : blockChat, { id })
       : request(setPostHidden, { params: { id }, body: { hidden: !hidden } }),
-  done: `${HIDING_WORDS[kind][hidden ? 'restored' : 'hidden']}: one ${SUBJECT_NOUNS[kind]}.`,
+  done: hidden ? wordsFor(kind).restored : wordsFor(kind).hiddenCount(1),
 });
 
 export const liftMute = ({ id }: Mute): ModerationAction => ({
   run: () => request(revokeMute, { params: { id } }),
-  done: 'The mute is lifted.',
+  done: t`The mute is lifted.`,
 });
 
-export const undoBulkRemoval = ({ id, kind, count }: BulkRemoval): ModerationAction => ({
+export const undoBulkRemoval = ({ id }: BulkRemoval): ModerationAction => ({
   run: () => request(revokeBulkRemoval, { params: { id } }),
-  done: `${HIDING_WORDS[kind].restored}: ${countOf(count, kind)}.`,
+  done: t`The bulk removal is undone.`,
 });
 
 export const dismissReport = ({ id }: Report): ModerationAction => ({
-  run: () => request(closeReport, { params: { id }, body: { clientKey: `dismiss:${id}` } }),
-  done: 'Report closed.',
+  run: (clientKey) => request(closeReport, { params: { id }, body: { clientKey } }),
+  done: t`Report closed. You can reopen it under Closed.`,
+});
+
+export const undoClosing = ({ id }: Report): ModerationAction => ({
+  run: () => request(reopenReport, { params: { id } }),
+  done: t`The report is open again.`,
 });
 
 /** Busy until the screen shows the result. */
-export function useModerationAction({ run, done }: ModerationAction) {
+export function useModerationAction(action: ModerationAction) {
   const { mutate, isPending } = useMutation({
-    mutationFn: (action: ModerationAction) => action.run(),
-    onSuccess: (_, action) => showToast(action.done, { tone: 'success' }),
-    onError: (error, action): void => toastFailure(error, () => mutate(action)),
+    mutationFn: ({ run, clientKey }: ModerationAction & { clientKey: string }) => run(clientKey),
+    onSuccess: (_, { done }) => showToast(done, { tone: 'success' }),
+    onError: (error, attempt): void => toastFailure(error, () => mutate(attempt)),
     onSettled: (_, error) => (error ? void refreshModeration() : refreshModeration()),
   });
-  return { onPress: () => mutate({ run, done }), busy: isPending };
+  return { onPress: () => mutate({ ...action, clientKey: newClientKey() }), busy: isPending };
 }

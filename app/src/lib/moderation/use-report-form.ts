@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { fileReport, type ReportReason, type ReportSubject } from '@rpg/contract/reports';
 import { TEXT_LIMITS, textProblem } from '@rpg/contract/text';
 import { useState } from 'react';
@@ -11,7 +12,7 @@ const BLANK = { reason: null as ReportReason | null, note: '' };
 
 function noteProblem({ reason, note }: typeof BLANK): string | null {
   if (note.trim() !== '') return textProblem(note, TEXT_LIMITS.reason);
-  return reason === 'other' ? 'Say what is wrong.' : null;
+  return reason === 'other' ? t`Say what is wrong.` : null;
 }
 
 export function useReportForm(subject: ReportSubject, onSent: () => void) {
@@ -24,7 +25,9 @@ export function useReportForm(subject: ReportSubject, onSent: () => void) {
       }),
     onSent() {
       onSent();
-      showToast('Report sent. An admin will look at it.', { tone: 'success' });
+      showToast(t`Report sent. You will hear when the staff have dealt with it.`, {
+        tone: 'success',
+      });
     },
     inline: ['invalid', 'not_found', 'rate_limited'],
   });

@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import type { PublicKind } from '@rpg/contract/moderation';
 import { closeReport, type Report } from '@rpg/contract/reports';
 import {
@@ -10,10 +11,12 @@ import { TEXT_LIMITS, textProblem } from '@rpg/contract/text';
 import { useState } from 'react';
 
 import { request } from '../api/client';
+import { serverNow } from '../api/server-clock';
 import { type Draft, useDraft } from '../drafts/use-draft';
 import { useSubmitDraft } from '../drafts/use-submit-draft';
+import { formatMoment } from '../format/time';
 import { showToast } from '../toast';
-import { commonReason, countOf, HIDING_WORDS } from './labels';
+import { commonReason, wordsFor } from './labels';
 import { useBulkRemovalPreview } from './queries';
 import { refreshModeration } from './refresh';
 
@@ -48,7 +51,7 @@ function useSending<Values extends object>(
       showToast(outcome, { tone: 'success' });
     },
     onSent: onDone,
-    inline: ['invalid', 'conflict', 'not_found'],
+    inline: ['invalid', 'conflict', 'not_found', 'forbidden'],
   });
   const reasonError = reason === undefined ? null : textProblem(reason, TEXT_LIMITS.reason);
   return {
@@ -64,17 +67,28 @@ function useSending<Values extends object>(
   };
 }
 
-export function useMuteForm(id: string, onDone: () => void) {
+/** Whether the mute in force ends later than a new one would. */
+export const outlasts = (mutedUntil: string | null, minutes: number): boolean =>
+  mutedUntil !== null && Date.parse(mutedUntil) > serverNow() + minutes * 60_000;
+
+const changesMute = (mutedUntil: string | null, { minutes, shorten }: MuteOrder) =>
+  shorten === true || !outlasts(mutedUntil, minutes);
+
+export function useMuteForm(id: string, mutedUntil: string | null, onDone: () => void) {
   const draft = useDraft<MuteOrder>(
     `mute:${id}`,
-    { minutes: USUAL_MUTE_MINUTES, reason: '' },
+    { minutes: USUAL_MUTE_MINUTES, reason: '', shorten: false },
     IN_MEMORY,
   );
-  return useSending(draft, {
-    send: (body) => request(muteMember, { params: { id }, body }).then(() => 'Muted.'),
+  const form = useSending(draft, {
+    async send(body) {
+      const until = formatMoment((await request(muteMember, { params: { id }, body })).until);
+      return t`Muted until ${until}.`;
+    },
     onDone,
     reason: draft.values.reason,
   });
+  return { ...form, ready: changesMute(mutedUntil, draft.values) };
 }
 
 export function useBulkRemovalForm(id: string, kind: PublicKind, onDone: () => void) {
@@ -87,10 +101,10 @@ export function useBulkRemovalForm(id: string, kind: PublicKind, onDone: () => v
   const order = preview.data?.order;
   const form = useSending(draft, {
     async send({ clientKey }) {
-      if (!order) return 'Nothing was left to remove.';
+      if (!order) return t`Nothing was left to remove.`;
       const body = { ...order, clientKey: keyWith(clientKey, order) };
       const { count } = await request(removeInBulk, { params: { id }, body });
-      return `${HIDING_WORDS[kind].hidden}: ${countOf(count, kind)}.`;
+      return wordsFor(kind).hiddenCount(count);
     },
     onDone,
   });
@@ -108,6 +122,7 @@ export function useResolutionForm({ id, author, content, reports }: Report, onDo
       mute: author.mutedUntil === null,
       minutes: USUAL_MUTE_MINUTES,
       reason: commonReason(reports),
+      shorten: false,
     },
     IN_MEMORY,
   );
@@ -116,14 +131,14 @@ export function useResolutionForm({ id, author, content, reports }: Report, onDo
   const preview = useBulkRemovalPreview(author.id, kind, values.hours);
   const hide = values.hide && content?.hidden === false;
   const bulkRemoval = (values.bulkRemoval && preview.data?.order) || undefined;
-  const mutes = values.mute && author.canBeMuted;
+  const mutes = values.mute && author.canBeMuted && changesMute(author.mutedUntil, values);
 
   const form = useSending(draft, {
-    async send({ minutes, reason, clientKey }) {
-      const mute = mutes ? { minutes, reason } : undefined;
+    async send({ minutes, reason, shorten, clientKey }) {
+      const mute = mutes ? { minutes, reason, shorten } : undefined;
       const body = { hide, bulkRemoval, mute, clientKey: keyWith(clientKey, bulkRemoval) };
       await request(closeReport, { params: { id }, body });
-      return 'Done. You can undo it under Closed.';
+      return t`Done. You can undo it under Closed.`;
     },
     onDone,
     reason: mutes ? values.reason : undefined,

@@ -30,6 +30,11 @@ export const KIND_WORDING: Record<NotificationKind, KindWording> = {
     hint: 'Announcements from the admins',
     plural: 'push messages',
   },
+  report: {
+    label: 'Your reports',
+    hint: 'When the staff answer a report or request of yours',
+    plural: 'answers from the staff',
+  },
   sms: {
     label: 'SMS',
     hint: 'When you get an SMS in the game',

@@ -1,4 +1,5 @@
 import { isStaff } from '@rpg/contract/groups';
+import { accountErased } from '@rpg/contract/erasure';
 import type { RefusalBody } from '@rpg/contract/refusal';
 import type { Ban, Grant, Me } from '@rpg/contract/session';
 import { replaceEqualDeep } from '@tanstack/react-query';
@@ -108,7 +109,8 @@ export async function endByRefusal(refusal: RefusalBody): Promise<void> {
     const ban = { reason: banReason ?? null, until: banUntil ?? null, token: banToken };
     await end({ status: 'banned', ban }, { keepDrafts: false });
   } else if (activeSession()) {
-    await end({ status: 'signedOut', expired: true }, { keepDrafts: true });
+    const keepDrafts = refusal.code !== accountErased().code;
+    await end({ status: 'signedOut', expired: keepDrafts }, { keepDrafts });
   }
 }
 

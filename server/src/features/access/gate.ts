@@ -1,6 +1,7 @@
 import { hash, timingSafeEqual } from 'node:crypto';
 
 import type { WriteLock } from '@rpg/contract/call';
+import { accountErased } from '@rpg/contract/erasure';
 import type { Requirement } from '@rpg/contract/groups';
 import { phrase } from '@rpg/contract/phrase';
 import { signInAgain } from '@rpg/contract/refusal';
@@ -21,6 +22,7 @@ import { refuseIfBanned } from './bans';
 import { BoardAccess, type BoardSource } from './boards/board-access';
 import { ownBoards } from './boards/own-boards';
 import { type Caller, muteOf, runsAdBlocker, toUser } from './caller';
+import { isSessionErased } from './erased-sessions';
 import { lookUpGroups } from './groups/views';
 import { requireAcceptedBuild } from './integrity';
 import { selectCaller, selectReceipt } from './queries';
@@ -80,7 +82,10 @@ export function createGate(services: Services) {
   async function loadCaller(sessionId: string, call?: MemberCall): Promise<Caller> {
     const now = clock();
     const row = await selectCaller(store.db, { sessionId, now });
-    if (!row) throw signedOut();
+    if (!row) {
+      const erased = await isSessionErased(store.db, sessionId);
+      throw erased ? new Refusal('unauthorized', accountErased()) : signedOut();
+    }
     if (!call?.evenIfBanned) refuseIfBanned(row, now, secrets);
     const groupSettings = settings.current.groups;
     const rights = rightsFrom(row, groupSettings);

@@ -1,11 +1,15 @@
 import type { MemberDetails, ObservedBan } from '@rpg/contract/admin';
+import { can, mayActOn } from '@rpg/contract/groups';
+import { memberNotFound } from '@rpg/contract/refusal';
 
 import { toIso, toIsoOrNull } from '../../core/clock';
 import type { Store } from '../../core/db/store';
 import { found } from '../../core/refusal';
-import { toUser } from '../access/caller';
+import { type Caller, toUser } from '../access/caller';
+import { rightsFrom } from '../access/rights';
 import { recordAudit } from '../audit/actions';
 import { charactersOf } from '../characters/actions';
+import { mayMute } from '../moderation/authority';
 import { onlineSince } from '../presence/queries';
 import { selectFormerUsernames, selectProfiles } from '../search/queries';
 import { selectObservedBans } from './queries';
@@ -28,21 +32,26 @@ function toBan({ id, reason, until, seenAt, liftedAt }: BanRow, now: number): Ob
 /** The opening is on disk before anything is shown. */
 export async function openMemberDetails(
   store: Store,
-  adminId: string,
+  viewer: Caller,
   userId: string,
   now: number,
 ): Promise<MemberDetails> {
   const { db } = store;
-  const profile = found((await selectProfiles(db, [userId]))[0], 'The member');
+  const profile = found((await selectProfiles(db, [userId]))[0], memberNotFound);
   await store.write((tx) =>
-    recordAudit(tx, { actorId: adminId, action: 'member.view', targetUserId: userId }),
+    recordAudit(tx, { actorId: viewer.id, action: 'member.view', targetUserId: userId }),
   );
+  const rights = rightsFrom(profile, viewer.groupSettings);
   return {
-    user: toUser(profile, now),
+    user: toUser(profile, now, viewer.groupSettings),
     state: profile.state,
     online: (profile.seenAt ?? 0) > onlineSince(now),
     formerNames: await selectFormerUsernames(db, userId),
-    characters: await charactersOf(db, userId, { withRemoved: true }),
+    canAct: mayActOn(viewer.rights, rights),
+    canBeMuted: mayMute(viewer, userId, rights),
+    characters: can(viewer.rights, 'characters')
+      ? await charactersOf(db, userId, { withRemoved: true })
+      : [],
     bans: (await selectObservedBans(db, userId)).map((row) => toBan(row, now)),
   };
 }

@@ -7,7 +7,7 @@ import type { Db } from '../../core/db/store';
 import { LINK_NAMES, type LinkName, readLinkHealth } from '../../core/link-health';
 import type { Services } from '../../core/services';
 import type { Caller } from '../access/caller';
-import { countReports } from '../moderation/reports/queries';
+import { countVisibleReports } from '../moderation/reports/views';
 import { countMembers, memberSet } from '../search/queries';
 import { playerSamplesSince } from '../status/actions';
 import { countCrashesSince, countNewFeedback } from './queries';
@@ -28,7 +28,8 @@ export async function overviewOf(
   caller: Caller,
 ): Promise<Overview> {
   const now = clock();
-  const members = (filter: MemberFilter) => countMembers(db, memberSet(db, filter, now));
+  const members = (filter: Exclude<MemberFilter, 'admins'>) =>
+    countMembers(db, memberSet(db, filter, now));
   const figure = (name: keyof typeof OVERVIEW_FIGURES, count: () => Promise<number>) =>
     meets(caller.rights, OVERVIEW_FIGURES[name]) ? count() : null;
   const { fullAdmin } = caller.rights;
@@ -37,7 +38,9 @@ export async function overviewOf(
     online: await members('online'),
     muted: await figure('muted', () => members('muted')),
     adLocked: await figure('adLocked', () => members('adLocked')),
-    openReports: await figure('openReports', () => countReports(db, 'open')),
+    openReports: await figure('openReports', () =>
+      countVisibleReports(db, caller, { status: 'open' }, now),
+    ),
     newFeedback: await figure('newFeedback', async () => (await countNewFeedback(db)).count),
     recentCrashes: await figure(
       'recentCrashes',

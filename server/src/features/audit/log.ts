@@ -9,13 +9,19 @@ import { selectAuditEntries } from './queries';
 
 const PAGE_SIZE = 50;
 
+/** Entries cannot be changed, so those of 1.0.0 keep its word for a bulk removal. */
+const presentName = (stored: string) => stored.replace(/^sweep\b/, 'bulkRemoval');
+const storedNames = (action: string) => [
+  ...new Set([action, action.replace(/^bulkRemoval\b/, 'sweep')]),
+];
+
 export async function readAuditLog(
   db: Db,
   { topic, before, ...people }: AuditFilter & { before?: string },
 ): Promise<List<AuditEntry>> {
   const slice = { ...people, before: cursorOf(before), limit: PAGE_SIZE + 1 };
   // A page of each action, merged: `action in (...)` would sort every entry of the topic.
-  const actions = topic ? AUDIT_TOPICS[topic] : [undefined];
+  const actions = topic ? AUDIT_TOPICS[topic].flatMap(storedNames) : [undefined];
   const slices = await Promise.all(
     actions.map((action) => selectAuditEntries(db, { ...slice, action })),
   );
@@ -35,8 +41,8 @@ export async function readAuditLog(
       createdAt: toIso(createdAt),
       actor: person(actorId),
       target: targetUserId === null ? null : person(targetUserId),
-      action,
-      subject,
+      action: presentName(action),
+      subject: subject && presentName(subject),
       detail,
     }),
     ({ id }) => id,

@@ -1,3 +1,5 @@
+import { OWNER_ID } from '@rpg/contract/audit';
+import { erasedByCommand, erasedByIngest } from '@rpg/contract/erasure';
 import { conversationRemoved } from '@rpg/contract/messages';
 import { NOTIFICATION_MAX_AGE_MS } from '@rpg/contract/notifications';
 import { DELETED_MEMBER_NAME } from '@rpg/contract/user';
@@ -6,6 +8,7 @@ import type { Store, Tx } from '../../core/db/store';
 import type { UserRow } from '../../core/db/tables/accounts';
 import { roomOf } from '../../core/hub';
 import { closeAllSessions } from '../access/actions';
+import { markSessionsErased } from '../access/erased-sessions';
 import { eraseGroups } from '../access/groups/actions';
 import { selectUsers } from '../accounts/queries';
 import { eraseLockHistory } from '../ads/actions';
@@ -18,8 +21,6 @@ import { eraseNotificationsOf, withdrawNotifications } from '../notifications/ac
 import * as queries from './queries';
 
 const MESSAGES_PER_WRITE = 200;
-/** The audit log shows an actor who is no member by this id. */
-const OWNER = 'The owner';
 
 type Source = 'ingest' | 'command';
 
@@ -94,6 +95,7 @@ async function eraseProfile(tx: Tx, userId: string, source: Source): Promise<voi
   const [held] = await selectUsers(tx.db, [userId]);
   if (held?.state === 'erased') return;
   await queries.upsertTombstone(tx.db, tombstone(userId, source, tx.now));
+  await markSessionsErased(tx.db, userId);
   await closeAllSessions(tx, [userId]);
   await queries.deleteTracesOf(tx.db, userId);
   await withdrawReplyNotifications(tx, userId);
@@ -109,10 +111,10 @@ async function eraseProfile(tx: Tx, userId: string, source: Source): Promise<voi
     await erase(tx, userId);
   }
   await recordAudit(tx, {
-    actorId: OWNER,
+    actorId: OWNER_ID,
     action: 'member.erase',
     targetUserId: userId,
-    detail: `By ${source}`,
+    detail: source === 'command' ? erasedByCommand() : erasedByIngest(),
   });
 }
 

@@ -2,6 +2,7 @@ import { eraseAccount, readErasureRequest, requestErasure } from '@rpg/contract/
 import { DONE } from '@rpg/contract/shapes';
 
 import type { Feature } from '../access/api';
+import { deleteErasedSessions } from '../access/erased-sessions';
 import { erasureRequestOf, fileErasureRequest } from '../feedback/actions';
 import { eraseMember } from './actions';
 import { deletePresenceOfErased } from './queries';
@@ -18,6 +19,7 @@ export const erasureRoutes: Feature = async (api, { jobs, log, store }) => {
     return DONE;
   });
 
+  jobs.prune('erased sessions', ({ db, now }) => deleteErasedSessions(db, now));
   // A socket that erasure closes is noted as seen once more.
   jobs.prune('presence of the erased', ({ db }) => deletePresenceOfErased(db));
 };

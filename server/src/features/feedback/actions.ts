@@ -1,18 +1,24 @@
 import type { ErasureRequest } from '@rpg/contract/erasure';
 import {
+  erasureDeclined,
+  erasureStaysOpen,
   type Feedback,
+  feedbackNotFound,
   FEEDBACK_PAGE_SIZE,
   type FeedbackRequest,
   type FeedbackStatus,
 } from '@rpg/contract/feedback';
 import type { List } from '@rpg/contract/shapes';
 
-import { toIso, toIsoOrNull } from '../../core/clock';
+import { toIso } from '../../core/clock';
 import { cursorOf, toPage } from '../../core/db/paging';
 import type { Db, Tx } from '../../core/db/store';
-import { found } from '../../core/refusal';
+import { found, Refusal } from '../../core/refusal';
 import { createOnce } from '../access/actions';
+import type { Caller } from '../access/caller';
+import { requireAuthorityOver } from '../access/rights';
 import { recordAudit } from '../audit/actions';
+import { notify, withdrawNotifications } from '../notifications/actions';
 import * as queries from './queries';
 
 const toFeedback = ({ handledAt, handledByName, ...row }: queries.FeedbackRow): Feedback => ({
@@ -23,7 +29,7 @@ const toFeedback = ({ handledAt, handledByName, ...row }: queries.FeedbackRow): 
 });
 
 const loadFeedback = async (db: Db, id: number) =>
-  toFeedback(found(await queries.selectFeedback(db, id), 'The feedback'));
+  toFeedback(found(await queries.selectFeedback(db, id), feedbackNotFound));
 
 export function receiveFeedback(
   tx: Tx,
@@ -58,9 +64,14 @@ export async function setFeedbackHandled(
 ): Promise<Feedback> {
   const held = await loadFeedback(tx.db, id);
   if ((held.handled !== null) === handled) return held;
+  if (held.type === 'erasure') {
+    if (handled) throw new Refusal('invalid', erasureStaysOpen());
+    await withdrawNotifications(tx, [`feedback:${id}`]);
+  }
   await queries.updateFeedback(tx.db, id, {
     handledAt: handled ? tx.now : null,
     handledBy: handled ? adminId : null,
+    declineReason: null,
   });
   await recordAudit(tx, {
     actorId: adminId,
@@ -71,9 +82,47 @@ export async function setFeedbackHandled(
   return loadFeedback(tx.db, id);
 }
 
+/** Declining twice keeps the first reason. */
+export async function declineErasureRequest(
+  tx: Tx,
+  admin: Caller,
+  id: number,
+  reason: string,
+): Promise<Feedback> {
+  const held = await loadFeedback(tx.db, id);
+  if (held.type !== 'erasure') throw new Refusal('not_found', feedbackNotFound());
+  await requireAuthorityOver(tx.db, admin, held.userId);
+  if (held.handled) return held;
+  const subject = `feedback:${id}`;
+  await queries.updateFeedback(tx.db, id, {
+    handledAt: tx.now,
+    handledBy: admin.id,
+    declineReason: reason,
+  });
+  await notify(tx, {
+    kind: 'report',
+    audience: { userId: held.userId },
+    title: erasureDeclined(),
+    body: reason,
+    link: '/erasure',
+    subject,
+  });
+  await recordAudit(tx, {
+    actorId: admin.id,
+    action: 'erasure.decline',
+    targetUserId: held.userId,
+    subject,
+  });
+  return loadFeedback(tx.db, id);
+}
+
 export async function erasureRequestOf(db: Db, userId: string): Promise<ErasureRequest> {
-  const open = await queries.selectOpenErasureRequest(db, userId);
-  return { requestedAt: toIsoOrNull(open?.createdAt ?? null) };
+  const requests = await queries.selectErasureRequests(db, userId);
+  const open = requests.find(({ handledAt }) => handledAt === null);
+  if (open) return { requestedAt: toIso(open.createdAt) };
+  const { handledAt, declineReason } = requests[0] ?? {};
+  if (!handledAt) return { requestedAt: null };
+  return { requestedAt: null, declined: { at: toIso(handledAt), reason: declineReason ?? '' } };
 }
 
 export async function fileErasureRequest({ db, now }: Tx, userId: string): Promise<ErasureRequest> {

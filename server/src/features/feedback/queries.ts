@@ -25,14 +25,14 @@ export const selectByStatus = (db: Db, status: FeedbackStatus, before: number) =
 
 export type FeedbackRow = Awaited<ReturnType<typeof selectByStatus>>[number];
 
-export const selectOpenErasureRequest = (db: Db, userId: string) =>
+export const selectErasureRequests = (db: Db, userId: string) =>
   db
     .selectFrom('feedback')
-    .select('createdAt')
+    .select(['createdAt', 'handledAt', 'declineReason'])
     .where('userId', '=', userId)
     .where('type', '=', 'erasure')
-    .where('handledAt', 'is', null)
-    .executeTakeFirst();
+    .orderBy('id', 'desc')
+    .execute();
 
 export const insertFeedback = (db: Db, row: Insertable<Schema['feedback']>) =>
   db.insertInto('feedback').values(row).returning('id').executeTakeFirstOrThrow();

@@ -1,7 +1,12 @@
-import { listFeedback, markFeedback, sendFeedback } from '@rpg/contract/feedback';
+import { declineErasure, listFeedback, markFeedback, sendFeedback } from '@rpg/contract/feedback';
 
 import type { Feature } from '../access/api';
-import { feedbackInbox, receiveFeedback, setFeedbackHandled } from './actions';
+import {
+  declineErasureRequest,
+  feedbackInbox,
+  receiveFeedback,
+  setFeedbackHandled,
+} from './actions';
 
 export const feedbackRoutes: Feature = (api, { store }) => {
   api.http(sendFeedback, ({ caller, body }) =>
@@ -10,5 +15,8 @@ export const feedbackRoutes: Feature = (api, { store }) => {
   api.http(listFeedback, ({ query }) => feedbackInbox(store.db, query.status, query.before));
   api.http(markFeedback, ({ caller, params, body }) =>
     store.write((tx) => setFeedbackHandled(tx, caller.id, Number(params.id), body.handled)),
+  );
+  api.http(declineErasure, ({ caller, params, body }) =>
+    store.write((tx) => declineErasureRequest(tx, caller, Number(params.id), body.reason)),
   );
 };

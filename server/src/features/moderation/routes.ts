@@ -8,10 +8,9 @@ import { createOnce } from '../access/actions';
 import type { Feature } from '../access/api';
 import { rateLimit } from '../access/rate-limit';
 import { recordOf } from './actions';
-import { resolveReport } from './reports/closing';
+import { resolveReport, undoClosing } from './reports/closing';
 import { recordReport } from './reports/filing';
-import { countReports } from './reports/queries';
-import { readReport, readReports } from './reports/views';
+import { countVisibleReports, readReport, readReports } from './reports/views';
 import { applyMute, liftMute } from './sanctions/mutes';
 import { applyBulkRemoval, countRecent, undoBulkRemoval } from './sanctions/bulk-removals';
 import { readMute, readBulkRemoval } from './sanctions/views';
@@ -21,13 +20,13 @@ const reportRoutes: Feature = (api, services) => {
   const { store, clock } = services;
   const reporting = rateLimit(services, 30, 600);
 
-  api.http(reports.fileReport, async ({ caller, body: { clientKey, ...complaint } }) => {
+  api.http(reports.fileReport, async ({ caller, body: { clientKey, ...filing } }) => {
     await reporting.spend(caller.id);
     await store.write((tx) =>
       createOnce(
         tx,
-        { authorId: caller.id, clientKey, content: ['report', complaint] },
-        () => recordReport(tx, caller, complaint),
+        { authorId: caller.id, clientKey, content: ['report', filing] },
+        () => recordReport(tx, caller, filing),
         async (id) => ({ id: String(id) }),
       ),
     );
@@ -38,7 +37,13 @@ const reportRoutes: Feature = (api, services) => {
     readReports(store.db, caller, query, clock()),
   );
 
-  api.http(reports.countOpenReports, async () => ({ open: await countReports(store.db, 'open') }));
+  api.http(reports.countOpenReports, async ({ caller }) => ({
+    open: await countVisibleReports(store.db, caller, { status: 'open' }, clock()),
+  }));
+
+  api.http(reports.reopenReport, ({ caller, params }) =>
+    store.write((tx) => undoClosing(tx, caller, Number(params.id))),
+  );
 
   api.http(reports.closeReport, ({ caller, params, body: { clientKey, ...resolution } }) =>
     store.write((tx) =>
@@ -57,7 +62,9 @@ const sanctionRoutes: Feature = (api, { store, clock }) => {
     contentBy(store.db, caller, params.id, query),
   );
 
-  api.http(sanctions.readModerationRecord, ({ params }) => recordOf(store.db, params.id, clock()));
+  api.http(sanctions.readModerationRecord, ({ caller, params }) =>
+    recordOf(store.db, caller, params.id, clock()),
+  );
 
   api.http(moderation.setPostHidden, async ({ caller, params, body }) => {
     await store.write((tx) =>
@@ -77,7 +84,7 @@ const sanctionRoutes: Feature = (api, { store, clock }) => {
         { authorId: caller.id, clientKey, content: ['bulkRemoval', params.id, order] },
         async () => {
           const bulkRemoval = await applyBulkRemoval(tx, caller, params.id, order);
-          if (!bulkRemoval) throw new Refusal('conflict', 'None of those is visible any more.');
+          if (!bulkRemoval) throw new Refusal('conflict', sanctions.nothingToRemove());
           return bulkRemoval;
         },
         (id) => readBulkRemoval(tx.db, id),

@@ -14,6 +14,7 @@ async function* tierByTier(search: Search, start: Name | undefined): AsyncGenera
   const first = start ? tierOf(start, wanted) : 0;
   for (const [index, tier] of TIERS.entries()) {
     const listsUsernames = tier.match === 'start' && tier.standing === STANDING.username;
+    if (tier.match !== 'inside' && !search.standings.includes(tier.standing)) continue;
     if (index < first || (wanted === '' && !listsUsernames)) continue;
 
     let after = index === first ? start : undefined;

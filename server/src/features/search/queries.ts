@@ -19,16 +19,17 @@ export interface Search {
   dialect: Dialect;
   /** A `searchKey`. Empty, it lists every username. */
   wanted: string;
+  /** The kinds of name that the viewer may search by. */
+  standings: number[];
   among: MemberSet | undefined;
 }
 
 /** Each reads a partial index, whose condition must be a literal for the planner to see it. */
-export function memberSet(db: Db, filter: MemberFilter, now: number): MemberSet {
+export function memberSet(db: Db, filter: Exclude<MemberFilter, 'admins'>, now: number): MemberSet {
   if (filter === 'online') {
     return db.selectFrom('presence').select('userId as id').where('seenAt', '>', onlineSince(now));
   }
   const conditions = {
-    admins: sql<SqlBool>`"role" = 'admin'`,
     banned: bannedCondition(now),
     muted: sql<SqlBool>`"mutedUntil" > ${now}`,
     adLocked: sql<SqlBool>`"adblockFlag" = 1 and coalesce("adExemptUntil", 0) <= ${now}`,
@@ -110,7 +111,10 @@ export function selectTier(search: Search, tier: Tier, after: Name | undefined, 
   return names.select(NAME_COLUMNS).select(passes.as('passes')).limit(limit).execute();
 }
 
-/** A character whose account has not arrived belongs to nobody who could be listed. */
+/**
+ * A character whose account has not arrived belongs to nobody who could be listed.
+ * `+ 0` keeps the planner on the index by member.
+ */
 export const selectMatchingNames = (search: Search, userIds: string[]): Promise<Name[]> =>
   search.db
     .selectFrom('users')
@@ -120,6 +124,7 @@ export const selectMatchingNames = (search: Search, userIds: string[]): Promise<
     .where('users.id', 'in', userIds)
     .where('users.state', '!=', 'erased')
     .where(matches(search))
+    .where(sql<SqlBool>`"n"."standing" + 0 in (${sql.join(search.standings)})`)
     .execute();
 
 export const selectNames = (db: Db, ids: number[]) =>

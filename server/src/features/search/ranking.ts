@@ -7,7 +7,7 @@ export interface Name {
   key: string;
 }
 
-/** One stretch of the results, which one index reads in order. */
+/** One part of the results, which one index reads in order. */
 export type Tier = { match: 'whole' | 'start'; standing: number } | { match: 'inside' };
 
 const STANDINGS = Object.values(STANDING);

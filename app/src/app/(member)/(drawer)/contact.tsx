@@ -1,3 +1,5 @@
+import { t } from '@lingui/core/macro';
+
 import { ContactFields } from '@/components/feedback/ContactFields';
 import { Page } from '@/components/ui/Page';
 import { PillButton } from '@/components/ui/PillButton';
@@ -7,11 +9,11 @@ export default function ContactRoute() {
   const form = useContactForm();
   return (
     <Page
-      title="Contact"
-      subtitle="Bugs and ideas go straight to the team"
+      title={t`Contact`}
+      subtitle={t`Bugs and ideas go straight to the team`}
       form
       footer={
-        <PillButton label="Send" icon="send-outline" busy={form.sending} onPress={form.send} />
+        <PillButton label={t`Send`} icon="send-outline" busy={form.sending} onPress={form.send} />
       }
     >
       <ContactFields form={form} />

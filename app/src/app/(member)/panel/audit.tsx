@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import type { AuditTopic } from '@rpg/contract/audit';
 import type { Person } from '@rpg/contract/moderation';
 import { useState } from 'react';
@@ -9,10 +10,12 @@ import { PersonChip } from '@/components/admin/PersonChip';
 import { ListPage } from '@/components/ui/ListPage';
 import { Wrap } from '@/components/ui/Wrap';
 import { TOPIC_LABELS } from '@/lib/admin/audit-labels';
-import { personIn } from '@/lib/admin/places';
+import { aboutLabel, personIn } from '@/lib/admin/places';
 import { useAuditLog } from '@/lib/admin/queries';
 import { itemsOf } from '@/lib/query/options';
 import { useRouteParams } from '@/lib/use-route-params';
+
+const byLabel = ({ name }: Person) => t`By ${name}`;
 
 export default function AuditLogScreen() {
   const params = useRouteParams<{ about?: string; name?: string }>();
@@ -22,16 +25,24 @@ export default function AuditLogScreen() {
   const query = useAuditLog({ topic, actorId: actor?.id, targetId: target?.id });
   return (
     <ListPage
-      title="Audit log"
-      subtitle="Entries cannot be changed or removed"
+      title={t`Audit log`}
+      subtitle={t`Entries cannot be changed or removed`}
       back="/admin"
       overlap={false}
       header={
         <View>
-          <FilterChips label="Topic" labels={TOPIC_LABELS} value={topic} onChange={setTopic} />
-          <Wrap label="People">
-            <PersonChip relation="By" person={actor} onChange={setActor} />
-            <PersonChip relation="About" person={target} onChange={setTarget} />
+          <FilterChips label={t`Topic`} labels={TOPIC_LABELS} value={topic} onChange={setTopic} />
+          <Wrap label={t`People`}>
+            <PersonChip
+              label={actor ? byLabel(actor) : t`By anyone`}
+              person={actor}
+              onChange={setActor}
+            />
+            <PersonChip
+              label={target ? aboutLabel(target) : t`About anyone`}
+              person={target}
+              onChange={setTarget}
+            />
           </Wrap>
         </View>
       }
@@ -41,8 +52,9 @@ export default function AuditLogScreen() {
       renderItem={(entry) => <AuditRow entry={entry} />}
       empty={{
         icon: 'receipt-outline',
-        title: 'No entries',
-        hint: topic || actor || target ? 'Try fewer filters.' : 'What admins do is recorded here.',
+        title: t`No entries`,
+        hint:
+          topic || actor || target ? t`Try fewer filters.` : t`What the staff do is recorded here.`,
       }}
     />
   );

@@ -1,11 +1,10 @@
 import { AUDIT_TOPICS, type AuditEntry, type AuditTopic } from '@rpg/contract/audit';
-import { router } from 'expo-router';
 
 import { CardRow } from '@/components/ui/CardRow';
 import type { GlyphName } from '@/components/ui/Glyph';
 import { IconSquare } from '@/components/ui/IconSquare';
 import { auditSentence } from '@/lib/admin/audit-labels';
-import { memberLink } from '@/lib/admin/places';
+import { useOpenMember } from '@/lib/admin/use-open-member';
 import { formatMoment } from '@/lib/format/time';
 
 const ICONS: Record<AuditTopic, GlyphName> = {
@@ -26,6 +25,8 @@ const topicOf = (action: string) =>
 
 export function AuditRow({ entry }: { entry: AuditEntry }) {
   const { action, target, subject, detail, createdAt } = entry;
+  const openTarget = useOpenMember(target?.id, 'record');
+  const number = subject?.split(':')[1];
   const topic = topicOf(action);
   const tone = topic === 'moderation' ? 'warning' : topic === 'views' ? 'neutral' : 'accent';
   return (
@@ -33,9 +34,9 @@ export function AuditRow({ entry }: { entry: AuditEntry }) {
       leading={<IconSquare icon={topic ? ICONS[topic] : 'receipt-outline'} tone={tone} />}
       title={auditSentence(entry)}
       subtitle={detail}
-      meta={[formatMoment(createdAt), subject?.replace(':', ' #')].filter(Boolean).join(' · ')}
-      chevron={!!target}
-      onPress={target ? () => router.push(memberLink(target.id, 'record')) : undefined}
+      meta={[formatMoment(createdAt), number && `#${number}`].filter(Boolean).join(' · ')}
+      chevron={!!openTarget}
+      onPress={openTarget}
     />
   );
 }

@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import type { Person, PublicKind } from '@rpg/contract/moderation';
 import { useState } from 'react';
 
@@ -8,24 +9,23 @@ import { DetailRow } from '@/components/ui/DetailRow';
 import { MoreButton } from '@/components/ui/MoreButton';
 import { Panel } from '@/components/ui/Panel';
 import { QueryView } from '@/components/ui/QueryView';
-import { HIDING_WORDS, SUBJECT_NOUNS } from '@/lib/moderation/labels';
+import { Wrap } from '@/components/ui/Wrap';
+import { wordsFor } from '@/lib/moderation/labels';
 import { useMemberContent } from '@/lib/moderation/queries';
 import { itemsOf } from '@/lib/query/options';
 
-import { Wrap } from '@/components/ui/Wrap';
-
-export function MemberActivity({ member }: { member: Person }) {
+export function MemberActivity({ member, canAct }: { member: Person; canAct: boolean }) {
   const [kind, setKind] = useState<PublicKind>('chat');
   const [removing, setRemoving] = useState(false);
   const query = useMemberContent(member.id, kind);
   const contents = itemsOf(query.data);
-  const nouns = `${SUBJECT_NOUNS[kind]}s`;
+  const words = wordsFor(kind);
 
   return (
     <>
-      <Wrap label="Where">
-        <Chip label="Chatbox" selected={kind === 'chat'} onPress={() => setKind('chat')} />
-        <Chip label="Forum" selected={kind === 'post'} onPress={() => setKind('post')} />
+      <Wrap label={t`Where`}>
+        <Chip label={t`Chatbox`} selected={kind === 'chat'} onPress={() => setKind('chat')} />
+        <Chip label={t`Forum`} selected={kind === 'post'} onPress={() => setKind('post')} />
       </Wrap>
       <QueryView
         query={query}
@@ -33,24 +33,24 @@ export function MemberActivity({ member }: { member: Person }) {
         isEmpty={() => contents.length === 0}
         empty={{
           icon: 'chatbubble-outline',
-          title: `No ${nouns} yet`,
-          hint: 'Only what they write in public is listed here.',
+          title: words.none,
+          hint: t`Only what they write where you can read it is listed here.`,
         }}
       >
         {() => (
           <>
-            {contents.some(({ hidden }) => !hidden) && (
+            {canAct && contents.some(({ hidden }) => !hidden) && (
               <Panel rows>
                 <DetailRow
                   icon="albums-outline"
-                  label={`${HIDING_WORDS[kind].hide} recent ${nouns}`}
+                  label={words.hideRecent}
                   onPress={() => setRemoving(true)}
                 />
               </Panel>
             )}
             <Panel rows>
               {contents.map((content) => (
-                <ContentRow key={content.id} content={content} />
+                <ContentRow key={content.id} content={content} canAct={canAct} />
               ))}
             </Panel>
             <MoreButton query={query} />

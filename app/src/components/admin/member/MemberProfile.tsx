@@ -1,4 +1,6 @@
+import { msg, t } from '@lingui/core/macro';
 import type { MemberDetails, ObservedBan } from '@rpg/contract/admin';
+import { isolate } from '@rpg/contract/bidi';
 
 import { IdentityCard } from '@/components/account/IdentityCard';
 import { MemberAdLock } from '@/components/ads/MemberAdLock';
@@ -9,19 +11,34 @@ import { DetailRow } from '@/components/ui/DetailRow';
 import { Panel } from '@/components/ui/Panel';
 import { SectionTitle } from '@/components/ui/SectionTitle';
 import { formatMoment } from '@/lib/format/time';
+import { useCan } from '@/lib/session/use-me';
 
-const BAN_STATES = {
-  inForce: { label: 'In force', tone: 'danger' },
-  expired: { label: 'Expired', tone: 'neutral' },
-  lifted: { label: 'Ended', tone: 'neutral' },
-} as const;
+const BAN_STATES = { inForce: msg`In force`, expired: msg`Expired`, lifted: msg`Ended` };
 
-function banHistory({ seenAt, state, liftedAt }: ObservedBan): string {
-  const seen = `First seen ${formatMoment(seenAt)}`;
-  return state === 'lifted' ? `${seen}\nLifted or changed ${formatMoment(liftedAt)}` : seen;
+function ObservedBanRow({ ban }: { ban: ObservedBan }) {
+  const until = formatMoment(ban.until);
+  const seen = formatMoment(ban.seenAt);
+  const lifted = formatMoment(ban.liftedAt);
+  const history = [t`First seen ${seen}`, ban.state === 'lifted' && t`Lifted or changed ${lifted}`];
+  return (
+    <CardRow
+      plain
+      title={ban.until ? t`Until ${until}` : t`No end date`}
+      subtitle={ban.reason ?? t`No reason given`}
+      meta={history.filter(Boolean).join('\n')}
+      trailing={
+        <Badge
+          label={t(BAN_STATES[ban.state])}
+          tone={ban.state === 'inForce' ? 'danger' : 'neutral'}
+        />
+      }
+    />
+  );
 }
 
-export function MemberProfile({ file: { user, formerNames, bans } }: { file: MemberDetails }) {
+export function MemberProfile({ details }: { details: MemberDetails }) {
+  const { user, formerNames, bans } = details;
+  const managesAds = useCan('ads') && details.state !== 'erased';
   return (
     <>
       <IdentityCard user={user} />
@@ -29,33 +46,26 @@ export function MemberProfile({ file: { user, formerNames, bans } }: { file: Mem
         <Panel rows>
           <DetailRow
             icon="swap-horizontal-outline"
-            label="Formerly"
-            value={formerNames.join(', ')}
+            label={t`Formerly`}
+            value={formerNames.map(isolate).join(', ')}
           />
         </Panel>
       )}
       <MemberBans member={{ id: user.id, name: user.username }} />
-      <SectionTitle title="Bans observed" />
+      <SectionTitle title={t`Bans observed`} />
       <Panel rows>
         {bans.length === 0 && (
           <DetailRow
             icon="shield-checkmark-outline"
-            label="None seen"
-            hint="Bans that ended before this server first saw the account are not known."
+            label={t`None seen`}
+            hint={t`Bans that ended before this server first saw the account are not known.`}
           />
         )}
         {bans.map((ban) => (
-          <CardRow
-            key={ban.id}
-            plain
-            title={ban.until ? `Until ${formatMoment(ban.until)}` : 'No end date'}
-            subtitle={ban.reason ?? 'No reason given'}
-            meta={banHistory(ban)}
-            trailing={<Badge {...BAN_STATES[ban.state]} />}
-          />
+          <ObservedBanRow key={ban.id} ban={ban} />
         ))}
       </Panel>
-      <MemberAdLock userId={user.id} />
+      {managesAds && <MemberAdLock userId={user.id} />}
     </>
   );
 }

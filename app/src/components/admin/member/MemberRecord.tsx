@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import type { Person } from '@rpg/contract/moderation';
 import { router } from 'expo-router';
 
@@ -8,11 +9,13 @@ import { QueryView } from '@/components/ui/QueryView';
 import { SectionTitle } from '@/components/ui/SectionTitle';
 import { aboutLink } from '@/lib/admin/places';
 import { useModerationRecord } from '@/lib/moderation/queries';
+import { useCan } from '@/lib/session/use-me';
 
-export function MemberRecord({ member }: { member: Person }) {
+export function MemberRecord({ member, canAct }: { member: Person; canAct: boolean }) {
+  const audits = useCan('audit');
   return (
     <QueryView query={useModerationRecord(member.id)} compact>
-      {({ mutes, bulkRemovals, reports }) => {
+      {({ mutes, bulkRemovals, reports: { open, closed } }) => {
         const sanctions = [...mutes, ...bulkRemovals].sort((a, b) =>
           b.createdAt.localeCompare(a.createdAt),
         );
@@ -21,24 +24,30 @@ export function MemberRecord({ member }: { member: Person }) {
             <Panel rows>
               <DetailRow
                 icon="flag-outline"
-                label="Reports about them"
-                hint={`${reports.open} open, ${reports.closed} closed`}
+                label={t`Reports about them`}
+                hint={t`${open} open, ${closed} closed`}
                 onPress={() => router.push(aboutLink('/panel/reports', member))}
               />
-              <DetailRow
-                icon="receipt-outline"
-                label="Audit log about them"
-                hint="Every block, mute and look at this page"
-                onPress={() => router.push(aboutLink('/panel/audit', member))}
-              />
+              {audits && (
+                <DetailRow
+                  icon="receipt-outline"
+                  label={t`Audit log about them`}
+                  hint={t`Every block, mute and look at this page`}
+                  onPress={() => router.push(aboutLink('/panel/audit', member))}
+                />
+              )}
             </Panel>
-            <SectionTitle title="Past moderation" />
+            <SectionTitle title={t`Past moderation`} />
             <Panel rows>
               {sanctions.length === 0 && (
-                <DetailRow icon="checkmark-circle-outline" label="No mutes or bulk removals" />
+                <DetailRow icon="checkmark-circle-outline" label={t`No mutes or bulk removals`} />
               )}
               {sanctions.map((sanction) => (
-                <SanctionRow key={`${'until' in sanction}:${sanction.id}`} sanction={sanction} />
+                <SanctionRow
+                  key={`${'until' in sanction}:${sanction.id}`}
+                  sanction={sanction}
+                  canAct={canAct}
+                />
               ))}
             </Panel>
           </>

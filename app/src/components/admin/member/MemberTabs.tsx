@@ -1,39 +1,50 @@
+import { msg, t } from '@lingui/core/macro';
 import type { MemberDetails } from '@rpg/contract/admin';
+import { can, type Permission } from '@rpg/contract/groups';
 import { router } from 'expo-router';
 import { useState } from 'react';
 
 import { CharacterList } from '@/components/characters/CharacterList';
 import { SegmentedTabs } from '@/components/ui/SegmentedTabs';
 import type { MemberTab } from '@/lib/admin/places';
+import { useMe } from '@/lib/session/use-me';
 
 import { MemberActivity } from './MemberActivity';
 import { MemberAlerts } from './MemberAlerts';
 import { MemberProfile } from './MemberProfile';
 import { MemberRecord } from './MemberRecord';
 
-const TABS: { value: MemberTab; label: string }[] = [
-  { value: 'profile', label: 'Profile' },
-  { value: 'characters', label: 'Characters' },
-  { value: 'activity', label: 'Activity' },
-  { value: 'record', label: 'Record' },
-];
+const TABS = [
+  { value: 'profile', label: msg`Profile`, needs: 'members' },
+  { value: 'characters', label: msg`Characters`, needs: 'characters' },
+  { value: 'activity', label: msg`Activity`, needs: 'moderate' },
+  { value: 'record', label: msg`Record`, needs: 'moderate' },
+] as const satisfies { value: MemberTab; label: object; needs: Permission }[];
 
-export function MemberTabs({ file, firstTab }: { file: MemberDetails; firstTab?: string }) {
-  const [tab, setTab] = useState(TABS.find(({ value }) => value === firstTab)?.value ?? 'profile');
-  const member = { id: file.user.id, name: file.user.username };
+export function MemberTabs({ details, firstTab }: { details: MemberDetails; firstTab?: string }) {
+  const me = useMe();
+  const [chosen, setChosen] = useState(firstTab);
+  const tabs = TABS.filter(({ needs }) => can(me, needs)).map(({ value, label }) => ({
+    value,
+    label: t(label),
+  }));
+  const tab = tabs.find(({ value }) => value === chosen)?.value ?? 'profile';
+  const member = { id: details.user.id, name: details.user.username };
   return (
     <>
-      <SegmentedTabs label="Sections" options={TABS} value={tab} onChange={setTab} />
-      <MemberAlerts file={file} />
-      {tab === 'profile' && <MemberProfile file={file} />}
+      {tabs.length > 1 && (
+        <SegmentedTabs label={t`Sections`} options={tabs} value={tab} onChange={setChosen} />
+      )}
+      <MemberAlerts details={details} />
+      {tab === 'profile' && <MemberProfile details={details} />}
       {tab === 'characters' && (
         <CharacterList
-          characters={file.characters}
+          characters={details.characters}
           onOpen={({ id }) => router.push({ pathname: '/panel/character/[id]', params: { id } })}
         />
       )}
-      {tab === 'activity' && <MemberActivity member={member} />}
-      {tab === 'record' && <MemberRecord member={member} />}
+      {tab === 'activity' && <MemberActivity member={member} canAct={details.canAct} />}
+      {tab === 'record' && <MemberRecord member={member} canAct={details.canAct} />}
     </>
   );
 }

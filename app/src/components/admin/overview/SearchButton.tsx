@@ -12,12 +12,12 @@ import { radius, space } from '@/theme/tokens';
 export function SearchButton() {
   const styles = useStyles();
   const withCharacters = useCan('characters');
+  const whom = withCharacters ? t`Find a member or character` : t`Find a member`;
+  const label = useCan('members') ? whom : t`Find a character`;
   return (
     <Touchable onPress={() => router.push('/panel/search')} style={styles.button}>
       <Glyph name="search-outline" />
-      <AppText tone="muted">
-        {withCharacters ? t`Find a member or character` : t`Find a member`}
-      </AppText>
+      <AppText tone="muted">{label}</AppText>
     </Touchable>
   );
 }

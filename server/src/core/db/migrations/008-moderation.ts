@@ -128,6 +128,7 @@ export async function up(ddl: Ddl): Promise<void> {
   await trackRemovedItems(ddl);
   await markReplacedMutes(ddl);
   await reopenErasureRequests(ddl);
+  await ddl.table('erasedSessions', { id: 'text not null', expiresAt: 'bigint not null' }, ['id']);
   await ddl.index('crashReports', ['userId'], { where: '"userId" is not null' });
 
   await ddl.run(`update "users" set "username" = "username" || ' (' || "id" || ')'

@@ -22,6 +22,8 @@ export interface AccessTables {
     createdAt: number;
   };
   presence: { userId: string; seenAt: number };
+  /** Lets an erased member's phones learn of the erasure. It names nobody. */
+  erasedSessions: { id: string; expiresAt: number };
   auditEntries: {
     id: Generated<number>;
     actorId: string;

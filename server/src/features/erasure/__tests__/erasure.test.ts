@@ -1,4 +1,5 @@
-import { execFile } from 'node:child_process';
+import { execFile, execFileSync } from 'node:child_process';
+import { readdirSync } from 'node:fs';
 import { join } from 'node:path';
 import { promisify } from 'node:util';
 
@@ -190,3 +191,76 @@ it('erases by command beside a running server, once told to go ahead', async () 
   await erase(bob.id, '--id', '--yes');
   expect([(await ann.get('/me')).status, (await bob.get('/me')).status]).toEqual([401, 401]);
 }, 240_000);
+
+const filesHolding = ({ dir }, pattern) =>
+  readdirSync(dir)
+    .filter((name) => name.startsWith('community.db'))
+    // Another process reads them, as closing a file here would drop SQLite's locks on it.
+    .filter((name) =>
+      pattern.test(
+        execFileSync('cat', [join(dir, name)], { encoding: 'latin1', maxBuffer: Infinity }),
+      ),
+    );
+
+it.each([
+  ['small', 0],
+  ['large', 12_000],
+])('leaves nothing personal in the files of a %s database', async (_, padding) => {
+  const { community, ann, pm } = await livedInCommunity();
+  const onSqlite = community.services.store.dialect === 'sqlite';
+  const ownId = Number(pm.conversationId);
+  await community.services.store.write(async ({ db, now }) => {
+    for (let n = 0; n < 3000 + padding; n++) {
+      const isOwn = n < 3000 && n % 10 > 0;
+      const text = isOwn ? `secret ${'x'.repeat((n * 37) % 200)}` : 'y'.repeat(n < 3000 ? 50 : 900);
+      const row = {
+        conversationId: isOwn ? ownId : ownId + 1,
+        senderId: isOwn ? ann.id : 'id-bob',
+        text,
+      };
+      await db
+        .insertInto('privateMessages')
+        .values({ ...row, createdAt: now })
+        .execute();
+    }
+  });
+  expect(filesHolding(community, /secret/).length > 0).toBe(onSqlite);
+  await accepted(community.ingest.delete('/accounts/gone-1'));
+  expect(filesHolding(community, /secret/i)).toEqual([]);
+});
+
+it("tells the member's phones that the account is erased, connected or not", async () => {
+  const community = await testCommunity();
+  const ann = await community.member('ann');
+  const socket = await ann.connect();
+  await community.ingest.delete(`/accounts/${ann.id}`);
+  const refusal = { error: 'unauthorized', code: 'erasure.done' };
+  await expect.poll(() => socket.heard('session.ended')).toMatchObject([refusal]);
+  expect((await ann.get('/me')).body).toMatchObject(refusal);
+});
+
+it('keeps a request open until it is declined with a reason, which the member is told', async () => {
+  const community = await testCommunity();
+  const [ann, mod] = [await community.member('ann'), await community.staff('mod', ['support'])];
+  await ann.put('/me/erasure-request');
+  const open = async () => (await mod.get('/admin/feedback')).body.items;
+  const [{ id }] = await open();
+  expect((await mod.patch(`/admin/feedback/${id}`, { handled: true })).body.code).toBe(
+    'erasure.staysOpen',
+  );
+  expect(await open()).toHaveLength(1);
+
+  await accepted(mod.post(`/admin/feedback/${id}/decline`, { reason: 'A dispute is open' }));
+  expect(await open()).toEqual([]);
+  expect((await ann.get('/me/erasure-request')).body).toMatchObject({
+    requestedAt: null,
+    declined: { reason: 'A dispute is open' },
+  });
+  expect((await ann.get('/notifications')).body.items).toMatchObject([
+    { body: 'A dispute is open' },
+  ]);
+  await ann.put('/me/erasure-request');
+  expect(await open()).toHaveLength(1);
+  await community.ingest.delete(`/accounts/${ann.id}`);
+  expect(await open()).toEqual([]);
+});

@@ -26,8 +26,14 @@ test('a lifted mute keeps its row, and lifting a replaced one spares its success
   await max.post(`/admin/mutes/${second.id}/revoke`, {});
   expect((await say('Hello?')).text).toBe('Hello?');
   expect((await admin.get('/admin/users/id-Troll/moderation')).body.mutes).toMatchObject([
-    { reason: 'Again', inForce: false, by: { name: 'Ada' }, revoked: { by: { name: 'Max' } } },
-    { reason: 'Once', inForce: false, revoked: { by: { name: 'Ada' } } },
+    {
+      reason: 'Again',
+      inForce: false,
+      replaced: false,
+      by: { name: 'Ada' },
+      revoked: { by: { name: 'Max' } },
+    },
+    { reason: 'Once', inForce: false, replaced: true, revoked: { by: { name: 'Ada' } } },
   ]);
 });
 
@@ -105,5 +111,60 @@ test("a member's messages leave out the admin chatbox", async () => {
   await say('Among admins', sockets.admin, 'admin');
   expect((await admin.get('/admin/users/id-Ada/content?kind=chat')).body.items).toMatchObject([
     { text: 'In public' },
+  ]);
+});
+
+test('a shorter mute leaves a longer one in force unless it is told to shorten it', async () => {
+  const { admin, troll, audit } = await moderationScene();
+  const long = (await admin.post(MUTES, keyed({ minutes: 30 * 24 * 60, reason: 'Scam' }))).body;
+  expect((await admin.post(MUTES, keyed({ minutes: 60, reason: 'Spam' }))).body).toEqual(long);
+  expect((await troll.get('/me')).body.mute).toEqual({ until: long.until, reason: 'Scam' });
+
+  await admin.post(MUTES, keyed({ minutes: 60, reason: 'Appeal', shorten: true }));
+  expect((await troll.get('/me')).body.mute.reason).toBe('Appeal');
+  expect((await audit()).map(({ detail }) => detail)).toEqual([
+    'For 1 hour: Appeal',
+    'For 30 days: Scam',
+  ]);
+});
+
+test('undoing a bulk removal spares what was restored and removed again since', async () => {
+  const { admin, sockets, say, chat } = await moderationScene();
+  const [one, two] = [await say('One'), await say('Two'), await say('Three')];
+  const remove = async (fromId, throughId) =>
+    (
+      await admin.post(
+        '/admin/users/id-Troll/bulk-removals',
+        keyed({ kind: 'chat', fromId, throughId }),
+      )
+    ).body;
+  const first = await remove('1', '3');
+  await sockets.admin.ask('message.unblock', { id: one.id });
+  await sockets.admin.ask('message.block', { id: one.id });
+  await sockets.admin.ask('message.unblock', { id: two.id });
+  const second = await remove(two.id, two.id);
+
+  await admin.post(`/admin/bulk-removals/${first.id}/revoke`, {});
+  expect(await chat()).toEqual(['', '', 'Three']);
+  await admin.post(`/admin/bulk-removals/${second.id}/revoke`, {});
+  expect(await chat()).toEqual(['', 'Two', 'Three']);
+});
+
+test('a bulk removal of posts is one event and one audit entry, and so is its undoing', async () => {
+  const { admin, ann, troll, sockets, startThread, audit } = await moderationScene();
+  const { threadId } = await startThread('Gold', 'Cheap gold');
+  await troll.post(`/forum/threads/${threadId}/posts`, keyed({ body: 'More gold' }));
+  const thread = async () =>
+    JSON.stringify((await ann.get(`/forum/threads/${threadId}/posts`)).body);
+  const { order } = (await admin.get('/admin/users/id-Troll/bulk-removal?kind=post&hours=1')).body;
+  const { id } = (await admin.post('/admin/users/id-Troll/bulk-removals', keyed(order))).body;
+  expect(await thread()).not.toMatch(/gold/i);
+  await admin.post(`/admin/bulk-removals/${id}/revoke`, {});
+  expect(await thread()).toContain('More gold');
+
+  await expect.poll(() => sockets.ann.heard('posts.moderated')).toHaveLength(2);
+  expect(await audit('topic=moderation')).toMatchObject([
+    { action: 'bulkRemoval.revoke', detail: '2 posts' },
+    { action: 'bulkRemoval.apply', detail: '2 posts' },
   ]);
 });

@@ -34,7 +34,7 @@ export async function moderationScene(options = {}) {
     },
     report: (kind, id, reporter = ann, more = {}) =>
       reporter.post('/reports', keyed({ subject: { kind, id }, reason: 'spam', ...more })),
-    cases: async (query = '') => (await admin.get(`/admin/reports?${query}`)).body.items,
+    queue: async (query = '') => (await admin.get(`/admin/reports?${query}`)).body.items,
     chat: async () =>
       (await ann.get('/chat/public/messages')).body.items.map(({ text }) => text).reverse(),
     audit: async (query = '') => (await admin.get(`/admin/audit?${query}`)).body.items,

@@ -1,16 +1,57 @@
-import { isPublicKind, type Report, type Resolution } from '@rpg/contract/reports';
+import {
+  actionWasTaken,
+  alreadyClosed,
+  isPublicKind,
+  notHideable,
+  type Report,
+  reportHandled,
+  reportWasReviewed,
+  type Resolution,
+} from '@rpg/contract/reports';
 
 import type { Tx } from '../../../core/db/store';
-import { found, Refusal } from '../../../core/refusal';
+import type { ReportRow } from '../../../core/db/tables/moderation';
+import { Refusal } from '../../../core/refusal';
 import type { Caller } from '../../access/caller';
+import { requireAuthorityOver } from '../../access/rights';
 import { recordAudit } from '../../audit/actions';
 import { peopleOf } from '../../audit/people';
-import { tellAdmins } from '../announce';
-import { applyMute } from '../sanctions/mutes';
-import { applyBulkRemoval } from '../sanctions/bulk-removals';
+import { notify, withdrawNotifications } from '../../notifications/actions';
 import { setHidden } from '../content/actions';
-import { markClosed, selectReport } from './queries';
-import { readReport } from './views';
+import { applyBulkRemoval } from '../sanctions/bulk-removals';
+import { applyMute } from '../sanctions/mutes';
+import { deleteRemovedItem } from '../sanctions/queries';
+import * as queries from './queries';
+import { findReport, readReport } from './views';
+import { announceReport } from './visibility';
+
+async function hideSubject(tx: Tx, admin: Caller, { kind, subjectId }: ReportRow): Promise<void> {
+  if (!isPublicKind(kind)) throw new Refusal('invalid', notHideable());
+  const item = { kind, id: Number(subjectId) };
+  await setHidden(tx, admin, item, true);
+  // It is now hidden in its own right, even if a bulk removal got there first.
+  await deleteRemovedItem(tx.db, item);
+}
+
+async function tellReporters(tx: Tx, { id, authorId }: ReportRow, acted: boolean): Promise<void> {
+  const { name } = (await peopleOf(tx.db, [authorId]))(authorId);
+  for (const { reporterId } of await queries.selectReporters(tx.db, id)) {
+    await notify(tx, {
+      kind: 'report',
+      audience: { userId: reporterId },
+      title: reportHandled(),
+      body: (acted ? actionWasTaken : reportWasReviewed)({ name }),
+      link: null,
+      subject: `report:${id}`,
+    });
+  }
+}
+
+async function record(tx: Tx, admin: Caller, row: ReportRow, action: string): Promise<void> {
+  const subject = `${row.kind}:${row.subjectId}`;
+  await recordAudit(tx, { actorId: admin.id, action, targetUserId: row.authorId, subject });
+  await announceReport(tx, admin, row.authorId);
+}
 
 /** Carries out the whole resolution and closes the report, or does none of it. */
 export async function resolveReport(
@@ -20,34 +61,43 @@ export async function resolveReport(
   resolution: Resolution,
 ): Promise<Report> {
   const { db, now } = tx;
-  const { kind, subjectId, authorId, closedBy } = found(await selectReport(db, id), 'The report');
+  const row = await findReport(db, admin, id, now);
+  const { authorId, closedBy } = row;
+  await requireAuthorityOver(db, admin, authorId);
   if (closedBy !== null) {
-    const person = await peopleOf(db, [closedBy]);
-    throw new Refusal('conflict', `${person(closedBy).name} has already closed this report.`);
+    const { name } = (await peopleOf(db, [closedBy]))(closedBy);
+    throw new Refusal('conflict', alreadyClosed({ name }));
   }
 
-  if (resolution.hide) {
-    if (!isPublicKind(kind))
-      throw new Refusal('invalid', 'Only chat messages and posts can be hidden.');
-    await setHidden(tx, admin, { kind, id: Number(subjectId) }, true);
-  }
-  // After the hiding, so that undoing the bulk removal leaves the reported item hidden.
+  // Before the bulk removal, whose undoing must leave the reported item hidden.
+  if (resolution.hide) await hideSubject(tx, admin, row);
   const bulkRemoval =
     resolution.bulkRemoval && (await applyBulkRemoval(tx, admin, authorId, resolution.bulkRemoval));
   const mute = resolution.mute && (await applyMute(tx, admin, authorId, resolution.mute));
-
-  await markClosed(db, id, {
+  await queries.markClosed(db, id, {
     closedAt: now,
     closedBy: admin.id,
     muteId: mute ? Number(mute.id) : null,
     bulkRemovalId: bulkRemoval ? Number(bulkRemoval.id) : null,
   });
-  await recordAudit(tx, {
-    actorId: admin.id,
-    action: resolution.hide || bulkRemoval || mute ? 'report.settle' : 'report.dismiss',
-    targetUserId: authorId,
-    subject: `${kind}:${subjectId}`,
-  });
-  tellAdmins(tx);
+
+  const acted = Boolean(resolution.hide || bulkRemoval || mute);
+  await tellReporters(tx, row, acted);
+  await record(tx, admin, row, acted ? 'report.settle' : 'report.dismiss');
+  return readReport(db, admin, id, now);
+}
+
+/** A subject has one open report, so any that was filed since joins this one. */
+export async function undoClosing(tx: Tx, admin: Caller, id: number): Promise<Report> {
+  const { db, now } = tx;
+  const row = await findReport(db, admin, id, now);
+  await requireAuthorityOver(db, admin, row.authorId);
+  if (row.closing !== null) {
+    const later = await queries.selectOpenReport(db, { kind: row.kind, id: row.subjectId });
+    if (later) await queries.mergeReports(db, later.id, id);
+    await queries.markOpen(db, id);
+    await withdrawNotifications(tx, [`report:${id}`]);
+    await record(tx, admin, row, 'report.reopen');
+  }
   return readReport(db, admin, id, now);
 }

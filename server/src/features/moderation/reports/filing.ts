@@ -1,15 +1,20 @@
 import type { ParsedInput } from '@rpg/contract/call';
-import type { fileReport, ReportSubject } from '@rpg/contract/reports';
+import {
+  type fileReport,
+  reportingYourself,
+  type ReportSubject,
+  subjectNotFound,
+} from '@rpg/contract/reports';
 
 import type { Db, Tx } from '../../../core/db/store';
 import { found, Refusal } from '../../../core/refusal';
 import type { Caller } from '../../access/caller';
-import { tellAdmins } from '../announce';
 import { selectMember } from '../sanctions/queries';
 import { selectContent } from '../content/queries';
 import * as queries from './queries';
+import { announceReport } from './visibility';
 
-type Complaint = Omit<ParsedInput<typeof fileReport>['body'], 'clientKey'>;
+type Filing = Omit<ParsedInput<typeof fileReport>['body'], 'clientKey'>;
 
 /** The subject's author and text now, if it is something that the reporter can see. */
 async function evidenceOf(db: Db, { kind, id }: ReportSubject, reporter: Caller) {
@@ -23,29 +28,28 @@ async function evidenceOf(db: Db, { kind, id }: ReportSubject, reporter: Caller)
   return row && row.firstPostId === row.id ? { ...row, text: `${row.title}\n\n${row.text}` } : row;
 }
 
-/** Returns the id of the report that the report joined. */
+/** Returns the id of the report that the filing joined. */
 export async function recordReport(
   tx: Tx,
   reporter: Caller,
-  complaint: Complaint,
+  given: Filing,
 ): Promise<{ id: string }> {
   const { db, now } = tx;
   const reporterId = reporter.id;
-  const { subject, reason, note = null } = complaint;
-  const { authorId, text } = found(
-    await evidenceOf(db, subject, reporter),
-    'What you are reporting',
-  );
-  if (authorId === reporterId) throw new Refusal('invalid', 'You cannot report yourself.');
+  const { subject, reason, note = null } = given;
+  const { authorId, text } = found(await evidenceOf(db, subject, reporter), subjectNotFound);
+  if (authorId === reporterId) throw new Refusal('invalid', reportingYourself());
 
-  const reportId = await queries.openReportFor(db, subject, authorId);
-  const report = { reportId, reporterId, reason, note, text, createdAt: now };
-  const saysNothingNew = (await queries.selectOwnFilings(db, report)).some(
+  const { id: reportId } =
+    (await queries.selectOpenReport(db, subject)) ??
+    (await queries.insertReport(db, subject, authorId));
+  const filing = { reportId, reporterId, reason, note, text, createdAt: now };
+  const saysNothingNew = (await queries.selectOwnFilings(db, filing)).some(
     (earlier) => earlier.reason === reason && earlier.note === note && earlier.text === text,
   );
   if (!saysNothingNew) {
-    await queries.insertFiling(db, report);
-    tellAdmins(tx);
+    await queries.insertFiling(db, filing);
+    await announceReport(tx, reporter, authorId);
   }
   return { id: String(reportId) };
 }

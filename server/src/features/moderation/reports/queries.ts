@@ -3,6 +3,7 @@ import type { Insertable, Updateable } from 'kysely';
 
 import type { Schema } from '../../../core/db/schema';
 import type { Db } from '../../../core/db/store';
+import type { ReportScope } from './visibility';
 
 const REPORTS_SHOWN = 20;
 
@@ -19,26 +20,21 @@ export const selectReceivedMessage = (db: Db, id: number, recipientId: string) =
     .where('senderId', '!=', recipientId)
     .executeTakeFirst();
 
-export async function openReportFor(
-  db: Db,
-  { kind, id }: ReportSubject,
-  authorId: string,
-): Promise<number> {
-  const open = await db
+export const selectOpenReport = (db: Db, { kind, id }: ReportSubject) =>
+  db
     .selectFrom('reports')
     .select('id')
     .where('kind', '=', kind)
     .where('subjectId', '=', id)
     .where('closing', 'is', null)
     .executeTakeFirst();
-  if (open) return open.id;
-  const opened = await db
+
+export const insertReport = (db: Db, { kind, id }: ReportSubject, authorId: string) =>
+  db
     .insertInto('reports')
     .values({ kind, subjectId: id, authorId })
     .returning('id')
     .executeTakeFirstOrThrow();
-  return opened.id;
-}
 
 export const selectOwnFilings = (db: Db, { reportId, reporterId }: NewFiling) =>
   db
@@ -51,14 +47,20 @@ export const selectOwnFilings = (db: Db, { reportId, reporterId }: NewFiling) =>
 export const insertFiling = (db: Db, report: NewFiling) =>
   db.insertInto('reportFilings').values(report).execute();
 
-export const selectReport = (db: Db, id: number) =>
-  db.selectFrom('reports').selectAll().where('id', '=', id).executeTakeFirst();
+export const selectReport = (db: Db, { visible }: ReportScope, id: number) =>
+  db.selectFrom('reports').selectAll().where('id', '=', id).where(visible).executeTakeFirst();
 
-function reportsWith(db: Db, status: ReportStatus, authorId: string | undefined) {
-  const cases = db
+function reportsWith(
+  db: Db,
+  { visible }: ReportScope,
+  status: ReportStatus,
+  authorId: string | undefined,
+) {
+  const reports = db
     .selectFrom('reports')
-    .where('closing', status === 'open' ? 'is' : 'is not', null);
-  return authorId === undefined ? cases : cases.where('authorId', '=', authorId);
+    .where('closing', status === 'open' ? 'is' : 'is not', null)
+    .where(visible);
+  return authorId === undefined ? reports : reports.where('authorId', '=', authorId);
 }
 
 interface ReportQuery {
@@ -68,8 +70,12 @@ interface ReportQuery {
   limit: number;
 }
 
-export const selectReports = (db: Db, { status, authorId, before, limit }: ReportQuery) =>
-  reportsWith(db, status, authorId)
+export const selectReports = (
+  db: Db,
+  scope: ReportScope,
+  { status, authorId, before, limit }: ReportQuery,
+) =>
+  reportsWith(db, scope, status, authorId)
     .selectAll()
     .where(status === 'open' ? 'id' : 'closing', '<', before)
     .orderBy('closing', 'desc')
@@ -79,10 +85,13 @@ export const selectReports = (db: Db, { status, authorId, before, limit }: Repor
 
 export async function countReports(
   db: Db,
+  scope: ReportScope,
   status: ReportStatus,
   authorId?: string,
 ): Promise<number> {
-  const counted = reportsWith(db, status, authorId).select(db.fn.countAll<number>().as('count'));
+  const counted = reportsWith(db, scope, status, authorId).select(
+    db.fn.countAll<number>().as('count'),
+  );
   return (await counted.executeTakeFirstOrThrow()).count;
 }
 
@@ -120,7 +129,34 @@ export async function markClosed(
     .execute();
 }
 
-/** The reports about the member, the reports by them, and the reports that had no other reporter. */
+export const markOpen = (db: Db, id: number) =>
+  db
+    .updateTable('reports')
+    .set({ closing: null, closedAt: null, closedBy: null, muteId: null, bulkRemovalId: null })
+    .where('id', '=', id)
+    .execute();
+
+export async function mergeReports(db: Db, fromId: number, intoId: number): Promise<void> {
+  await db
+    .updateTable('reportFilings')
+    .set({ reportId: intoId })
+    .where('reportId', '=', fromId)
+    .execute();
+  await db.deleteFrom('reports').where('id', '=', fromId).execute();
+}
+
+export const selectReporters = (db: Db, reportId: number) =>
+  db
+    .selectFrom('reportFilings')
+    .select('reporterId')
+    .distinct()
+    .where('reportId', '=', reportId)
+    .execute();
+
+export const selectReportsAbout = (db: Db, authorId: string) =>
+  db.selectFrom('reports').select('id').where('authorId', '=', authorId).execute();
+
+/** The reports about the member, their own filings, and the reports that had no other reporter. */
 export async function deleteReportsOf(db: Db, userId: string): Promise<void> {
   const about = db.selectFrom('reports').select('id').where('authorId', '=', userId);
   await db.deleteFrom('reportFilings').where('reportId', 'in', about).execute();

@@ -1,5 +1,12 @@
 import type { ParsedInput } from '@rpg/contract/call';
-import { isPublicKind, type listReports, type Report } from '@rpg/contract/reports';
+import { mayActOn } from '@rpg/contract/groups';
+import {
+  isPublicKind,
+  type listReports,
+  type Report,
+  reportNotFound,
+  type ReportStatus,
+} from '@rpg/contract/reports';
 import type { List } from '@rpg/contract/shapes';
 
 import { toIso } from '../../../core/clock';
@@ -8,12 +15,15 @@ import type { Db } from '../../../core/db/store';
 import type { ReportRow } from '../../../core/db/tables/moderation';
 import { found } from '../../../core/refusal';
 import type { Caller } from '../../access/caller';
+import { rightsOf } from '../../access/rights';
 import { type People, peopleOf } from '../../audit/people';
+import { mayMute } from '../authority';
 import { selectMember } from '../sanctions/queries';
 import { readMute, readBulkRemoval } from '../sanctions/views';
 import { toContent } from '../content/actions';
 import { selectContent } from '../content/queries';
 import * as queries from './queries';
+import { reportScopeOf } from './visibility';
 
 const PAGE_SIZE = 20;
 
@@ -51,36 +61,55 @@ async function toReport(db: Db, viewer: Caller, row: ReportRow, now: number): Pr
     row.closedBy,
     ...reports.map(({ reporterId }) => reporterId),
   ]);
+  const rights = await rightsOf(db, viewer.groupSettings, row.authorId);
+  // A note or a private message would give the reporter away as surely as their name.
+  const isOwn = row.authorId === viewer.id;
   const mutedUntil = author?.mutedUntil ?? 0;
   return {
     id: String(row.id),
     subject: { kind: row.kind, id: row.subjectId },
+    canAct: mayActOn(viewer.rights, rights),
     author: {
       ...person(row.authorId),
-      canBeMuted: author?.role === 'player',
+      canBeMuted: author !== undefined && mayMute(viewer, author.id, rights),
       mutedUntil: mutedUntil > now ? toIso(mutedUntil) : null,
     },
     content: await contentOf(db, viewer, row),
     reporterCount: await queries.countReporters(db, row.id),
     reports: reports.map(({ id, reporterId, reason, note, text, createdAt }) => ({
       id: String(id),
-      by: person(reporterId),
+      by: isOwn ? null : person(reporterId),
       reason,
-      note,
-      text,
+      note: isOwn ? null : note,
+      text: isOwn && row.kind === 'pm' ? '' : text,
       createdAt: toIso(createdAt),
     })),
     closed: await outcomeOf(db, row, person, now),
   };
 }
 
+export const findReport = async (
+  db: Db,
+  viewer: Caller,
+  id: number,
+  now: number,
+): Promise<ReportRow> =>
+  found(await queries.selectReport(db, await reportScopeOf(db, viewer, now), id), reportNotFound);
+
 export const readReport = async (
   db: Db,
   viewer: Caller,
   id: number,
   now: number,
-): Promise<Report> =>
-  toReport(db, viewer, found(await queries.selectReport(db, id), 'The report'), now);
+): Promise<Report> => toReport(db, viewer, await findReport(db, viewer, id, now), now);
+
+export const countVisibleReports = async (
+  db: Db,
+  viewer: Caller,
+  { status, authorId }: { status: ReportStatus; authorId?: string },
+  now: number,
+): Promise<number> =>
+  queries.countReports(db, await reportScopeOf(db, viewer, now), status, authorId);
 
 export async function readReports(
   db: Db,
@@ -88,7 +117,7 @@ export async function readReports(
   { status, authorId, before }: ParsedInput<typeof listReports>['query'],
   now: number,
 ): Promise<List<Report>> {
-  const rows = await queries.selectReports(db, {
+  const rows = await queries.selectReports(db, await reportScopeOf(db, viewer, now), {
     status,
     authorId,
     before: cursorOf(before),

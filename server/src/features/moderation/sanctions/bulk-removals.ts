@@ -3,7 +3,9 @@ import {
   type previewBulkRemoval,
   type BulkRemoval,
   BULK_REMOVAL_LIMIT,
+  bulkRemovalNotFound,
   type BulkRemovalOrder,
+  itemCount,
 } from '@rpg/contract/sanctions';
 
 import { HOUR } from '../../../core/clock';
@@ -12,8 +14,10 @@ import type { Db, Tx } from '../../../core/db/store';
 import type { BulkRemovalRow } from '../../../core/db/tables/moderation';
 import { found } from '../../../core/refusal';
 import type { Caller } from '../../access/caller';
+import { requireAuthorityOver } from '../../access/rights';
 import { recordAudit } from '../../audit/actions';
-import { tellAdmins } from '../announce';
+import { tellModerators } from '../announce';
+import { requireAuthorityToUndo } from '../authority';
 import { setAllHidden } from '../content/actions';
 import { selectReadableIds, selectVisible } from '../content/queries';
 import * as queries from './queries';
@@ -47,16 +51,16 @@ async function carryOut(
   itemIds: number[],
   hidden: boolean,
 ) {
-  const { kind, count } = bulkRemoval;
+  const { kind } = bulkRemoval;
   if (itemIds.length > 0) await setAllHidden(tx, admin, kind, itemIds, hidden);
   await recordAudit(tx, {
     actorId: admin.id,
-    action: hidden ? 'sweep.apply' : 'sweep.revoke',
+    action: hidden ? 'bulkRemoval.apply' : 'bulkRemoval.revoke',
     targetUserId: bulkRemoval.userId,
-    subject: `sweep:${bulkRemoval.id}`,
-    detail: `${count} ${kind === 'chat' ? 'chat message' : 'post'}${count === 1 ? '' : 's'}`,
+    subject: `bulkRemoval:${bulkRemoval.id}`,
+    detail: itemCount({ kind, count: itemIds.length }),
   });
-  tellAdmins(tx);
+  tellModerators(tx);
 }
 
 /** Null when nothing of what was counted is still visible. */
@@ -67,6 +71,7 @@ export async function applyBulkRemoval(
   { kind, fromId, throughId }: BulkRemovalOrder,
 ): Promise<BulkRemoval | null> {
   const { db, now } = tx;
+  await requireAuthorityOver(db, admin, userId);
   const range = {
     kind,
     authorId: userId,
@@ -88,7 +93,8 @@ export async function applyBulkRemoval(
 }
 
 export async function undoBulkRemoval(tx: Tx, admin: Caller, id: number): Promise<BulkRemoval> {
-  const bulkRemoval = found(await queries.selectBulkRemoval(tx.db, id), 'The bulk removal');
+  const bulkRemoval = found(await queries.selectBulkRemoval(tx.db, id), bulkRemovalNotFound);
+  await requireAuthorityToUndo(tx.db, admin, bulkRemoval.userId);
   if (bulkRemoval.revokedAt === null) {
     await queries.markBulkRemovalRevoked(tx.db, id, admin.id, tx.now);
     const items = await queries.selectRemovedItems(tx.db, id);

@@ -1,31 +1,48 @@
-import { type Mute, muteLength, type MuteOrder } from '@rpg/contract/sanctions';
+import { notOnYourself } from '@rpg/contract/moderation';
+import { memberNotFound } from '@rpg/contract/refusal';
+import {
+  adminNotMutable,
+  type Mute,
+  mutedFor,
+  muteLength,
+  muteNotFound,
+  type MuteOrder,
+} from '@rpg/contract/sanctions';
 
 import { MINUTE } from '../../../core/clock';
 import type { Tx } from '../../../core/db/store';
 import { found, Refusal } from '../../../core/refusal';
 import { accessChanged } from '../../access/actions';
 import type { Caller } from '../../access/caller';
+import { requireAuthorityOver } from '../../access/rights';
 import { recordAudit } from '../../audit/actions';
-import { tellAdmins } from '../announce';
+import { tellModerators } from '../announce';
+import { requireAuthorityToUndo } from '../authority';
 import * as queries from './queries';
 import { readMute, toMute } from './views';
 
+/** Answers the mute that is then in force, which may be an earlier and longer one. */
 export async function applyMute(
   tx: Tx,
   admin: Caller,
   userId: string,
-  { minutes, reason }: MuteOrder,
+  { minutes, reason, shorten }: MuteOrder,
 ): Promise<Mute> {
   const { db, now } = tx;
-  const member = found(await queries.selectMember(db, userId), 'The member');
-  if (member.role === 'admin') {
-    throw new Refusal(
-      'invalid',
-      'An admin cannot be muted. Change their role on the website first.',
-    );
-  }
+  const member = found(await queries.selectMember(db, userId), memberNotFound);
+  await requireAuthorityOver(db, admin, userId);
+  if (member.role === 'admin') throw new Refusal('invalid', adminNotMutable());
+  if (userId === admin.id) throw new Refusal('forbidden', notOnYourself());
+
   const until = now + minutes * MINUTE;
-  await queries.revokeMutesOf(db, userId, admin.id, now);
+  const held = await queries.selectMuteInForce(db, userId, now);
+  if (held && held.until > until && !shorten) return toMute(db, held, now);
+  if (held)
+    await queries.markMuteRevoked(db, held.id, {
+      revokedBy: admin.id,
+      revokedAt: now,
+      replaced: 1,
+    });
   const row = await queries.insertMute(db, {
     userId,
     adminId: admin.id,
@@ -40,18 +57,19 @@ export async function applyMute(
     action: 'mute.apply',
     targetUserId: userId,
     subject: `mute:${row.id}`,
-    detail: `For ${muteLength(minutes)}: ${reason}`,
+    detail: mutedFor({ ...muteLength(minutes), reason }),
   });
-  tellAdmins(tx);
+  tellModerators(tx);
   return toMute(db, row, now);
 }
 
 /** Lifting a mute that has ended or been replaced does nothing, least of all to its successor. */
 export async function liftMute(tx: Tx, admin: Caller, id: number): Promise<Mute> {
   const { db, now } = tx;
-  const { userId, revokedAt, until } = found(await queries.selectMute(db, id), 'The mute');
+  const { userId, revokedAt, until } = found(await queries.selectMute(db, id), muteNotFound);
+  await requireAuthorityToUndo(db, admin, userId);
   if (revokedAt === null && until > now) {
-    await queries.revokeMutesOf(db, userId, admin.id, now);
+    await queries.markMuteRevoked(db, id, { revokedBy: admin.id, revokedAt: now });
     await queries.updateMuted(db, userId, null, null);
     await accessChanged(tx, [userId]);
     await recordAudit(tx, {
@@ -60,7 +78,7 @@ export async function liftMute(tx: Tx, admin: Caller, id: number): Promise<Mute>
       targetUserId: userId,
       subject: `mute:${id}`,
     });
-    tellAdmins(tx);
+    tellModerators(tx);
   }
   return readMute(db, id, now);
 }

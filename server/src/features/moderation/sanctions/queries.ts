@@ -1,4 +1,5 @@
-import type { Insertable } from 'kysely';
+import type { PublicKind } from '@rpg/contract/moderation';
+import type { Insertable, Updateable } from 'kysely';
 
 import type { Schema } from '../../../core/db/schema';
 import type { Db } from '../../../core/db/store';
@@ -35,14 +36,17 @@ export const selectMutesOf = (db: Db, userId: string) =>
     .limit(RECORD_LENGTH)
     .execute();
 
-export const revokeMutesOf = (db: Db, userId: string, revokedBy: string, now: number) =>
+export const selectMuteInForce = (db: Db, userId: string, now: number) =>
   db
-    .updateTable('mutes')
-    .set({ revokedBy, revokedAt: now })
+    .selectFrom('mutes')
+    .selectAll()
     .where('userId', '=', userId)
     .where('revokedAt', 'is', null)
     .where('until', '>', now)
-    .execute();
+    .executeTakeFirst();
+
+export const markMuteRevoked = (db: Db, id: number, revocation: Updateable<Schema['mutes']>) =>
+  db.updateTable('mutes').set(revocation).where('id', '=', id).execute();
 
 export async function insertBulkRemoval(
   db: Db,
@@ -80,6 +84,9 @@ export const selectRemovedItems = (db: Db, bulkRemovalId: number) =>
     .where('bulkRemovalId', '=', bulkRemovalId)
     .orderBy('itemId')
     .execute();
+
+export const deleteRemovedItem = (db: Db, { kind, id }: { kind: PublicKind; id: number }) =>
+  db.deleteFrom('bulkRemovalItems').where('kind', '=', kind).where('itemId', '=', id).execute();
 
 export const markBulkRemovalRevoked = (db: Db, id: number, revokedBy: string, revokedAt: number) =>
   db.updateTable('bulkRemovals').set({ revokedBy, revokedAt }).where('id', '=', id).execute();

@@ -1,4 +1,9 @@
-import type { Mute, BulkRemoval } from '@rpg/contract/sanctions';
+import {
+  type BulkRemoval,
+  bulkRemovalNotFound,
+  type Mute,
+  muteNotFound,
+} from '@rpg/contract/sanctions';
 
 import { toIso } from '../../../core/clock';
 import type { Db } from '../../../core/db/store';
@@ -26,6 +31,7 @@ export const toMute = async (db: Db, row: MuteRow, now: number): Promise<Mute> =
   reason: row.reason,
   until: toIso(row.until),
   inForce: row.revokedAt === null && row.until > now,
+  replaced: row.replaced === 1,
 });
 
 export const toBulkRemoval = async (db: Db, row: BulkRemovalRow): Promise<BulkRemoval> => ({
@@ -35,7 +41,7 @@ export const toBulkRemoval = async (db: Db, row: BulkRemovalRow): Promise<BulkRe
 });
 
 export const readMute = async (db: Db, id: number, now: number): Promise<Mute> =>
-  toMute(db, found(await selectMute(db, id), 'The mute'), now);
+  toMute(db, found(await selectMute(db, id), muteNotFound), now);
 
 export const readBulkRemoval = async (db: Db, id: number): Promise<BulkRemoval> =>
-  toBulkRemoval(db, found(await selectBulkRemoval(db, id), 'The bulk removal'));
+  toBulkRemoval(db, found(await selectBulkRemoval(db, id), bulkRemovalNotFound));

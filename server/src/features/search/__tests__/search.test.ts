@@ -194,3 +194,40 @@ test('the pages of any search hold exactly the members that a plain scan finds',
   );
   expect(await hits({ q: '' })).toHaveLength(members.length + 1);
 }, 60_000);
+
+test('it does not matter how words are joined, or which apostrophe is typed', async () => {
+  const { accounts, names } = await searchable();
+  await accounts(named('John_Smith', 'john.smith', "O'Neil", 'Anne-Marie D’Arc'));
+  for (const q of ['john smith', 'JOHN_SMITH', 'hn  sm'])
+    expect(await names(q)).toEqual(['John_Smith', 'john.smith']);
+  for (const q of ['O’Neil', "o'neil", 'O´Neil', 'oneil'])
+    expect(await names(q)).toEqual(["O'Neil"]);
+  expect(await names("anne marie d'arc")).toEqual(['Anne-Marie D’Arc']);
+});
+
+test('only the permission for characters finds or shows one', async () => {
+  const { community, accounts } = await searchable();
+  await accounts([{ username: 'Quiet', banned: true }]);
+  await community.ingest.put('/characters', {
+    asOf: new Date(community.clock.now()).toISOString(),
+    characters: [{ id: 'c1', userId: 'id-Quiet', name: 'Tony_Vale', money: 5 }],
+  });
+  const helper = await community.staff('Hal', ['members']);
+  const clerk = await community.staff('Cleo', ['characters']);
+  for (const query of ['q=tony', 'q=vale', 'q=tony_vale', 'q=tony&filter=banned']) {
+    expect((await helper.get(`/admin/users?${query}`)).body.items).toEqual([]);
+  }
+  expect((await helper.get('/admin/users/id-Quiet')).body.characters).toEqual([]);
+  expect((await clerk.get('/admin/character-search?q=vale')).body.items).toEqual([
+    { id: 'c1', name: 'Tony_Vale', former: false },
+  ]);
+  for (const q of ['quiet', ''])
+    expect((await clerk.get(`/admin/character-search?q=${q}`)).body.items).toEqual([]);
+
+  const staff = (await helper.get('/admin/users?filter=admins')).body.items;
+  expect(staff.map(({ username, role }) => `${username} ${role}`)).toEqual([
+    'Cleo admin',
+    'Hal admin',
+    'Zz admin',
+  ]);
+});

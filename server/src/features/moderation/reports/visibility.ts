@@ -1,0 +1,32 @@
+import type { PublicKind } from '@rpg/contract/moderation';
+import { type Expression, sql, type SqlBool } from 'kysely';
+
+import type { Db, Tx } from '../../../core/db/store';
+import type { Caller } from '../../access/caller';
+import { tellModerators } from '../announce';
+import { handlesOwnReports } from '../authority';
+import { readableContent } from '../content/queries';
+
+/** A condition on `reports`, which every read of that table takes. */
+export interface ReportScope {
+  visible: Expression<SqlBool>;
+}
+
+/** Leaves out reports about what the viewer cannot read, and about the viewer. */
+export async function reportScopeOf(db: Db, viewer: Caller, now: number): Promise<ReportScope> {
+  const isReadable = (kind: PublicKind) =>
+    sql`exists ${readableContent(db, viewer, kind)
+      .select('id')
+      .where('id', '=', sql<number>`cast("reports"."subjectId" as bigint)`)}`;
+  // A `case`, so that PostgreSQL never casts a member's id.
+  const readable = sql<SqlBool>`case "reports"."kind"
+    when 'chat' then ${isReadable('chat')} when 'post' then ${isReadable('post')} else true end`;
+  if (await handlesOwnReports(db, viewer, viewer.id, now)) return { visible: readable };
+  return { visible: sql<SqlBool>`"reports"."authorId" <> ${viewer.id} and ${readable}` };
+}
+
+/** The member whom a report is about hears of it only if they have to handle it. */
+export async function announceReport(tx: Tx, actor: Caller, authorId: string): Promise<void> {
+  const isTold = await handlesOwnReports(tx.db, actor, authorId, tx.now);
+  tellModerators(tx, isTold ? undefined : authorId);
+}
