@@ -2,6 +2,7 @@ import { z } from 'zod';
 
 import { httpCall } from './call';
 import { personSchema } from './moderation';
+import { codedSchema } from './phrase';
 import { externalIdSchema, listOf, pageQuery, timeSchema } from './shapes';
 
 /** Every action that the log records, under the topic by which it is filtered. */
@@ -48,6 +49,7 @@ const auditEntrySchema = z.object({
   /** Such as `chat:12`. */
   subject: z.string().nullable(),
   detail: z.string().nullable(),
+  detailPhrase: codedSchema.nullish(),
 });
 
 export type AuditEntry = z.infer<typeof auditEntrySchema>;

@@ -2,6 +2,7 @@ import { z } from 'zod';
 
 import { httpCall, serverEvent } from './call';
 import { GAME_NOTIFICATIONS_ON } from './game-notifications';
+import { codedSchema, phrase } from './phrase';
 import {
   doneSchema,
   externalIdSchema,
@@ -40,6 +41,9 @@ export const notificationSchema = z.object({
   kind: kindSchema,
   title: z.string(),
   body: z.string(),
+  /** Set where `title` or `body` is a sentence of ours, and not someone's own words. */
+  titlePhrase: codedSchema.nullable(),
+  bodyPhrase: codedSchema.nullable(),
   /** What a tap opens: a route of the app, or a live stream's web address. */
   link: z.string().nullable(),
   createdAt: timeSchema,
@@ -130,6 +134,10 @@ export const changeNotificationPrefs = httpCall({
   body: togglesSchema.partial(),
   ...prefsCall,
 });
+
+export const kindUnavailable = phrase('notifications.unavailable', 'Not available yet.');
+export const channelIsLive = phrase<{ name: string }>('live.title', '{name} is live');
+export const tapToWatch = phrase('live.untitled', 'Tap to watch the stream.');
 
 const eventSchema = z
   .object({

@@ -1,10 +1,17 @@
 import { z } from 'zod';
 
 import { httpCall } from './call';
+import { phrase } from './phrase';
 import { clientKeySchema, externalIdSchema, listOf, pageQuery, timeSchema } from './shapes';
 import { TEXT_LIMITS, textSchema } from './text';
 
 export const PUSH_PAGE_SIZE = 20;
+
+export const pushNotFound = phrase('pushes.notFound', 'That push was not found.');
+export const sentToEveryone = phrase('pushes.toEveryone', 'To everyone');
+
+/** The permission that each target needs. */
+export const PUSH_PERMISSIONS = { user: 'push', global: 'push.everyone' } as const;
 
 const targetSchema = z.enum(['user', 'global']);
 

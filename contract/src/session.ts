@@ -31,6 +31,8 @@ export interface IntegrityClaims {
   app: string;
   version: string;
   build: string;
+  /** Missing from the tokens of 1.0.0. */
+  protocol?: number;
   /** The public key of the backend's own crash endpoint. */
   crashKey: string;
   /** Set when the owner sends crashes to Sentry instead. */

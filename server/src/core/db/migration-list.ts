@@ -22,5 +22,6 @@ export const MIGRATIONS: Record<string, () => Promise<Change>> = {
   '005': () => import('./migrations/005-drop-rename-counter'),
   '006': () => import('./migrations/006-groups'),
   '008': () => import('./migrations/008-moderation'),
+  '010': () => import('./migrations/010-phrases'),
   '013': () => import('./migrations/013-forum'),
 };

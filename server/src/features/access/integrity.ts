@@ -12,6 +12,8 @@ import type { Settings } from '../../core/settings/settings';
 import { signToken } from './tokens';
 
 const WEB_APP = 'web';
+/** Raised when builds made before a release can no longer read its answers. */
+const PROTOCOL = 2;
 const parsed = new LRUCache<string, SemVer>({ max: 100, memoMethod: (text) => new SemVer(text) });
 
 type Identity = Pick<IntegrityClaims, 'app' | 'version' | 'build'>;
@@ -19,6 +21,7 @@ type Identity = Pick<IntegrityClaims, 'app' | 'version' | 'build'>;
 const issue = (identity: Identity, settings: Settings, secrets: Secrets): string =>
   signToken(secrets.integrityKey, {
     ...identity,
+    protocol: PROTOCOL,
     crashKey: secrets.crashKey,
     sentryDsn: settings.crashes.sentryDsn,
   } satisfies IntegrityClaims);
@@ -49,10 +52,10 @@ function isAccepted(
 
 /** `reported` is the application id and version that the phone's system gave the app. */
 export function requireAcceptedBuild(
-  claims: Identity | null,
+  claims: IntegrityClaims | null,
   reported: unknown,
   settings: Settings,
 ): void {
-  if (claims && isAccepted(claims, reported, settings)) return;
+  if (claims?.protocol === PROTOCOL && isAccepted(claims, reported, settings)) return;
   throw new Refusal('update_required', updateRequired());
 }

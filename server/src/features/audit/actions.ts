@@ -1,6 +1,7 @@
 import { textOf, type Wording } from '@rpg/contract/phrase';
 
 import type { Tx } from '../../core/db/store';
+import { toStoredPhrase } from '../../core/db/stored-phrase';
 import { insertAuditEntry } from './queries';
 
 export interface AuditEntry {
@@ -18,6 +19,7 @@ export async function recordAudit({ db, now }: Tx, entry: AuditEntry): Promise<v
   await insertAuditEntry(db, {
     ...entry,
     detail: entry.detail && textOf(entry.detail),
+    detailPhrase: toStoredPhrase(entry.detail ?? ''),
     createdAt: now,
   });
 }

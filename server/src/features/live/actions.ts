@@ -1,4 +1,10 @@
-import { type EventOutcome, isKindAvailable, type OutsideEvent } from '@rpg/contract/notifications';
+import {
+  channelIsLive,
+  type EventOutcome,
+  isKindAvailable,
+  type OutsideEvent,
+  tapToWatch,
+} from '@rpg/contract/notifications';
 import { excerpt } from '@rpg/contract/text';
 
 import type { Tx } from '../../core/db/store';
@@ -53,8 +59,8 @@ export async function noteBroadcast(
   await notifyOnce(tx, `${OWNCAST_SUBJECT}:${broadcast.startedAt}`, {
     kind: 'live',
     audience: 'everyone',
-    title: `${channel.name} is live`,
-    body: excerpt(broadcast.title.replace(/\p{Cc}/gu, ' ').trim()) || 'Tap to watch the stream.',
+    title: channelIsLive({ name: channel.name }),
+    body: excerpt(broadcast.title.replace(/\p{Cc}/gu, ' ').trim()) || tapToWatch(),
     link: channel.address,
     subject: OWNCAST_SUBJECT,
     createdAt: Math.min(broadcast.startedAt, tx.now),

@@ -8,6 +8,7 @@ import { textOf, type Wording } from '@rpg/contract/phrase';
 
 import { MINUTE } from '../../core/clock';
 import type { Tx } from '../../core/db/store';
+import { toStoredPhrase } from '../../core/db/stored-phrase';
 import { ADMINS, EVERYONE, type Hub, roomOf } from '../../core/hub';
 import * as queries from './queries';
 
@@ -15,6 +16,7 @@ import * as queries from './queries';
 const SPREAD_MS_PER_SOCKET = 5;
 const SUBJECTS_PER_STATEMENT = 500;
 
+/** `admins` are the full admins. */
 export type Audience = { userId: string } | 'everyone' | 'admins';
 
 export interface Notice {
@@ -29,7 +31,13 @@ export interface Notice {
   createdAt?: number;
 }
 
-function nudge(hub: Hub, recipient: string): void {
+const titleColumns = (title: Wording) => ({
+  title: textOf(title),
+  titlePhrase: toStoredPhrase(title),
+});
+const bodyColumns = (body: Wording) => ({ body: textOf(body), bodyPhrase: toStoredPhrase(body) });
+
+function announceChange(hub: Hub, recipient: string): void {
   if (recipient === 'everyone') {
     const spreadMs = Math.min(hub.io.sockets.sockets.size * SPREAD_MS_PER_SOCKET, MINUTE);
     return hub.emit(EVERYONE, inboxChanged, { spreadMs });
@@ -45,14 +53,14 @@ export async function notify(tx: Tx, notice: Notice): Promise<number | null> {
   const recipient = typeof audience === 'string' ? audience : queries.recipientOf(audience.userId);
   const row = {
     ...content,
-    title: textOf(title),
-    body: textOf(body),
+    ...titleColumns(title),
+    ...bodyColumns(body),
     recipient,
     createdAt,
     storedAt: tx.now,
   };
   const { id } = (await queries.insertNotification(tx.db, row))!;
-  tx.afterCommit((hub) => nudge(hub, recipient));
+  tx.afterCommit((hub) => announceChange(hub, recipient));
   return id;
 }
 
@@ -62,9 +70,12 @@ export async function reviseNotifications(
   subject: string,
   { title, body }: Partial<Pick<Notice, 'title' | 'body'>>,
 ): Promise<void> {
-  const changes = { title: title && textOf(title), body: body && textOf(body) };
+  const changes = {
+    ...(title === undefined ? {} : titleColumns(title)),
+    ...(body === undefined ? {} : bodyColumns(body)),
+  };
   const rows = await queries.updateBySubject(tx.db, subject, changes);
-  tx.afterCommit((hub) => rows.forEach(({ recipient }) => nudge(hub, recipient)));
+  tx.afterCommit((hub) => rows.forEach(({ recipient }) => announceChange(hub, recipient)));
 }
 
 /** Takes notifications out of the inbox, and so off the screens that already show them. */
@@ -74,7 +85,7 @@ export async function withdrawNotifications(tx: Tx, subjects: string[]): Promise
     const some = subjects.slice(start, start + SUBJECTS_PER_STATEMENT);
     for (const row of await queries.deleteBySubjects(tx.db, some)) recipients.add(row.recipient);
   }
-  tx.afterCommit((hub) => recipients.forEach((recipient) => nudge(hub, recipient)));
+  tx.afterCommit((hub) => recipients.forEach((recipient) => announceChange(hub, recipient)));
 }
 
 /** Removes a member's inbox, their toggles and the pushes sent to them alone. */

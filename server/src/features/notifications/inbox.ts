@@ -9,6 +9,7 @@ import type { List } from '@rpg/contract/shapes';
 import { toIso } from '../../core/clock';
 import { toPage } from '../../core/db/paging';
 import type { Db, Tx } from '../../core/db/store';
+import { fromStoredPhrase } from '../../core/db/stored-phrase';
 import type { Caller } from '../access/caller';
 import * as queries from './queries';
 
@@ -16,7 +17,13 @@ function pageOf(rows: queries.ItemRow[]): List<InboxItem> {
   const { items, next } = toPage(
     rows,
     NOTIFICATION_PAGE_SIZE,
-    (row) => ({ ...row, id: String(row.id), createdAt: toIso(row.createdAt) }),
+    (row) => ({
+      ...row,
+      id: String(row.id),
+      titlePhrase: fromStoredPhrase(row.titlePhrase),
+      bodyPhrase: fromStoredPhrase(row.bodyPhrase),
+      createdAt: toIso(row.createdAt),
+    }),
     (row) => row.id,
   );
   return { items: items.filter(({ kind }) => isKindAvailable(kind)), next };

@@ -1,21 +1,30 @@
 import { NOTIFICATION_MAX_AGE_MS, NOTIFICATION_PAGE_SIZE } from '@rpg/contract/notifications';
-import type { Role } from '@rpg/contract/user';
 import type { Updateable } from 'kysely';
 
 import { type Params, prepared, preparedOne } from '../../core/db/prepared';
 import { deleteSome, RETENTION_SLICE } from '../../core/db/retention';
 import type { Schema } from '../../core/db/schema';
 import type { Db } from '../../core/db/store';
+import type { Caller } from '../access/caller';
 
-const ITEM_COLUMNS = ['n.id', 'n.kind', 'n.title', 'n.body', 'n.link', 'n.createdAt'] as const;
+const ITEM_COLUMNS = [
+  'n.id',
+  'n.kind',
+  'n.title',
+  'n.body',
+  'n.titlePhrase',
+  'n.bodyPhrase',
+  'n.link',
+  'n.createdAt',
+] as const;
 
 export const recipientOf = (userId: string): string => `user:${userId}`;
 
 /** One member's view of the notifications after an id. */
-export const viewOf = ({ id, role }: { id: string; role: Role }, after: number, now: number) => ({
+export const viewOf = ({ id, rights }: Caller, after: number, now: number) => ({
   userId: id,
   own: recipientOf(id),
-  group: role === 'admin' ? 'admins' : 'everyone',
+  group: rights.fullAdmin ? 'admins' : 'everyone',
   after,
   oldest: now - NOTIFICATION_MAX_AGE_MS,
 });
@@ -25,9 +34,6 @@ type View = ReturnType<typeof viewOf>;
 const inbox = (db: Db, param: Params<View>) =>
   db
     .selectFrom('notifications as n')
-    .leftJoin('notificationPrefs as pref', (join) =>
-      join.on('pref.userId', '=', param('userId')).onRef('pref.kind', '=', 'n.kind'),
-    )
     .where('n.recipient', 'in', [param('own'), param('group'), 'everyone'])
     .where('n.id', '>', param('after'))
     .where('n.createdAt', '>=', param('oldest'))
@@ -36,11 +42,29 @@ const inbox = (db: Db, param: Params<View>) =>
       '>=',
       db.selectFrom('users').select('firstSeenAt').where('id', '=', param('userId')),
     )
-    .where((eb) =>
-      eb.or([
-        eb('pref.enabled', 'is', null),
-        eb.and([eb('pref.enabled', '=', 1), eb('n.id', '>', eb.ref('pref.sinceId'))]),
-      ]),
+    .where(({ exists, not, selectFrom }) =>
+      not(
+        exists(
+          selectFrom('notificationPrefs as pref')
+            .select('pref.kind')
+            .where('pref.userId', '=', param('userId'))
+            .whereRef('pref.kind', '=', 'n.kind')
+            .where('pref.enabled', '=', 0)
+            .whereRef('pref.sinceId', '<', 'n.id'),
+        ),
+      ),
+    )
+    .where(({ exists, not, selectFrom }) =>
+      not(
+        exists(
+          selectFrom('notificationGaps as gap')
+            .select('gap.kind')
+            .where('gap.userId', '=', param('userId'))
+            .whereRef('gap.kind', '=', 'n.kind')
+            .whereRef('gap.throughId', '>=', 'n.id')
+            .whereRef('gap.afterId', '<', 'n.id'),
+        ),
+      ),
     );
 
 const pageBy = (direction: 'asc' | 'desc') =>
@@ -80,6 +104,8 @@ export const insertNotification = preparedOne(
         kind: param('kind'),
         title: param('title'),
         body: param('body'),
+        titlePhrase: param('titlePhrase'),
+        bodyPhrase: param('bodyPhrase'),
         link: param('link'),
         subject: param('subject'),
         createdAt: param('createdAt'),
@@ -129,7 +155,7 @@ export const upsertCursor = prepared((db, param: Params<Schema['inboxCursors']>)
 export const selectSwitchedOff = (db: Db, userId: string) =>
   db
     .selectFrom('notificationPrefs')
-    .select('kind')
+    .select(['kind', 'sinceId'])
     .where('userId', '=', userId)
     .where('enabled', '=', 0)
     .execute();
@@ -145,9 +171,25 @@ export const upsertPref = (db: Db, row: Schema['notificationPrefs']) =>
     )
     .execute();
 
+export const insertGap = (db: Db, row: Schema['notificationGaps']) =>
+  db
+    .insertInto('notificationGaps')
+    .values(row)
+    .onConflict((conflict) => conflict.doNothing())
+    .execute();
+
+/** A gap ends its use when the last notification in it has expired. */
+export const deleteSpentGaps = (db: Db): Promise<number> =>
+  deleteSome(db, 'notificationGaps', ['userId', 'kind', 'throughId'], (rows) =>
+    rows.where(({ exists, not, selectFrom }) =>
+      not(exists(selectFrom('notifications').select('id').whereRef('id', '<=', 'throughId'))),
+    ),
+  );
+
 export async function deleteAllOf(db: Db, userId: string): Promise<void> {
   await db.deleteFrom('notifications').where('recipient', '=', recipientOf(userId)).execute();
   await db.deleteFrom('notificationPrefs').where('userId', '=', userId).execute();
+  await db.deleteFrom('notificationGaps').where('userId', '=', userId).execute();
   await db.deleteFrom('inboxCursors').where('userId', '=', userId).execute();
   await db.deleteFrom('pushes').where('targetUserId', '=', userId).execute();
 }

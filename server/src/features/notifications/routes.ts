@@ -11,7 +11,7 @@ import { DONE } from '@rpg/contract/shapes';
 import type { Feature } from '../access/api';
 import { confirmShown, inboxPage, latestItems } from './inbox';
 import { changePrefs, prefsOf } from './prefs';
-import { deleteExpired, selectConfirmedId } from './queries';
+import { deleteExpired, deleteSpentGaps, selectConfirmedId } from './queries';
 
 export const notificationRoutes: Feature = (api, { clock, jobs, store }) => {
   api.http(readInbox, ({ caller, query }) =>
@@ -33,4 +33,5 @@ export const notificationRoutes: Feature = (api, { clock, jobs, store }) => {
   );
 
   jobs.prune('notifications', ({ db, now }) => deleteExpired(db, now));
+  jobs.prune('notification gaps', ({ db }) => deleteSpentGaps(db));
 };

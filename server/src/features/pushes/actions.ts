@@ -1,11 +1,16 @@
+import { can } from '@rpg/contract/groups';
 import { isFresh } from '@rpg/contract/notifications';
 import {
   PUSH_PAGE_SIZE,
+  PUSH_PERMISSIONS,
   type PushAudience,
   type PushFigures,
   type PushMessage,
+  pushNotFound,
   type PushRequest,
+  sentToEveryone,
 } from '@rpg/contract/pushes';
+import { memberNotFound } from '@rpg/contract/refusal';
 import type { List } from '@rpg/contract/shapes';
 
 import { toIso } from '../../core/clock';
@@ -13,6 +18,8 @@ import { cursorOf, toPage } from '../../core/db/paging';
 import type { Db, Tx } from '../../core/db/store';
 import { found } from '../../core/refusal';
 import { createOnce } from '../access/actions';
+import type { Caller } from '../access/caller';
+import { requireAuthorityOver, requireRight } from '../access/rights';
 import { recordAudit } from '../audit/actions';
 import { notify } from '../notifications/actions';
 import { prefsOf } from '../notifications/prefs';
@@ -41,17 +48,20 @@ const toPush = (row: queries.PushRow, now: number): PushMessage => ({
 
 export async function audienceOf(db: Db, userId?: string | null): Promise<PushAudience> {
   if (!userId) return queries.countEveryone(db);
-  found(await queries.selectActiveMember(db, userId), 'That member');
+  found(await queries.selectActiveMember(db, userId), memberNotFound);
   return { audience: 1, optedOut: (await prefsOf(db, userId)).push ? 0 : 1 };
 }
 
-export function createPush(tx: Tx, sentBy: string, request: PushRequest): Promise<PushMessage> {
+export function createPush(tx: Tx, caller: Caller, request: PushRequest): Promise<PushMessage> {
+  requireRight(caller, [PUSH_PERMISSIONS[request.target]]);
+  const sentBy = caller.id;
   const { db, now } = tx;
   const { title, body, clientKey, targetUserId = null } = request;
   const recall = async (id: number) =>
-    toPush(found(await queries.selectPush(db, id), 'That push'), now);
+    toPush(found(await queries.selectPush(db, id), pushNotFound), now);
 
   async function create(): Promise<PushMessage> {
+    if (targetUserId) await requireAuthorityOver(db, caller, targetUserId);
     const counts = { ...(await audienceOf(db, targetUserId)), delivered: 0 };
     const row = { targetUserId, title, body, sentBy, createdAt: now, ...counts };
     const { id } = await queries.insertPush(db, row);
@@ -64,7 +74,7 @@ export function createPush(tx: Tx, sentBy: string, request: PushRequest): Promis
       action: 'push.send',
       targetUserId: targetUserId ?? undefined,
       subject,
-      detail: targetUserId ? undefined : 'To everyone',
+      detail: targetUserId ? undefined : sentToEveryone(),
     });
     return recall(id);
   }
@@ -73,12 +83,14 @@ export function createPush(tx: Tx, sentBy: string, request: PushRequest): Promis
   return createOnce(tx, { authorId: sentBy, clientKey, content }, create, recall);
 }
 
+/** Pushes to single members are listed only to those who may send them. */
 export async function pushHistory(
   db: Db,
+  { rights }: Caller,
   before: string | undefined,
   now: number,
 ): Promise<List<PushMessage>> {
-  const rows = await queries.selectPushesBefore(db, cursorOf(before));
+  const rows = await queries.selectPushesBefore(db, cursorOf(before), !can(rights, 'push'));
   return toPage(
     rows,
     PUSH_PAGE_SIZE,

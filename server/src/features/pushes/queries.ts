@@ -15,8 +15,9 @@ const pushes = (db: Db) =>
 export const selectPush = (db: Db, id: number) =>
   pushes(db).where('pushes.id', '=', id).executeTakeFirst();
 
-export const selectPushesBefore = (db: Db, before: number) =>
+export const selectPushesBefore = (db: Db, before: number, globalOnly: boolean) =>
   pushes(db)
+    .$if(globalOnly, (query) => query.where('pushes.targetUserId', 'is', null))
     .where('pushes.id', '<', before)
     .orderBy('pushes.id', 'desc')
     .limit(PUSH_PAGE_SIZE + 1)

@@ -31,6 +31,8 @@ export interface AccessTables {
     targetUserId: string | null;
     subject: string | null;
     detail: string | null;
+    /** The code and data of `detail`, as JSON. */
+    detailPhrase: string | null;
     createdAt: number;
   };
 }

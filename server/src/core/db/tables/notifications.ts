@@ -12,6 +12,9 @@ export interface NotificationsTables {
     kind: NotificationKind;
     title: string;
     body: string;
+    /** The code and data of `title` and `body`, as JSON, where they are sentences of ours. */
+    titlePhrase: string | null;
+    bodyPhrase: string | null;
     link: string | null;
     subject: string;
     createdAt: number;
@@ -20,8 +23,10 @@ export interface NotificationsTables {
   };
   /** How far any of a member's devices has shown their inbox. */
   inboxCursors: { userId: string; confirmedId: number };
-  /** A toggle with no row is on. Switching one on brings nothing up to `sinceId`. */
+  /** A toggle with no row is on. While one is off, what follows `sinceId` is withheld. */
   notificationPrefs: { userId: string; kind: NotificationKind; enabled: Flag; sinceId: number };
+  /** The ids that were given out while a toggle was off, which stay withheld. */
+  notificationGaps: { userId: string; kind: NotificationKind; afterId: number; throughId: number };
   outsideEvents: { id: string; receivedAt: number };
   pushes: {
     id: Generated<number>;

@@ -1,8 +1,14 @@
+import { channelIsLive, tapToWatch } from '@rpg/contract/notifications';
 import { expect, it } from 'vitest';
 
 import { HOUR } from '../../../core/clock';
 import { testCommunity } from '../../../testing/test-community';
-import { eraseNotificationsOf, notify, withdrawNotifications } from '../actions';
+import {
+  eraseNotificationsOf,
+  notify,
+  reviseNotifications,
+  withdrawNotifications,
+} from '../actions';
 
 async function setUp() {
   const community = await testCommunity();
@@ -97,4 +103,26 @@ it('prunes what has expired, and erases a member', async () => {
   expect(await stored()).toEqual([{ title: 'new' }]);
   await write((tx) => eraseNotificationsOf(tx, ann.id));
   expect(await stored()).toEqual([]);
+});
+
+it('sends a sentence of ours as a code with data, and a member’s words as they are', async () => {
+  const { ann, write, tell } = await setUp();
+  await tell({ title: channelIsLive({ name: 'Harbour' }), body: tapToWatch() });
+  await write((tx) => reviseNotifications(tx, 'pm:1', { body: 'Court day' }));
+  expect((await ann.get('/notifications')).body.items).toMatchObject([
+    {
+      title: 'Harbour is live',
+      titlePhrase: { code: 'live.title', data: { name: 'Harbour' } },
+      body: 'Court day',
+      bodyPhrase: null,
+    },
+  ]);
+});
+
+it('keeps what is for admins from other staff', async () => {
+  const { community, tell } = await setUp();
+  const staff = [await community.admin('ada'), await community.staff('moe', ['moderate'])];
+  await tell({ audience: 'admins' });
+  const inboxes = await Promise.all(staff.map((member) => member.get('/notifications')));
+  expect(inboxes.map(({ body }) => body.items.length)).toEqual([1, 0]);
 });
