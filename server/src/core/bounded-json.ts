@@ -1,3 +1,5 @@
+import { phrase } from '@rpg/contract/phrase';
+
 import { Refusal } from './refusal';
 
 export interface JsonLimits {
@@ -10,8 +12,13 @@ export interface JsonLimits {
 
 const MAX_DEPTH = 64;
 
-const tooMany = (limit: number, what: string) =>
-  new Refusal('too_large', `The JSON holds more than ${limit} ${what}.`);
+const jsonTooLarge = phrase<{ limit: number; what: string }>(
+  'call.jsonTooLarge',
+  'The request holds more than {limit, number} {what, select, entries {entries in one list} containers {lists and objects} levels {levels} other {values}}.',
+);
+
+const tooMany = (limit: number, what: keyof JsonLimits | 'levels') =>
+  new Refusal('too_large', jsonTooLarge({ limit, what }));
 
 function endOfString(text: string, start: number): number {
   let at = start + 1;
@@ -30,7 +37,7 @@ export function checkJsonSize(text: string, limits: JsonLimits): void {
         break;
       case '[':
       case '{':
-        if (++containers > limits.containers) throw tooMany(limits.containers, 'lists and objects');
+        if (++containers > limits.containers) throw tooMany(limits.containers, 'containers');
         if (outerEntries.push(entries) > MAX_DEPTH) throw tooMany(MAX_DEPTH, 'levels');
         entries = 1;
         break;
@@ -39,7 +46,7 @@ export function checkJsonSize(text: string, limits: JsonLimits): void {
         entries = outerEntries.pop() ?? 0;
         break;
       case ',':
-        if (++entries > limits.entries) throw tooMany(limits.entries, 'entries in one place');
+        if (++entries > limits.entries) throw tooMany(limits.entries, 'entries');
         if (++values >= limits.values) throw tooMany(limits.values, 'values');
     }
   }

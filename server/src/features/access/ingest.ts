@@ -1,4 +1,5 @@
 import type { IngestResult } from '@rpg/contract/ingest';
+import { phrase } from '@rpg/contract/phrase';
 import type { z } from 'zod';
 
 import { countValues } from '../../core/bounded-json';
@@ -38,10 +39,15 @@ export function* checkedSlices<Shape extends z.ZodType>(records: unknown[], shap
   if (slice.length > 0) yield slice;
 }
 
+const aheadOfClock = phrase<{ field: string }>(
+  'ingest.aheadOfClock',
+  "{field} is more than five minutes ahead of the server's clock.",
+);
+
 export function parseAsOf(asOf: string, now: number, field = 'asOf'): number {
   const time = Date.parse(asOf);
   if (time <= now + 5 * MINUTE) return time;
-  throw new Refusal('invalid', `${field} is more than five minutes ahead of the server's clock.`);
+  throw new Refusal('invalid', aheadOfClock({ field }));
 }
 
 /** Checks each record on its own, and applies the good ones a slice at a time, in their order. */

@@ -1,6 +1,7 @@
 import { promisify } from 'node:util';
 import { gunzip } from 'node:zlib';
 
+import { phrase } from '@rpg/contract/phrase';
 import { z } from 'zod';
 
 import { checkJsonSize, type JsonLimits } from '../../core/bounded-json';
@@ -22,12 +23,16 @@ export interface Envelope {
   event?: unknown;
 }
 
-const tooLarge = () => new Refusal('too_large', 'The report is too large.');
-const unreadable = () => new Refusal('invalid', 'That is not a Sentry envelope.');
+const reportTooLarge = phrase('crashes.tooLarge', 'The report is too large.');
+const notAnEnvelope = phrase('crashes.notAnEnvelope', 'That is not a Sentry envelope.');
+const unknownEncoding = phrase('crashes.unknownEncoding', 'Send the report plain or as gzip.');
+
+const tooLarge = () => new Refusal('too_large', reportTooLarge());
+const unreadable = () => new Refusal('invalid', notAnEnvelope());
 
 export async function inflate(body: Buffer, encoding = 'identity'): Promise<Buffer> {
   if (encoding === 'identity') return body;
-  if (encoding !== 'gzip') throw new Refusal('invalid', 'Send the report plain or as gzip.');
+  if (encoding !== 'gzip') throw new Refusal('invalid', unknownEncoding());
   return promisify(gunzip)(body, { maxOutputLength: MAX_INFLATED_BYTES }).catch(
     ({ code }: NodeJS.ErrnoException) => {
       throw code === 'ERR_BUFFER_TOO_LARGE' ? tooLarge() : unreadable();

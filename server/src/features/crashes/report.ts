@@ -1,12 +1,15 @@
+import { phrase } from '@rpg/contract/phrase';
 import { excerpt } from '@rpg/contract/text';
 import { z } from 'zod';
 
-import { describeIssue, Refusal } from '../../core/refusal';
+import { invalidInput, Refusal } from '../../core/refusal';
 import type { Envelope } from './envelope';
 
 const MAX_FRAMES = 40;
 const MAX_CAUSES = 3;
 const UNKNOWN = 'unknown';
+
+const idNeeded = phrase('crashes.idNeeded', 'The event needs an id.');
 
 /** One short line that both databases can hold. Anything but text counts as missing. */
 const label = z
@@ -91,12 +94,12 @@ function exceptionText({ type, stacktrace }: z.infer<typeof exceptionSchema>): s
 export function reportOf({ header, event }: Envelope): CrashReport | null {
   if (event === undefined) return null;
   const parsed = eventSchema.safeParse(event);
-  if (!parsed.success) throw new Refusal('invalid', describeIssue(parsed.error));
+  if (!parsed.success) throw invalidInput(parsed.error);
   const { event_id, level, release, contexts, exception } = parsed.data;
   if (!exception?.values?.length) return null;
 
   const eventId = (header.event_id ?? event_id ?? '').replaceAll('-', '').toLowerCase();
-  if (!/^[0-9a-f]{32}$/.test(eventId)) throw new Refusal('invalid', 'The event needs an id.');
+  if (!/^[0-9a-f]{32}$/.test(eventId)) throw new Refusal('invalid', idNeeded());
   const system = joined([contexts?.os?.name, contexts?.os?.version], ' ');
   return {
     eventId,

@@ -1,4 +1,5 @@
 import { CRASH_ENVELOPE_PATH, listCrashes } from '@rpg/contract/crashes';
+import { phrase } from '@rpg/contract/phrase';
 import type { FastifyRequest } from 'fastify';
 
 import { Refusal } from '../../core/refusal';
@@ -13,7 +14,9 @@ const BODY_LIMIT = 256 * 1024;
 const REPORTS_PER_WINDOW = 30;
 const WINDOW_SECONDS = 600;
 
-/** A phone names the key in a header, a browser in the query, and a tunnel in the envelope. */
+const wrongKey = phrase('crashes.wrongKey', 'The key in the DSN belongs to another server.');
+
+/** The native SDK names the key in a header, the app in the query, and a tunnel in the envelope. */
 function keyOf({ headers, url }: FastifyRequest, { header }: Envelope): string | undefined {
   const named = /sentry_key=(\w+)/.exec(`${String(headers['x-sentry-auth'])} ${url}`);
   return (named ?? /^https?:\/\/(\w+)/.exec(header.dsn ?? ''))?.[1];
@@ -42,7 +45,7 @@ export const crashRoutes: Feature = async (api, services) => {
         const envelope = parseEnvelope(await inflate(body, headers['content-encoding']));
         // The key ships in every app, so comparing it needs no care for timing.
         if (keyOf(request, envelope) !== secrets.crashKey)
-          throw new Refusal('unauthorized', "The DSN's key is not this server's.");
+          throw new Refusal('unauthorized', wrongKey());
         const report = reportOf(envelope);
         if (report) await store.write((tx) => recordCrash(tx, report));
         return { id: report?.eventId };

@@ -2,6 +2,8 @@ import { readFile } from 'node:fs/promises';
 import { join } from 'node:path';
 
 import fastifyStatic from '@fastify/static';
+import { phrase } from '@rpg/contract/phrase';
+import { nothingHere } from '@rpg/contract/refusal';
 import { WEB_INTEGRITY_META } from '@rpg/contract/session';
 import type { FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
 
@@ -14,7 +16,7 @@ import { contentPolicy } from './content-policy';
 const NOT_A_SCREEN = /^\/(api|ingest|ads|_expo|assets)(\/|$)/;
 const NAMED_BY_CONTENT = /[.-][0-9a-f]{32}[.@]/;
 
-const nothingHere = () => new Refusal('not_found', 'Nothing is here.');
+const notBuilt = phrase('web.notBuilt', 'The web app is not built. Run `npm run build`.');
 
 /** Serves the exported app. Any path that is not a file or a call is one of its screens. */
 export async function serveWebApp(
@@ -26,9 +28,9 @@ export async function serveWebApp(
 
   async function sendPage(request: FastifyRequest, reply: FastifyReply): Promise<string> {
     const isScreen = ['GET', 'HEAD'].includes(request.method) && !NOT_A_SCREEN.test(request.url);
-    if (!isScreen || !settings.current.web.enabled) throw nothingHere();
+    if (!isScreen || !settings.current.web.enabled) throw new Refusal('not_found', nothingHere());
     const page = await readFile(join(root, 'index.html'), 'utf8').catch(() => {
-      throw new Refusal('unavailable', 'The web app is not built. Run `npm run build`.');
+      throw new Refusal('unavailable', notBuilt());
     });
     reply.type('text/html; charset=utf-8').headers({
       'content-security-policy': contentPolicy(settings.current),
