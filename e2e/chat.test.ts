@@ -220,6 +220,63 @@ describe('the chatbox', () => {
     await shown(page, markup).waitFor({ state: 'hidden' });
   });
 
+  it("keeps one member's text from spoiling the screen", async () => {
+    const community = await webCommunity();
+    await community.account('Ann');
+    const gone = await community.member('Gone');
+    await (
+      await speaker(gone)
+    )('Farewell');
+    await community.ingest.delete(`/accounts/${gone.id}`);
+    const say = await speaker(await community.member('Bob\u202Exyz'));
+    await say(`a${'\n'.repeat(290)}b`);
+    await say('tall\n'.repeat(59));
+    await say('\u202Ehttps://example.org/moc.knab。下一句');
+    const page = await chatPhone(community, 'Ann');
+    const heightOf = async (text) => (await shown(page, text).boundingBox()).height;
+
+    expect(await heightOf('a b')).toBeLessThan(80);
+    expect(await heightOf(/^tall/)).toBeLessThan(200);
+    expect(await page.getByRole('link').textContent()).toBe('https://example.org/moc.knab');
+    expect(await page.locator('body').textContent()).not.toContain('\u202E');
+    expect(await button(page, 'Deleted member').isDisabled()).toBe(true);
+    await screenshot(page, 'chat-odd-text');
+    await button(page, 'Show more').click();
+    await expect.poll(() => heightOf(/^tall/)).toBeGreaterThan(1000);
+  });
+
+  it('asks before a reload loses an unsent line of the admin chatbox', async () => {
+    const community = await webCommunity();
+    await community.account('Boss', { role: 'admin' });
+    let sends = 0;
+    let line;
+    const page = await memberPhone(community, 'Boss', {
+      path: '/admin-chat',
+      colorScheme: 'dark',
+      prepare: (opened) =>
+        opened.routeWebSocket(/socket\.io/, (route) => {
+          const server = (line = route).connectToServer();
+          route.onMessage((frame) => (frame.includes('Secret') ? sends++ : server.send(frame)));
+        }),
+    });
+    await shown(page, 'Live').waitFor();
+    await composer(page).fill('Secret plan');
+    await button(page, 'Send').click();
+    await composer(page).fill('Next');
+    await expect.poll(() => sends).toBe(1);
+    await line.close();
+    await shown(page, 'Not sent').waitFor();
+    await screenshot(page, 'admin-chat-failed');
+    await composer(page).fill('');
+    expect(await disk(page)).not.toContain('Secret');
+
+    const asked = page.waitForEvent('dialog');
+    await page.evaluate('setTimeout(() => location.reload())');
+    expect((await asked).type()).toBe('beforeunload');
+    await (await asked).dismiss();
+    expect(await shown(page, 'Secret plan').count()).toBe(1);
+  });
+
   it('keeps the admin chatbox and its draft off the disk, and offers no blocking there', async () => {
     const community = await webCommunity();
     await community.account('Boss', { role: 'admin' });

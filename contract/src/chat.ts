@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
 import { httpCall, serverEvent, socketCall } from './call';
+import { phrase } from './phrase';
 import { clientKeySchema, listOf, pageQuery, serialIdSchema, timeSchema } from './shapes';
 import { TEXT_LIMITS, textSchema } from './text';
 
@@ -9,16 +10,19 @@ export const CHAT_PAGE_SIZE = 50;
 export const channelSchema = z.enum(['public', 'admin']);
 export type Channel = z.infer<typeof channelSchema>;
 
+/** Who reads and writes in each chatbox. */
+export const CHATBOX_READERS = { public: 'member', admin: 'staff' } as const;
+
 export const chatMessageSchema = z.object({
   id: z.string(),
   channel: channelSchema,
   authorId: z.string(),
   authorName: z.string(),
-  /** Empty for players once the message is blocked. */
+  /** Empty once the message is blocked, except for holders of `moderate`. */
   text: z.string(),
   createdAt: timeSchema,
   status: z.enum(['visible', 'blocked']),
-  /** Only admins learn who blocked it. */
+  /** Only holders of `moderate` learn who blocked it. */
   blockedBy: z.string().optional(),
   blockedByName: z.string().optional(),
 });
@@ -79,7 +83,7 @@ export const unblockChat = socketCall({
 /** Oldest first within one event. Events from different instances may cross. */
 export const chatArrived = serverEvent<ChatMessage[]>('message.new');
 
-/** Admins' copies also say who blocked it. */
+/** Moderators' copies also say who blocked it. */
 export const chatBlocked =
   serverEvent<Pick<ChatMessage, 'id' | 'channel' | 'blockedBy' | 'blockedByName'>>(
     'message.blocked',
@@ -92,3 +96,6 @@ export const chatRestored = serverEvent<ChatMessage>('message.restored');
  * holds a restored message fetches it after a random part of `spreadMs`.
  */
 export const chatModeratedInBulk = serverEvent<BulkModeration>('messages.moderated');
+
+export const chatMessageNotFound = phrase('chat.notFound', 'The message was not found.');
+export const noBlockingHere = phrase('chat.noBlocking', 'The admin chatbox has no blocking.');

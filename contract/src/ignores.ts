@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
 import { httpCall, serverEvent } from './call';
+import { phrase } from './phrase';
 import { externalParams, listOf } from './shapes';
 
 export const IGNORE_LIMIT = 500;
@@ -33,3 +34,10 @@ export const unignoreMember = httpCall({
 });
 
 export const ignoredChanged = serverEvent<IgnoredMember[]>('ignored.changed');
+
+export const cannotIgnoreSelf = phrase('ignore.self', 'You cannot ignore yourself.');
+export const cannotIgnoreStaff = phrase('ignore.staff', 'Staff cannot be ignored.');
+export const ignoresTooMany = phrase<{ limit: number }>(
+  'ignore.tooMany',
+  'You can ignore at most {limit, plural, one {# member} other {# members}}.',
+);

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
 import { httpCall, serverEvent } from './call';
+import { phrase } from './phrase';
 import {
   clientKeySchema,
   listOf,
@@ -40,7 +41,11 @@ export const privateMessageSchema = z.object({
 
 export type PrivateMessage = z.infer<typeof privateMessageSchema>;
 
-const writing = { text: textSchema(TEXT_LIMITS.privateMessage), clientKey: clientKeySchema };
+/** False while the recipient is banned or deactivated. Messages wait for them. */
+const recipientCanRead = z.boolean();
+const sentSchema = privateMessageSchema.extend({ recipientCanRead });
+
+const content = { text: textSchema(TEXT_LIMITS.privateMessage), clientKey: clientKeySchema };
 
 export const sendPrivateMessage = httpCall({
   summary: 'Send a private message to a username',
@@ -48,8 +53,8 @@ export const sendPrivateMessage = httpCall({
   path: '/messages',
   access: 'member',
   lock: 'locked',
-  body: z.object({ to: textSchema(TEXT_LIMITS.username), ...writing }),
-  answer: privateMessageSchema,
+  body: z.object({ to: textSchema(TEXT_LIMITS.username), ...content }),
+  answer: sentSchema,
 });
 
 /** Unlike a username, a conversation still means the same member after a rename. */
@@ -60,8 +65,8 @@ export const replyInConversation = httpCall({
   access: 'member',
   lock: 'locked',
   params: serialParams,
-  body: z.object(writing),
-  answer: privateMessageSchema,
+  body: z.object(content),
+  answer: sentSchema,
 });
 
 export const listConversations = httpCall({
@@ -80,7 +85,10 @@ export const listPrivateMessages = httpCall({
   access: 'member',
   params: serialParams,
   query: pageQuery,
-  answer: listOf(privateMessageSchema).extend({ conversation: conversationSchema }),
+  answer: listOf(privateMessageSchema).extend({
+    conversation: conversationSchema,
+    recipientCanRead,
+  }),
 });
 
 export const markConversationRead = httpCall({
@@ -106,3 +114,16 @@ export const conversationRead = serverEvent<ReadMark>('pm.read');
 
 /** A participant was erased, and the conversation with them. */
 export const conversationRemoved = serverEvent<{ conversationId: string }>('pm.removed');
+
+export const conversationNotFound = phrase('pm.noConversation', 'The conversation was not found.');
+export const privateMessageNotFound = phrase('pm.notFound', 'The message was not found.');
+export const unknownRecipient = phrase('pm.unknownRecipient', 'No member has that username.');
+export const cannotMessageSelf = phrase('pm.self', 'You cannot message yourself.');
+export const recipientIgnoresYou = phrase(
+  'pm.ignored',
+  'This member does not accept your messages.',
+);
+export const youIgnoreRecipient = phrase<{ name: string }>(
+  'pm.ignoring',
+  'You ignore {name}. Stop ignoring them to write to them.',
+);

@@ -6,6 +6,7 @@ import * as SecureStore from 'expo-secure-store';
 
 import { signIn } from '@/lib/api/client';
 import { closeDrafts } from '@/lib/drafts/store';
+import { emptySendQueue } from '@/lib/messaging/send-queue';
 import { networkIdentity } from '@/lib/network/identity';
 import { closeCache } from '@/lib/query/persistence';
 import { queryClient } from '@/lib/query/query-client';
@@ -39,6 +40,7 @@ export async function closeApp() {
   updateNotice.set(null);
   closeCache();
   closeDrafts();
+  emptySendQueue();
   dismissToast();
   queryClient.clear();
 }

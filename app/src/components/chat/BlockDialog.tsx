@@ -1,15 +1,21 @@
+import { t } from '@lingui/core/macro';
 import type { ChatMessage } from '@rpg/contract/chat';
+import { excerpt, TEXT_LIMITS } from '@rpg/contract/text';
+import { useState } from 'react';
 
 import { ConfirmDialog } from '@/components/ui/ConfirmDialog';
 import { setBlocked } from '@/lib/chat/use-chat';
 
 export function BlockDialog({ message, onClose }: { message: ChatMessage; onClose: () => void }) {
-  const blocks = message.status === 'visible';
+  // Another moderator's block must not turn Yes into its opposite.
+  const [blocks] = useState(message.status === 'visible');
+  const name = message.authorName;
+  const text = excerpt(message.text, TEXT_LIMITS.chat.max);
   return (
     <ConfirmDialog
       visible
-      title={blocks ? 'Block this message?' : 'Unblock this message?'}
-      message={`${message.authorName}: ${message.text}`}
+      title={blocks ? t`Block this message?` : t`Unblock this message?`}
+      message={t`${name}: ${text}`}
       danger={blocks}
       onNo={onClose}
       onYes={() => {

@@ -1,5 +1,7 @@
+import { t } from '@lingui/core/macro';
 import type { ChatMessage } from '@rpg/contract/chat';
 import type { Person } from '@rpg/contract/moderation';
+import { isErased } from '@rpg/contract/user';
 import { memo } from 'react';
 
 import { Bubble } from '@/components/messaging/Bubble';
@@ -17,13 +19,13 @@ export const ChatRow = memo(function ChatRow(props: ChatRowProps) {
   const { authorId: id, authorName: name, blockedByName } = message;
   return (
     <Bubble
-      text={message.text || 'Message removed'}
+      text={message.text || t`Message removed`}
       at={message.createdAt}
       own={own}
       continues={continues}
-      author={{ name, onPress: () => onAuthor({ id, name }) }}
+      author={{ name, onPress: isErased(name) ? undefined : () => onAuthor({ id, name }) }}
       removed={message.status === 'blocked'}
-      note={blockedByName && `Blocked by ${blockedByName}`}
+      note={blockedByName && t`Blocked by ${blockedByName}`}
       onPress={onPress && (() => onPress(message))}
     />
   );

@@ -1,11 +1,15 @@
+import { t } from '@lingui/core/macro';
 import type { Person } from '@rpg/contract/moderation';
+import { isErased } from '@rpg/contract/user';
+import { useQuery } from '@tanstack/react-query';
 import { router } from 'expo-router';
 import { useState } from 'react';
 
 import { ReportSheet } from '@/components/moderation/ReportSheet';
 import { ActionSheet, type SheetAction } from '@/components/ui/ActionSheet';
 import { setIgnored, useIgnoredIds } from '@/lib/ignores/use-ignored';
-import { useMe } from '@/lib/session/use-me';
+import { adminsQuery } from '@/lib/pages/queries';
+import { useCan, useMe } from '@/lib/session/use-me';
 
 interface MemberSheetProps {
   member: Person | null;
@@ -16,31 +20,35 @@ interface MemberSheetProps {
 
 export function MemberSheet({ member, onClose, inConversation }: MemberSheetProps) {
   const me = useMe();
+  const seesMembers = useCan('members');
+  const staff = useQuery({ ...adminsQuery, enabled: !!member }).data?.items;
   const ignoredIds = useIgnoredIds();
   const [reportedId, setReportedId] = useState<string | null>(null);
 
   function actionsFor({ id, name }: Person): SheetAction[] {
     const other = id !== me.id;
     const ignored = ignoredIds.has(id);
+    const isStaff = staff?.some(({ userId }) => userId === id);
     const offered: (SheetAction | false)[] = [
       other &&
         !inConversation && {
-          label: 'Send a private message',
+          label: t`Send a private message`,
           icon: 'mail-outline',
           onPress: () => router.push({ pathname: '/conversation/new', params: { to: name } }),
         },
-      me.role === 'admin' && {
-        label: 'Open in the admin panel',
+      seesMembers && {
+        label: t`Open in the admin panel`,
         icon: 'shield-outline',
         onPress: () => router.push({ pathname: '/panel/member/[id]', params: { id } }),
       },
       other && {
-        label: ignored ? 'Stop ignoring' : 'Ignore',
+        label: isStaff ? t`Staff cannot be ignored` : ignored ? t`Stop ignoring` : t`Ignore`,
+        disabled: isStaff,
         icon: ignored ? 'eye-outline' : 'eye-off-outline',
         onPress: () => void setIgnored({ userId: id, username: name }, !ignored),
       },
       other && {
-        label: 'Report member',
+        label: t`Report member`,
         icon: 'flag-outline',
         danger: true,
         onPress: () => setReportedId(id),
@@ -51,7 +59,7 @@ export function MemberSheet({ member, onClose, inConversation }: MemberSheetProp
 
   return (
     <>
-      {member && (
+      {member && !isErased(member.name) && (
         <ActionSheet visible title={member.name} actions={actionsFor(member)} onClose={onClose} />
       )}
       <ReportSheet

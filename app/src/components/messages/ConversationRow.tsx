@@ -1,3 +1,4 @@
+import { plural, t } from '@lingui/core/macro';
 import type { Conversation } from '@rpg/contract/messages';
 import { excerpt } from '@rpg/contract/text';
 import { View } from 'react-native';
@@ -15,7 +16,8 @@ interface ConversationRowProps {
 
 export function ConversationRow({ conversation, now, onOpen }: ConversationRowProps) {
   const { counterpartId, counterpartName, lastSenderId, lastText, lastAt, unread } = conversation;
-  const line = `${lastSenderId === counterpartId ? '' : 'You: '}${excerpt(lastText)}`;
+  const text = excerpt(lastText);
+  const line = lastSenderId === counterpartId ? text : t`You: ${text}`;
   return (
     <CardRow
       leading={<Initial name={counterpartName} />}
@@ -26,7 +28,7 @@ export function ConversationRow({ conversation, now, onOpen }: ConversationRowPr
       meta={formatRelative(lastAt, now)}
       trailing={
         unread > 0 && (
-          <View role="img" aria-label={`${unread} unread`}>
+          <View role="img" aria-label={plural(unread, { other: '# unread' })}>
             <CountPill count={unread} />
           </View>
         )

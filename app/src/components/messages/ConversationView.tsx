@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import type { PrivateMessage } from '@rpg/contract/messages';
 import type { Person } from '@rpg/contract/moderation';
 import { TEXT_LIMITS } from '@rpg/contract/text';
@@ -10,17 +11,19 @@ import { MessageMenu } from '@/components/messaging/MessageMenu';
 import { Transcript } from '@/components/messaging/Transcript';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Page } from '@/components/ui/Page';
+import { useIgnoredIds } from '@/lib/ignores/use-ignored';
 import { useConversation } from '@/lib/messages/use-conversation';
 import { useReadMark } from '@/lib/messages/use-read-mark';
-import { replyIn } from '@/lib/messages/writes';
+import { conversationOutbox } from '@/lib/messages/writes';
 import { useSilenced } from '@/lib/notifications/use-silenced';
 import { useMe } from '@/lib/session/use-me';
 
-import { IgnoredNote } from './IgnoredNote';
+import { RecipientNote } from './RecipientNote';
 
 export function ConversationView({ id }: { id: string }) {
   const me = useMe();
-  const { query, gone, messages, conversation } = useConversation(id);
+  const { query, gone, messages, conversation, recipientCanRead } = useConversation(id);
+  const ignoredIds = useIgnoredIds();
   const [scrolledAway, setScrolledAway] = useState(false);
   const [chosen, setChosen] = useState<PrivateMessage | null>(null);
   const [member, setMember] = useState<Person | null>(null);
@@ -29,17 +32,17 @@ export function ConversationView({ id }: { id: string }) {
 
   if (gone) {
     return (
-      <Page title="Conversation" back="/messages">
+      <Page title={t`Conversation`} back="/messages">
         <EmptyState
           icon="mail-outline"
-          title="This conversation is not available"
-          action={{ label: 'Open the inbox', onPress: () => router.dismissTo('/messages') }}
+          title={t`This conversation is not available`}
+          action={{ label: t`Open the inbox`, onPress: () => router.dismissTo('/messages') }}
         />
       </Page>
     );
   }
 
-  const name = conversation?.counterpartName ?? 'Conversation';
+  const name = conversation?.counterpartName ?? t`Conversation`;
   const isOwn = ({ senderId }: PrivateMessage) => senderId === me.id;
   return (
     <>
@@ -49,7 +52,7 @@ export function ConversationView({ id }: { id: string }) {
         action={
           conversation && {
             icon: 'ellipsis-vertical',
-            label: `Options for ${name}`,
+            label: t`Options for ${name}`,
             onPress: () => setMember({ id: conversation.counterpartId, name }),
           }
         }
@@ -62,17 +65,19 @@ export function ConversationView({ id }: { id: string }) {
             text={message.text}
             at={message.createdAt}
             own={isOwn(message)}
-            note={isOwn(message) && message.read ? 'Read' : undefined}
+            note={isOwn(message) && message.read ? t`Read` : undefined}
             onPress={isOwn(message) ? undefined : () => setChosen(message)}
           />
         )}
-        empty={{ icon: 'mail-outline', title: 'No messages yet', hint: 'Write the first one.' }}
+        empty={{ icon: 'mail-outline', title: t`No messages yet`, hint: t`Write the first one.` }}
         readOnly={!conversation}
-        note={conversation && <IgnoredNote conversation={conversation} />}
+        note={
+          conversation && <RecipientNote canRead={recipientCanRead} conversation={conversation} />
+        }
         composer={{
-          draftName: `conversation:${id}`,
+          outbox: conversationOutbox(id),
           limit: TEXT_LIMITS.privateMessage,
-          send: (body) => replyIn(id, body),
+          disabled: !!conversation && ignoredIds.has(conversation.counterpartId),
         }}
       />
       <MessageMenu

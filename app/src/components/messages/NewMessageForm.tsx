@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { nameKey, TEXT_LIMITS, textProblem } from '@rpg/contract/text';
 import { router } from 'expo-router';
 import { useRef, useState } from 'react';
@@ -8,16 +9,19 @@ import { Page } from '@/components/ui/Page';
 import { Panel } from '@/components/ui/Panel';
 import { PillButton } from '@/components/ui/PillButton';
 import { WriteLockNote } from '@/components/writing/WriteLockNote';
-import { useDraft } from '@/lib/drafts/use-draft';
 import { useSubmitDraft } from '@/lib/drafts/use-submit-draft';
+import { useIgnored } from '@/lib/ignores/use-ignored';
+import { useNewMessageDraft } from '@/lib/messages/use-new-message-draft';
 import { writeTo } from '@/lib/messages/writes';
 import { useWriteLock } from '@/lib/writing/use-write-lock';
 import { space } from '@/theme/tokens';
 
+import { IgnoredNote } from './RecipientNote';
+
 /** `recipient` fills the first field, and each recipient has a draft of their own. */
 export function NewMessageForm({ recipient }: { recipient: string }) {
-  const draft = useDraft(`new-message:${nameKey(recipient)}`, { to: recipient, text: '' });
-  const { submit, sending, problem } = useSubmitDraft(draft, {
+  const draft = useNewMessageDraft(recipient);
+  const { submit, sending, problem, clearProblem } = useSubmitDraft(draft, {
     send: writeTo,
     onSent: ({ conversationId }) => router.replace(`/conversation/${conversationId}`),
     // The text is checked here first, so each of these is about the recipient.
@@ -28,8 +32,12 @@ export function NewMessageForm({ recipient }: { recipient: string }) {
   const textField = useRef<TextInput>(null);
 
   const { to, text } = draft.values;
-  const toFault = to.trim() ? textProblem(to, TEXT_LIMITS.username) : 'Enter a username.';
+  const toFault = to.trim() ? textProblem(to, TEXT_LIMITS.username) : t`Enter a username.`;
   const textFault = textProblem(text, TEXT_LIMITS.privateMessage);
+  const ignored = useIgnored().data?.items.find(({ username }) =>
+    // Another member may have the same name in other letter case, which only the server knows.
+    problem ? nameKey(username) === nameKey(to) : username === to.trim(),
+  );
   const editable = !locked && !sending;
 
   function send() {
@@ -41,22 +49,28 @@ export function NewMessageForm({ recipient }: { recipient: string }) {
   return (
     <Page
       form
-      title="New message"
+      title={t`New message`}
       back="/messages"
       footer={
         <>
           <WriteLockNote />
-          <PillButton label="Send" busy={sending} disabled={locked} onPress={send} />
+          {ignored && <IgnoredNote {...ignored} onStopped={clearProblem} />}
+          <PillButton
+            label={t`Send`}
+            busy={sending}
+            disabled={locked || !!ignored}
+            onPress={send}
+          />
         </>
       }
     >
       <Panel style={styles.fields}>
         <Field
-          label="Recipient"
-          placeholder="Username"
+          label={t`Recipient`}
+          placeholder={t`Username`}
           value={to}
           onChangeText={(name) => draft.edit({ to: name })}
-          error={problem ?? (checked ? toFault : null)}
+          error={(ignored ? null : problem) ?? (checked ? toFault : null)}
           editable={editable}
           autoFocus={!locked && !recipient}
           autoCapitalize="none"
@@ -67,12 +81,12 @@ export function NewMessageForm({ recipient }: { recipient: string }) {
         />
         <Field
           ref={textField}
-          label="Your message"
+          label={t`Your message`}
           value={text}
           onChangeText={(typed) => draft.edit({ text: typed })}
           limit={TEXT_LIMITS.privateMessage}
           error={checked ? textFault : null}
-          hint={draft.dirty ? 'Your draft is kept if you leave.' : undefined}
+          hint={draft.dirty ? t`Your draft is kept if you leave.` : undefined}
           editable={editable}
           autoFocus={!locked && !!recipient}
           multiline

@@ -1,3 +1,6 @@
+import { t } from '@lingui/core/macro';
+import { isolate } from '@rpg/contract/bidi';
+import { useState } from 'react';
 import { Pressable, View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
@@ -8,17 +11,18 @@ import { Touchable } from '@/components/ui/Touchable';
 import { UserText } from '@/components/ui/UserText';
 import { formatTime } from '@/lib/format/time';
 import { withTick } from '@/lib/haptics';
+import { collapseEmptyLines, FOLDED_LINES, isTall } from '@/lib/messaging/bubble-text';
 import { splitLinks } from '@/lib/split-links';
 import { themedStyles } from '@/theme/themed-styles';
 import { PRESSED_OPACITY, radius, space, TOUCH_SIZE } from '@/theme/tokens';
 
 interface BubbleProps {
   text: string;
-  /** Null while the message is on its way. */
+  /** Null until the server has the message. */
   at: string | null;
   own: boolean;
   /** Shown on the messages of others, where more than two people talk. */
-  author?: { name: string; onPress: () => void };
+  author?: { name: string; onPress?: () => void };
   /** The bubble above is by the same author, and names them. */
   continues?: boolean;
   /** Follows the time, such as "Read". */
@@ -28,12 +32,18 @@ interface BubbleProps {
 }
 
 export function Bubble(props: BubbleProps) {
-  const { text, at, own, author, continues, note, removed, onPress } = props;
+  const { at, own, author, continues, note, removed, onPress } = props;
   const styles = useStyles();
+  const text = collapseEmptyLines(props.text);
+  // Rows are recycled, so the state names the text that it is about.
+  const [unfoldedText, setUnfoldedText] = useState<string | null>(null);
+  const foldable = isTall(text);
+  const folded = foldable && unfoldedText !== text;
+  const lines = folded ? FOLDED_LINES : undefined;
   const filled = own && !removed;
-  const Ground = filled && at ? Gradient : View;
+  const Background = filled && at ? Gradient : View;
   const named = own || continues ? undefined : author;
-  const stamp = at ? formatTime(at) : 'Sending…';
+  const stamp = [at && formatTime(at), note].filter(Boolean).join(' · ');
   // A link may not sit inside a button, so such a bubble gets a button beside it.
   const hasLink = !removed && splitLinks(text).some((piece) => piece.url);
   const isButton = !!onPress && !hasLink;
@@ -48,7 +58,12 @@ export function Bubble(props: BubbleProps) {
       ]}
     >
       {named && (
-        <Touchable aria-label={named.name} onPress={named.onPress} style={styles.face}>
+        <Touchable
+          aria-label={named.name}
+          disabled={!named.onPress}
+          onPress={named.onPress}
+          style={styles.avatar}
+        >
           <Initial name={named.name} size={34} />
         </Touchable>
       )}
@@ -56,7 +71,7 @@ export function Bubble(props: BubbleProps) {
         {named && (
           <Pressable aria-hidden tabIndex={-1} onPress={named.onPress} style={styles.name}>
             <AppText variant="meta" tone="accent" bold numberOfLines={1}>
-              {named.name}
+              {isolate(named.name)}
             </AppText>
           </Pressable>
         )}
@@ -68,29 +83,45 @@ export function Bubble(props: BubbleProps) {
           onLongPress={onPress && withTick(onPress)}
           style={({ pressed }) => [styles.holder, pressed && !!onPress && styles.pressed]}
         >
-          <Ground
+          <Background
             style={[
               styles.bubble,
               own ? styles.ownTail : styles.tail,
-              removed ? styles.hollow : !own && styles.card,
+              removed ? styles.removed : !own && styles.card,
               !at && styles.pending,
             ]}
           >
             {removed ? (
-              <AppText tone="muted" style={[styles.words, styles.italic]}>
+              <AppText tone="muted" numberOfLines={lines} style={[styles.words, styles.italic]}>
                 {text}
               </AppText>
             ) : (
-              <UserText text={text} tone={filled ? 'onBrand' : 'text'} style={styles.words} />
+              <UserText
+                text={text}
+                numberOfLines={lines}
+                tone={filled ? 'onBrand' : 'text'}
+                style={styles.words}
+              />
             )}
             <AppText variant="tiny" tone={filled ? 'onBrand' : 'muted'} style={styles.time}>
-              {note ? `${stamp} · ${note}` : stamp}
+              {stamp}
             </AppText>
-          </Ground>
+          </Background>
         </Pressable>
+        {foldable && (
+          <Touchable onPress={() => setUnfoldedText(folded ? text : null)} style={styles.fold}>
+            <AppText variant="meta" tone="accent" bold>
+              {folded ? t`Show more` : t`Show less`}
+            </AppText>
+          </Touchable>
+        )}
       </View>
       {onPress && hasLink && (
-        <IconButton icon="ellipsis-vertical" label="Options for this message" onPress={onPress} />
+        <IconButton
+          icon="ellipsis-vertical"
+          label={t`Options for this message`}
+          onPress={onPress}
+        />
       )}
     </View>
   );
@@ -101,10 +132,11 @@ const useStyles = themedStyles((palette) => ({
   close: { paddingTop: space.xs },
   indented: { paddingLeft: TOUCH_SIZE },
   ownRow: { flexDirection: 'row-reverse' },
-  face: { width: TOUCH_SIZE },
+  avatar: { width: TOUCH_SIZE },
   column: { flexShrink: 1, maxWidth: '84%', alignItems: 'flex-start', gap: space.xxs },
   ownColumn: { alignItems: 'flex-end' },
   name: { maxWidth: '100%', paddingHorizontal: space.md },
+  fold: { justifyContent: 'center', paddingHorizontal: space.md },
   holder: { maxWidth: '100%' },
   pressed: { opacity: PRESSED_OPACITY },
   bubble: {
@@ -123,7 +155,7 @@ const useStyles = themedStyles((palette) => ({
   ownTail: { borderBottomRightRadius: radius.sm },
   card: { backgroundColor: palette.card, boxShadow: palette.cardShadow },
   pending: { backgroundColor: palette.pending },
-  hollow: { borderWidth: 1, borderColor: palette.border, backgroundColor: palette.sunken },
+  removed: { borderWidth: 1, borderColor: palette.border, backgroundColor: palette.sunken },
   words: { flexShrink: 1, maxWidth: '100%' },
   italic: { fontStyle: 'italic' },
   time: { flexShrink: 1, marginLeft: 'auto' },

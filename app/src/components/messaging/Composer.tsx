@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { type TextLimit, textLength, textProblem } from '@rpg/contract/text';
 import { useState } from 'react';
 import { Platform, TextInput, type TextInputKeyPressEvent, View } from 'react-native';
@@ -6,14 +7,18 @@ import { AppText } from '@/components/ui/AppText';
 import { IconButton } from '@/components/ui/IconButton';
 import { WriteLockNote } from '@/components/writing/WriteLockNote';
 import { formatNumber } from '@/lib/format/number';
-import { type Outbox, useOutbox } from '@/lib/messaging/use-outbox';
+import { type Outbox, sendComposed } from '@/lib/messaging/outbox';
+import { useComposerText } from '@/lib/messaging/use-outbox';
 import { useWriteLock } from '@/lib/writing/use-write-lock';
 import { themedStyles, usePalette } from '@/theme/themed-styles';
 import { radius, space, TOUCH_SIZE, typeScale } from '@/theme/tokens';
 
-export interface ComposerProps extends Outbox {
+export interface ComposerProps {
+  outbox: Outbox;
   limit: TextLimit;
   placeholder?: string;
+  /** A note above the composer says why. */
+  disabled?: boolean;
   newestId: string | undefined;
 }
 
@@ -29,22 +34,23 @@ function isSendKey({ nativeEvent }: TextInputKeyPressEvent): boolean {
 }
 
 /** For a page's footer, which rides the keyboard. */
-export function Composer({ limit, placeholder, newestId, ...outbox }: ComposerProps) {
+export function Composer({ outbox, limit, placeholder, disabled, newestId }: ComposerProps) {
   const styles = useStyles();
   const palette = usePalette();
   const [focused, setFocused] = useState(false);
-  const locked = useWriteLock() !== null;
-  const { text, type, sending, submit } = useOutbox(outbox, newestId);
+  const locked = useWriteLock() !== null || !!disabled;
+  const { text, type } = useComposerText(outbox);
+  const submit = () => sendComposed(outbox, newestId);
 
   const length = textLength(text);
   const problem = textProblem(text, limit);
   const error = length > 0 ? problem : null;
-  const sendable = !locked && !problem && !sending;
+  const sendable = !locked && !problem;
 
   function sendOnEnter(event: TextInputKeyPressEvent): void {
     if (!isSendKey(event)) return;
     event.preventDefault();
-    if (sendable) void submit();
+    if (sendable) submit();
   }
 
   return (
@@ -52,12 +58,12 @@ export function Composer({ limit, placeholder, newestId, ...outbox }: ComposerPr
       <WriteLockNote />
       <View style={styles.bar}>
         <TextInput
-          aria-label="Message"
+          aria-label={t`Message`}
           aria-invalid={!!error}
           multiline
           numberOfLines={IS_WEB ? 1 : undefined}
           editable={!locked}
-          placeholder={placeholder ?? 'Write a message'}
+          placeholder={placeholder ?? t`Write a message`}
           placeholderTextColor={palette.muted}
           value={text}
           onChangeText={type}
@@ -74,7 +80,7 @@ export function Composer({ limit, placeholder, newestId, ...outbox }: ComposerPr
         />
         <IconButton
           icon="arrow-up"
-          label="Send"
+          label={t`Send`}
           variant="filled"
           disabled={!sendable}
           onPress={submit}

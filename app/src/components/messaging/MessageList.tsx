@@ -1,9 +1,12 @@
+import { t } from '@lingui/core/macro';
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { type ReactElement, useEffect, useEffectEvent, useMemo, useRef, useState } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
 
 import { IconButton } from '@/components/ui/IconButton';
 import { ListCell } from '@/components/ui/ListCell';
+import type { Outbox } from '@/lib/messaging/outbox';
+import type { Outgoing } from '@/lib/messaging/outgoing';
 import type { QueryLike } from '@/lib/query-phase';
 import {
   type TranscriptItem,
@@ -12,13 +15,13 @@ import {
 } from '@/lib/messaging/transcript-rows';
 import { contentColumn, space } from '@/theme/tokens';
 
-import { Bubble } from './Bubble';
 import { DaySeparator } from './DaySeparator';
 import { OlderMessages } from './OlderMessages';
+import { OutgoingBubble } from './OutgoingBubble';
 import { useFollowing } from './use-following';
 
 /** FlashList ignores scroll events for 100 ms after its top changes, and a phone sends no more. */
-const DEAF_MS = 200;
+const SCROLL_IGNORED_MS = 200;
 
 export interface MessageListProps<Item> {
   query: QueryLike;
@@ -26,8 +29,9 @@ export interface MessageListProps<Item> {
   items: readonly Item[];
   /** `justAfter` is the message above, unless a pause lies between. Rows are recycled: no state. */
   renderItem: (item: Item, justAfter: Item | undefined) => ReactElement;
-  /** One's own message that the server does not have yet. */
-  pendingText?: string;
+  outbox: Outbox;
+  /** One's own messages that the server does not have yet. */
+  outgoing: readonly Outgoing[];
   /** One's own new message brings the list back to its end. */
   isOwn: (item: Item) => boolean;
   /** Told whether the member has scrolled away from the newest messages. */
@@ -35,7 +39,7 @@ export interface MessageListProps<Item> {
 }
 
 export function MessageList<Item extends TranscriptItem>(props: MessageListProps<Item>) {
-  const { query, items, renderItem, isOwn, onAway, pendingText } = props;
+  const { query, items, renderItem, isOwn, onAway, outbox, outgoing } = props;
   const list = useRef<FlashListRef<TranscriptRow<Item>>>(null);
   const { away, follow, resume, onScroll, onContentSizeChange } = useFollowing(() =>
     list.current?.getNativeScrollRef()?.scrollToEnd({ animated: false }),
@@ -46,15 +50,16 @@ export function MessageList<Item extends TranscriptItem>(props: MessageListProps
   const topId = items.at(-1)?.id;
   if (topId && !formerTops.includes(topId)) setFormerTops([...formerTops, topId]);
   const rows = useMemo(
-    () => transcriptRows(items, hasOlder, pendingText),
-    [items, hasOlder, pendingText],
+    () => transcriptRows(items, hasOlder, outgoing),
+    [items, hasOlder, outgoing],
   );
 
   const newest = items[0];
   const ownNewestId = newest && isOwn(newest) ? newest.id : null;
   const showOwn = useEffectEvent(resume);
   useEffect(() => void (ownNewestId && showOwn()), [ownNewestId]);
-  useEffect(() => void (pendingText && showOwn()), [pendingText]);
+  const lastSentKey = outgoing.at(-1)?.clientKey;
+  useEffect(() => void (lastSentKey && showOwn()), [lastSentKey]);
   useEffect(() => {
     onAway?.(away);
     return () => onAway?.(false);
@@ -62,7 +67,7 @@ export function MessageList<Item extends TranscriptItem>(props: MessageListProps
 
   const drawEnd = useEffectEvent(() => away || list.current?.scrollToEnd({ animated: false }));
   useEffect(() => {
-    const timer = setTimeout(() => drawEnd(), DEAF_MS);
+    const timer = setTimeout(() => drawEnd(), SCROLL_IGNORED_MS);
     return () => clearTimeout(timer);
   }, [topId]);
 
@@ -87,7 +92,7 @@ export function MessageList<Item extends TranscriptItem>(props: MessageListProps
             {row.kind === 'day' && <DaySeparator at={row.at} />}
             {row.kind === 'message' &&
               renderItem(row.item, formerTops.includes(row.key) ? undefined : row.justAfter)}
-            {row.kind === 'pending' && <Bubble own text={row.text} at={null} />}
+            {row.kind === 'outgoing' && <OutgoingBubble outbox={outbox} message={row.message} />}
           </View>
         )}
         ListHeaderComponent={<OlderMessages query={query} />}
@@ -105,7 +110,7 @@ export function MessageList<Item extends TranscriptItem>(props: MessageListProps
         <View style={styles.jump}>
           <IconButton
             icon="chevron-down"
-            label="Go to the newest message"
+            label={t`Go to the newest message`}
             variant="filled"
             onPress={resume}
           />

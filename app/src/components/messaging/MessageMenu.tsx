@@ -1,4 +1,6 @@
+import { t } from '@lingui/core/macro';
 import type { ReportSubject } from '@rpg/contract/reports';
+import { excerpt, TEXT_LIMITS } from '@rpg/contract/text';
 import { useState } from 'react';
 
 import { Quote } from '@/components/moderation/Quote';
@@ -14,15 +16,16 @@ interface MessageMenuProps {
 
 export function MessageMenu({ kind, message, onClose }: MessageMenuProps) {
   const [reported, setReported] = useState<ReportSubject | null>(null);
+  const name = message?.authorName ?? '';
   return (
     <>
       {message && (
         <ActionSheet
           visible
-          title={`Message from ${message.authorName}`}
+          title={t`Message from ${name}`}
           actions={[
             {
-              label: 'Report',
+              label: t`Report`,
               icon: 'flag-outline',
               danger: true,
               onPress: () => setReported({ kind, id: message.id }),
@@ -30,7 +33,7 @@ export function MessageMenu({ kind, message, onClose }: MessageMenuProps) {
           ]}
           onClose={onClose}
         >
-          <Quote text={message.text} />
+          <Quote text={excerpt(message.text, TEXT_LIMITS.chat.max)} />
         </ActionSheet>
       )}
       <ReportSheet subject={reported} onClose={() => setReported(null)} />

@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { StyleSheet, View } from 'react-native';
 
 import { MoreButton } from '@/components/ui/MoreButton';
@@ -7,7 +8,7 @@ import type { QueryLike } from '@/lib/query-phase';
 export function OlderMessages({ query }: { query: QueryLike }) {
   return (
     <View style={styles.box}>
-      <MoreButton query={query} label="Load older messages" />
+      <MoreButton query={query} label={t`Load older messages`} />
     </View>
   );
 }

@@ -6,7 +6,6 @@ import { PageFrame, type PageFrameProps } from '@/components/ui/PageFrame';
 import { QueryView } from '@/components/ui/QueryView';
 import { StaleLine } from '@/components/ui/StaleLine';
 import { queryPhase } from '@/lib/query-phase';
-import { hasArrived } from '@/lib/messaging/outgoing';
 import type { TranscriptItem } from '@/lib/messaging/transcript-rows';
 import { useOutgoing } from '@/lib/messaging/use-outbox';
 import { contentColumn, space } from '@/theme/tokens';
@@ -17,7 +16,7 @@ import { OlderMessages } from './OlderMessages';
 
 interface TranscriptProps<Item>
   extends
-    Omit<MessageListProps<Item>, 'pendingText'>,
+    Omit<MessageListProps<Item>, 'outbox' | 'outgoing'>,
     Omit<PageFrameProps, 'overlap' | 'onRefresh' | 'footer'> {
   empty: EmptyStateProps;
   composer: Omit<ComposerProps, 'newestId'>;
@@ -31,9 +30,8 @@ interface TranscriptProps<Item>
 export function Transcript<Item extends TranscriptItem>(props: TranscriptProps<Item>) {
   const { query, items, renderItem, isOwn, onAway, ...rest } = props;
   const { empty, composer, note, readOnly, ...frame } = rest;
-  const outgoing = useOutgoing(composer.draftName);
-  const pendingText =
-    outgoing && !hasArrived(outgoing, items.filter(isOwn)) ? outgoing.text.trim() : undefined;
+  const { outbox } = composer;
+  const outgoing = useOutgoing(outbox, items.filter(isOwn));
   const footer = !readOnly && (
     <>
       {note}
@@ -44,7 +42,7 @@ export function Transcript<Item extends TranscriptItem>(props: TranscriptProps<I
   return (
     <PageFrame {...frame} overlap={false} footer={footer}>
       {(scrolling) =>
-        items.length === 0 && !pendingText ? (
+        items.length === 0 && outgoing.length === 0 ? (
           <ScrollView {...scrolling}>
             <QueryView query={query} isEmpty={() => !query.hasNextPage} empty={empty}>
               {() => <OlderMessages query={query} />}
@@ -57,7 +55,7 @@ export function Transcript<Item extends TranscriptItem>(props: TranscriptProps<I
                 <StaleLine query={query} />
               </View>
             )}
-            <MessageList {...{ query, items, renderItem, isOwn, onAway, pendingText }} />
+            <MessageList {...{ query, items, renderItem, isOwn, onAway, outbox, outgoing }} />
           </>
         )
       }

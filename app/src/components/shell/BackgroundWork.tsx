@@ -3,6 +3,7 @@ import { useEffect } from 'react';
 import { AdCheck } from '@/components/ads/AdCheck';
 import { useAdminSync } from '@/lib/admin/use-admin-sync';
 import { useChatSync } from '@/lib/chat/use-chat-sync';
+import { warnBeforeUnload } from '@/lib/drafts/unload-warning';
 import { useForumSync } from '@/lib/forum/use-forum-sync';
 import { useIgnoredSync } from '@/lib/ignores/use-ignored-sync';
 import { useInboxSync } from '@/lib/messages/use-inbox-sync';
@@ -24,5 +25,6 @@ export function BackgroundWork() {
   useAdminSync();
   useNotificationDelivery();
   useEffect(keepConnected, []);
+  useEffect(warnBeforeUnload, []);
   return <AdCheck />;
 }

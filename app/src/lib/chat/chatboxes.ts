@@ -1,6 +1,7 @@
 import { type Channel, CHAT_PAGE_SIZE, listChat, sendChat } from '@rpg/contract/chat';
 
 import { request } from '../api/client';
+import type { Outbox } from '../messaging/outbox';
 import { redactOnDisk, SAVED_PAGES } from '../query/disk-copy';
 import { callKey } from '../query/options';
 import { queryClient } from '../query/query-client';
@@ -15,18 +16,24 @@ function createChatbox(channel: Channel) {
     fetchPage: (before) => request(listChat, { params: { channel }, query: { before } }),
   });
 
-  async function send(body: { text: string; clientKey: string }): Promise<void> {
-    const message = await emitCall(sendChat, { channel, ...body });
-    feed.apply({ kind: 'arrived', messages: [message] });
-  }
+  const onDisk = channel === 'public';
+  const outbox: Outbox = {
+    draftName: `chat/${channel}`,
+    memoryOnly: !onDisk,
+    async send(body) {
+      const message = await emitCall(sendChat, { channel, ...body });
+      feed.apply({ kind: 'arrived', messages: [message] });
+      return message;
+    },
+  };
 
   const options = {
     ...feed.options,
-    meta: { persist: channel === 'public' && ('live' as const) },
+    meta: { persist: onDisk && ('live' as const) },
     gcTime: Infinity,
     staleTime: () => (connectionStore.get() === 'connected' ? Infinity : 0),
   };
-  return { ...feed, options, send };
+  return { ...feed, options, outbox };
 }
 
 export const chatboxes = { public: createChatbox('public'), admin: createChatbox('admin') };

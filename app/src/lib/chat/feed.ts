@@ -9,6 +9,10 @@ export const HELD_AT_MOST = 6 * CHAT_PAGE_SIZE;
 export const HELD_WHILE_READING_BACK = 40 * CHAT_PAGE_SIZE;
 const RETRY_EVERY_MS = 10_000;
 
+/** Past this, only the member's own scrolling loads more. */
+export const canHoldOlder = (history: ChatHistory | undefined): boolean =>
+  !!history?.next && history.items.length + CHAT_PAGE_SIZE < HELD_WHILE_READING_BACK;
+
 interface FeedSource {
   client: QueryClient;
   queryKey: QueryKey;
@@ -20,8 +24,12 @@ export function createChatFeed({ client, queryKey, fetchPage }: FeedSource) {
   const journals = new Set<ChatChange[]>();
   let refreshes = 0;
   let readingBack = false;
+  let ignored: ReadonlySet<string> = new Set();
 
   const held = () => client.getQueryData<ChatHistory>(queryKey);
+
+  const shownIn = (history = held()) =>
+    history?.items.filter(({ authorId }) => !ignored.has(authorId)).length ?? 0;
 
   function store(history: ChatHistory): void {
     const refreshFailed = !!client.getQueryState(queryKey)?.error;
@@ -59,7 +67,7 @@ export function createChatFeed({ client, queryKey, fetchPage }: FeedSource) {
       return journal.reduce(withChange, history);
     });
 
-  const loadOlder = (): Promise<void> =>
+  const loadPage = (): Promise<void> =>
     journaled(async (journal) => {
       const turn = refreshes;
       const before = held()?.next;
@@ -67,9 +75,16 @@ export function createChatFeed({ client, queryKey, fetchPage }: FeedSource) {
       const page = await fetchPage(before);
       const history = held();
       // The page may predate a gap in the events, or no longer join what is held.
-      if (turn !== refreshes || history?.next !== before) return loadOlder();
+      if (turn !== refreshes || history?.next !== before) return loadPage();
       store(journal.reduce(withChange, withOlder(history, page)));
     });
+
+  /** Reads on past pages that hold only ignored members' messages. */
+  async function loadOlder(): Promise<void> {
+    const shown = shownIn();
+    do await loadPage();
+    while (shownIn() === shown && canHoldOlder(held()));
+  }
 
   function apply(change: ChatChange): void {
     journals.forEach((journal) => journal.push(change));
@@ -77,7 +92,8 @@ export function createChatFeed({ client, queryKey, fetchPage }: FeedSource) {
     if (!history) return;
     const changed = withChange(history, change);
     if (changed === history) return;
-    const limit = readingBack ? HELD_WHILE_READING_BACK : HELD_AT_MOST;
+    const hidden = changed.items.length - shownIn(changed);
+    const limit = Math.min(readingBack ? Infinity : HELD_AT_MOST + hidden, HELD_WHILE_READING_BACK);
     const overflows = change.kind === 'arrived' && changed.items.length > limit;
     store(overflows ? newest(changed, limit - CHAT_PAGE_SIZE) : changed);
   }
@@ -95,5 +111,6 @@ export function createChatFeed({ client, queryKey, fetchPage }: FeedSource) {
   });
 
   const setReadingBack = (reading: boolean) => void (readingBack = reading);
-  return { options, apply, catchUp, loadOlder, setReadingBack };
+  const setIgnored = (ids: ReadonlySet<string>) => void (ignored = ids);
+  return { options, apply, catchUp, loadOlder, setReadingBack, setIgnored };
 }

@@ -42,7 +42,7 @@ export function withChange(history: ChatHistory, change: ChatChange): ChatHistor
     case 'restored':
       return withEdit(history, change.message.id, () => change.message);
     case 'blocked': {
-      // Only admins are told who blocked it, and only they keep the text.
+      // Only moderators are told who blocked it, and only they keep the text.
       const { id, blockedBy, blockedByName } = change.block;
       return withEdit(history, id, (held) =>
         blockedBy ? { ...held, status: 'blocked', blockedBy, blockedByName } : removed(held),

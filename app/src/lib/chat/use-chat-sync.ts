@@ -1,5 +1,6 @@
 import {
   type Channel,
+  CHATBOX_READERS,
   chatArrived,
   chatBlocked,
   chatModeratedInBulk,
@@ -8,12 +9,13 @@ import {
 import { useQuery } from '@tanstack/react-query';
 import { useEffect, useRef } from 'react';
 
-import { useIsAdmin } from '../session/use-me';
+import { useCan, useMeets } from '../session/use-me';
 import { useOnConnect, useServerEvent } from '../socket/hooks';
 import { chatboxes } from './chatboxes';
 
 /** Once a chatbox has been read it is kept true, so blocked text goes while it is closed too. */
-function useKeptFresh(channel: Channel, allowed: boolean): void {
+function useKeptFresh(channel: Channel): void {
+  const allowed = useMeets(CHATBOX_READERS[channel]);
   const { options, catchUp } = chatboxes[channel];
   useQuery({
     ...options,
@@ -24,16 +26,16 @@ function useKeptFresh(channel: Channel, allowed: boolean): void {
 }
 
 export function useChatSync(): void {
-  const isAdmin = useIsAdmin();
-  useKeptFresh('public', true);
-  useKeptFresh('admin', isAdmin);
+  const moderates = useCan('moderate');
+  useKeptFresh('public');
+  useKeptFresh('admin');
 
-  // A new admin may read what was withheld until now.
-  const wasAdmin = useRef(isAdmin);
+  // A new moderator may read what was withheld until now.
+  const moderated = useRef(moderates);
   useEffect(() => {
-    if (isAdmin && !wasAdmin.current) void chatboxes.public.catchUp();
-    wasAdmin.current = isAdmin;
-  }, [isAdmin]);
+    if (moderates && !moderated.current) void chatboxes.public.catchUp();
+    moderated.current = moderates;
+  }, [moderates]);
 
   useServerEvent(chatArrived, (messages) => {
     const channel = messages[0]?.channel;

@@ -11,7 +11,7 @@ export interface Delivery<Values, Result> {
 }
 
 /** An earlier version was stored and cannot be amended, so the member decides about this one. */
-export const ALREADY_SENT = Symbol('already sent');
+export const ALREADY_SENT = Symbol();
 
 /** Sends a draft, after settling any earlier version of it that the server may have. */
 export async function deliverDraft<Values extends object, Result>(

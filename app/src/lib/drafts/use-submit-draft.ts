@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import type { RefusalCode } from '@rpg/contract/refusal';
 import { useEffect, useRef, useState } from 'react';
 
@@ -12,14 +13,12 @@ interface Submission<Values, Result> extends Delivery<Values, Result> {
   onSent?: (result: Result) => void;
   /** Refusals that come back as `problem`, to show beside a field, and not as a toast. */
   inline?: RefusalCode[];
-  /** Without this an edit withdraws Retry, which would skip the form's checks and questions. */
-  retriesEdits?: boolean;
 }
 
 /** Sends a draft once at a time. Success clears it; failure keeps it and shows the retry toast. */
 export function useSubmitDraft<Values extends object, Result>(
   draft: Draft<Values>,
-  { send, amend, onSent, inline = [], retriesEdits = false }: Submission<Values, Result>,
+  { send, amend, onSent, inline = [] }: Submission<Values, Result>,
 ) {
   const [sending, setSending] = useState(false);
   const [refused, setRefused] = useState<{ clientKey: string; message: string } | null>(null);
@@ -31,12 +30,13 @@ export function useSubmitDraft<Values extends object, Result>(
     return () => void (current.mounted = false);
   }, []);
 
+  // An edit withdraws Retry, which would skip the form's checks and questions.
   useEffect(() => {
     const { current } = status;
-    if (retriesEdits || !current.failedKey || current.failedKey === draft.clientKey) return;
+    if (!current.failedKey || current.failedKey === draft.clientKey) return;
     current.failedKey = null;
     dismissToast();
-  }, [draft.clientKey, retriesEdits]);
+  }, [draft.clientKey]);
 
   async function submit(): Promise<void> {
     const { current } = status;
@@ -48,13 +48,13 @@ export function useSubmitDraft<Values extends object, Result>(
 
     const sealed = draft.seal();
     const { clientKey } = sealed;
-    const canRetry = () => (retriesEdits ? !!draft.heldKey() : draft.heldKey() === clientKey);
+    const canRetry = () => draft.heldKey() === clientKey;
     await deliverDraft(draft, sealed, { send, amend })
       .then(
         (result) => {
           if (result === ALREADY_SENT) {
             return showToast(
-              'This was sent before you changed it. Send again to add the new version.',
+              t`This was sent before you changed it. Send again to add the new version.`,
             );
           }
           draft.settle(clientKey);
@@ -76,5 +76,5 @@ export function useSubmitDraft<Values extends object, Result>(
   }
 
   const problem = refused && refused.clientKey === draft.clientKey ? refused.message : null;
-  return { submit, sending, problem };
+  return { submit, sending, problem, clearProblem: () => setRefused(null) };
 }

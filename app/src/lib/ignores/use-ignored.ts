@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import {
   type IgnoredMember,
   ignoreMember,
@@ -33,7 +34,7 @@ export async function setIgnored(member: IgnoredMember, ignored: boolean): Promi
   try {
     const list = await request(ignored ? ignoreMember : unignoreMember, { params: { id: userId } });
     await storeIgnored(list.items);
-    showToast(ignored ? `You are ignoring ${username}.` : `You no longer ignore ${username}.`);
+    showToast(ignored ? t`You are ignoring ${username}.` : t`You no longer ignore ${username}.`);
   } catch (error) {
     toastFailure(error, () => void setIgnored(member, ignored));
   }

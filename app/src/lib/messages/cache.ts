@@ -1,6 +1,7 @@
 import { listPrivateMessages, type PrivateMessage, type ReadMark } from '@rpg/contract/messages';
 import type { List } from '@rpg/contract/shapes';
 
+import { eraseOutbox } from '../messaging/outbox-store';
 import { queryClient } from '../query/query-client';
 import { refresh, refreshCalls } from '../query/refresh';
 import { connectionStore } from '../socket/connection';
@@ -31,8 +32,10 @@ function patchConversation(id: string, patch: Patch): void {
   else void refresh(queryKey);
 }
 
-export function storeMessage(message: PrivateMessage): void {
-  patchConversation(message.conversationId, (pages) => withMessage(pages, message));
+export function storeMessage(message: PrivateMessage, news?: { recipientCanRead: boolean }): void {
+  patchConversation(message.conversationId, (pages) =>
+    withMessage(pages, message).map((page) => ({ ...page, ...news })),
+  );
   refreshInbox();
 }
 
@@ -41,7 +44,10 @@ export function storeReadMark(mark: ReadMark): void {
   refreshInbox();
 }
 
+export const draftNameOf = (id: string): string => `conversation:${id}`;
+
 export function forgetConversation(id: string): void {
+  eraseOutbox({ draftName: draftNameOf(id) });
   void queryClient.resetQueries({ queryKey: conversationQuery(id).queryKey });
   refreshInbox();
 }

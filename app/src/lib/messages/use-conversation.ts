@@ -31,5 +31,6 @@ export function useConversation(id: string) {
     gone,
     messages,
     conversation: data?.pages[0]?.conversation,
+    recipientCanRead: data?.pages[0]?.recipientCanRead ?? true,
   };
 }

@@ -1,24 +1,20 @@
-import {
-  type PrivateMessage,
-  replyInConversation,
-  sendPrivateMessage,
-} from '@rpg/contract/messages';
+import type { Answer } from '@rpg/contract/call';
+import { replyInConversation, sendPrivateMessage } from '@rpg/contract/messages';
 
 import { request } from '../api/client';
-import { storeMessage } from './cache';
+import type { Outbox } from '../messaging/outbox';
+import type { KeyedText } from '../messaging/outgoing';
+import { draftNameOf, storeMessage } from './cache';
 
-interface Writing {
-  text: string;
-  clientKey: string;
-}
-
-function stored(message: PrivateMessage): PrivateMessage {
-  storeMessage(message);
+function stored({ recipientCanRead, ...message }: Answer<typeof sendPrivateMessage>) {
+  storeMessage(message, { recipientCanRead });
   return message;
 }
 
-export const writeTo = (body: Writing & { to: string }) =>
+export const writeTo = (body: KeyedText & { to: string }) =>
   request(sendPrivateMessage, { body }).then(stored);
 
-export const replyIn = (id: string, body: Writing) =>
-  request(replyInConversation, { params: { id }, body }).then(stored);
+export const conversationOutbox = (id: string): Outbox => ({
+  draftName: draftNameOf(id),
+  send: (body) => request(replyInConversation, { params: { id }, body }).then(stored),
+});

@@ -1,23 +1,38 @@
 import { cleanText } from '@rpg/contract/text';
 
-/** A message on its way. Its text stays at the head of the draft until the server has it. */
-export interface Outgoing {
+/** A text with the key that makes sending it twice harmless. */
+export interface KeyedText {
   text: string;
   clientKey: string;
-  /** The newest message when it was first sent. Its own copy can only come after that. */
-  afterId: string | undefined;
 }
 
-/** The draft that holds both a message on its way and what is typed meanwhile. */
-export const withTyped = (outgoing: string, typed: string): string =>
-  typed ? `${outgoing}\n${typed}` : outgoing;
+/** A message that was sent, and that the server is not yet known to have. */
+export interface Outgoing extends KeyedText {
+  order: number;
+  /** Its stored copy can only come after this message. */
+  afterId: string;
+  failed: boolean;
+  /** An earlier version of it, which the server may have. */
+  replaces?: KeyedText;
+}
 
-export const typedAfter = (outgoing: string, draft: string): string =>
-  `${draft}\n`.startsWith(`${outgoing}\n`) ? draft.slice(outgoing.length + 1) : draft;
+/** What is left to send of an edited text, now that its earlier version is stored. */
+export const remainder = (stored: string, edited: string): string =>
+  edited.startsWith(stored) ? edited.slice(stored.length).trimStart() : edited;
 
-/** The server's event can overtake its answer, and does not carry the key. */
-export const hasArrived = (
-  { text, afterId = '0' }: Outgoing,
+/** The keys of those that seem to be listed already: an event can overtake the answer. */
+export function seenKeys(
+  outgoing: readonly Outgoing[],
   ownMessages: readonly { id: string; text: string }[],
-): boolean =>
-  ownMessages.some((own) => Number(own.id) > Number(afterId) && own.text === cleanText(text));
+): string[] {
+  const unmatched = new Set(ownMessages);
+  return outgoing
+    .filter(({ text, afterId }) => {
+      const clean = cleanText(text);
+      const copy = [...unmatched].find(
+        (own) => Number(own.id) > Number(afterId) && own.text === clean,
+      );
+      return copy && unmatched.delete(copy);
+    })
+    .map(({ clientKey }) => clientKey);
+}

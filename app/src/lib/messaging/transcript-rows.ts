@@ -1,5 +1,7 @@
 import { isSameDay } from 'date-fns/isSameDay';
 
+import type { Outgoing } from './outgoing';
+
 export interface TranscriptItem {
   id: string;
   text: string;
@@ -9,7 +11,7 @@ export interface TranscriptItem {
 export type TranscriptRow<Item> =
   | { kind: 'day'; key: string; at: string }
   | { kind: 'message'; key: string; item: Item; justAfter: Item | undefined }
-  | { kind: 'pending'; key: string; text: string };
+  | { kind: 'outgoing'; key: string; message: Outgoing };
 
 const PAUSE_MS = 5 * 60_000;
 
@@ -20,7 +22,7 @@ const PAUSE_MS = 5 * 60_000;
 export function transcriptRows<Item extends TranscriptItem>(
   newestFirst: readonly Item[],
   hasOlder: boolean,
-  pendingText?: string,
+  outgoing: readonly Outgoing[] = [],
 ): TranscriptRow<Item>[] {
   const rows: TranscriptRow<Item>[] = [];
   let previous: Item | undefined;
@@ -37,6 +39,6 @@ export function transcriptRows<Item extends TranscriptItem>(
     });
     previous = item;
   }
-  if (pendingText) rows.push({ kind: 'pending', key: 'pending', text: pendingText });
+  for (const message of outgoing) rows.push({ kind: 'outgoing', key: message.clientKey, message });
   return rows;
 }

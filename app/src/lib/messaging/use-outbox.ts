@@ -1,57 +1,61 @@
-import { useRef, useSyncExternalStore } from 'react';
+import { useEffect, useEffectEvent, useMemo, useSyncExternalStore } from 'react';
 
 import { draftStore } from '../drafts/store';
-import { useDraft } from '../drafts/use-draft';
-import { useSubmitDraft } from '../drafts/use-submit-draft';
-import { onSessionWipe } from '../session/wipe';
-import { createStore } from '../store';
-import { type Outgoing, typedAfter, withTyped } from './outgoing';
+import { useOnConnect } from '../socket/hooks';
+import { clearStored, type Outbox, reopen } from './outbox';
+import { composedOf, outgoingOf, putComposed } from './outbox-store';
+import { type Outgoing, seenKeys } from './outgoing';
+import { withdrawRetry } from './retry-offer';
 
-export interface Outbox {
-  draftName: string;
-  memoryOnly?: boolean;
-  /** Makes the call and updates the cache. */
-  send: (body: { text: string; clientKey: string }) => Promise<unknown>;
+/** How long an answer may trail its event before the server is asked about the message. */
+const ANSWER_GRACE_MS = 2000;
+
+/** The outgoing messages to draw under `ownMessages`. Those found to be stored clear themselves. */
+export function useOutgoing(
+  outbox: Outbox,
+  ownMessages: readonly { id: string; text: string }[],
+): Outgoing[] {
+  // As text, so that typing in the composer does not redraw the list.
+  const saved = useSyncExternalStore(draftStore.subscribe, () =>
+    JSON.stringify(outgoingOf(outbox)),
+  );
+  const outgoing = useMemo(() => JSON.parse(saved) as Outgoing[], [saved]);
+  const seen = seenKeys(outgoing, ownMessages).join(' ');
+  const isSeen = ({ clientKey }: Outgoing) => seen.split(' ').includes(clientKey);
+
+  const open = useEffectEvent(() => reopen(outbox));
+  useEffect(() => open(), [outbox.draftName]);
+
+  const clearFailed = useEffectEvent(() => void clearStored(outbox));
+  const ownNewestId = ownMessages[0]?.id;
+  useEffect(() => clearFailed(), [ownNewestId]);
+  useOnConnect(() => clearStored(outbox));
+
+  const clearSeen = useEffectEvent(() => void clearStored(outbox, outgoing.filter(isSeen)));
+  useEffect(() => {
+    if (!seen) return;
+    const timer = setTimeout(() => clearSeen(), ANSWER_GRACE_MS);
+    return () => clearTimeout(timer);
+  }, [seen]);
+
+  return useMemo(
+    () =>
+      outgoing.filter(({ failed, clientKey }) => failed || !seen.split(' ').includes(clientKey)),
+    [outgoing, seen],
+  );
 }
 
-// By draft name, and outside React, as a send outlives its screen.
-const underWay = createStore<Record<string, Outgoing | undefined>>({});
-onSessionWipe(() => underWay.set({}));
+export function useComposerText(outbox: Outbox) {
+  const text = useSyncExternalStore(draftStore.subscribe, () => composedOf(outbox)?.text ?? '');
 
-const mark = (draftName: string, outgoing: Outgoing | undefined) =>
-  underWay.set({ ...underWay.get(), [draftName]: outgoing });
-
-export const useOutgoing = (draftName: string): Outgoing | undefined =>
-  useSyncExternalStore(underWay.subscribe, () => underWay.get()[draftName]);
-
-/** A composer's text. It empties on sending, and a failure puts the message back at its head. */
-export function useOutbox({ draftName, memoryOnly, send }: Outbox, newestId: string | undefined) {
-  const draft = useDraft(draftName, { text: '' }, { memoryOnly });
-  const outgoing = useOutgoing(draftName);
-  const lastTry = useRef<Outgoing>(null);
-
-  async function deliver(body: { text: string; clientKey: string }): Promise<void> {
-    // An earlier try may have arrived although its answer did not.
-    const attempt =
-      lastTry.current?.clientKey === body.clientKey
-        ? lastTry.current
-        : { ...body, afterId: newestId };
-    lastTry.current = attempt;
-    mark(draftName, attempt);
-    await send(body)
-      .then(() => {
-        const held = draftStore.get().get(draftName)?.values.text;
-        if (typeof held === 'string') draft.edit({ text: typedAfter(body.text, held) });
-      })
-      .finally(() => underWay.get()[draftName] === attempt && mark(draftName, undefined));
+  function type(typed: string): void {
+    const { returned, text: before, clientKey } = composedOf(outbox) ?? {};
+    if (typed === before) return;
+    // Retry would send the words that have just been changed.
+    if (returned && !typed.startsWith(returned.text)) withdrawRetry(returned.clientKey);
+    if (clientKey && clientKey !== returned?.clientKey) withdrawRetry(clientKey);
+    putComposed(outbox, { text: typed, returned });
   }
 
-  const { submit } = useSubmitDraft(draft, { send: deliver, retriesEdits: true });
-  return {
-    text: outgoing ? typedAfter(outgoing.text, draft.values.text) : draft.values.text,
-    type: (typed: string) =>
-      draft.edit({ text: outgoing ? withTyped(outgoing.text, typed) : typed }),
-    sending: !!outgoing,
-    submit,
-  };
+  return { text, type };
 }

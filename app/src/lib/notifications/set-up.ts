@@ -1,5 +1,6 @@
 import { restoreSession } from '../session/lifecycle';
 import { onSessionWipe } from '../session/wipe';
+import { reconnectNow } from '../socket/connection';
 import { defineBackgroundCheck, stopBackgroundChecks } from './background-task';
 import { eraseBookmark } from './bookmark';
 import { drainInbox } from './drain';
@@ -7,6 +8,6 @@ import { clearTray, prepareTray } from './tray';
 
 export function setUpNotifications(): void {
   void prepareTray();
-  defineBackgroundCheck(() => restoreSession().then(drainInbox));
+  defineBackgroundCheck(() => restoreSession().then(reconnectNow).then(drainInbox));
   [clearTray, eraseBookmark, stopBackgroundChecks].forEach(onSessionWipe);
 }

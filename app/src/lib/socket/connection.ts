@@ -18,10 +18,18 @@ export type Connection = 'connected' | 'connecting' | 'offline';
 
 export const connectionStore = createStore<Connection>('connecting');
 
+/** The server pings every 25 s and waits 20 s for the answer. */
+const SILENCE_LIMIT_MS = 45_000;
+
+/** Changes whenever a try ends, in a connection or without one. */
+const triesEnded = createStore(0);
+const endTry = () => triesEnded.set(triesEnded.get() + 1);
+
 const handlers = new Map<string, Set<(payload: never) => void>>();
 let socket: Socket | null = null;
 let wanted = false;
 let failures = 0;
+let lastHeardAt = 0;
 let retryTimer: ReturnType<typeof setTimeout> | undefined;
 
 export function onServerEvent<Payload>(
@@ -38,6 +46,7 @@ function hangUp(): void {
   socket?.offAny().off().disconnect();
   socket = null;
   connectionStore.set(onlineManager.isOnline() ? 'connecting' : 'offline');
+  endTry();
 }
 
 // Socket.IO's own reconnection gives up on any refusal, a temporary one included.
@@ -69,6 +78,7 @@ function dial(): void {
     .on('connect', () => {
       failures = 0;
       connectionStore.set('connected');
+      endTry();
     })
     .on('connect_error', (error: Error & { data?: unknown }) => retryLater(error.data))
     .on('disconnect', () => retryLater())
@@ -76,11 +86,29 @@ function dial(): void {
     .onAny((name: string, payload: unknown) =>
       handlers.get(name)?.forEach((handler) => handler(payload as never)),
     );
+  const hear = () => void (lastHeardAt = Date.now());
+  socket.io.on('packet', hear).on('ping', hear);
+  hear();
 }
 
-/** Skips the wait, when there is reason to think that a try would succeed now. */
+/**
+ * Skips the wait between tries. Timers stand still in the background, so it also replaces a socket
+ * that would have timed out by now.
+ */
 export function reconnectNow(): void {
-  if (!socket) dial();
+  const patience = socket?.connected ? SILENCE_LIMIT_MS : CALL_TIMEOUT_MS;
+  if (!socket || Date.now() - lastHeardAt > patience) dial();
+}
+
+/** The open socket, after one try at once if there is none. */
+async function openSocket(): Promise<Socket | null> {
+  reconnectNow();
+  while (socket && !socket.connected) {
+    await new Promise<void>((resolve) => {
+      const unsubscribe = triesEnded.subscribe(() => resolve(unsubscribe()));
+    });
+  }
+  return socket;
 }
 
 /** Keeps one socket open for the current session, until it ends or the result is called. */
@@ -101,20 +129,25 @@ export function keepConnected(): () => void {
   return stop;
 }
 
-/** Makes a socket call. While disconnected it fails at once: nothing is buffered. */
+/** Makes a socket call. While disconnected it dials, and fails if that does: nothing is buffered. */
 export async function emitCall<C extends SocketCall>(
   call: C,
   body: CallInput<C>['body'],
 ): Promise<Answer<C>> {
-  const line = socket;
   const session = activeSession();
-  if (!session) throw new CallFailure('dropped');
-  if (!line?.connected) throw new CallFailure('offline');
+  const line = await openSocket();
+  if (!session || session.lifetime.signal.aborted) throw new CallFailure('dropped');
+  if (!line) throw new CallFailure('offline');
 
   const reply: unknown = await line
     .timeout(CALL_TIMEOUT_MS)
     .emitWithAck(call.event, body)
-    .catch(() => Promise.reject(new CallFailure(line.connected ? 'timeout' : 'offline')))
+    .catch(() => {
+      if (!line.connected) throw new CallFailure('offline');
+      // The connection may have stalled without closing, and Retry must not meet the same one.
+      dial();
+      throw new CallFailure('timeout');
+    })
     .finally(() => {
       if (session.lifetime.signal.aborted) throw new CallFailure('dropped');
     });

@@ -1,5 +1,12 @@
 import type { ParsedInput } from '@rpg/contract/call';
-import { CHAT_PAGE_SIZE, type Channel, type ChatMessage, type sendChat } from '@rpg/contract/chat';
+import {
+  CHAT_PAGE_SIZE,
+  type Channel,
+  type ChatMessage,
+  chatMessageNotFound,
+  noBlockingHere,
+  type sendChat,
+} from '@rpg/contract/chat';
 import type { List } from '@rpg/contract/shapes';
 
 import { toIso } from '../../core/clock';
@@ -7,41 +14,35 @@ import { cursorOf, toPage } from '../../core/db/paging';
 import type { Db, Tx } from '../../core/db/store';
 import { found, Refusal } from '../../core/refusal';
 import { createOnce } from '../access/actions';
-import { type Caller, requireAdmin } from '../access/caller';
+import type { Caller } from '../access/caller';
+import { type ChatAccess, chatAccessOf, requireChatbox } from '../access/chatboxes';
+import { requireAuthorityOver } from '../access/rights';
 import { type NameOf, lookUpNames } from '../access/usernames';
 import { recordAudit } from '../audit/actions';
 import { chatModerated, chatStored } from './broadcast';
 import * as queries from './queries';
 
-function toMessage(
-  row: queries.ChatRow,
-  channel: Channel,
-  nameOf: NameOf,
-  { role }: Caller,
-): ChatMessage {
-  const message: ChatMessage = {
+function toMessage(row: queries.ChatRow, nameOf: NameOf, access: ChatAccess): ChatMessage {
+  const { channel, authorId, text, blockedBy } = row;
+  return {
     id: String(row.id),
     channel,
-    authorId: row.authorId,
-    authorName: nameOf(row.authorId),
-    text: row.text,
+    authorId,
+    authorName: nameOf(authorId),
+    text,
     createdAt: toIso(row.createdAt),
-    status: row.blockedBy === null ? 'visible' : 'blocked',
+    status: blockedBy === null ? 'visible' : 'blocked',
+    ...(blockedBy !== null &&
+      access.seesBlockedText && { blockedBy, blockedByName: nameOf(blockedBy) }),
   };
-  if (row.blockedBy === null) return message;
-  return role === 'admin'
-    ? { ...message, blockedBy: row.blockedBy, blockedByName: nameOf(row.blockedBy) }
-    : { ...message, text: '' };
 }
 
-const peopleIn = (rows: queries.ChatRow[]) => [
-  ...rows.map((row) => row.authorId),
-  ...rows.map((row) => row.blockedBy),
-];
+const peopleIn = (rows: queries.ChatRow[]) => rows.flatMap((row) => [row.authorId, row.blockedBy]);
 
 async function readMessage(db: Db, caller: Caller, id: number): Promise<ChatMessage> {
-  const row = found(await queries.selectMessage(db, { id }), 'The message');
-  return toMessage(row, row.channel, await lookUpNames(db, peopleIn([row])), caller);
+  const access = chatAccessOf(caller);
+  const row = found(await queries.selectMessage(db, access, id), chatMessageNotFound);
+  return toMessage(row, await lookUpNames(db, peopleIn([row])), access);
 }
 
 export async function readChat(
@@ -50,13 +51,14 @@ export async function readChat(
   channel: Channel,
   before: string | undefined,
 ): Promise<List<ChatMessage>> {
-  if (channel === 'admin') requireAdmin(caller);
-  const rows = await queries.selectPageOf[channel](db, { before: cursorOf(before) });
+  requireChatbox(caller, channel);
+  const access = chatAccessOf(caller);
+  const rows = await queries.selectPage(db, access, channel, cursorOf(before));
   const nameOf = await lookUpNames(db, peopleIn(rows));
   return toPage(
     rows,
     CHAT_PAGE_SIZE,
-    (row) => toMessage(row, channel, nameOf, caller),
+    (row) => toMessage(row, nameOf, access),
     (row) => row.id,
   );
 }
@@ -66,7 +68,7 @@ export function postChat(
   caller: Caller,
   { channel, text, clientKey }: ParsedInput<typeof sendChat>['body'],
 ): Promise<ChatMessage> {
-  if (channel === 'admin') requireAdmin(caller);
+  requireChatbox(caller, channel);
   const authorId = caller.id;
 
   async function create(): Promise<ChatMessage> {
@@ -74,9 +76,8 @@ export function postChat(
     const { id } = (await queries.insertMessage(tx.db, row))!;
     const message = toMessage(
       { ...row, id, blockedBy: null },
-      channel,
       () => caller.username,
-      caller,
+      chatAccessOf(caller),
     );
     tx.afterCommit((hub) => hub.raise(chatStored, message));
     return message;
@@ -90,24 +91,24 @@ export function postChat(
 /** Does nothing when the message is already in that state, so the first blocker is kept. */
 export async function setChatBlocked(
   tx: Tx,
-  admin: Caller,
+  moderator: Caller,
   id: number,
   blocked: boolean,
 ): Promise<ChatMessage> {
-  const held = await readMessage(tx.db, admin, id);
-  if (held.channel === 'admin')
-    throw new Refusal('forbidden', 'The admin chatbox has no blocking.');
+  const held = await readMessage(tx.db, moderator, id);
+  if (held.channel === 'admin') throw new Refusal('forbidden', noBlockingHere());
+  await requireAuthorityOver(tx.db, moderator, held.authorId);
   if ((held.status === 'blocked') === blocked) return held;
 
-  await queries.updateBlocker(tx.db, { id, blockedBy: blocked ? admin.id : null });
+  await queries.updateBlocker(tx.db, id, blocked ? moderator.id : null);
   const action = blocked ? 'chat.block' : 'chat.unblock';
   await recordAudit(tx, {
-    actorId: admin.id,
+    actorId: moderator.id,
     action,
     targetUserId: held.authorId,
     subject: `chat:${id}`,
   });
-  const message = await readMessage(tx.db, admin, id);
+  const message = await readMessage(tx.db, moderator, id);
   tx.afterCommit((hub) => hub.raise(chatModerated, message));
   return message;
 }

@@ -10,14 +10,16 @@ import {
   chatRestored,
 } from '@rpg/contract/chat';
 
-import { ADMINS, EVERYONE, type Hub, signal } from '../../core/hub';
+import { type Hub, permissionRoom, signal } from '../../core/hub';
+import { chatboxRoom } from '../access/chatboxes';
 
 export const chatStored = signal<ChatMessage>('chat.stored');
-/** Carries the admins' view of the message. */
+/** Carries the moderators' view of the message. */
 export const chatModerated = signal<ChatMessage>('chat.moderated');
 export const bulkModerated = signal<Omit<BulkModeration, 'spreadMs'>>('chat.moderatedInBulk');
 
 const GATHER_MS = 20;
+const MODERATORS = permissionRoom('moderate');
 
 /** Sends at once when the channel is quiet. In a rush, one event carries many messages. */
 function gatherer(hub: Hub, room: string) {
@@ -57,8 +59,8 @@ function gatherer(hub: Hub, room: string) {
 /** Each instance gathers for its own sockets. */
 export function broadcastChat(hub: Hub): void {
   const channels = {
-    public: gatherer(hub, EVERYONE),
-    admin: gatherer(hub, ADMINS),
+    public: gatherer(hub, chatboxRoom('public')),
+    admin: gatherer(hub, chatboxRoom('admin')),
   } satisfies Record<Channel, unknown>;
 
   hub.on(chatStored, (message) => channels[message.channel].add(message));
@@ -67,15 +69,16 @@ export function broadcastChat(hub: Hub): void {
     const { id, channel, blockedBy, blockedByName } = message;
     // A message still waiting must not arrive after the news of its block.
     channels[channel].flush();
-    if (message.status === 'visible') return hub.emitHere(EVERYONE, chatRestored, message);
-    hub.emitHere(EVERYONE, chatBlocked, { id, channel }, [ADMINS]);
-    hub.emitHere(ADMINS, chatBlocked, { id, channel, blockedBy, blockedByName });
+    if (message.status === 'visible')
+      return hub.emitHere(chatboxRoom(channel), chatRestored, message);
+    hub.emitHere(chatboxRoom(channel), chatBlocked, { id, channel }, [MODERATORS]);
+    hub.emitHere(MODERATORS, chatBlocked, { id, channel, blockedBy, blockedByName });
   });
 
   hub.on(bulkModerated, ({ blockedBy, blockedByName, ...change }) => {
     channels[change.channel].flush();
     const news = { ...change, spreadMs: hub.spreadMs };
-    hub.emitHere(EVERYONE, chatModeratedInBulk, news, [ADMINS]);
-    hub.emitHere(ADMINS, chatModeratedInBulk, { ...news, blockedBy, blockedByName });
+    hub.emitHere(chatboxRoom(change.channel), chatModeratedInBulk, news, [MODERATORS]);
+    hub.emitHere(MODERATORS, chatModeratedInBulk, { ...news, blockedBy, blockedByName });
   });
 }

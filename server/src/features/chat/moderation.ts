@@ -1,13 +1,15 @@
 import type { Db, Tx } from '../../core/db/store';
 import type { Caller } from '../access/caller';
+import { chatAccessOf } from '../access/chatboxes';
 import { bulkModerated } from './broadcast';
 
 /** The messages that the viewer can report or moderate, blocked ones included. */
-export const readableMessages = (db: Db, _viewer: Caller) =>
+export const readableMessages = (db: Db, viewer: Caller) =>
   db
     .selectFrom('chatMessages')
     .select(['id', 'authorId', 'text', 'createdAt', 'blockedBy as hiddenBy'])
-    .where('channel', '=', 'public');
+    .where('channel', '=', 'public')
+    .where('channel', 'in', chatAccessOf(viewer).channels);
 
 /** For ids from `readableMessages`. One event tells of them all, and the caller audits it. */
 export async function setMessagesBlocked(

@@ -14,6 +14,7 @@ import { tooLong } from '@rpg/contract/validation';
 import type { Tx } from '../../core/db/store';
 import type { PostRow, ThreadRow } from '../../core/db/tables/forum';
 import { Refusal } from '../../core/refusal';
+import type { GroupSettings } from '../../core/settings/groups';
 import { createOnce } from '../access/actions';
 import type { BoardAccess } from '../access/boards/board-access';
 import { notifyLastPoster } from './notifications';
@@ -92,6 +93,7 @@ export function startThread(
 export function reply(
   tx: Tx,
   access: BoardAccess,
+  groups: GroupSettings,
   threadId: number,
   { body, clientKey }: PostInput,
 ): Promise<ForumPost> {
@@ -101,7 +103,7 @@ export function reply(
     const thread = await findThread(tx.db, access, threadId);
     refuseOn(replyProblem(contextOf(access, thread)));
     const post = await addPost(tx, access, thread, body);
-    await notifyLastPoster(tx, thread, post);
+    await notifyLastPoster(tx, groups, thread, post);
     return recall(post.id);
   }
 

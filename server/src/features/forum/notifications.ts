@@ -8,6 +8,7 @@ import {
   SEQUENCE_PER_MS,
   type ThreadRow,
 } from '../../core/db/tables/forum';
+import type { GroupSettings } from '../../core/settings/groups';
 import { lookUpNames } from '../access/usernames';
 import { selectIgnore } from '../ignores/queries';
 import { notify, reviseNotifications, withdrawNotifications } from '../notifications/actions';
@@ -17,10 +18,15 @@ import { selectPostsAfter } from './storage/queries';
 const subjectOf = ({ id }: { id: number }) => `post:${id}`;
 
 /** `thread` is as it was before the reply. Whether they may read it is decided on delivery. */
-export async function notifyLastPoster(tx: Tx, thread: ThreadRow, post: PostRow): Promise<void> {
+export async function notifyLastPoster(
+  tx: Tx,
+  groups: GroupSettings,
+  thread: ThreadRow,
+  post: PostRow,
+): Promise<void> {
   const userId = thread.lastPosterId;
   if (userId === NO_ACCOUNT || userId === post.authorId || post.pending) return;
-  if (await selectIgnore(tx.db, userId, post.authorId)) return;
+  if (await selectIgnore(tx.db, groups, userId, post.authorId)) return;
   const name = authorNameOf(post, await lookUpNames(tx.db, [post.authorId]));
   await notify(tx, {
     kind: 'forumReply',

@@ -56,7 +56,7 @@ export const forumRoutes: Feature = (api, { store, hub, jobs }) => {
     store.write((tx) => startThread(tx, caller.boards, params.id, body)),
   );
   api.http(calls.replyToThread, ({ caller, params, body }) =>
-    store.write((tx) => reply(tx, caller.boards, Number(params.id), body)),
+    store.write((tx) => reply(tx, caller.boards, caller.groupSettings, Number(params.id), body)),
   );
   api.http(calls.editPost, ({ caller, params, body }) =>
     store.write((tx) => editPost(tx, caller.boards, Number(params.id), body)),

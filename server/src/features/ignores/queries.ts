@@ -1,21 +1,28 @@
 import type { Db } from '../../core/db/store';
+import type { GroupSettings } from '../../core/settings/groups';
+import { membersWhoMeet } from '../access/rights';
 
-export const selectIgnored = (db: Db, userId: string) =>
-  db
-    .selectFrom('ignores')
+/** An ignore is kept while its target is staff, but has no effect. */
+const inForce = (db: Db, groups: GroupSettings) =>
+  db.selectFrom('ignores').where('ignoredId', 'not in', membersWhoMeet(db, groups, 'staff'));
+
+export const selectIgnored = (db: Db, groups: GroupSettings, userId: string) =>
+  inForce(db, groups)
     .innerJoin('users', 'users.id', 'ignores.ignoredId')
     .select(['ignoredId as userId', 'username'])
     .where('ignores.userId', '=', userId)
     .orderBy('users.nameKey')
     .execute();
 
-export const selectIgnore = (db: Db, userId: string, ignoredId: string) =>
-  db
-    .selectFrom('ignores')
+export const selectIgnore = (db: Db, groups: GroupSettings, userId: string, ignoredId: string) =>
+  inForce(db, groups)
     .select('createdAt')
     .where('userId', '=', userId)
     .where('ignoredId', '=', ignoredId)
     .executeTakeFirst();
+
+export const selectIgnorersOf = (db: Db, ignoredId: string) =>
+  db.selectFrom('ignores').select('userId').where('ignoredId', '=', ignoredId).execute();
 
 export const insertIgnore = (db: Db, userId: string, ignoredId: string, createdAt: number) =>
   db

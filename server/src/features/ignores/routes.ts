@@ -4,13 +4,19 @@ import { wholeList } from '../../core/db/paging';
 import type { Feature } from '../access/api';
 import { ignore, unignore } from './actions';
 import { selectIgnored } from './queries';
+import { followStaffChanges } from './staff-changes';
 
-export const ignoreRoutes: Feature = (api, { store }) => {
-  api.http(listIgnored, async ({ caller }) => wholeList(await selectIgnored(store.db, caller.id)));
+export const ignoreRoutes: Feature = async (api, services) => {
+  const { store } = services;
+  await followStaffChanges(services);
+
+  api.http(listIgnored, async ({ caller }) =>
+    wholeList(await selectIgnored(store.db, caller.groupSettings, caller.id)),
+  );
   api.http(ignoreMember, async ({ caller, params }) =>
-    wholeList(await store.write((tx) => ignore(tx, caller.id, params.id))),
+    wholeList(await store.write((tx) => ignore(tx, caller, params.id))),
   );
   api.http(unignoreMember, async ({ caller, params }) =>
-    wholeList(await store.write((tx) => unignore(tx, caller.id, params.id))),
+    wholeList(await store.write((tx) => unignore(tx, caller, params.id))),
   );
 };

@@ -3,35 +3,26 @@ import {
   conversationRead,
   type PrivateMessage,
   privateMessageArrived,
+  privateMessageNotFound,
 } from '@rpg/contract/messages';
 import { excerpt } from '@rpg/contract/text';
 
 import type { Db, Tx } from '../../core/db/store';
-import type { UserRow } from '../../core/db/tables/accounts';
 import { roomOf } from '../../core/hub';
-import { found, Refusal } from '../../core/refusal';
+import { found } from '../../core/refusal';
 import { createOnce } from '../access/actions';
 import type { Caller } from '../access/caller';
-import { findByName } from '../accounts/actions';
-import { selectUsers } from '../accounts/queries';
-import { selectIgnore } from '../ignores/queries';
 import { notify, withdrawNotifications } from '../notifications/actions';
 import * as queries from './queries';
 import { findSide, toConversation, toPrivateMessage } from './reading';
+import { canRead, memberNamed, requireOpenBothWays } from './recipients';
 
 type Address = { username: string } | { conversationId: number };
 
-async function recipientAt(db: Db, sender: Caller, address: Address): Promise<UserRow> {
-  if ('username' in address) {
-    const named = await findByName(db, address.username);
-    if (!named) throw new Refusal('not_found', 'No member has that username.');
-    return named;
-  }
-  const { counterpartId } = await findSide(db, sender.id, address.conversationId);
-  const [counterpart] = await selectUsers(db, [counterpartId]);
-  if (counterpart?.state !== 'active')
-    throw new Refusal('not_found', 'This member has left the community.');
-  return counterpart;
+async function recipientAt(db: Db, sender: Caller, address: Address) {
+  if ('username' in address) return memberNamed(db, address.username);
+  const side = await findSide(db, sender.id, address.conversationId);
+  return { id: side.counterpartId, username: side.counterpartName };
 }
 
 async function deliver(
@@ -40,11 +31,10 @@ async function deliver(
   address: Address,
   text: string,
 ): Promise<PrivateMessage> {
-  const { id: recipientId } = await recipientAt(tx.db, sender, address);
-  if (recipientId === sender.id) throw new Refusal('invalid', 'You cannot message yourself.');
-  if (await selectIgnore(tx.db, recipientId, sender.id))
-    throw new Refusal('forbidden', 'This member does not accept your messages.');
+  const recipient = await recipientAt(tx.db, sender, address);
+  await requireOpenBothWays(tx.db, sender, recipient);
 
+  const recipientId = recipient.id;
   const conversationId = await queries.ensureConversation(tx.db, [sender.id, recipientId]);
   const row = await queries.insertMessage(
     tx.db,
@@ -66,25 +56,27 @@ async function deliver(
   return message;
 }
 
-export function sendMessage(
+export async function sendMessage(
   tx: Tx,
   sender: Caller,
   address: Address,
   { text, clientKey }: { text: string; clientKey: string },
-): Promise<PrivateMessage> {
+): Promise<PrivateMessage & { recipientCanRead: boolean }> {
   async function recall(id: number): Promise<PrivateMessage> {
-    const row = found(await queries.selectMessage(tx.db, id), 'The message');
+    const row = found(await queries.selectMessage(tx.db, id), privateMessageNotFound);
     return toPrivateMessage(
       row,
       (await findSide(tx.db, sender.id, row.conversationId)).theyReadThroughId,
     );
   }
-  return createOnce(
+  const message = await createOnce(
     tx,
     { authorId: sender.id, clientKey, content: ['pm', address, text] },
     () => deliver(tx, sender, address, text),
     recall,
   );
+  const { counterpartId } = await findSide(tx.db, sender.id, Number(message.conversationId));
+  return { ...message, recipientCanRead: await canRead(tx.db, counterpartId, tx.now) };
 }
 
 /** The mark only moves forward, and never past the newest message. */

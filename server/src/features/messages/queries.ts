@@ -56,6 +56,15 @@ export const selectMessages = (db: Db, conversationId: number, before: number) =
 export const selectMessage = (db: Db, id: number) =>
   db.selectFrom('privateMessages').selectAll().where('id', '=', id).executeTakeFirst();
 
+export const selectDeactivated = (db: Db, nameKey: string) =>
+  db
+    .selectFrom('users')
+    .selectAll()
+    .where('nameKey', '=', nameKey)
+    .where('state', '=', 'deactivated')
+    .orderBy('claimedAt', 'desc')
+    .executeTakeFirst();
+
 export const selectUnreadIds = (db: Db, side: Side, throughId: number) =>
   db
     .selectFrom('privateMessages')

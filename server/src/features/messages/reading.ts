@@ -1,4 +1,9 @@
-import { type Conversation, MESSAGE_PAGE_SIZE, type PrivateMessage } from '@rpg/contract/messages';
+import {
+  type Conversation,
+  conversationNotFound,
+  MESSAGE_PAGE_SIZE,
+  type PrivateMessage,
+} from '@rpg/contract/messages';
 import { excerpt } from '@rpg/contract/text';
 
 import { toIso } from '../../core/clock';
@@ -6,6 +11,7 @@ import { cursorOf, toPage } from '../../core/db/paging';
 import type { Db } from '../../core/db/store';
 import { found } from '../../core/refusal';
 import * as queries from './queries';
+import { canRead } from './recipients';
 
 export const toConversation = (side: queries.Side): Conversation => ({
   id: String(side.conversationId),
@@ -36,7 +42,7 @@ export const findSide = async (
   userId: string,
   conversationId: number,
 ): Promise<queries.Side> =>
-  found(await queries.selectSide(db, userId, conversationId), 'The conversation');
+  found(await queries.selectSide(db, userId, conversationId), conversationNotFound);
 
 export async function readInbox(db: Db, userId: string, before: string | undefined) {
   const sides = await queries.selectInbox(db, userId, cursorOf(before));
@@ -51,6 +57,7 @@ export async function readConversation(
   userId: string,
   id: number,
   before: string | undefined,
+  now: number,
 ) {
   const side = await findSide(db, userId, id);
   const toItem = (row: queries.MessageRow) =>
@@ -59,5 +66,6 @@ export async function readConversation(
   return {
     ...toPage(rows, MESSAGE_PAGE_SIZE, toItem, (row) => row.id),
     conversation: toConversation(side),
+    recipientCanRead: await canRead(db, side.counterpartId, now),
   };
 }

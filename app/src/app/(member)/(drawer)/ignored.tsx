@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { CardRow } from '@/components/ui/CardRow';
 import { Initial } from '@/components/ui/Initial';
 import { ListPage } from '@/components/ui/ListPage';
@@ -8,8 +9,8 @@ export default function IgnoredScreen() {
   const ignored = useIgnored();
   return (
     <ListPage
-      title="Ignored members"
-      subtitle="They cannot message you"
+      title={t`Ignored members`}
+      subtitle={t`They cannot message you`}
       query={ignored}
       items={ignored.data?.items}
       keyOf={({ userId }) => userId}
@@ -20,7 +21,7 @@ export default function IgnoredScreen() {
           trailing={
             <PillButton
               variant="quiet"
-              label="Stop ignoring"
+              label={t`Stop ignoring`}
               onPress={() => void setIgnored(member, false)}
             />
           }
@@ -28,8 +29,8 @@ export default function IgnoredScreen() {
       )}
       empty={{
         icon: 'eye-off-outline',
-        title: 'You are not ignoring anyone',
-        hint: 'To ignore a member, tap their name in the chatbox or the forum.',
+        title: t`You are not ignoring anyone`,
+        hint: t`To ignore a member, tap their name in the chatbox or the forum.`,
       }}
     />
   );

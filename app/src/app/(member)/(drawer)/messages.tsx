@@ -1,3 +1,4 @@
+import { plural, t } from '@lingui/core/macro';
 import { router } from 'expo-router';
 
 import { AdSlot } from '@/components/ads/AdSlot';
@@ -15,9 +16,9 @@ export default function InboxScreen() {
   const now = useNow();
   return (
     <ListPage
-      title="Private messages"
-      subtitle={unread ? `${unread} unread` : undefined}
-      action={{ icon: 'create-outline', label: 'New message', onPress: compose }}
+      title={t`Private messages`}
+      subtitle={unread ? plural(unread, { other: '# unread' }) : undefined}
+      action={{ icon: 'create-outline', label: t`New message`, onPress: compose }}
       query={inbox}
       items={itemsOf(inbox.data)}
       keyOf={({ id }) => id}
@@ -30,9 +31,9 @@ export default function InboxScreen() {
       )}
       empty={{
         icon: 'mail-outline',
-        title: 'No conversations yet',
-        hint: 'Write to any member by their username.',
-        action: { label: 'Write a message', onPress: compose },
+        title: t`No conversations yet`,
+        hint: t`Write to any member by their username.`,
+        action: { label: t`Write a message`, onPress: compose },
       }}
       trailer={<AdSlot />}
     />

@@ -3,5 +3,6 @@ import { useRouteParams } from '@/lib/use-route-params';
 
 export default function NewMessageScreen() {
   const { to } = useRouteParams<{ to?: string }>();
-  return <NewMessageForm recipient={typeof to === 'string' ? to : ''} />;
+  const recipient = typeof to === 'string' ? to : '';
+  return <NewMessageForm key={recipient} recipient={recipient} />;
 }

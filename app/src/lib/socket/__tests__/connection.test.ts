@@ -6,14 +6,20 @@ import { sessionStore } from '@/lib/session/state';
 import { startImpostor } from '@/testing/impostor';
 import { signInAs, testCommunity } from '@/testing/phone';
 
-import { reconnectDelay } from '../backoff';
-import { connectionStore, emitCall, keepConnected, onServerEvent } from '../connection';
+import * as backoff from '../backoff';
+import {
+  connectionStore,
+  emitCall,
+  keepConnected,
+  onServerEvent,
+  reconnectNow,
+} from '../connection';
 
 const say = (text, channel = 'public') => emitCall(sendChat, { channel, text, clientKey: text });
 const becomes = (state) => waitFor(() => expect(connectionStore.get()).toBe(state));
 
 it('waits 1 s, doubling to 30 s', () => {
-  expect([0, 1, 2, 3, 4, 5, 6, 5000].map(reconnectDelay)).toEqual([
+  expect([0, 1, 2, 3, 4, 5, 6, 5000].map(backoff.reconnectDelay)).toEqual([
     1000, 2000, 4000, 8000, 16_000, 30_000, 30_000, 30_000,
   ]);
 });
@@ -50,6 +56,31 @@ describe('a signed-in phone', () => {
     await waitFor(() => expect(heard.map(({ text }) => text)).toEqual(['kept']));
     expect((await ann.get('/chat/public/messages')).body.items).toHaveLength(1);
     stopHearing();
+  });
+
+  it('dials for a send without waiting for the next try', async () => {
+    const frozen = jest.spyOn(backoff, 'reconnectDelay').mockReturnValue(2 ** 30);
+    stop = keepConnected();
+    await becomes('connected');
+    await community.pause();
+    await becomes('connecting');
+    await community.restart();
+
+    await expect(say('at once')).resolves.toMatchObject({ text: 'at once' });
+    frozen.mockRestore();
+  });
+
+  it('replaces a socket that has been silent while timers stood still, and no other', async () => {
+    stop = keepConnected();
+    await becomes('connected');
+    reconnectNow();
+    expect(connectionStore.get()).toBe('connected');
+
+    const later = jest.spyOn(Date, 'now').mockReturnValue(Date.now() + 60_000);
+    reconnectNow();
+    later.mockRestore();
+    expect(connectionStore.get()).toBe('connecting');
+    await becomes('connected');
   });
 
   it('keeps trying after a temporary refusal', async () => {

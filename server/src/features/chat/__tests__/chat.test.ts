@@ -95,3 +95,32 @@ test('the admin chatbox is closed to players and the just demoted, and has no bl
   expect((await max.get('/chat/admin/messages')).status).toBe(403);
   expect((await admin.ask('message.block', { id })).error).toBe('forbidden');
 });
+
+test('all staff share the admin chatbox, but only `moderate` blocks and reads what is blocked', async () => {
+  const community = await testCommunity();
+  const members = [
+    await community.staff('Hal', ['members']),
+    await community.staff('Moe', ['moderate']),
+  ];
+  const [helper, moderator] = [await members[0].connect(), await members[1].connect()];
+  await say(helper, 'Staff only', { channel: 'admin' });
+  await expect.poll(() => heardTexts(moderator)).toEqual(['Staff only']);
+  expect((await members[0].get('/chat/admin/messages')).body.items).toHaveLength(1);
+
+  const { id } = await say(await (await community.member('Ann')).connect(), 'Rude');
+  expect((await helper.ask('message.block', { id })).error).toBe('forbidden');
+  await moderator.ask('message.block', { id });
+  await expect.poll(() => helper.heard('message.blocked')).toEqual([{ id, channel: 'public' }]);
+  await expect
+    .poll(() => moderator.heard('message.blocked'))
+    .toMatchObject([{ blockedByName: 'Moe' }]);
+  const pages = await Promise.all(members.map((member) => member.get('/chat/public/messages')));
+  expect(pages.map(({ body }) => body.items[0].text)).toEqual(['', 'Rude']);
+});
+
+test('a moderator cannot block the line of someone with more permissions', async () => {
+  const community = await testCommunity();
+  const moderator = await (await community.staff('Moe', ['moderate'])).connect();
+  const { id } = await say(await (await community.admin('Ada')).connect(), 'Behave');
+  expect((await moderator.ask('message.block', { id })).error).toBe('forbidden');
+});

@@ -91,3 +91,42 @@ test('Bob and bob each keep their own messages and role when they swap names', a
   expect((await inboxOf(renamed)).items).toMatchObject([{ lastText: 'For the admin' }]);
   expect((await inboxOf(lower)).items).toMatchObject([{ lastText: 'For the player' }]);
 });
+
+test('a member is asked to stop ignoring someone before writing to them', async () => {
+  const community = await testCommunity();
+  const [ann, bob] = [await community.member('Ann'), await community.member('Bob')];
+  const { conversationId } = await write(bob, 'Ann', 'Hello');
+  await ann.put(`/me/ignored/${bob.id}`);
+
+  const asked = { error: 'forbidden', code: 'pm.ignoring', data: { name: 'Bob' } };
+  expect(await write(ann, 'bob', 'Last word')).toMatchObject(asked);
+  const reply = { text: 'Last word', clientKey: 'k' };
+  expect((await ann.post(`/conversations/${conversationId}/messages`, reply)).body).toMatchObject(
+    asked,
+  );
+  expect((await inboxOf(bob)).unread).toBe(0);
+});
+
+test('the sender is told while a banned or deactivated member cannot read', async () => {
+  const community = await testCommunity();
+  const [ann, bob] = [await community.member('Ann'), await community.member('Bob')];
+  const { conversationId, recipientCanRead } = await write(ann, 'Bob', 'One');
+  const canRead = async () =>
+    (await ann.get(`/conversations/${conversationId}/messages`)).body.recipientCanRead;
+  expect(recipientCanRead).toBe(true);
+
+  const banUntil = new Date(community.services.clock() + 60_000).toISOString();
+  await community.account('Bob', { banned: true, banUntil });
+  expect((await write(ann, 'Bob', 'Two')).recipientCanRead).toBe(false);
+  expect(await canRead()).toBe(false);
+  community.clock.advance(61_000);
+  expect(await canRead()).toBe(true);
+
+  await community.services.store.write(({ db }) =>
+    db.updateTable('users').set({ state: 'deactivated' }).where('id', '=', bob.id).execute(),
+  );
+  expect(await write(ann, 'bob', 'Three')).toMatchObject({
+    conversationId,
+    recipientCanRead: false,
+  });
+});

@@ -1,0 +1,34 @@
+import { t } from '@lingui/core/macro';
+import { StyleSheet, View } from 'react-native';
+
+import { PillButton } from '@/components/ui/PillButton';
+import { discard, type Outbox, retry } from '@/lib/messaging/outbox';
+import type { Outgoing } from '@/lib/messaging/outgoing';
+import { space } from '@/theme/tokens';
+
+import { Bubble } from './Bubble';
+
+export function OutgoingBubble({ outbox, message }: { outbox: Outbox; message: Outgoing }) {
+  const { text, failed } = message;
+  return (
+    <>
+      <Bubble own text={text.trim()} at={null} note={failed ? t`Not sent` : t`Sending…`} />
+      {failed && (
+        <View style={styles.actions}>
+          <PillButton variant="quiet" label={t`Discard`} onPress={() => discard(outbox, message)} />
+          <PillButton variant="quiet" label={t`Retry`} onPress={() => retry(outbox, message)} />
+        </View>
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  actions: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'flex-end',
+    gap: space.sm,
+    paddingTop: space.xs,
+  },
+});

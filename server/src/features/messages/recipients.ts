@@ -1,0 +1,44 @@
+import {
+  cannotMessageSelf,
+  recipientIgnoresYou,
+  unknownRecipient,
+  youIgnoreRecipient,
+} from '@rpg/contract/messages';
+import { nameKey } from '@rpg/contract/text';
+
+import type { Db } from '../../core/db/store';
+import type { UserRow } from '../../core/db/tables/accounts';
+import { found, Refusal } from '../../core/refusal';
+import { isBanned } from '../access/bans';
+import type { Caller } from '../access/caller';
+import { findByName } from '../accounts/actions';
+import { selectUsers } from '../accounts/queries';
+import { selectIgnore } from '../ignores/queries';
+import { selectDeactivated } from './queries';
+
+/** A ban can end and an account can return, so messages to them are kept. */
+export async function canRead(db: Db, userId: string, now: number): Promise<boolean> {
+  const [member] = await selectUsers(db, [userId]);
+  return member?.state === 'active' && !isBanned(member, now);
+}
+
+export const memberNamed = async (db: Db, username: string): Promise<UserRow> =>
+  found(
+    (await findByName(db, username)) ?? (await selectDeactivated(db, nameKey(username))),
+    unknownRecipient,
+  );
+
+/** Nobody writes to someone who could not answer them. */
+export async function requireOpenBothWays(
+  db: Db,
+  sender: Caller,
+  recipient: Pick<UserRow, 'id' | 'username'>,
+): Promise<void> {
+  if (recipient.id === sender.id) throw new Refusal('invalid', cannotMessageSelf());
+  if (await selectIgnore(db, sender.groupSettings, sender.id, recipient.id)) {
+    throw new Refusal('forbidden', youIgnoreRecipient({ name: recipient.username }));
+  }
+  if (await selectIgnore(db, sender.groupSettings, recipient.id, sender.id)) {
+    throw new Refusal('forbidden', recipientIgnoresYou());
+  }
+}
