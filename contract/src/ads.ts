@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
 import { httpCall } from './call';
+import { phrase } from './phrase';
 import {
   clientKeySchema,
   doneSchema,
@@ -15,6 +16,17 @@ import { TEXT_LIMITS, textSchema } from './text';
 
 /** In pixels: the standard 320 x 50 phone banner at twice the density. */
 export const BANNER = { width: 640, height: 100 } as const;
+
+export const adNotFound = phrase('ads.notFound', 'The ad was not found.');
+export const exemptedUntil = phrase<{ until: string; reason: string }>(
+  'ads.exemptedUntil',
+  'Until {until, date}: {reason}',
+);
+export const massBlockTitle = phrase('ads.massBlockTitle', 'The ad-block lock is suspended');
+export const massBlockBody = phrase<{ blocked: number; checked: number }>(
+  'ads.massBlockBody',
+  '{blocked, number} of {checked, plural, one {# member} other {# members}} stopped loading ads within ten minutes. Check the certificate and DNS of the ad host.',
+);
 
 export const adIdSchema = z
   .string()
@@ -37,6 +49,8 @@ export const readSlot = httpCall({
   access: 'member',
   answer: z.object({
     ad: adSchema.nullable(),
+    /** The ids of all running ads. The app stops showing any other. */
+    running: z.array(z.string()),
     /** False when the owner has turned detection off. */
     wantsReport: z.boolean(),
     /** The highest `seq` held for this session. */
@@ -55,10 +69,10 @@ export const echoNonce = httpCall({
   answer: echoSchema,
 });
 
-export const tallyAd = httpCall({
+export const countAd = httpCall({
   summary: "Add one view or click to an ad's figures for today. The sender is not recorded",
   method: 'POST',
-  path: '/slot/tally',
+  path: '/slot/figures',
   access: 'member',
   lock: 'open',
   body: z.object({ id: adIdSchema, kind: z.enum(['view', 'click']) }),
@@ -73,6 +87,8 @@ export const slotResultSchema = z.object({
   seq: z.number(),
   /** True when the report was ignored because its `seq` was no higher than that. */
   stale: z.boolean(),
+  /** False when "blocked" proves nothing just now, as while the ad host is down. */
+  believed: z.boolean(),
 });
 
 export type SlotResult = z.infer<typeof slotResultSchema>;
@@ -87,8 +103,15 @@ export const reportSlot = httpCall({
   answer: slotResultSchema,
 });
 
-/** `no_ad` and `host_down` are the two ways in which the lock suspends itself. */
-export const lockStateSchema = z.enum(['enforced', 'observing', 'off', 'no_ad', 'host_down']);
+/** The last three are the ways in which the lock suspends itself. */
+export const lockStateSchema = z.enum([
+  'enforced',
+  'observing',
+  'off',
+  'no_ad',
+  'host_down',
+  'mass_block',
+]);
 export type LockState = z.infer<typeof lockStateSchema>;
 
 export const FIGURE_PERIODS = ['7', '30', '90'] as const;

@@ -2,6 +2,7 @@ import { z } from 'zod';
 
 import { httpCall, serverEvent } from './call';
 import { INGEST_BATCH_LIMIT, ingestRecordsSchema, ingestResultSchema } from './ingest';
+import { phrase } from './phrase';
 import {
   externalIdSchema,
   externalParams,
@@ -15,6 +16,8 @@ import { TEXT_LIMITS, textSchema } from './text';
 
 const DAY_MS = 86_400_000;
 const DETAILS_MAX_LENGTH = 8000;
+
+export const characterNotFound = phrase('characters.notFound', 'The character was not found.');
 
 export const POINTS_PER_PAGE = 100;
 export const MOVERS_PER_SIDE = 20;
@@ -75,7 +78,7 @@ export const characterSchema = z.object({
   details: detailsSchema,
   /** When the game last reported it, changed or not. */
   asOf: timeSchema,
-  /** Only admins are shown removed characters. */
+  /** Only holders of `characters` are shown removed characters. */
   removedAt: timeSchema.nullable(),
 });
 
@@ -93,13 +96,13 @@ const eventSchema = z.object({
   to: z.string().nullable(),
 });
 
-const storySchema = z.object({
+const summarySchema = z.object({
   character: characterSchema,
   /** The server's time, at which the windows and the chart end. */
   now: timeSchema,
   /** Oldest first, and thinned to what a chart can show. */
   points: z.array(pointSchema),
-  /** Each from the last report before its window, or from the first one where none is older. */
+  /** Each from the report that held at its window's start, or else from the first one after it. */
   changes: z.object({ day: changeSchema, week: changeSchema, month: changeSchema }),
   /** Newest first. */
   events: z.array(eventSchema),
@@ -108,7 +111,7 @@ const storySchema = z.object({
 /** `username` is null while the character's account has not arrived. */
 const ownerSchema = z.object({ id: z.string(), username: z.string().nullable() });
 
-const adminViewSchema = storySchema.extend({
+const adminViewSchema = summarySchema.extend({
   owner: ownerSchema,
   /** The largest changes of money between two reports in the last 30 days. */
   jumps: z.array(changeSchema),
@@ -120,6 +123,8 @@ const moverSchema = z.object({
   owner: ownerSchema,
   money: z.number(),
   change: z.number(),
+  /** The report that `change` counts from, chosen as for a character's own changes. */
+  from: timeSchema,
   minutesPlayed: z.number().nullable(),
 });
 
@@ -127,7 +132,7 @@ export type Character = z.infer<typeof characterSchema>;
 export type HistoryPoint = z.infer<typeof pointSchema>;
 export type FigureChange = z.infer<typeof changeSchema>;
 export type CharacterEvent = z.infer<typeof eventSchema>;
-export type CharacterStory = z.infer<typeof storySchema>;
+export type CharacterSummary = z.infer<typeof summarySchema>;
 export type CharacterAdminView = z.infer<typeof adminViewSchema>;
 export type CharacterOwner = z.infer<typeof ownerSchema>;
 export type Mover = z.infer<typeof moverSchema>;
@@ -167,7 +172,7 @@ export const listCharacters = httpCall({
 });
 
 export const readCharacter = httpCall({
-  summary: "One of the caller's characters; for an admin, any",
+  summary: "One of the caller's characters; with the `characters` permission, any",
   method: 'GET',
   path: '/characters/:id',
   access: 'member',
@@ -189,13 +194,13 @@ export const listCharacterHistory = httpCall({
   ...history,
 });
 
-export const readCharacterStory = httpCall({
+export const readCharacterSummary = httpCall({
   summary: "One of the caller's own characters with its changes, chart points and timeline",
   method: 'GET',
-  path: '/characters/:id/story',
+  path: '/characters/:id/summary',
   access: 'member',
   params: externalParams,
-  answer: storySchema,
+  answer: summarySchema,
 });
 
 export const readCharacterAdminView = httpCall({
@@ -225,5 +230,5 @@ export const readMovers = httpCall({
 
 /** To members one of whose characters changed, arrived or left. */
 export const charactersChanged = serverEvent('characters.changed');
-/** To admins, after a batch that changed anyone's characters. */
+/** To holders of `characters`, after a batch that changed anyone's characters. */
 export const characterFeedMoved = serverEvent('admin.characters');

@@ -3,6 +3,9 @@ import { setMaxListeners } from 'node:events';
 import { timeoutManager } from '@tanstack/react-query';
 import { configure } from '@testing-library/react-native';
 
+import { installXmlHttpRequest } from './networking-system';
+
+installXmlHttpRequest();
 process.env.EXPO_ROUTER_IMPORT_MODE = 'sync';
 configure({ asyncUtilTimeout: 15_000 });
 

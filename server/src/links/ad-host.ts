@@ -12,7 +12,8 @@ export async function probeAdHost(
   if (expectImage) url.searchParams.set('r', crypto.randomUUID());
   try {
     const response = await fetch(url, { signal: AbortSignal.timeout(TIMEOUT) });
-    await response.body?.cancel();
+    // To its end, as a host may send the headers and then cut the download.
+    await response.body?.pipeTo(new WritableStream());
     if (!response.ok) return `${url.host} answered with status ${response.status}.`;
     const isImage = response.headers.get('content-type')?.startsWith('image/');
     return expectImage && !isImage

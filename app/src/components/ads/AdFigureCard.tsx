@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { type AdFigure, BANNER } from '@rpg/contract/ads';
 import { Image } from 'expo-image';
 import { View } from 'react-native';
@@ -6,25 +7,25 @@ import { AppText } from '@/components/ui/AppText';
 import { Badge } from '@/components/ui/Badge';
 import { Panel } from '@/components/ui/Panel';
 import { Wrap } from '@/components/ui/Wrap';
-import { AD_STATUSES, clickRate } from '@/lib/ads/labels';
-import { absoluteUrl } from '@/lib/ads/slot-link';
+import { adBadge, adCounters } from '@/lib/ads/labels';
+import { absoluteUrl } from '@/lib/ads/check-network';
 import { formatNumber } from '@/lib/format/number';
+import { formatDate } from '@/lib/format/time';
 import { themedStyles } from '@/theme/themed-styles';
 import { radius, space } from '@/theme/tokens';
 
-const termsOf = ({ weight, from, until }: NonNullable<AdFigure['listing']>) =>
-  [`Weight ${weight}`, from && `from ${from}`, until && `until ${until}`]
+function termsOf(listing: NonNullable<AdFigure['listing']>): string {
+  const weight = formatNumber(listing.weight);
+  const dateOf = (day: string | null) => day && formatDate(`${day}T00:00:00`);
+  const [from, until] = [dateOf(listing.from), dateOf(listing.until)];
+  return [t`Weight ${weight}`, from && t`From ${from}`, until && t`Until ${until}`]
     .filter(Boolean)
     .join(' · ');
+}
 
 export function AdFigureCard({ figure }: { figure: AdFigure }) {
   const styles = useStyles();
-  const { id, status, listing, views, clicks } = figure;
-  const counts = {
-    Views: formatNumber(views),
-    Clicks: formatNumber(clicks),
-    'Click rate': clickRate(figure),
-  };
+  const { id, status, listing } = figure;
   return (
     <Panel style={styles.card}>
       {listing && (
@@ -38,7 +39,7 @@ export function AdFigureCard({ figure }: { figure: AdFigure }) {
       <View>
         <Wrap>
           <AppText variant="heading">{id}</AppText>
-          <Badge {...AD_STATUSES[status]} />
+          <Badge {...adBadge(status)} />
         </Wrap>
         {listing && (
           <AppText variant="meta" tone="muted">
@@ -47,7 +48,7 @@ export function AdFigureCard({ figure }: { figure: AdFigure }) {
         )}
       </View>
       <View style={styles.counts}>
-        {Object.entries(counts).map(([label, value]) => (
+        {adCounters(figure).map(({ label, value }) => (
           <View key={label} accessible style={styles.count}>
             <AppText variant="heading">{value}</AppText>
             <AppText variant="meta" tone="muted">

@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import type { AdFigures } from '@rpg/contract/ads';
 import { useMemo, useState } from 'react';
 import { StyleSheet } from 'react-native';
@@ -10,18 +11,16 @@ import { Notice } from '@/components/ui/Notice';
 import { Panel } from '@/components/ui/Panel';
 import { SectionTitle } from '@/components/ui/SectionTitle';
 import { Wrap } from '@/components/ui/Wrap';
-import { LOCK_STATES } from '@/lib/ads/labels';
+import { lockNotice } from '@/lib/ads/labels';
 import { formatNumber } from '@/lib/format/number';
 import { formatDate } from '@/lib/format/time';
 import { space } from '@/theme/tokens';
 
 import { AdFigureCard } from './AdFigureCard';
 
-const MEASURES = { views: 'Views', clicks: 'Clicks' } as const;
-
 export function AdFiguresView({ figures }: { figures: AdFigures }) {
   const { lockState, separateHost, members, days, ads } = figures;
-  const [measure, setMeasure] = useState<keyof typeof MEASURES>('views');
+  const [measure, setMeasure] = useState<'views' | 'clicks'>('views');
   // Local midnight, so that each point carries its own date in every time zone.
   const points = useMemo(
     () => days.map((entry) => ({ at: Date.parse(`${entry.day}T00:00:00`), value: entry[measure] })),
@@ -30,18 +29,18 @@ export function AdFiguresView({ figures }: { figures: AdFigures }) {
   return (
     <>
       <Panel style={styles.chart}>
-        <Wrap label="Measure">
+        <Wrap label={t`Measure`}>
           {(['views', 'clicks'] as const).map((key) => (
             <Chip
               key={key}
-              label={MEASURES[key]}
+              label={key === 'views' ? t`Views` : t`Clicks`}
               selected={key === measure}
               onPress={() => setMeasure(key)}
             />
           ))}
         </Wrap>
         <LineChart
-          label={`${MEASURES[measure]} a day`}
+          label={measure === 'views' ? t`Views a day` : t`Clicks a day`}
           points={points}
           from={points[0]?.at ?? 0}
           to={points.at(-1)?.at ?? 0}
@@ -49,7 +48,7 @@ export function AdFiguresView({ figures }: { figures: AdFigures }) {
           formatAt={formatDate}
         />
       </Panel>
-      <SectionTitle title="Ads" />
+      <SectionTitle title={t`Ads`} />
       {ads.map((figure) => (
         <AdFigureCard key={figure.id} figure={figure} />
       ))}
@@ -57,19 +56,19 @@ export function AdFiguresView({ figures }: { figures: AdFigures }) {
         <EmptyState
           compact
           icon="megaphone-outline"
-          title="No ads yet"
-          hint="The owner lists them in ads/ads.yaml in the data folder."
+          title={t`No ads yet`}
+          hint={t`The owner lists them in ads/ads.yaml in the data folder.`}
         />
       )}
-      <SectionTitle title="Ad-block lock" />
-      <Notice {...LOCK_STATES[lockState]} />
+      <SectionTitle title={t`Ad-block lock`} />
+      <Notice {...lockNotice(lockState)} />
       <Panel rows>
-        <DetailRow label="Flagged members" value={formatNumber(members.flagged)} />
-        <DetailRow label="Exempt members" value={formatNumber(members.exempt)} />
+        <DetailRow label={t`Flagged members`} value={formatNumber(members.flagged)} />
+        <DetailRow label={t`Exempt members`} value={formatNumber(members.exempt)} />
         <DetailRow
-          label="Ad host"
-          value={separateHost ?? 'Same as the app'}
-          hint={separateHost ? undefined : 'DNS blockers go unnoticed'}
+          label={t`Ad host`}
+          value={separateHost ?? t`Same as the app`}
+          hint={separateHost ? undefined : t`DNS blockers go unnoticed`}
         />
       </Panel>
     </>

@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { AD_LOCK_NOTE } from '@rpg/contract/refusal';
 import { useState } from 'react';
 
@@ -13,7 +14,7 @@ export function AdLockNote() {
         tone="warning"
         icon="lock-closed-outline"
         message={AD_LOCK_NOTE}
-        action={{ label: 'How to unlock', onPress: () => setExplaining(true) }}
+        action={{ label: t`How to unlock`, onPress: () => setExplaining(true) }}
       />
       <AdLockSheet visible={explaining} onClose={() => setExplaining(false)} />
     </>

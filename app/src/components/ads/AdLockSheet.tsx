@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { router } from 'expo-router';
 import { Platform } from 'react-native';
 
@@ -16,26 +17,26 @@ interface AdLockSheetProps {
   onClose: () => void;
 }
 
-const CAUSES: { icon: GlyphName; title: string; advice: string }[] = [
+const causes = (): { icon: GlyphName; title: string; advice: string }[] => [
   {
     icon: 'extension-puzzle-outline',
-    title: 'A blocker app or extension',
-    advice: 'Pause it for this community, on each of your devices.',
+    title: t`A blocker app or extension`,
+    advice: t`Pause it for this community, on each of your devices.`,
   },
   {
     icon: 'globe-outline',
-    title: 'Private DNS',
+    title: t`Private DNS`,
     advice: Platform.select({
-      android: 'In Settings, under Network, set Private DNS to Automatic.',
-      ios: 'In Settings, under General, VPN & Device Management, set DNS to Automatic.',
-      default: 'Turn off filtering DNS in your browser, system or router.',
+      android: t`In Settings, under Network, set Private DNS to Automatic.`,
+      ios: t`In Settings, under General, VPN & Device Management, set DNS to Automatic.`,
+      default: t`Turn off filtering DNS in your browser, system or router.`,
     }),
   },
-  { icon: 'shield-outline', title: 'A VPN', advice: 'Turn off its ad filter, or disconnect it.' },
+  { icon: 'shield-outline', title: t`A VPN`, advice: t`Turn off its ad filter, or disconnect it.` },
   {
     icon: 'business-outline',
-    title: 'A school or work network',
-    advice: 'Try mobile data, or ask the admins for an exemption.',
+    title: t`A school or work network`,
+    advice: t`Try mobile data, or ask the admins for an exemption.`,
   },
 ];
 
@@ -49,10 +50,11 @@ function Explanation({ onClose }: Pick<AdLockSheetProps, 'onClose'>) {
   return (
     <>
       <AppText variant="small" tone="muted">
-        Ads pay for this community, and something stopped ours from loading.
-        {adLocked && ' You can still read everything, and your drafts are kept.'} The likely causes:
+        {adLocked
+          ? t`Ads pay for this community, and something stopped ours from loading. You can still read everything, and your drafts are kept. The likely causes:`
+          : t`Ads pay for this community, and something stopped ours from loading. The likely causes:`}
       </AppText>
-      {CAUSES.map(({ icon, title, advice }) => (
+      {causes().map(({ icon, title, advice }) => (
         <RowContent
           key={title}
           leading={<IconSquare icon={icon} />}
@@ -61,15 +63,15 @@ function Explanation({ onClose }: Pick<AdLockSheetProps, 'onClose'>) {
         />
       ))}
       {problem && <Notice tone="warning" message={problem} />}
-      <PillButton label="Check again" icon="refresh-outline" busy={checking} onPress={check} />
-      <PillButton label="Contact the admins" variant="quiet" onPress={contact} />
+      <PillButton label={t`Check again`} icon="refresh-outline" busy={checking} onPress={check} />
+      <PillButton label={t`Contact the admins`} variant="quiet" onPress={contact} />
     </>
   );
 }
 
 export function AdLockSheet({ visible, onClose }: AdLockSheetProps) {
   return (
-    <Sheet visible={visible} onClose={onClose} title="An ad blocker was detected">
+    <Sheet visible={visible} onClose={onClose} title={t`An ad blocker was detected`}>
       <Explanation onClose={onClose} />
     </Sheet>
   );

@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { BANNER } from '@rpg/contract/ads';
 import { Image } from 'expo-image';
 import { useState } from 'react';
@@ -15,25 +16,26 @@ import { AdLockSheet } from './AdLockSheet';
 /** Keeps one size whether the ad is loading, shown, blocked or out of reach. */
 export function AdSlot() {
   const styles = useStyles();
-  const { finding, hasRoom } = useSlot();
+  const { result, hasRoom, frame } = useSlot();
   const [explaining, setExplaining] = useState(false);
   if (!hasRoom) return null;
+  const description = result?.status === 'loaded' ? result.ad.alt : '';
 
   return (
     <View style={styles.slot}>
       <AppText variant="tiny" tone="muted" chrome>
-        Ad · supports the community
+        {t`Ad · supports the community`}
       </AppText>
-      <View testID="banner-frame" style={styles.frame}>
-        {finding?.verdict === 'loaded' && (
+      <View ref={frame} collapsable={false} testID="banner-frame" style={styles.frame}>
+        {result?.status === 'loaded' && (
           <Touchable
             role="link"
-            aria-label={`Ad: ${finding.ad.alt}`}
-            onPress={() => openAd(finding.ad)}
+            aria-label={t`Ad: ${description}`}
+            onPress={() => openAd(result)}
             style={styles.fill}
           >
             <Image
-              source={{ uri: finding.uri }}
+              source={{ uri: result.uri }}
               accessibilityLabel=""
               contentFit="contain"
               cachePolicy="memory"
@@ -42,17 +44,17 @@ export function AdSlot() {
             />
           </Touchable>
         )}
-        {finding?.verdict === 'blocked' && (
+        {result?.status === 'blocked' && (
           <Touchable onPress={() => setExplaining(true)} style={styles.fill}>
             <AppText variant="small" tone="accent" chrome numberOfLines={1}>
-              The ad was blocked. See why
+              {t`The ad was blocked. See why`}
             </AppText>
           </Touchable>
         )}
-        {finding?.verdict === 'inconclusive' && (
+        {(result?.status === 'inconclusive' || result?.status === 'noAd') && (
           <View style={styles.fill}>
             <AppText variant="small" tone="muted" chrome numberOfLines={1}>
-              No ad right now
+              {t`No ad right now`}
             </AppText>
           </View>
         )}

@@ -1,3 +1,4 @@
+import { plural, t } from '@lingui/core/macro';
 import { MAX_EXEMPTION_DAYS } from '@rpg/contract/ads';
 import { TEXT_LIMITS } from '@rpg/contract/text';
 
@@ -8,36 +9,35 @@ import { PillButton } from '@/components/ui/PillButton';
 import { Sheet } from '@/components/ui/Sheet';
 import { Wrap } from '@/components/ui/Wrap';
 import { useExemptionForm } from '@/lib/ads/use-lock-admin';
-import { formatCount } from '@/lib/format/number';
 
 const LENGTHS = [1, 7, 30, 90, MAX_EXEMPTION_DAYS];
 
 export function ExemptionSheet({ userId, onClose }: { userId: string; onClose: () => void }) {
   const { draft, send, sending, error } = useExemptionForm(userId, onClose);
   return (
-    <Sheet visible onClose={onClose} title="Exempt from the lock">
+    <Sheet visible onClose={onClose} title={t`Exempt from the lock`}>
       <AppText variant="small" tone="muted">
-        The member can write even while the ad is blocked. Only admins see the reason.
+        {t`The member can write even while the ad is blocked. Only staff see the reason.`}
       </AppText>
-      <Wrap label="Length">
+      <Wrap label={t`Length`}>
         {LENGTHS.map((days) => (
           <Chip
             key={days}
-            label={formatCount(days, 'day')}
+            label={plural(days, { one: '# day', other: '# days' })}
             selected={days === draft.values.days}
             onPress={() => draft.edit({ days })}
           />
         ))}
       </Wrap>
       <Field
-        label="Reason"
+        label={t`Reason`}
         value={draft.values.reason}
         onChangeText={(reason) => draft.edit({ reason })}
         limit={TEXT_LIMITS.reason}
         error={error}
         multiline
       />
-      <PillButton label="Grant exemption" busy={sending} onPress={send} />
+      <PillButton label={t`Grant exemption`} busy={sending} onPress={send} />
     </Sheet>
   );
 }

@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import type { LockEvent } from '@rpg/contract/ads';
 
 import { CardRow } from '@/components/ui/CardRow';
@@ -19,8 +20,10 @@ const MARKS: Record<LockEvent['kind'], { icon: GlyphName; tone: Tone }> = {
   revoked: { icon: 'close-circle-outline', tone: 'neutral' },
 };
 
-const metaOf = ({ at, until }: LockEvent) =>
-  formatDateTime(at) + (until ? ` · until ${formatDate(until)}` : '');
+function metaOf(event: LockEvent): string {
+  const [at, until] = [formatDateTime(event.at), formatDate(event.until)];
+  return event.until ? t`${at} · until ${until}` : at;
+}
 
 export function LockHistory({ userId }: { userId: string }) {
   const query = useLockHistory(userId);
@@ -37,7 +40,6 @@ export function LockHistory({ userId }: { userId: string }) {
                   plain
                   leading={<IconSquare {...MARKS[event.kind]} />}
                   title={lockEventTitle(event)}
-
                   subtitle={event.reason ?? undefined}
                   meta={metaOf(event)}
                 />

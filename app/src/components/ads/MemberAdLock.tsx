@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { useState } from 'react';
 
 import { Badge } from '@/components/ui/Badge';
@@ -6,7 +7,7 @@ import { DetailRow } from '@/components/ui/DetailRow';
 import { Panel } from '@/components/ui/Panel';
 import { QueryView } from '@/components/ui/QueryView';
 import { SectionTitle } from '@/components/ui/SectionTitle';
-import { LOCK_STATES, standingOf } from '@/lib/ads/labels';
+import { lockBadge, lockNotice } from '@/lib/ads/labels';
 import { useMemberLock, useRevokeExemption } from '@/lib/ads/use-lock-admin';
 import { formatNumber } from '@/lib/format/number';
 import { formatDateTime } from '@/lib/format/time';
@@ -23,29 +24,32 @@ export function MemberAdLock({ userId }: { userId: string }) {
 
   return (
     <>
-      <SectionTitle title="Ad blocker" />
+      <SectionTitle title={t`Ad blocker`} />
       <QueryView query={query} compact>
         {(lock) => (
           <Panel rows>
             <DetailRow
-              label="Ad-block lock"
-              hint={lock.lockState === 'enforced' ? undefined : LOCK_STATES[lock.lockState].title}
-              value={<Badge {...standingOf(lock)} />}
+              label={t`Ad-block lock`}
+              hint={lock.lockState === 'enforced' ? undefined : lockNotice(lock.lockState).title}
+              value={<Badge {...lockBadge(lock)} />}
             />
-            <DetailRow label="Devices that block ads" value={formatNumber(lock.blockedDevices)} />
+            <DetailRow
+              label={t`Devices that block ads`}
+              value={formatNumber(lock.blockedDevices)}
+            />
             {lock.exemption?.until && (
-              <DetailRow label="Exempt until" value={formatDateTime(lock.exemption.until)} />
+              <DetailRow label={t`Exempt until`} value={formatDateTime(lock.exemption.until)} />
             )}
             <DetailRow
               icon="key-outline"
-              label={lock.exemption ? 'Replace the exemption' : 'Grant an exemption'}
+              label={lock.exemption ? t`Replace the exemption` : t`Grant an exemption`}
               onPress={() => setAsking('grant')}
             />
             {lock.exemption && (
               <DetailRow
                 danger
                 icon="close-circle-outline"
-                label={revoking ? 'Revoking…' : 'Revoke the exemption'}
+                label={revoking ? t`Revoking…` : t`Revoke the exemption`}
                 onPress={() => setAsking('revoke')}
               />
             )}
@@ -56,8 +60,8 @@ export function MemberAdLock({ userId }: { userId: string }) {
       {asking === 'grant' && <ExemptionSheet userId={userId} onClose={close} />}
       <ConfirmDialog
         visible={asking === 'revoke'}
-        title="Revoke the exemption?"
-        message="If the member still blocks ads, writing is disabled at once."
+        title={t`Revoke the exemption?`}
+        message={t`If the member still blocks ads, writing is disabled at once.`}
         danger
         onYes={() => {
           close();

@@ -1,18 +1,18 @@
+import { plural, t } from '@lingui/core/macro';
 import type { Character } from '@rpg/contract/characters';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { SectionTitle } from '@/components/ui/SectionTitle';
+import { figureLabel, playedText } from '@/lib/characters/labels';
 import {
   type CharacterOrder,
-  FIGURE_LABELS,
   reportedFigures,
   rosterTotals,
   sortCharacters,
 } from '@/lib/characters/roster';
 import { useCommunity } from '@/lib/community/use-community';
-import { formatCount, formatMoney } from '@/lib/format/number';
-import { formatPlayTime } from '@/lib/format/time';
+import { formatMoney } from '@/lib/format/number';
 import { space } from '@/theme/tokens';
 
 import { AppText } from '../ui/AppText';
@@ -23,7 +23,7 @@ import { SegmentedTabs } from '../ui/SegmentedTabs';
 import { CharacterCard } from './CharacterCard';
 
 const SHOWN_AT_ONCE = 20;
-const ORDER_LABELS = { name: 'Name', ...FIGURE_LABELS };
+const orderLabel = (order: CharacterOrder) => (order === 'name' ? t`Name` : figureLabel(order));
 
 interface CharacterListProps {
   characters: Character[];
@@ -38,8 +38,8 @@ export function CharacterList({ characters, onOpen }: CharacterListProps) {
     return (
       <EmptyState
         icon="people-outline"
-        title="No characters yet."
-        hint="A character made in the game appears here after the game's next report."
+        title={t`No characters yet.`}
+        hint={t`A character made in the game appears here after the game's next report.`}
       />
     );
   }
@@ -49,26 +49,25 @@ export function CharacterList({ characters, onOpen }: CharacterListProps) {
   return (
     <View style={styles.list}>
       {count > 1 && (
-        <Panel label="Totals">
+        <Panel label={t`Totals`}>
           <AppText variant="small" tone="muted">
-            {`Total of ${formatCount(count, 'character')}`}
+            {plural(count, { one: t`Total of # character`, other: t`Total of # characters` })}
           </AppText>
           <AppText variant="display" chrome>
             {formatMoney(money, currency)}
           </AppText>
           {playMinutes !== null && (
-            <AppText
-              variant="small"
-              tone="muted"
-            >{`${formatPlayTime(playMinutes)} played`}</AppText>
+            <AppText variant="small" tone="muted">
+              {playedText(playMinutes)}
+            </AppText>
           )}
         </Panel>
       )}
-      {count > 1 && <SectionTitle title="Sort by" />}
+      {count > 1 && <SectionTitle title={t`Sort by`} />}
       {count > 1 && (
         <SegmentedTabs
-          label="Sort by"
-          options={orders.map((value) => ({ value, label: ORDER_LABELS[value] }))}
+          label={t`Sort by`}
+          options={orders.map((value) => ({ value, label: orderLabel(value) }))}
           value={order}
           onChange={setOrder}
         />
@@ -85,7 +84,7 @@ export function CharacterList({ characters, onOpen }: CharacterListProps) {
       {characters.length > limit && (
         <PillButton
           variant="quiet"
-          label="Show more"
+          label={t`Show more`}
           onPress={() => setLimit(limit + SHOWN_AT_ONCE)}
         />
       )}

@@ -1,4 +1,9 @@
-import type { CharacterAdminView, CharacterOwner, CharacterStory } from '@rpg/contract/characters';
+import { t } from '@lingui/core/macro';
+import type {
+  CharacterAdminView,
+  CharacterOwner,
+  CharacterSummary,
+} from '@rpg/contract/characters';
 import { useState } from 'react';
 
 import { detailText, ownerText } from '@/lib/characters/labels';
@@ -14,30 +19,30 @@ import { MoneyLedger } from './MoneyLedger';
 import { MoneyStepRow } from './MoneyStepRow';
 import { Timeline } from './Timeline';
 
-const RECORDS = [
-  { value: 'timeline', label: 'Timeline' },
-  { value: 'money', label: 'Money changes' },
+const historyTabs = () => [
+  { value: 'timeline', label: t`Timeline` },
+  { value: 'money', label: t`Money changes` },
 ];
 
 interface CharacterViewProps {
-  /** A member's own story, or an admin's view of anyone's character. */
-  story: CharacterStory | CharacterAdminView;
+  /** A member's own summary, or an admin's view of anyone's character. */
+  summary: CharacterSummary | CharacterAdminView;
   onOpenOwner?: (owner: CharacterOwner) => void;
 }
 
-export function CharacterView({ story, onOpenOwner }: CharacterViewProps) {
-  const { character, events } = story;
-  const adminView = 'owner' in story ? story : null;
+export function CharacterView({ summary, onOpenOwner }: CharacterViewProps) {
+  const { character, events } = summary;
+  const adminView = 'owner' in summary ? summary : null;
   const [record, setRecord] = useState('timeline');
   return (
     <>
       <CharacterCard character={character} />
-      <HistoryChart story={story} />
+      <HistoryChart summary={summary} />
 
       {adminView && adminView.jumps.length > 0 && (
         <>
-          <SectionTitle title="Largest jumps in 30 days" />
-          <Panel rows label="Largest jumps">
+          <SectionTitle title={t`Largest jumps in 30 days`} />
+          <Panel rows label={t`Largest jumps`}>
             {adminView.jumps.map((jump) => (
               <MoneyStepRow key={jump.to} step={jump} />
             ))}
@@ -45,24 +50,33 @@ export function CharacterView({ story, onOpenOwner }: CharacterViewProps) {
         </>
       )}
 
-      <SectionTitle title="Details" />
-      <Panel rows label="Details">
+      <SectionTitle title={t`Details`} />
+      <Panel rows label={t`Details`}>
         {adminView && (
           <DetailRow
-            label="Owner"
+            label={t`Owner`}
             value={ownerText(adminView.owner)}
-            onPress={adminView.owner.username ? () => onOpenOwner?.(adminView.owner) : undefined}
+            onPress={
+              adminView.owner.username && onOpenOwner
+                ? () => onOpenOwner(adminView.owner)
+                : undefined
+            }
           />
         )}
-        {adminView && <DetailRow label="Character ID" value={character.id} />}
-        <DetailRow label="Created" value={formatDate(character.createdAt)} />
+        {adminView && <DetailRow label={t`Character ID`} value={character.id} />}
+        <DetailRow label={t`Created`} value={formatDate(character.createdAt)} />
         {Object.entries(character.details).map(([label, value]) => (
           <DetailRow key={label} label={label} value={detailText(value)} />
         ))}
       </Panel>
 
-      <SectionTitle title="History" />
-      <SegmentedTabs label="History" options={RECORDS} value={record} onChange={setRecord} />
+      <SectionTitle title={t`History`} />
+      <SegmentedTabs
+        label={t`History`}
+        options={historyTabs()}
+        value={record}
+        onChange={setRecord}
+      />
       {record === 'timeline' ? (
         <Timeline events={events} />
       ) : (

@@ -1,8 +1,8 @@
 import type { Figures } from '@rpg/contract/characters';
 import { View } from 'react-native';
 
-import { figureText } from '@/lib/characters/labels';
-import { FIGURE_KEYS, FIGURE_LABELS } from '@/lib/characters/roster';
+import { figureLabel, figureText } from '@/lib/characters/labels';
+import { FIGURE_KEYS } from '@/lib/characters/roster';
 import { useCommunity } from '@/lib/community/use-community';
 import { themedStyles } from '@/theme/themed-styles';
 import { radius, space } from '@/theme/tokens';
@@ -21,7 +21,7 @@ export function FigureTiles({ figures }: { figures: Figures }) {
       {FIGURE_KEYS.map((key) => (
         <View key={key} accessible style={styles.tile}>
           <AppText variant="meta" tone="muted">
-            {FIGURE_LABELS[key]}
+            {figureLabel(key)}
           </AppText>
           <AppText
             bold

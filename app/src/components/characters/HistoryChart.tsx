@@ -1,12 +1,19 @@
-import { type CharacterStory, WINDOW_MS } from '@rpg/contract/characters';
+import { t } from '@lingui/core/macro';
+import type { CharacterSummary } from '@rpg/contract/characters';
 import { useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { changeText, changeTone, figureText, WINDOW_LABELS } from '@/lib/characters/labels';
-import { FIGURE_LABELS, type FigureKey, reportedFigures } from '@/lib/characters/roster';
+import {
+  changeText,
+  changeTone,
+  figureLabel,
+  figureText,
+  lateStartText,
+  windowLabel,
+} from '@/lib/characters/labels';
+import { type FigureKey, reportedFigures } from '@/lib/characters/roster';
 import { type ChartRange, seriesOf } from '@/lib/characters/series';
 import { useCommunity } from '@/lib/community/use-community';
-import { formatMoment } from '@/lib/format/time';
 import { space } from '@/theme/tokens';
 
 import { LineChart } from '../charts/LineChart';
@@ -16,19 +23,27 @@ import { Panel } from '../ui/Panel';
 import { SegmentedTabs } from '../ui/SegmentedTabs';
 
 const WINDOWS = ['day', 'week', 'month'] as const;
-const HOURS = { size: 60, suffix: ' h' };
-const RANGES: { value: ChartRange; label: string }[] = [
-  ...WINDOWS.map((value) => ({ value, label: WINDOW_LABELS[value] })),
-  { value: 'all', label: 'All' },
+const HOURS = { size: 60, write: (hours: string) => t`${hours} h` };
+
+const ranges = (): { value: ChartRange; label: string }[] => [
+  ...WINDOWS.map((value) => ({ value, label: windowLabel(value) })),
+  { value: 'all', label: t`All` },
 ];
 
+function chartLabel(key: FigureKey, range: ChartRange): string {
+  const figure = figureLabel(key);
+  if (range === 'all') return t`${figure} over all time`;
+  const period = windowLabel(range);
+  return t`${figure} over ${period}`;
+}
+
 /** One figure at a time: its chart, and its change over each window. */
-export function HistoryChart({ story }: { story: CharacterStory }) {
-  const { points, changes, now } = story;
+export function HistoryChart({ summary }: { summary: CharacterSummary }) {
+  const { points, changes, now } = summary;
   const { currency } = useCommunity();
   const [figure, setFigure] = useState<FigureKey>('money');
   const [range, setRange] = useState<ChartRange>('week');
-  const series = useMemo(() => seriesOf(points, figure, range, now), [points, figure, range, now]);
+  const series = useMemo(() => seriesOf(summary, figure, range), [summary, figure, range]);
   const figures = reportedFigures(points);
 
   return (
@@ -37,8 +52,8 @@ export function HistoryChart({ story }: { story: CharacterStory }) {
         {figures.length > 1 && (
           <SegmentedTabs
             inset
-            label="Figure"
-            options={figures.map((value) => ({ value, label: FIGURE_LABELS[value] }))}
+            label={t`Figure`}
+            options={figures.map((value) => ({ value, label: figureLabel(value) }))}
             value={figure}
             onChange={setFigure}
           />
@@ -46,24 +61,29 @@ export function HistoryChart({ story }: { story: CharacterStory }) {
         <LineChart
           key={`${figure} ${range}`}
           {...series}
-          label={`${FIGURE_LABELS[figure]} over ${range === 'all' ? 'all time' : WINDOW_LABELS[range]}`}
+          label={chartLabel(figure, range)}
           curve="step"
           formatValue={(value) => figureText(figure, value, currency)}
           axisUnit={figure === 'playMinutes' ? HOURS : undefined}
         />
-        <SegmentedTabs inset label="Range" options={RANGES} value={range} onChange={setRange} />
+        <SegmentedTabs
+          inset
+          label={t`Range`}
+          options={ranges()}
+          value={range}
+          onChange={setRange}
+        />
       </View>
       {WINDOWS.map((window) => {
         const change = changes[window];
-        const isPartial = Date.parse(change.from) > Date.parse(now) - WINDOW_MS[window];
         return (
           <DetailRow
             key={window}
-            label={`Last ${WINDOW_LABELS[window]}`}
-            hint={isPartial ? `First seen ${formatMoment(change.from)}` : undefined}
+            label={{ day: t`Last 24 hours`, week: t`Last 7 days`, month: t`Last 30 days` }[window]}
+            hint={lateStartText(change.from, window, now)}
             value={
               <AppText bold tone={changeTone(change[figure])}>
-                {change[figure] === 0 ? 'No change' : changeText(figure, change[figure], currency)}
+                {change[figure] === 0 ? t`No change` : changeText(figure, change[figure], currency)}
               </AppText>
             }
           />

@@ -1,3 +1,5 @@
+import { t } from '@lingui/core/macro';
+
 import { MoreButton } from '@/components/ui/MoreButton';
 import { useMoneySteps } from '@/lib/characters/use-characters';
 
@@ -12,10 +14,10 @@ export function MoneyLedger({ characterId, whole }: { characterId: string; whole
       query={query}
       compact
       isEmpty={() => steps.length === 0}
-      empty={{ icon: 'cash-outline', title: 'No changes of money' }}
+      empty={{ icon: 'cash-outline', title: t`No changes of money` }}
     >
       {() => (
-        <Panel rows label="Money changes">
+        <Panel rows label={t`Money changes`}>
           {steps.map((step) => (
             <MoneyStepRow key={step.to} step={step} />
           ))}

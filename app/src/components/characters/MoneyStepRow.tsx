@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import type { FigureChange } from '@rpg/contract/characters';
 import { StyleSheet, View } from 'react-native';
 
@@ -11,6 +12,7 @@ import { AppText } from '../ui/AppText';
 
 export function MoneyStepRow({ step }: { step: FigureChange & { balance?: number } }) {
   const { currency } = useCommunity();
+  const [since, balance] = [formatMoment(step.from), formatMoney(step.balance, currency)];
   return (
     <View accessible style={styles.row}>
       <View style={styles.line}>
@@ -24,9 +26,7 @@ export function MoneyStepRow({ step }: { step: FigureChange & { balance?: number
           {formatMoment(step.to)}
         </AppText>
         <AppText variant="meta" tone="muted">
-          {step.balance === undefined
-            ? `since ${formatMoment(step.from)}`
-            : `Balance ${formatMoney(step.balance, currency)}`}
+          {step.balance === undefined ? t`since ${since}` : t`Balance ${balance}`}
         </AppText>
       </View>
     </View>

@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import type { Mover } from '@rpg/contract/characters';
 import { StyleSheet, View } from 'react-native';
 
@@ -13,11 +14,14 @@ import { Panel } from '../ui/Panel';
 interface MoverRowProps {
   mover: Mover;
   place: number;
+  /** Set when the change does not cover the whole window. */
+  lateStart?: string;
   onPress: () => void;
 }
 
-export function MoverRow({ mover, place, onPress }: MoverRowProps) {
+export function MoverRow({ mover, place, lateStart, onPress }: MoverRowProps) {
   const { currency } = useCommunity();
+  const [owner, money] = [ownerText(mover.owner), formatMoney(mover.money, currency)];
   return (
     <Panel onPress={onPress} style={styles.row}>
       <AppText bold center tone="muted" style={styles.place}>
@@ -34,8 +38,13 @@ export function MoverRow({ mover, place, onPress }: MoverRowProps) {
         </View>
         <AppText variant="small">{playedText(mover.minutesPlayed)}</AppText>
         <AppText variant="meta" tone="muted">
-          {`${ownerText(mover.owner)} · now holds ${formatMoney(mover.money, currency)}`}
+          {t`${owner} · now holds ${money}`}
         </AppText>
+        {!!lateStart && (
+          <AppText variant="meta" tone="muted">
+            {lateStart}
+          </AppText>
+        )}
       </View>
       <Glyph name="chevron-forward" size={18} />
     </Panel>

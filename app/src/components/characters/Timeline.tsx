@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import type { CharacterEvent } from '@rpg/contract/characters';
 import { useState } from 'react';
 
@@ -23,7 +24,7 @@ const MARKS = {
 export function Timeline({ events }: { events: CharacterEvent[] }) {
   const [limit, setLimit] = useState(SHOWN_AT_ONCE);
   return (
-    <Panel rows label="Timeline">
+    <Panel rows label={t`Timeline`}>
       {events.slice(0, limit).map((event) => (
         <CardRow
           key={event.id}
@@ -34,7 +35,7 @@ export function Timeline({ events }: { events: CharacterEvent[] }) {
         />
       ))}
       {events.length > limit && (
-        <PillButton variant="quiet" label="Show older" onPress={() => setLimit(limit * 3)} />
+        <PillButton variant="quiet" label={t`Show older`} onPress={() => setLimit(limit * 3)} />
       )}
     </Panel>
   );

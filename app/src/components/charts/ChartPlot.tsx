@@ -18,15 +18,24 @@ interface ChartPlotProps {
   width: number;
   height: number;
   span: number;
-  suffix: string;
+  writeValue?: (figure: string) => string;
 }
 
 /** It takes no touches, so that their positions are always measured from its parent. */
-export function ChartPlot({ geometry, marked, width, height, span, suffix }: ChartPlotProps) {
+export function ChartPlot({
+  geometry,
+  marked,
+  width,
+  height,
+  span,
+  writeValue = String,
+}: ChartPlotProps) {
   const { accent, border, card, muted } = usePalette();
   const fade = `fade${useId().replace(/\W/g, '')}`;
   const { valueTicks, timeTicks } = geometry;
-  const labels = valueLabels(valueTicks.map(({ value }) => value));
+  const labels = valueLabels(valueTicks.map(({ value }) => value)).map((label) =>
+    writeValue(label),
+  );
 
   return (
     <View aria-hidden style={[styles.plot, { height: height + AXIS_HEIGHT }]}>
@@ -59,7 +68,7 @@ export function ChartPlot({ geometry, marked, width, height, span, suffix }: Cha
           chrome
           style={[styles.value, { bottom: height + AXIS_HEIGHT - y + space.xxs }]}
         >
-          {labels[index] + suffix}
+          {labels[index]}
         </AppText>
       ))}
       {timeTicks.map(({ at, x }) => (

@@ -23,8 +23,8 @@ interface LineChartProps {
   fromZero?: boolean;
   formatValue?: (value: number) => string;
   formatAt?: (at: number) => string;
-  /** How many of the values make one unit of the axis, and that unit's suffix. */
-  axisUnit?: { size: number; suffix: string };
+  /** How many of the values make one unit of the axis, and how to write such a figure. */
+  axisUnit?: { size: number; write: (figure: string) => string };
 }
 
 export function LineChart(props: LineChartProps) {
@@ -70,7 +70,7 @@ export function LineChart(props: LineChartProps) {
           width={width}
           height={PLOT_HEIGHT}
           span={to - from}
-          suffix={axisUnit?.suffix ?? ''}
+          writeValue={axisUnit?.write}
         />
       </View>
       <AppText aria-hidden variant="meta" tone="muted">

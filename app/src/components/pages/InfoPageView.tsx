@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import type { PageKey } from '@rpg/contract/pages';
 
 import { Page } from '@/components/ui/Page';
@@ -10,19 +11,16 @@ import { MarkdownText } from './MarkdownText';
 
 export function InfoPageView({ page, title }: { page: PageKey; title: string }) {
   const query = useInfoPage(page);
+  const date = formatDate(query.data?.updatedAt);
   return (
-    <Page
-      title={title}
-      subtitle={query.data && `Updated ${formatDate(query.data.updatedAt)}`}
-      onRefresh={query.refetch}
-    >
+    <Page title={title} subtitle={query.data && t`Updated ${date}`} onRefresh={query.refetch}>
       <QueryView
         query={query}
         isEmpty={({ body }) => body === ''}
         empty={{
           icon: 'document-text-outline',
-          title: 'Nothing here yet',
-          hint: 'The team has not written this page. Check back later.',
+          title: t`Nothing here yet`,
+          hint: t`The team has not written this page. Check back later.`,
         }}
       >
         {({ body }) => (

@@ -1,17 +1,20 @@
+import { t } from '@lingui/core/macro';
 import { Text, View } from 'react-native';
 import Markdown, {
+  type ASTNode,
   MarkdownIt,
   type RenderFunction,
   type RenderRules,
 } from 'react-native-markdown-display';
 
 import { AppText } from '@/components/ui/AppText';
+import { LinkedText } from '@/components/ui/LinkedText';
 import { isWebLink, openLink } from '@/lib/open-link';
 
 import { useMarkdownStyles } from './markdown-styles';
 import { MarkdownCell, MarkdownTable } from './MarkdownTable';
 
-const parser = MarkdownIt({ linkify: true });
+const parser = MarkdownIt();
 parser.validateLink = isWebLink;
 
 const heading: RenderFunction = (node, children, _parents, styles) => (
@@ -26,7 +29,15 @@ const cell: RenderFunction = (node, children) => (
   </MarkdownCell>
 );
 
+const pictureLabel = (description: string) => t`Picture: ${description}`;
+const isLink = ({ type }: ASTNode) => type === 'link' || type === 'blocklink';
+
 const rules: RenderRules = {
+  text: (node, _children, parents, _styles, inherited = {}) => (
+    <Text key={node.key} style={inherited}>
+      {parents.some(isLink) ? node.content : <LinkedText text={node.content} />}
+    </Text>
+  ),
   ...Object.fromEntries([1, 2, 3, 4, 5, 6].map((level) => [`heading${level}`, heading])),
   link: (node, children) => (
     <Text key={node.key} role="link" onPress={() => openLink(node.attributes.href)}>
@@ -41,7 +52,7 @@ const rules: RenderRules = {
       style={styles.link}
       onPress={() => openLink(node.attributes.src)}
     >
-      {`Picture: ${node.attributes.alt || node.attributes.src}`}
+      {pictureLabel(node.attributes.alt || node.attributes.src)}
     </AppText>
   ),
   // A link around a picture or a line break.

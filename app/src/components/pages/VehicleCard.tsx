@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import type { VehicleGuide } from '@rpg/contract/vehicles';
 import { View } from 'react-native';
 
@@ -14,17 +15,18 @@ export const VEHICLE_ICONS = { air: 'airplane-outline', water: 'boat-outline' } 
 
 export function VehicleCard({ vehicle, currency }: { vehicle: VehicleGuide; currency: string }) {
   const styles = useStyles();
+  const cost = formatMoney(vehicle.cost, currency);
   return (
     <Panel rows label={vehicle.name}>
       <CardRow
         plain
         leading={<IconSquare icon={VEHICLE_ICONS[vehicle.kind]} />}
         title={vehicle.name}
-        subtitle={`Estimated cost: ${formatMoney(vehicle.cost, currency)}`}
+        subtitle={t`Estimated cost: ${cost}`}
       />
       <View style={styles.guide}>
         <AppText variant="small" tone="muted" bold>
-          {vehicle.parts.length > 0 ? 'Parts needed' : 'No parts needed'}
+          {vehicle.parts.length > 0 ? t`Parts needed` : t`No parts needed`}
         </AppText>
         <View style={styles.parts}>
           {vehicle.parts.map((part, index) => (
@@ -32,7 +34,7 @@ export function VehicleCard({ vehicle, currency }: { vehicle: VehicleGuide; curr
           ))}
         </View>
         <AppText variant="small" tone="muted" bold>
-          Repair steps
+          {t`Repair steps`}
         </AppText>
         {vehicle.steps.map((step, index) => (
           <View key={index} accessible style={styles.step}>

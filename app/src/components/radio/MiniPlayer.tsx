@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { router } from 'expo-router';
 import { StyleSheet } from 'react-native';
 
@@ -27,7 +28,7 @@ export function MiniPlayer() {
   }
   if (!isOnAir(station)) return null;
   return (
-    <Panel style={styles.row} label="Radio">
+    <Panel style={styles.row} label={t`Radio`}>
       <Touchable style={styles.grow} onPress={() => router.navigate('/radio')}>
         <RowContent
           leading={

@@ -1,3 +1,5 @@
+import { t } from '@lingui/core/macro';
+
 import { IconButton } from '@/components/ui/IconButton';
 import { isOn, type OnAir } from '@/lib/radio/playback';
 import { playRadio, stopRadio } from '@/lib/radio/player';
@@ -10,7 +12,7 @@ export function PlayButton({ station, size }: { station: OnAir; size: number }) 
       variant="filled"
       size={size}
       icon={on ? 'stop' : 'play'}
-      label={on ? 'Stop radio' : 'Play radio'}
+      label={on ? t`Stop radio` : t`Play radio`}
       onPress={on ? stopRadio : () => playRadio(station)}
     />
   );

@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
@@ -30,7 +31,7 @@ export function RadioPlayer({ station }: { station: OnAir }) {
         </Gradient>
         <Badge
           icon="ellipse"
-          label={playing ? 'Playing' : isOn(phase) ? 'Tuning in' : 'Stopped'}
+          label={playing ? t`Playing` : isOn(phase) ? t`Tuning in` : t`Stopped`}
           tone={playing ? 'success' : 'neutral'}
         />
         <View style={styles.words}>
@@ -44,15 +45,15 @@ export function RadioPlayer({ station }: { station: OnAir }) {
         <PlayButton station={station} size={72} />
         <AppText variant="meta" tone="muted" center>
           {unavailable
-            ? 'Check your connection, then press play to try again.'
-            : 'It keeps playing when you leave the app.'}
+            ? t`Check your connection, then press play to try again.`
+            : t`It keeps playing when you leave the app.`}
         </AppText>
       </Panel>
       {askPermission && (
         <Notice
           icon="notifications-outline"
-          message="Allow notifications to stop the radio without opening the app."
-          action={{ label: 'Allow notifications', onPress: askPermission }}
+          message={t`Allow notifications to stop the radio without opening the app.`}
+          action={{ label: t`Allow notifications`, onPress: askPermission }}
         />
       )}
     </>

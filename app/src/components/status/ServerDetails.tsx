@@ -1,9 +1,10 @@
+import { t } from '@lingui/core/macro';
 import type { ServerStatus } from '@rpg/contract/status';
 
 import { DetailRow } from '@/components/ui/DetailRow';
 import { Panel } from '@/components/ui/Panel';
 import { formatDuration, formatMoment } from '@/lib/format/time';
-import type { StatusView } from '@/lib/status/status-view';
+import { type StatusView, uptimeHint } from '@/lib/status/status-view';
 
 import { StatusSummary } from './StatusSummary';
 
@@ -14,16 +15,21 @@ export function ServerDetails({ status, view }: { status: ServerStatus; view: St
         <StatusSummary status={status} view={view} />
       </Panel>
       <Panel rows>
-        <DetailRow icon="timer-outline" label="Uptime" value={formatDuration(status.uptimeSec)} />
-        <DetailRow icon="pricetag-outline" label="Version" value={status.version} />
+        <DetailRow
+          icon="timer-outline"
+          label={t`Uptime`}
+          hint={uptimeHint(status)}
+          value={formatDuration(status.uptimeSec)}
+        />
+        <DetailRow icon="pricetag-outline" label={t`Version`} value={status.version} />
         <DetailRow
           icon="refresh-outline"
-          label="Last restart"
+          label={t`Last restart`}
           value={formatMoment(status.lastRestartAt)}
         />
         <DetailRow
           icon="pulse-outline"
-          label="Last checked"
+          label={t`Last checked`}
           value={formatMoment(status.fetchedAt)}
         />
       </Panel>

@@ -1,3 +1,4 @@
+import { plural } from '@lingui/core/macro';
 import type { ServerStatus } from '@rpg/contract/status';
 import { View } from 'react-native';
 
@@ -14,6 +15,13 @@ interface StatusSummaryProps {
   view: StatusView;
 }
 
+/** The words after the large figure. */
+function playersLabel({ players, maxPlayers }: ServerStatus): string {
+  if (maxPlayers !== null) return plural(maxPlayers, { one: 'of # player', other: 'of # players' });
+  const count = players ?? 0;
+  return plural(count, { one: 'player', other: 'players' });
+}
+
 export function StatusSummary({ status, view }: StatusSummaryProps) {
   const styles = useStyles();
   const fill = { width: `${occupancy(status) * 100}%` } as const;
@@ -27,7 +35,7 @@ export function StatusSummary({ status, view }: StatusSummaryProps) {
       <View style={styles.count}>
         <AppText variant="display">{formatNumber(status.players)}</AppText>
         <AppText variant="small" tone="muted">
-          {status.maxPlayers === null ? 'players' : `of ${formatNumber(status.maxPlayers)} players`}
+          {playersLabel(status)}
         </AppText>
       </View>
       <View aria-hidden style={styles.track}>

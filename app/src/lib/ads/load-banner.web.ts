@@ -10,9 +10,9 @@ export async function loadBanner(url: string, signal: AbortSignal): Promise<Load
   document.addEventListener('securitypolicyviolation', noteViolation);
   try {
     if (await loadsAsImage(url, signal)) return { outcome: 'loaded', uri: url };
-    const innocent = await hasInnocentCause(url, signal);
+    const explained = await hasOtherCause(url, signal);
     if (signal.aborted) return { outcome: 'timeout' };
-    return { outcome: innocent || refusedByOurPolicy ? 'unusable' : 'cut' };
+    return { outcome: explained || refusedByOurPolicy ? 'unusable' : 'unreachable' };
   } finally {
     document.removeEventListener('securitypolicyviolation', noteViolation);
   }
@@ -35,7 +35,7 @@ const succeeds = (attempt: Promise<unknown>) =>
   );
 
 /** An image's error event says nothing, so ask again in a way that shows the answer. */
-async function hasInnocentCause(url: string, signal: AbortSignal): Promise<boolean> {
+async function hasOtherCause(url: string, signal: AbortSignal): Promise<boolean> {
   const options = { cache: 'no-store', credentials: 'omit', signal } as const;
   const response = await fetch(url, options).catch(() => null);
   // A proxy's error page lacks our CORS header, and only an opaque request sees that it exists.

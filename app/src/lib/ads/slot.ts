@@ -1,74 +1,88 @@
-import { type Ad, tallyAd } from '@rpg/contract/ads';
+import { countAd, readSlot } from '@rpg/contract/ads';
 
 import { request } from '../api/client';
 import { openLink } from '../open-link';
 import { activeSession } from '../session/state';
 import { createStore } from '../store';
-import { type Finding, runCheck, type ShownAd } from './check';
-import { absoluteUrl, slotLink } from './slot-link';
+import { type CheckResult, INCONCLUSIVE, runCheck, type ShownAd } from './check';
+import { absoluteUrl, checkNetwork } from './check-network';
 
-/** What every slot shows. Null until the first check of this session has found something. */
-export const slotStore = createStore<Finding | null>(null);
+/** Covers a double tap, and the moment that the browser takes to cover the ad. */
+const REOPEN_AFTER_MS = 1000;
 
+/** What every slot shows. Null until the first check of this session has ended. */
+export const slotStore = createStore<CheckResult | null>(null);
+
+const counted = { view: new WeakSet<ShownAd>(), click: new WeakSet<ShownAd>() };
 let running: AbortController | null = null;
-let viewed: ShownAd | null = null;
+let openedAt = 0;
 
-export function callOffCheck(): void {
+export function cancelCheck(): void {
   running?.abort();
   running = null;
 }
 
 export function forgetSlot(): void {
-  callOffCheck();
+  cancelCheck();
   slotStore.set(null);
 }
 
-function show(finding: Finding): void {
-  const saysNothing = finding.verdict === 'inconclusive' && !finding.noAd;
-  if (!saysNothing || !slotStore.get()) slotStore.set(finding);
+/** An inconclusive check leaves an ad that did load, and takes back any blame. */
+function show(result: CheckResult): void {
+  if (result.status !== 'inconclusive' || slotStore.get()?.status !== 'loaded')
+    slotStore.set(result);
 }
 
-/**
- * Starts afresh, since evidence from before a change of network or settings is worthless.
- * Resolves to null if our API could not be reached.
- */
-export async function checkSlot({ quick = false } = {}): Promise<Finding | null> {
-  callOffCheck();
+function dropIfWithdrawn(runningIds: string[]): boolean {
+  const shown = slotStore.get();
+  const withdrawn = shown?.status === 'loaded' && !runningIds.includes(shown.ad.id);
+  if (withdrawn) slotStore.set(INCONCLUSIVE);
+  return withdrawn;
+}
+
+/** Starts afresh, since attempts from before a change of network or settings prove nothing. */
+export async function checkSlot({ quick = false } = {}): Promise<CheckResult> {
+  cancelCheck();
   const check = (running = new AbortController());
-  const onFinding = (finding: Finding) => check.signal.aborted || show(finding);
-  try {
-    return await runCheck(slotLink(check.signal), { quick, onFinding });
-  } catch {
-    onFinding({ verdict: 'inconclusive', noAd: false });
-    return null;
-  } finally {
-    if (running === check) running = null;
-  }
+  const { signal } = check;
+  const result = await runCheck(checkNetwork(signal), {
+    quick,
+    onOffer: (ids) => signal.aborted || dropIfWithdrawn(ids),
+    onLoaded: (shown) => signal.aborted || show(shown),
+  }).catch(() => INCONCLUSIVE);
+  if (running === check) running = null;
+  // One failed attempt is all that a quick check of a blocking device can see.
+  const tellsNothing = quick && result.status === 'inconclusive' && slotStore.get() !== null;
+  if (!signal.aborted && !tellsNothing) show(result);
+  return result;
 }
 
-/** Lifts a lock whose cause has gone, and fills a slot that stayed empty. */
-export function retryIfUnsettled(): void {
+/** Lifts a lock whose cause has gone, fills an empty slot and replaces a withdrawn ad. */
+export async function reviewSlot(): Promise<void> {
   if (running) return;
-  const finding = slotStore.get();
-  if (activeSession()?.me.adLocked || finding?.verdict === 'blocked') {
-    void checkSlot({ quick: true });
-  } else if (finding?.verdict === 'inconclusive' && !finding.noAd) {
-    void checkSlot();
+  const shown = slotStore.get();
+  if (activeSession()?.me.adLocked || shown?.status === 'blocked') {
+    await checkSlot({ quick: true });
+  } else if (shown?.status === 'loaded') {
+    const offer = await request(readSlot).catch(() => null);
+    if (offer && dropIfWithdrawn(offer.running)) await checkSlot();
+  } else if (shown?.status === 'inconclusive') {
+    await checkSlot();
   }
 }
 
-// A lost count is not worth a message or a retry.
-const tally = ({ id }: Ad, kind: 'view' | 'click') =>
-  void request(tallyAd, { body: { id, kind } }).catch(() => undefined);
-
-/** One load counts as one view, however many screens show it. */
-export function countView(shown: ShownAd): void {
-  if (viewed === shown) return;
-  viewed = shown;
-  tally(shown.ad, 'view');
+/** One load counts as at most one view and one click, however many screens show it. */
+export function countOnce(shown: ShownAd, kind: keyof typeof counted): void {
+  if (counted[kind].has(shown)) return;
+  counted[kind].add(shown);
+  // A lost count is not worth a message or a retry.
+  request(countAd, { body: { id: shown.ad.id, kind } }).catch(() => undefined);
 }
 
-export function openAd(ad: Ad): void {
-  openLink(absoluteUrl(ad.link));
-  tally(ad, 'click');
+export function openAd(shown: ShownAd): void {
+  if (Math.abs(Date.now() - openedAt) < REOPEN_AFTER_MS) return;
+  openedAt = Date.now();
+  openLink(absoluteUrl(shown.ad.link));
+  countOnce(shown, 'view');
+  countOnce(shown, 'click');
 }

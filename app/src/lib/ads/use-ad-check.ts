@@ -2,21 +2,18 @@ import { focusManager } from '@tanstack/react-query';
 import { useEffect } from 'react';
 
 import { networkIdentity } from '../network/identity';
-import { callOffCheck, checkSlot, forgetSlot, retryIfUnsettled } from './slot';
+import { cancelCheck, checkSlot, forgetSlot, reviewSlot } from './slot';
 
-const RETRY_INTERVAL_MS = 60_000;
+const REVIEW_INTERVAL_MS = 60_000;
 
 /** Checks after sign-in, on return to the foreground and on a change of network. */
 export function useAdCheck(): void {
   useEffect(() => {
-    // In the background the system may cut connections, which would pass for evidence.
-    const restart = () => (focusManager.isFocused() ? void checkSlot() : callOffCheck());
+    // In the background the system may cut connections, which would look like a blocker.
+    const restart = () => (focusManager.isFocused() ? void checkSlot() : cancelCheck());
     const stopFocus = focusManager.subscribe(restart);
     const stopNetwork = networkIdentity.subscribe(restart);
-    const timer = setInterval(
-      () => focusManager.isFocused() && retryIfUnsettled(),
-      RETRY_INTERVAL_MS,
-    );
+    const timer = setInterval(() => focusManager.isFocused() && reviewSlot(), REVIEW_INTERVAL_MS);
     restart();
     return () => {
       stopFocus();

@@ -1,12 +1,10 @@
+import { t } from '@lingui/core/macro';
 import { useState } from 'react';
 
 import { refreshMe } from '../api/client';
 import { activeSession } from '../session/state';
 import { showToast } from '../toast';
 import { checkSlot } from './slot';
-
-const STILL_BLOCKED = 'The ad is still blocked on this device.';
-const UNSURE = 'The check could not finish, so nothing has changed. Try again in a moment.';
 
 export function useCheckAgain(onClear: () => void) {
   const [checking, setChecking] = useState(false);
@@ -15,16 +13,21 @@ export function useCheckAgain(onClear: () => void) {
   async function check(): Promise<void> {
     setChecking(true);
     setProblem(null);
-    const finding = await checkSlot();
+    const { status } = await checkSlot();
     // The lock may have been suspended or waived, which no load can tell.
-    if (finding?.verdict === 'inconclusive') await refreshMe();
+    if (status === 'inconclusive' || status === 'noAd') await refreshMe();
     setChecking(false);
 
-    if (finding?.verdict === 'blocked') return setProblem(STILL_BLOCKED);
-    if (!finding || activeSession()?.me.adLocked) return setProblem(UNSURE);
-    if (finding.verdict === 'inconclusive' && !finding.noAd) return setProblem(UNSURE);
+    if (status === 'blocked') return setProblem(t`The ad is still blocked on this device.`);
+    if (activeSession()?.me.adLocked) {
+      return setProblem(t`Ads cannot be checked now, so nothing has changed. Try again later.`);
+    }
     onClear();
-    showToast('All clear. Thank you for supporting the community.', { tone: 'success' });
+    if (status === 'loaded') {
+      showToast(t`All clear. Thank you for supporting the community.`, { tone: 'success' });
+    } else {
+      showToast(t`Ads cannot be checked now. Writing is not locked.`);
+    }
   }
 
   return { check, checking, problem };

@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import {
   type FigurePeriod,
   grantExemption,
@@ -47,7 +48,7 @@ export function useExemptionForm(id: string, onGranted: () => void) {
   const [tried, setTried] = useState(false);
   const { submit, sending, problem } = useSubmitDraft(draft, {
     send: async (body) =>
-      accept(id, await request(grantExemption, { params: { id }, body }), 'Exemption granted.'),
+      accept(id, await request(grantExemption, { params: { id }, body }), t`Exemption granted.`),
     onSent: onGranted,
     inline: ['invalid', 'not_found'],
   });
@@ -66,7 +67,7 @@ export function useExemptionForm(id: string, onGranted: () => void) {
 export function useRevokeExemption(id: string) {
   const { mutate, isPending } = useMutation({
     mutationFn: () => request(revokeExemption, { params: { id } }),
-    onSuccess: (lock) => accept(id, lock, 'Exemption revoked.'),
+    onSuccess: (lock) => accept(id, lock, t`Exemption revoked.`),
   });
   const revoke = (): void => mutate(undefined, { onError: (error) => toastFailure(error, revoke) });
   return { revoke, revoking: isPending };

@@ -1,8 +1,11 @@
-import type {
-  CharacterDetails,
-  CharacterEvent,
-  CharacterOwner,
-  FigureChange,
+import { t } from '@lingui/core/macro';
+import {
+  type ChangeWindow,
+  type CharacterDetails,
+  type CharacterEvent,
+  type CharacterOwner,
+  type FigureChange,
+  WINDOW_MS,
 } from '@rpg/contract/characters';
 
 import {
@@ -12,10 +15,14 @@ import {
   formatSignedMoney,
   UNKNOWN,
 } from '../format/number';
-import { formatPlayTime } from '../format/time';
+import { formatMoment, formatPlayTime } from '../format/time';
 import type { FigureKey } from './roster';
 
-export const WINDOW_LABELS = { day: '24 hours', week: '7 days', month: '30 days' } as const;
+export const windowLabel = (window: ChangeWindow): string =>
+  ({ day: t`24 hours`, week: t`7 days`, month: t`30 days` })[window];
+
+export const figureLabel = (key: FigureKey): string =>
+  ({ money: t`Money`, level: t`Level`, playMinutes: t`Play time` })[key];
 
 export function figureText(key: FigureKey, value: number | null, currency: string): string {
   if (key === 'money') return formatMoney(value, currency);
@@ -32,29 +39,37 @@ export const changeTone = (change: number | null) =>
   !change ? 'muted' : change > 0 ? 'success' : 'danger';
 
 export function playedText(minutes: FigureChange['playMinutes']): string {
-  if (minutes === null) return 'Play time unknown';
-  if (minutes < 0) return 'Play time went down';
-  return minutes === 0 ? 'No time played' : `${formatPlayTime(minutes)} played`;
+  if (minutes === null) return t`Play time unknown`;
+  if (minutes < 0) return t`Play time went down`;
+  const time = formatPlayTime(minutes);
+  return minutes === 0 ? t`No time played` : t`${time} played`;
 }
 
 export const ownerText = ({ id, username }: CharacterOwner): string =>
-  username ?? `Unknown account ${id}`;
+  username ?? t`Unknown account ${id}`;
 
 /** A number stays as the game sent it, since it may be a phone number or a year. */
 export function detailText(value: CharacterDetails[string]): string {
   if (Array.isArray(value)) return value.map(detailText).join(', ') || UNKNOWN;
-  if (typeof value === 'boolean') return value ? 'Yes' : 'No';
+  if (typeof value === 'boolean') return value ? t`Yes` : t`No`;
   return String(value ?? '') || UNKNOWN;
 }
 
-export function eventText({ kind, from, to }: CharacterEvent): string {
-  const level = Number(to) > Number(from) ? `Reached level ${to}` : `Dropped to level ${to}`;
+export function eventText(event: CharacterEvent): string {
+  const [from, to] = [event.from ?? UNKNOWN, event.to ?? UNKNOWN];
   return {
-    seen: 'First seen',
-    level,
-    rename: `Renamed from ${from} to ${to}`,
-    transfer: `Moved from ${from} to ${to}`,
-    removal: 'Removed from the game',
-    return: 'Back in the game',
-  }[kind];
+    seen: t`First seen`,
+    level: Number(to) > Number(from) ? t`Reached level ${to}` : t`Dropped to level ${to}`,
+    rename: t`Renamed from ${from} to ${to}`,
+    transfer: t`Moved from ${from} to ${to}`,
+    removal: t`Removed from the game`,
+    return: t`Back in the game`,
+  }[event.kind];
+}
+
+/** Says when a change counts from, where that is later than the start of its window. */
+export function lateStartText(from: string, window: ChangeWindow, now: string): string | undefined {
+  if (Date.parse(from) <= Date.parse(now) - WINDOW_MS[window]) return undefined;
+  const moment = formatMoment(from);
+  return t`Counted since ${moment}`;
 }

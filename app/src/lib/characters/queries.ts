@@ -4,7 +4,7 @@ import {
   listWholeCharacterHistory,
   type MoverWindow,
   readCharacterAdminView,
-  readCharacterStory,
+  readCharacterSummary,
   readMovers,
 } from '@rpg/contract/characters';
 
@@ -13,7 +13,8 @@ import { callQuery, pagedQuery } from '../query/options';
 const KEPT = { persist: true } as const;
 
 export const ownCharactersQuery = callQuery(listCharacters, {}, KEPT);
-export const storyQuery = (id: string) => callQuery(readCharacterStory, { params: { id } }, KEPT);
+export const summaryQuery = (id: string) =>
+  callQuery(readCharacterSummary, { params: { id } }, KEPT);
 export const adminViewQuery = (id: string) => callQuery(readCharacterAdminView, { params: { id } });
 export const moversQuery = (window: MoverWindow) => callQuery(readMovers, { query: { window } });
 

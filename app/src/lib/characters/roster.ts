@@ -2,9 +2,8 @@ import type { Character } from '@rpg/contract/characters';
 
 export type CharacterOrder = 'name' | 'level' | 'money' | 'playMinutes';
 
-export const FIGURE_LABELS = { money: 'Money', level: 'Level', playMinutes: 'Play time' } as const;
-export type FigureKey = keyof typeof FIGURE_LABELS;
-export const FIGURE_KEYS = Object.keys(FIGURE_LABELS) as FigureKey[];
+export const FIGURE_KEYS = ['money', 'level', 'playMinutes'] as const;
+export type FigureKey = (typeof FIGURE_KEYS)[number];
 
 const isPresent = (character: Character) => character.removedAt === null;
 

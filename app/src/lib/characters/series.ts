@@ -1,5 +1,6 @@
 import {
   type ChangeWindow,
+  type CharacterSummary,
   type FigureChange,
   figuresGained,
   type HistoryPoint,
@@ -14,8 +15,16 @@ export type ChartRange = ChangeWindow | 'all';
 const SHORTEST_SPAN_MS = 3_600_000;
 
 /** One figure over a range that ends at the server's `now`. */
-export function seriesOf(history: HistoryPoint[], key: FigureKey, range: ChartRange, now: string) {
-  const all = history.map((point) => ({ at: Date.parse(point.at), value: point[key] }));
+export function seriesOf(
+  { points, changes, now }: Pick<CharacterSummary, 'points' | 'changes' | 'now'>,
+  key: FigureKey,
+  range: ChartRange,
+) {
+  // An earlier point may no longer have held when the range began.
+  const first = range === 'all' ? -Infinity : Date.parse(changes[range].from);
+  const all = points
+    .map((point) => ({ at: Date.parse(point.at), value: point[key] }))
+    .filter(({ at }) => at >= first);
   // The game's clock may run a little ahead of the server's.
   const to = Math.max(Date.parse(now), all.at(-1)?.at ?? 0);
   const from =

@@ -5,14 +5,14 @@ import {
   listCharacters,
   listWholeCharacterHistory,
   readCharacterAdminView,
-  readCharacterStory,
+  readCharacterSummary,
   readMovers,
 } from '@rpg/contract/characters';
 
 import { refreshCalls } from '../query/refresh';
 import { useOnConnect, useServerEvent } from '../socket/hooks';
 
-const OWN = [listCharacters, readCharacterStory, listCharacterHistory];
+const OWN = [listCharacters, readCharacterSummary, listCharacterHistory];
 const PANEL = [readCharacterAdminView, listWholeCharacterHistory, readMovers];
 
 export function useCharacterSync(): void {

@@ -10,21 +10,21 @@ import {
   historyQuery,
   moversQuery,
   ownCharactersQuery,
-  storyQuery,
+  summaryQuery,
 } from './queries';
 import { moneySteps } from './series';
 
 /** Bounds the requests for a member who holds very many characters. */
-const STORIES_FETCHED_AHEAD = 8;
-const STORY_FRESH_MS = 60_000;
+const SUMMARIES_FETCHED_AHEAD = 8;
+const SUMMARY_FRESH_MS = 60_000;
 
 /** Also fetches their pages, so that those open at once and read offline. */
 export function useOwnCharacters() {
   const query = useQuery(ownCharactersQuery);
   const characters = query.data?.items;
   useEffect(() => {
-    for (const { id } of characters?.slice(0, STORIES_FETCHED_AHEAD) ?? []) {
-      void queryClient.prefetchQuery({ ...storyQuery(id), staleTime: STORY_FRESH_MS });
+    for (const { id } of characters?.slice(0, SUMMARIES_FETCHED_AHEAD) ?? []) {
+      void queryClient.prefetchQuery({ ...summaryQuery(id), staleTime: SUMMARY_FRESH_MS });
     }
     // A refresh cancels these fetches, even one that leaves the list as it was.
   }, [characters, query.dataUpdatedAt]);
@@ -32,8 +32,8 @@ export function useOwnCharacters() {
 }
 
 /** A character that has left the member is `gone`, though the cache may still hold it. */
-export function useCharacterStory(id: string) {
-  const query = useQuery(storyQuery(id));
+export function useCharacterSummary(id: string) {
+  const query = useQuery(summaryQuery(id));
   return { query, gone: isRefusal(query.error, 'not_found') };
 }
 

@@ -1,3 +1,5 @@
+import { t } from '@lingui/core/macro';
+
 import type { ChartPoint } from './geometry';
 
 /** What a chart shows, in words. */
@@ -5,20 +7,19 @@ export function describeChart(points: ChartPoint[], write: (value: number) => st
   const values = points.flatMap(({ value }) => value ?? []);
   const first = values[0];
   const last = values.at(-1);
-  if (first === undefined || last === undefined) return 'No figures for this period.';
+  if (first === undefined || last === undefined) return t`No figures for this period.`;
 
   const low = Math.min(...values);
   const high = Math.max(...values);
-  if (low === high) return `Steady at ${write(last)}.`;
+  const [start, end, lowest, highest] = [write(first), write(last), write(low), write(high)];
+  if (low === high) return t`Steady at ${end}.`;
 
-  const course =
-    first === last
-      ? `Began and ended at ${write(last)}.`
-      : `${last > first ? 'Rose' : 'Fell'} from ${write(first)} to ${write(last)}.`;
   return [
-    course,
-    low < Math.min(first, last) && `Lowest ${write(low)}.`,
-    high > Math.max(first, last) && `Highest ${write(high)}.`,
+    last > first && t`Rose from ${start} to ${end}.`,
+    last < first && t`Fell from ${start} to ${end}.`,
+    last === first && t`Began and ended at ${end}.`,
+    low < Math.min(first, last) && t`Lowest ${lowest}.`,
+    high > Math.max(first, last) && t`Highest ${highest}.`,
   ]
     .filter(Boolean)
     .join(' ');

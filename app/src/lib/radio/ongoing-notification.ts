@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import {
   addNotificationResponseReceivedListener,
   AndroidImportance,
@@ -34,7 +35,7 @@ export function showOngoingNotification(stationName: string): void {
       identifier: RADIO,
       content: {
         title: stationName,
-        body: 'The radio has started and keeps playing in the background.',
+        body: t`The radio has started and keeps playing in the background.`,
         data: { link: '/radio' },
         categoryIdentifier: RADIO,
         sticky: true,
@@ -59,7 +60,7 @@ export function setUpOngoingNotification(stop: () => void): void {
   addNotificationResponseReceivedListener(answer);
   void enqueue(() =>
     setNotificationCategoryAsync(RADIO, [
-      { identifier: STOP_ACTION, buttonTitle: 'Stop', options: { opensAppToForeground: false } },
+      { identifier: STOP_ACTION, buttonTitle: t`Stop`, options: { opensAppToForeground: false } },
     ]),
   );
   // The notification outlives an app that was killed while playing.
@@ -68,7 +69,7 @@ export function setUpOngoingNotification(stop: () => void): void {
   if (Platform.OS !== 'android') return;
   void enqueue(() =>
     setNotificationChannelAsync(RADIO, {
-      name: 'Radio',
+      name: t`Radio`,
       importance: AndroidImportance.LOW,
       showBadge: false,
     }),

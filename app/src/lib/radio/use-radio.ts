@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import type { RadioStation } from '@rpg/contract/radio';
 import { useQuery } from '@tanstack/react-query';
 import { useIsFocused } from 'expo-router';
@@ -11,10 +12,10 @@ import { playbackPhase, stationQuery } from './player';
 
 const IDLE_REFRESH_MS = 30_000;
 
-const PHASE_LINES: Partial<Record<PlaybackPhase, string>> = {
-  connecting: 'Connecting…',
-  retrying: 'Reconnecting…',
-  unavailable: 'Radio unavailable.',
+const PHASE_LINES: Partial<Record<PlaybackPhase, () => string>> = {
+  connecting: () => t`Connecting…`,
+  retrying: () => t`Reconnecting…`,
+  unavailable: () => t`Radio unavailable.`,
 };
 
 export const usePlaybackPhase = (): PlaybackPhase => useStore(playbackPhase);
@@ -34,4 +35,6 @@ export function useStation() {
 
 /** The line under the station's name. */
 export const stationLine = ({ title }: RadioStation, phase: PlaybackPhase): string =>
-  PHASE_LINES[phase] ?? title ?? (phase === 'playing' ? 'Playing live' : 'Press play to listen');
+  PHASE_LINES[phase]?.() ??
+  title ??
+  (phase === 'playing' ? t`Playing live` : t`Press play to listen`);

@@ -68,7 +68,7 @@ test.each([
   ['accessChanges', 'access changes', HOUR, (id, at) => ({ userId: id, createdAt: at })],
   ['outsideEvents', 'outside events', 30 * DAY, (id, at) => ({ id, receivedAt: at })],
   [
-    'adTallies',
+    'adCounts',
     'ad records',
     400 * DAY,
     (adId, at) => ({ adId, day: toIso(at).slice(0, 10), views: 1, clicks: 0 }),

@@ -23,5 +23,6 @@ export const MIGRATIONS: Record<string, () => Promise<Change>> = {
   '006': () => import('./migrations/006-groups'),
   '008': () => import('./migrations/008-moderation'),
   '010': () => import('./migrations/010-phrases'),
+  '012': () => import('./migrations/012-characters-and-ads'),
   '013': () => import('./migrations/013-forum'),
 };

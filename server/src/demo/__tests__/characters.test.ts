@@ -14,8 +14,8 @@ it("gives the demo's characters a month of history, one suspicious fortune and a
   });
   expect(refused).toEqual([]);
 
-  const story = async () => (await ann.get('/characters/pretend-1/story')).body;
-  const before = await story();
+  const summary = async () => (await ann.get('/characters/pretend-1/summary')).body;
+  const before = await summary();
   expect(before.points.length).toBeGreaterThan(50);
   expect(before.events.map(({ kind }) => kind)).toEqual(
     expect.arrayContaining(['level', 'rename']),
@@ -27,5 +27,5 @@ it("gives the demo's characters a month of history, one suspicious fortune and a
   });
 
   for (let turns = 0; turns < 40; turns++) await turn();
-  expect((await story()).character.playMinutes).toBeGreaterThan(before.character.playMinutes);
+  expect((await summary()).character.playMinutes).toBeGreaterThan(before.character.playMinutes);
 });

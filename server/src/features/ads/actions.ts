@@ -1,36 +1,57 @@
-import type { grantExemption as grantCall, reportSlot } from '@rpg/contract/ads';
+import {
+  exemptedUntil,
+  type grantExemption as grantCall,
+  type reportSlot,
+} from '@rpg/contract/ads';
 import type { ParsedInput } from '@rpg/contract/call';
+import { memberNotFound, signInAgain } from '@rpg/contract/refusal';
 
-import { DAY } from '../../core/clock';
+import { DAY, toIso } from '../../core/clock';
 import { toFlag } from '../../core/db/flag';
 import type { Db, Store, Tx } from '../../core/db/store';
 import { found, Refusal } from '../../core/refusal';
 import { accessChanged, createOnce } from '../access/actions';
 import type { Caller } from '../access/caller';
+import { requireAuthorityOver } from '../access/rights';
 import { recordAudit } from '../audit/actions';
 import { dayOf } from './catalog';
+import { reviewMassBlock } from './mass-block';
 import * as queries from './queries';
 
 /** Longer than the longest exemption, whose grant must stay readable. */
 const RETENTION = 400 * DAY;
+const CHECK_RETENTION = 7 * DAY;
 
 export async function sessionSlot(db: Db, sessionId: string) {
   const slot = await queries.selectSessionSlot(db, sessionId);
-  if (!slot) throw new Refusal('unauthorized', 'Sign in again.');
+  if (!slot) throw new Refusal('unauthorized', signInAgain());
   return slot;
 }
 
-type Report = ParsedInput<typeof reportSlot>['body'] & { believed: boolean };
+type Report = ParsedInput<typeof reportSlot>['body'] & {
+  /** False when a failed load has a known cause on our side. */
+  conclusive: boolean;
+};
 
-/** A report that is not believed uses up its `seq` and changes nothing else. */
-export async function recordReport(tx: Tx, caller: Caller, { adblockFlag, seq, believed }: Report) {
+/** A report that is not believed uses up its `seq`, and flags nobody. */
+export async function recordReport(tx: Tx, caller: Caller, report: Report) {
   const { db, now } = tx;
+  const { adblockFlag, seq, conclusive } = report;
   const held = await sessionSlot(db, caller.sessionId);
-  if (seq <= held.slotSeq) return { seq: held.slotSeq, stale: true };
+  if (seq <= held.slotSeq) return { seq: held.slotSeq, stale: true, believed: conclusive };
+
+  let believed = conclusive;
+  if (conclusive) {
+    const turnedBlocked = adblockFlag && !held.adblockFlag;
+    const turnedBlockedAt = turnedBlocked ? now : adblockFlag ? undefined : null;
+    await queries.upsertCheck(db, caller.id, { checkedAt: now, turnedBlockedAt });
+    const suspended = await reviewMassBlock(tx, caller.groupSettings, turnedBlocked);
+    believed = !adblockFlag || !suspended;
+  }
 
   const blocked = toFlag(adblockFlag);
-  await queries.updateSessionSlot(db, caller.sessionId, seq, believed ? blocked : held.slotBlocked);
-  if (!believed) return { seq, stale: false };
+  await queries.updateSessionSlot(db, caller.sessionId, seq, believed ? blocked : undefined);
+  if (!believed) return { seq, stale: false, believed };
 
   if (blocked !== held.adblockFlag) {
     await queries.updateUserLock(db, caller.id, { adblockFlag: blocked });
@@ -40,22 +61,24 @@ export async function recordReport(tx: Tx, caller: Caller, { adblockFlag, seq, b
   if (blocked !== held.adblockFlag || blocked !== held.slotBlocked) {
     await accessChanged(tx, [caller.id]);
   }
-  return { seq, stale: false };
+  return { seq, stale: false, believed };
 }
 
-export async function countAd({ db, now }: Tx, adId: string, kind: 'view' | 'click') {
+export async function recordCount({ db, now }: Tx, adId: string, kind: 'view' | 'click') {
   const [views, clicks] = kind === 'view' ? [1, 0] : [0, 1];
-  await queries.addToTally(db, { day: dayOf(now), adId, views, clicks });
+  await queries.addToCounts(db, { day: dayOf(now), adId, views, clicks });
 }
 
 export async function exempt(
   tx: Tx,
-  adminId: string,
+  admin: Caller,
   userId: string,
   { days, reason, clientKey }: ParsedInput<typeof grantCall>['body'],
 ): Promise<void> {
   const { db, now } = tx;
-  found(await queries.selectUserLock(db, userId), 'The member');
+  found(await queries.selectUserLock(db, userId), memberNotFound);
+  await requireAuthorityOver(db, admin, userId);
+  const adminId = admin.id;
   const until = now + days * DAY;
 
   async function grant() {
@@ -66,7 +89,7 @@ export async function exempt(
       actorId: adminId,
       action: 'exemption.grant',
       targetUserId: userId,
-      detail: `Until ${dayOf(until)}: ${reason}`,
+      detail: exemptedUntil({ until: toIso(until), reason }),
     });
     await accessChanged(tx, [userId]);
     return { id: String(id) };
@@ -77,9 +100,11 @@ export async function exempt(
 }
 
 /** Does nothing when no exemption is in force. */
-export async function endExemption(tx: Tx, adminId: string, userId: string): Promise<void> {
+export async function endExemption(tx: Tx, admin: Caller, userId: string): Promise<void> {
   const { db, now } = tx;
-  const { adExemptUntil } = found(await queries.selectUserLock(db, userId), 'The member');
+  const { adExemptUntil } = found(await queries.selectUserLock(db, userId), memberNotFound);
+  await requireAuthorityOver(db, admin, userId);
+  const adminId = admin.id;
   if ((adExemptUntil ?? 0) <= now) return;
   await queries.updateUserLock(db, userId, { adExemptUntil: null });
   await queries.insertLockEvent(db, { userId, kind: 'revoked', adminId, createdAt: now });
@@ -99,8 +124,10 @@ export async function closeLapsedExemptions(store: Store, now: number): Promise<
 
 export const pruneAdRecords = async ({ db, now }: Tx): Promise<number> =>
   (await queries.deleteOldLockEvents(db, now - RETENTION)) +
-  (await queries.deleteOldTallies(db, dayOf(now - RETENTION)));
+  (await queries.deleteOldChecks(db, now - CHECK_RETENTION)) +
+  (await queries.deleteOldCounts(db, dayOf(now - RETENTION)));
 
 export async function eraseLockHistory({ db }: Tx, userId: string): Promise<void> {
   await queries.deleteLockEventsOf(db, userId);
+  await queries.deleteCheckOf(db, userId);
 }

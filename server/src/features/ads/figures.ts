@@ -1,4 +1,5 @@
 import type { AdFigure, AdFigures, LockEvent, MemberLock } from '@rpg/contract/ads';
+import { memberNotFound } from '@rpg/contract/refusal';
 import type { List } from '@rpg/contract/shapes';
 
 import { DAY, toIso, toIsoOrNull } from '../../core/clock';
@@ -10,9 +11,9 @@ import * as queries from './queries';
 
 const EVENTS_PER_PAGE = 10;
 
-const total = (tallies: { views: number; clicks: number }[]) => ({
-  views: tallies.reduce((sum, { views }) => sum + views, 0),
-  clicks: tallies.reduce((sum, { clicks }) => sum + clicks, 0),
+const total = (rows: { views: number; clicks: number }[]) => ({
+  views: rows.reduce((sum, { views }) => sum + views, 0),
+  clicks: rows.reduce((sum, { clicks }) => sum + clicks, 0),
 });
 
 export async function adFigures(
@@ -22,12 +23,12 @@ export async function adFigures(
   now: number,
 ): Promise<Pick<AdFigures, 'days' | 'ads' | 'members'>> {
   const days = Array.from({ length: dayCount }, (_, back) => dayOf(now - back * DAY)).reverse();
-  const tallies = await queries.selectTallies(db, days[0]!, dayOf(now));
-  const ids = new Set([...listings.map(({ id }) => id), ...tallies.map(({ adId }) => adId)]);
+  const rows = await queries.selectCounts(db, days[0]!, dayOf(now));
+  const ids = new Set([...listings.map(({ id }) => id), ...rows.map(({ adId }) => adId)]);
 
   function figureOf(id: string): AdFigure {
     const listing = listings.find((listed) => listed.id === id);
-    const counts = total(tallies.filter(({ adId }) => adId === id));
+    const counts = total(rows.filter(({ adId }) => adId === id));
     if (!listing) return { id, status: 'removed', listing: null, ...counts };
     const { weight, from = null, until = null } = listing;
     const shown = { ...toAd(listing), weight, from, until };
@@ -35,7 +36,7 @@ export async function adFigures(
   }
 
   return {
-    days: days.map((day) => ({ day, ...total(tallies.filter((tally) => tally.day === day)) })),
+    days: days.map((day) => ({ day, ...total(rows.filter((row) => row.day === day)) })),
     ads: [...ids].map(figureOf),
     members: {
       flagged: (await queries.countFlagged(db)).count,
@@ -56,7 +57,7 @@ export async function memberLock(
   userId: string,
   now: number,
 ): Promise<Omit<MemberLock, 'lockState'>> {
-  const user = found(await queries.selectUserLock(db, userId), 'The member');
+  const user = found(await queries.selectUserLock(db, userId), memberNotFound);
   const grant = (user.adExemptUntil ?? 0) > now && (await queries.selectLatestGrant(db, userId));
   return {
     adblockFlag: user.adblockFlag === 1,

@@ -16,7 +16,7 @@ export const selectSessionSlot = (db: Db, sessionId: string) =>
     .where('sessions.id', '=', sessionId)
     .executeTakeFirst();
 
-export const updateSessionSlot = (db: Db, id: string, slotSeq: number, slotBlocked: Flag) =>
+export const updateSessionSlot = (db: Db, id: string, slotSeq: number, slotBlocked?: Flag) =>
   db.updateTable('sessions').set({ slotSeq, slotBlocked }).where('id', '=', id).execute();
 
 export const updateUserLock = (
@@ -32,6 +32,57 @@ export const selectUserLock = (db: Db, id: string) =>
     .where('id', '=', id)
     .where('state', '!=', 'erased')
     .executeTakeFirst();
+
+export async function clearFlags(db: Db, userIds: string[]): Promise<void> {
+  await db.updateTable('users').set({ adblockFlag: 0 }).where('id', 'in', userIds).execute();
+  await db.updateTable('sessions').set({ slotBlocked: 0 }).where('userId', 'in', userIds).execute();
+}
+
+/** A `turnedBlockedAt` that is left out keeps its value. */
+export const upsertCheck = (
+  db: Db,
+  userId: string,
+  check: { checkedAt: number; turnedBlockedAt?: number | null },
+) =>
+  db
+    .insertInto('adChecks')
+    .values({ userId, ...check })
+    .onConflict((conflict) => conflict.column('userId').doUpdateSet(check))
+    .execute();
+
+export const countChecksSince = (db: Db, since: number) =>
+  db
+    .selectFrom('adChecks')
+    .select([
+      sql<number>`count(*)`.as('checked'),
+      sql<number>`count(*) filter (where "turnedBlockedAt" >= ${since})`.as('blocked'),
+    ])
+    .where('checkedAt', '>=', since)
+    .executeTakeFirstOrThrow();
+
+export const selectLatestChecks = (db: Db, limit: number) =>
+  db
+    .selectFrom('adChecks')
+    .select('turnedBlockedAt')
+    .orderBy('checkedAt', 'desc')
+    .limit(limit)
+    .execute();
+
+export const selectFlaggedSince = (db: Db, since: number) =>
+  db
+    .selectFrom('adChecks')
+    .innerJoin('users', 'users.id', 'adChecks.userId')
+    .select('users.id')
+    .where('checkedAt', '>=', since)
+    .where('turnedBlockedAt', '>=', since)
+    .where('adblockFlag', '=', 1)
+    .execute();
+
+export const deleteCheckOf = (db: Db, userId: string) =>
+  db.deleteFrom('adChecks').where('userId', '=', userId).execute();
+
+export const deleteOldChecks = (db: Db, before: number) =>
+  deleteSome(db, 'adChecks', ['userId'], (rows) => rows.where('checkedAt', '<', before));
 
 export const countBlockedSessions = (db: Db, userId: string, now: number) =>
   db
@@ -83,25 +134,25 @@ export const deleteLockEventsOf = (db: Db, userId: string) =>
 export const deleteOldLockEvents = (db: Db, before: number) =>
   deleteSome(db, 'adLockEvents', ['id'], (rows) => rows.where('createdAt', '<', before));
 
-export const addToTally = (db: Db, tally: Schema['adTallies']) =>
+export const addToCounts = (db: Db, counts: Schema['adCounts']) =>
   db
-    .insertInto('adTallies')
-    .values(tally)
+    .insertInto('adCounts')
+    .values(counts)
     .onConflict((conflict) =>
       conflict.columns(['day', 'adId']).doUpdateSet((row) => ({
-        views: row('adTallies.views', '+', tally.views),
-        clicks: row('adTallies.clicks', '+', tally.clicks),
+        views: row('adCounts.views', '+', counts.views),
+        clicks: row('adCounts.clicks', '+', counts.clicks),
       })),
     )
     .execute();
 
-export const selectTallies = (db: Db, firstDay: string, lastDay: string) =>
+export const selectCounts = (db: Db, firstDay: string, lastDay: string) =>
   db
-    .selectFrom('adTallies')
+    .selectFrom('adCounts')
     .selectAll()
     .where('day', '>=', firstDay)
     .where('day', '<=', lastDay)
     .execute();
 
-export const deleteOldTallies = (db: Db, beforeDay: string) =>
-  deleteSome(db, 'adTallies', ['day', 'adId'], (rows) => rows.where('day', '<', beforeDay));
+export const deleteOldCounts = (db: Db, beforeDay: string) =>
+  deleteSome(db, 'adCounts', ['day', 'adId'], (rows) => rows.where('day', '<', beforeDay));

@@ -21,7 +21,7 @@ export const adRoutes: Feature = async (api, services) => {
       // Also on a 404, so that the web app can tell an HTTP error from a blocked request.
       reply.header('access-control-allow-origin', '*');
       const listing = catalog.current.find((listed) => ads.fileNameOf(listed) === params.file);
-      const { bytes, format } = found(listing, 'The ad').image;
+      const { bytes, format } = found(listing, calls.adNotFound).image;
       // Each check uses a new address. The cache only spares the slot a second download.
       reply.header('cache-control', 'private, max-age=3600');
       return reply.type(`image/${format}`).header('x-content-type-options', 'nosniff').send(bytes);
@@ -29,9 +29,11 @@ export const adRoutes: Feature = async (api, services) => {
   );
 
   api.http(calls.readSlot, async ({ caller }) => {
-    const listing = ads.pickByWeight(ads.runningAds(catalog.current, clock()), Math.random());
+    const running = ads.runningAds(catalog.current, clock());
+    const listing = ads.pickByWeight(running, Math.random());
     return {
       ad: listing ? ads.toAd(listing, settings.current.ads.host) : null,
+      running: running.map(({ id }) => id),
       wantsReport: lock.state() !== 'off',
       seq: (await actions.sessionSlot(store.db, caller.sessionId)).slotSeq,
     };
@@ -39,20 +41,21 @@ export const adRoutes: Feature = async (api, services) => {
 
   api.http(calls.echoNonce, ({ query }) => query);
 
-  api.http(calls.tallyAd, async ({ body: { id, kind } }) => {
+  api.http(calls.countAd, async ({ body: { id, kind } }) => {
     found(
       catalog.current.find((listing) => listing.id === id),
-      'The ad',
+      calls.adNotFound,
     );
-    await store.write((tx) => actions.countAd(tx, id, kind));
+    await store.write((tx) => actions.recordCount(tx, id, kind));
     return DONE;
   });
 
   api.http(calls.reportSlot, async ({ caller, body }) => {
-    const believed = !body.adblockFlag || (await lock.believesBlocked());
+    const conclusive = !body.adblockFlag || (await lock.believesBlocked());
     const result = await store.write((tx) =>
-      actions.recordReport(tx, caller, { ...body, believed }),
+      actions.recordReport(tx, caller, { ...body, conclusive }),
     );
+    await lock.follow();
     const { adblockFlag, adLocked } = await api.gate.describe(
       await api.gate.loadCaller(caller.sessionId),
     );
@@ -77,12 +80,12 @@ export const adRoutes: Feature = async (api, services) => {
   );
 
   api.http(calls.grantExemption, async ({ caller, params, body }) => {
-    await store.write((tx) => actions.exempt(tx, caller.id, params.id, body));
+    await store.write((tx) => actions.exempt(tx, caller, params.id, body));
     return lockOf(params.id);
   });
 
   api.http(calls.revokeExemption, async ({ caller, params }) => {
-    await store.write((tx) => actions.endExemption(tx, caller.id, params.id));
+    await store.write((tx) => actions.endExemption(tx, caller, params.id));
     return lockOf(params.id);
   });
 

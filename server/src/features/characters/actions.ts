@@ -3,34 +3,36 @@ import { setImmediate as nextTurn } from 'node:timers/promises';
 import {
   type Character,
   characterFeedMoved,
+  characterNotFound,
   characterRecordSchema,
 } from '@rpg/contract/characters';
+import { can } from '@rpg/contract/groups';
 import type { IngestResult } from '@rpg/contract/ingest';
 import { externalIdSchema } from '@rpg/contract/shapes';
 import type { z } from 'zod';
 
 import type { Db, Tx } from '../../core/db/store';
 import type { FeedSource } from '../../core/db/tables/characters';
-import { ADMINS } from '../../core/hub';
+import { permissionRoom } from '../../core/hub';
 import { found } from '../../core/refusal';
 import type { Services } from '../../core/services';
 import type { Caller } from '../access/caller';
 import { applyBatch } from '../access/ingest';
 import { deleteCharactersOf, selectReportsAfter } from './feed/queries';
-import { applyWords, type Feed, type Word } from './feed/slice';
+import { applyUpdates, type Feed, type Update } from './feed/slice';
 import { reportedColumns } from './feed/transition';
 import { selectCharacter, selectCharactersOf } from './queries';
 import { type HeldCharacter, toCharacter, type Viewer } from './views';
 
 const SCAN_SIZE = 2000;
 /** A changed character writes to five tables, so its slices are smaller than an account's. */
-const WORDS_PER_WRITE = 50;
+const UPDATES_PER_WRITE = 50;
 
-const RECORD = characterRecordSchema.transform((record): Word => ({
+const RECORD = characterRecordSchema.transform((record): Update => ({
   id: record.id,
   state: reportedColumns(record),
 }));
-const REMOVAL = externalIdSchema.transform((id): Word => ({ id, state: null }));
+const REMOVAL = externalIdSchema.transform((id): Update => ({ id, state: null }));
 
 export interface CharacterBatch extends Feed {
   characters?: unknown[];
@@ -45,15 +47,15 @@ export async function applyCharacters(
   const result: IngestResult = { accepted: 0, stale: 0, refused: [] };
   let changed = 0;
 
-  async function applyAll(items: unknown[], shape: z.ZodType<Word>, firstIndex: number) {
-    for (let start = 0; start < items.length; start += WORDS_PER_WRITE) {
-      const slice = items.slice(start, start + WORDS_PER_WRITE);
+  async function applyAll(items: unknown[], shape: z.ZodType<Update>, firstIndex: number) {
+    for (let start = 0; start < items.length; start += UPDATES_PER_WRITE) {
+      const slice = items.slice(start, start + UPDATES_PER_WRITE);
       const { accepted, stale, refused } = await applyBatch(
         store,
         slice,
         shape,
-        async (tx, words) => {
-          const applied = await applyWords(tx, words, feed);
+        async (tx, updates) => {
+          const applied = await applyUpdates(tx, updates, feed);
           changed += applied.changed;
           return applied.outcomes;
         },
@@ -68,7 +70,7 @@ export async function applyCharacters(
 
   await applyAll(characters, RECORD, 0);
   await applyAll(removed, REMOVAL, characters.length);
-  if (changed > 0) hub.emit(ADMINS, characterFeedMoved, null);
+  if (changed > 0) hub.emit(permissionRoom('characters'), characterFeedMoved, null);
   return result;
 }
 
@@ -102,16 +104,16 @@ export async function openCharacter(
   caller: Caller,
   viewers: Viewer[],
 ): Promise<{ held: HeldCharacter; viewer: Viewer }> {
-  const held = found(await selectCharacter(db, id), 'The character');
+  const held = found(await selectCharacter(db, id), characterNotFound);
   const is = {
     owner: held.userId === caller.id && held.removedAt === null,
-    admin: caller.role === 'admin',
+    staff: can(caller.rights, 'characters'),
   };
   return {
     held,
     viewer: found(
       viewers.find((viewer) => is[viewer]),
-      'The character',
+      characterNotFound,
     ),
   };
 }

@@ -2,6 +2,7 @@ import { type Figures, figuresGained } from '@rpg/contract/characters';
 
 export interface Point extends Figures {
   at: number;
+  outdatedAt?: number | null;
 }
 
 export interface Change extends Figures {
@@ -16,11 +17,13 @@ const between = (before: Point, after: Point): Change => ({
 });
 
 /**
- * The change from the last value known at `start` to the present one. A character first seen
- * later is measured from that sighting, so what it arrived with is no gain.
+ * The change from the value that held at `start` to the present one. Where that value was thinned
+ * away, or the character was first seen later, it counts from the first point after `start`.
  */
 export function changeSince(points: Point[], present: Point, start: number): Change {
-  return between(points.findLast(({ at }) => at <= start) ?? points[0] ?? present, present);
+  const last = points.findLastIndex(({ at }) => at <= start);
+  const held = last >= 0 && (points[last]!.outdatedAt ?? Infinity) > start;
+  return between(points[held ? last : last + 1] ?? present, present);
 }
 
 /** The largest changes of money between neighbouring points that ended after `start`. */

@@ -2,10 +2,10 @@ import type { CharacterEvent } from '@rpg/contract/characters';
 
 import type { Db } from '../../core/db/store';
 
-/** A character's history from one tenure on. */
+/** A character's history from one ownership on. */
 export interface Scope {
   characterId: string;
-  fromTenure: number;
+  fromOwnership: number;
 }
 
 const withReport = (db: Db) =>
@@ -26,12 +26,12 @@ export const selectCharactersOf = (db: Db, userId: string, withRemoved: boolean)
     .orderBy('characters.id')
     .execute();
 
-const pointsIn = (db: Db, { characterId, fromTenure }: Scope) =>
+const pointsIn = (db: Db, { characterId, fromOwnership }: Scope) =>
   db
     .selectFrom('characterPoints')
-    .select(['at', 'level', 'money', 'playMinutes'])
+    .select(['at', 'outdatedAt', 'level', 'money', 'playMinutes'])
     .where('characterId', '=', characterId)
-    .where('tenure', '>=', fromTenure);
+    .where('ownership', '>=', fromOwnership);
 
 export const selectPoints = (db: Db, scope: Scope) => pointsIn(db, scope).orderBy('at').execute();
 
@@ -40,7 +40,7 @@ export const selectPointsBefore = (db: Db, scope: Scope, before: number, limit: 
 
 export const selectEvents = (
   db: Db,
-  { characterId, fromTenure }: Scope,
+  { characterId, fromOwnership }: Scope,
   kinds: CharacterEvent['kind'][],
   limit: number,
 ) =>
@@ -48,7 +48,7 @@ export const selectEvents = (
     .selectFrom('characterEvents')
     .select(['id', 'at', 'kind', 'from', 'to'])
     .where('characterId', '=', characterId)
-    .where('tenure', '>=', fromTenure)
+    .where('ownership', '>=', fromOwnership)
     .where('kind', 'in', kinds)
     .orderBy('id', 'desc')
     .limit(limit)

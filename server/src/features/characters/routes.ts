@@ -5,7 +5,7 @@ import {
   listWholeCharacterHistory,
   readCharacter,
   readCharacterAdminView,
-  readCharacterStory,
+  readCharacterSummary,
   readMovers,
 } from '@rpg/contract/characters';
 
@@ -17,7 +17,7 @@ import { parseAsOf } from '../access/ingest';
 import { applyCharacters, charactersOf, openCharacter } from './actions';
 import { deleteExpiredPoints } from './feed/queries';
 import { largestMoves, reviewDueMoves } from './movers/actions';
-import { adminViewOf, historyPage, storyOf, toCharacter } from './views';
+import { adminViewOf, historyPage, summaryOf, toCharacter } from './views';
 
 export const characterRoutes: Feature = (api, services) => {
   const { clock, jobs, store } = services;
@@ -38,28 +38,28 @@ export const characterRoutes: Feature = (api, services) => {
   api.http(listCharacters, async ({ caller }) => wholeList(await charactersOf(db, caller.id)));
 
   api.http(readCharacter, async ({ caller, params }) => {
-    const { held } = await openCharacter(db, params.id, caller, ['owner', 'admin']);
+    const { held } = await openCharacter(db, params.id, caller, ['owner', 'staff']);
     return toCharacter(held);
   });
 
   api.http(listCharacterHistory, async ({ caller, params, query }) => {
-    const { held, viewer } = await openCharacter(db, params.id, caller, ['owner', 'admin']);
+    const { held, viewer } = await openCharacter(db, params.id, caller, ['owner', 'staff']);
     return historyPage(db, held, viewer, query.before);
   });
 
   // The phone keeps this answer on its disk, so not even an admin gets another member's.
-  api.http(readCharacterStory, async ({ caller, params }) => {
+  api.http(readCharacterSummary, async ({ caller, params }) => {
     const { held } = await openCharacter(db, params.id, caller, ['owner']);
-    return storyOf(db, held, clock());
+    return summaryOf(db, held, clock());
   });
 
   api.http(readCharacterAdminView, async ({ caller, params }) => {
-    const { held } = await openCharacter(db, params.id, caller, ['admin']);
+    const { held } = await openCharacter(db, params.id, caller, ['staff']);
     return adminViewOf(db, held, clock());
   });
 
   api.http(listWholeCharacterHistory, async ({ caller, params, query }) => {
-    const { held, viewer } = await openCharacter(db, params.id, caller, ['admin']);
+    const { held, viewer } = await openCharacter(db, params.id, caller, ['staff']);
     return historyPage(db, held, viewer, query.before);
   });
 

@@ -37,11 +37,16 @@ function outlivedAt(tiers: Tier[], at: number, nextAt: number): number | null {
 export const expiryOf = (at: number, nextAt: number): number | null =>
   outlivedAt(STORED_TIERS, at, nextAt);
 
-/** Fewer points for a chart, from points in time order. The first and last always stay. */
-export function thinForChart<Point extends { at: number }>(points: Point[], now: number): Point[] {
+/** Fewer points for a chart, from points in time order. The first, the last and those at the times `kept` stay. */
+export function thinForChart<Point extends { at: number }>(
+  points: Point[],
+  now: number,
+  kept: number[] = [],
+): Point[] {
   if (points.length <= UNTHINNED_CHART_POINTS) return points;
   return points.filter((point, index) => {
     const next = points[index + 1];
-    return index === 0 || !next || (outlivedAt(CHART_TIERS, point.at, next.at) ?? Infinity) > now;
+    if (index === 0 || !next || kept.includes(point.at)) return true;
+    return (outlivedAt(CHART_TIERS, point.at, next.at) ?? Infinity) > now;
   });
 }

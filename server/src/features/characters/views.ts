@@ -2,7 +2,7 @@ import {
   type Character,
   type CharacterAdminView,
   type CharacterEvent,
-  type CharacterStory,
+  type CharacterSummary,
   type FigureChange,
   POINTS_PER_PAGE,
   type HistoryPoint,
@@ -19,7 +19,7 @@ import * as queries from './queries';
 import { thinForChart } from './thinning';
 
 export type HeldCharacter = CharacterRow & { asOf: number };
-export type Viewer = 'owner' | 'admin';
+export type Viewer = 'owner' | 'staff';
 
 const EVENTS_PER_GROUP = 200;
 const JUMPS_SHOWN = 5;
@@ -27,12 +27,12 @@ const JUMPS_SHOWN = 5;
 /** Each group has its own limit, so that level-ups never crowd out a transfer. */
 const EVENT_GROUPS: Record<Viewer, CharacterEvent['kind'][][]> = {
   owner: [['level'], ['rename']],
-  admin: [['level'], ['rename'], ['transfer', 'removal', 'return']],
+  staff: [['level'], ['rename'], ['transfer', 'removal', 'return']],
 };
 
-const scopeOf = ({ id, tenure }: HeldCharacter, viewer: Viewer): queries.Scope => ({
+const scopeOf = ({ id, ownership }: HeldCharacter, viewer: Viewer): queries.Scope => ({
   characterId: id,
-  fromTenure: viewer === 'owner' ? tenure : 0,
+  fromOwnership: viewer === 'owner' ? ownership : 0,
 });
 
 export const toCharacter = (row: HeldCharacter): Character => ({
@@ -77,44 +77,46 @@ async function timeline(db: Db, held: HeldCharacter, viewer: Viewer, sightings: 
     .map((event): CharacterEvent => ({ ...event, id: String(event.id), at: toIso(event.at) }));
 }
 
-async function readStory(db: Db, held: HeldCharacter, viewer: Viewer, now: number) {
+async function readSummary(db: Db, held: HeldCharacter, viewer: Viewer, now: number) {
   const points = await queries.selectPoints(db, scopeOf(held, viewer));
   const since = viewer === 'owner' ? held.ownedSince : held.trackedSince;
   const tracked = points.filter(({ at }) => at >= since);
   const present = { ...held, at: held.changedAt };
-  const changeOver = (length: number) => toChange(changeSince(tracked, present, now - length));
-  const story: CharacterStory = {
+  const changeOver = (length: number) => changeSince(tracked, present, now - length);
+  const day = changeOver(WINDOW_MS.day);
+  const week = changeOver(WINDOW_MS.week);
+  const month = changeOver(WINDOW_MS.month);
+  const summary: CharacterSummary = {
     character: toCharacter(held),
     now: toIso(now),
-    points: thinForChart(points, now).map(toPoint),
-    changes: {
-      day: changeOver(WINDOW_MS.day),
-      week: changeOver(WINDOW_MS.week),
-      month: changeOver(WINDOW_MS.month),
-    },
+    points: thinForChart(points, now, [day.from, week.from, month.from]).map(toPoint),
+    changes: { day: toChange(day), week: toChange(week), month: toChange(month) },
     events: await timeline(db, held, viewer, [points[0]?.at ?? since, since]),
   };
-  return { story, tracked };
+  return { summary, tracked };
 }
 
-export const storyOf = async (db: Db, held: HeldCharacter, now: number): Promise<CharacterStory> =>
-  (await readStory(db, held, 'owner', now)).story;
+export const summaryOf = async (
+  db: Db,
+  held: HeldCharacter,
+  now: number,
+): Promise<CharacterSummary> => (await readSummary(db, held, 'owner', now)).summary;
 
 export async function adminViewOf(
   db: Db,
   held: HeldCharacter,
   now: number,
 ): Promise<CharacterAdminView> {
-  const { story, tracked } = await readStory(db, held, 'admin', now);
-  const parties = story.events.flatMap(({ kind, from, to }) =>
+  const { summary, tracked } = await readSummary(db, held, 'staff', now);
+  const parties = summary.events.flatMap(({ kind, from, to }) =>
     kind === 'transfer' && from && to ? [from, to] : [],
   );
   const members = await selectUsernames(db, [held.userId, ...parties]);
   const usernames = new Map(members.map(({ id, username }) => [id, username]));
   const nameOf = (id: string | null) => id && (usernames.get(id) ?? id);
   return {
-    ...story,
-    events: story.events.map((event) =>
+    ...summary,
+    events: summary.events.map((event) =>
       event.kind === 'transfer'
         ? { ...event, from: nameOf(event.from), to: nameOf(event.to) }
         : event,

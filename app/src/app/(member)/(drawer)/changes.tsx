@@ -1,5 +1,7 @@
+import { t } from '@lingui/core/macro';
+
 import { InfoPageView } from '@/components/pages/InfoPageView';
 
 export default function ChangesScreen() {
-  return <InfoPageView page="changelog" title="Version changes" />;
+  return <InfoPageView page="changelog" title={t`Version changes`} />;
 }

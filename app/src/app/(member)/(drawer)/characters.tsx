@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { router } from 'expo-router';
 
 import { AdSlot } from '@/components/ads/AdSlot';
@@ -13,10 +14,11 @@ export default function CharactersRoute() {
   const query = useOwnCharacters();
   const now = useNow();
   const { asOf } = rosterTotals(query.data?.items ?? []);
+  const when = formatRelative(asOf, now);
   return (
     <Page
-      title="Characters"
-      subtitle={asOf ? `The game last reported ${formatRelative(asOf, now)}` : undefined}
+      title={t`Characters`}
+      subtitle={asOf ? t`The game last reported ${when}` : undefined}
       onRefresh={query.refetch}
     >
       <QueryView query={query}>

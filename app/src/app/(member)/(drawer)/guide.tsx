@@ -1,5 +1,7 @@
+import { t } from '@lingui/core/macro';
+
 import { InfoPageView } from '@/components/pages/InfoPageView';
 
 export default function GuideScreen() {
-  return <InfoPageView page="guide" title="Quick guide" />;
+  return <InfoPageView page="guide" title={t`Quick guide`} />;
 }

@@ -1,20 +1,23 @@
+import { t } from '@lingui/core/macro';
+
 import { RadioPlayer } from '@/components/radio/RadioPlayer';
 import { Page } from '@/components/ui/Page';
 import { QueryView } from '@/components/ui/QueryView';
 import { isOnAir } from '@/lib/radio/playback';
 import { useStation } from '@/lib/radio/use-radio';
 
-const NO_RADIO = {
-  icon: 'radio-outline',
-  title: 'No radio yet',
-  hint: 'Ask an admin to add the community’s station.',
-} as const;
+const noRadio = () =>
+  ({
+    icon: 'radio-outline',
+    title: t`No radio yet`,
+    hint: t`Ask an admin to add the community’s station.`,
+  }) as const;
 
 export default function RadioScreen() {
   const query = useStation();
   return (
-    <Page title="Radio" onRefresh={query.refetch}>
-      <QueryView query={query} isEmpty={(station) => !isOnAir(station)} empty={NO_RADIO}>
+    <Page title={t`Radio`} onRefresh={query.refetch}>
+      <QueryView query={query} isEmpty={(station) => !isOnAir(station)} empty={noRadio()}>
         {(station) => isOnAir(station) && <RadioPlayer station={station} />}
       </QueryView>
     </Page>

@@ -1,5 +1,7 @@
+import { t } from '@lingui/core/macro';
+
 import { InfoPageView } from '@/components/pages/InfoPageView';
 
 export default function RulesScreen() {
-  return <InfoPageView page="rules" title="Rules" />;
+  return <InfoPageView page="rules" title={t`Rules`} />;
 }

@@ -1,3 +1,5 @@
+import { t } from '@lingui/core/macro';
+
 import { ServerDetails } from '@/components/status/ServerDetails';
 import { Page } from '@/components/ui/Page';
 import { QueryView } from '@/components/ui/QueryView';
@@ -6,7 +8,7 @@ import { useServerStatus } from '@/lib/status/use-server-status';
 export default function ServerDataScreen() {
   const { query, view } = useServerStatus();
   return (
-    <Page title="Server data" subtitle="Refreshes every minute" onRefresh={query.refetch}>
+    <Page title={t`Server data`} subtitle={t`Refreshes every minute`} onRefresh={query.refetch}>
       {query.data && view ? (
         <ServerDetails status={query.data} view={view} />
       ) : (

@@ -1,23 +1,25 @@
+import { t } from '@lingui/core/macro';
+
 import { CharacterView } from '@/components/characters/CharacterView';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Page } from '@/components/ui/Page';
 import { QueryView } from '@/components/ui/QueryView';
-import { useCharacterStory } from '@/lib/characters/use-characters';
+import { useCharacterSummary } from '@/lib/characters/use-characters';
 import { useRouteParams } from '@/lib/use-route-params';
 
 export default function CharacterRoute() {
-  const { query, gone } = useCharacterStory(useRouteParams<{ id: string }>().id);
+  const { query, gone } = useCharacterSummary(useRouteParams<{ id: string }>().id);
   const name = gone ? undefined : query.data?.character.name;
   return (
-    <Page title={name ?? 'Character'} back="/characters" onRefresh={query.refetch}>
+    <Page title={name ?? t`Character`} back="/characters" onRefresh={query.refetch}>
       {gone ? (
         <EmptyState
           icon="person-remove-outline"
-          title="This character is not on your account"
-          hint="It may have been removed or moved to another account. Go back to see yours."
+          title={t`This character is not on your account`}
+          hint={t`It may have been removed or moved to another account. Go back to see yours.`}
         />
       ) : (
-        <QueryView query={query}>{(story) => <CharacterView story={story} />}</QueryView>
+        <QueryView query={query}>{(summary) => <CharacterView summary={summary} />}</QueryView>
       )}
     </Page>
   );

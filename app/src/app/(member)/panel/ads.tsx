@@ -1,3 +1,4 @@
+import { plural, t } from '@lingui/core/macro';
 import { FIGURE_PERIODS, type FigurePeriod } from '@rpg/contract/ads';
 import { useState } from 'react';
 
@@ -8,19 +9,27 @@ import { SegmentedTabs } from '@/components/ui/SegmentedTabs';
 import { totalCounters } from '@/lib/ads/labels';
 import { useAdFigures } from '@/lib/ads/use-lock-admin';
 
-const PERIODS = FIGURE_PERIODS.map((value) => ({ value, label: `${value} days` }));
+function periodOption(value: FigurePeriod) {
+  const days = Number(value);
+  return { value, label: plural(days, { one: '# day', other: '# days' }) };
+}
 
 export default function AdFiguresRoute() {
   const [period, setPeriod] = useState<FigurePeriod>('30');
   const query = useAdFigures(period);
   return (
     <Page
-      title="Ad figures"
+      title={t`Ad figures`}
       back="/admin"
       counters={totalCounters(query.data)}
       onRefresh={query.refetch}
     >
-      <SegmentedTabs label="Period" options={PERIODS} value={period} onChange={setPeriod} />
+      <SegmentedTabs
+        label={t`Period`}
+        options={FIGURE_PERIODS.map(periodOption)}
+        value={period}
+        onChange={setPeriod}
+      />
       <QueryView query={query}>{(figures) => <AdFiguresView figures={figures} />}</QueryView>
     </Page>
   );

@@ -53,7 +53,7 @@ describe('the characters screens', () => {
     await report(30, [{ ...ADA, level: 3 }]);
     await report(1, [{ ...ADA, details: { Job: '<b>Pilot</b>', Phone: 5551234 } }]);
     renderApp('/characters');
-    await waitFor(async () => expect(await diskContents()).toContain('/characters/:id/story'));
+    await waitFor(async () => expect(await diskContents()).toContain('/characters/:id/summary'));
     await closeApp();
     await community.pause();
 

@@ -21,6 +21,17 @@ it('opens links and pictures in the in-app browser, and loads no picture itself'
   expect(JSON.stringify(screen.toJSON())).not.toContain('"Image"');
 });
 
+it('links bare addresses as chat does, and no file names', () => {
+  render(
+    <MarkdownText text="Read README.md, then **discord.gg/abc** or https://a.example/a。下一句" />,
+  );
+  pressEveryLink();
+  expect(openBrowserAsync.mock.calls).toEqual([
+    ['https://discord.gg/abc'],
+    ['https://a.example/a'],
+  ]);
+});
+
 it('shows other schemes and HTML as typed', () => {
   const text = '[a](javascript:alert(1)) [b](tel:112) ![c](file:///x) <intent://x> <img src=x>';
   render(<MarkdownText text={text} />);

@@ -39,7 +39,7 @@ async function checkLocks(random, network, blocker) {
       up = !up;
       flipsAt += span(up ? network.secondsUp : network.secondsDown);
     }
-    if (cutOff || !up || random() < network.loss) return 'cut';
+    if (cutOff || !up || random() < network.loss) return 'unreachable';
     if (random() < network.stall) {
       now += timeoutMs;
       return 'timeout';
@@ -52,8 +52,10 @@ async function checkLocks(random, network, blocker) {
   let flagged = false;
 
   await runCheck({
-    offer: () => callApi(() => ({ ad: {}, wantsReport: true, seq: 0 })),
-    load: async () => ({ outcome: blocker || now < hiccupUntil ? 'cut' : send(LOAD_TIMEOUT_MS) }),
+    offer: () => callApi(() => ({ ad: {}, running: [], wantsReport: true, seq: 0 })),
+    load: async () => ({
+      outcome: blocker || now < hiccupUntil ? 'unreachable' : send(LOAD_TIMEOUT_MS),
+    }),
     control: async () => reachesApi(),
     report: ({ adblockFlag }) => callApi(() => ({ adblockFlag: (flagged = adblockFlag) })),
     pause: async (ms) => void (now += ms),

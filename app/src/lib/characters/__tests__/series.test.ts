@@ -11,17 +11,28 @@ const point = (hoursAgo, money, playMinutes = null) => ({
   playMinutes,
 });
 
+const summary = (points, from = points[0].at) => ({
+  points,
+  changes: { day: { from } },
+  now: iso(0),
+});
+
 describe("a figure's series", () => {
   it('starts at the value that held before the range and runs to now', () => {
-    expect(seriesOf([point(90, 5), point(2, 8)], 'money', 'day', iso(0)).points).toEqual([
+    expect(seriesOf(summary([point(90, 5), point(2, 8)]), 'money', 'day').points).toEqual([
       { at: NOW - 24 * HOUR, value: 5 },
       { at: NOW - 2 * HOUR, value: 8 },
       { at: NOW, value: 8 },
     ]);
   });
 
+  it('starts where the change does when the value before the range was thinned away', () => {
+    const { points } = seriesOf(summary([point(90, 5), point(23, 8)], iso(23)), 'money', 'day');
+    expect(points.map(({ value }) => value)).toEqual([8, 8]);
+  });
+
   it('holds a first report from a game whose clock runs ahead', () => {
-    const { from, to, points } = seriesOf([point(-0.05, 5)], 'money', 'all', iso(0));
+    const { from, to, points } = seriesOf(summary([point(-0.05, 5)]), 'money', 'all');
     expect(to - from).toBe(HOUR);
     expect(points).toEqual([{ at: to, value: 5 }]);
   });

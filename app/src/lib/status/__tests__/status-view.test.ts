@@ -1,4 +1,4 @@
-import { statusView } from '../status-view';
+import { statusView, uptimeHint } from '../status-view';
 
 const NOW = Date.parse('2027-01-05T12:00:00Z');
 const UP = { online: true, stale: false, fetchedAt: '2027-01-05T11:50:00Z' };
@@ -40,4 +40,13 @@ describe('the status', () => {
       note: note && expect.stringMatching(note),
     });
   });
+});
+
+it.each([
+  [{ uptimeSec: 0 }, undefined],
+  [{}, 'Unknown until the next restart is seen'],
+  [{ online: false }, 'The server is offline'],
+  [{ online: false, fetchedAt: null }, 'Unknown until the game server reports'],
+])('explains the uptime of %j as %j', (status, hint) => {
+  expect(uptimeHint({ ...UP, uptimeSec: null, ...status })).toBe(hint);
 });

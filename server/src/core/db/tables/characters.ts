@@ -11,8 +11,8 @@ export interface CharacterRow extends Figures {
   createdAt: number | null;
   /** JSON. */
   details: string;
-  /** Counts its owners. A member sees only the history of the present tenure. */
-  tenure: number;
+  /** Counts its owners. A member sees only the history of the present ownership. */
+  ownership: number;
   ownedSince: number;
   /** Its first sighting, or that of the new character that took over a removed one's id. */
   trackedSince: number;
@@ -24,22 +24,24 @@ export interface CharacterRow extends Figures {
 export interface CharactersTables {
   characters: CharacterRow;
   /**
-   * The newest word on each id, kept apart so that an unchanged record rewrites a few bytes.
+   * The newest report of each id, kept apart so that an unchanged record rewrites a few bytes.
    * A row without a digest is a tombstone.
    */
   characterReports: { id: string; source: FeedSource; asOf: number; digest: string | null };
   characterPoints: Figures & {
     characterId: string;
     at: number;
-    tenure: number;
+    ownership: number;
+    /** When the next point came, which may since have been thinned away. Null for the newest. */
+    outdatedAt: number | null;
     expiresAt: number | null;
   };
-  /** An event that ends a tenure belongs to that tenure and its owner. */
+  /** An event that ends an ownership belongs to that ownership and its owner. */
   characterEvents: Pick<CharacterEvent, 'kind' | 'from' | 'to'> & {
     id: Generated<number>;
     characterId: string;
     userId: string;
-    tenure: number;
+    ownership: number;
     at: number;
   };
   /** The change of money over a window, which holds until `reviewAt` unless a report comes first. */

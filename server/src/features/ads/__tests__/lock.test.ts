@@ -25,9 +25,13 @@ async function lockedMember(options?) {
 }
 
 async function adHost() {
-  const host = { status: 200, type: 'image/png', url: '', close: () => {} };
+  const host = { status: 200, type: 'image/png', cuts: false, url: '', close: () => {} };
   const server = createServer((_, response) =>
-    response.writeHead(host.status, { 'content-type': host.type }).end(),
+    host.cuts
+      ? response
+          .writeHead(200, { 'content-type': host.type })
+          .write('PNG', () => response.destroy())
+      : response.writeHead(host.status, { 'content-type': host.type }).end(),
   ).listen(0, '127.0.0.1');
   await once(server, 'listening');
   host.url = `http://127.0.0.1:${(server.address() as any).port}`;
@@ -41,7 +45,7 @@ describe('slot reports', () => {
     const { ann } = await lockedMember();
     await report(ann, true, 7);
     for (const seq of [1, 7]) {
-      const held = { adblockFlag: true, adLocked: true, seq: 7, stale: true };
+      const held = { adblockFlag: true, adLocked: true, seq: 7, stale: true, believed: true };
       expect(await report(ann, false, seq)).toEqual(held);
     }
     expect((await ann.get('/slot')).body.seq).toBe(7);
@@ -111,6 +115,7 @@ describe('the modes', () => {
 
   it.each([
     ['is gone', (host) => host.close(), /could not be reached/],
+    ['cuts downloads', (host) => (host.cuts = true), /could not be reached/],
     ['answers 503', (host) => (host.status = 503), /status 503/],
     ['serves a parked page', (host) => (host.type = 'text/html'), /other than the ad/],
   ])('locks nobody new when the ad host %s, even between probes', async (_, fail, problem) => {
@@ -118,7 +123,11 @@ describe('the modes', () => {
     const { community, socket } = await lockedMember({ settings: { ads: { host: host.url } } });
     const bob = await community.member('bob');
     fail(host);
-    expect(await report(bob, true, 1)).toMatchObject({ adblockFlag: false, adLocked: false });
+    expect(await report(bob, true, 1)).toMatchObject({
+      adblockFlag: false,
+      adLocked: false,
+      believed: false,
+    });
     await expectTold(socket, false);
     const health = await readLinkHealth(community.services.store.db, 'ads');
     expect(health).toMatchObject({ failing: true, lastError: expect.stringMatching(problem) });
@@ -185,6 +194,18 @@ describe('exemptions', () => {
       expect((await admin.post(`${PATH}/exemption`, { ...grant, ...bad })).status).toBe(400);
     }
     expect(await isLocked(ann)).toBe(true);
+  });
+
+  it('need the `ads` permission, and no target who holds more', async () => {
+    const { community } = await lockedMember();
+    const [moe, seller] = [
+      await community.staff('moe', ['moderate', 'members']),
+      await community.staff('sal', ['ads']),
+    ];
+    expect((await moe.get(`${PATH}/write-lock`)).status).toBe(403);
+    expect((await seller.post(`/admin/users/${moe.id}/exemption`, grant)).status).toBe(403);
+    expect((await seller.delete(`/admin/users/${moe.id}/exemption`)).status).toBe(403);
+    expect((await seller.post(`${PATH}/exemption`, grant)).status).toBe(200);
   });
 
   it('share a paged history that holds only changes, for 400 days', async () => {

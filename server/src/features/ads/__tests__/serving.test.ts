@@ -66,11 +66,11 @@ describe('serving ads', () => {
     const community = await testCommunity({ files: { 'ads/ads.yaml': listing(ad('a'), ad('b')) } });
     community.clock.freeze();
     const admin = await community.admin('root');
-    const tally = (id, kind) => admin.post('/slot/tally', { id, kind });
-    await Promise.all([tally('a', 'view'), tally('a', 'view'), tally('b', 'view')]);
+    const count = (id, kind) => admin.post('/slot/figures', { id, kind });
+    await Promise.all([count('a', 'view'), count('a', 'view'), count('b', 'view')]);
     community.clock.advance(DAY);
-    await tally('a', 'click');
-    expect((await tally('unknown', 'view')).status).toBe(404);
+    await count('a', 'click');
+    expect((await count('unknown', 'view')).status).toBe(404);
     community.writeFile('ads/ads.yaml', listing(ad('a')));
     await admin.post('/me/slot-result', { adblockFlag: true, seq: 1 });
 

@@ -44,9 +44,9 @@ describe('the character feed', () => {
     const { ann, report } = await communityWithGame();
     await report(HOUR);
     await report(0, { money: 200, level: 2 });
-    const before = (await ann.get('/characters/c1/story')).body;
+    const before = (await ann.get('/characters/c1/summary')).body;
     expect(await report(0, { money: 200, level: 2 })).toMatchObject({ accepted: 1 });
-    expect((await ann.get('/characters/c1/story')).body).toEqual(before);
+    expect((await ann.get('/characters/c1/summary')).body).toEqual(before);
     await report(0, { money: 250, level: 2 });
     expect(moneyIn(await ann.get('/characters/c1/history'))).toEqual([250, 100]);
   });

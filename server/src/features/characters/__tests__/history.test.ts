@@ -13,13 +13,50 @@ describe("a character's history", () => {
     await report(9 * DAY, { money: 400, level: 2, playMinutes: 70 });
     await report(3 * DAY, { money: 1000, level: 2, playMinutes: 100 });
     await report(HOUR, { money: 900, level: 3, playMinutes: 130, name: 'Ada Stone' });
-    const story = await ann.get('/characters/c1/story');
-    expect(story.body.changes).toMatchObject({
+    const summary = await ann.get('/characters/c1/summary');
+    expect(summary.body.changes).toMatchObject({
       day: { money: -100, level: 1, playMinutes: 30 },
       week: { money: 500, level: 1, playMinutes: 60 },
       month: { money: 800, level: 2, playMinutes: 120, from: ago(20 * DAY) },
     });
-    expect(told(story)).toEqual(['rename Ada Vale Ada Stone', 'level 2 3', 'level 1 2', 'seen']);
+    expect(told(summary)).toEqual(['rename Ada Vale Ada Stone', 'level 2 3', 'level 1 2', 'seen']);
+  });
+
+  it.each([
+    ['day', DAY, 1000],
+    ['week', 7 * DAY, MINUTE],
+  ])('says from when a %s counts whose start was thinned away', async (window, length, tick) => {
+    const { community, ann, root, report, ago } = await communityWithGame();
+    community.clock.advance(30 * tick);
+    await report(20 * DAY);
+    await report(length + 10 * tick, { money: 1_000_100 });
+    await report(length - 10 * tick, { money: 1_000_100, playMinutes: 11 });
+    await report(HOUR, { money: 1_000_110 });
+    const figures = async () => [
+      (await ann.get('/characters/c1/summary')).body.changes[window],
+      (await root.get(`/admin/movers?window=${window}`)).body.gains[0],
+    ];
+    const countedFrom = (from) => [
+      { money: 10, from },
+      { change: 10, from },
+    ];
+    expect(await figures()).toMatchObject(countedFrom(ago(length + 10 * tick)));
+
+    await community.services.jobs.run('prune character history');
+    expect(await figures()).toMatchObject(countedFrom(ago(length - 10 * tick)));
+  });
+
+  it('is shown, and its changes are told, only to staff with `characters`', async () => {
+    const { community, report } = await communityWithGame();
+    const moe = await community.staff('moe', ['moderate', 'members']);
+    const cas = await community.staff('cas', ['characters']);
+    const [unaware, told] = [await moe.connect(), await cas.connect()];
+    await report(0);
+    for (const path of ['/characters/c1', '/characters/c1/history']) {
+      expect([(await moe.get(path)).status, (await cas.get(path)).status]).toEqual([404, 200]);
+    }
+    await expect.poll(() => told.heard('admin.characters')).toHaveLength(1);
+    expect(unaware.heard('admin.characters')).toEqual([]);
   });
 
   it("answers not_found to a player who asks for another's", async () => {
@@ -27,7 +64,7 @@ describe("a character's history", () => {
     const bob = await community.member('bob');
     await report(0);
     const unknown = await bob.get('/characters/none');
-    for (const path of ['', '/history', '/story']) {
+    for (const path of ['', '/history', '/summary']) {
       expect(await bob.get(`/characters/c1${path}`)).toMatchObject({
         status: 404,
         body: unknown.body,
@@ -35,7 +72,7 @@ describe("a character's history", () => {
     }
     expect((await bob.get('/admin/characters/c1')).body.error).toBe('forbidden');
     expect((await root.get('/characters/c1')).status).toBe(200);
-    expect((await root.get('/characters/c1/story')).status).toBe(404);
+    expect((await root.get('/characters/c1/summary')).status).toBe(404);
   });
 
   it('starts afresh for a new owner, and stays whole for admins', async () => {
@@ -47,9 +84,9 @@ describe("a character's history", () => {
 
     expect((await ann.get('/characters/c1')).status).toBe(404);
     expect(moneyIn(await bob.get('/characters/c1/history'))).toEqual([50]);
-    const story = await bob.get('/characters/c1/story');
-    expect(JSON.stringify(story.body)).not.toMatch(/Ada|:9000|ann/);
-    expect(story.body.changes.day.money).toBe(0);
+    const summary = await bob.get('/characters/c1/summary');
+    expect(JSON.stringify(summary.body)).not.toMatch(/Ada|:9000|ann/);
+    expect(summary.body.changes.day.money).toBe(0);
 
     const adminView = await root.get('/admin/characters/c1');
     expect(told(adminView)).toEqual([

@@ -99,12 +99,14 @@ export const deleteExpiredPoints = (db: Db, now: number) =>
 export async function deleteCharactersOf(db: Db, userId: string): Promise<void> {
   const owned = db.selectFrom('characters').select('id').where('userId', '=', userId);
   const ownEvents = db.selectFrom('characterEvents').where('userId', '=', userId);
-  const tenures = ownEvents.select(['characterId', 'tenure']).$asTuple('characterId', 'tenure');
+  const ownerships = ownEvents
+    .select(['characterId', 'ownership'])
+    .$asTuple('characterId', 'ownership');
   const everOwned = ownEvents.select('characterId');
 
   await db
     .deleteFrom('characterPoints')
-    .where((eb) => eb(eb.refTuple('characterId', 'tenure'), 'in', tenures))
+    .where((eb) => eb(eb.refTuple('characterId', 'ownership'), 'in', ownerships))
     .execute();
   await db
     .updateTable('characters')

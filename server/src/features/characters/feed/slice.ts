@@ -15,8 +15,8 @@ export interface Feed {
   asOf: number;
 }
 
-/** The game's word on one id: its present state, or null when it is gone. */
-export interface Word {
+/** What the game says of one id: its present state, or null when it is gone. */
+export interface Update {
   id: string;
   state: Reported | null;
 }
@@ -57,58 +57,58 @@ async function storeTransitions(tx: Tx, transitions: Transition[]): Promise<void
 }
 
 /** Applies a slice with a fixed number of statements. `changed` counts the characters it altered. */
-export async function applyWords(
+export async function applyUpdates(
   tx: Tx,
-  words: Word[],
+  updates: Update[],
   { source, asOf }: Feed,
 ): Promise<{ outcomes: Outcome[]; changed: number }> {
   const { db } = tx;
-  // An equal time wins, so of two words on one id the later stands.
-  const latest = byId(words);
+  // An equal time wins, so of two updates of one id the later stands.
+  const latest = byId(updates);
   const reports = byId(await queries.selectReports(db, [...latest.keys()]));
-  const isStale = ({ id }: Word) => (reports.get(id)?.asOf ?? -Infinity) > asOf;
+  const isStale = ({ id }: Update) => (reports.get(id)?.asOf ?? -Infinity) > asOf;
 
   const unchanged: string[] = [];
-  const news: (Word & { digest: string | null })[] = [];
-  for (const word of latest.values()) {
-    if (isStale(word)) continue;
-    const digest = digestOf(word.state);
-    if (digest === reports.get(word.id)?.digest) unchanged.push(word.id);
-    else news.push({ ...word, digest });
+  const changed: (Update & { digest: string | null })[] = [];
+  for (const update of latest.values()) {
+    if (isStale(update)) continue;
+    const digest = digestOf(update.state);
+    if (digest === reports.get(update.id)?.digest) unchanged.push(update.id);
+    else changed.push({ ...update, digest });
   }
   await queries.touchReports(db, unchanged, asOf, source);
 
   const erased = new Set(
     await queries.selectErasedAmong(
       db,
-      news.flatMap(({ state }) => state?.userId ?? []),
+      changed.flatMap(({ state }) => state?.userId ?? []),
     ),
   );
-  const isErased = ({ state }: Word) => state !== null && erased.has(state.userId);
-  const known = news.filter(({ id }) => reports.has(id)).map(({ id }) => id);
+  const isErased = ({ state }: Update) => state !== null && erased.has(state.userId);
+  const known = changed.filter(({ id }) => reports.has(id)).map(({ id }) => id);
   const characters = byId(await queries.selectCharacters(db, known));
 
   // A character that passes to an erased member leaves its present owner all the same.
-  const transitions = news.flatMap((word) => {
-    const held = characters.get(word.id);
-    if (word.state && !isErased(word)) return afterReport(held, word.state, asOf);
+  const transitions = changed.flatMap((update) => {
+    const held = characters.get(update.id);
+    if (update.state && !isErased(update)) return afterReport(held, update.state, asOf);
     return held?.removedAt === null ? afterRemoval(held, asOf) : [];
   });
   await storeTransitions(tx, transitions);
   await queries.upsertReports(
     db,
-    news.map((word) => ({
-      id: word.id,
+    changed.map((update) => ({
+      id: update.id,
       // What the SQL link has once read stays its to remove, though ingest may report in between.
-      source: reports.get(word.id)?.source === 'sql' ? 'sql' : source,
+      source: reports.get(update.id)?.source === 'sql' ? 'sql' : source,
       asOf,
-      digest: isErased(word) ? null : word.digest,
+      digest: isErased(update) ? null : update.digest,
     })),
   );
 
-  const outcomes = words.map((word): Outcome => {
-    if (isStale(word)) return 'stale';
-    return isErased(word) ? { refused: 'userId: This account was erased.' } : 'accepted';
+  const outcomes = updates.map((update): Outcome => {
+    if (isStale(update)) return 'stale';
+    return isErased(update) ? { refused: 'userId: This account was erased.' } : 'accepted';
   });
   return { outcomes, changed: transitions.length };
 }

@@ -30,19 +30,37 @@ export const reportedColumns = (record: CharacterRecord) => ({
 
 export type Reported = ReturnType<typeof reportedColumns>;
 
-function pointOf(row: CharacterRow, expiresAt: number | null = null): PointRow {
-  const { id, changedAt, tenure, level, money, playMinutes } = row;
-  return { characterId: id, at: changedAt, tenure, level, money, playMinutes, expiresAt };
+function pointOf(row: CharacterRow): PointRow {
+  const { id, changedAt, ownership, level, money, playMinutes } = row;
+  const figures = { level, money, playMinutes };
+  return {
+    characterId: id,
+    at: changedAt,
+    ownership,
+    ...figures,
+    outdatedAt: null,
+    expiresAt: null,
+  };
+}
+
+/** The new point, after the one that it outdates. A point with the same time is simply replaced. */
+function pointsAfter(held: CharacterRow, row: CharacterRow): PointRow[] {
+  const at = row.changedAt;
+  if (held.changedAt === at) return [pointOf(row)];
+  // Each owner's first and last point never expire.
+  const expires = held.changedAt > held.ownedSince && held.ownership === row.ownership;
+  const expiresAt = expires ? expiryOf(held.changedAt, at) : null;
+  return [{ ...pointOf(held), outdatedAt: at, expiresAt }, pointOf(row)];
 }
 
 function eventOf(
-  { id, userId, tenure }: CharacterRow,
+  { id, userId, ownership }: CharacterRow,
   at: number,
   kind: CharacterEvent['kind'],
   from: string | null = null,
   to: string | null = null,
 ): EventRow {
-  return { characterId: id, userId, tenure, at, kind, from, to };
+  return { characterId: id, userId, ownership, at, kind, from, to };
 }
 
 function eventsBetween(held: CharacterRow, next: Reported, at: number): EventRow[] {
@@ -61,19 +79,19 @@ export function afterReport(
   at: number,
 ): Transition {
   const present = { ...next, searchKey: searchKey(next.name), removedAt: null };
-  const newTenure = { tenure: (held?.tenure ?? 0) + 1, ownedSince: at, changedAt: at };
+  const newOwnership = { ownership: (held?.ownership ?? 0) + 1, ownedSince: at, changedAt: at };
   const transferred = held?.userId !== next.userId;
 
   // Games give a deleted character's id to the next one made in its slot.
   if (!held || (held.removedAt !== null && (transferred || held.name !== next.name))) {
-    const row = { ...present, ...newTenure, trackedSince: at };
+    const row = { ...present, ...newOwnership, trackedSince: at };
     return { held, row, points: [pointOf(row)], events: [] };
   }
 
   const events = eventsBetween(held, next, at);
   if (transferred) {
-    const row = { ...held, ...present, ...newTenure };
-    return { held, row, points: [pointOf(row)], events };
+    const row = { ...held, ...present, ...newOwnership };
+    return { held, row, points: pointsAfter(held, row), events };
   }
   if (
     held.money === next.money &&
@@ -84,10 +102,7 @@ export function afterReport(
   }
 
   const row = { ...held, ...present, changedAt: at };
-  // A tenure's first point never expires, and a point with the same time is simply replaced.
-  const expires = held.changedAt > held.ownedSince && held.changedAt < at;
-  const outdated = expires ? [pointOf(held, expiryOf(held.changedAt, at))] : [];
-  return { held, row, points: [...outdated, pointOf(row)], events };
+  return { held, row, points: pointsAfter(held, row), events };
 }
 
 export const afterRemoval = (held: CharacterRow, at: number): Transition => ({

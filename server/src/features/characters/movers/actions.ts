@@ -1,5 +1,6 @@
 import { type Mover, MOVERS_PER_SIDE, type MoverWindow, WINDOW_MS } from '@rpg/contract/characters';
 
+import { toIso } from '../../../core/clock';
 import type { Db, Store } from '../../../core/db/store';
 import { SLICE_SIZE } from '../../access/ingest';
 import * as queries from './queries';
@@ -16,7 +17,11 @@ export async function largestMoves(db: Db, span: MoverWindow, now: number) {
   ]);
   const rows = await queries.selectMoves(db, [...new Set(nominated.flat())], now - WINDOW_MS[span]);
   const movers = rows
-    .map(({ userId, username, ...move }): Mover => ({ ...move, owner: { id: userId, username } }))
+    .map(({ userId, username, from, ...move }): Mover => ({
+      ...move,
+      from: toIso(from),
+      owner: { id: userId, username },
+    }))
     .sort((a, b) => Math.abs(b.change) - Math.abs(a.change) || a.name.localeCompare(b.name));
   return {
     gains: movers.filter(({ change }) => change > 0).slice(0, MOVERS_PER_SIDE),

@@ -3,26 +3,32 @@ import { sql } from 'kysely';
 
 import type { Db } from '../../../core/db/store';
 
-/** Joins each character to `base`: its last point at or before `start`, or else its first. */
+/** Joins each character to `base`, the point that `changeSince` would count from. */
 const againstBaseline = (db: Db, ids: string[], start: number) =>
   db
     .selectFrom('characters')
     .innerJoin('characterPoints as base', (join) =>
-      join
-        .onRef('base.characterId', '=', 'characters.id')
-        .on('base.at', '=', (eb) =>
-          eb.fn.coalesce(
-            eb
-              .selectFrom('characterPoints as earlier')
-              .select('earlier.at')
-              .whereRef('earlier.characterId', '=', 'characters.id')
-              .whereRef('earlier.at', '>=', 'characters.trackedSince')
-              .where('earlier.at', '<=', start)
-              .orderBy('earlier.at', 'desc')
-              .limit(1),
-            'characters.trackedSince',
-          ),
-        ),
+      join.onRef('base.characterId', '=', 'characters.id').on('base.at', '=', (eb) => {
+        const points = eb
+          .selectFrom('characterPoints as point')
+          .select('point.at')
+          .whereRef('point.characterId', '=', 'characters.id')
+          .whereRef('point.at', '>=', 'characters.trackedSince')
+          .limit(1);
+        const heldAtStart = points
+          .clearSelect()
+          .select(
+            sql<
+              number | null
+            >`case when "point"."outdatedAt" <= ${start} then null else "point"."at" end`.as('at'),
+          )
+          .where('point.at', '<=', start)
+          .orderBy('point.at', 'desc');
+        return eb.fn.coalesce(
+          heldAtStart,
+          points.where('point.at', '>', start).orderBy('point.at'),
+        );
+      }),
     )
     .where('characters.id', 'in', ids)
     .where('characters.removedAt', 'is', null);
@@ -89,6 +95,7 @@ export async function selectMoves(db: Db, ids: string[], start: number) {
       'characters.money',
       'characters.userId',
       'users.username',
+      'base.at as from',
       moneyGained.as('change'),
       sql<number | null>`"characters"."playMinutes" - "base"."playMinutes"`.as('minutesPlayed'),
     ])

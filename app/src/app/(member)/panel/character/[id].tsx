@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { router } from 'expo-router';
 
 import { CharacterView } from '@/components/characters/CharacterView';
@@ -5,25 +6,26 @@ import { Page } from '@/components/ui/Page';
 import { QueryView } from '@/components/ui/QueryView';
 import { ownerText } from '@/lib/characters/labels';
 import { useCharacterAdminView } from '@/lib/characters/use-characters';
+import { useCan } from '@/lib/session/use-me';
 import { useRouteParams } from '@/lib/use-route-params';
+
+const openOwner = ({ id }: { id: string }) =>
+  router.push({ pathname: '/panel/member/[id]', params: { id } });
 
 export default function CharacterAdminViewRoute() {
   const query = useCharacterAdminView(useRouteParams<{ id: string }>().id);
+  const canOpenOwner = useCan('members');
+  const owner = query.data && ownerText(query.data.owner);
   return (
     <Page
-      title={query.data?.character.name ?? 'Character'}
-      subtitle={query.data && `Owned by ${ownerText(query.data.owner)}`}
+      title={query.data?.character.name ?? t`Character`}
+      subtitle={owner && t`Owned by ${owner}`}
       back="/admin"
       onRefresh={query.refetch}
     >
       <QueryView query={query}>
         {(adminView) => (
-          <CharacterView
-            story={adminView}
-            onOpenOwner={({ id }) =>
-              router.push({ pathname: '/panel/member/[id]', params: { id } })
-            }
-          />
+          <CharacterView summary={adminView} onOpenOwner={canOpenOwner ? openOwner : undefined} />
         )}
       </QueryView>
     </Page>

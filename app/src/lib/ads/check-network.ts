@@ -4,7 +4,7 @@ import { serverUrl } from '../api/build-settings';
 import { request } from '../api/client';
 import { newClientKey } from '../drafts/client-key';
 import { updateMe } from '../session/lifecycle';
-import { type Load, LOAD_TIMEOUT_MS, type SlotLink } from './check';
+import { type Load, LOAD_TIMEOUT_MS, type CheckNetwork } from './check';
 import { loadBanner } from './load-banner';
 
 /** An ad's picture and link may be paths on the server. */
@@ -14,18 +14,18 @@ export const absoluteUrl = (address: string): string =>
 async function loadAfresh(url: string): Promise<Load> {
   // Browsers and release builds refuse plain HTTP here, for members without a blocker too.
   if (serverUrl().startsWith('https:') && url.startsWith('http:')) return { outcome: 'unusable' };
-  const patience = new AbortController();
-  const timer = setTimeout(() => patience.abort(), LOAD_TIMEOUT_MS);
+  const timeout = new AbortController();
+  const timer = setTimeout(() => timeout.abort(), LOAD_TIMEOUT_MS);
   // No cache holds this address, and a cached picture would prove nothing.
-  return loadBanner(`${url}?r=${newClientKey()}`, patience.signal).finally(() =>
+  return loadBanner(`${url}?r=${newClientKey()}`, timeout.signal).finally(() =>
     clearTimeout(timer),
   );
 }
 
-/** The real network. Once `calledOff` is aborted, nothing more is loaded or reported. */
-export function slotLink(calledOff: AbortSignal): SlotLink {
+/** The real network. Once `cancelled` is aborted, nothing more is loaded or reported. */
+export function checkNetwork(cancelled: AbortSignal): CheckNetwork {
   const proceed = () => {
-    if (calledOff.aborted) throw new Error('The check was called off.');
+    if (cancelled.aborted) throw new Error('The check was cancelled.');
   };
   return {
     offer: () => request(readSlot),
