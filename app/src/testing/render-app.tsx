@@ -19,12 +19,22 @@ afterEach(() => {
   if (found.length > 0) throw new Error(`Drawn outside any Text: ${JSON.stringify(found)}`);
 });
 
+/** The router's own overriding drops file extensions, by which it knows +native-intent. */
+function routesWith(overrides) {
+  const files = getMockContext(join(__dirname, '../app'));
+  function load(key: string) {
+    const route = overrides[key.replace(/^\.\/|\.tsx?$/g, '')];
+    return typeof route === 'function' ? { default: route } : (route ?? files(key));
+  }
+  return Object.assign(load, files);
+}
+
 /**
  * Launches the real routes. `overrides` replaces some, by their path under app/ without .tsx.
  * The router's own `renderRouter` turns fake timers on, which stalls real sockets.
  */
 export function renderApp(location = '/', overrides = {}) {
-  const context = getMockContext({ appDir: join(__dirname, '../app'), overrides });
+  const context = routesWith(overrides);
   let app: RenderResult | undefined = undefined;
   const inspect = () => looseText(app?.toJSON() ?? null).forEach((text) => outsideText.add(text));
   app = render(
