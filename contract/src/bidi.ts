@@ -16,3 +16,6 @@ export function isolate(text: string): string {
 
 /** An address reads from left to right, host first, whatever stands in or around it. */
 export const leftToRight = (address: string): string => `\u2066${address}\u2069`;
+
+/** Keeps isolates, which `isolate` may have added. */
+export const withoutOverrides = (text: string): string => text.replace(/[\u202A-\u202E]/g, '');

@@ -7,9 +7,10 @@ import { useState } from 'react';
 
 import { ReportSheet } from '@/components/moderation/ReportSheet';
 import { ActionSheet, type SheetAction } from '@/components/ui/ActionSheet';
+import { useOpenMember } from '@/lib/admin/use-open-member';
 import { setIgnored, useIgnoredIds } from '@/lib/ignores/use-ignored';
 import { adminsQuery } from '@/lib/pages/queries';
-import { useCan, useMe } from '@/lib/session/use-me';
+import { useMe } from '@/lib/session/use-me';
 
 interface MemberSheetProps {
   member: Person | null;
@@ -20,7 +21,7 @@ interface MemberSheetProps {
 
 export function MemberSheet({ member, onClose, inConversation }: MemberSheetProps) {
   const me = useMe();
-  const seesMembers = useCan('members');
+  const openInPanel = useOpenMember(member?.id);
   const staff = useQuery({ ...adminsQuery, enabled: !!member }).data?.items;
   const ignoredIds = useIgnoredIds();
   const [reportedId, setReportedId] = useState<string | null>(null);
@@ -36,10 +37,10 @@ export function MemberSheet({ member, onClose, inConversation }: MemberSheetProp
           icon: 'mail-outline',
           onPress: () => router.push({ pathname: '/conversation/new', params: { to: name } }),
         },
-      seesMembers && {
+      !!openInPanel && {
         label: t`Open in the admin panel`,
         icon: 'shield-outline',
-        onPress: () => router.push({ pathname: '/panel/member/[id]', params: { id } }),
+        onPress: openInPanel,
       },
       other && {
         label: isStaff ? t`Staff cannot be ignored` : ignored ? t`Stop ignoring` : t`Ignore`,

@@ -1,3 +1,4 @@
+import { withoutOverrides } from '@rpg/contract/bidi';
 import { use } from 'react';
 import { PixelRatio, Platform, StyleSheet, Text, type TextProps } from 'react-native';
 
@@ -17,7 +18,7 @@ export interface AppTextProps extends TextProps {
 }
 
 export function AppText(props: AppTextProps) {
-  const { variant = 'body', tone = 'text', bold, center, chrome, style, ...text } = props;
+  const { variant = 'body', tone = 'text', bold, center, chrome, style, children, ...text } = props;
   const color = usePalette()[tone];
   const capped = use(InChrome) || chrome;
   // Android scales a line height past the cap, so there the font's own serves.
@@ -35,7 +36,9 @@ export function AppText(props: AppTextProps) {
         overCap && styles.natural,
         style,
       ]}
-    />
+    >
+      {typeof children === 'string' ? withoutOverrides(children) : children}
+    </Text>
   );
 }
 

@@ -2,6 +2,8 @@ import { act, screen, waitFor } from '@testing-library/react-native';
 import { AppState } from 'react-native';
 
 import { signOut } from '@/lib/session/lifecycle';
+import * as backoff from '@/lib/socket/backoff';
+import { connectionStore } from '@/lib/socket/connection';
 import {
   resetSystem,
   runBackgroundTasks,
@@ -75,6 +77,19 @@ it('reads the inbox in the background task, and a tap opens its screen from a co
   const app = renderApp('/');
   await screen.findByText('Hello');
   expect(app.getPathname()).toBe('/latest');
+});
+
+it('reconnects the socket in the background task, where its retry timer stands still', async () => {
+  const frozen = jest.spyOn(backoff, 'reconnectDelay').mockReturnValue(2 ** 30);
+  const { community } = await setUp();
+  await launch();
+  await waitFor(() => expect(connectionStore.get()).toBe('connected'));
+  await act(() => community.restart());
+  await waitFor(() => expect(connectionStore.get()).toBe('connecting'));
+
+  await act(runBackgroundTasks);
+  await waitFor(() => expect(connectionStore.get()).toBe('connected'));
+  frozen.mockRestore();
 });
 
 it('collapses a conversation, withholds its text, and clears it once read elsewhere', async () => {
