@@ -57,6 +57,19 @@ export default defineConfig([
     rules: { 'expo/no-dynamic-env-var': 'off', 'expo/no-env-var-destructuring': 'off' },
   },
   {
+    files: ['app/src/**'],
+    rules: {
+      'no-restricted-imports': [
+        'error',
+        {
+          name: 'expo-router',
+          importNames: ['useLocalSearchParams', 'useGlobalSearchParams'],
+          message: 'It decodes twice. Use useRouteParams.',
+        },
+      ],
+    },
+  },
+  {
     files: TESTS,
     rules: {
       'import/no-restricted-paths': 'off',
