@@ -12,7 +12,7 @@ import { queryClient } from './query-client';
 // A key is rewritten whole, so a busy chatbox must not share one with all that was ever read.
 const KEYS = { settled: 'rpg.cache', live: 'rpg.cache.live' };
 /** Raise this when a persisted answer changes its shape. */
-const VERSION = 1;
+const VERSION = 2;
 
 const keyOf = ({ meta }: Pick<Query, 'meta'>): string | null =>
   meta?.persist ? KEYS[meta.persist === 'live' ? 'live' : 'settled'] : null;
