@@ -37,9 +37,9 @@ test('a write overtakes waiting slices of bulk work, and is answered before they
 });
 
 test('writes that never pause do not starve bulk work', async () => {
-  const { store } = (await testCommunity()).services;
-  // The jobs that run at the start have slices of their own waiting.
-  await store.writeSlice(async () => {});
+  const { jobs, store } = (await testCommunity()).services;
+  // Jobs would queue slices of their own.
+  await jobs.stop();
   let sliced = false;
   let writes = 0;
   void store.writeSlice(async () => (sliced = true));
