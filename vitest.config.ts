@@ -26,9 +26,22 @@ export default defineConfig({
         test: {
           name: 'system',
           include: ['e2e/**/*.test.ts'],
+          exclude: ['e2e/phpbb/**'],
           testTimeout: 120_000,
           hookTimeout: 120_000,
           expect: { poll: { timeout: 15_000 } },
+        },
+      },
+      {
+        test: {
+          name: 'phpbb',
+          include: ['e2e/phpbb/**/*.test.ts'],
+          globalSetup: 'e2e/phpbb/support/set-up.ts',
+          // They share one board and its settings.
+          fileParallelism: false,
+          testTimeout: 300_000,
+          hookTimeout: 120_000,
+          expect: { poll: { timeout: 20_000 } },
         },
       },
     ],
