@@ -5,12 +5,13 @@ import { useQuery } from '@tanstack/react-query';
 import { router } from 'expo-router';
 import { useState } from 'react';
 
+import { BanSheet } from '@/components/bans/BanSheet';
 import { ReportSheet } from '@/components/moderation/ReportSheet';
 import { ActionSheet, type SheetAction } from '@/components/ui/ActionSheet';
 import { useOpenMember } from '@/lib/admin/use-open-member';
 import { setIgnored, useIgnoredIds } from '@/lib/ignores/use-ignored';
 import { adminsQuery } from '@/lib/pages/queries';
-import { useMe } from '@/lib/session/use-me';
+import { useCan, useMe } from '@/lib/session/use-me';
 
 interface MemberSheetProps {
   member: Person | null;
@@ -23,8 +24,10 @@ export function MemberSheet({ member, onClose, inConversation }: MemberSheetProp
   const me = useMe();
   const openInPanel = useOpenMember(member?.id);
   const staff = useQuery({ ...adminsQuery, enabled: !!member }).data?.items;
+  const canBan = useCan('bans');
   const ignoredIds = useIgnoredIds();
   const [reportedId, setReportedId] = useState<string | null>(null);
+  const [banned, setBanned] = useState<Person | null>(null);
 
   function actionsFor({ id, name }: Person): SheetAction[] {
     const other = id !== me.id;
@@ -54,6 +57,13 @@ export function MemberSheet({ member, onClose, inConversation }: MemberSheetProp
         danger: true,
         onPress: () => setReportedId(id),
       },
+      other &&
+        canBan && {
+          label: t`Ban from the app`,
+          icon: 'ban-outline',
+          danger: true,
+          onPress: () => setBanned({ id, name }),
+        },
     ];
     return offered.filter((action) => action !== false);
   }
@@ -63,6 +73,7 @@ export function MemberSheet({ member, onClose, inConversation }: MemberSheetProp
       {member && !isErased(member.name) && (
         <ActionSheet visible title={member.name} actions={actionsFor(member)} onClose={onClose} />
       )}
+      {banned && canBan && <BanSheet member={banned} onClose={() => setBanned(null)} />}
       <ReportSheet
         subject={reportedId ? { kind: 'member', id: reportedId } : null}
         onClose={() => setReportedId(null)}

@@ -15,5 +15,3 @@ export function useMe(): Me {
 export const useMeets = (requirement: Requirement): boolean => meets(useMe(), requirement);
 
 export const useCan = (permission: Permission): boolean => useMeets([permission]);
-
-export const useIsAdmin = (): boolean => useMe().role === 'admin';

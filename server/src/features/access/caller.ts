@@ -7,7 +7,7 @@ import type { GroupSettings } from '../../core/settings/groups';
 import { BAN_COLUMNS, type BanColumns, banOf } from './bans';
 import type { BoardAccess } from './boards/board-access';
 import { GROUP_IDS } from './groups/queries';
-import { requireRight, type RightsColumns, rightsFrom, type RightsHolder, roleOf } from './rights';
+import { type RightsColumns, rightsFrom, type RightsHolder, roleOf } from './rights';
 
 /** The columns that `toUser` needs. */
 export const PROFILE_COLUMNS = [
@@ -34,9 +34,7 @@ export interface Caller
   slotBlocked: number;
 }
 
-export const requireAdmin = (caller: Caller): void => requireRight(caller, 'admin');
-
-export function toUser(row: ProfileRow, now: number, groups: GroupSettings = new Map()): User {
+export function toUser(row: ProfileRow, now: number, groups: GroupSettings): User {
   const ban = banOf(row, now);
   return {
     id: row.id,
