@@ -2,7 +2,7 @@ import { expect, it } from 'vitest';
 
 import { check } from './support/check';
 import { withMariaDb } from './support/linked-community';
-import { SAMP } from './support/site-tables';
+import { PHPBB, SAMP } from './support/site-tables';
 
 const { database } = withMariaDb();
 
@@ -18,12 +18,25 @@ it('prints one account and one character, and no secret', async () => {
   expect(output).not.toContain(site.settings.password);
 });
 
+it('lists the groups in a form that can be pasted', async () => {
+  const site = await database(PHPBB);
+  const { output } = await check({ website: { preset: 'phpbb', database: site.settings } });
+  expect(output).toContain('"2": {} # "Registered", members: 3');
+  expect(output).toContain('"8": {} # "Cops & Co", members: 0, hidden');
+  expect(output).toContain('"moderators": {}');
+});
+
+it('ends without a trace when its reader stops early', async () => {
+  const { status, output } = await check({}, { closeOutput: true });
+  expect({ status, output }).toEqual({ status: 0, output: '' });
+});
+
 it('names the setting at fault, the cause and the fix', async () => {
   const { settings } = await database(SAMP);
   for (const [change, expected] of [
     [{ database: { ...settings, password: 'not-this-one' } }, /database: Access denied.*Check the/],
     [{ database: { ...settings, tls: true } }, /database: .*(Turn on TLS|NODE_EXTRA_CA)/],
-    [{ preset: 'phpbb' }, /website\.queries\.bans: .*tablePrefix|website\.queries\.bans: .*grant/],
+    [{ preset: 'phpbb' }, /website\.preset \(its bans query\): .*(tablePrefix|grant)/],
     [{ passwordScheme: 'bcrypt' }, /website\.passwordScheme: .*not in the form of bcrypt/],
     [{ queries: { accounts: 'SELECT 1 AS id' } }, /does not return username, password_hash/],
     [

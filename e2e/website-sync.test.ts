@@ -142,7 +142,7 @@ describe('an outage', () => {
     const sql = `SELECT CONNECTION_ID() AS id, REPEAT('x', 500) AS filler FROM seq_1_to_60000`;
     const link = { ...site.settings, tls: false, setting: 'website.database' };
     let cut;
-    const read = withDatabase(link, new AbortController().signal, async (reader) => {
+    const read = withDatabase(link, { timeoutSec: 60 }, async (reader) => {
       for await (const [row] of reader.slices({ setting: 'query', sql, columns: [] })) {
         await (cut ??= site.run('KILL ?', [row.id]));
       }
@@ -195,7 +195,7 @@ it('cannot write, even as a user who may', async () => {
   const site = await database(`CREATE TABLE notes (id INT)`);
   await site.run(`GRANT INSERT ON ${site.settings.name}.* TO reader@'127.0.0.1'`);
   const link = { ...site.settings, tls: false, setting: 'website.database' };
-  const write = withDatabase(link, new AbortController().signal, (reader) =>
+  const write = withDatabase(link, { timeoutSec: 60 }, (reader) =>
     reader.rows({ setting: 'query', sql: 'INSERT INTO notes VALUES (1)', columns: [] }),
   );
   await expect(write).rejects.toThrow('The link only reads');

@@ -1,7 +1,9 @@
 import { z } from 'zod';
 
 import { httpCall } from './call';
+import { groupIdSchema } from './groups';
 import { ingestRecordsSchema, ingestResultSchema } from './ingest';
+import { restrictionSchema } from './restrictions';
 import { externalIdSchema, storableSchema, timeInputSchema } from './shapes';
 import { TEXT_LIMITS, textSchema } from './text';
 import { roleSchema } from './user';
@@ -31,6 +33,8 @@ export const storedPasswordSchema = z.object({
   salt: storableSchema(255).nullish(),
   /** The code page in which the password was hashed, when not UTF-8. */
   encoding: storableSchema(40).nullish(),
+  /** In base 32. With one, sign-in asks for a code. */
+  totpSecret: storableSchema(255).nullish(),
 });
 
 export type StoredPassword = z.infer<typeof storedPasswordSchema>;
@@ -38,7 +42,14 @@ export type StoredPassword = z.infer<typeof storedPasswordSchema>;
 export const accountRecordSchema = z.object({
   id: externalIdSchema,
   username: textSchema(TEXT_LIMITS.username),
+  /** Shown in place of `username`, which then serves only to sign in. */
+  displayName: storableSchema(400).nullish(),
   role: roleSchema,
+  groups: z
+    .array(z.union([groupIdSchema, z.int().transform(String)]))
+    .max(500)
+    .nullish(),
+  restrictions: z.array(restrictionSchema).max(10).nullish(),
   rank: storableSchema(100).nullish(),
   registeredAt: timeInputSchema.nullable(),
   banned: z.boolean(),

@@ -1,11 +1,12 @@
 import type { z } from 'zod';
 
 import type { Requirement } from './groups';
+import type { WriteRestriction } from './restrictions';
 
 /** Who may make a call. Every level but `ingest` also needs a valid integrity token. */
 export type Access = Requirement | 'build' | 'ingest';
 
-/** A `locked` write is refused while its sender is muted or runs an ad blocker. */
+/** A `locked` write is refused while its sender is muted, restricted or runs an ad blocker. */
 export type WriteLock = 'locked' | 'open';
 
 interface CallBase {
@@ -14,6 +15,8 @@ interface CallBase {
   /** Set on the one call that a banned member's session may still make. */
   evenIfBanned?: true;
   answer: z.ZodType;
+  /** Which of the website's restrictions refuses a `locked` write. By default `post`. */
+  restriction?: WriteRestriction;
 }
 
 interface HttpBase extends CallBase {

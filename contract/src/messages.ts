@@ -53,6 +53,7 @@ export const sendPrivateMessage = httpCall({
   path: '/messages',
   access: 'member',
   lock: 'locked',
+  restriction: 'sendMessages',
   body: z.object({ to: textSchema(TEXT_LIMITS.username), ...content }),
   answer: sentSchema,
 });
@@ -64,6 +65,7 @@ export const replyInConversation = httpCall({
   path: '/conversations/:id/messages',
   access: 'member',
   lock: 'locked',
+  restriction: 'sendMessages',
   params: serialParams,
   body: z.object(content),
   answer: sentSchema,

@@ -43,6 +43,8 @@ export const meSchema = userSchema.extend({
   /** Whether this session's writes are refused with `adblock`. */
   adLocked: z.boolean(),
   mute: z.object({ until: timeSchema, reason: z.string() }).nullable(),
+  /** What the member's website keeps them from doing. */
+  restrictions: z.array(z.string()).default([]),
   fullAdmin: z.boolean(),
   /** Not an enum, as a later server may name more. */
   permissions: z.array(z.string()),
@@ -57,8 +59,16 @@ const grantSchema = z.object({ token: z.string(), user: meSchema });
 export type Grant = z.infer<typeof grantSchema>;
 
 export const credentialsSchema = z.object({
-  username: z.string().max(400).trim().min(1, 'Enter your username.'),
-  password: z.string().min(1, 'Enter your password.').max(1024),
+  username: z.string().max(400).trim().min(1),
+  password: z.string().min(1).max(1024),
+  /** The second factor, once an attempt without it has been answered `code_required`. */
+  code: z
+    .string()
+    .max(100)
+    .overwrite((typed) => typed.replace(/\s/g, ''))
+    .optional(),
+  /** A random value that an installation keeps. Others' guesses do not slow one that has signed in. */
+  deviceKey: z.string().min(16).max(128).optional(),
 });
 
 export type Credentials = z.infer<typeof credentialsSchema>;

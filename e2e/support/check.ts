@@ -14,10 +14,12 @@ interface CheckOptions {
   env?: Record<string, string>;
   /** Owner files by their path in the data folder, over the starter ones. */
   files?: Record<string, string>;
+  /** Stops reading standard output, as `head` does. */
+  closeOutput?: boolean;
 }
 
 /** Runs the built `check` on a fresh data folder with these settings. */
-export function check(settings: object, { env, files }: CheckOptions = {}) {
+export function check(settings: object, { env, files, closeOutput }: CheckOptions = {}) {
   const dir = mkdtempSync(join(tmpdir(), 'rpg-check-'));
   onTestFinished(() => rmSync(dir, { recursive: true }));
   createDataFolder(dir);
@@ -30,5 +32,6 @@ export function check(settings: object, { env, files }: CheckOptions = {}) {
       { env: { ...process.env, ...env } },
       (_, stdout, stderr) => resolve({ status: child.exitCode, output: stdout + stderr }),
     );
+    if (closeOutput) child.stdout?.destroy();
   });
 }

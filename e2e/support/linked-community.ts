@@ -11,10 +11,10 @@ export function withMariaDb() {
   beforeAll(async () => void (mariadb = await startMariaDb()));
   afterAll(() => mariadb?.stop());
 
-  async function linkedCommunity(tables: string, settings: object) {
+  async function linkedCommunity(tables: string, settings: object, others: object = {}) {
     const site = await mariadb.database(tables);
     const website = { database: site.settings, ...settings };
-    const community = await testCommunity({ settings: { website } });
+    const community = await testCommunity({ settings: { website, ...others } });
     const recheck = () => community.services.jobs.run('website recheck');
     async function sync() {
       await community.services.jobs.run('website accounts');
@@ -27,10 +27,11 @@ export function withMariaDb() {
       site,
       sync,
       recheck,
-      relink: (change: object) => community.setSettings({ website: { ...website, ...change } }),
+      relink: (change: object) =>
+        community.setSettings({ website: { ...website, ...change }, ...others }),
       signIn: (name: string) => community.signIn(name, SITE_PASSWORD),
-      attempt: async (username: string, password = SITE_PASSWORD) =>
-        (await community.guest.post('/session', { username, password })).body,
+      attempt: async (username: string, password = SITE_PASSWORD, code?: string) =>
+        (await community.guest.post('/session', { username, password, code })).body,
       health: (link: 'accounts' | 'characters') =>
         readLinkHealth(community.services.store.db, link),
       mirrored: () =>

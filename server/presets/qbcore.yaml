@@ -14,3 +14,9 @@ queries:
       JSON_VALUE(job, '$.grade.name') AS `Position`,
       JSON_VALUE(charinfo, '$.phone') AS `Phone`
     FROM players
+
+  # Qbox stores a character under its player's license2, which differs from the license that
+  # most websites know. Its users table pairs them. QBCore has no such table.
+  sameLicences:
+    - optional: true
+      sql: SELECT license AS licence, license2 AS other_licence FROM users

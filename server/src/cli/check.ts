@@ -12,8 +12,9 @@ import { queryGame } from '../links/game/query';
 import { readBroadcast } from '../links/owncast';
 import { readStation } from '../links/radio/station';
 import { LinkFailure } from '../links/website/failure';
-import { accountSourceOf, characterSourceOf } from '../links/website/presets';
-import { checkHook, checkSqlAccounts, checkSqlCharacters } from './check-website';
+import { characterQueriesOf } from '../links/website/presets';
+import { checkAccounts } from './check-accounts';
+import { checkSqlCharacters } from './check-characters';
 
 const blame = (setting: string, fix: string) => (error: Error) => {
   throw new LinkFailure(setting, error.message.replace(/\.?$/, '.'), fix);
@@ -71,12 +72,11 @@ async function checkAds(dir: string, ads: Settings['ads']): Promise<string[]> {
 /** Tries each link without changing anything, and fails if any of them does. */
 export async function check(dir: string): Promise<void> {
   const { website, game, radio, live, ads } = readOwnerFile(dir, SETTINGS_FILE, parseSettings);
-  const [accounts, characters] = [accountSourceOf(website), characterSourceOf(website)];
+  const characters = characterQueriesOf(website);
   const accountIds = new Set<string>();
   const probes = {
     files: () => checkFiles(dir),
-    accounts: () =>
-      accounts ? checkSqlAccounts(accounts, accountIds) : website.hook && checkHook(website.hook),
+    accounts: () => checkAccounts(website, accountIds),
     characters: () => characters && checkSqlCharacters(characters, accountIds),
     game: () => game && checkGame(game),
     radio: () => radio && checkRadio(radio),
@@ -85,8 +85,8 @@ export async function check(dir: string): Promise<void> {
   };
 
   for (const [link, probe] of Object.entries(probes)) {
-    const say = (verdict: string, lines: string[]) =>
-      console.log(`${verdict.padEnd(8)}${link}: ${lines.join(`\n${' '.repeat(10)}`)}`);
+    const say = (result: string, lines: string[]) =>
+      console.log(`${result.padEnd(8)}${link}: ${lines.join(`\n${' '.repeat(10)}`)}`);
     try {
       const lines = await probe();
       say(lines ? 'ok' : '-', lines ?? [`not set up in ${SETTINGS_FILE}`]);

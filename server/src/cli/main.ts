@@ -137,4 +137,9 @@ userCommand('erase', "erase a member's personal data for good, wherever the acco
   .option('--yes', 'go ahead; without it nothing is erased')
   .action(lazily(async () => (await import('./erase')).eraseUser));
 
+// A reader such as `head` may stop early. The command still finishes, with its own status.
+process.stdout.on('error', (error: NodeJS.ErrnoException) => {
+  if (error.code !== 'EPIPE') throw error;
+});
+
 await program.parseAsync().catch((error: unknown) => program.error(describeFailure(error)));

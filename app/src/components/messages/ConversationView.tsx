@@ -76,6 +76,7 @@ export function ConversationView({ id }: { id: string }) {
         }
         composer={{
           outbox: conversationOutbox(id),
+          restriction: 'sendMessages',
           limit: TEXT_LIMITS.privateMessage,
           disabled: !!conversation && ignoredIds.has(conversation.counterpartId),
         }}

@@ -27,7 +27,7 @@ export function NewMessageForm({ recipient }: { recipient: string }) {
     // The text is checked here first, so each of these is about the recipient.
     inline: ['not_found', 'invalid', 'forbidden'],
   });
-  const locked = useWriteLock() !== null;
+  const locked = useWriteLock('sendMessages') !== null;
   const [checked, setChecked] = useState(false);
   const textField = useRef<TextInput>(null);
 
@@ -53,7 +53,7 @@ export function NewMessageForm({ recipient }: { recipient: string }) {
       back="/messages"
       footer={
         <>
-          <WriteLockNote />
+          <WriteLockNote restriction="sendMessages" />
           {ignored && <IgnoredNote {...ignored} onStopped={clearProblem} />}
           <PillButton
             label={t`Send`}

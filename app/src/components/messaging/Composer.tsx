@@ -1,4 +1,5 @@
 import { t } from '@lingui/core/macro';
+import type { WriteRestriction } from '@rpg/contract/restrictions';
 import { type TextLimit, textLength, textProblem } from '@rpg/contract/text';
 import { useState } from 'react';
 import { Platform, TextInput, type TextInputKeyPressEvent, View } from 'react-native';
@@ -15,6 +16,7 @@ import { radius, space, TOUCH_SIZE, typeScale } from '@/theme/tokens';
 
 export interface ComposerProps {
   outbox: Outbox;
+  restriction?: WriteRestriction;
   limit: TextLimit;
   placeholder?: string;
   /** A note above the composer says why. */
@@ -34,11 +36,18 @@ function isSendKey({ nativeEvent }: TextInputKeyPressEvent): boolean {
 }
 
 /** For a page's footer, which rides the keyboard. */
-export function Composer({ outbox, limit, placeholder, disabled, newestId }: ComposerProps) {
+export function Composer({
+  outbox,
+  restriction,
+  limit,
+  placeholder,
+  disabled,
+  newestId,
+}: ComposerProps) {
   const styles = useStyles();
   const palette = usePalette();
   const [focused, setFocused] = useState(false);
-  const locked = useWriteLock() !== null || !!disabled;
+  const locked = useWriteLock(restriction) !== null || !!disabled;
   const { text, type } = useComposerText(outbox);
   const submit = () => sendComposed(outbox, newestId);
 
@@ -55,7 +64,7 @@ export function Composer({ outbox, limit, placeholder, disabled, newestId }: Com
 
   return (
     <>
-      <WriteLockNote />
+      <WriteLockNote restriction={restriction} />
       <View style={styles.bar}>
         <TextInput
           aria-label={t`Message`}

@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
@@ -18,8 +19,8 @@ export function LegalLinks() {
     );
   return (
     <View style={styles.links}>
-      {link('Terms of use', termsUrl)}
-      {link('Privacy policy', privacyUrl)}
+      {link(t`Terms of use`, termsUrl)}
+      {link(t`Privacy policy`, privacyUrl)}
     </View>
   );
 }

@@ -1,12 +1,17 @@
+import { RESTRICTION_NOTES, type WriteRestriction } from '@rpg/contract/restrictions';
+
 import { AdLockNote } from '@/components/ads/AdLockNote';
+import { Notice } from '@/components/ui/Notice';
 import { useWriteLock } from '@/lib/writing/use-write-lock';
 
 import { MuteNote } from './MuteNote';
 
 /** Says why writing is disabled. Draws nothing while it is allowed. */
-export function WriteLockNote() {
-  const lock = useWriteLock();
+export function WriteLockNote({ restriction = 'post' }: { restriction?: WriteRestriction }) {
+  const lock = useWriteLock(restriction);
   if (!lock) return null;
   if (lock.kind === 'muted') return <MuteNote until={lock.until} reason={lock.reason} />;
-  return <AdLockNote />;
+  if (lock.kind === 'adblock') return <AdLockNote />;
+  const { message } = RESTRICTION_NOTES[restriction]();
+  return <Notice tone="warning" icon="lock-closed-outline" message={message} />;
 }

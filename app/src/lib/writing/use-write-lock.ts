@@ -1,15 +1,17 @@
+import type { WriteRestriction } from '@rpg/contract/restrictions';
 import { useEffect, useState } from 'react';
 
 import { serverNow } from '../api/server-clock';
 import { useMe } from '../session/use-me';
 
-type WriteLock = { kind: 'adblock' } | { kind: 'muted'; until: string; reason: string };
+type WriteLock =
+  { kind: 'adblock' | 'restricted' } | { kind: 'muted'; until: string; reason: string };
 
 const LONGEST_WAIT_MS = 60 * 60_000;
 
 /** Why the member cannot write in chat, messages or the forum now, or null. */
-export function useWriteLock(): WriteLock | null {
-  const { adLocked, mute } = useMe();
+export function useWriteLock(restriction: WriteRestriction = 'post'): WriteLock | null {
+  const { adLocked, mute, restrictions } = useMe();
   const [now, setNow] = useState(serverNow);
   const mutedUntil = mute ? Date.parse(mute.until) : 0;
   const muted = mutedUntil > now;
@@ -21,6 +23,7 @@ export function useWriteLock(): WriteLock | null {
     return () => clearTimeout(timer);
   }, [muted, mutedUntil, now]);
 
+  if (restrictions.includes(restriction)) return { kind: 'restricted' };
   if (mute && muted) return { kind: 'muted', ...mute };
   return adLocked ? { kind: 'adblock' } : null;
 }

@@ -21,6 +21,7 @@ export const MIGRATIONS: Record<string, () => Promise<Change>> = {
   '004': fromFirstRelease(4, () => import('./migrations/004-crash-groups')),
   '005': () => import('./migrations/005-drop-rename-counter'),
   '006': () => import('./migrations/006-groups'),
+  '007': () => import('./migrations/007-website-rules'),
   '008': () => import('./migrations/008-moderation'),
   '010': () => import('./migrations/010-phrases'),
   '012': () => import('./migrations/012-characters-and-ads'),

@@ -5,6 +5,14 @@ import { PASSWORD_SCHEMES } from '@rpg/contract/accounts';
 import { z } from 'zod';
 
 import { codePage, flag, looseText, webAddress, word } from './fields';
+import {
+  DATABASE_FIX,
+  HOOK_FIX,
+  isPublicAddress,
+  PLAIN_TEXT_PROBLEM,
+  plainDatabaseHost,
+  plainHookHost,
+} from './plain-text';
 
 const sql = z.string().trim().min(1);
 // As a number, 007 or 1e5 would silently become another secret.
@@ -31,28 +39,40 @@ const bareHost = looseText.refine(
   'Write only the host name or IP address here, and the rest under its own keys.',
 );
 
-const databaseSchema = z.strictObject({
-  host: bareHost.default('127.0.0.1'),
-  port: z.int().min(1).max(65_535).default(3306),
-  socket: looseText.optional(),
-  user: looseText,
-  password: secret.optional(),
-  name: looseText,
-  tls: flag.default(false),
-  publicKey: z
-    .string()
-    .refine(isPublicKey, 'Paste the whole key, from BEGIN to END, under `publicKey: |`.')
-    .optional(),
-});
+const databaseSchema = z
+  .strictObject({
+    host: bareHost.default('127.0.0.1'),
+    port: z.int().min(1).max(65_535).default(3306),
+    socket: looseText.optional(),
+    user: looseText,
+    password: secret.optional(),
+    name: looseText,
+    tls: flag.default(false),
+    tunnel: flag.default(false),
+    publicKey: z
+      .string()
+      .refine(isPublicKey, 'Paste the whole key, from BEGIN to END, under `publicKey: |`.')
+      .optional(),
+  })
+  .refine((database) => !isPublicAddress(plainDatabaseHost(database) ?? ''), {
+    path: ['host'],
+    error: `${PLAIN_TEXT_PROBLEM} ${DATABASE_FIX}`,
+  });
 
-const hookSchema = z.strictObject({
-  url: webAddress.refine(
-    (url) => !/^\w+:\/\/[^/?#]*@/.test(url),
-    'Leave the user and password out of the address: the secret guards the hook.',
-  ),
-  secret: secret.regex(/^[!-~]{16,}$/, 'Use 16 or more ASCII letters, digits or signs.'),
-  timeoutSec: z.number().positive().max(10).default(5),
-});
+const hookSchema = z
+  .strictObject({
+    url: webAddress.refine(
+      (url) => !/^\w+:\/\/[^/?#]*@/.test(url),
+      'Leave the user and password out of the address: the secret guards the hook.',
+    ),
+    secret: secret.regex(/^[!-~]{16,}$/, 'Use 16 or more ASCII letters, digits or signs.'),
+    timeoutSec: z.number().positive().max(10).default(5),
+    tunnel: flag.default(false),
+  })
+  .refine((hook) => !isPublicAddress(plainHookHost(hook) ?? ''), {
+    path: ['url'],
+    error: `${PLAIN_TEXT_PROBLEM} ${HOOK_FIX}`,
+  });
 
 /** What a preset supplies, and the owner may set or override under the same names. */
 const presetFields = {
@@ -63,11 +83,44 @@ const presetFields = {
 };
 
 const signIn = sql.regex(/(?<!['"]):username\b/, 'Compare the name with :username, unquoted.');
-const accountQueries = z.strictObject({ accounts: sql, bans: sql, signIn }).partial();
+
+/** The owner's queries of these names add to the preset's. */
+const QUERY_LISTS = ['bans', 'restrictions', 'secondFactors', 'groups', 'groupNames'] as const;
+export type QueryList = (typeof QUERY_LISTS)[number];
+
+const listedQuery = z.union([
+  sql.transform((text) => ({ sql: text, optional: false })),
+  z.strictObject({ sql, optional: flag.default(false) }),
+]);
+const queryList = z.union([listedQuery.transform((one) => [one]), z.array(listedQuery)], {
+  error: 'Write a query, or a list of them.',
+});
+
+const accountQueries = z
+  .strictObject({
+    accounts: sql,
+    signIn,
+    bans: queryList,
+    restrictions: queryList,
+    secondFactors: queryList,
+    groups: queryList,
+    groupNames: queryList,
+  })
+  .partial();
+
+const queryListName = z
+  .string()
+  .transform((typed) => QUERY_LISTS.find((name) => name.toLowerCase() === typed.toLowerCase()))
+  .pipe(z.enum(QUERY_LISTS, `Use only ${QUERY_LISTS.join(', ')}.`));
 
 export const presetSchema = z.strictObject({
   ...presetFields,
-  queries: accountQueries.extend({ characters: sql.optional() }),
+  /** SQL that several of its queries share, each written there as {name}. */
+  fragments: z.record(z.string(), sql).default({}),
+  queries: accountQueries.extend({
+    characters: sql.optional(),
+    sameLicences: queryList.optional(),
+  }),
 });
 
 const charactersSchema = z.strictObject({
@@ -85,6 +138,7 @@ const websiteSchema = z.strictObject({
   ...presetFields,
   pepper: secret.optional(),
   queries: accountQueries.optional(),
+  dropPresetQueries: z.array(queryListName, 'Write a list, such as [bans].').default([]),
   syncEverySec: cycleSeconds,
   hook: hookSchema.optional(),
   characters: charactersSchema.optional(),

@@ -32,6 +32,7 @@ export interface Caller
   sessionId: string;
   boards: BoardAccess;
   slotBlocked: number;
+  restrictions: string;
 }
 
 export function toUser(row: ProfileRow, now: number, groups: GroupSettings): User {

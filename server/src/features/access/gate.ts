@@ -1,6 +1,6 @@
 import { hash, timingSafeEqual } from 'node:crypto';
 
-import type { WriteLock } from '@rpg/contract/call';
+import type { Call, WriteLock } from '@rpg/contract/call';
 import { accountErased } from '@rpg/contract/erasure';
 import type { Requirement } from '@rpg/contract/groups';
 import { phrase } from '@rpg/contract/phrase';
@@ -27,6 +27,7 @@ import { lookUpGroups } from './groups/views';
 import { requireAcceptedBuild } from './integrity';
 import { selectCaller, selectReceipt } from './queries';
 import { rateLimit } from './rate-limit';
+import { restrictedRefusal, restrictionsOf } from './restrictions';
 import { requireRight, rightsFrom } from './rights';
 import { signToken, tokenReader } from './tokens';
 
@@ -107,6 +108,7 @@ export function createGate(services: Services) {
       ...toUser(caller, now, groupSettings),
       adLocked: isAdLocked(caller),
       mute: muteOf(caller, now),
+      restrictions: restrictionsOf(caller),
       fullAdmin: rights.fullAdmin,
       permissions: [...rights.permissions],
       boards: caller.boards.levels(),
@@ -150,11 +152,17 @@ export function createGate(services: Services) {
     loadCaller,
     authorize,
 
-    /** Mute and ad-block lock. A retry of what is already stored passes: it writes nothing. */
-    async checkWriteLock(caller: Caller, { clientKey }: { clientKey?: string }): Promise<void> {
+    /** Restriction, mute and ad-block lock. A retry of what is already stored passes: it writes nothing. */
+    async checkWriteLock(
+      caller: Caller,
+      { restriction = 'post' }: Pick<Call, 'restriction'>,
+      { clientKey }: { clientKey?: string },
+    ): Promise<void> {
       const mute = muteOf(caller, clock());
-      if (!mute && !isAdLocked(caller)) return;
+      const restricted = restrictionsOf(caller).includes(restriction);
+      if (!mute && !restricted && !isAdLocked(caller)) return;
       if (clientKey && (await selectReceipt(store.db, { authorId: caller.id, clientKey }))) return;
+      if (restricted) throw restrictedRefusal(restriction);
       throw mute
         ? new Refusal('muted', youAreMuted({ reason: mute.reason }))
         : new Refusal('adblock', adBlockerActive());

@@ -98,7 +98,8 @@ export function mountHttpCall<C extends HttpCall>(
     },
     async handler(request) {
       const { caller } = request;
-      if (caller && call.lock === 'locked') await gate.checkWriteLock(caller, request.body ?? {});
+      if (caller && call.lock === 'locked')
+        await gate.checkWriteLock(caller, call, request.body ?? {});
       const input = { params: request.params, query: request.query, body: request.body };
       const sender = caller ? { caller } : { address: networkOf(request.ip) };
       return handle(Object.assign(input, sender) as never);

@@ -16,6 +16,7 @@ export const selectCaller = preparedOne((db, param: Params<{ sessionId: string; 
       'adExemptUntil',
       'mutedUntil',
       'muteReason',
+      'restrictions',
       'slotBlocked',
       'sessions.id as sessionId',
     ])

@@ -6,7 +6,8 @@ import { toIso, toIsoOrNull } from '../../core/clock';
 import type { Tx } from '../../core/db/store';
 import { describeIssue, OwnerError } from '../../core/refusal';
 import type { Services } from '../../core/services';
-import { applyAccounts, findByName, LOCAL_PREFIX } from './actions';
+import { applyAccounts, findByName, findBySignInName, LOCAL_PREFIX } from './actions';
+import { nameProblem } from './columns';
 
 type Change = Partial<Omit<AccountRecord, 'id' | 'username' | 'registeredAt'>>;
 
@@ -18,6 +19,8 @@ async function save(
 ): Promise<string> {
   const checked = accountRecordSchema.safeParse(record);
   if (!checked.success) throw new OwnerError(describeIssue(checked.error));
+  const problem = nameProblem(checked.data);
+  if (problem) throw new OwnerError(problem);
   await applyAccounts(tx, [checked.data], {
     source: 'command',
     asOf,
@@ -33,7 +36,10 @@ export const addLocalAccount = (
   details: Change,
 ): Promise<string> =>
   services.store.write(async (tx) => {
-    if (await findByName(tx.db, username)) throw new OwnerError(`The name ${username} is taken.`);
+    const [signsInSo] = await findBySignInName(tx.db, username);
+    if (signsInSo ?? (await findByName(tx.db, username))) {
+      throw new OwnerError(`The name ${username} is taken.`);
+    }
     const fresh = { id: LOCAL_PREFIX + randomUUID(), username, registeredAt: toIso(tx.now) };
     return save(tx, services, { role: 'player', banned: false, ...details, ...fresh }, tx.now);
   });
@@ -54,6 +60,7 @@ export const changeLocalAccount = (
       banned: held.banned === 1,
       banUntil: toIsoOrNull(held.banUntil),
       password: null,
+      restrictions: [],
     };
     return save(tx, services, { ...record, ...change }, Math.max(tx.now, held.asOf));
   });

@@ -1,22 +1,42 @@
 import type { Insertable, Updateable } from 'kysely';
 
 import { type Params, prepared } from '../../core/db/prepared';
+import { deleteSome } from '../../core/db/retention';
 import type { Schema } from '../../core/db/schema';
 import type { Db } from '../../core/db/store';
 
 export const selectUsers = (db: Db, ids: string[]) =>
   db.selectFrom('users').selectAll().where('id', 'in', ids).execute();
 
-/** The active accounts that claim a name, newest claim first. */
-export const selectClaimants = prepared((db, param: Params<{ nameKey: string }>) =>
+const activeByNewestClaim = (db: Db) =>
   db
     .selectFrom('users')
     .selectAll()
-    .where('nameKey', '=', param('nameKey'))
     .where('state', '=', 'active')
     .orderBy('claimedAt', 'desc')
-    .orderBy('id', 'desc'),
+    .orderBy('id', 'desc');
+
+export const selectByName = prepared((db, param: Params<{ key: string }>) =>
+  activeByNewestClaim(db).where('nameKey', '=', param('key')),
 );
+
+export const selectBySignInName = prepared((db, param: Params<{ key: string }>) =>
+  activeByNewestClaim(db).where((eb) =>
+    eb.or([
+      eb('signInKey', '=', param('key')),
+      eb.and([eb('nameKey', '=', param('key')), eb('signInKey', 'is', null)]),
+    ]),
+  ),
+);
+
+/** Takes a former username out of the member search. */
+export const forgetName = (db: Db, userId: string, name: string) =>
+  db
+    .deleteFrom('searchNames')
+    .where('userId', '=', userId)
+    .where('characterId', '=', '')
+    .where('name', '=', name)
+    .execute();
 
 export const insertUsers = (db: Db, rows: Insertable<Schema['users']>[]) =>
   db.insertInto('users').values(rows).execute();
@@ -47,3 +67,46 @@ export const deactivateUsers = (db: Db, ids: string[], asOf: number) =>
     .where('asOf', '<=', asOf)
     .returning('id')
     .execute();
+
+export async function selectKnownDevices(db: Db, digests: string[]): Promise<string[]> {
+  const rows = db.selectFrom('knownDevices').select('digest').where('digest', 'in', digests);
+  return (await rows.execute()).map(({ digest }) => digest);
+}
+
+export const upsertKnownDevices = (db: Db, rows: Schema['knownDevices'][]) =>
+  db
+    .insertInto('knownDevices')
+    .values(rows)
+    .onConflict((conflict) =>
+      conflict.column('digest').doUpdateSet(({ ref }) => ({
+        userId: ref('excluded.userId'),
+        usedAt: ref('excluded.usedAt'),
+      })),
+    )
+    .execute();
+
+export function keepNewestDevices(db: Db, userId: string, count: number) {
+  const newest = db
+    .selectFrom('knownDevices')
+    .select('digest')
+    .where('userId', '=', userId)
+    .orderBy('usedAt', 'desc')
+    .limit(count);
+  return db
+    .deleteFrom('knownDevices')
+    .where('userId', '=', userId)
+    .where('digest', 'not in', newest)
+    .execute();
+}
+
+/** False if the code was there already. */
+export async function insertUsedCode(db: Db, row: Schema['usedCodes']): Promise<boolean> {
+  const insert = db
+    .insertInto('usedCodes')
+    .values(row)
+    .onConflict((conflict) => conflict.doNothing());
+  return (await insert.returning('digest').execute()).length > 0;
+}
+
+export const deleteUnusedSince = (db: Db, table: 'knownDevices' | 'usedCodes', since: number) =>
+  deleteSome(db, table, ['digest'], (rows) => rows.where('usedAt', '<', since));

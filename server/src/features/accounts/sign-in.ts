@@ -1,81 +1,109 @@
-import type { Credentials } from '@rpg/contract/session';
-import { nameKey } from '@rpg/contract/text';
+import { createHmac } from 'node:crypto';
+import { once } from 'node:events';
 
+import type { Credentials } from '@rpg/contract/session';
+import * as words from '@rpg/contract/sign-in';
+
+import { SECOND } from '../../core/clock';
+import type { Tx } from '../../core/db/store';
 import type { UserRow } from '../../core/db/tables/accounts';
 import { Refusal } from '../../core/refusal';
 import type { Services } from '../../core/services';
+import { secondFactorObstacle } from '../../links/passwords/one-time-code';
 import { verifyOrStall } from '../../links/passwords/verify';
 import { openSession } from '../access/actions';
 import { refuseIfBanned } from '../access/bans';
-import { rateLimit } from '../access/rate-limit';
-import { claimantsOf } from './actions';
-import { selectUsers } from './queries';
-import { createTurnstile } from './turnstile';
+import { findBySignInName } from './actions';
+import { insertUsedCode, keepNewestDevices, selectUsers, upsertKnownDevices } from './queries';
+import { createSignInLimits, deviceDigests, type SignInRefusal } from './sign-in-limits';
+import { createSignInQueue } from './sign-in-queue';
 
 /** The account whose password was right, and the fingerprint of that password. */
-export type Identity = Pick<UserRow, 'id' | 'source' | 'fingerprint'>;
+type Identity = Pick<UserRow, 'id' | 'source' | 'fingerprint'>;
 
-/** Null for wrong credentials. `claimants` are the accounts known to bear the name. */
-export type LiveCheck = (given: Credentials, claimants: UserRow[]) => Promise<Identity | null>;
+export type SignInResult = { identity: Identity; refusal?: never } | { refusal: SignInRefusal };
 
-const SIGN_INS = { running: 24, waiting: 200 };
+/** `known` are the accounts that bore the name when last read. */
+export type WebsiteCheck = (
+  given: Credentials,
+  known: UserRow[],
+  deadline: AbortSignal,
+) => Promise<SignInResult>;
 
-const wrongCredentials = () => new Refusal('bad_credentials', 'Wrong username or password.');
+const QUEUE = { running: 24, waiting: 200 };
+/** Each has its own allowance of guesses. */
+const KNOWN_DEVICES = 20;
+const WEBSITE_DEADLINE = 9 * SECOND;
 
-/**
- * Returns the function that turns credentials into a session's id. `liveCheck` gives the way to
- * ask the website, where one is linked.
- */
-export function createSignIn(services: Services, liveCheck: () => LiveCheck | null) {
-  const { settings, store } = services;
-  // Both keys hold the address, so that nobody can lock another member out.
-  const failuresByName = rateLimit(services, 10, 300);
-  const failuresByAddress = rateLimit(services, 100, 300);
-  const inTurn = createTurnstile(SIGN_INS);
+const REFUSALS: Record<SignInRefusal, () => Refusal> = {
+  bad_credentials: () => new Refusal('bad_credentials', words.wrongCredentials()),
+  not_activated: () => new Refusal('not_activated', words.notActivated()),
+  code_required: () => new Refusal('code_required', words.codeRequired()),
+  bad_code: () => new Refusal('bad_code', words.wrongCode()),
+  unsupported_second_factor: () => new Refusal('forbidden', words.unsupportedSecondFactor()),
+};
 
-  async function identify(credentials: Credentials): Promise<Identity | null> {
-    const claimants = await claimantsOf(store.db, credentials.username);
-    const [user] = claimants;
-    const askWebsite = liveCheck();
-    if (askWebsite && !user?.password) return askWebsite(credentials, claimants);
-    const right = await verifyOrStall(credentials.password, JSON.parse(user?.password ?? 'null'), {
-      username: user?.username ?? '',
+export const websiteUnavailable = () => new Refusal('unavailable', words.websiteUnavailable());
+
+/** Returns the function that turns credentials into a session's id. */
+export function createSignIn(services: Services, websiteCheck: () => WebsiteCheck | null) {
+  const { clock, secrets, settings, store } = services;
+  const withinLimits = createSignInLimits(services);
+  // Two queues, so that a website that hangs holds up none of the accounts that we check ourselves.
+  const [localQueue, websiteQueue] = [createSignInQueue(QUEUE), createSignInQueue(QUEUE)];
+
+  async function checkLocally(given: Credentials, user?: UserRow): Promise<SignInResult> {
+    const stored = JSON.parse(user?.password ?? 'null');
+    const right = await verifyOrStall(given.password, stored, {
+      username: user?.signInName ?? user?.username ?? '',
       pepper: user?.source === 'ingest' ? settings.current.website.pepper : undefined,
     });
-    return right && user ? user : null;
+    if (!right || !user) return { refusal: 'bad_credentials' };
+    const factors = stored.totpSecret ? [stored.totpSecret] : [];
+    const refusal = secondFactorObstacle(factors, given.code, clock());
+    return refusal ? { refusal } : { identity: user };
   }
 
-  /** Only wrong credentials count against the limits: an outage does not. */
-  async function identifyWithinLimits(credentials: Credentials, address: string) {
-    const attempt = `${address} ${nameKey(credentials.username)}`;
-    await failuresByName.spend(attempt);
-    const failures = await failuresByAddress.spend(address);
-    let identity: Identity | null | undefined;
-    try {
-      // So a flood waits behind the members, and is the first to be turned away.
-      identity = await inTurn(failures, () => identify(credentials));
-      return identity;
-    } finally {
-      if (identity !== null) {
-        failuresByName.refund(attempt);
-        failuresByAddress.refund(address);
-      }
+  async function check(given: Credentials, rank: number): Promise<SignInResult> {
+    const known = await findBySignInName(store.db, given.username);
+    const askWebsite = known[0]?.password ? null : websiteCheck();
+    if (!askWebsite) return localQueue(rank, () => checkLocally(given, known[0]));
+    const deadline = AbortSignal.timeout(WEBSITE_DEADLINE);
+    return Promise.race([
+      websiteQueue(rank, () => askWebsite(given, known, deadline)),
+      once(deadline, 'abort').then(() => Promise.reject(websiteUnavailable())),
+    ]);
+  }
+
+  async function admit(tx: Tx, identity: Identity, given: Credentials, address: string) {
+    const [latest] = await selectUsers(tx.db, [identity.id]);
+    if (latest?.idReused) throw websiteUnavailable();
+    // The password may have changed while the old one was being checked.
+    const rekeyed = identity.fingerprint && latest?.fingerprint !== identity.fingerprint;
+    if (latest?.state !== 'active' || latest.source !== identity.source || rekeyed) {
+      throw REFUSALS.bad_credentials();
     }
+    refuseIfBanned(latest, tx.now, secrets);
+    const use = { userId: latest.id, usedAt: tx.now };
+    if (given.code) {
+      const digest = createHmac('sha256', secrets.fingerprintKey)
+        .update(`code ${given.code} ${latest.id}`)
+        .digest('base64url');
+      const isFirstUse = await insertUsedCode(tx.db, { digest, ...use });
+      if (!isFirstUse) throw new Refusal('bad_code', words.codeAlreadyUsed());
+    }
+    const digests = deviceDigests(services, given, address);
+    await upsertKnownDevices(
+      tx.db,
+      digests.map((digest) => ({ digest, ...use })),
+    );
+    await keepNewestDevices(tx.db, latest.id, KNOWN_DEVICES);
+    return openSession(tx, latest.id);
   }
 
-  return async function signIn(credentials: Credentials, address: string): Promise<string> {
-    const identity = await identifyWithinLimits(credentials, address);
-    if (!identity) throw wrongCredentials();
-
-    return store.write(async (tx) => {
-      const [latest] = await selectUsers(tx.db, [identity.id]);
-      if (latest?.state !== 'active' || latest.source !== identity.source) throw wrongCredentials();
-      // The password may have changed while the old one was being checked.
-      if (identity.fingerprint && latest.fingerprint !== identity.fingerprint) {
-        throw wrongCredentials();
-      }
-      refuseIfBanned(latest, tx.now, services.secrets);
-      return openSession(tx, identity.id);
-    });
+  return async function signIn(given: Credentials, address: string): Promise<string> {
+    const result = await withinLimits(given, address, (rank) => check(given, rank));
+    if (result.refusal) throw REFUSALS[result.refusal]();
+    return store.write((tx) => admit(tx, result.identity, given, address));
   };
 }

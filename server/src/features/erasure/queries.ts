@@ -8,7 +8,14 @@ import { recipientOf } from '../notifications/queries';
 
 /** A character takes up to four bytes. */
 const FILLER = ' '.repeat(TEXT_LIMITS.privateMessage.max * 4);
-const OWN_TABLES = ['presence', 'observedBans', 'ignores', 'feedback'] as const;
+const OWN_TABLES = [
+  'presence',
+  'observedBans',
+  'knownDevices',
+  'usedCodes',
+  'ignores',
+  'feedback',
+] as const;
 
 export const selectConversations = (db: Db, userId: string) =>
   db.selectFrom('inboxes').select(['conversationId', 'counterpartId']).where('userId', '=', userId);

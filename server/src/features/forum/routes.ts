@@ -66,7 +66,8 @@ export const forumRoutes: Feature = (api, { store, hub, jobs }) => {
   );
   api.http(calls.changeThread, async ({ caller, params, body }) => {
     const { authorId } = await findThread(db, caller.boards, Number(params.id));
-    if (body.title && authorId === caller.id) await api.gate.checkWriteLock(caller, {});
+    if (body.title && authorId === caller.id)
+      await api.gate.checkWriteLock(caller, { restriction: 'post' }, {});
     return store.write((tx) => reviseThread(tx, caller, Number(params.id), body));
   });
   api.http(calls.hidePost, ({ caller, params, body }) =>

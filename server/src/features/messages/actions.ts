@@ -12,6 +12,7 @@ import { roomOf } from '../../core/hub';
 import { found } from '../../core/refusal';
 import { createOnce } from '../access/actions';
 import type { Caller } from '../access/caller';
+import { selectUsers } from '../accounts/queries';
 import { notify, withdrawNotifications } from '../notifications/actions';
 import * as queries from './queries';
 import { findSide, toConversation, toPrivateMessage } from './reading';
@@ -22,7 +23,8 @@ type Address = { username: string } | { conversationId: number };
 async function recipientAt(db: Db, sender: Caller, address: Address) {
   if ('username' in address) return memberNamed(db, address.username);
   const side = await findSide(db, sender.id, address.conversationId);
-  return { id: side.counterpartId, username: side.counterpartName };
+  const [counterpart] = await selectUsers(db, [side.counterpartId]);
+  return counterpart!;
 }
 
 async function deliver(

@@ -1,3 +1,4 @@
+import { isStaff } from '@rpg/contract/groups';
 import {
   cannotMessageSelf,
   recipientIgnoresYou,
@@ -11,6 +12,7 @@ import type { UserRow } from '../../core/db/tables/accounts';
 import { found, Refusal } from '../../core/refusal';
 import { isBanned } from '../access/bans';
 import type { Caller } from '../access/caller';
+import { restrictedRefusal, restrictionsOf } from '../access/restrictions';
 import { findByName } from '../accounts/actions';
 import { selectUsers } from '../accounts/queries';
 import { selectIgnore } from '../ignores/queries';
@@ -32,7 +34,7 @@ export const memberNamed = async (db: Db, username: string): Promise<UserRow> =>
 export async function requireOpenBothWays(
   db: Db,
   sender: Caller,
-  recipient: Pick<UserRow, 'id' | 'username'>,
+  recipient: Pick<UserRow, 'id' | 'username' | 'restrictions'>,
 ): Promise<void> {
   if (recipient.id === sender.id) throw new Refusal('invalid', cannotMessageSelf());
   if (await selectIgnore(db, sender.groupSettings, sender.id, recipient.id)) {
@@ -40,5 +42,8 @@ export async function requireOpenBothWays(
   }
   if (await selectIgnore(db, sender.groupSettings, recipient.id, sender.id)) {
     throw new Refusal('forbidden', recipientIgnoresYou());
+  }
+  if (restrictionsOf(recipient).includes('receiveMessages') && !isStaff(sender.rights)) {
+    throw restrictedRefusal('receiveMessages');
   }
 }

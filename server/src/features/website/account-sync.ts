@@ -1,37 +1,38 @@
-import { MINUTE } from '../../core/clock';
 import type { Services } from '../../core/services';
-import type { HookSettings } from '../../core/settings/website';
-import { recheckByHook } from '../../links/website/hook';
-import type { AccountSource } from '../../links/website/presets';
-import { RECHECK_BATCH } from '../../links/website/site-account';
-import { readAllAccounts, recheckBySql } from '../../links/website/sql-accounts';
+import type { AccountSource } from '../../links/website/account-source';
 import { ERASED, LINKED_SOURCES } from '../accounts/actions';
-import { recordHealth, Tally } from './health';
-import { deactivateMissing, feedOf, mirrorAccounts, walk } from './mirror';
+import type { FedAccount } from '../accounts/columns';
+import { recordHealth, RowCount } from './health';
+import { deactivateMissing, feedOf, forEachRow, mirrorAccounts, mirrorGroups } from './mirror';
 import { selectAccountsAfter, selectSignedInAfter } from './queries';
+import { admitNewcomers } from './reused-ids';
 
 /** Mirrors every account, and only then deactivates those that the read did not hold. */
 export async function syncAccounts(services: Services, source: AccountSource, signal: AbortSignal) {
-  const feed = feedOf(services, 'sql');
+  if (!source.listAccounts) return;
+  const feed = feedOf(services, source.kind);
   const { asOf } = feed;
   const seen = new Set<string>();
-  const tally = new Tally();
+  const newcomers: FedAccount[] = [];
+  const rows = new RowCount();
 
-  await readAllAccounts(source, { now: asOf, signal }, async (slice) => {
-    const accounts = slice.map(({ account }) => account);
-    const outcomes = await mirrorAccounts(services, accounts, feed);
-    tally.read += accounts.length;
+  const { groups } = await source.listAccounts({ now: asOf, signal }, async (accounts) => {
+    const mirrored = await mirrorAccounts(services, accounts, feed);
+    newcomers.push(...mirrored.newcomers);
+    rows.read += accounts.length;
     for (const [index, { id }] of accounts.entries()) {
-      const outcome = outcomes[index];
+      const outcome = mirrored.outcomes[index];
       seen.add(id);
-      if (typeof outcome === 'object' && outcome !== ERASED) tally.skip(id, outcome.refused);
+      if (typeof outcome === 'object' && outcome !== ERASED) rows.skip(id, outcome.refused);
     }
   });
-  tally.requireSomeUsable(source.accounts.setting);
+  rows.requireSomeUsable(source.setting);
+  await mirrorGroups(services, groups);
+  await admitNewcomers(services, newcomers, feed);
 
   const missing: string[] = [];
   let total = 0;
-  await walk(
+  await forEachRow(
     (after) => selectAccountsAfter(services.store.db, after),
     (held) => {
       if (held.state !== 'active' || !LINKED_SOURCES.includes(held.source)) return;
@@ -39,14 +40,14 @@ export async function syncAccounts(services: Services, source: AccountSource, si
       if (!seen.has(held.id) && held.asOf <= asOf) missing.push(held.id);
     },
   );
-  const halt = await deactivateMissing(services, missing, { asOf, total, empty: !tally.read });
-  await recordHealth(services, 'accounts', { cycle: halt }, tally.note);
+  const halt = await deactivateMissing(services, missing, { asOf, total, empty: !rows.read });
+  await recordHealth(services, 'accounts', { cycle: halt }, rows.note);
 }
 
 async function signedInIds({ store, clock }: Services): Promise<string[]> {
   const now = clock();
   const ids = new Set<string>();
-  await walk(
+  await forEachRow(
     (after) => selectSignedInAfter(store.db, after),
     ({ id, source, expiresAt }) => {
       if (expiresAt > now && LINKED_SOURCES.includes(source)) ids.add(id);
@@ -55,46 +56,31 @@ async function signedInIds({ store, clock }: Services): Promise<string[]> {
   return [...ids];
 }
 
-/** Reads again everyone who holds a session. Returns those not found, for a full read to judge. */
-export async function recheckSessionsBySql(
+/**
+ * Reads again everyone who holds a session. Returns the ids that are missing or reused, where a
+ * full read is to decide about them. A source without one is taken at its word.
+ */
+export async function recheckSessions(
   services: Services,
   source: AccountSource,
   stopping: AbortSignal,
 ): Promise<string[]> {
   const ids = await signedInIds(services);
-  const feed = feedOf(services, 'sql');
-  const signal = AbortSignal.any([stopping, AbortSignal.timeout(MINUTE)]);
-  const notFound: string[] = [];
-  await recheckBySql(source, { ids, now: feed.asOf, signal }, async ({ accounts, missing }) => {
-    notFound.push(...missing);
-    await mirrorAccounts(services, accounts, feed);
+  const feed = feedOf(services, source.kind);
+  const reading = { now: feed.asOf, signal: stopping };
+  const newcomers: FedAccount[] = [];
+  const { missing, groups, fault } = await source.recheck(ids, reading, async (accounts) => {
+    newcomers.push(...(await mirrorAccounts(services, accounts, feed)).newcomers);
   });
-  await recordHealth(services, 'accounts', { live: null });
-  return notFound;
-}
-
-/** The hook has no full read: its word that an account is gone counts once every batch is in. */
-export async function recheckSessionsByHook(
-  services: Services,
-  hook: HookSettings,
-  stopping: AbortSignal,
-): Promise<void> {
-  const ids = await signedInIds(services);
-  const feed = feedOf(services, 'hook');
-  const gone: string[] = [];
-  let live: string | null = null;
-  // With nobody signed in, one empty call still shows that the hook works.
-  for (let start = 0; start === 0 || start < ids.length; start += RECHECK_BATCH) {
-    stopping.throwIfAborted();
-    const { accounts, missing, fault } = await recheckByHook(
-      hook,
-      ids.slice(start, start + RECHECK_BATCH),
-    );
-    gone.push(...missing);
-    if (fault) live = fault.message;
-    await mirrorAccounts(services, accounts, feed);
+  await mirrorGroups(services, groups);
+  const live = fault?.message ?? null;
+  if (source.listAccounts) {
+    await recordHealth(services, 'accounts', { live });
+    return [...missing, ...newcomers.map(({ id }) => id)];
   }
+  await admitNewcomers(services, newcomers, feed);
   const before = { asOf: feed.asOf, total: ids.length, empty: false };
-  const halt = await deactivateMissing(services, gone, before);
-  await recordHealth(services, 'accounts', { live, cycle: halt });
+  const cycle = await deactivateMissing(services, missing, before);
+  await recordHealth(services, 'accounts', { live, cycle });
+  return [];
 }

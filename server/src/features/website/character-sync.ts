@@ -1,39 +1,39 @@
 import type { Services } from '../../core/services';
-import type { CharacterSource } from '../../links/website/presets';
+import type { CharacterQueries } from '../../links/website/presets';
 import { readAllCharacters } from '../../links/website/sql-characters';
 import { ERASED } from '../accounts/actions';
 import { applyCharacters, unseenCharacters } from '../characters/actions';
 import { haltOnMassDisappearance } from './halt';
-import { recordHealth, Tally } from './health';
+import { recordHealth, RowCount } from './health';
 
 /** Mirrors every character, and only then removes those that the read did not hold. */
 export async function syncCharacters(
   services: Services,
-  source: CharacterSource,
+  source: CharacterQueries,
   signal: AbortSignal,
 ): Promise<void> {
   const { store } = services;
   const feed = { source: 'sql' as const, asOf: services.clock() };
-  const tally = new Tally();
+  const rows = new RowCount();
   // A row that cannot be read is not gone.
   const skipped = new Set<string>();
 
   await readAllCharacters(source, signal, async (characters) => {
     const { refused } = await applyCharacters(services, { ...feed, characters });
-    tally.read += characters.length;
+    rows.read += characters.length;
     for (const { index, message } of refused) {
       if (message.endsWith(ERASED.refused)) continue;
       const { id } = characters[index]!;
       skipped.add(id);
-      tally.skip(id, message);
+      rows.skip(id, message);
     }
   });
-  tally.requireSomeUsable(source.characters.setting);
+  rows.requireSomeUsable(source.characters.setting);
 
   const { ids, total } = await unseenCharacters(store.db, feed.source, feed.asOf);
   const removed = ids.filter((id) => !skipped.has(id));
-  const gone = { missing: removed.length, total, empty: tally.read === 0 };
+  const gone = { missing: removed.length, total, empty: rows.read === 0 };
   const halt = await store.write((tx) => haltOnMassDisappearance(tx, 'characters', gone));
   if (!halt) await applyCharacters(services, { ...feed, characters: [], removed });
-  await recordHealth(services, 'characters', { cycle: halt }, tally.note);
+  await recordHealth(services, 'characters', { cycle: halt }, rows.note);
 }

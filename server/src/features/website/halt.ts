@@ -1,3 +1,6 @@
+import type { Phrase } from '@rpg/contract/phrase';
+import * as alerts from '@rpg/contract/sync-alerts';
+
 import { sharedValue } from '../../core/db/shared-value';
 import type { Db, Tx } from '../../core/db/store';
 import { notify } from '../notifications/actions';
@@ -17,32 +20,42 @@ export interface Halt {
   accepted: boolean;
 }
 
+const HALT_CAUSES = [...SYNCED_LINKS, 'reusedIds'] as const;
+type HaltCause = (typeof HALT_CAUSES)[number];
+
 /** Fewer than this may go at once, whatever the community's size. */
 const FEW = 5;
 const ORDINARY_SHARE = 0.1;
 const ORDINARY_MOST = 1000;
 
-const haltOf = (link: SyncedLink) => sharedValue<Halt | null>(`website.halt.${link}`);
+const haltOf = (cause: HaltCause) => sharedValue<Halt | null>(`website.halt.${cause}`);
 
 const isMassDisappearance = ({ missing, total, empty }: Disappearance): boolean =>
   missing >= FEW ? missing > Math.min(total * ORDINARY_SHARE, ORDINARY_MOST) : empty && missing > 0;
 
-export const readHalt = async (db: Db, link: SyncedLink): Promise<Halt | null> =>
-  (await haltOf(link).read(db)) ?? null;
+export const readHalt = async (db: Db, cause: HaltCause): Promise<Halt | null> =>
+  (await haltOf(cause).read(db)) ?? null;
 
-const describeHalt = (link: SyncedLink, { missing, total }: Halt): string =>
-  `The sync has halted: ${missing} of ${total} ${link} are missing from their source, and none ` +
-  'was removed. Mend the source, or run `rpg-community accept-purge DIR` if they are really gone.';
-
-const alertAdmins = (tx: Tx, link: SyncedLink, { missing, total }: Halt) =>
-  notify(tx, {
-    kind: 'push',
-    audience: 'admins',
-    title: `The sync of ${link} has halted`,
-    body: `${missing} of ${total} ${link} disappeared at once. Nothing was removed.`,
-    link: '/admin',
-    subject: `halt:${link}`,
-  });
+/** Records, or with null ends, a halt. Answers whether the sync stays halted. */
+async function updateHalt(
+  tx: Tx,
+  cause: HaltCause,
+  found: { missing: number; total: number; body: Phrase } | null,
+): Promise<boolean> {
+  const held = await readHalt(tx.db, cause);
+  // The owner accepted the purge that they were shown, not a larger one.
+  if (!found || (held?.accepted && found.missing < held.missing + FEW)) {
+    if (held) await haltOf(cause).write(tx, null);
+    return false;
+  }
+  const { missing, total, body } = found;
+  await haltOf(cause).write(tx, { missing, total, accepted: false });
+  if (held && !held.accepted) return true;
+  const title = cause === 'characters' ? alerts.charactersHalted() : alerts.accountsHalted();
+  const subject = `halt:${cause}`;
+  await notify(tx, { kind: 'push', audience: 'admins', title, body, link: '/admin', subject });
+  return true;
+}
 
 /** Null if the missing may be removed. Otherwise the sync halts, and this says why. */
 export async function haltOnMassDisappearance(
@@ -50,26 +63,35 @@ export async function haltOnMassDisappearance(
   link: SyncedLink,
   gone: Disappearance,
 ): Promise<string | null> {
-  const held = await readHalt(tx.db, link);
-  // The owner accepted the purge that they were shown, not a larger one.
-  if (!isMassDisappearance(gone) || (held?.accepted && gone.missing < held.missing + FEW)) {
-    if (held) await haltOf(link).write(tx, null);
-    return null;
-  }
-  const halt = { missing: gone.missing, total: gone.total, accepted: false };
-  await haltOf(link).write(tx, halt);
-  if (!held || held.accepted) await alertAdmins(tx, link, halt);
-  return describeHalt(link, halt);
+  const { missing, total } = gone;
+  const found = { missing, total, body: alerts.manyDisappeared({ missing, total }) };
+  return (await updateHalt(tx, link, isMassDisappearance(gone) ? found : null))
+    ? `The sync has halted: ${missing} of ${total} ${link} are missing from their source, and none ` +
+        'was removed. Mend the source, or run `rpg-community accept-purge DIR` if they are really gone.'
+    : null;
 }
 
-/** Lets the next sync remove what each halted one found missing. Returns those halts. */
-export async function acceptPurge(tx: Tx): Promise<(Halt & { link: SyncedLink })[]> {
+/** Null if the reused ids may be handed over. `recent` counts those that lately were. */
+export async function haltOnMassReuse(
+  tx: Tx,
+  count: number,
+  recent: number,
+): Promise<string | null> {
+  const found = { missing: count, total: count, body: alerts.manyReusedIds({ count }) };
+  return (await updateHalt(tx, 'reusedIds', count > 0 && count + recent >= FEW ? found : null))
+    ? `The sync has halted: the registration date of ${count} accounts has moved forward, and they ` +
+        'cannot sign in. Mend the source, or run `rpg-community accept-purge DIR` if they are other people now.'
+    : null;
+}
+
+/** Lets the next sync do what each halted one held back. Returns those halts. */
+export async function acceptPurge(tx: Tx): Promise<(Halt & { cause: HaltCause })[]> {
   const accepted = [];
-  for (const link of SYNCED_LINKS) {
-    const halt = await readHalt(tx.db, link);
+  for (const cause of HALT_CAUSES) {
+    const halt = await readHalt(tx.db, cause);
     if (!halt) continue;
-    await haltOf(link).write(tx, { ...halt, accepted: true });
-    accepted.push({ ...halt, link });
+    await haltOf(cause).write(tx, { ...halt, accepted: true });
+    accepted.push({ ...halt, cause });
   }
   return accepted;
 }

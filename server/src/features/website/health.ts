@@ -6,8 +6,10 @@ import { LinkFailure } from '../../links/website/failure';
 export const SYNCED_LINKS = ['accounts', 'characters'] as const;
 export type SyncedLink = (typeof SYNCED_LINKS)[number];
 
-/** The full read, and the small ones for sign-ins and open sessions. Either can fail alone. */
-type Problems = Partial<Record<'cycle' | 'live', string | null>>;
+/** The full read, the small ones for sign-ins and open sessions, and a halt over reused ids. */
+type Problems = Partial<Record<'cycle' | 'live' | 'reuse', string | null>>;
+
+const firstOf = ({ live, cycle, reuse }: Problems) => live ?? cycle ?? reuse ?? null;
 
 /** `note` tells of skipped rows: admins see it as the last error of a link that works. */
 export async function recordHealth(
@@ -20,8 +22,8 @@ export async function recordHealth(
   await store.write(async (tx) => {
     const held = (await shared.read(tx.db)) ?? {};
     const problems = { ...held, ...change };
-    const problem = problems.live ?? problems.cycle ?? null;
-    if (problem && problem !== (held.live ?? held.cycle)) log.error({ link }, problem);
+    const problem = firstOf(problems);
+    if (problem && problem !== firstOf(held)) log.error({ link }, problem);
     await shared.write(tx, problems);
     if (note) await recordLinkResult(tx, link, note);
     await recordLinkResult(tx, link, problem);
@@ -35,7 +37,7 @@ export function problemOf(error: unknown): string {
 }
 
 /** Counts the rows of one read, and remembers why the first bad one was skipped. */
-export class Tally {
+export class RowCount {
   read = 0;
   skipped = 0;
   private first = '';

@@ -2,18 +2,20 @@ import { isDeepStrictEqual } from 'node:util';
 
 import { SECOND } from '../../core/clock';
 import type { Services } from '../../core/services';
-import { accountSourceOf, characterSourceOf } from '../../links/website/presets';
-import { recheckSessionsByHook, recheckSessionsBySql, syncAccounts } from './account-sync';
+import { accountSourceOf } from '../../links/website/choose-source';
+import { characterQueriesOf } from '../../links/website/presets';
+import { recheckSessions, syncAccounts } from './account-sync';
 import { syncCharacters } from './character-sync';
 import { readHalt } from './halt';
 import { problemOf, recordHealth, SYNCED_LINKS, type SyncedLink } from './health';
+import { freeReusedIds } from './reused-ids';
 
 /** Leaves half of the promised 30 seconds for the reading itself. */
 const RECHECK_EVERY = 15 * SECOND;
 const RETRY_AFTER_SEC = 30;
 
 const RECHECK_JOB = 'website recheck';
-const cycleJob = (link: SyncedLink) => `website ${link}`;
+export const fullReadJob = (link: SyncedLink) => `website ${link}`;
 
 export function scheduleWebsiteJobs(services: Services): void {
   const { jobs, settings, store } = services;
@@ -27,7 +29,7 @@ export function scheduleWebsiteJobs(services: Services): void {
   ) {
     let failed = false;
     const interval = () => Math.min(everySec(), failed ? RETRY_AFTER_SEC : Infinity) * SECOND;
-    jobs.every(cycleJob(link), interval, async (stopping) => {
+    jobs.every(fullReadJob(link), interval, async (stopping) => {
       const source = sourceOf();
       failed = false;
       if (!source) return;
@@ -47,20 +49,18 @@ export function scheduleWebsiteJobs(services: Services): void {
   scheduleCycle(
     'characters',
     () => (website().characters ?? website()).syncEverySec,
-    () => characterSourceOf(website()),
+    () => characterQueriesOf(website()),
     syncCharacters,
   );
 
   let lastMissing = new Set<string>();
 
   async function recheck(stopping: AbortSignal) {
-    const { hook } = website();
-    if (hook) return recheckSessionsByHook(services, hook, stopping);
     const source = accountSourceOf(website());
     if (!source) return;
-    const missing = await recheckSessionsBySql(services, source, stopping);
+    const missing = await recheckSessions(services, source, stopping);
     // Only a full read may deactivate, so a newly missing member brings one forward.
-    if (missing.some((id) => !lastMissing.has(id))) void jobs.run(cycleJob('accounts'));
+    if (missing.some((id) => !lastMissing.has(id))) void jobs.run(fullReadJob('accounts'));
     lastMissing = new Set(missing);
   }
 
@@ -68,8 +68,12 @@ export function scheduleWebsiteJobs(services: Services): void {
     await recheck(stopping).catch(async (error: unknown) => {
       if (!stopping.aborted) await recordHealth(services, 'accounts', { live: problemOf(error) });
     });
+    if ((await readHalt(store.db, 'reusedIds'))?.accepted) {
+      await freeReusedIds(services);
+      void jobs.run(fullReadJob('accounts'));
+    }
     for (const link of SYNCED_LINKS) {
-      if ((await readHalt(store.db, link))?.accepted) void jobs.run(cycleJob(link));
+      if ((await readHalt(store.db, link))?.accepted) void jobs.run(fullReadJob(link));
     }
   });
 
@@ -77,6 +81,6 @@ export function scheduleWebsiteJobs(services: Services): void {
   settings.onChange(() => {
     if (isDeepStrictEqual(linked, website())) return;
     linked = website();
-    for (const job of [RECHECK_JOB, ...SYNCED_LINKS.map(cycleJob)]) void jobs.run(job);
+    for (const job of [RECHECK_JOB, ...SYNCED_LINKS.map(fullReadJob)]) void jobs.run(job);
   });
 }

@@ -4,9 +4,11 @@ import { externalIdSchema } from '@rpg/contract/shapes';
 import { excerpt, isStorable } from '@rpg/contract/text';
 
 import type { Services } from '../../core/services';
-import type { SiteAccount } from '../../links/website/site-account';
+import type { SiteGroup } from '../../links/website/account-source';
+import { setGroupDetails } from '../access/groups/actions';
 import { type Outcome, SLICE_SIZE } from '../access/ingest';
-import { applyAccounts, deactivateAccounts, type Feed, planAccounts } from '../accounts/actions';
+import { applyAccounts, deactivateAccounts, planAccounts } from '../accounts/actions';
+import type { FedAccount, Feed } from '../accounts/columns';
 import { type Disappearance, haltOnMassDisappearance } from './halt';
 
 const BAD_ID = { refused: 'id: use 1 to 128 characters.' };
@@ -17,19 +19,16 @@ function fitted(text: string | null | undefined, max: number): string | null {
   return text.length > max ? excerpt(text, max) : text;
 }
 
-export const feedOf = ({ clock, secrets }: Services, source: 'sql' | 'hook'): Feed => ({
+export const feedOf = ({ clock, secrets }: Services, source: Feed['source']): Feed => ({
   source,
   asOf: clock(),
   fingerprintKey: secrets.fingerprintKey,
 });
 
-/** Writes only the accounts that changed. Returns one outcome for each. */
-export async function mirrorAccounts(
-  { store }: Services,
-  accounts: SiteAccount[],
-  feed: Feed,
-): Promise<Outcome[]> {
+/** Writes only the accounts that changed. Returns one outcome for each, and the newcomers. */
+export async function mirrorAccounts({ store }: Services, accounts: FedAccount[], feed: Feed) {
   const outcomes: Outcome[] = [];
+  const newcomers: FedAccount[] = [];
   for (let start = 0; start < accounts.length; start += SLICE_SIZE) {
     const slice = accounts.slice(start, start + SLICE_SIZE);
     const hasId = slice.map(({ id }) => externalIdSchema.safeParse(id).success);
@@ -43,11 +42,20 @@ export async function mirrorAccounts(
     const plan = await planAccounts(store.db, records, feed);
     const changed = plan.writes.map(({ record }) => record);
     if (changed.length > 0) await store.writeSlice((tx) => applyAccounts(tx, changed, feed));
+    newcomers.push(...plan.newcomers);
     outcomes.push(...hasId.map((good) => (good ? plan.outcomes.shift()! : BAD_ID)));
     // SQLite answers without a turn of the event loop, and chat needs one.
     await nextTurn();
   }
-  return outcomes;
+  return { outcomes, newcomers };
+}
+
+export async function mirrorGroups({ store }: Services, groups: SiteGroup[] | null): Promise<void> {
+  const details = groups?.map((group) => ({
+    ...group,
+    title: fitted(group.title, 100) ?? group.id,
+  }));
+  if (details) await store.write((tx) => setGroupDetails(tx, 'account', details));
 }
 
 /** Deactivates the missing, unless they are too many. Returns the reason for a halt, or null. */
@@ -67,7 +75,7 @@ export async function deactivateMissing(
 }
 
 /** Every row of a query that pages by id, with a turn for other work after each page. */
-export async function walk<Row extends { id: string }>(
+export async function forEachRow<Row extends { id: string }>(
   pageAfter: (id: string) => Promise<Row[]>,
   visit: (row: Row) => void,
 ): Promise<void> {

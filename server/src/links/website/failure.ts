@@ -39,6 +39,10 @@ const CONNECTION_FIXES: Record<string, string> = {
   HANDSHAKE_SSL_ERROR: "Have Node trust the database's certificate, with NODE_EXTRA_CA_CERTS.",
 };
 
+const SLOW_FIX = 'See what holds a lock on the database, such as a backup, or speed the query up.';
+/** A lock wait, and the statement timeouts of MariaDB and MySQL. */
+const TIMEOUT_ERRNOS = [1205, 1969, 3024];
+
 const QUERY_FIXES: Record<string, string> = {
   ER_NO_SUCH_TABLE:
     "Check the preset or the table's name, the database's name and website.tablePrefix.",
@@ -65,6 +69,8 @@ export const queryFailure = (setting: string, error: DriverError) =>
   new LinkFailure(
     setting,
     causeOf(error),
-    QUERY_FIXES[error.code ?? ''] ?? 'Run the query in a database client and correct it.',
+    TIMEOUT_ERRNOS.includes(error.errno ?? 0)
+      ? SLOW_FIX
+      : (QUERY_FIXES[error.code ?? ''] ?? 'Run the query in a database client and correct it.'),
     error.errno,
   );

@@ -1,11 +1,25 @@
 import { accountRecordSchema } from '@rpg/contract/accounts';
+import { restrictionSchema } from '@rpg/contract/restrictions';
+import { cleanText } from '@rpg/contract/text';
 import { z } from 'zod';
 
+import { checkJsonSize } from '../../core/bounded-json';
+import { Refusal } from '../../core/refusal';
+import { HOOK_FIX, plainHookHost } from '../../core/settings/plain-text';
 import type { HookSettings } from '../../core/settings/website';
+import {
+  type AccountSource,
+  RECHECK_BATCH,
+  SIGN_IN_OBSTACLES,
+  type SiteGroup,
+} from './account-source';
+import { colourOf } from './colours';
 import { LinkFailure } from './failure';
-import type { Recheck, SiteAccount } from './site-account';
+import { requirePrivateHost } from './private-network';
 
 const SHAPE_FIX = 'Have the hook answer as docs/connect.md shows.';
+const ANSWER_LIMITS = { entries: 5000, containers: 20_000, values: 100_000 };
+const MAX_ANSWER_BYTES = 4 * 1024 * 1024;
 
 /** PHP writes a numeric key as a number. */
 const idSchema = z.union([z.string(), z.int().transform(String)]);
@@ -26,6 +40,9 @@ const accountSchema = accountRecordSchema
   .extend({
     id: idSchema,
     username: z.string(),
+    displayName: z.string().nullish(),
+    groups: phpList(idSchema).nullish(),
+    restrictions: phpList(restrictionSchema).nullish(),
     rank: z.string().nullish(),
     banReason: z.string().nullish(),
     registeredAt: accountRecordSchema.shape.registeredAt.default(null),
@@ -36,16 +53,30 @@ const accountSchema = accountRecordSchema
     passwordMark: passwordStamp ?? null,
   }));
 
-const signInAnswer = z.object({ account: accountSchema.nullable() });
+const groupSchema = z.object({
+  id: idSchema,
+  title: z.string(),
+  colour: z.string().nullable().default(null).transform(colourOf),
+  hidden: z.boolean().default(false),
+});
+
+const signInAnswer = z.object({
+  account: accountSchema.nullable(),
+  refusal: z.enum(SIGN_IN_OBSTACLES).nullish(),
+});
 const recheckAnswer = z.object({
   accounts: phpList(z.unknown()),
   gone: phpList(idSchema).default([]),
+  groups: phpList(groupSchema).nullish(),
 });
 
 function transportFailure(hook: HookSettings, error: Error): LinkFailure {
   if (error.name === 'TimeoutError') {
     const problem = `The hook did not answer within ${hook.timeoutSec} s.`;
     return new LinkFailure('website.hook.timeoutSec', problem, 'Speed it up, or allow longer.');
+  }
+  if (error instanceof Refusal) {
+    return new LinkFailure('website.hook.url', "The hook's answer is too large.", SHAPE_FIX);
   }
   if (error instanceof SyntaxError) {
     return new LinkFailure('website.hook.url', "The hook's answer is not JSON.", SHAPE_FIX);
@@ -67,7 +98,23 @@ function shapeFailure({ issues: [issue] }: z.ZodError): LinkFailure {
   return new LinkFailure('website.hook.url', problem, SHAPE_FIX);
 }
 
+async function readJson({ body }: Response): Promise<unknown> {
+  const chunks: Uint8Array[] = [];
+  let size = 0;
+  for await (const chunk of body ?? []) {
+    if ((size += chunk.length) > MAX_ANSWER_BYTES) {
+      throw new LinkFailure('website.hook.url', "The hook's answer is over 4 MB.", SHAPE_FIX);
+    }
+    chunks.push(chunk);
+  }
+  const text = new TextDecoder().decode(Buffer.concat(chunks));
+  checkJsonSize(text, ANSWER_LIMITS);
+  return JSON.parse(text);
+}
+
 async function ask<Answer>(hook: HookSettings, question: object, shape: z.ZodType<Answer>) {
+  const plainHost = plainHookHost(hook);
+  if (plainHost) await requirePrivateHost(plainHost, 'website.hook.url', HOOK_FIX);
   let body: unknown;
   try {
     const response = await fetch(hook.url, {
@@ -82,7 +129,7 @@ async function ask<Answer>(hook: HookSettings, question: object, shape: z.ZodTyp
       await response.body?.cancel();
       throw statusFailure(response.status);
     }
-    body = await response.json();
+    body = await readJson(response);
   } catch (error) {
     throw error instanceof LinkFailure ? error : transportFailure(hook, error as Error);
   }
@@ -91,29 +138,33 @@ async function ask<Answer>(hook: HookSettings, question: object, shape: z.ZodTyp
   throw shapeFailure(answer.error);
 }
 
-/** The account, or null where the website does not accept the name and password. */
-export const signInByHook = async (
-  hook: HookSettings,
-  username: string,
-  password: string,
-): Promise<SiteAccount | null> =>
-  (await ask(hook, { action: 'sign-in', username, password }, signInAnswer)).account;
+export const hookSource = (hook: HookSettings): AccountSource => ({
+  kind: 'hook',
+  setting: 'website.hook.url',
 
-/**
- * Only an id that the hook lists as gone is missing: one that it leaves out stays as it is.
- * A malformed account is a `fault` to report, and does not hold up the others' bans.
- */
-export async function recheckByHook(
-  hook: HookSettings,
-  ids: string[],
-): Promise<Recheck & { fault?: LinkFailure }> {
-  const { accounts, gone } = await ask(hook, { action: 'recheck', ids }, recheckAnswer);
-  const asked = new Set(ids);
-  const checked = accounts.map((account) => accountSchema.safeParse(account));
-  const malformed = checked.find(({ error }) => error)?.error;
-  return {
-    accounts: checked.flatMap(({ data }) => (data && asked.has(data.id) ? data : [])),
-    missing: gone.filter((id) => asked.has(id)),
-    fault: malformed && shapeFailure(malformed),
-  };
-}
+  // Only an id that the hook lists as gone is missing: one that it leaves out stays as it is.
+  async recheck(ids, { signal }, take) {
+    const missing: string[] = [];
+    let groups: SiteGroup[] | null = null;
+    let fault: LinkFailure | undefined;
+    // With nobody signed in, one empty call still shows that the hook works.
+    for (let start = 0; start === 0 || start < ids.length; start += RECHECK_BATCH) {
+      signal.throwIfAborted();
+      const asked = new Set(ids.slice(start, start + RECHECK_BATCH));
+      const answer = await ask(hook, { action: 'recheck', ids: [...asked] }, recheckAnswer);
+      const checked = answer.accounts.map((account) => accountSchema.safeParse(account));
+      const malformed = checked.find(({ error }) => error)?.error;
+      if (malformed) fault = shapeFailure(malformed);
+      missing.push(...new Set(answer.gone.filter((id) => asked.has(id))));
+      groups = answer.groups ?? groups;
+      await take(checked.flatMap(({ data }) => (data && asked.has(data.id) ? data : [])));
+    }
+    return { missing, groups, fault };
+  },
+
+  async checkSignIn({ username, password, code }) {
+    const question = { action: 'sign-in', username: cleanText(username), password, code };
+    const { account, refusal } = await ask(hook, question, signInAnswer);
+    return account && !refusal ? { account } : { refusal: refusal ?? 'bad_credentials' };
+  },
+});

@@ -4,9 +4,11 @@ import { setImmediate as nextTurn } from 'node:timers/promises';
 
 import type { Connection } from 'mysql2';
 
+import { DATABASE_FIX, plainDatabaseHost } from '../../core/settings/plain-text';
 import type { DatabaseSettings } from '../../core/settings/website';
 import type { Row } from './cells';
 import { connectionFailure, LinkFailure, queryFailure } from './failure';
+import { requirePrivateHost } from './private-network';
 
 /** A database or a query, with the setting to name when it fails. */
 export type Database = DatabaseSettings & { setting: string };
@@ -15,6 +17,14 @@ export interface Query {
   sql: string;
   /** Those that it must return. */
   columns: readonly string[];
+  /** It reads what only some versions or add-ons have, and gives no rows where that is absent. */
+  optional?: boolean;
+}
+
+interface Limits {
+  /** For each statement. The database itself enforces it, so that no work is left behind there. */
+  timeoutSec: number;
+  signal?: AbortSignal;
 }
 
 type Values = string[] | Record<string, string>;
@@ -30,10 +40,19 @@ export interface Reader {
 const LOOPBACK = /^(localhost|127(\.\d+){3}|::1)$/i;
 const SLICE_ROWS = 100;
 const CONNECT_TIMEOUT_MS = 5000;
-const SILENCE_TIMEOUT_MS = 120_000;
+const LOCK_TIMEOUT_SEC = 5;
+/** How long after a statement's timeout a silent database counts as hanging. */
+const GRACE_SEC = 3;
+const NO_SUCH_TABLE_OR_COLUMN = [1146, 1054];
 
-const SESSION_SETUP = [
+export const FULL_READ_TIMEOUT_SEC = 300;
+
+const sessionSetup = (timeoutSec: number) => [
   'SET SESSION TRANSACTION READ ONLY',
+  // MariaDB runs only the first comment, and MySQL only the second.
+  `SET SESSION lock_wait_timeout = ${LOCK_TIMEOUT_SEC}
+    /*M! , max_statement_time = ${timeoutSec} */
+    /*!50708 , max_execution_time = ${timeoutSec * 1000} */`,
   // Buffering frees table locks at once. A slow reader would block writes to a MyISAM forum.
   'SET SESSION sql_buffer_result = 1, net_write_timeout = 600',
   'SELECT TIMESTAMPDIFF(MINUTE, UTC_TIMESTAMP(), NOW()) AS minutes',
@@ -69,7 +88,9 @@ async function* slicesOf(
     if (slice.length > 0) yield slice;
   } catch (error) {
     broken.throwIfAborted();
-    throw error instanceof LinkFailure ? error : queryFailure(query.setting, error as Error);
+    if (error instanceof LinkFailure) throw error;
+    const failure = queryFailure(query.setting, error as Error);
+    if (!query.optional || !NO_SUCH_TABLE_OR_COLUMN.includes(failure.errno ?? 0)) throw failure;
   }
 }
 
@@ -79,11 +100,12 @@ async function* slicesOf(
  */
 export async function withDatabase<Result>(
   database: Database,
-  signal: AbortSignal,
+  { timeoutSec, signal }: Limits,
   work: (reader: Reader) => Promise<Result>,
 ): Promise<Result> {
   const { createConnection } = await import('mysql2');
   const { host, port, user, password, name, tls, setting } = database;
+  if (plainDatabaseHost(database)) await requirePrivateHost(host, setting, DATABASE_FIX);
   const socket = database.socket
     ? connect(database.socket)
     : connect({ host, port, noDelay: true });
@@ -115,9 +137,9 @@ export async function withDatabase<Result>(
   const breakOff = (error: Error) => broken.abort(connectionFailure(setting, error));
   const giveUp = () => breakOff(new Error('The database did not answer in time'));
   connection.on('error', breakOff);
-  socket.setTimeout(SILENCE_TIMEOUT_MS, giveUp);
-  signal.addEventListener('abort', giveUp);
-  if (signal.aborted) giveUp();
+  socket.setTimeout((timeoutSec + GRACE_SEC) * 1000, giveUp);
+  signal?.addEventListener('abort', giveUp);
+  if (signal?.aborted) giveUp();
 
   const slices: Reader['slices'] = (...asked) => slicesOf(connection, broken.signal, ...asked);
   const rows: Reader['rows'] = async (...asked) => {
@@ -128,7 +150,8 @@ export async function withDatabase<Result>(
 
   try {
     let answer: Row | undefined;
-    for (const sql of SESSION_SETUP) [answer] = await rows({ setting, sql, columns: [] });
+    for (const sql of sessionSetup(timeoutSec))
+      [answer] = await rows({ setting, sql, columns: [] });
     const result = await work({ slices, rows, utcOffsetMs: Number(answer?.minutes) * 60_000 });
     connection.end();
     return result;
@@ -136,6 +159,6 @@ export async function withDatabase<Result>(
     socket.destroy();
     throw error;
   } finally {
-    signal.removeEventListener('abort', giveUp);
+    signal?.removeEventListener('abort', giveUp);
   }
 }

@@ -4,26 +4,35 @@ import type { StoredPassword } from '@rpg/contract/accounts';
 import { parse } from 'yaml';
 
 import { packageFile } from '../../core/package-files';
-import { presetSchema, type WebsiteSettings } from '../../core/settings/website';
+import { presetSchema, type QueryList, type WebsiteSettings } from '../../core/settings/website';
 import type { Database, Query } from './mysql';
 
-export interface AccountSource {
+export interface AccountQueries extends Record<QueryList, Query[]> {
   database: Database;
   accounts: Query;
-  bans: Query | null;
   signIn: Query;
   passwords: Pick<StoredPassword, 'scheme' | 'encoding'>;
   pepper?: string;
   htmlEscaped: boolean;
 }
 
-export interface CharacterSource {
+export interface CharacterQueries {
   database: Database;
   characters: Query;
   owners: { database: Database; query: Query } | null;
+  /** Pairs of licences that the game knows to be one player's. */
+  sameLicences: Query[];
 }
 
 const PRESET_FILES: Record<string, string> = { qbox: 'qbcore' };
+const LIST_COLUMNS: Record<QueryList, string[]> = {
+  bans: ['account_id'],
+  restrictions: ['account_id'],
+  secondFactors: ['account_id'],
+  groups: ['account_id', 'group_id'],
+  groupNames: ['id', 'title'],
+};
+
 const presets = new Map<string, ReturnType<typeof presetSchema.parse>>();
 
 function presetNamed(name: string | undefined) {
@@ -41,6 +50,9 @@ const query = (setting: string, sql: string, columns: string[], prefix = ''): Qu
   columns,
 });
 
+const withFragments = (sql: string, fragments: Record<string, string> = {}) =>
+  sql.replace(/\{(\w+)\}/g, (placeholder, name: string) => fragments[name] ?? placeholder);
+
 /** The line breaks keep a closing comment in the owner's query from swallowing the rest. */
 export const narrowed = (whole: Query, condition: string): Query => ({
   ...whole,
@@ -50,20 +62,37 @@ export const narrowed = (whole: Query, condition: string): Query => ({
 const websiteDatabase = ({ database }: WebsiteSettings): Database | undefined =>
   database && { ...database, setting: 'website.database' };
 
-/** The owner's settings laid over the preset, or null where accounts do not come by SQL. */
-export function accountSourceOf(website: WebsiteSettings): AccountSource | null {
+/** The owner's settings with the preset's, or null where accounts do not come by SQL. */
+export function accountQueriesOf(website: WebsiteSettings): AccountQueries | null {
   const preset = presetNamed(website.preset);
   const database = websiteDatabase(website);
-  const { accounts, bans, signIn } = { ...preset?.queries, ...website.queries };
+  const { accounts, signIn } = { ...preset?.queries, ...website.queries };
   const scheme = website.passwordScheme ?? preset?.passwordScheme;
   if (!database || !accounts || !scheme) return null;
 
   const prefix = website.tablePrefix ?? preset?.tablePrefix;
   const all = query('queries.accounts', accounts, ['id', 'username', 'password_hash'], prefix);
+  function list(name: QueryList): Query[] {
+    const kept = website.dropPresetQueries.includes(name) ? [] : (preset?.queries[name] ?? []);
+    const from = (setting: string) => (entry: { sql: string; optional: boolean }) => ({
+      ...query(setting, entry.sql, LIST_COLUMNS[name], prefix),
+      optional: entry.optional,
+    });
+    return [
+      ...kept
+        .map((entry) => ({ ...entry, sql: withFragments(entry.sql, preset?.fragments) }))
+        .map(from(`preset (its ${name} query)`)),
+      ...(website.queries?.[name] ?? []).map(from(`queries.${name}`)),
+    ];
+  }
   return {
     database,
     accounts: all,
-    bans: bans ? query('queries.bans', bans, ['account_id'], prefix) : null,
+    bans: list('bans'),
+    restrictions: list('restrictions'),
+    secondFactors: list('secondFactors'),
+    groups: list('groups'),
+    groupNames: list('groupNames'),
     signIn: signIn
       ? query('queries.signIn', signIn, ['id'], prefix)
       : narrowed(all, 'username = :username'),
@@ -73,13 +102,14 @@ export function accountSourceOf(website: WebsiteSettings): AccountSource | null 
   };
 }
 
-export function characterSourceOf(website: WebsiteSettings): CharacterSource | null {
+export function characterQueriesOf(website: WebsiteSettings): CharacterQueries | null {
   const { characters: game } = website;
   const site = websiteDatabase(website);
   const database = game?.database
     ? { ...game.database, setting: 'website.characters.database' }
     : site;
-  const sql = game?.query ?? presetNamed(game?.preset)?.queries.characters;
+  const preset = presetNamed(game?.preset)?.queries;
+  const sql = game?.query ?? preset?.characters;
   if (!game || !database || !sql) return null;
 
   const prefix = website.tablePrefix ?? presetNamed(website.preset)?.tablePrefix;
@@ -93,5 +123,9 @@ export function characterSourceOf(website: WebsiteSettings): CharacterSource | n
           query: query('characters.owners', game.owners, ['licence', 'account_id'], prefix),
         }
       : null,
+    sameLicences: (preset?.sameLicences ?? []).map(({ sql, optional }) => ({
+      ...query('characters.preset', sql, ['licence', 'other_licence']),
+      optional,
+    })),
   };
 }

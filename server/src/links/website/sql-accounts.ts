@@ -1,137 +1,133 @@
 import type { StoredPassword } from '@rpg/contract/accounts';
-import { cleanText, nameKey } from '@rpg/contract/text';
-import { decodeXML } from 'entities/decode';
-import { escapeAttribute } from 'entities/escape';
-import pLimit from 'p-limit';
+import type { Restriction } from '@rpg/contract/restrictions';
+import { decodeHTMLStrict } from 'entities/decode';
 
-import { collectBans, type Ban } from './bans';
-import { flagOf, textOf, timeOf, type Row } from './cells';
-import { LinkFailure } from './failure';
-import { withDatabase, type Query, type Reader } from './mysql';
-import { narrowed, type AccountSource } from './presets';
-import { RECHECK_BATCH, type Recheck, type SiteAccount } from './site-account';
+import { RECHECK_BATCH, type SiteAccount, type SiteGroup } from './account-source';
+import { type Ban, collectBans } from './bans';
+import { flagOf, type Row, textOf, timeOf } from './cells';
+import { colourOf } from './colours';
+import type { Query, Reader } from './mysql';
+import { type AccountQueries, narrowed } from './presets';
 
 export interface SqlAccount {
   account: SiteAccount;
+  activated: boolean;
   password: StoredPassword | null;
   /** The name as the table spells it, which SMF hashes with the password. */
   storedName: string;
 }
 
-const SIGN_IN_TIMEOUT_MS = 8000;
-const MAX_NAMESAKES = 50;
-/** The server's ways of saying that a text does not fit a column's character set. */
-const CHARSET_ERRNOS = [1267, 1270, 1271, 1300, 1366, 3854, 3988];
-
-/** A rush of sign-ins must not use up the website's connections. */
-const signInTurn = pLimit(4);
-
-function accountOf(source: AccountSource, reader: Reader, row: Row, ban?: Ban): SqlAccount {
-  const shown = (text: string | null) => (text && source.htmlEscaped ? decodeXML(text) : text);
-  const [hash, salt] = [textOf(row.password_hash), textOf(row.password_salt)];
-  const storedName = textOf(row.username) ?? '';
-  return {
-    account: {
-      id: textOf(row.id) ?? '',
-      username: shown(storedName) ?? '',
-      role: flagOf(row.is_admin) ? 'admin' : 'player',
-      rank: shown(textOf(row.rank_title)) || null,
-      registeredAt: timeOf(row.registered_at, reader.utcOffsetMs),
-      banned: ban !== undefined,
-      banReason: shown(ban?.reason ?? null),
-      banUntil: ban?.until ?? null,
-      passwordMark: `${hash}\n${salt}`,
-    },
-    password: hash ? { ...source.passwords, hash, salt } : null,
-    storedName,
-  };
+/** What the further queries say, by account. */
+interface Details {
+  bans: Map<string, Ban>;
+  groups: Map<string, string[]>;
+  restrictions: Map<string, Restriction[]>;
 }
+
+const RESTRICTION_COLUMNS = {
+  no_posting: 'post',
+  no_messages: 'sendMessages',
+  no_inbox: 'receiveMessages',
+} as const;
+
+const shown = ({ htmlEscaped }: AccountQueries, cell: unknown) =>
+  htmlEscaped && textOf(cell) ? decodeHTMLStrict(String(cell)) : textOf(cell);
 
 const among = (query: Query, column: string, ids: string[]) =>
   narrowed(query, `${column} IN (${ids.map(() => '?').join()})`);
 
-async function bansOf(source: AccountSource, reader: Reader, now: number, ids?: string[]) {
-  const bans = new Map<string, Ban>();
-  if (!source.bans) return bans;
-  const query = ids ? among(source.bans, 'account_id', ids) : source.bans;
-  for await (const rows of reader.slices(query, ids)) {
-    collectBans(bans, rows, now, reader.utcOffsetMs);
+/** The rows of each query in turn, for these accounts or for all. */
+export async function* rowsOf(reader: Reader, queries: Query[], ids?: string[]) {
+  for (const query of queries) {
+    yield* reader.slices(ids ? among(query, 'account_id', ids) : query, ids);
   }
-  return bans;
 }
 
-async function* accountsWithIds(source: AccountSource, reader: Reader, now: number, ids: string[]) {
-  if (ids.length === 0) return;
-  const bans = await bansOf(source, reader, now, ids.length <= RECHECK_BATCH ? ids : undefined);
+function addTo<Value>(lists: Map<string, Value[]>, { account_id: id }: Row, value: Value) {
+  const list = lists.get(String(id));
+  if (!list) lists.set(String(id), [value]);
+  else if (!list.includes(value)) list.push(value);
+}
+
+async function detailsOf(source: AccountQueries, reader: Reader, now: number, ids?: string[]) {
+  const details: Details = { bans: new Map(), groups: new Map(), restrictions: new Map() };
+  for await (const rows of rowsOf(reader, source.bans, ids)) {
+    collectBans(details.bans, rows, now, reader.utcOffsetMs);
+  }
+  for await (const rows of rowsOf(reader, source.groups, ids)) {
+    for (const row of rows) addTo(details.groups, row, textOf(row.group_id) ?? '');
+  }
+  for await (const rows of rowsOf(reader, source.restrictions, ids)) {
+    for (const row of rows) {
+      const end = timeOf(row.ends_at, reader.utcOffsetMs);
+      if (end !== null && Date.parse(end) <= now) continue;
+      for (const [column, restriction] of Object.entries(RESTRICTION_COLUMNS)) {
+        if (flagOf(row[column])) addTo(details.restrictions, row, restriction);
+      }
+    }
+  }
+  return details;
+}
+
+function accountOf(source: AccountQueries, reader: Reader, row: Row, details: Details): SqlAccount {
+  const [hash, salt] = [textOf(row.password_hash), textOf(row.password_salt)];
+  const id = textOf(row.id) ?? '';
+  const ban = details.bans.get(id);
+  return {
+    account: {
+      id,
+      username: shown(source, row.username) ?? '',
+      displayName: shown(source, row.display_name) || null,
+      role: flagOf(row.is_admin) ? 'admin' : 'player',
+      rank: shown(source, row.rank_title) || null,
+      groups: details.groups.get(id) ?? [],
+      restrictions: details.restrictions.get(id) ?? [],
+      registeredAt: timeOf(row.registered_at, reader.utcOffsetMs),
+      banned: ban !== undefined,
+      banReason: shown(source, ban?.reason),
+      banUntil: ban?.until ?? null,
+      passwordMark: `${hash}\n${salt}`,
+    },
+    activated: !('is_activated' in row) || flagOf(row.is_activated),
+    password: hash ? { ...source.passwords, hash, salt } : null,
+    storedName: textOf(row.username) ?? '',
+  };
+}
+
+/** Every account, a slice at a time. */
+export async function* allAccounts(source: AccountQueries, reader: Reader, now: number) {
+  const details = await detailsOf(source, reader, now);
+  for await (const rows of reader.slices(source.accounts)) {
+    yield rows.map((row) => accountOf(source, reader, row, details));
+  }
+}
+
+export async function* accountsWithIds(
+  source: AccountQueries,
+  reader: Reader,
+  now: number,
+  ids: string[],
+) {
   for (let start = 0; start < ids.length; start += RECHECK_BATCH) {
     const asked = ids.slice(start, start + RECHECK_BATCH);
+    const details = await detailsOf(source, reader, now, asked);
     const rows = await reader.rows(among(source.accounts, 'id', asked), asked);
-    yield {
-      asked,
-      found: rows.map((row) => accountOf(source, reader, row, bans.get(`${row.id}`))),
-    };
+    yield rows.map((row) => accountOf(source, reader, row, details));
   }
 }
 
-/** Hands every account to `take`, a slice at a time. It resolves only after a complete read. */
-export const readAllAccounts = (
-  source: AccountSource,
-  { now, signal }: { now: number; signal: AbortSignal },
-  take: (accounts: SqlAccount[]) => Promise<void> | void,
-): Promise<void> =>
-  withDatabase(source.database, signal, async (reader) => {
-    const bans = await bansOf(source, reader, now);
-    for await (const rows of reader.slices(source.accounts)) {
-      await take(rows.map((row) => accountOf(source, reader, row, bans.get(`${row.id}`))));
-    }
-  });
-
-export const recheckBySql = (
-  source: AccountSource,
-  { ids, now, signal }: { ids: string[]; now: number; signal: AbortSignal },
-  take: (recheck: Recheck) => Promise<void>,
-): Promise<void> =>
-  withDatabase(source.database, signal, async (reader) => {
-    for await (const { asked, found } of accountsWithIds(source, reader, now, ids)) {
-      const present = new Set(found.map(({ account }) => account.id));
-      await take({
-        accounts: found.map(({ account }) => account),
-        missing: asked.filter((id) => !present.has(id)),
+export async function groupsOf(source: AccountQueries, reader: Reader): Promise<SiteGroup[]> {
+  const groups: SiteGroup[] = [];
+  for await (const rows of rowsOf(reader, source.groupNames)) {
+    for (const row of rows) {
+      const [id, title] = [textOf(row.id) ?? '', shown(source, row.title) ?? ''];
+      groups.push({
+        id,
+        title,
+        colour: colourOf(textOf(row.colour)),
+        hidden: flagOf(row.is_hidden),
       });
     }
-  });
-
-async function idsNamed(source: AccountSource, reader: Reader, name: string): Promise<string[]> {
-  const username = source.htmlEscaped ? escapeAttribute(name) : name;
-  try {
-    const rows = await reader.rows(source.signIn, { username });
-    return rows.slice(0, MAX_NAMESAKES).map((row) => String(row.id));
-  } catch (error) {
-    const unspellable = error instanceof LinkFailure && CHARSET_ERRNOS.includes(error.errno ?? 0);
-    if (unspellable && /\P{ASCII}/u.test(name)) return [];
-    throw error;
   }
-}
-
-/**
- * The accounts that bear a name now: an exact match first, then the newest claim. `knownIds` are
- * those that bore it when last read, newest first. The database's collation only proposes, as it
- * may miss another letter case, or take José for jose.
- */
-export function findAccountsNamed(
-  source: AccountSource,
-  { name, knownIds, now }: { name: string; knownIds: string[]; now: number },
-): Promise<SqlAccount[]> {
-  const signal = AbortSignal.timeout(SIGN_IN_TIMEOUT_MS);
-  const isExact = ({ account }: SqlAccount) => Number(cleanText(account.username) === name);
-  const age = ({ account }: SqlAccount) => knownIds.indexOf(account.id);
-  const find = async (reader: Reader) => {
-    const ids = [...new Set([...knownIds, ...(await idsNamed(source, reader, name))])];
-    const named: SqlAccount[] = [];
-    for await (const { found } of accountsWithIds(source, reader, now, ids)) named.push(...found);
-    return named
-      .filter(({ account }) => nameKey(account.username) === nameKey(name))
-      .sort((left, right) => isExact(right) - isExact(left) || age(left) - age(right));
-  };
-  return signInTurn(() => withDatabase(source.database, signal, find));
+  return groups;
 }

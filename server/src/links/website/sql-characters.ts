@@ -1,8 +1,9 @@
 import type { CharacterRecord } from '@rpg/contract/characters';
 
 import { textOf, timeOf, wholeOf, type Row } from './cells';
-import { withDatabase } from './mysql';
-import type { CharacterSource } from './presets';
+import { FULL_READ_TIMEOUT_SEC, type Query, type Reader, withDatabase } from './mysql';
+import type { CharacterQueries } from './presets';
+import { rowsOf } from './sql-accounts';
 
 const NAMED_COLUMNS = new Set([
   'id',
@@ -18,22 +19,47 @@ const NAMED_COLUMNS = new Set([
 /** `char2:abc`, `license:ABC` and `abc` are one licence. */
 const licenceOf = (cell: unknown) => (textOf(cell) ?? '').replace(/^.*:/, '').trim().toLowerCase();
 
-/** A licence that two accounts claim belongs to neither. */
-async function readOwners(
-  { database, query }: NonNullable<CharacterSource['owners']>,
+/** The accounts that claim each licence. */
+type Claims = Map<string, string[]>;
+
+function addClaims(claims: Claims, licence: string, ids: string[] = []): void {
+  if (licence && ids.length > 0) {
+    claims.set(licence, [...new Set([...(claims.get(licence) ?? []), ...ids])]);
+  }
+}
+
+const readClaims = (
+  { database, query }: NonNullable<CharacterQueries['owners']>,
   signal: AbortSignal,
-) {
-  const owners = new Map<string, string | null>();
-  await withDatabase(database, signal, async (reader) => {
+) =>
+  withDatabase(database, { signal, timeoutSec: FULL_READ_TIMEOUT_SEC }, async (reader) => {
+    const claims: Claims = new Map();
     for await (const rows of reader.slices(query)) {
       for (const row of rows) {
-        const [licence, id] = [licenceOf(row.licence), textOf(row.account_id)];
-        if (!licence || !id) continue;
-        owners.set(licence, owners.has(licence) && owners.get(licence) !== id ? null : id);
+        const id = textOf(row.account_id);
+        if (id) addClaims(claims, licenceOf(row.licence), [id]);
       }
     }
+    return claims;
   });
-  return owners;
+
+/** A claim on one of a player's licences counts for the other too. */
+async function withSameLicences(stated: Claims, reader: Reader, queries: Query[]): Promise<Claims> {
+  const claims = new Map(stated);
+  for await (const rows of rowsOf(reader, queries)) {
+    for (const row of rows) {
+      const [one, other] = [licenceOf(row.licence), licenceOf(row.other_licence)];
+      addClaims(claims, one, stated.get(other));
+      addClaims(claims, other, stated.get(one));
+    }
+  }
+  return claims;
+}
+
+/** A licence that two accounts claim belongs to neither. */
+function ownerOf(claims: Claims, row: Row): string | undefined {
+  const ids = claims.get(licenceOf(row.licence));
+  return ids?.length === 1 ? ids[0] : undefined;
 }
 
 function detailsOf(row: Row): CharacterRecord['details'] {
@@ -62,16 +88,18 @@ const characterOf = (row: Row, userId: string, utcOffsetMs: number): CharacterRe
  * It resolves only after a complete read, with the number that have no owner.
  */
 export async function readAllCharacters(
-  source: CharacterSource,
+  source: CharacterQueries,
   signal: AbortSignal,
   take: (characters: CharacterRecord[]) => Promise<void> | void,
 ): Promise<{ unowned: number }> {
-  const owners = source.owners && (await readOwners(source.owners, signal));
-  return withDatabase(source.database, signal, async (reader) => {
+  const stated = source.owners && (await readClaims(source.owners, signal));
+  const limits = { signal, timeoutSec: FULL_READ_TIMEOUT_SEC };
+  return withDatabase(source.database, limits, async (reader) => {
+    const claims = stated && (await withSameLicences(stated, reader, source.sameLicences));
     let unowned = 0;
     for await (const rows of reader.slices(source.characters)) {
       const owned = rows.flatMap((row) => {
-        const userId = owners ? owners.get(licenceOf(row.licence)) : textOf(row.account_id);
+        const userId = claims ? ownerOf(claims, row) : textOf(row.account_id);
         return userId ? characterOf(row, userId, reader.utcOffsetMs) : [];
       });
       unowned += rows.length - owned.length;

@@ -3,17 +3,27 @@ import type { Generated, Selectable } from 'kysely';
 
 import type { Flag } from '../flag';
 
-export type AccountSource = 'command' | 'ingest' | 'sql' | 'hook';
+export type AccountOrigin = 'command' | 'ingest' | 'sql' | 'hook';
+
+interface UsedDigest {
+  digest: string;
+  userId: string;
+  usedAt: number;
+}
 
 export interface AccountsTables {
   users: {
     id: string;
-    source: AccountSource;
+    source: AccountOrigin;
     /** An erased row is the tombstone that keeps the next sync from undoing the erasure. */
     state: 'active' | 'deactivated' | 'erased';
+    /** The name that is shown. */
     username: string;
     nameKey: string;
     searchKey: string;
+    /** Set where the member signs in under another name, which is shown to nobody. */
+    signInName: Generated<string | null>;
+    signInKey: Generated<string | null>;
     /** When the account took its name: of two claims, the newer wins. */
     claimedAt: number;
     /** As the source states it. `admin` is a full admin. */
@@ -26,6 +36,10 @@ export interface AccountsTables {
     /** The app's own ban, which always has a reason. */
     appBanReason: Generated<string | null>;
     appBanUntil: Generated<number | null>;
+    /** What the source keeps the member from doing, joined by commas. */
+    restrictions: Generated<string>;
+    /** The source has given this id to a newcomer, and it is not yet handed over. */
+    idReused: Generated<Flag>;
     /** A StoredPassword as JSON, for accounts whose password we check ourselves. */
     password: string | null;
     /** A keyed digest of the password's hash, by which a change is noticed. */
@@ -38,6 +52,10 @@ export interface AccountsTables {
     mutedUntil: Generated<number | null>;
     muteReason: Generated<string | null>;
   };
+  /** The installations and addresses from which a member has signed in. */
+  knownDevices: UsedDigest;
+  /** The second-factor codes that have opened a session. */
+  usedCodes: UsedDigest;
   observedBans: {
     id: Generated<number>;
     userId: string;

@@ -15,15 +15,22 @@ async function hookedCommunity(timeoutSec = 10) {
     account: { id: 7, username: 'Ann', role: 'admin', banned: false, passwordStamp: 'first' },
     gone: [],
     fault: null,
+    code: undefined,
+    groups: undefined,
   };
   const server = createServer(async (request, response) => {
-    const { action, username, password } = await json(request);
+    const { action, username, password, code } = await json(request);
     if (site.fault) return site.fault(response);
     if (request.headers['x-hook-secret'] !== SECRET) return response.writeHead(403).end();
     const right = username === 'Ann' && password === 'right';
+    if (right && code !== site.code) {
+      return response.end(
+        JSON.stringify({ account: null, refusal: code ? 'bad_code' : 'code_required' }),
+      );
+    }
     const answer =
       action === 'recheck'
-        ? { accounts: site.gone.length ? [] : [site.account], gone: site.gone }
+        ? { accounts: site.gone.length ? [] : [site.account], gone: site.gone, groups: site.groups }
         : { account: right ? site.account : null };
     response.end(JSON.stringify(answer));
   }).listen(0, '127.0.0.1');
@@ -31,13 +38,15 @@ async function hookedCommunity(timeoutSec = 10) {
   onTestFinished(() => server.close().closeAllConnections());
 
   const hook = { url: `http://127.0.0.1:${server.address().port}`, secret: SECRET, timeoutSec };
-  const community = await testCommunity({ settings: { website: { hook } } });
+  const community = await testCommunity({
+    settings: { website: { hook }, groups: { 4: { permissions: ['push'] } } },
+  });
   return {
     site,
     community,
     recheck: () => community.services.jobs.run('website recheck'),
-    attempt: async (password) =>
-      (await community.guest.post('/session', { username: ' Ann ', password })).body,
+    attempt: async (password, code?) =>
+      (await community.guest.post('/session', { username: ' Ann ', password, code })).body,
   };
 }
 
@@ -73,6 +82,7 @@ it.each([
   ['a refused secret', (response) => response.writeHead(401).end(), 'website.hook.secret'],
   ['a redirect', (response) => response.writeHead(307, { location: '/' }).end(), 'redirect'],
   ['a web page', (response) => response.end('<html>'), 'not JSON'],
+  ['a huge answer', (response) => response.end(`[${'0,'.repeat(6000)}0]`), 'too large'],
   ['another shape', (response) => response.end('{"ok":true}'), 'answer is wrong'],
 ])('reads %s as an outage, which signs nobody out', async (_, fault, problem) => {
   const { site, community, recheck, attempt } = await hookedCommunity();
@@ -97,6 +107,34 @@ it("applies a ban though another member's account is malformed, and reports that
   expect(await readLinkHealth(community.services.store.db, 'accounts')).toMatchObject({
     failing: true,
     lastError: expect.stringContaining('banUntil'),
+  });
+});
+
+it('asks for a code when the hook does, and takes each one once', async () => {
+  const { site, attempt } = await hookedCommunity();
+  site.code = '123456';
+  expect((await attempt('right')).error).toBe('code_required');
+  expect((await attempt('right', '654321')).error).toBe('bad_code');
+  expect((await attempt('right', '123 456')).user.id).toBe('7');
+  expect((await attempt('right', '123456')).error).toBe('bad_code');
+});
+
+it('takes groups, restrictions and a display name from the hook', async () => {
+  const { site, community, recheck } = await hookedCommunity();
+  const ann = await community.signIn('Ann', 'right');
+  site.groups = [{ id: 4, title: 'Heralds', colour: 'teal' }];
+  Object.assign(site.account, {
+    role: 'player',
+    displayName: 'Annie',
+    groups: [4],
+    restrictions: ['post'],
+  });
+  await recheck();
+  expect((await ann.get('/me')).body).toMatchObject({
+    username: 'Annie',
+    permissions: ['push'],
+    groups: [{ id: '4', title: 'Heralds', colour: '#008080' }],
+    restrictions: ['post'],
   });
 });
 

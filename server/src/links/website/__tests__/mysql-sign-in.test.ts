@@ -39,7 +39,7 @@ async function answerTo(settings) {
   const link = { port, user: 'reader', password: 'secret', name: 'site', setting: 'database' };
   const failure = await withDatabase(
     { ...link, ...settings },
-    new AbortController().signal,
+    { timeoutSec: 10 },
     async () => null,
   ).catch((error) => error);
   return { sent, failure };

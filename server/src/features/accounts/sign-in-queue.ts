@@ -1,22 +1,24 @@
+import { signInBusy } from '@rpg/contract/sign-in';
+
 import { Refusal } from '../../core/refusal';
 
 interface Waiter {
   rank: number;
-  enter(): void;
+  start(): void;
   refuse(refusal: Refusal): void;
 }
 
 /** A bounded queue. The lowest rank goes first, and the highest gives way when it is full. */
-export function createTurnstile(limits: { running: number; waiting: number }) {
+export function createSignInQueue(limits: { running: number; waiting: number }) {
   const queue: Waiter[] = [];
   let running = 0;
 
   const waitForTurn = (rank: number) =>
-    new Promise<void>((enter, refuse) => {
+    new Promise<void>((start, refuse) => {
       const place = queue.findLastIndex((ahead) => ahead.rank <= rank) + 1;
-      queue.splice(place, 0, { rank, enter, refuse });
-      if (queue.length <= limits.waiting) return;
-      queue.pop()!.refuse(new Refusal('unavailable', 'Sign-in is busy. Try again in a moment.'));
+      queue.splice(place, 0, { rank, start, refuse });
+      if (queue.length > limits.waiting)
+        queue.pop()!.refuse(new Refusal('unavailable', signInBusy()));
     });
 
   return async <Result>(rank: number, work: () => Promise<Result>): Promise<Result> => {
@@ -26,7 +28,7 @@ export function createTurnstile(limits: { running: number; waiting: number }) {
       return await work();
     } finally {
       const next = queue.shift();
-      if (next) next.enter();
+      if (next) next.start();
       else running--;
     }
   };
