@@ -1,6 +1,12 @@
 import { defineConfig } from 'vitest/config';
 
-const quick = { testTimeout: 30_000, hookTimeout: 30_000, expect: { poll: { timeout: 10_000 } } };
+const quick = {
+  // Loading the server anew for each file would take longer than the tests.
+  isolate: false,
+  testTimeout: 30_000,
+  hookTimeout: 30_000,
+  expect: { poll: { timeout: 10_000 } },
+};
 
 export default defineConfig({
   test: {

@@ -4,7 +4,7 @@ import { type Browser, type BrowserContextOptions, chromium, type Page } from 'p
 import { afterAll, expect, onTestFinished } from 'vitest';
 
 import { PASSWORD } from '../../server/src/testing/community';
-import { findProgram } from './programs';
+import { findChromium } from './programs';
 
 export interface PhoneOptions extends BrowserContextOptions {
   /** Where to open the app. */
@@ -23,7 +23,7 @@ const browsers = new Map<string, Promise<Browser>>();
 function browserWith(args: string[]) {
   const key = args.join(' ');
   if (!browsers.has(key)) {
-    const executablePath = findProgram(['chromium', 'chromium-browser'], 'chromium');
+    const executablePath = findChromium();
     browsers.set(key, chromium.launch({ executablePath, args }));
   }
   return browsers.get(key)!;

@@ -11,3 +11,10 @@ export function findProgram(names: string[], debianPackage: string): string {
     throw new Error(`${names[0]} is not on the PATH. Install the ${debianPackage} package.`);
   return found;
 }
+
+/** The headless shell draws the same pages for half the processor time. */
+export const findChromium = (): string =>
+  findProgram(
+    ['chromium-headless-shell', 'chromium', 'chromium-browser'],
+    'chromium-headless-shell',
+  );

@@ -1,11 +1,12 @@
+import * as gameNotifications from '@rpg/contract/game-notifications';
 import { afterEach, describe, expect, it, vi } from 'vitest';
 
 import { HOUR, toIso } from '../../../core/clock';
 import { testCommunity } from '../../../testing/test-community';
 
-const theSwitch = vi.hoisted(() => ({ GAME_NOTIFICATIONS_ON: false }));
-vi.mock('@rpg/contract/game-notifications', () => theSwitch);
-afterEach(() => void (theSwitch.GAME_NOTIFICATIONS_ON = false));
+const switchOn = () =>
+  vi.spyOn(gameNotifications, 'GAME_NOTIFICATIONS_ON', 'get').mockReturnValue(true);
+afterEach(() => vi.restoreAllMocks());
 
 async function setUp() {
   const community = await testCommunity();
@@ -43,12 +44,12 @@ describe('SMS, payment and restart notifications', () => {
   it('deliver nothing while switched off, nor later', async () => {
     const { report, inboxes } = await setUp();
     for (const kind of KINDS) expect(await report(kind)).toBe('switched_off');
-    theSwitch.GAME_NOTIFICATIONS_ON = true;
+    switchOn();
     expect(await inboxes()).toEqual([[], [], []]);
   });
 
   it('go to their recipient, the admins and everyone once switched on', async () => {
-    theSwitch.GAME_NOTIFICATIONS_ON = true;
+    switchOn();
     const { ann, report, inboxes } = await setUp();
     for (const kind of KINDS) await report(kind);
     expect(await inboxes()).toEqual([['sms', 'restart'], ['restart'], ['payment', 'restart']]);
@@ -59,7 +60,7 @@ describe('SMS, payment and restart notifications', () => {
   });
 
   it.each([...KINDS, 'live'])('keep the 72-hour limit for %s', async (kind) => {
-    theSwitch.GAME_NOTIFICATIONS_ON = true;
+    switchOn();
     const { report, inboxes } = await setUp();
     expect(await report(kind, { id: 'older', age: 72 * HOUR + 1 })).toBe('too_old');
     expect((await inboxes()).flat()).toEqual([]);
