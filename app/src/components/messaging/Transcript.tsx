@@ -3,7 +3,7 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 
 import type { EmptyStateProps } from '@/components/ui/EmptyState';
 import { PageFrame, type PageFrameProps } from '@/components/ui/PageFrame';
-import { QueryView } from '@/components/ui/QueryView';
+import { QueryState } from '@/components/ui/QueryView';
 import { StaleLine } from '@/components/ui/StaleLine';
 import { queryPhase } from '@/lib/query-phase';
 import type { TranscriptItem } from '@/lib/messaging/transcript-rows';
@@ -44,9 +44,9 @@ export function Transcript<Item extends TranscriptItem>(props: TranscriptProps<I
       {(scrolling) =>
         items.length === 0 && outgoing.length === 0 ? (
           <ScrollView {...scrolling}>
-            <QueryView query={query} isEmpty={() => !query.hasNextPage} empty={empty}>
+            <QueryState query={query} isEmpty={() => !query.hasNextPage} empty={empty}>
               {() => <OlderMessages query={query} />}
-            </QueryView>
+            </QueryState>
           </ScrollView>
         ) : (
           <>
