@@ -5,22 +5,16 @@ import { basename, dirname, join } from 'node:path';
 
 import subsetFont from 'subset-font';
 
+import { ICON_NAMES } from '../app/src/components/ui/icon-names';
 import { APP_DIR } from './checkout';
 
 const GLYPH_MAP =
   '@expo/vector-icons/build/vendor/react-native-vector-icons/glyphmaps/Ionicons.json';
-/** A string literal, unless it is a key of the glyph map, which the bundle holds too. */
-const POSSIBLE_NAME = /["']([a-z\d-]+)["'](?!:\d{5})/g;
 
-/** The icons that a script names, each filled and outlined, as a selection switches between them. */
-function namedGlyphs(script: string): string {
-  const glyphs: Record<string, number> = createRequire(join(APP_DIR, 'package.json'))(GLYPH_MAP);
-  const named = new Set(Array.from(script.matchAll(POSSIBLE_NAME), ([, name]) => name!));
-  const filled = (name: string) => name.replace(/-outline$/, '');
-  return Object.entries(glyphs)
-    .filter(([name]) => named.has(filled(name)) || named.has(`${filled(name)}-outline`))
-    .map(([, code]) => String.fromCodePoint(code))
-    .join('');
+function listedGlyphs(): string {
+  const codes: Record<string, number> = createRequire(join(APP_DIR, 'package.json'))(GLYPH_MAP);
+  const names = ICON_NAMES.flatMap((name) => [name, `${name}-outline`]);
+  return String.fromCodePoint(...names.flatMap((name) => codes[name] ?? []));
 }
 
 /** Cuts the icon font of a web export down to the icons in use. */
@@ -35,7 +29,7 @@ export async function trimIconFont(outDir: string): Promise<void> {
   const scriptFile = find(/^index-\w+\.js$/);
 
   const script = await readFile(scriptFile, 'utf8');
-  const font = await subsetFont(await readFile(fontFile), namedGlyphs(script));
+  const font = await subsetFont(await readFile(fontFile), listedGlyphs());
   // Browsers keep the font for a year, so another set of icons needs another name.
   const name = `Ionicons.${createHash('md5').update(font).digest('hex')}.ttf`;
   await rm(fontFile);

@@ -4,7 +4,10 @@ import { View } from 'react-native';
 
 import { usePalette } from '@/theme/themed-styles';
 
-export type GlyphName = ComponentProps<typeof Ionicons>['name'];
+import type { ICON_NAMES } from './icon-names';
+
+type Listed = (typeof ICON_NAMES)[number];
+export type GlyphName = ComponentProps<typeof Ionicons>['name'] & (Listed | `${Listed}-outline`);
 
 interface GlyphProps {
   name: GlyphName;
