@@ -36,3 +36,31 @@ test('the admin list shows all staff with ranks and titles, and no hidden group'
   ]);
   expect((await ivy.get('/me')).body.groups).toMatchObject([{ title: 'Internal affairs' }]);
 });
+
+test("it lists admins who are not banned, online first, with a minute's grace", async () => {
+  const community = await testCommunity();
+  const ada = await community.member('Ada');
+  await community.account('Bea', { role: 'admin' });
+  await community.account('Cal', { role: 'admin', banned: true });
+  const zed = await community.admin('Zed', { rank: 'Owner' });
+  const admins = async () =>
+    (await ada.get('/admins')).body.items.map(({ name, rank, online }) => [name, rank, online]);
+
+  community.clock.freeze();
+  const socket = await zed.connect();
+  await expect.poll(admins).toEqual([
+    ['Zed', 'Owner', true],
+    ['Bea', 'Admin', false],
+  ]);
+
+  socket.close();
+  await expect.poll(() => community.services.hub.io.sockets.sockets.size).toBe(0);
+  await community.services.jobs.run('presence');
+  community.clock.advance(59_000);
+  expect((await admins())[0]).toEqual(['Zed', 'Owner', true]);
+  community.clock.advance(2000);
+  expect(await admins()).toEqual([
+    ['Bea', 'Admin', false],
+    ['Zed', 'Owner', false],
+  ]);
+});
