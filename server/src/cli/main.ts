@@ -113,6 +113,7 @@ const RANK = ['--rank <rank>', 'the title shown in the admin list'] as const;
 userCommand('add', 'add an account')
   .option('--role <role>', 'player or admin', 'player')
   .option(...RANK)
+  .option('--groups <ids>', 'groups of community.yaml, with commas between them')
   .addHelpText('after', PASSWORD_HELP)
   .action(lazily(async () => (await import('./user')).addUser));
 
@@ -124,6 +125,10 @@ userCommand('role', 'change the role')
   .argument('<role>', 'player or admin')
   .option(...RANK)
   .action(lazily(async () => (await import('./user')).setRole));
+
+userCommand('groups', "replace the account's groups")
+  .argument('[ids...]', 'groups of community.yaml; with none, the account is in no group')
+  .action(lazily(async () => (await import('./user')).setUserGroups));
 
 userCommand('ban', 'ban an account')
   .option('--reason <text>', 'shown to the member')

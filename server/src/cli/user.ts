@@ -1,8 +1,13 @@
+import { OWNER_ID } from '@rpg/contract/audit';
+import { GAME_GROUP_PREFIX } from '@rpg/contract/groups';
 import { timeInputSchema } from '@rpg/contract/shapes';
 import { type Role, roleSchema } from '@rpg/contract/user';
 
 import { OwnerError } from '../core/refusal';
+import type { Services } from '../core/services';
+import { findByName } from '../features/accounts/actions';
 import { addLocalAccount, changeLocalAccount } from '../features/accounts/local';
+import { liftBanOf } from '../features/bans/actions';
 import { hashPassword } from '../links/passwords/hash';
 import { readPassword } from './read-password';
 import { withServices } from './with-services';
@@ -26,19 +31,36 @@ function parseBanEnd(typed: string): string {
   return time;
 }
 
+/** A misspelt id would give nothing, in silence. */
+function parseGroups({ settings }: Services, typed: string[]): string[] {
+  const ids = typed
+    .flatMap((list) => list.split(','))
+    .map((id) => id.trim())
+    .filter(Boolean);
+  const listed = [...settings.current.groups.keys()].filter(
+    (id) => !id.startsWith(GAME_GROUP_PREFIX),
+  );
+  const unknown = ids.find((id) => !listed.includes(id));
+  if (unknown === undefined) return ids;
+  throw new OwnerError(
+    `"${unknown}" is not a group that an account can be given. community.yaml has: ${listed.join(', ')}.`,
+  );
+}
+
 const change = (dir: string, username: string, fields: Parameters<typeof changeLocalAccount>[2]) =>
   withServices(dir, (services) => changeLocalAccount(services, username, fields));
 
 export async function addUser(
   dir: string,
   username: string,
-  options: { role: string; rank?: string },
+  options: { role: string; rank?: string; groups?: string },
 ): Promise<void> {
   const role = parseRole(options.role);
   await withServices(dir, async (services) =>
     addLocalAccount(services, username, {
       role,
       rank: options.rank,
+      groups: parseGroups(services, [options.groups ?? '']),
       password: await newPassword(),
     }),
   );
@@ -61,6 +83,15 @@ export async function setRole(
   console.log(`${username} now has the role ${role}.`);
 }
 
+export async function setUserGroups(dir: string, username: string, typed: string[]): Promise<void> {
+  const groups = await withServices(dir, async (services) => {
+    const ids = parseGroups(services, typed);
+    await changeLocalAccount(services, username, { groups: ids });
+    return ids;
+  });
+  console.log(`${username} is now in ${groups.join(', ') || 'no group'}.`);
+}
+
 export async function banUser(
   dir: string,
   username: string,
@@ -72,6 +103,17 @@ export async function banUser(
 }
 
 export async function unbanUser(dir: string, username: string): Promise<void> {
-  await change(dir, username, { banned: false, banReason: null, banUntil: null });
-  console.log(`${username} is not banned.`);
+  const outcome = await withServices(dir, async (services) => {
+    const { store } = services;
+    const user = await findByName(store.db, username);
+    const lifted = user && (await store.write((tx) => liftBanOf(tx, OWNER_ID, user.id)));
+    if (lifted && user.source !== 'command') return 'is no longer banned from the app';
+    await changeLocalAccount(services, username, {
+      banned: false,
+      banReason: null,
+      banUntil: null,
+    });
+    return 'is not banned';
+  });
+  console.log(`${username} ${outcome}.`);
 }

@@ -52,6 +52,8 @@ describe('the commands', { timeout: 240_000 }, () => {
 
     await run(['user', 'add', dir, 'Ann'], 'first password\n');
     expect((await signIn('first password')).user.role).toBe('player');
+    await run(['user', 'groups', dir, 'ann', 'moderators']);
+    expect((await signIn('first password')).user.permissions).toEqual(['moderate', 'members']);
     await run(['user', 'role', dir, 'ann', 'admin', '--rank', 'Owner']);
     await run(['user', 'password', dir, 'ann'], 'second password');
     expect((await signIn('first password')).error).toBe('bad_credentials');
@@ -61,7 +63,11 @@ describe('the commands', { timeout: 240_000 }, () => {
       banUntil: '2999-01-31T00:00:00.000Z',
     });
     await run(['user', 'unban', dir, 'ann']);
-    expect((await signIn('second password')).user).toMatchObject({ role: 'admin', rank: 'Owner' });
+    expect((await signIn('second password')).user).toMatchObject({
+      role: 'admin',
+      rank: 'Owner',
+      groups: [{ id: 'moderators' }],
+    });
     expect(await server.stop()).toMatchObject({ code: 0, err: '' });
   });
 
@@ -73,6 +79,7 @@ describe('the commands', { timeout: 240_000 }, () => {
       [['serve', dir, '--port', '70000'], 'from 0 to 65535'],
       [['build-token', dir, '--app-version', 'one'], 'three numbers'],
       [['user', 'add', dir, 'ann'], 'Give a password'],
+      [['user', 'groups', dir, 'ann', 'helprs'], 'community.yaml has: moderators'],
       [['user', 'unban', dir, 'nobody'], 'No account is named'],
     ]) {
       const { code, out, err } = await run(args);
@@ -113,6 +120,8 @@ describe('the commands', { timeout: 240_000 }, () => {
     const get = async (path) => (await penny.get(path)).body;
 
     expect((await signIn('Rex_Rulebreak')).error).toBe('banned');
+    expect((await signIn('Hal_Hypothesis')).user.permissions).toEqual(['members', 'push']);
+    expect((await signIn('Mia_Madeup')).user.permissions).toEqual(['moderate', 'members']);
     expect(await get('/status')).toMatchObject({ online: true, maxPlayers: 500, stale: false });
     expect((await get('/radio')).title).toContain(' - ');
     expect((await get('/chat/public/messages')).next).not.toBeNull();
