@@ -2,6 +2,7 @@ import { z } from 'zod';
 
 import { httpCall } from './call';
 import { characterSchema } from './characters';
+import { groupSchema } from './groups';
 import { externalParams, timeSchema } from './shapes';
 import { playerSampleSchema } from './status';
 import { userSchema } from './user';
@@ -70,6 +71,7 @@ const memberDetailsSchema = z.object({
   user: userSchema,
   state: z.enum(['active', 'deactivated', 'erased']),
   online: z.boolean(),
+  groups: z.array(groupSchema),
   formerNames: z.array(z.string()),
   /** False when the member holds a permission that the viewer lacks. */
   canAct: z.boolean(),

@@ -16,8 +16,8 @@ export const PERMISSIONS = [
 
 export type Permission = (typeof PERMISSIONS)[number];
 
-/** Any member, anyone with a permission, a full admin, or a holder of any listed permission. */
-export type Requirement = 'member' | 'staff' | 'admin' | readonly [Permission, ...Permission[]];
+/** Any member, anyone with a permission, or a holder of any listed permission. */
+export type Requirement = 'member' | 'staff' | readonly [Permission, ...Permission[]];
 
 /** A full admin's `permissions` list all of them. */
 export interface Powers {
@@ -33,7 +33,6 @@ export const isStaff = ({ permissions }: Powers): boolean => permissions.length 
 export function meets(powers: Powers, requirement: Requirement): boolean {
   if (requirement === 'member') return true;
   if (requirement === 'staff') return isStaff(powers);
-  if (requirement === 'admin') return powers.fullAdmin;
   return requirement.some((permission) => can(powers, permission));
 }
 

@@ -26,5 +26,5 @@ const SCREENS: Record<string, { access: Requirement }> = {
   search: { access: [...searchMembers.access, ...searchCharacters.access] },
 };
 
-/** A screen that is not listed opens only for full admins. */
-export const panelAccess = (screen: string): Requirement => SCREENS[screen]?.access ?? 'admin';
+/** A screen that is not listed opens for any staff. The server still checks its calls. */
+export const panelAccess = (screen: string): Requirement => SCREENS[screen]?.access ?? 'staff';

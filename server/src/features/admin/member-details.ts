@@ -6,6 +6,7 @@ import { toIso, toIsoOrNull } from '../../core/clock';
 import type { Store } from '../../core/db/store';
 import { found } from '../../core/refusal';
 import { type Caller, toUser } from '../access/caller';
+import { lookUpGroups } from '../access/groups/views';
 import { rightsFrom } from '../access/rights';
 import { recordAudit } from '../audit/actions';
 import { charactersOf } from '../characters/actions';
@@ -42,10 +43,12 @@ export async function openMemberDetails(
     recordAudit(tx, { actorId: viewer.id, action: 'member.view', targetUserId: userId }),
   );
   const rights = rightsFrom(profile, viewer.groupSettings);
+  const showGroups = await lookUpGroups(db, viewer.groupSettings, viewer.rights, rights.groups);
   return {
     user: toUser(profile, now, viewer.groupSettings),
     state: profile.state,
     online: (profile.seenAt ?? 0) > onlineSince(now),
+    groups: showGroups(rights.groups),
     formerNames: await selectFormerUsernames(db, userId),
     canAct: mayActOn(viewer.rights, rights),
     canBeMuted: mayMute(viewer, userId, rights),

@@ -37,11 +37,11 @@ function ObservedBanRow({ ban }: { ban: ObservedBan }) {
 }
 
 export function MemberProfile({ details }: { details: MemberDetails }) {
-  const { user, formerNames, bans } = details;
+  const { user, groups, formerNames, bans } = details;
   const managesAds = useCan('ads') && details.state !== 'erased';
   return (
     <>
-      <IdentityCard user={user} />
+      <IdentityCard user={user} groups={groups} />
       {formerNames.length > 0 && (
         <Panel rows>
           <DetailRow

@@ -35,6 +35,10 @@ test('the admin list shows all staff with ranks and titles, and no hidden group'
     { name: 'moe', rank: 'Night shift', groups: [{ title: 'Moderator' }] },
   ]);
   expect((await ivy.get('/me')).body.groups).toMatchObject([{ title: 'Internal affairs' }]);
+  const groupsShownTo = async (name: string) =>
+    (await (await community.signIn(name)).get('/admin/users/id-ivy')).body.groups;
+  expect(await groupsShownTo('moe')).toEqual([]);
+  expect(await groupsShownTo('ada')).toMatchObject([{ title: 'Internal affairs' }]);
 });
 
 test("it lists admins who are not banned, online first, with a minute's grace", async () => {
