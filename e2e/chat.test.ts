@@ -277,6 +277,31 @@ describe('the chatbox', () => {
     expect(await shown(page, 'Secret plan').count()).toBe(1);
   });
 
+  it('discards one failed line on a double tap', async () => {
+    const community = await webCommunity();
+    await community.account('Ann');
+    let line;
+    const page = await chatPhone(community, 'Ann', {
+      prepare: (opened) =>
+        opened.routeWebSocket(/socket\.io/, (route) => {
+          if (line) return route.close();
+          const server = (line = route).connectToServer();
+          route.onMessage((frame) => frame.includes('message.send') || server.send(frame));
+        }),
+    });
+    for (const text of ['One', 'Two']) {
+      await composer(page).fill(text);
+      await composer(page).press('Enter');
+    }
+    await composer(page).fill('Three');
+    await line.close();
+    await expect.poll(() => shown(page, 'Not sent').count()).toBe(2);
+
+    await button(page, 'Discard').last().dblclick({ delay: 60 });
+    await shown(page, 'Two').waitFor({ state: 'hidden' });
+    expect(await shown(page, 'One').count()).toBe(1);
+  });
+
   it('keeps the admin chatbox and its draft off the disk, and offers no blocking there', async () => {
     const community = await webCommunity();
     await community.account('Boss', { role: 'admin' });

@@ -70,7 +70,12 @@ export function Bubble(props: BubbleProps) {
       <View style={[styles.column, own && styles.ownColumn]}>
         {named && (
           <Pressable aria-hidden tabIndex={-1} onPress={named.onPress} style={styles.name}>
-            <AppText variant="meta" tone="accent" bold numberOfLines={1}>
+            <AppText
+              variant="meta"
+              tone={named.onPress ? 'accent' : 'muted'}
+              bold
+              numberOfLines={1}
+            >
               {isolate(named.name)}
             </AppText>
           </Pressable>

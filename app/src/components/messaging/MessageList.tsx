@@ -5,6 +5,7 @@ import { Platform, StyleSheet, View } from 'react-native';
 
 import { IconButton } from '@/components/ui/IconButton';
 import { ListCell } from '@/components/ui/ListCell';
+import { useRowsJustMoved } from '@/components/ui/use-double-tap-guard';
 import type { Outbox } from '@/lib/messaging/outbox';
 import type { Outgoing } from '@/lib/messaging/outgoing';
 import type { QueryLike } from '@/lib/query-phase';
@@ -54,6 +55,8 @@ export function MessageList<Item extends TranscriptItem>(props: MessageListProps
     [items, hasOlder, outgoing],
   );
 
+  // Counted from the bottom, where the list is anchored.
+  const outgoingMoved = useRowsJustMoved(outgoing.map(({ clientKey }) => clientKey).reverse());
   const newest = items[0];
   const ownNewestId = newest && isOwn(newest) ? newest.id : null;
   const showOwn = useEffectEvent(resume);
@@ -92,7 +95,9 @@ export function MessageList<Item extends TranscriptItem>(props: MessageListProps
             {row.kind === 'day' && <DaySeparator at={row.at} />}
             {row.kind === 'message' &&
               renderItem(row.item, formerTops.includes(row.key) ? undefined : row.justAfter)}
-            {row.kind === 'outgoing' && <OutgoingBubble outbox={outbox} message={row.message} />}
+            {row.kind === 'outgoing' && (
+              <OutgoingBubble outbox={outbox} message={row.message} justMoved={outgoingMoved} />
+            )}
           </View>
         )}
         ListHeaderComponent={<OlderMessages query={query} />}

@@ -8,13 +8,20 @@ import { space } from '@/theme/tokens';
 
 import { Bubble } from './Bubble';
 
-export function OutgoingBubble({ outbox, message }: { outbox: Outbox; message: Outgoing }) {
+interface OutgoingBubbleProps {
+  outbox: Outbox;
+  message: Outgoing;
+  /** A tap now may be the second half of a double tap on the row that stood here. */
+  justMoved: boolean;
+}
+
+export function OutgoingBubble({ outbox, message, justMoved }: OutgoingBubbleProps) {
   const { text, failed } = message;
   return (
     <>
       <Bubble own text={text.trim()} at={null} note={failed ? t`Not sent` : t`Sending…`} />
       {failed && (
-        <View style={styles.actions}>
+        <View style={[styles.actions, justMoved && styles.inert]}>
           <PillButton variant="quiet" label={t`Discard`} onPress={() => discard(outbox, message)} />
           <PillButton variant="quiet" label={t`Retry`} onPress={() => retry(outbox, message)} />
         </View>
@@ -31,4 +38,5 @@ const styles = StyleSheet.create({
     gap: space.sm,
     paddingTop: space.xs,
   },
+  inert: { pointerEvents: 'none' },
 });
