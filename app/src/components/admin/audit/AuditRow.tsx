@@ -1,4 +1,5 @@
 import { AUDIT_TOPICS, type AuditEntry, type AuditTopic } from '@rpg/contract/audit';
+import { translate } from '@rpg/contract/phrase';
 
 import { CardRow } from '@/components/ui/CardRow';
 import type { GlyphName } from '@/components/ui/Glyph';
@@ -24,7 +25,7 @@ const topicOf = (action: string) =>
   );
 
 export function AuditRow({ entry }: { entry: AuditEntry }) {
-  const { action, target, subject, detail, createdAt } = entry;
+  const { action, target, subject, detail, detailPhrase, createdAt } = entry;
   const openTarget = useOpenMember(target?.id, 'record');
   const number = subject?.split(':')[1];
   const topic = topicOf(action);
@@ -33,7 +34,7 @@ export function AuditRow({ entry }: { entry: AuditEntry }) {
     <CardRow
       leading={<IconSquare icon={topic ? ICONS[topic] : 'receipt-outline'} tone={tone} />}
       title={auditSentence(entry)}
-      subtitle={detail}
+      subtitle={detail && translate(detailPhrase, detail)}
       meta={[formatMoment(createdAt), number && `#${number}`].filter(Boolean).join(' · ')}
       chevron={!!openTarget}
       onPress={openTarget}

@@ -15,7 +15,14 @@ it('brings feedback to the admins once, however often it is retried', async () =
   const retry = await ann.post('/feedback', { ...BUG, deviceInfo: 'Pixel 8' });
   expect(retry.body).toEqual(first.body);
   expect((await mod.get('/admin/feedback')).body.items).toEqual([
-    { ...first.body, userId: ann.id, username: 'ann', deviceInfo: 'Pixel 8', handled: null },
+    {
+      ...first.body,
+      userId: ann.id,
+      username: 'ann',
+      deviceInfo: 'Pixel 8',
+      handled: null,
+      declineReason: null,
+    },
   ]);
 });
 

@@ -76,3 +76,33 @@ test('a muted moderator cannot lift their own mute', async () => {
       .status,
   ).toBe(403);
 });
+
+test('a board that a moderator cannot read stays out of their reports, activity and audit log', async () => {
+  const { community, admin, report } = await moderationScene({
+    settings: { groups: { police: {} } },
+    files: { 'categories.yaml': '- { id: pd, title: Police, read: [police] }' },
+  });
+  const cop = await community.member('Cop', { groups: ['police'] });
+  const moe = await community.staff('Moe', ['moderate', 'audit']);
+  const thread = (
+    await cop.post('/forum/categories/pd/threads', keyed({ title: 'Raid', body: 'At dawn' }))
+  ).body;
+  const post = (await cop.post(`/forum/threads/${thread.id}/posts`, keyed({ body: 'Quietly' })))
+    .body;
+  expect((await report('post', post.id)).status).toBe(404);
+  await report('post', post.id, admin);
+  await admin.put(`/admin/posts/${post.id}/hidden`, { hidden: true });
+  await admin.patch(`/forum/threads/${thread.id}`, { locked: true });
+
+  const counts = (viewer) =>
+    Promise.all(
+      ['/admin/reports', '/admin/users/id-Cop/content?kind=post', '/admin/audit'].map(
+        async (path) => (await viewer.get(path)).body.items.length,
+      ),
+    );
+  expect([await counts(admin), await counts(moe)]).toEqual([
+    [1, 2, 2],
+    [0, 0, 0],
+  ]);
+  expect((await moe.get('/admin/users/id-Cop/bulk-removal?kind=post&hours=1')).body.count).toBe(0);
+});

@@ -34,6 +34,15 @@ export async function selectReadableIds(db: Db, viewer: Caller, kind: PublicKind
   return (await readable.execute()).map(({ id }) => id);
 }
 
+export async function selectReadableThreadIds(db: Db, viewer: Caller, ids: number[]) {
+  if (ids.length === 0) return [];
+  const readable = readableContent(db, viewer, 'post')
+    .select('threadId')
+    .distinct()
+    .where('threadId', 'in', ids);
+  return (await readable.execute()).flatMap(({ threadId }) => threadId ?? []);
+}
+
 interface ContentQuery {
   kind: PublicKind;
   authorId: string;
