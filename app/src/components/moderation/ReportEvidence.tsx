@@ -33,7 +33,7 @@ export function ReportEvidence({ report }: { report: Report }) {
       {texts.map((text) => (
         <Quote key={text} text={text} caption={captioned ? t`As reported` : undefined} />
       ))}
-      {editedTo !== null && <Quote text={editedTo} caption="As it reads now" />}
+      {editedTo !== null && <Quote text={editedTo} caption={t`As it reads now`} />}
       {reports.map(({ id, by, reason, note, createdAt }) => (
         <View key={id}>
           <AppText variant="small" tone="muted">
