@@ -46,6 +46,8 @@ test('a report arrives, the spam is blocked and its author muted, and both are u
   await button(admin, 'Unmute').click();
   await shown(admin, /^Was muted for 1 day/).waitFor();
   await shown(ann, 'Cheap gold here').waitFor();
+  expect(await shown(ann, 'Message removed').count()).toBe(1);
+  await button(admin, 'Unblock message').click();
   await shown(ann, 'Cheaper gold here').waitFor();
   expect((await say('Sorry')).text).toBe('Sorry');
 
