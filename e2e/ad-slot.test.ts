@@ -4,7 +4,7 @@ import { describe, expect, it } from 'vitest';
 
 import { adCommunity, exampleHosts, listenOnLoopback } from './support/ad-hosts';
 import { blockerWith } from './support/filter-lists';
-import { button, shown } from './support/phone';
+import { button, memberPhone, screenshot, shown } from './support/phone';
 
 const BANNERS = /\/ads\/banners\//;
 const banner = (page) => page.getByRole('link', { name: /^Ad: Bring a friend/ });
@@ -58,6 +58,26 @@ describe('the slot', () => {
     expect((await admin.get('/admin/slot-figures')).body.ads[0].views).toBeGreaterThan(0);
   });
 
+  it('counts no view until it is scrolled to, and a double tap as one click', async () => {
+    const { community, phone } = await adCommunity();
+    const admin = await community.admin('root');
+    const figures = async () => (await admin.get('/admin/slot-figures')).body.ads[0];
+    const page = await phone({
+      viewport: { width: 390, height: 400 },
+      prepare: (page) => page.clock.install(),
+    });
+    await banner(page).waitFor();
+    expect((await frameBox(page)).y).toBeGreaterThan(400);
+    await page.clock.runFor(3000);
+    expect(await figures()).toMatchObject({ views: 0 });
+
+    await banner(page).scrollIntoViewIfNeeded();
+    await expect.poll(figures).toMatchObject({ views: 1 });
+    await banner(page).dblclick();
+    await expect.poll(figures).toMatchObject({ views: 1, clicks: 1 });
+    await expect.poll(() => page.context().pages().length).toBe(2);
+  });
+
   it.each([
     ["a proxy's 503 without our headers", 503],
     ["a captive portal's page", 200],
@@ -101,4 +121,23 @@ describe('the slot', () => {
     await expect.poll(isFlagged).toBe(false);
     await shown(first, /You can still read everything/).waitFor({ state: 'hidden' });
   });
+});
+
+it('staff with only `ads` reach a flagged member from the figures, and exempt them', async () => {
+  const { community, ann } = await adCommunity();
+  await ann.post('/me/slot-result', { adblockFlag: true, seq: 1 });
+  await community.staff('sal', ['ads']);
+  const page = await memberPhone(community, 'sal', { path: '/panel/ads' });
+  await button(page, /^Flagged members/).waitFor();
+  await screenshot(page, 'ad-figures');
+  await button(page, /^Flagged members/).click();
+  await button(page, /ann/).waitFor();
+  await screenshot(page, 'ad-locks');
+  await button(page, /ann/).click();
+  await button(page, /Grant an exemption/).click();
+  await page.getByLabel('Reason').fill('School network');
+  await button(page, 'Grant exemption').click();
+  await shown(page, 'Exempted by sal').waitFor();
+  await screenshot(page, 'ad-lock');
+  expect((await ann.get('/me')).body.adLocked).toBe(false);
 });

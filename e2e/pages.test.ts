@@ -1,7 +1,7 @@
 import { expect, it } from 'vitest';
 
 import { webCommunity } from './support/community';
-import { memberPhone, openSection, shown } from './support/phone';
+import { memberPhone, openSection, screenshot, shown } from './support/phone';
 
 const FILES = {
   'pages/rules.md': '## Conduct\n\nNo **metagaming**.',
@@ -57,6 +57,27 @@ it('opens the guide, the changes and the repair helper after a relaunch weeks la
   await page.getByRole('tab', { name: 'Water' }).click();
   await shown(page, 'Bail it out.').waitFor();
   expect(await shown(page, 'Glider').count()).toBe(0);
+});
+
+it('scrolls a wide table sideways, and breaks none of its words', async () => {
+  const words = ['Metagaming', 'DEATHMATCHING', 'Powergaming', 'Предупреждение', 'Permanent'];
+  const rows = [words, words.map(() => '---'), words.map(() => 'A warning, then a week away')];
+  const wide = rows.map((cells) => `| ${cells.join(' | ')} |`).join('\n');
+  const narrow = '| Job | Pay |\n| --- | --- |\n| Taxi | 500 |';
+  const text = `${wide}\n\n${narrow}\n\nSee README.md or www.example.com`;
+  const community = await webCommunity({ files: { 'pages/rules.md': text } });
+  await community.account('Ada');
+  const page = await memberPhone(community, 'Ada', { path: '/rules' });
+
+  for (const word of words) {
+    const lines = await shown(page, word).evaluate((text) => text.getClientRects().length);
+    expect(lines, word).toBe(1);
+  }
+  expect(await page.getByRole('link').allInnerTexts()).toEqual(['www.example.com']);
+  await screenshot(page, 'wide-table');
+  await shown(page, 'Permanent').scrollIntoViewIfNeeded();
+  const { x, width } = await shown(page, 'Permanent').boundingBox();
+  expect(x + width).toBeLessThan(390);
 });
 
 it("lists each admin's name and rank, and who is online", async () => {

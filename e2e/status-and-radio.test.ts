@@ -98,3 +98,19 @@ describe('server data', () => {
     await screenshot(page, 'server-phone-offline');
   });
 });
+
+it('says "as of" on Home while the connection stalls, and why the uptime is a dash', async () => {
+  const community = await webCommunity();
+  await community.account('ann');
+  await community.ingest.put('/status', { online: true, players: 1 });
+  const page = await memberPhone(community, 'ann', { prepare: (page) => page.clock.install() });
+  const card = page.getByTestId('status-card');
+  await expect.poll(() => card.innerText()).toMatch(/Online\s+1\s+player$/);
+
+  await page.route('**/api/status', () => {});
+  await page.clock.runFor(66_000);
+  await expect.poll(() => card.innerText()).toMatch(/Shown as of /);
+  await card.click();
+  await shown(page, 'Unknown until the next restart is seen').waitFor();
+  await screenshot(page, 'server-data-stalled');
+});

@@ -5,6 +5,7 @@ import { phrase } from './phrase';
 import {
   clientKeySchema,
   doneSchema,
+  externalIdSchema,
   externalParams,
   listOf,
   pageQuery,
@@ -164,6 +165,7 @@ export const lockEventSchema = z.object({
 export type LockEvent = z.infer<typeof lockEventSchema>;
 
 export const memberLockSchema = z.object({
+  username: z.string(),
   lockState: lockStateSchema,
   adblockFlag: z.boolean(),
   /** Signed-in devices whose own latest report was "blocked". */
@@ -173,6 +175,18 @@ export const memberLockSchema = z.object({
 });
 
 export type MemberLock = z.infer<typeof memberLockSchema>;
+
+const flaggedMemberSchema = z.object({ id: z.string(), username: z.string(), exempt: z.boolean() });
+export type FlaggedMember = z.infer<typeof flaggedMemberSchema>;
+
+export const listFlaggedMembers = httpCall({
+  summary: 'The members who are flagged for an ad blocker or exempt from the lock, by name',
+  method: 'GET',
+  path: '/admin/write-locks',
+  access: ['ads'],
+  query: z.object({ before: externalIdSchema.optional() }),
+  answer: listOf(flaggedMemberSchema),
+});
 
 export const readMemberLock = httpCall({
   summary: "A member's ad-block flag and exemption",

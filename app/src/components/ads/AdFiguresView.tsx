@@ -1,5 +1,6 @@
 import { t } from '@lingui/core/macro';
 import type { AdFigures } from '@rpg/contract/ads';
+import { router } from 'expo-router';
 import { useMemo, useState } from 'react';
 import { StyleSheet } from 'react-native';
 
@@ -17,6 +18,8 @@ import { formatDate } from '@/lib/format/time';
 import { space } from '@/theme/tokens';
 
 import { AdFigureCard } from './AdFigureCard';
+
+const openMembers = () => router.push('/panel/ad-locks');
 
 export function AdFiguresView({ figures }: { figures: AdFigures }) {
   const { lockState, separateHost, members, days, ads } = figures;
@@ -63,8 +66,16 @@ export function AdFiguresView({ figures }: { figures: AdFigures }) {
       <SectionTitle title={t`Ad-block lock`} />
       <Notice {...lockNotice(lockState)} />
       <Panel rows>
-        <DetailRow label={t`Flagged members`} value={formatNumber(members.flagged)} />
-        <DetailRow label={t`Exempt members`} value={formatNumber(members.exempt)} />
+        <DetailRow
+          label={t`Flagged members`}
+          value={formatNumber(members.flagged)}
+          onPress={openMembers}
+        />
+        <DetailRow
+          label={t`Exempt members`}
+          value={formatNumber(members.exempt)}
+          onPress={openMembers}
+        />
         <DetailRow
           label={t`Ad host`}
           value={separateHost ?? t`Same as the app`}

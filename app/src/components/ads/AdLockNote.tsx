@@ -1,5 +1,5 @@
 import { t } from '@lingui/core/macro';
-import { AD_LOCK_NOTE } from '@rpg/contract/refusal';
+import { adBlockerActive } from '@rpg/contract/session';
 import { useState } from 'react';
 
 import { Notice } from '@/components/ui/Notice';
@@ -13,7 +13,7 @@ export function AdLockNote() {
       <Notice
         tone="warning"
         icon="lock-closed-outline"
-        message={AD_LOCK_NOTE}
+        message={adBlockerActive().message}
         action={{ label: t`How to unlock`, onPress: () => setExplaining(true) }}
       />
       <AdLockSheet visible={explaining} onClose={() => setExplaining(false)} />

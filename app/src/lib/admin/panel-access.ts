@@ -1,5 +1,5 @@
 import { readMemberDetails } from '@rpg/contract/admin';
-import { readAdFigures } from '@rpg/contract/ads';
+import { listFlaggedMembers, readAdFigures, readMemberLock } from '@rpg/contract/ads';
 import { listAudit } from '@rpg/contract/audit';
 import { listBansInForce } from '@rpg/contract/bans';
 import { readMovers } from '@rpg/contract/characters';
@@ -12,6 +12,8 @@ import { searchCharacters, searchMembers } from '@rpg/contract/search';
 
 /** Each screen under `panel/` needs what its main call needs. */
 const SCREENS: Record<string, { access: Requirement }> = {
+  'ad-lock/[id]': readMemberLock,
+  'ad-locks': listFlaggedMembers,
   ads: readAdFigures,
   audit: listAudit,
   bans: listBansInForce,

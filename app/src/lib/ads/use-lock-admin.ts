@@ -2,6 +2,7 @@ import { t } from '@lingui/core/macro';
 import {
   type FigurePeriod,
   grantExemption,
+  listFlaggedMembers,
   listLockEvents,
   type MemberLock,
   readAdFigures,
@@ -30,6 +31,9 @@ export const useAdFigures = (days: FigurePeriod) =>
     placeholderData: keepPreviousData,
   });
 
+export const useFlaggedMembers = () =>
+  useInfiniteQuery({ ...pagedQuery(listFlaggedMembers, {}), staleTime: 0 });
+
 export const useMemberLock = (id: string) => useQuery({ ...lockQuery(id), staleTime: 0 });
 
 export const useLockHistory = (id: string) =>
@@ -37,7 +41,7 @@ export const useLockHistory = (id: string) =>
 
 function accept(id: string, lock: MemberLock, message: string): void {
   queryClient.setQueryData(lockQuery(id).queryKey, lock);
-  void refreshCalls(listLockEvents);
+  void refreshCalls(listLockEvents, listFlaggedMembers, readAdFigures);
   showToast(message, { tone: 'success' });
 }
 

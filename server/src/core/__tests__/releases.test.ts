@@ -8,6 +8,7 @@ import pg from 'pg';
 import { describe, expect, it, onTestFinished } from 'vitest';
 
 import { issueBuildToken } from '../../features/access/integrity';
+import { expiryOf } from '../../features/characters/thinning';
 import { openServer } from '../../server';
 import { connectSocket, httpClient } from '../../testing/client';
 import { createTestDatabase } from '../../testing/database';
@@ -117,6 +118,19 @@ describe.each(CASES)('a $kind written by $version', (release) => {
         : stored.find((old) => !holds(today.get(table) ?? [], old));
       expect.soft(changed, `a row of ${table}`).toBeUndefined();
     }
+  });
+
+  it('knows when each point of history that can be thinned was outdated', async () => {
+    const { db } = (await opened(release)).server.services.store;
+    const points = await db
+      .selectFrom('characterPoints')
+      .selectAll()
+      .where('expiresAt', 'is not', null)
+      .execute();
+    expect(points).not.toHaveLength(0);
+    expect(
+      points.filter(({ at, outdatedAt, expiresAt }) => expiryOf(at, outdatedAt) !== expiresAt),
+    ).toEqual([]);
   });
 
   it('keeps its members signed in, and lets them sign in, read, search and write', async () => {

@@ -15,6 +15,7 @@ import type { Caller } from '../access/caller';
 import { requireAuthorityOver } from '../access/rights';
 import { recordAudit } from '../audit/actions';
 import { dayOf } from './catalog';
+import { deleteCheckOf, deleteOldChecks, upsertCheck } from './check-queries';
 import { reviewMassBlock } from './mass-block';
 import * as queries from './queries';
 
@@ -44,7 +45,7 @@ export async function recordReport(tx: Tx, caller: Caller, report: Report) {
   if (conclusive) {
     const turnedBlocked = adblockFlag && !held.adblockFlag;
     const turnedBlockedAt = turnedBlocked ? now : adblockFlag ? undefined : null;
-    await queries.upsertCheck(db, caller.id, { checkedAt: now, turnedBlockedAt });
+    await upsertCheck(db, caller.id, { checkedAt: now, turnedBlockedAt });
     const suspended = await reviewMassBlock(tx, caller.groupSettings, turnedBlocked);
     believed = !adblockFlag || !suspended;
   }
@@ -124,10 +125,10 @@ export async function closeLapsedExemptions(store: Store, now: number): Promise<
 
 export const pruneAdRecords = async ({ db, now }: Tx): Promise<number> =>
   (await queries.deleteOldLockEvents(db, now - RETENTION)) +
-  (await queries.deleteOldChecks(db, now - CHECK_RETENTION)) +
+  (await deleteOldChecks(db, now - CHECK_RETENTION)) +
   (await queries.deleteOldCounts(db, dayOf(now - RETENTION)));
 
 export async function eraseLockHistory({ db }: Tx, userId: string): Promise<void> {
   await queries.deleteLockEventsOf(db, userId);
-  await queries.deleteCheckOf(db, userId);
+  await deleteCheckOf(db, userId);
 }

@@ -1,4 +1,4 @@
-import type { AdFigure, AdFigures, LockEvent, MemberLock } from '@rpg/contract/ads';
+import type { AdFigure, AdFigures, FlaggedMember, LockEvent, MemberLock } from '@rpg/contract/ads';
 import { memberNotFound } from '@rpg/contract/refusal';
 import type { List } from '@rpg/contract/shapes';
 
@@ -10,6 +10,7 @@ import { dayOf, type Listing, statusOf, toAd } from './catalog';
 import * as queries from './queries';
 
 const EVENTS_PER_PAGE = 10;
+const MEMBERS_PER_PAGE = 50;
 
 const total = (rows: { views: number; clicks: number }[]) => ({
   views: rows.reduce((sum, { views }) => sum + views, 0),
@@ -60,10 +61,27 @@ export async function memberLock(
   const user = found(await queries.selectUserLock(db, userId), memberNotFound);
   const grant = (user.adExemptUntil ?? 0) > now && (await queries.selectLatestGrant(db, userId));
   return {
+    username: user.username,
     adblockFlag: user.adblockFlag === 1,
     blockedDevices: (await queries.countBlockedSessions(db, userId, now)).count,
     exemption: grant ? toLockEvent(grant) : null,
   };
+}
+
+export async function flaggedMembers(
+  db: Db,
+  before: string | undefined,
+  now: number,
+): Promise<List<FlaggedMember>> {
+  const rows = await queries.selectFlaggedOrExempt(db, now, before, MEMBERS_PER_PAGE + 1);
+  const items = rows
+    .slice(0, MEMBERS_PER_PAGE)
+    .map(({ id, username, adExemptUntil }) => ({
+      id,
+      username,
+      exempt: (adExemptUntil ?? 0) > now,
+    }));
+  return { items, next: rows.length > items.length ? items.at(-1)!.id : null };
 }
 
 export async function lockHistory(

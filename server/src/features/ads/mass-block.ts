@@ -8,7 +8,8 @@ import type { GroupSettings } from '../../core/settings/groups';
 import { accessChanged } from '../access/actions';
 import { membersWhoMeet } from '../access/rights';
 import { notify, withdrawNotifications } from '../notifications/actions';
-import * as queries from './queries';
+import * as checks from './check-queries';
+import { insertLockEvent } from './queries';
 
 // To a phone, a bad certificate or DNS record of the ad host looks like a blocker, and our own
 // probe may not meet it. Members do not install blockers all at once, so that pattern means a fault.
@@ -31,13 +32,13 @@ async function setSuspended(tx: Tx, value: boolean): Promise<void> {
 }
 
 async function recentChecks({ db, now }: Tx) {
-  const { checked, blocked } = await queries.countChecksSince(db, now - WINDOW);
+  const { checked, blocked } = await checks.countChecksSince(db, now - WINDOW);
   return { checked, blocked, isMass: blocked >= MIN_MEMBERS && blocked * 2 > checked };
 }
 
 /** It takes members who load the ad. Silence would lock the first ones to return. */
 async function hasRecovered(tx: Tx): Promise<boolean> {
-  const latest = await queries.selectLatestChecks(tx.db, MIN_MEMBERS);
+  const latest = await checks.selectLatestChecks(tx.db, MIN_MEMBERS);
   const blocked = latest.filter(({ turnedBlockedAt }) => turnedBlockedAt !== null).length;
   return blocked * 2 <= latest.length && !(await recentChecks(tx)).isMass;
 }
@@ -45,11 +46,11 @@ async function hasRecovered(tx: Tx): Promise<boolean> {
 /** Those who reported before the pattern showed are as innocent as the rest. */
 async function clearRecentFlags(tx: Tx): Promise<void> {
   const { db, now } = tx;
-  const ids = (await queries.selectFlaggedSince(db, now - WINDOW)).map(({ id }) => id);
+  const ids = (await checks.selectFlaggedSince(db, now - WINDOW)).map(({ id }) => id);
   if (ids.length === 0) return;
-  await queries.clearFlags(db, ids);
+  await checks.clearFlags(db, ids);
   for (const userId of ids) {
-    await queries.insertLockEvent(db, { userId, kind: 'cleared', createdAt: now });
+    await insertLockEvent(db, { userId, kind: 'cleared', createdAt: now });
   }
   await accessChanged(tx, ids);
 }

@@ -28,61 +28,10 @@ export const updateUserLock = (
 export const selectUserLock = (db: Db, id: string) =>
   db
     .selectFrom('users')
-    .select(['adblockFlag', 'adExemptUntil'])
+    .select(['username', 'adblockFlag', 'adExemptUntil'])
     .where('id', '=', id)
     .where('state', '!=', 'erased')
     .executeTakeFirst();
-
-export async function clearFlags(db: Db, userIds: string[]): Promise<void> {
-  await db.updateTable('users').set({ adblockFlag: 0 }).where('id', 'in', userIds).execute();
-  await db.updateTable('sessions').set({ slotBlocked: 0 }).where('userId', 'in', userIds).execute();
-}
-
-/** A `turnedBlockedAt` that is left out keeps its value. */
-export const upsertCheck = (
-  db: Db,
-  userId: string,
-  check: { checkedAt: number; turnedBlockedAt?: number | null },
-) =>
-  db
-    .insertInto('adChecks')
-    .values({ userId, ...check })
-    .onConflict((conflict) => conflict.column('userId').doUpdateSet(check))
-    .execute();
-
-export const countChecksSince = (db: Db, since: number) =>
-  db
-    .selectFrom('adChecks')
-    .select([
-      sql<number>`count(*)`.as('checked'),
-      sql<number>`count(*) filter (where "turnedBlockedAt" >= ${since})`.as('blocked'),
-    ])
-    .where('checkedAt', '>=', since)
-    .executeTakeFirstOrThrow();
-
-export const selectLatestChecks = (db: Db, limit: number) =>
-  db
-    .selectFrom('adChecks')
-    .select('turnedBlockedAt')
-    .orderBy('checkedAt', 'desc')
-    .limit(limit)
-    .execute();
-
-export const selectFlaggedSince = (db: Db, since: number) =>
-  db
-    .selectFrom('adChecks')
-    .innerJoin('users', 'users.id', 'adChecks.userId')
-    .select('users.id')
-    .where('checkedAt', '>=', since)
-    .where('turnedBlockedAt', '>=', since)
-    .where('adblockFlag', '=', 1)
-    .execute();
-
-export const deleteCheckOf = (db: Db, userId: string) =>
-  db.deleteFrom('adChecks').where('userId', '=', userId).execute();
-
-export const deleteOldChecks = (db: Db, before: number) =>
-  deleteSome(db, 'adChecks', ['userId'], (rows) => rows.where('checkedAt', '<', before));
 
 export const countBlockedSessions = (db: Db, userId: string, now: number) =>
   db
@@ -101,6 +50,27 @@ export const countFlagged = (db: Db) =>
     .where('adblockFlag', '=', sql.lit(1))
     .where('state', '=', 'active')
     .executeTakeFirstOrThrow();
+
+export const selectFlaggedOrExempt = (
+  db: Db,
+  now: number,
+  afterId: string | undefined,
+  limit: number,
+) =>
+  db
+    .selectFrom('users')
+    .select(['id', 'username', 'adExemptUntil'])
+    .where((eb) => eb.or([eb('adblockFlag', '=', sql.lit(1)), eb('adExemptUntil', '>', now)]))
+    .where('state', '=', 'active')
+    .$if(afterId !== undefined, (query) =>
+      query.where(
+        sql<boolean>`("nameKey", "id") > (select "nameKey", "id" from "users" where "id" = ${afterId})`,
+      ),
+    )
+    .orderBy('nameKey')
+    .orderBy('id')
+    .limit(limit)
+    .execute();
 
 export const countExempt = (db: Db, now: number) =>
   db.selectFrom('users').select(count).where('adExemptUntil', '>', now).executeTakeFirstOrThrow();

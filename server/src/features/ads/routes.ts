@@ -7,7 +7,7 @@ import type { Feature } from '../access/api';
 import * as actions from './actions';
 import * as ads from './catalog';
 import { superviseLock } from './enforcement';
-import { adFigures, lockHistory, memberLock } from './figures';
+import { adFigures, flaggedMembers, lockHistory, memberLock } from './figures';
 
 export const adRoutes: Feature = async (api, services) => {
   const { clock, files, jobs, settings, store } = services;
@@ -72,6 +72,10 @@ export const adRoutes: Feature = async (api, services) => {
     ...(await memberLock(store.db, userId, clock())),
     lockState: lock.state(),
   });
+
+  api.http(calls.listFlaggedMembers, ({ query }) =>
+    flaggedMembers(store.db, query.before, clock()),
+  );
 
   api.http(calls.readMemberLock, ({ params }) => lockOf(params.id));
 

@@ -208,6 +208,23 @@ describe('exemptions', () => {
     expect((await seller.post(`${PATH}/exemption`, grant)).status).toBe(200);
   });
 
+  it('are listed by name with the flagged members, a page at a time', async () => {
+    const { community } = await lockedMember();
+    const seller = await community.staff('sal', ['ads']);
+    const names = Array.from({ length: 50 }, (_, n) => `m${10 + n}`);
+    for (const name of names.toReversed()) {
+      await community.account(name);
+      await seller.post(`/admin/users/id-${name}/exemption`, { ...grant, clientKey: name });
+    }
+    const first = (await seller.get('/admin/write-locks')).body;
+    const second = (await seller.get(`/admin/write-locks?before=${first.next}`)).body;
+    expect([...first.items, ...second.items]).toMatchObject([
+      { username: 'ann', exempt: false },
+      ...names.map((username) => ({ username, exempt: true })),
+    ]);
+    expect(second.next).toBeNull();
+  });
+
   it('share a paged history that holds only changes, for 400 days', async () => {
     const { community, ann } = await lockedMember();
     const admin = await community.admin('root');
