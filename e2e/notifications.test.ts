@@ -104,3 +104,52 @@ it('acceptance check 10: the SMS, payment and restart toggles are disabled and l
   }
   await screenshot(page, 'notification-settings');
 });
+
+it('a push begun for one member is kept for them, and never offered to another', async () => {
+  const community = await webCommunity();
+  await community.account('root', { role: 'admin' });
+  for (const name of ['ann', 'bob']) await community.account(name);
+  const page = await phoneOf(community, 'root', { path: '/panel/search' });
+  async function pushTo(name) {
+    await page.getByRole('button', { name: new RegExp(`^${name}`) }).click();
+    await button(page, 'Push').click();
+    await shown(page, `To ${name}`).waitFor();
+    return page.getByLabel('Title', { exact: true });
+  }
+  const leave = () => page.goBack().then(() => page.goBack());
+
+  await (await pushTo('ann')).fill('For Ann alone');
+  expect(await page.getByLabel('Send to').or(button(page, 'To ann')).count()).toBe(0);
+  await screenshot(page, 'push-to-member');
+  await leave();
+  expect(await (await pushTo('bob')).inputValue()).toBe('');
+  await leave();
+  expect(await (await pushTo('ann')).inputValue()).toBe('For Ann alone');
+});
+
+it('without a tray, a push shows as a toast that covers no button', async () => {
+  const community = await webCommunity();
+  const root = await community.admin('root');
+  await community.account('ann');
+  const prepare = (page) => page.addInitScript('delete window.Notification');
+  const page = await memberPhone(community, 'ann', { prepare, path: '/contact' });
+  const body = 'Park your vehicles before then. '.repeat(12).trim();
+  for (const title of ['Restart', 'Convoy', 'Court'])
+    await root.post('/admin/pushes', { target: 'global', title, body, clientKey: randomUUID() });
+
+  const toast = page.getByRole('alert').filter({ hasText: 'Restart' });
+  const { y, height } = (await toast.boundingBox())!;
+  const form = (await page
+    .locator('[tabindex="0"]', { has: page.getByLabel('Subject') })
+    .boundingBox())!;
+  expect(form.y + form.height).toBeLessThanOrEqual(y);
+  expect((await button(page, 'Send').boundingBox())!.y).toBeGreaterThanOrEqual(y + height);
+  await screenshot(page, 'toast');
+
+  await button(page, 'Open menu').click();
+  await button(page, 'Latest notifications, 3 new').waitFor();
+  await screenshot(page, 'drawer-count');
+  await button(page, 'Latest notifications, 3 new').click();
+  await shown(page, 'Court').waitFor();
+  await screenshot(page, 'toast-over-list');
+});

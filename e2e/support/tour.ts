@@ -50,7 +50,7 @@ const PLAYER: Stop[] = [
   ['erasure', [/^Erase my data/], 'Request erasure'],
   ['erasure dialog', [/^Request erasure/], 'Send request'],
   ['notification settings', ['/notifications'], 'Not available yet'],
-  ['latest notifications', [/^Latest notifications/], /^Private messages · /],
+  ['latest notifications', ['/latest'], /^Private messages · /],
   ['ignored members', ['/ignored'], /^You are not ignoring/],
   ['admins only', ['/admin'], 'This part is for admins'],
   ['not found', ['/nowhere'], 'There is nothing at this address'],

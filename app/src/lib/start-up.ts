@@ -7,10 +7,10 @@ import { setUpCrashReports } from './crashes/reporting';
 import { setUpNotifications } from './notifications/set-up';
 import { setUpRadio } from './radio/player';
 import { onSessionWipe } from './session/wipe';
-import { dismissToast } from './toast';
+import { clearToasts } from './toast';
 
 setUpCrashReports();
 void preventAutoHideAsync();
-onSessionWipe(dismissToast);
+onSessionWipe(clearToasts);
 setUpNotifications();
 setUpRadio();

@@ -1,20 +1,44 @@
 import { createStore, useStore } from './store';
 
-interface ToastOptions {
+export interface Toast {
+  id: number;
+  message: string;
   tone?: 'success' | 'danger';
   retry?: () => void;
+  /** Set on a notification that the tray could not show. */
+  news?: { open: () => void; onClosed: (wasShown: boolean) => void };
 }
 
-interface Toast extends ToastOptions {
-  message: string;
+/** The first is on screen, and the others wait their turn. */
+const queue = createStore<Toast[]>([]);
+let lastId = 0;
+
+/** The outcome of an action. It goes ahead of news, and replaces a toast that says the same. */
+export function showToast(message: string, options: Pick<Toast, 'tone' | 'retry'> = {}): void {
+  const outcomes = queue.get().filter((toast) => !toast.news && toast.message !== message);
+  const news = queue.get().filter((toast) => toast.news);
+  queue.set([...outcomes, { id: ++lastId, message, ...options }, ...news]);
 }
 
-const toastStore = createStore<Toast | null>(null);
+/** Answers once the toast has had its time on screen, or with false if it never did. */
+export const showNews = (message: string, open: () => void): Promise<boolean> =>
+  new Promise((onClosed) =>
+    queue.set([...queue.get(), { id: ++lastId, message, news: { open, onClosed } }]),
+  );
 
-/** One toast shows at a time: a new one replaces the last. */
-export const showToast = (message: string, options: ToastOptions = {}): void =>
-  toastStore.set({ message, ...options });
+function remove(matches: (toast: Toast) => boolean, wereShown: boolean): void {
+  const removed = queue.get().filter(matches);
+  if (removed.length > 0) queue.set(queue.get().filter((toast) => !matches(toast)));
+  removed.forEach(({ news }) => news?.onClosed(wereShown));
+}
 
-export const dismissToast = (): void => toastStore.set(null);
+export const closeToast = (id: number): void => remove((toast) => toast.id === id, true);
 
-export const useToast = (): Toast | null => useStore(toastStore);
+/** Takes back the failures, as when what failed has been edited or is tried again. */
+export const dismissToast = (): void => remove(({ tone }) => tone === 'danger', false);
+
+export const clearToasts = (): void => remove(() => true, false);
+
+export const useToast = (): Toast | null => useStore(queue)[0] ?? null;
+
+export const useIsToastWaiting = (): boolean => useStore(queue).length > 1;

@@ -63,6 +63,9 @@ export const taskManagerModule = { defineTask: (name, task) => void system.tasks
 
 export const backgroundTaskModule = {
   BackgroundTaskResult: { Success: 1, Failed: 2 },
-  registerTaskAsync: async (name) => void system.registeredTasks.add(name),
+  async registerTaskAsync(name) {
+    if (!system.tasks.has(name)) throw new Error(`Task '${name}' is not defined.`);
+    system.registeredTasks.add(name);
+  },
   unregisterTaskAsync: async (name) => void system.registeredTasks.delete(name),
 };

@@ -13,7 +13,7 @@ import { queryClient } from '@/lib/query/query-client';
 import { restoreSession } from '@/lib/session/lifecycle';
 import { activeSession, sessionStore, updateNotice } from '@/lib/session/state';
 import { runWipers } from '@/lib/session/wipe';
-import { dismissToast } from '@/lib/toast';
+import { clearToasts } from '@/lib/toast';
 
 import { PASSWORD, startCommunity } from './community';
 
@@ -41,7 +41,7 @@ export async function closeApp() {
   closeCache();
   closeDrafts();
   emptySendQueue();
-  dismissToast();
+  clearToasts();
   queryClient.clear();
 }
 

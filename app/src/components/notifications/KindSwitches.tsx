@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import {
   isKindAvailable,
   NOTIFICATION_KINDS,
@@ -23,8 +24,8 @@ export function KindSwitches({ toggles, onChange }: KindSwitchesProps) {
         <SwitchRow
           key={kind}
           icon={KIND_ICONS[kind]}
-          label={KIND_WORDING[kind].label}
-          hint={isKindAvailable(kind) ? KIND_WORDING[kind].hint : 'Not available yet'}
+          label={t(KIND_WORDING[kind].label)}
+          hint={isKindAvailable(kind) ? t(KIND_WORDING[kind].hint) : t`Not available yet`}
           disabled={!isKindAvailable(kind)}
           value={toggles[kind]}
           onChange={(enabled) => onChange(kind, enabled)}

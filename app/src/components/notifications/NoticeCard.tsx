@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import type { NotificationKind } from '@rpg/contract/notifications';
 
 import { AppText } from '@/components/ui/AppText';
@@ -23,7 +24,7 @@ export function NoticeCard({ kind, title, body, when, onPress }: NoticeCardProps
       <RowContent
         leading={<IconSquare icon={KIND_ICONS[kind]} />}
         title={title}
-        meta={`${KIND_WORDING[kind].label} · ${when}`}
+        meta={`${t(KIND_WORDING[kind].label)} · ${when}`}
       >
         {/* A card that can be pressed cannot hold links as well. */}
         {onPress ? (

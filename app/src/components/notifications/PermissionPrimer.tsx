@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { StyleSheet, View } from 'react-native';
 
 import { IconSquare } from '@/components/ui/IconSquare';
@@ -17,14 +18,14 @@ export function PermissionPrimer({ onAllow, onDecline }: PermissionPrimerProps) 
     <Panel style={styles.panel}>
       <RowContent
         leading={<IconSquare icon="notifications-outline" />}
-        title="Know when someone writes"
-        subtitle="Messages, replies, live streams and news. Private text is never shown."
+        title={t`Know when someone writes`}
+        subtitle={t`Messages, replies, live streams and news. Private text is never shown.`}
       />
       <View style={styles.actions}>
-        {onDecline && <PillButton variant="quiet" label="Not now" onPress={onDecline} />}
+        {onDecline && <PillButton variant="quiet" label={t`Not now`} onPress={onDecline} />}
         <PillButton
           variant="secondary"
-          label="Allow notifications"
+          label={t`Allow notifications`}
           onPress={onAllow}
           style={styles.wide}
         />

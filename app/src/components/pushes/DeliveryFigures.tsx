@@ -1,3 +1,4 @@
+import { msg, t } from '@lingui/core/macro';
 import type { PushFigures } from '@rpg/contract/pushes';
 import { View } from 'react-native';
 
@@ -7,10 +8,10 @@ import { themedStyles, usePalette } from '@/theme/themed-styles';
 import { radius, space } from '@/theme/tokens';
 
 const PARTS = [
-  { figure: 'delivered', label: 'Delivered', tone: 'success' },
-  { figure: 'pending', label: 'Pending', tone: 'accent' },
-  { figure: 'expired', label: 'Expired', tone: 'warning' },
-  { figure: 'optedOut', label: 'Opted out', tone: 'muted' },
+  { figure: 'delivered', label: msg`Delivered`, tone: 'success' },
+  { figure: 'pending', label: msg`Pending`, tone: 'accent' },
+  { figure: 'expired', label: msg`Expired`, tone: 'warning' },
+  { figure: 'optedOut', label: msg`Opted out`, tone: 'muted' },
 ] as const;
 
 export function DeliveryFigures({ figures }: { figures: PushFigures }) {
@@ -32,13 +33,13 @@ export function DeliveryFigures({ figures }: { figures: PushFigures }) {
             key={figure}
             accessible
             role="group"
-            aria-label={`${label}: ${formatNumber(figures[figure])}`}
+            aria-label={`${t(label)}: ${formatNumber(figures[figure])}`}
           >
             <AppText variant="heading" tone={figures[figure] > 0 ? tone : 'muted'}>
               {formatNumber(figures[figure])}
             </AppText>
             <AppText variant="meta" tone="muted">
-              {label}
+              {t(label)}
             </AppText>
           </View>
         ))}

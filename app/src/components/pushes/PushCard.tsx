@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import type { PushMessage } from '@rpg/contract/pushes';
 import { StyleSheet } from 'react-native';
 
@@ -11,6 +12,8 @@ import { space } from '@/theme/tokens';
 import { DeliveryFigures } from './DeliveryFigures';
 
 export function PushCard({ push }: { push: PushMessage }) {
+  const { targetName, sentByName } = push;
+  const when = formatMoment(push.createdAt);
   return (
     <Panel style={styles.card}>
       <RowContent
@@ -18,8 +21,8 @@ export function PushCard({ push }: { push: PushMessage }) {
           <IconSquare icon={push.target === 'global' ? 'people-outline' : 'person-outline'} />
         }
         title={push.title}
-        subtitle={`To ${push.targetName ?? 'everyone'}`}
-        meta={`By ${push.sentByName} · ${formatMoment(push.createdAt)}`}
+        subtitle={targetName === null ? t`To everyone` : t`To ${targetName}`}
+        meta={t`By ${sentByName} · ${when}`}
       />
       <UserText variant="small" text={push.body} />
       <DeliveryFigures figures={push.figures} />

@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { cleanText, TEXT_LIMITS } from '@rpg/contract/text';
 import { StyleSheet } from 'react-native';
 
@@ -17,14 +18,14 @@ export function PushFields({ form }: { form: PushForm }) {
       <Panel style={styles.fields}>
         <TargetFields form={form} />
         <Field
-          label="Title"
+          label={t`Title`}
           value={values.title}
           onChangeText={(title) => edit({ title })}
           limit={TEXT_LIMITS.pushTitle}
           error={problems?.title}
         />
         <Field
-          label="Message"
+          label={t`Message`}
           value={values.body}
           onChangeText={(body) => edit({ body })}
           limit={TEXT_LIMITS.pushBody}
@@ -32,12 +33,12 @@ export function PushFields({ form }: { form: PushForm }) {
           multiline
         />
       </Panel>
-      <SectionTitle title="Preview" />
+      <SectionTitle title={t`Preview`} />
       <NoticeCard
         kind="push"
-        title={cleanText(values.title) || 'Your title'}
-        body={cleanText(values.body) || 'Your message, as members will read it.'}
-        when="now"
+        title={cleanText(values.title) || t`Your title`}
+        body={cleanText(values.body) || t`Your message, as members will read it.`}
+        when={t`now`}
       />
     </>
   );

@@ -1,40 +1,48 @@
+import { msg, t } from '@lingui/core/macro';
 import { useState } from 'react';
 
 import { MemberPicker } from '@/components/admin/MemberPicker';
+import { AppText } from '@/components/ui/AppText';
 import { Notice } from '@/components/ui/Notice';
 import { PickerField } from '@/components/ui/PickerField';
 import { PillButton } from '@/components/ui/PillButton';
 import type { PushForm } from '@/lib/pushes/use-push-form';
 
-const TARGETS = [
-  { value: 'user', label: 'One member' },
-  { value: 'global', label: 'Everyone' },
-] as const;
+const TARGET_LABELS = { user: msg`One member`, global: msg`Everyone` };
 
 export function TargetFields({ form }: { form: PushForm }) {
-  const { values, edit, problems, memberOptedOut } = form;
+  const { values, targets, edit, problems, memberOptedOut } = form;
+  const name = values.memberName;
   const [picking, setPicking] = useState(false);
   return (
     <>
-      <PickerField
-        label="Send to"
-        options={TARGETS}
-        value={values.target}
-        onChange={(target) => edit({ target })}
-      />
-      {values.target === 'user' && (
+      {targets.length > 1 && (
+        <PickerField
+          label={t`Send to`}
+          options={targets.map((value) => ({ value, label: t(TARGET_LABELS[value]) }))}
+          value={values.target}
+          onChange={(target) => edit({ target })}
+        />
+      )}
+      {form.choosesMember ? (
         <PillButton
           variant="secondary"
           icon={values.memberId ? 'person-outline' : 'search-outline'}
-          label={values.memberId ? `To ${values.memberName}` : 'Choose a member'}
+          label={values.memberId ? t`To ${name}` : t`Choose a member`}
           onPress={() => setPicking(true)}
         />
+      ) : (
+        targets.length === 1 && (
+          <AppText variant="heading">
+            {values.target === 'user' ? t`To ${name}` : t`To everyone`}
+          </AppText>
+        )
       )}
       {!!problems?.member && <Notice tone="danger" message={problems.member} />}
       {memberOptedOut && (
         <Notice
           tone="warning"
-          message={`${values.memberName} has turned push messages off and will not get this. Write a private message instead.`}
+          message={t`${name} has turned push messages off and will not get this. Write a private message instead.`}
         />
       )}
       <MemberPicker

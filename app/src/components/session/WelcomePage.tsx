@@ -5,6 +5,7 @@ import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { AppText } from '@/components/ui/AppText';
+import { ToastHost } from '@/components/ui/ToastHost';
 import { useCommunity } from '@/lib/community/use-community';
 import { KeyboardAwareScrollView } from '@/lib/keyboard';
 import { themedStyles, usePalette } from '@/theme/themed-styles';
@@ -37,6 +38,7 @@ export function WelcomePage({ children }: { children: ReactNode }) {
         </LinearGradient>
         <View style={[styles.body, { paddingBottom: bottom + space.xl }]}>{children}</View>
       </KeyboardAwareScrollView>
+      <ToastHost style={{ marginBottom: bottom }} />
     </View>
   );
 }

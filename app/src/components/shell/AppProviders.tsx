@@ -3,7 +3,6 @@ import { StatusBar } from 'expo-status-bar';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { ToastHost } from '@/components/ui/ToastHost';
 import { KeyboardProvider } from '@/lib/keyboard';
 import { useDeviceSignals } from '@/lib/network/use-device-signals';
 import { queryClient } from '@/lib/query/query-client';
@@ -19,7 +18,6 @@ export function AppProviders({ children }: { children: ReactNode }) {
         <QueryClientProvider client={queryClient}>
           <StatusBar style="light" />
           {children}
-          <ToastHost />
         </QueryClientProvider>
       </KeyboardProvider>
     </View>

@@ -12,6 +12,7 @@ import { Initial } from '@/components/ui/Initial';
 import { useOpenReportCount } from '@/lib/admin/use-open-reports';
 import { useCommunity } from '@/lib/community/use-community';
 import { useUnreadTotal } from '@/lib/messages/use-inbox';
+import { useUnseenCount } from '@/lib/notifications/unseen';
 import { signOut } from '@/lib/session/lifecycle';
 import { useMe } from '@/lib/session/use-me';
 import { radius, space } from '@/theme/tokens';
@@ -27,6 +28,7 @@ export function DrawerMenu({ state, navigation }: DrawerContentComponentProps) {
   const [leaving, setLeaving] = useState(false);
   const counts: Record<string, number | null | undefined> = {
     messages: useUnreadTotal(),
+    latest: useUnseenCount(),
     admin: useOpenReportCount(),
   };
   const groups = SECTION_GROUPS.filter(({ access = 'member' }) => meets(me, access));

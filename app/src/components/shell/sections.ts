@@ -28,6 +28,7 @@ export const SECTION_GROUPS: SectionGroup[] = [
       { route: 'messages', label: msg`Private messages`, icon: 'mail' },
       { route: 'forum', label: msg`Forum`, icon: 'library' },
       { route: 'recent', label: msg`Recent posts`, icon: 'time' },
+      { route: 'latest', label: msg`Latest notifications`, icon: 'notifications' },
       { route: 'radio', label: msg`Radio`, icon: 'radio' },
     ],
   },
@@ -61,7 +62,7 @@ export const SECTION_GROUPS: SectionGroup[] = [
     title: msg`Account`,
     sections: [
       { route: 'account', label: msg`User data`, icon: 'person-circle' },
-      { route: 'notifications', label: msg`Notification settings`, icon: 'notifications' },
+      { route: 'notifications', label: msg`Notification settings`, icon: 'options' },
       { route: 'ignored', label: msg`Ignored members`, icon: 'eye-off' },
     ],
   },

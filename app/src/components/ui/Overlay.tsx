@@ -1,6 +1,7 @@
 import { usePathname } from 'expo-router';
 import { type ReactNode, useEffect, useState } from 'react';
 import { Modal, Pressable, StyleSheet, type ViewProps } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { KeyboardAvoidingView } from '@/lib/keyboard';
 import { InChrome } from '@/theme/large-text';
@@ -29,6 +30,7 @@ function CloseOnLeaving({ onClose }: Pick<OverlayProps, 'onClose'>) {
 /** The dimmed layer under a sheet or a dialog. A tap on it, Back and Escape all close it. */
 export function Overlay({ visible, label, onClose, style, children }: OverlayProps) {
   const styles = useStyles();
+  const { top } = useSafeAreaInsets();
   if (!visible) return null;
   return (
     <Modal
@@ -40,9 +42,9 @@ export function Overlay({ visible, label, onClose, style, children }: OverlayPro
     >
       <KeyboardAvoidingView behavior="padding" style={[styles.scrim, style]}>
         <Pressable accessible={false} tabIndex={-1} onPress={onClose} style={styles.outside} />
+        <ToastHost inModal style={{ marginTop: top }} />
         <InChrome value={false}>{children}</InChrome>
       </KeyboardAvoidingView>
-      <ToastHost />
       <CloseOnLeaving onClose={onClose} />
     </Modal>
   );

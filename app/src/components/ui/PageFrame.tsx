@@ -10,11 +10,13 @@ import {
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { KeyboardAvoidingView } from '@/lib/keyboard';
+import { useToast } from '@/lib/toast';
 import { InChrome } from '@/theme/large-text';
 import { themedStyles, usePalette } from '@/theme/themed-styles';
 import { CARD_OVERLAP, contentColumn, space } from '@/theme/tokens';
 
 import { PageHeader, type PageHeaderProps } from './PageHeader';
+import { ToastHost } from './ToastHost';
 
 export interface PageFrameProps extends Omit<PageHeaderProps, 'children' | 'lift'> {
   headerExtra?: ReactNode;
@@ -51,6 +53,7 @@ export function PageFrame(props: PageFrameProps & Scroller) {
   const { headerExtra, onRefresh, footer, overlap = true, children, ...header } = props;
   const styles = useStyles();
   const { bottom } = useSafeAreaInsets();
+  const hasToast = useToast() !== null;
   const [lift] = useState(() => new Animated.Value(0));
   const scrolling: ScrollViewProps = {
     // Text between the cards would otherwise scroll across the header's blue.
@@ -71,7 +74,7 @@ export function PageFrame(props: PageFrameProps & Scroller) {
 
   return (
     <KeyboardAvoidingView
-      enabled={!!footer}
+      enabled={!!footer || hasToast}
       behavior="padding"
       keyboardVerticalOffset={-bottom}
       style={styles.page}
@@ -81,6 +84,7 @@ export function PageFrame(props: PageFrameProps & Scroller) {
       </PageHeader>
       {/* A scroll view would clip its first card's negative margin, so it moves up itself. */}
       <View style={[styles.body, overlap && styles.raised]}>{children(scrolling)}</View>
+      <ToastHost style={!footer && { marginBottom: bottom }} />
       {!!footer && (
         <View style={[styles.footer, { paddingBottom: bottom }]}>
           <View style={styles.footerColumn}>

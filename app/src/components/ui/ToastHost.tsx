@@ -1,83 +1,83 @@
+import { t } from '@lingui/core/macro';
 import { useEffect } from 'react';
-import { AccessibilityInfo, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { AccessibilityInfo, View, type ViewProps } from 'react-native';
 
-import { dismissToast, useToast } from '@/lib/toast';
+import { closeToast, type Toast, useToast } from '@/lib/toast';
 import { themedStyles, usePalette } from '@/theme/themed-styles';
 import { contentColumn, radius, space, TOUCH_SIZE } from '@/theme/tokens';
 
 import { AppText } from './AppText';
 import { Glyph } from './Glyph';
 import { Touchable } from './Touchable';
+import { useRowsJustMoved } from './use-double-tap-guard';
 import { useIsTopLayer } from './use-is-top-layer';
+import { useToastTimer } from './use-toast-timer';
 
 const ICONS = { success: 'checkmark-circle', danger: 'alert-circle' } as const;
-const SHOWN_MS = 4000;
-const SHOWN_WITH_RETRY_MS = 10_000;
-// A toast without a tone may carry a whole push, which would cover the screen.
+// A whole push could fill the screen, so its toast has a button that opens it.
 const NEWS_LINES = 4;
-// Under the header's buttons, where neither the keyboard nor a composer is in the way.
-const BELOW_HEADER_BAR = TOUCH_SIZE + space.xl;
 
-/** Each sheet and dialog has a host too, as a modal covers the root's. The top one draws. */
-export function ToastHost() {
+function ToastCard({ toast }: { toast: Toast }) {
   const styles = useStyles();
   const { onToast } = usePalette();
-  const { top } = useSafeAreaInsets();
-  const latest = useToast();
-  const toast = useIsTopLayer() ? latest : null;
+  const { id, message, tone, retry, news } = toast;
+  const justReplaced = useRowsJustMoved([String(id)]);
+  const action = retry ?? news?.open;
+  useToastTimer(toast);
+  useEffect(() => AccessibilityInfo.announceForAccessibility(message), [id, message]);
 
-  useEffect(() => {
-    if (!toast) return;
-    AccessibilityInfo.announceForAccessibility(toast.message);
-    const timer = setTimeout(dismissToast, toast.retry ? SHOWN_WITH_RETRY_MS : SHOWN_MS);
-    return () => clearTimeout(timer);
-  }, [toast]);
-
-  if (!toast) return null;
-  const retry = () => {
-    dismissToast();
-    toast.retry?.();
+  const act = () => {
+    closeToast(id);
+    action?.();
   };
   return (
-    <View style={[styles.layer, { top: top + BELOW_HEADER_BAR }]}>
-      <View role="alert" style={styles.toast}>
-        <Glyph name={toast.tone ? ICONS[toast.tone] : 'information-circle'} color={onToast} />
-        <AppText
-          variant="small"
-          chrome
-          numberOfLines={toast.tone ? undefined : NEWS_LINES}
-          style={styles.message}
-        >
-          {toast.message}
-        </AppText>
-        {toast.retry && (
-          <Touchable onPress={retry} style={styles.button}>
-            <AppText variant="small" chrome bold style={styles.retry}>
-              Retry
-            </AppText>
-          </Touchable>
-        )}
-        <Touchable aria-label="Dismiss" onPress={dismissToast} style={styles.button}>
-          <Glyph name="close" color={onToast} />
+    <View role="alert" style={[styles.toast, justReplaced && styles.untouchable]}>
+      <Glyph name={tone ? ICONS[tone] : 'information-circle'} color={onToast} />
+      <AppText variant="small" chrome numberOfLines={news && NEWS_LINES} style={styles.message}>
+        {message}
+      </AppText>
+      {action && (
+        <Touchable onPress={act} style={styles.button}>
+          <AppText variant="small" chrome bold style={styles.action}>
+            {retry ? t`Retry` : t`View`}
+          </AppText>
         </Touchable>
-      </View>
+      )}
+      <Touchable aria-label={t`Dismiss`} onPress={() => closeToast(id)} style={styles.button}>
+        <Glyph name="close" color={onToast} />
+      </Touchable>
+    </View>
+  );
+}
+
+interface ToastHostProps {
+  inModal?: boolean;
+  style?: ViewProps['style'];
+}
+
+/** Every page, sheet and dialog has one, and the top one draws. It takes room, and covers nothing. */
+export function ToastHost({ inModal = false, style }: ToastHostProps) {
+  const styles = useStyles();
+  const toast = useToast();
+  if (!useIsTopLayer(inModal) || !toast) return null;
+  return (
+    <View style={[styles.room, style]}>
+      <ToastCard toast={toast} />
     </View>
   );
 }
 
 const useStyles = themedStyles((palette) => ({
-  layer: { position: 'absolute', left: space.lg, right: space.lg, pointerEvents: 'box-none' },
+  room: { ...contentColumn, paddingHorizontal: space.lg, paddingVertical: space.sm },
   toast: {
-    ...contentColumn,
     flexDirection: 'row',
     alignItems: 'center',
     paddingLeft: space.lg,
     paddingRight: space.xs,
     borderRadius: radius.lg,
     backgroundColor: palette.toast,
-    boxShadow: palette.buttonShadow,
   },
+  untouchable: { pointerEvents: 'none' },
   message: {
     flex: 1,
     paddingHorizontal: space.sm,
@@ -85,5 +85,5 @@ const useStyles = themedStyles((palette) => ({
     color: palette.onToast,
   },
   button: { minWidth: TOUCH_SIZE, alignItems: 'center', justifyContent: 'center' },
-  retry: { color: palette.toastAction },
+  action: { color: palette.toastAction },
 }));

@@ -1,55 +1,60 @@
+import type { MessageDescriptor } from '@lingui/core';
+import { msg, plural } from '@lingui/core/macro';
 import type { NotificationKind } from '@rpg/contract/notifications';
 
 interface KindWording {
-  label: string;
-  hint: string;
-  plural: string;
+  label: MessageDescriptor;
+  hint: MessageDescriptor;
+  several: (count: number) => string;
   /** Stands in for private text wherever a bystander could read it. */
-  discreet?: string;
+  discreet?: MessageDescriptor;
 }
 
 export const KIND_WORDING: Record<NotificationKind, KindWording> = {
   pm: {
-    label: 'Private messages',
-    hint: 'When a member writes to you',
-    plural: 'private messages',
-    discreet: 'New private message',
+    label: msg`Private messages`,
+    hint: msg`When a member writes to you`,
+    several: (count) =>
+      plural(count, { one: '# new private message', other: '# new private messages' }),
+    discreet: msg`New private message`,
   },
   live: {
-    label: 'Live stream',
-    hint: 'When the community goes live',
-    plural: 'live streams',
+    label: msg`Live stream`,
+    hint: msg`When the community goes live`,
+    several: (count) => plural(count, { one: '# new live stream', other: '# new live streams' }),
   },
   forumReply: {
-    label: 'Forum replies',
-    hint: 'When someone posts right after you',
-    plural: 'replies',
+    label: msg`Forum replies`,
+    hint: msg`When someone posts right after you`,
+    several: (count) => plural(count, { one: '# new reply', other: '# new replies' }),
   },
   push: {
-    label: 'Push messages',
-    hint: 'Announcements from the admins',
-    plural: 'push messages',
+    label: msg`Push messages`,
+    hint: msg`Announcements from the admins`,
+    several: (count) => plural(count, { one: '# new push message', other: '# new push messages' }),
   },
   report: {
-    label: 'Your reports',
-    hint: 'When the staff answer a report or request of yours',
-    plural: 'answers from the staff',
+    label: msg`Your reports`,
+    hint: msg`When the staff answer a report or request of yours`,
+    several: (count) =>
+      plural(count, { one: '# new answer from the staff', other: '# new answers from the staff' }),
   },
   sms: {
-    label: 'SMS',
-    hint: 'When you get an SMS in the game',
-    plural: 'SMS messages',
-    discreet: 'New SMS in the game',
+    label: msg`SMS`,
+    hint: msg`When you get an SMS in the game`,
+    several: (count) => plural(count, { one: '# new SMS message', other: '# new SMS messages' }),
+    discreet: msg`New SMS in the game`,
   },
   payment: {
-    label: 'Daily payments',
-    hint: "Yesterday's payments, for admins",
-    plural: 'payment reports',
-    discreet: 'New payment report',
+    label: msg`Daily payments`,
+    hint: msg`Yesterday's payments, for admins`,
+    several: (count) =>
+      plural(count, { one: '# new payment report', other: '# new payment reports' }),
+    discreet: msg`New payment report`,
   },
   restart: {
-    label: 'Server restart',
-    hint: 'When the game server restarts',
-    plural: 'restarts',
+    label: msg`Server restart`,
+    hint: msg`When the game server restarts`,
+    several: (count) => plural(count, { one: '# new restart', other: '# new restarts' }),
   },
 };

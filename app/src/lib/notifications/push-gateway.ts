@@ -3,8 +3,8 @@ import { type PushMessage, sendPush } from '@rpg/contract/pushes';
 import { request } from '../api/client';
 import { newClientKey } from '../drafts/client-key';
 import { startBackgroundChecks } from './background-task';
-import { bookmarkFor } from './bookmark';
-import { type Arrival, arrivalHandlers } from './drain';
+import { cursorFor } from './cursor';
+import { type ArrivalHandler, arrivalHandlers } from './drain';
 
 type PushTarget = 'global' | { userId: string };
 
@@ -12,7 +12,7 @@ export interface PushGateway {
   /** Makes this device receive the notifications of the session that `token` names. */
   register(token: string): Promise<void>;
   /** Returns the way to stop listening. */
-  onReceive(handler: (arrival: Arrival) => void): () => void;
+  onReceive(handler: ArrivalHandler): () => void;
   /** For admins. Sending again with the same `clientKey` sends nothing new. */
   send(target: PushTarget, title: string, body: string, clientKey?: string): Promise<PushMessage>;
 }
@@ -20,7 +20,7 @@ export interface PushGateway {
 /** The version with no vendor: the app reads the server's inbox and shows it locally. */
 export const pushGateway: PushGateway = {
   async register(token) {
-    await Promise.all([bookmarkFor(token), startBackgroundChecks()]);
+    await Promise.all([cursorFor(token), startBackgroundChecks()]);
   },
 
   onReceive(handler) {

@@ -2,12 +2,13 @@ import { restoreSession } from '../session/lifecycle';
 import { onSessionWipe } from '../session/wipe';
 import { reconnectNow } from '../socket/connection';
 import { defineBackgroundCheck, stopBackgroundChecks } from './background-task';
-import { eraseBookmark } from './bookmark';
+import { eraseCursor } from './cursor';
 import { drainInbox } from './drain';
 import { clearTray, prepareTray } from './tray';
+import { eraseUnseen } from './unseen';
 
 export function setUpNotifications(): void {
   void prepareTray();
   defineBackgroundCheck(() => restoreSession().then(reconnectNow).then(drainInbox));
-  [clearTray, eraseBookmark, stopBackgroundChecks].forEach(onSessionWipe);
+  [clearTray, eraseCursor, eraseUnseen, stopBackgroundChecks].forEach(onSessionWipe);
 }

@@ -1,21 +1,27 @@
+import { t } from '@lingui/core/macro';
 import { isKindAvailable, NOTIFICATION_KINDS } from '@rpg/contract/notifications';
 import * as Notifications from 'expo-notifications';
+import { z } from 'zod';
 
 import { KIND_WORDING } from './kinds';
 import { readPermission } from './permission';
 import type { ShownEntry, TrayEntry } from './tray-plan';
 
+const dataSchema = z.object({ itemId: z.string(), count: z.number().default(1), link: z.string() });
+
 function shownEntryOf({ request }: Notifications.Notification): ShownEntry | null {
-  const itemId = request.content.data?.itemId;
-  return typeof itemId === 'string' ? { key: request.identifier, itemId } : null;
+  const { title, body, data } = request.content;
+  const ours = dataSchema.safeParse(data).data;
+  return ours ? { ...ours, key: request.identifier, title: title ?? '', body: body ?? '' } : null;
 }
 
 /** Installs the foreground handler and one Android channel for each kind. */
 export async function prepareTray(): Promise<void> {
   Notifications.setNotificationHandler({
     handleNotification: async (notification) => {
-      // Anything else is the radio's ongoing notification, which must not interrupt.
-      const announces = shownEntryOf(notification) !== null;
+      // An edit and the radio's ongoing notification must not interrupt.
+      const announces =
+        shownEntryOf(notification) !== null && !notification.request.content.data?.quiet;
       return {
         shouldShowList: true,
         shouldShowBanner: announces,
@@ -26,20 +32,26 @@ export async function prepareTray(): Promise<void> {
   });
   for (const kind of NOTIFICATION_KINDS.filter(isKindAvailable)) {
     await Notifications.setNotificationChannelAsync(kind, {
-      name: KIND_WORDING[kind].label,
-      description: KIND_WORDING[kind].hint,
+      name: t(KIND_WORDING[kind].label),
+      description: t(KIND_WORDING[kind].hint),
       importance: Notifications.AndroidImportance.HIGH,
     });
   }
 }
 
-/** Answers whether the system took it. */
-export async function showInTray(entry: TrayEntry): Promise<boolean> {
+/** Answers whether the system took it. A `quiet` entry makes no sound and no banner. */
+export async function showInTray(entry: TrayEntry, { quiet = false } = {}): Promise<boolean> {
   if ((await readPermission()) !== 'granted') return false;
-  const { key, itemId, kind, title, body, link } = entry;
+  const { key, itemId, count, kind, title, body, link } = entry;
   await Notifications.scheduleNotificationAsync({
     identifier: key,
-    content: { title, body, sound: true, data: { itemId, link } },
+    content: {
+      title,
+      body,
+      sound: !quiet,
+      interruptionLevel: quiet ? 'passive' : 'active',
+      data: { itemId, count, link, quiet },
+    },
     trigger: { channelId: kind },
   });
   return true;

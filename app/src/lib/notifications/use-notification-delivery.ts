@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { inboxChanged, readLatestNotifications } from '@rpg/contract/notifications';
 import { useEffect } from 'react';
 import { AppState } from 'react-native';
@@ -6,11 +7,12 @@ import { refreshCalls } from '../query/refresh';
 import { activeSession } from '../session/state';
 import { onServerEvent } from '../socket/connection';
 import { useOnConnect } from '../socket/hooks';
-import { showToast } from '../toast';
+import { showNews } from '../toast';
 import { type Arrival, drainInbox, isInBackground } from './drain';
 import { openNotificationLink } from './open-notification';
 import { pushGateway } from './push-gateway';
 import { onTrayTap } from './tray';
+import { LATEST_LINK } from './tray-plan';
 
 const RETRY_MS = 30_000;
 
@@ -31,10 +33,11 @@ function check(): void {
 const onInboxChanged = ({ spreadMs }: { spreadMs: number }): void =>
   spreadMs === 0 || isInBackground() ? check() : checkAfter(Math.random() * spreadMs);
 
-/** Messages and replies show in their own lists, but a push would otherwise pass unseen. */
-function toastUnshown({ entry, inTray }: Arrival): void {
-  if (inTray || entry.kind === 'pm' || entry.kind === 'forumReply') return;
-  showToast(`${entry.title}: ${entry.body}`);
+/** Messages and replies are only counted in the drawer, unless they stand in a summary. */
+function toastUnshown({ entry, inTray }: Arrival): Promise<boolean> | void {
+  const { kind, title, body, link } = entry;
+  if (inTray || (link !== LATEST_LINK && (kind === 'pm' || kind === 'forumReply'))) return;
+  return showNews(t`${title}: ${body}`, () => openNotificationLink(link));
 }
 
 export function useNotificationDelivery(): void {

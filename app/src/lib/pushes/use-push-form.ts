@@ -1,6 +1,9 @@
+import { t } from '@lingui/core/macro';
+import { can } from '@rpg/contract/groups';
 import type { Person } from '@rpg/contract/moderation';
 import {
   listPushes,
+  PUSH_PERMISSIONS,
   type PushAudience,
   type PushMessage,
   readPushAudience,
@@ -16,6 +19,7 @@ import { useSubmitDraft } from '../drafts/use-submit-draft';
 import { pushGateway } from '../notifications/push-gateway';
 import { callQuery } from '../query/options';
 import { refreshCalls } from '../query/refresh';
+import { useMe } from '../session/use-me';
 
 interface PushValues {
   target: PushMessage['target'];
@@ -26,7 +30,7 @@ interface PushValues {
 }
 
 const problemsOf = ({ target, memberId, title, body }: PushValues) => ({
-  member: target === 'user' && !memberId ? 'Choose a member first.' : null,
+  member: target === 'user' && !memberId ? t`Choose a member first.` : null,
   title: textProblem(title, TEXT_LIMITS.pushTitle),
   body: textProblem(body, TEXT_LIMITS.pushBody),
 });
@@ -37,11 +41,18 @@ async function send(values: PushValues & { clientKey: string }): Promise<void> {
   void refreshCalls(listPushes);
 }
 
+const TARGETS = ['user', 'global'] as const;
+
+/** A form opened on a member stays addressed to them, so their draft can reach nobody else. */
 export function usePushForm(preset: Person | null, onSent: () => void) {
+  const me = useMe();
+  const targets = preset
+    ? (['user'] as const)
+    : TARGETS.filter((target) => can(me, PUSH_PERMISSIONS[target]));
   const draft = useDraft<PushValues>(
     `push:${preset?.id ?? ''}`,
     {
-      target: 'user',
+      target: targets[0] ?? 'user',
       memberId: preset?.id ?? '',
       memberName: preset?.name ?? '',
       title: '',
@@ -72,6 +83,8 @@ export function usePushForm(preset: Person | null, onSent: () => void) {
   const problems = problemsOf(values);
   return {
     values,
+    targets,
+    choosesMember: !preset && values.target === 'user',
     edit: draft.edit,
     problems: tried ? { ...problems, member: problems.member ?? problem } : null,
     memberOptedOut: toOne && memberReach.data?.optedOut === 1,

@@ -1,10 +1,12 @@
+import { plural, t } from '@lingui/core/macro';
 import type { PushAudience } from '@rpg/contract/pushes';
 
-import { formatCount, formatNumber } from '../format/number';
-
 export function describeReach({ audience, optedOut }: PushAudience): string {
-  const reach = `It goes to ${formatCount(audience - optedOut, 'member')}.`;
-  if (optedOut === 0) return reach;
-  const verb = optedOut === 1 ? 'has' : 'have';
-  return `${reach} ${formatNumber(optedOut)} more ${verb} turned push messages off.`;
+  const count = audience - optedOut;
+  const reach = plural(count, { one: 'It goes to # member.', other: 'It goes to # members.' });
+  const missed = plural(optedOut, {
+    one: '# more has turned push messages off.',
+    other: '# more have turned push messages off.',
+  });
+  return [reach, optedOut > 0 && missed, t`A push cannot be taken back.`].filter(Boolean).join(' ');
 }

@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { router } from 'expo-router';
 
 import { PushFields } from '@/components/pushes/PushFields';
@@ -10,7 +11,7 @@ import { showToast } from '@/lib/toast';
 import { useRouteParams } from '@/lib/use-route-params';
 
 function showHistory() {
-  showToast('Push sent.', { tone: 'success' });
+  showToast(t`Push sent.`, { tone: 'success' });
   router.dismissTo('/panel/pushes');
 }
 
@@ -19,24 +20,25 @@ export default function PushComposerScreen() {
   const form = usePushForm(to ? { id: to, name: name ?? to } : null, showHistory);
   return (
     <Page
-      title="New push"
+      title={t`New push`}
       back="/panel/pushes"
       form
       footer={
-        <PillButton label="Send push" icon="send-outline" busy={form.busy} onPress={form.start} />
+        <PillButton
+          label={t`Send push`}
+          icon="send-outline"
+          busy={form.busy}
+          onPress={form.start}
+        />
       }
     >
       <PushFields form={form} />
       <ConfirmDialog
         visible={form.toConfirm !== null}
-        title="Send to everyone?"
-        message={
-          form.toConfirm
-            ? `${describeReach(form.toConfirm)} A push cannot be taken back.`
-            : undefined
-        }
-        yesLabel="Send"
-        noLabel="Cancel"
+        title={t`Send to everyone?`}
+        message={form.toConfirm ? describeReach(form.toConfirm) : undefined}
+        yesLabel={t`Send`}
+        noLabel={t`Cancel`}
         onYes={form.confirm}
         onNo={form.cancel}
       />

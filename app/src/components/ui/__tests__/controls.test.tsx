@@ -1,9 +1,10 @@
 import { TEXT_LIMITS } from '@rpg/contract/text';
-import { act, fireEvent, render, screen, within } from '@testing-library/react-native';
+import { act, fireEvent, render, screen, waitFor, within } from '@testing-library/react-native';
 import { Modal } from 'react-native';
 import { SafeAreaInsetsContext } from 'react-native-safe-area-context';
 
-import { showToast } from '@/lib/toast';
+import { IconButton } from '../IconButton';
+import { showNews, showToast } from '@/lib/toast';
 import { looseText } from '@/testing/loose-text';
 
 import { Field } from '../Field';
@@ -75,4 +76,41 @@ it('shows a toast once, above an open sheet, and keeps it when the sheet closes'
   fireEvent.press(screen.getByRole('button', { name: 'Retry' }));
   expect(retry).toHaveBeenCalledTimes(1);
   expect(screen.queryByText('Not sent.')).toBeNull();
+});
+
+it('queues toasts, with the outcome of an action ahead of news that then keeps its turn', async () => {
+  render(<ToastHost />, { wrapper });
+  const showing = () => screen.queryByText(/\.$/);
+  let news;
+  act(() => {
+    news = showNews('Restart at nine.', () => {});
+    showToast('Saved.');
+    showToast('Not sent.', { tone: 'danger' });
+    showToast('Not sent.', { tone: 'danger' });
+  });
+  for (const message of ['Saved.', 'Not sent.', 'Restart at nine.']) {
+    expect(showing()).toHaveTextContent(message, { exact: false });
+    await waitFor(() => {
+      fireEvent.press(screen.getByLabelText('Dismiss'));
+      expect(screen.queryByText(message)).toBeNull();
+    });
+  }
+  expect([await news, showing()]).toEqual([true, null]);
+});
+
+it('takes one of two taps that come before a button is drawn as busy', () => {
+  const onPress = jest.fn();
+  const buttons = () => (
+    <>
+      <PillButton label="Send" busy={false} onPress={onPress} />
+      <IconButton icon="send" label="Post" busy={false} onPress={onPress} />
+    </>
+  );
+  render(buttons(), { wrapper });
+  for (const name of ['Send', 'Send', 'Post', 'Post'])
+    fireEvent.press(screen.getByRole('button', { name }));
+  expect(onPress).toHaveBeenCalledTimes(2);
+  screen.rerender(buttons());
+  fireEvent.press(screen.getByRole('button', { name: 'Send' }));
+  expect(onPress).toHaveBeenCalledTimes(3);
 });

@@ -1,4 +1,5 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
+import { router } from 'expo-router';
 import { AppState } from 'react-native';
 
 import { signOut } from '@/lib/session/lifecycle';
@@ -170,4 +171,77 @@ it('without permission leaves a push pending in the background, and shows it in 
   renderApp('/notifications');
   await screen.findByText('News: Hello');
   expect(posted()).toEqual([]);
+});
+
+it('without permission shows three pushes in turn, and counts none before it was on screen', async () => {
+  const { bob, push } = await setUp();
+  const delivered = async () =>
+    (await bob.get('/admin/pushes')).body.items.map(({ figures }) => figures.delivered);
+  system.permission = DENIED;
+  for (const title of ['First', 'Second', 'Third']) await push(title);
+  renderApp('/notifications');
+  await screen.findByText('First: Hello');
+  expect(screen.queryByText('Second: Hello')).toBeNull();
+  expect(await delivered()).toEqual([0, 0, 0]);
+
+  await closeApp();
+  expect(await delivered()).toEqual([0, 0, 0]);
+  renderApp('/notifications');
+  for (const title of ['First', 'Second', 'Third']) await screen.findByText(`${title}: Hello`);
+  await waitFor(async () => expect(await delivered()).toEqual([1, 1, 1]));
+});
+
+async function replyToAnn({ ann, bob }, body: string) {
+  const first = { title: 'Convoy', body: 'At nine.', clientKey: clientKey() };
+  const { thread } = (await ann.post('/forum/categories/general/threads', first)).body;
+  const reply = await bob.post(`/forum/threads/${thread.id}/posts`, {
+    body,
+    clientKey: clientKey(),
+  });
+  return { threadId: thread.id, postId: reply.body.id };
+}
+
+it('without permission counts a reply in the drawer, over a relaunch, until its thread is opened', async () => {
+  const members = await setUp();
+  const row = (name) => screen.findByLabelText(name, { includeHiddenElements: true });
+  system.permission = DENIED;
+  await launch();
+  const { threadId } = await replyToAnn(members, 'Count me in.');
+  await row('Latest notifications, 1 new');
+
+  await closeApp();
+  await launch();
+  await row('Latest notifications, 1 new');
+  act(() => router.push(`/thread/${threadId}`));
+  await row('Latest notifications');
+});
+
+it('rewords an edited reply in the tray without a sound, and brings back none that was swiped away', async () => {
+  const members = await setUp();
+  const { postId } = await replyToAnn(members, 'You fool.');
+  const edit = (body) => members.bob.patch(`/forum/posts/${postId}`, { body });
+  await drainInbox();
+  await edit('I disagree.');
+  await drainInbox();
+  await drainInbox();
+  expect([...system.tray.values()].map(({ content }) => content.body)).toEqual(['I disagree.']);
+  expect(system.posted.map(({ content }) => content.sound)).toEqual([true, false]);
+
+  system.tray.clear();
+  await edit('I strongly disagree.');
+  await drainInbox();
+  expect(system.tray.size).toBe(0);
+});
+
+it('reports a failed background check, and delivers in the next one', async () => {
+  const { community, push } = await setUp();
+  await launch();
+  await closeApp();
+  await push();
+  setAppState('background');
+  await community.pause();
+  expect(await runBackgroundTasks()).toEqual([2]);
+  await community.restart();
+  expect(await runBackgroundTasks()).toEqual([1]);
+  expect(posted()).toEqual(['News: Hello']);
 });

@@ -1,32 +1,37 @@
+import { t } from '@lingui/core/macro';
+
 import { NoticeCard } from '@/components/notifications/NoticeCard';
 import { ListPage } from '@/components/ui/ListPage';
 import { formatMoment } from '@/lib/format/time';
 import { openNotificationLink } from '@/lib/notifications/open-notification';
+import { bodyOf, titleOf } from '@/lib/notifications/tray-plan';
 import { useLatestNotifications } from '@/lib/notifications/use-latest';
+
+const openerOf = (link: string | null) =>
+  link === null ? undefined : () => openNotificationLink(link);
 
 export default function LatestNotificationsScreen() {
   const query = useLatestNotifications();
   return (
     <ListPage
-      title="Latest notifications"
-      subtitle="The last 3 days"
-      back="/"
+      title={t`Latest notifications`}
+      subtitle={t`The last 3 days`}
       query={query}
       items={query.data?.items}
       keyOf={({ id }) => id}
-      renderItem={({ kind, title, body, link, createdAt }) => (
+      renderItem={(item) => (
         <NoticeCard
-          kind={kind}
-          title={title}
-          body={body}
-          when={formatMoment(createdAt)}
-          onPress={link === null ? undefined : () => openNotificationLink(link)}
+          kind={item.kind}
+          title={titleOf(item)}
+          body={bodyOf(item)}
+          when={formatMoment(item.createdAt)}
+          onPress={openerOf(item.link)}
         />
       )}
       empty={{
         icon: 'notifications-outline',
-        title: 'Nothing new',
-        hint: 'Replies, unread messages and news from the admins stay here for 3 days.',
+        title: t`Nothing new`,
+        hint: t`Replies, unread messages and news from the admins stay here for 3 days.`,
       }}
     />
   );

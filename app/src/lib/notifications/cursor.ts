@@ -6,9 +6,9 @@ import { request } from '../api/client';
 import { claimsOf } from '../session/token';
 import { parseStored } from '../stored-json';
 
-const KEY = 'notifications.bookmark';
+const KEY = 'notifications.cursor';
 
-const bookmarkSchema = z.object({
+const cursorSchema = z.object({
   sessionId: z.string(),
   /** This device has dealt with everything up to here. */
   shownId: z.number(),
@@ -16,20 +16,20 @@ const bookmarkSchema = z.object({
   confirmedId: z.number(),
 });
 
-type Bookmark = z.infer<typeof bookmarkSchema>;
+type Cursor = z.infer<typeof cursorSchema>;
 
-export const saveBookmark = (bookmark: Bookmark): Promise<void> =>
-  AsyncStorage.setItem(KEY, JSON.stringify(bookmark));
+export const saveCursor = (cursor: Cursor): Promise<void> =>
+  AsyncStorage.setItem(KEY, JSON.stringify(cursor));
 
-export const eraseBookmark = (): Promise<void> => AsyncStorage.removeItem(KEY);
+export const eraseCursor = (): Promise<void> => AsyncStorage.removeItem(KEY);
 
 /** A new session registers, and starts after what the member has seen on any device. */
-export async function bookmarkFor(token: string): Promise<Bookmark> {
+export async function cursorFor(token: string): Promise<Cursor> {
   const sessionId = claimsOf(token)?.sid ?? '';
-  const held = parseStored(bookmarkSchema, await AsyncStorage.getItem(KEY));
+  const held = parseStored(cursorSchema, await AsyncStorage.getItem(KEY));
   if (held?.sessionId === sessionId) return held;
   const confirmedId = Number((await request(registerDevice)).confirmedId);
-  const bookmark = { sessionId, shownId: confirmedId, confirmedId };
-  await saveBookmark(bookmark);
-  return bookmark;
+  const cursor = { sessionId, shownId: confirmedId, confirmedId };
+  await saveCursor(cursor);
+  return cursor;
 }
