@@ -49,7 +49,7 @@ const auditEntrySchema = z.object({
   /** Such as `chat:12`. */
   subject: z.string().nullable(),
   detail: z.string().nullable(),
-  detailPhrase: codedSchema.nullish(),
+  detailPhrase: codedSchema.nullable(),
 });
 
 export type AuditEntry = z.infer<typeof auditEntrySchema>;

@@ -66,6 +66,11 @@ export const fullPath = (call: HttpCall): string =>
 export interface ServerEvent<Payload> {
   name: string;
   payload?: Payload;
+  /** For a payload that holds a kind, so that the app can leave out one that it does not know. */
+  schema?: z.ZodType<Payload>;
 }
 
-export const serverEvent = <Payload = null>(name: string): ServerEvent<Payload> => ({ name });
+export const serverEvent = <Payload = null>(
+  name: string,
+  schema?: z.ZodType<Payload>,
+): ServerEvent<Payload> => ({ name, schema });

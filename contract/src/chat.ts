@@ -81,7 +81,7 @@ export const unblockChat = socketCall({
 });
 
 /** Oldest first within one event. Events from different instances may cross. */
-export const chatArrived = serverEvent<ChatMessage[]>('message.new');
+export const chatArrived = serverEvent('message.new', z.array(chatMessageSchema));
 
 /** Moderators' copies also say who blocked it. */
 export const chatBlocked =
@@ -89,7 +89,7 @@ export const chatBlocked =
     'message.blocked',
   );
 
-export const chatRestored = serverEvent<ChatMessage>('message.restored');
+export const chatRestored = serverEvent('message.restored', chatMessageSchema);
 
 /**
  * Stands for all the events of a bulk removal, or of its undoing. It carries no text: an app that

@@ -148,6 +148,6 @@ export const memberOutranksYou = phrase(
 );
 
 /** Sent when the member's name, rights, mute or ad-block lock changes. */
-export const meChanged = serverEvent<Me>('me.changed');
+export const meChanged = serverEvent('me.changed', meSchema);
 /** Followed by a close. A refused connection carries the same body as its error's `data`. */
 export const sessionEnded = serverEvent<RefusalBody>('session.ended');

@@ -8,7 +8,8 @@ export type Role = z.infer<typeof roleSchema>;
 export const userSchema = z.object({
   id: z.string(),
   username: z.string(),
-  role: roleSchema,
+  // A role from a later server must not stop a sign-in.
+  role: roleSchema.catch('player'),
   rank: z.string().nullable(),
   registeredAt: timeSchema.nullable(),
   lastLoginAt: timeSchema.nullable(),

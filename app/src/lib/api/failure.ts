@@ -7,6 +7,7 @@ const MESSAGES = {
   timeout: msg`The server took too long to answer. Try again.`,
   server: msg`The server is having trouble. Try again in a moment.`,
   unreadable: msg`Something other than the server answered. This network may need a sign-in.`,
+  outdated: msg`This needs a newer version of the app.`,
   dropped: msg`The request was cancelled.`,
 };
 
@@ -39,7 +40,9 @@ export const isDropped = (error: unknown): boolean =>
 
 /** Whether the very same call may succeed later. */
 export const isTemporary = (error: unknown): boolean =>
-  refusalOf(error) ? isRefusal(error, 'unavailable', 'rate_limited') : !isDropped(error);
+  refusalOf(error)
+    ? isRefusal(error, 'unavailable', 'rate_limited')
+    : !(error instanceof CallFailure && ['dropped', 'outdated'].includes(error.kind));
 
 export const failureMessage = (error: unknown): string =>
   error instanceof CallFailure ? error.message : t`Something went wrong. Try again.`;

@@ -1,10 +1,10 @@
 import { type Answer, fullPath, type HttpCall } from '@rpg/contract/call';
-import { REFUSAL_STATUS, refusalSchema } from '@rpg/contract/refusal';
 import { BUILD_HEADER, INTEGRITY_HEADER } from '@rpg/contract/session';
 import axios, { type AxiosResponse } from 'axios';
 
 import { buildIdentity, integrityToken, serverUrl } from './build-settings';
 import { CallFailure } from './failure';
+import { readAnswer, readRefusal } from './read-reply';
 import { noteServerDate } from './server-clock';
 
 export const CALL_TIMEOUT_MS = 15_000;
@@ -31,16 +31,13 @@ function unanswered(error: unknown, waitedMs: number): CallFailure {
 }
 
 function interpret<C extends HttpCall>(call: C, { status, data, headers }: AxiosResponse) {
-  const answer = status < 300 ? call.answer.safeParse(data) : null;
-  if (answer?.success) {
-    noteServerDate(headers.date);
-    return answer.data as Answer<C>;
+  if (status >= 300) {
+    const portal = status < 500 || status === 511;
+    throw new CallFailure(readRefusal(data, status) ?? (portal ? 'unreadable' : 'server'));
   }
-  // A proxy's or a portal's 401 must not pass for ours, so the body has to agree with the status.
-  const refusal = refusalSchema.safeParse(data).data;
-  if (refusal && REFUSAL_STATUS[refusal.error] === status) throw new CallFailure(refusal);
-  const portal = status < 500 || status === 511;
-  throw new CallFailure(portal ? 'unreadable' : 'server');
+  const answer = readAnswer(call.answer, data, 'unreadable');
+  noteServerDate(headers.date);
+  return answer as Answer<C>;
 }
 
 /** One HTTP exchange that knows nothing of the session. Features use `request`. */

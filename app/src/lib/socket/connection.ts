@@ -1,5 +1,4 @@
 import type { Answer, CallInput, ServerEvent, SocketCall } from '@rpg/contract/call';
-import { refusalSchema } from '@rpg/contract/refusal';
 import { sessionEnded, type SocketAuth } from '@rpg/contract/session';
 import { onlineManager } from '@tanstack/react-query';
 import { io, type Socket } from 'socket.io-client';
@@ -7,6 +6,8 @@ import { io, type Socket } from 'socket.io-client';
 import { buildIdentity, integrityToken, serverUrl } from '../api/build-settings';
 import { applyRefusal } from '../api/client';
 import { CallFailure } from '../api/failure';
+import { readKnown } from '../api/known-parts';
+import { readAnswer, readRefusal } from '../api/read-reply';
 import { CALL_TIMEOUT_MS } from '../api/transport';
 import { networkIdentity } from '../network/identity';
 import { activeSession } from '../session/state';
@@ -33,12 +34,16 @@ let lastHeardAt = 0;
 let retryTimer: ReturnType<typeof setTimeout> | undefined;
 
 export function onServerEvent<Payload>(
-  { name }: ServerEvent<Payload>,
+  { name, schema }: ServerEvent<Payload>,
   handler: (payload: Payload) => void,
 ): () => void {
   const listeners = handlers.get(name) ?? new Set();
-  handlers.set(name, listeners.add(handler));
-  return () => listeners.delete(handler);
+  const listener = (payload: Payload) => {
+    const reading = schema ? readKnown(schema, payload) : { data: payload };
+    if ('data' in reading) handler(reading.data);
+  };
+  handlers.set(name, listeners.add(listener));
+  return () => listeners.delete(listener);
 }
 
 function hangUp(): void {
@@ -53,7 +58,7 @@ function hangUp(): void {
 function retryLater(reason?: unknown): void {
   hangUp();
   retryTimer = setTimeout(dial, reconnectDelay(failures++));
-  const refusal = refusalSchema.safeParse(reason).data;
+  const refusal = readRefusal(reason);
   if (refusal) applyRefusal(refusal);
 }
 
@@ -152,12 +157,10 @@ export async function emitCall<C extends SocketCall>(
       if (session.lifetime.signal.aborted) throw new CallFailure('dropped');
     });
 
-  const refusal = refusalSchema.safeParse(reply).data;
+  const refusal = readRefusal(reply);
   if (refusal) {
     applyRefusal(refusal);
     throw new CallFailure(refusal);
   }
-  const answer = call.answer.safeParse(reply);
-  if (!answer.success) throw new CallFailure('server');
-  return answer.data as Answer<C>;
+  return readAnswer(call.answer, reply, 'server') as Answer<C>;
 }

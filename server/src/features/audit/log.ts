@@ -4,6 +4,7 @@ import type { List } from '@rpg/contract/shapes';
 import { toIso } from '../../core/clock';
 import { cursorOf, toPage } from '../../core/db/paging';
 import type { Db } from '../../core/db/store';
+import { fromStoredPhrase } from '../../core/db/stored-phrase';
 import { peopleOf } from './people';
 import { selectAuditEntries } from './queries';
 
@@ -36,7 +37,7 @@ export async function readAuditLog(
   return toPage(
     rows,
     PAGE_SIZE,
-    ({ id, actorId, targetUserId, createdAt, action, subject, detail }) => ({
+    ({ id, actorId, targetUserId, createdAt, action, subject, detail, detailPhrase }) => ({
       id: String(id),
       createdAt: toIso(createdAt),
       actor: person(actorId),
@@ -44,6 +45,7 @@ export async function readAuditLog(
       action: presentName(action),
       subject: subject && presentName(subject),
       detail,
+      detailPhrase: fromStoredPhrase(detailPhrase),
     }),
     ({ id }) => id,
   );

@@ -3,9 +3,10 @@ import { fireEvent, render, screen } from '@testing-library/react-native';
 
 import { AppText } from '../AppText';
 import { QueryView } from '../QueryView';
+import { CallFailure } from '@/lib/api/failure';
 
 const EMPTY = { icon: 'list-outline', title: 'Nothing yet.' };
-const failing = () => Promise.reject(new Error('The server did not answer.'));
+const failing = () => Promise.reject(new CallFailure('timeout'));
 
 function Names({ load }) {
   const query = useQuery({ queryKey: ['names'], queryFn: load, retry: false });
@@ -36,7 +37,7 @@ it('shows a spinner, then the empty state', async () => {
 
 it('draws a failure as an error, never as the empty state, and retries', async () => {
   show(jest.fn().mockImplementationOnce(failing).mockResolvedValue(['Ada']));
-  await screen.findByText('The server did not answer.');
+  await screen.findByText(/^The server took too long/);
   expect(screen.queryByText('Nothing yet.')).toBeNull();
 
   fireEvent.press(screen.getByRole('button', { name: 'Retry' }));

@@ -146,7 +146,10 @@ it('withdraws Retry from a form that is edited after or during its failed send',
     form.now().draft.edit({ to: 'bob' });
     await sending;
   });
-  expect(form.now().toast).toEqual({ message: expect.stringMatching(/too long/), tone: 'danger' });
+  expect(form.now().toast).toMatchObject({
+    message: expect.stringMatching(/too long/),
+    retry: undefined,
+  });
 });
 
 it('gives an inline refusal to the form until the next edit', async () => {

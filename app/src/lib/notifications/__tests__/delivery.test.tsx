@@ -193,7 +193,7 @@ it('without permission shows three pushes in turn, and counts none before it was
 
 async function replyToAnn({ ann, bob }, body: string) {
   const first = { title: 'Convoy', body: 'At nine.', clientKey: clientKey() };
-  const { thread } = (await ann.post('/forum/categories/general/threads', first)).body;
+  const thread = (await ann.post('/forum/categories/general/threads', first)).body;
   const reply = await bob.post(`/forum/threads/${thread.id}/posts`, {
     body,
     clientKey: clientKey(),
