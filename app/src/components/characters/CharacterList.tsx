@@ -51,7 +51,7 @@ export function CharacterList({ characters, onOpen }: CharacterListProps) {
       {count > 1 && (
         <Panel label={t`Totals`}>
           <AppText variant="small" tone="muted">
-            {plural(count, { one: t`Total of # character`, other: t`Total of # characters` })}
+            {plural(count, { one: 'Total of # character', other: 'Total of # characters' })}
           </AppText>
           <AppText variant="display" chrome>
             {formatMoney(money, currency)}
