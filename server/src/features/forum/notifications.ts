@@ -52,7 +52,7 @@ const freshPosts = ({ db, now }: Tx, thread: ThreadRow) =>
 export const withdrawThreadNotifications = async (tx: Tx, thread: ThreadRow): Promise<void> =>
   withdrawReplyNotifications(tx, await freshPosts(tx, thread));
 
-export async function retitleReplyNotifications(tx: Tx, thread: ThreadRow): Promise<void> {
+export async function reviseThreadNotifications(tx: Tx, thread: ThreadRow): Promise<void> {
   const posts = await freshPosts(tx, thread);
   const nameOf = await lookUpNames(
     tx.db,

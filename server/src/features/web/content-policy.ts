@@ -8,7 +8,8 @@ export function contentPolicy({ ads, crashes }: Settings): string {
     'default-src': ["'self'"],
     // React Native for Web writes its styles into the page.
     'style-src': ["'self'", "'unsafe-inline'"],
-    'img-src': ["'self'", 'data:', 'blob:', ...originsOf(ads.host)],
+    // The pictures in posts are on any host.
+    'img-src': ["'self'", 'data:', 'blob:', 'https:', 'http:'],
     'connect-src': ["'self'", ...originsOf(ads.host, crashes.sentryDsn)],
     // A station may redirect its listeners to any host.
     'media-src': ['https:', 'http:'],

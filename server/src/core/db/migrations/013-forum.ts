@@ -119,6 +119,12 @@ export async function up(ddl: Ddl): Promise<void> {
     },
     ['postId', 'version'],
   );
+  await ddl.table(
+    'deletedPosts',
+    { id: 'bigint not null', threadId: 'bigint not null', categoryId: 'text not null' },
+    ['id'],
+  );
+  await ddl.index('deletedPosts', ['threadId']);
   await createReadMarks(ddl);
   await createSearchIndex(ddl);
 }

@@ -69,6 +69,8 @@ export interface ForumTables {
     format: PostFormat;
     body: string;
   };
+  /** Where they were, so that deleting a post does not keep its reports from the moderators. */
+  deletedPosts: { id: number; threadId: number; categoryId: string };
   /** `through` is the sequence of the last post read. */
   threadReads: { userId: string; threadId: number; through: number };
   /** An empty `categoryId` stands for every board. */

@@ -4,19 +4,24 @@ import { type Expression, expressionBuilder, type SqlBool } from 'kysely';
 import type { Schema } from '../../../core/db/schema';
 import type { BoardAccess } from './board-access';
 
-const eb = expressionBuilder<Schema, 'threads' | 'posts'>();
+const eb = expressionBuilder<Schema, 'threads' | 'posts' | 'deletedPosts'>();
 
-const isOn = (boards: Board[]): Expression<SqlBool> =>
+type OnBoard = 'threads' | 'deletedPosts';
+
+const isOn = (boards: Board[], table: OnBoard = 'threads'): Expression<SqlBool> =>
   boards.length === 0
     ? eb.lit(false)
     : eb(
-        'threads.categoryId',
+        `${table}.categoryId`,
         'in',
         boards.map(({ id }) => id),
       );
 
-export const moderatedThreads = (access: BoardAccess): Expression<SqlBool> =>
-  isOn(access.all().filter((board) => board.canModerate));
+export const moderatedThreads = (access: BoardAccess, table?: OnBoard): Expression<SqlBool> =>
+  isOn(
+    access.all().filter((board) => board.canModerate),
+    table,
+  );
 
 /** For a query on `threads`: those that the member may open. It is `canRead` in SQL. */
 export function readableThreads(access: BoardAccess): Expression<SqlBool> {

@@ -140,3 +140,16 @@ test('events reach exactly those who may read, and those who no longer may are t
     [{ threadId: thread.id }],
   ]);
 });
+
+test("deleting a reported post leaves the report with its board's moderators", async () => {
+  const { ann, ada, moe, thread } = await scene();
+  const post = await reply(ann, thread, 'Rude');
+  const subject = { kind: 'post', id: post.id };
+  expect((await ada.post('/reports', { subject, reason: 'spam', clientKey: 'a' })).status).toBe(
+    200,
+  );
+  await ann.delete(`/forum/posts/${post.id}`);
+  expect(await itemsOf(moe, '/admin/reports')).toMatchObject([{ reports: [{ text: 'Rude' }] }]);
+  await change(ada, thread, { categoryId: 'pd' });
+  expect(await itemsOf(moe, '/admin/reports')).toEqual([]);
+});

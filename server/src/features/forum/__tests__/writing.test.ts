@@ -1,5 +1,6 @@
 import { expect, test } from 'vitest';
 
+import { INDEX_JOB } from '../routes';
 import { change, forumCommunity, hide, itemsOf, pageOf, reply, start, tryToReply } from './scene';
 
 async function scene(settings?) {
@@ -114,6 +115,7 @@ test('a post holds 5,000 characters until the owner allows more', async () => {
   );
   for (const body of [chinese, `${'[b]'.repeat(10_000)}core${'[/b]'.repeat(7000)}`])
     expect((await reply(ann, thread, body)).body).toBe(body);
+  await community.services.jobs.run(INDEX_JOB);
   expect(await itemsOf(ann, `/forum/search?q=${chinese.slice(900, 904)}`)).toHaveLength(1);
   expect((await pageOf(ann, thread)).board.maxPostLength).toBe(60_000);
 });

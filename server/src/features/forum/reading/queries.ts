@@ -188,3 +188,7 @@ export const selectModeratedIds = (db: Db, access: BoardAccess, ids: number[]) =
     .where('posts.id', 'in', ids)
     .where(moderatedThreads(access))
     .execute();
+
+/** The ids of the posts that were deleted on the boards that the member moderates. */
+export const deletedPosts = (db: Db, access: BoardAccess) =>
+  db.selectFrom('deletedPosts').select('id').where(moderatedThreads(access, 'deletedPosts'));

@@ -14,6 +14,7 @@ import { selectFoundPosts, selectMatches } from './queries';
 import { authorKey, boardKey, queryKeys, starterKey } from './terms';
 
 const RESULTS_PER_PAGE = 20;
+const INDEXING_PATIENCE_MS = 40;
 
 /** The index knows each post's board, so the boards that a member cannot read cost them nothing. */
 async function findPosts(store: Store, access: BoardAccess, all: string[], before?: string) {
@@ -24,7 +25,8 @@ async function findPosts(store: Store, access: BoardAccess, all: string[], befor
     );
   if (all.length === 0 || any.length === 0) return { rows: [], next: null };
   // So that what was posted a moment ago is found.
-  await indexSomePosts(store);
+  const deadline = performance.now() + INDEXING_PATIENCE_MS;
+  while ((await indexSomePosts(store)) && performance.now() < deadline);
   const match = { all, any, before: cursorOf(before), limit: RESULTS_PER_PAGE + 1 };
   const sequences = await selectMatches(store.db, store.dialect, match);
   const { items, next } = toPage(sequences, RESULTS_PER_PAGE, Number, Number);

@@ -120,7 +120,7 @@ async function leaveThread(tx: Tx, post: PostRow): Promise<void> {
 
 /** For good, with its earlier versions. A thread goes with its last post. */
 export async function deletePost(tx: Tx, post: PostRow): Promise<void> {
-  await queries.deletePost(tx.db, post.id);
+  await queries.deletePost(tx.db, post.id, await threadOf(tx, post));
   await unindexPost(tx, post);
   await withdrawReplyNotifications(tx, [post]);
   await leaveThread(tx, post);

@@ -3,7 +3,7 @@ import type { Insertable, Updateable } from 'kysely';
 import { type Params, prepared, preparedOne } from '../../../core/db/prepared';
 import type { Schema } from '../../../core/db/schema';
 import type { Db } from '../../../core/db/store';
-import type { PostRow } from '../../../core/db/tables/forum';
+import type { PostRow, ThreadRow } from '../../../core/db/tables/forum';
 
 // These ask for no rights, as only the write path uses them. Members' reads are in ../reading.
 
@@ -92,7 +92,12 @@ export const updateHiddenBy = (db: Db, ids: number[], hiddenBy: string | null) =
 export const insertVersion = (db: Db, version: Schema['postVersions']) =>
   db.insertInto('postVersions').values(version).execute();
 
-export async function deletePost(db: Db, id: number): Promise<void> {
+export const moveDeletedPosts = (db: Db, threadId: number, categoryId: string) =>
+  db.updateTable('deletedPosts').set({ categoryId }).where('threadId', '=', threadId).execute();
+
+export async function deletePost(db: Db, id: number, thread: ThreadRow): Promise<void> {
+  const place = { id, threadId: thread.id, categoryId: thread.categoryId };
+  await db.insertInto('deletedPosts').values(place).execute();
   await db.deleteFrom('postVersions').where('postId', '=', id).execute();
   await db.deleteFrom('posts').where('id', '=', id).execute();
 }

@@ -1,7 +1,7 @@
 import type { Tx } from '../../../core/db/store';
 import type { ThreadRow } from '../../../core/db/tables/forum';
 import { announceThread } from '../events';
-import { retitleReplyNotifications, withdrawThreadNotifications } from '../notifications';
+import { reviseThreadNotifications, withdrawThreadNotifications } from '../notifications';
 import { queueThreadPosts } from '../search/indexing';
 import * as queries from './queries';
 
@@ -33,6 +33,7 @@ async function save(tx: Tx, before: ThreadRow, change: Partial<ThreadRow>): Prom
   const changed = (...keys: (keyof ThreadRow)[]) => keys.some((key) => before[key] !== after[key]);
   await queries.updateThread(tx.db, before.id, change);
   await recount(tx, before, after);
+  if (changed('categoryId')) await queries.moveDeletedPosts(tx.db, after.id, after.categoryId);
 
   if (changed('categoryId', 'authorId', 'hiddenBy')) await queueThreadPosts(tx, after.id);
   else if (changed('title', 'firstPostId') && before.firstPostId !== 0)
@@ -40,7 +41,8 @@ async function save(tx: Tx, before: ThreadRow, change: Partial<ThreadRow>): Prom
 
   if (changed('hiddenBy', 'titleHidden') && (after.hiddenBy !== null || after.titleHidden))
     await withdrawThreadNotifications(tx, after);
-  else if (changed('title')) await retitleReplyNotifications(tx, after);
+  // After a move, this makes the phones of those who can no longer read it drop theirs.
+  else if (changed('title', 'categoryId')) await reviseThreadNotifications(tx, after);
   return after;
 }
 
