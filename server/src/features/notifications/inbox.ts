@@ -12,8 +12,9 @@ import type { Db, Tx } from '../../core/db/store';
 import { fromStoredPhrase } from '../../core/db/stored-phrase';
 import type { Caller } from '../access/caller';
 import * as queries from './queries';
+import { withoutUnreadablePosts } from './readable';
 
-function pageOf(rows: queries.ItemRow[]): List<InboxItem> {
+async function pageOf(db: Db, caller: Caller, rows: queries.ItemRow[]): Promise<List<InboxItem>> {
   const { items, next } = toPage(
     rows,
     NOTIFICATION_PAGE_SIZE,
@@ -26,7 +27,8 @@ function pageOf(rows: queries.ItemRow[]): List<InboxItem> {
     }),
     (row) => row.id,
   );
-  return { items: items.filter(({ kind }) => isKindAvailable(kind)), next };
+  const available = items.filter(({ kind }) => isKindAvailable(kind));
+  return { items: await withoutUnreadablePosts(db, caller.boards, available), next };
 }
 
 export async function inboxPage(
@@ -38,11 +40,11 @@ export async function inboxPage(
   // Read first: whatever is stored meanwhile then lies above it.
   const latestId = String(await queries.selectLatestId(db));
   const rows = await queries.selectOldestFirst(db, queries.viewOf(caller, after, now));
-  return { ...pageOf(rows), now: toIso(now), latestId };
+  return { ...(await pageOf(db, caller, rows)), now: toIso(now), latestId };
 }
 
 export const latestItems = async (db: Db, caller: Caller, now: number): Promise<List<InboxItem>> =>
-  pageOf(await queries.selectNewestFirst(db, queries.viewOf(caller, 0, now)));
+  pageOf(db, caller, await queries.selectNewestFirst(db, queries.viewOf(caller, 0, now)));
 
 /** The cursor only rises, so a push counts a member once, whatever their devices repeat. */
 export async function confirmShown({ db, now }: Tx, caller: Caller, id: number): Promise<void> {

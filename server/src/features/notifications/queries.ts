@@ -15,6 +15,7 @@ const ITEM_COLUMNS = [
   'n.titlePhrase',
   'n.bodyPhrase',
   'n.link',
+  'n.subject',
   'n.createdAt',
 ] as const;
 

@@ -2,6 +2,7 @@ import type { Board } from '@rpg/contract/forum-shapes';
 import { type Expression, expressionBuilder, type SqlBool } from 'kysely';
 
 import type { Schema } from '../../../core/db/schema';
+import type { Db } from '../../../core/db/store';
 import type { BoardAccess } from './board-access';
 
 const eb = expressionBuilder<Schema, 'threads' | 'posts' | 'deletedPosts'>();
@@ -62,3 +63,7 @@ export const readablePosts = (access: BoardAccess): Expression<SqlBool> =>
       moderatedThreads(access),
     ]),
   ]);
+
+/** A cross join, or SQLite may start from all of a board's threads to find a few posts. */
+export const postsWithThreads = (db: Db) =>
+  db.selectFrom('posts').crossJoin('threads').whereRef('threads.id', '=', 'posts.threadId');

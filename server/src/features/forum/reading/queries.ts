@@ -8,6 +8,7 @@ import type { ThreadRow } from '../../../core/db/tables/forum';
 import type { BoardAccess } from '../../access/boards/board-access';
 import {
   moderatedThreads,
+  postsWithThreads,
   publishedPosts,
   publishedThreads,
   readablePosts,
@@ -55,9 +56,7 @@ export const countOwnThreads = (db: Db, access: BoardAccess) =>
 
 /** Posts of many threads, with what their rows in a list show. */
 export const listedPosts = (db: Db, access: BoardAccess) =>
-  db
-    .selectFrom('posts')
-    .innerJoin('threads', 'threads.id', 'posts.threadId')
+  postsWithThreads(db)
     .select(['posts.id', 'threadId', 'sequence', 'posts.authorId', 'posts.guestName'])
     .select(['createdAt', 'editedAt', 'preview', 'body', 'categoryId', 'title', 'titleHidden'])
     .where(publishedPosts(access));
@@ -154,9 +153,7 @@ export const selectVersions = (db: Db, scope: Scope, postId: number, before: num
 
 /** The posts that the member can report or moderate. What is hidden has text only for moderators. */
 export const reportablePosts = (db: Db, access: BoardAccess) =>
-  db
-    .selectFrom('posts')
-    .innerJoin('threads', 'threads.id', 'posts.threadId')
+  postsWithThreads(db)
     .select([
       'posts.id',
       'posts.authorId',
@@ -181,9 +178,7 @@ export const reportablePosts = (db: Db, access: BoardAccess) =>
     .where(readablePosts(access));
 
 export const selectModeratedIds = (db: Db, access: BoardAccess, ids: number[]) =>
-  db
-    .selectFrom('posts')
-    .innerJoin('threads', 'threads.id', 'posts.threadId')
+  postsWithThreads(db)
     .select('posts.id')
     .where('posts.id', 'in', ids)
     .where(moderatedThreads(access))

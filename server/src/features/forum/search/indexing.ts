@@ -27,7 +27,7 @@ export const queueThreadPosts = ({ db }: Tx, threadId: number, postIds?: number[
 export const unindexPost = ({ db }: Tx, { sequence }: { sequence: number }) =>
   queries.deleteEntries(db, [sequence]);
 
-export function termsOf(post: Indexable): string {
+function termsOf(post: Indexable): string {
   const { categoryId, starterId, authorId } = post;
   const keys = new Set([
     boardKey(categoryId),

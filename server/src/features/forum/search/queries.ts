@@ -2,6 +2,7 @@ import { sql } from 'kysely';
 
 import type { Db, Dialect } from '../../../core/db/store';
 import type { BoardAccess } from '../../access/boards/board-access';
+import { postsWithThreads } from '../../access/boards/conditions';
 import { listedPosts } from '../reading/queries';
 
 export const insertQueued = (db: Db, sequences: number[]) =>
@@ -35,9 +36,7 @@ export const selectQueued = (db: Db, limit: number) =>
 
 /** Those of these posts that search may find. */
 export const selectIndexable = (db: Db, sequences: number[]) =>
-  db
-    .selectFrom('posts')
-    .innerJoin('threads', 'threads.id', 'posts.threadId')
+  postsWithThreads(db)
     .select(['posts.id', 'sequence', 'posts.authorId', 'body', 'format', 'tree'])
     .select(['categoryId', 'threads.authorId as starterId', 'title', 'firstPostId'])
     .where('sequence', 'in', sequences)
