@@ -2,6 +2,8 @@ import expo from 'eslint-config-expo/flat.js';
 import { defineConfig } from 'eslint/config';
 import typescript from 'typescript-eslint';
 
+import words from './eslint.words.js';
+
 const TESTS = ['**/__tests__/**', '**/testing/**', 'e2e/**'];
 
 /** Each layer may import only the layers after it. */
@@ -69,6 +71,7 @@ export default defineConfig([
       ],
     },
   },
+  words,
   {
     files: TESTS,
     rules: {

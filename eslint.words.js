@@ -10,7 +10,8 @@ const message = 'Members see this, so write it as t`…`.';
 export default [
   {
     files: ['app/src/{app,components,lib}/**/*.{ts,tsx}'],
-    ignores: ['**/__tests__/**'],
+    // Crash reports are read by developers.
+    ignores: ['**/__tests__/**', 'app/src/lib/crashes/{options,scrub}.ts'],
     languageOptions: { parser: typescript.parser },
     plugins: { lingui },
     rules: {
@@ -19,7 +20,7 @@ export default [
         {
           // Keys, routes and units: no space, and not a capitalised word.
           ignore: ['^(?![A-Z][a-z]+[.!?…:]?$)\\S+$'],
-          ignoreNames: ['name', 'displayName', 'Authorization', 'fontFamily', 'boxShadow', 'd'],
+          ignoreNames: ['displayName', 'Authorization', 'fontFamily', 'boxShadow', 'NEWER_DOMAINS'],
           ignoreFunctions: ['Error', 'console.*', '*.querySelector', 'themedStyles', 'require'],
         },
       ],

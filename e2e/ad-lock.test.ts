@@ -1,4 +1,4 @@
-import { AD_LOCK_NOTE } from '@rpg/contract/refusal';
+import { adBlockerActive } from '@rpg/contract/session';
 import { describe, expect, it } from 'vitest';
 
 import { adCommunity, exampleHosts, listenOnLoopback } from './support/ad-hosts';
@@ -19,11 +19,11 @@ async function playLockAndUnlock({ community, ann, isFlagged }, page, turnBlocke
   for (const path of ['/chat', `/conversation/${message.conversationId}`]) {
     await page.goto(path);
     await shown(page, send.text).waitFor();
-    await shown(page, AD_LOCK_NOTE).waitFor();
+    await shown(page, adBlockerActive().message).waitFor();
     expect(await composer(page).isEditable()).toBe(false);
   }
   await page.goto(`/compose/thread/${category.id}`);
-  await shown(page, AD_LOCK_NOTE).waitFor();
+  await shown(page, adBlockerActive().message).waitFor();
   expect(await composer(page).isEditable()).toBe(false);
 
   await button(page, 'How to unlock').click();
@@ -31,7 +31,7 @@ async function playLockAndUnlock({ community, ann, isFlagged }, page, turnBlocke
   await shown(page, 'The ad is still blocked on this device.').waitFor();
   await turnBlockerOff();
   await button(page, 'Check again').click();
-  await shown(page, AD_LOCK_NOTE).waitFor({ state: 'hidden' });
+  await shown(page, adBlockerActive().message).waitFor({ state: 'hidden' });
   expect(await isFlagged()).toBe(false);
 
   await page.getByLabel('Title').fill('Back again');

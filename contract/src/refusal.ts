@@ -37,8 +37,6 @@ export const refusalSchema = z.object({
 
 export type RefusalBody = z.infer<typeof refusalSchema>;
 
-export const AD_LOCK_NOTE = 'Writing is disabled while an ad blocker is active.';
-
 export const nothingHere = phrase('call.notFound', 'Nothing is here.');
 export const requestTooLarge = phrase('call.tooLarge', 'The request is too large.');
 export const databaseUnavailable = phrase(

@@ -1,4 +1,4 @@
-import { codedOf, type Phrase, textOf, type Wording } from '@rpg/contract/phrase';
+import type { Phrase } from '@rpg/contract/phrase';
 import { REFUSAL_STATUS, type RefusalBody, type RefusalCode } from '@rpg/contract/refusal';
 import { problemOf } from '@rpg/contract/validation';
 import type { z } from 'zod';
@@ -8,20 +8,17 @@ export class Refusal extends Error {
   readonly body: RefusalBody;
   readonly status: number;
 
-  constructor(error: RefusalCode, reason: Wording, extra: Partial<RefusalBody> = {}) {
-    super(textOf(reason));
-    this.body = { ...extra, error, ...codedOf(reason), message: this.message };
+  constructor(error: RefusalCode, reason: Phrase, extra: Partial<RefusalBody> = {}) {
+    super(reason.message);
+    this.body = { ...extra, error, ...reason };
     this.status = REFUSAL_STATUS[error];
   }
 }
 
 /** Returns the row, or refuses. What belongs to someone else is `not_found` too. */
-export function found<Row>(row: Row | null | undefined, missing: (() => Phrase) | string): Row {
+export function found<Row>(row: Row | null | undefined, missing: () => Phrase): Row {
   if (row !== undefined && row !== null) return row;
-  throw new Refusal(
-    'not_found',
-    typeof missing === 'string' ? `${missing} was not found.` : missing(),
-  );
+  throw new Refusal('not_found', missing());
 }
 
 export function describeIssue({ issues: [issue] }: z.ZodError): string {

@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { excerpt } from '@rpg/contract/text';
 import { useState } from 'react';
 
@@ -11,17 +12,18 @@ const SHOWN_LENGTH = 70;
 
 export function MuteNote({ until, reason }: { until: string; reason: string }) {
   const [reading, setReading] = useState(false);
+  const end = formatMoment(until);
   const long = reason.length > SHOWN_LENGTH;
   return (
     <>
       <Notice
         tone="warning"
         icon="volume-mute-outline"
-        title={`You are muted until ${formatMoment(until)}.`}
+        title={t`You are muted until ${end}.`}
         message={excerpt(reason, SHOWN_LENGTH)}
-        action={long ? { label: 'Read the reason', onPress: () => setReading(true) } : undefined}
+        action={long ? { label: t`Read the reason`, onPress: () => setReading(true) } : undefined}
       />
-      <Sheet visible={reading} onClose={() => setReading(false)} title="Why you are muted">
+      <Sheet visible={reading} onClose={() => setReading(false)} title={t`Why you are muted`}>
         <UserText text={reason} />
       </Sheet>
     </>

@@ -1,4 +1,5 @@
 import { PAGE_KEYS, readInfoPage } from '@rpg/contract/pages';
+import { nothingHere } from '@rpg/contract/refusal';
 import { listVehicles } from '@rpg/contract/vehicles';
 
 import { wholeList } from '../../core/db/paging';
@@ -13,7 +14,7 @@ export const pageRoutes: Feature = (api, { log, files }) => {
 
   api.http(readInfoPage, ({ params }) => {
     const page = pages.find(({ current }) => current.key === params.key);
-    return found(page, 'The page').current;
+    return found(page, nothingHere).current;
   });
   api.http(listVehicles, () => wholeList(vehicles.current));
 };

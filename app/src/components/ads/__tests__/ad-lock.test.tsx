@@ -1,9 +1,9 @@
+import { adBlockerActive } from '@rpg/contract/session';
 import { once } from 'node:events';
 import { readFileSync } from 'node:fs';
 import { createServer } from 'node:http';
 import { join } from 'node:path';
 
-import { AD_LOCK_NOTE } from '@rpg/contract/refusal';
 import { focusManager } from '@tanstack/react-query';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { Image } from 'expo-image';
@@ -51,7 +51,7 @@ const launch = (...parts) =>
   });
 const press = async (name) => fireEvent.press(await screen.findByRole('button', { name }, PATIENT));
 const expectUnlocked = () =>
-  waitFor(() => expect(screen.queryByText(AD_LOCK_NOTE)).toBeNull(), PATIENT);
+  waitFor(() => expect(screen.queryByText(adBlockerActive().message)).toBeNull(), PATIENT);
 
 async function signedIn(firstMode, fields = {}) {
   mode = firstMode;
@@ -68,7 +68,7 @@ async function launchLocked() {
   await world.ann.post('/me/slot-result', { adblockFlag: true, seq: 1 });
   launch(AdSlot, WriteLockNote);
   await screen.findByText('No ad right now', {}, PATIENT);
-  await screen.findByText(AD_LOCK_NOTE);
+  await screen.findByText(adBlockerActive().message);
   return world;
 }
 
@@ -92,7 +92,7 @@ it('shows the very bytes that it loaded, and takes a double tap as one click', a
 it('locks on a screen with no slot, and a relaunched app unlocks by "Check again"', async () => {
   const { isFlagged } = await signedIn('blocked');
   launch(WriteLockNote);
-  await screen.findByText(AD_LOCK_NOTE, {}, PATIENT);
+  await screen.findByText(adBlockerActive().message, {}, PATIENT);
   expect(await isFlagged()).toBe(true);
 
   await closeApp();

@@ -1,5 +1,5 @@
 import { sendPrivateMessage } from '@rpg/contract/messages';
-import { AD_LOCK_NOTE } from '@rpg/contract/refusal';
+import { adBlockerActive } from '@rpg/contract/session';
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { SafeAreaInsetsContext } from 'react-native-safe-area-context';
 import { QueryClientProvider } from '@tanstack/react-query';
@@ -68,7 +68,9 @@ it('lifts a mute by itself when its time is up', async () => {
 });
 
 it('shows the ad-block note once a write is refused', async () => {
-  await startImpostor(answering(403, JSON.stringify({ error: 'adblock', message: AD_LOCK_NOTE })));
+  await startImpostor(
+    answering(403, JSON.stringify({ error: 'adblock', message: adBlockerActive().message })),
+  );
   await expect(write()).rejects.toMatchObject({ refusal: { error: 'adblock' } });
-  await screen.findByText(AD_LOCK_NOTE);
+  await screen.findByText(adBlockerActive().message);
 });

@@ -1,5 +1,5 @@
 import { fullPath } from '@rpg/contract/call';
-import { AD_LOCK_NOTE } from '@rpg/contract/refusal';
+import { adBlockerActive } from '@rpg/contract/session';
 import { describe, expect, it } from 'vitest';
 
 import { examplePath } from '../../../testing/client';
@@ -63,7 +63,10 @@ describe('the write lock', () => {
         const answer = call.event
           ? await socket.ask(call.event, body)
           : (await admin.send(call.method, examplePath(call), body)).body;
-        expect(answer, nameOf(call)).toMatchObject({ error: 'adblock', message: AD_LOCK_NOTE });
+        expect(answer, nameOf(call)).toMatchObject({
+          error: 'adblock',
+          message: adBlockerActive().message,
+        });
       }
     }
   });
