@@ -34,7 +34,7 @@ export default [
         { selector: `Property[key.name=${SHOWN}] > Literal.value[value=${WORD}]`, message },
         {
           selector:
-            'TemplateLiteral:not(TaggedTemplateExpression > *):not(NewExpression > *) > TemplateElement[value.raw=/(^| )[a-z]{2,} | [a-z]{2,}$/]',
+            'TemplateLiteral:not(TaggedTemplateExpression > *):not(NewExpression > *):not(Property[key.name=boxShadow] > *) > TemplateElement[value.raw=/(^| )[a-z]{2,} | [a-z]{2,}$/]',
           message,
         },
       ],

@@ -2,7 +2,7 @@ import type { ForumCategory } from '@rpg/contract/forum-shapes';
 
 import { CardRow } from '@/components/ui/CardRow';
 import { IconSquare } from '@/components/ui/IconSquare';
-import { formatCount } from '@/lib/format/number';
+import { threadCountLabel } from '@/lib/forum/labels';
 
 interface CategoryRowProps {
   category: ForumCategory;
@@ -15,7 +15,7 @@ export function CategoryRow({ category, onOpen }: CategoryRowProps) {
       leading={<IconSquare icon="albums-outline" />}
       title={category.title}
       subtitle={category.description}
-      meta={formatCount(category.threadCount, 'thread')}
+      meta={threadCountLabel(category.threadCount)}
       chevron
       onPress={onOpen}
     />

@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { router } from 'expo-router';
 
 import { Panel } from '@/components/ui/Panel';
@@ -7,7 +8,7 @@ import { postLink } from '@/lib/forum/places';
 import { useRecentPosts } from '@/lib/forum/use-forum';
 import { useNow } from '@/lib/use-now';
 
-import { NO_RECENT_POSTS, RecentPostRow } from './RecentPostRow';
+import { noRecentPosts, RecentPostRow } from './RecentPostRow';
 
 const SHOWN = 5;
 
@@ -17,17 +18,17 @@ export function LatestPosts() {
   return (
     <>
       <SectionTitle
-        title="Latest posts"
-        action={{ label: 'See all', onPress: () => router.navigate('/recent') }}
+        title={t`Latest posts`}
+        action={{ label: t`See all`, onPress: () => router.navigate('/recent') }}
       />
       <QueryView
         query={recent}
         compact
         isEmpty={({ items }) => items.length === 0}
-        empty={NO_RECENT_POSTS}
+        empty={noRecentPosts()}
       >
         {({ items }) => (
-          <Panel rows label="Latest posts">
+          <Panel rows label={t`Latest posts`}>
             {items.slice(0, SHOWN).map((post) => (
               <RecentPostRow
                 key={post.id}

@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -25,24 +26,24 @@ export function Pager({ page, pageCount, onTurn }: PagerProps) {
     <View style={styles.pager}>
       <IconButton
         icon="chevron-back"
-        label="Previous page"
+        label={t`Previous page`}
         variant="tinted"
         disabled={page <= 1}
         onPress={() => onTurn(page - 1)}
       />
       <Touchable onPress={() => setChoosing(true)} style={styles.position}>
         <AppText variant="small" tone="accent" bold center>
-          {`Page ${page} of ${pageCount}`}
+          {t`Page ${page} of ${pageCount}`}
         </AppText>
       </Touchable>
       <IconButton
         icon="chevron-forward"
-        label="Next page"
+        label={t`Next page`}
         variant="tinted"
         disabled={page >= pageCount}
         onPress={() => onTurn(page + 1)}
       />
-      <Sheet visible={choosing} title="Go to page" onClose={() => setChoosing(false)}>
+      <Sheet visible={choosing} title={t`Go to page`} onClose={() => setChoosing(false)}>
         <Wrap>
           {pageChoices(page, pageCount).map((choice) => (
             <Chip

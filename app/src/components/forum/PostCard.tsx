@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import type { ForumPost } from '@rpg/contract/forum-shapes';
 import { View } from 'react-native';
 
@@ -27,9 +28,10 @@ export function PostCard({ post, heading, marked, onOpenMenu, onOpenAuthor }: Po
   const styles = useStyles();
   const large = useLargeText();
   const Author = onOpenAuthor ? Touchable : View;
-  const facts = [`#${post.position}`, formatMoment(post.createdAt), post.editedAt && 'edited'];
+  const { position } = post;
+  const facts = [`#${position}`, formatMoment(post.createdAt), post.editedAt && t`edited`];
   const content = (
-    <Panel label={`Post ${post.position}`} style={[styles.card, marked && styles.marked]}>
+    <Panel label={t`Post ${position}`} style={[styles.card, marked && styles.marked]}>
       <View style={styles.top}>
         <Author onPress={onOpenAuthor} style={styles.author}>
           {!large && <Initial name={post.authorName} size={36} />}
@@ -45,7 +47,7 @@ export function PostCard({ post, heading, marked, onOpenMenu, onOpenAuthor }: Po
         {!post.hidden && (
           <IconButton
             icon="ellipsis-horizontal"
-            label={`Options for post ${post.position}`}
+            label={t`Options for post ${position}`}
             onPress={onOpenMenu}
           />
         )}
@@ -53,7 +55,7 @@ export function PostCard({ post, heading, marked, onOpenMenu, onOpenAuthor }: Po
       {!!heading && <AppText variant="heading">{heading}</AppText>}
       {post.hidden ? (
         <AppText tone="muted" style={styles.removed}>
-          Post removed
+          {t`Post removed`}
         </AppText>
       ) : (
         <UserText text={post.body} />

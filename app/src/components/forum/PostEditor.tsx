@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { TEXT_LIMITS, textProblem } from '@rpg/contract/text';
 import { type Href, router } from 'expo-router';
 import { useState } from 'react';
@@ -63,7 +64,7 @@ export function PostEditor<Result>(props: PostEditorProps<Result>) {
       back={back}
       action={{
         icon: 'trash-outline',
-        label: 'Discard draft',
+        label: t`Discard draft`,
         disabled: !draft.dirty || sending,
         onPress: () => setDiscarding(true),
       }}
@@ -82,7 +83,7 @@ export function PostEditor<Result>(props: PostEditorProps<Result>) {
       <Panel style={styles.fields}>
         {withTitle && (
           <Field
-            label="Title"
+            label={t`Title`}
             value={title}
             onChangeText={(text) => draft.edit({ title: text })}
             limit={TEXT_LIMITS.threadTitle}
@@ -92,12 +93,12 @@ export function PostEditor<Result>(props: PostEditorProps<Result>) {
           />
         )}
         <Field
-          label="Your post"
+          label={t`Your post`}
           value={body}
           onChangeText={(text) => draft.edit({ body: text })}
           limit={TEXT_LIMITS.post}
           error={checked ? bodyProblem : null}
-          hint={draft.dirty ? 'Your draft is kept if you leave.' : undefined}
+          hint={draft.dirty ? t`Your draft is kept if you leave.` : undefined}
           editable={editable}
           autoFocus={!locked && !withTitle}
           multiline
@@ -107,13 +108,13 @@ export function PostEditor<Result>(props: PostEditorProps<Result>) {
       {original === undefined && (
         <Notice
           icon="bulb-outline"
-          message="Found a bug, or have an idea? Contact reaches the team sooner than the forum."
-          action={{ label: 'Open Contact', onPress: () => router.dismissTo('/contact') }}
+          message={t`Found a bug, or have an idea? Contact reaches the team sooner than the forum.`}
+          action={{ label: t`Open Contact`, onPress: () => router.dismissTo('/contact') }}
         />
       )}
       <ConfirmDialog
         visible={discarding}
-        title="Discard this draft?"
+        title={t`Discard this draft?`}
         danger
         onYes={discard}
         onNo={() => setDiscarding(false)}

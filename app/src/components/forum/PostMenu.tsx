@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import type { ForumPost } from '@rpg/contract/forum-shapes';
 import { router } from 'expo-router';
 import { useState } from 'react';
@@ -15,26 +16,27 @@ interface PostMenuProps {
 
 export function PostMenu({ post, onClose }: PostMenuProps) {
   const own = useMe().id === post?.authorId;
+  const author = post?.authorName ?? '';
   const locked = useWriteLock() !== null;
   const [reportedId, setReportedId] = useState<string | null>(null);
 
   const actionFor = ({ id, threadId }: ForumPost): SheetAction =>
     own
       ? {
-          label: 'Edit',
+          label: t`Edit`,
           icon: 'create-outline',
           disabled: locked,
           onPress: () =>
             router.push({ pathname: '/compose/edit/[id]', params: { id, thread: threadId } }),
         }
-      : { label: 'Report', icon: 'flag-outline', danger: true, onPress: () => setReportedId(id) };
+      : { label: t`Report`, icon: 'flag-outline', danger: true, onPress: () => setReportedId(id) };
 
   return (
     <>
       {post && (
         <ActionSheet
           visible
-          title={own ? 'Your post' : `Post by ${post.authorName}`}
+          title={own ? t`Your post` : t`Post by ${author}`}
           actions={[actionFor(post)]}
           onClose={onClose}
         >

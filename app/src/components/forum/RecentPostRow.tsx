@@ -1,3 +1,5 @@
+import { t } from '@lingui/core/macro';
+import { isolate } from '@rpg/contract/bidi';
 import type { RecentPost } from '@rpg/contract/forum-shapes';
 import { excerpt } from '@rpg/contract/text';
 
@@ -6,11 +8,11 @@ import { Initial } from '@/components/ui/Initial';
 import type { EmptyStateProps } from '@/components/ui/EmptyState';
 import { formatRelative } from '@/lib/format/time';
 
-export const NO_RECENT_POSTS: EmptyStateProps = {
+export const noRecentPosts = (): EmptyStateProps => ({
   icon: 'newspaper-outline',
-  title: 'No posts yet',
-  hint: 'Open the forum and start the first thread.',
-};
+  title: t`No posts yet`,
+  hint: t`Open the forum and start the first thread.`,
+});
 
 interface RecentPostRowProps {
   post: RecentPost;
@@ -29,7 +31,7 @@ export function RecentPostRow({ post, now, onOpen, compact }: RecentPostRowProps
       titleLines={compact ? 1 : 2}
       subtitle={excerpt(post.body)}
       subtitleLines={compact ? 1 : 2}
-      meta={`${post.authorName} · ${formatRelative(post.createdAt, now)}`}
+      meta={`${isolate(post.authorName)} · ${formatRelative(post.createdAt, now)}`}
       onPress={onOpen}
     />
   );

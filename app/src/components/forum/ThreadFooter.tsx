@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { StyleSheet, View } from 'react-native';
 
 import { PillButton } from '@/components/ui/PillButton';
@@ -24,7 +25,7 @@ export function ThreadFooter({ page, pageCount, onTurn, onReply }: ThreadFooterP
       <View style={styles.row}>
         {paged && <Pager page={page} pageCount={pageCount} onTurn={onTurn} />}
         <PillButton
-          label="Reply"
+          label={t`Reply`}
           disabled={locked}
           onPress={onReply}
           style={!paged && styles.wide}

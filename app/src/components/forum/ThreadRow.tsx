@@ -1,8 +1,8 @@
+import { plural, t } from '@lingui/core/macro';
 import type { ForumThread } from '@rpg/contract/forum-shapes';
 
 import { CardRow } from '@/components/ui/CardRow';
 import { Initial } from '@/components/ui/Initial';
-import { formatCount } from '@/lib/format/number';
 import { formatRelative } from '@/lib/format/time';
 
 interface ThreadRowProps {
@@ -12,6 +12,7 @@ interface ThreadRowProps {
 }
 
 export function ThreadRow({ thread, now, onOpen }: ThreadRowProps) {
+  const { authorName, lastPosterName } = thread;
   const replies = thread.postCount - 1;
   const when = formatRelative(thread.lastPostAt, now);
   return (
@@ -19,12 +20,12 @@ export function ThreadRow({ thread, now, onOpen }: ThreadRowProps) {
       leading={<Initial name={thread.authorName} />}
       title={thread.title}
       titleLines={2}
-      subtitle={`by ${thread.authorName}`}
+      subtitle={t`by ${authorName}`}
       subtitleLines={1}
       meta={
         replies > 0
-          ? `${formatCount(replies, 'reply', 'replies')} · ${thread.lastPosterName}, ${when}`
-          : `No replies yet · ${when}`
+          ? t`${plural(replies, { one: '# reply', other: '# replies' })} · ${lastPosterName}, ${when}`
+          : t`No replies yet · ${when}`
       }
       onPress={onOpen}
     />

@@ -1,14 +1,15 @@
+import { t } from '@lingui/core/macro';
 import { type Community, readCommunity } from '@rpg/contract/community';
 import { useQuery } from '@tanstack/react-query';
 
 import { callQuery } from '../query/options';
 
-const UNKNOWN: Community = {
-  name: 'Community',
+const unknown = (): Community => ({
+  name: t`Community`,
   currency: '{amount}',
   termsUrl: null,
   privacyUrl: null,
-};
+});
 
 const communityQuery = {
   ...callQuery(readCommunity, {}, { persist: 'essential', public: true }),
@@ -16,4 +17,4 @@ const communityQuery = {
 };
 
 /** Neutral values stand in until the server has answered once. */
-export const useCommunity = (): Community => useQuery(communityQuery).data ?? UNKNOWN;
+export const useCommunity = (): Community => useQuery(communityQuery).data ?? unknown();

@@ -46,6 +46,3 @@ export const formatMoney = (amount: Figure, currency: string): string =>
 
 export const formatSignedMoney = (amount: Figure, currency: string): string =>
   withSign(amount, '+', inCurrency(currency));
-
-export const formatCount = (count: number, one: string, many = `${one}s`): string =>
-  `${formatNumber(count)} ${count === 1 ? one : many}`;

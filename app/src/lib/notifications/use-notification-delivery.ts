@@ -1,5 +1,6 @@
 import { t } from '@lingui/core/macro';
 import { inboxChanged, readLatestNotifications } from '@rpg/contract/notifications';
+import { meChanged } from '@rpg/contract/session';
 import { useEffect } from 'react';
 import { AppState } from 'react-native';
 
@@ -15,6 +16,7 @@ import { onTrayTap } from './tray';
 import { LATEST_LINK } from './tray-plan';
 
 const RETRY_MS = 30_000;
+const RIGHTS_SPREAD_MS = 3000;
 
 let timer: ReturnType<typeof setTimeout> | undefined;
 
@@ -49,6 +51,8 @@ export function useNotificationDelivery(): void {
     const resumes = AppState.addEventListener('change', (state) => state === 'active' && check());
     const stops = [
       onServerEvent(inboxChanged, onInboxChanged),
+      // The inbox holds only what the member may read, and that can change with their rights.
+      onServerEvent(meChanged, () => onInboxChanged({ spreadMs: RIGHTS_SPREAD_MS })),
       pushGateway.onReceive(toastUnshown),
       onTrayTap(openNotificationLink),
     ];

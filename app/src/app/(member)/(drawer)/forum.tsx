@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { router } from 'expo-router';
 
 import { AdSlot } from '@/components/ads/AdSlot';
@@ -10,7 +11,7 @@ export default function ForumScreen() {
   const categories = useCategories();
   return (
     <ListPage
-      title="Forum"
+      title={t`Forum`}
       query={categories}
       items={categories.data?.items}
       keyOf={({ id }) => id}
@@ -19,8 +20,8 @@ export default function ForumScreen() {
       )}
       empty={{
         icon: 'albums-outline',
-        title: 'No categories yet',
-        hint: 'The team has not opened the forum. Check back later.',
+        title: t`No categories yet`,
+        hint: t`The team has not opened the forum. Check back later.`,
       }}
       trailer={<AdSlot />}
     />

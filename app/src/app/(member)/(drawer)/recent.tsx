@@ -1,7 +1,8 @@
+import { t } from '@lingui/core/macro';
 import { router } from 'expo-router';
 
 import { AdSlot } from '@/components/ads/AdSlot';
-import { NO_RECENT_POSTS, RecentPostRow } from '@/components/forum/RecentPostRow';
+import { noRecentPosts, RecentPostRow } from '@/components/forum/RecentPostRow';
 import { ListPage } from '@/components/ui/ListPage';
 import { postLink } from '@/lib/forum/places';
 import { useRecentPosts } from '@/lib/forum/use-forum';
@@ -12,14 +13,14 @@ export default function RecentPostsScreen() {
   const now = useNow();
   return (
     <ListPage
-      title="Recent posts"
+      title={t`Recent posts`}
       query={recent}
       items={recent.data?.items}
       keyOf={({ id }) => id}
       renderItem={(post) => (
         <RecentPostRow post={post} now={now} onOpen={() => router.push(postLink(post))} />
       )}
-      empty={NO_RECENT_POSTS}
+      empty={noRecentPosts()}
       trailer={<AdSlot />}
     />
   );

@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { router } from 'expo-router';
 
 import { AdSlot } from '@/components/ads/AdSlot';
@@ -5,7 +6,7 @@ import { ThreadRow } from '@/components/forum/ThreadRow';
 import { ListPage } from '@/components/ui/ListPage';
 import { PillButton } from '@/components/ui/PillButton';
 import { WriteLockNote } from '@/components/writing/WriteLockNote';
-import { formatCount } from '@/lib/format/number';
+import { threadCountLabel } from '@/lib/forum/labels';
 import { threadLink } from '@/lib/forum/places';
 import { useCategory, useThreads } from '@/lib/forum/use-forum';
 import { itemsOf } from '@/lib/query/options';
@@ -22,8 +23,8 @@ export default function CategoryScreen() {
   const compose = () => router.push({ pathname: '/compose/thread/[id]', params: { id } });
   return (
     <ListPage
-      title={category?.title ?? 'Forum'}
-      subtitle={category && formatCount(category.threadCount, 'thread')}
+      title={category?.title ?? t`Forum`}
+      subtitle={category && threadCountLabel(category.threadCount)}
       back="/forum"
       query={threads}
       items={itemsOf(threads.data)}
@@ -33,15 +34,15 @@ export default function CategoryScreen() {
       )}
       empty={{
         icon: 'chatbubbles-outline',
-        title: 'No threads yet',
-        hint: 'Start the first one.',
+        title: t`No threads yet`,
+        hint: t`Start the first one.`,
       }}
       trailer={<AdSlot />}
       footer={
         category && (
           <>
             <WriteLockNote />
-            <PillButton label="New thread" icon="add" disabled={locked} onPress={compose} />
+            <PillButton label={t`New thread`} icon="add" disabled={locked} onPress={compose} />
           </>
         )
       }

@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { router } from 'expo-router';
 import { useRef } from 'react';
 import type { ScrollView } from 'react-native';
@@ -6,7 +7,7 @@ import { PostList } from '@/components/forum/PostList';
 import { ThreadFooter } from '@/components/forum/ThreadFooter';
 import { Page } from '@/components/ui/Page';
 import { QueryView } from '@/components/ui/QueryView';
-import { formatCount } from '@/lib/format/number';
+import { threadByline } from '@/lib/forum/labels';
 import { categoryLink, placeOf } from '@/lib/forum/places';
 import { useThreadPage } from '@/lib/forum/use-forum';
 import { useRouteParams } from '@/lib/use-route-params';
@@ -26,8 +27,8 @@ export default function ThreadScreen() {
 
   return (
     <Page
-      title={thread?.title ?? 'Thread'}
-      subtitle={thread && `${formatCount(thread.postCount, 'post')} · by ${thread.authorName}`}
+      title={thread?.title ?? t`Thread`}
+      subtitle={thread && threadByline(thread)}
       back={thread ? categoryLink(thread.categoryId) : '/forum'}
       onRefresh={query.refetch}
       scrollRef={scroller}

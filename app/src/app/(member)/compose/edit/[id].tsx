@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { router } from 'expo-router';
 
 import { PostEditor } from '@/components/forum/PostEditor';
@@ -19,13 +20,13 @@ export default function EditPostScreen() {
 
   if (post?.authorId !== me.id || post.hidden) {
     return (
-      <Page title="Edit post" back={back}>
+      <Page title={t`Edit post`} back={back}>
         <QueryView query={query}>
           {() => (
             <EmptyState
               icon="lock-closed-outline"
-              title="This post cannot be edited"
-              hint="It was removed, or someone else wrote it."
+              title={t`This post cannot be edited`}
+              hint={t`It was removed, or someone else wrote it.`}
             />
           )}
         </QueryView>
@@ -34,10 +35,10 @@ export default function EditPostScreen() {
   }
   return (
     <PostEditor
-      heading="Edit post"
+      heading={t`Edit post`}
       context={thread?.title}
       back={back}
-      submitLabel="Save"
+      submitLabel={t`Save`}
       draftName={`edit/${id}`}
       original={post.body}
       send={({ body }) => publishEdit(id, body)}

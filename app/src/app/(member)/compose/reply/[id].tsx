@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { router } from 'expo-router';
 
 import { PostEditor } from '@/components/forum/PostEditor';
@@ -10,10 +11,10 @@ export default function ReplyScreen() {
   const { id } = useRouteParams<{ id: string }>();
   return (
     <PostEditor
-      heading="Reply"
+      heading={t`Reply`}
       context={cachedPages(id)[0]?.page.thread.title}
       back={threadLink(id)}
-      submitLabel="Post reply"
+      submitLabel={t`Post reply`}
       draftName={`reply/${id}`}
       send={({ body, clientKey }) => publishReply(id, { body, clientKey })}
       onSent={(post) => router.dismissTo(postLink(post))}

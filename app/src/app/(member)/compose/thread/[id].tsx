@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { router } from 'expo-router';
 
 import { PostEditor } from '@/components/forum/PostEditor';
@@ -10,10 +11,10 @@ export default function NewThreadScreen() {
   const { id } = useRouteParams<{ id: string }>();
   return (
     <PostEditor
-      heading="New thread"
+      heading={t`New thread`}
       context={useCategory(id)?.title}
       back={categoryLink(id)}
-      submitLabel="Post thread"
+      submitLabel={t`Post thread`}
       draftName={`thread/${id}`}
       withTitle
       send={(post) => publishThread(id, post)}
