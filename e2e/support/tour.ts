@@ -70,7 +70,7 @@ const ADMIN: Stop[] = [
   ['exemption sheet', [/^Replace the exemption/], 'Grant exemption'],
   ['revoke dialog', [/^Close$/, /^Revoke the exemption/], 'Revoke the exemption?'],
   ['open reports', ['/panel/reports'], 'Take action'],
-  ['verdict sheet', [/^Take action/], /still visible$/],
+  ['resolution sheet', [/^Take action/], /still visible$/],
   ['closed reports', ['/panel/reports', /^Closed$/], /^Closed by/],
   ['gains and losses', ['/panel/movers'], 'Lucky Loophole'],
   ['admin-character', [/Lucky Loophole/], 'Largest jumps in 30 days'],
