@@ -19,7 +19,7 @@ export default [
         'error',
         {
           // Keys, routes and units: no space, and not a capitalised word.
-          ignore: ['^(?![A-Z][a-z]+[.!?…:]?$)\\S+$'],
+          ignore: ['^(?![A-Z][a-z-]+\\W*$)\\S+$'],
           ignoreNames: ['displayName', 'Authorization', 'fontFamily', 'boxShadow', 'NEWER_DOMAINS'],
           ignoreFunctions: ['Error', 'console.*', '*.querySelector', 'themedStyles', 'require'],
         },
@@ -34,7 +34,7 @@ export default [
         { selector: `Property[key.name=${SHOWN}] > Literal.value[value=${WORD}]`, message },
         {
           selector:
-            'TemplateLiteral:not(TaggedTemplateExpression > *):not(NewExpression > *):not(Property[key.name=boxShadow] > *) > TemplateElement[value.raw=/(^| )[a-z]{2,} | [a-z]{2,}$/]',
+            'TemplateLiteral:not(TaggedTemplateExpression > *):not(NewExpression > *):not(Property[key.name=boxShadow] > *) > TemplateElement[value.raw=/[A-Za-z]{2}[,:.]? | [A-Za-z]{2}/]',
           message,
         },
       ],

@@ -1,3 +1,5 @@
+import { t } from '@lingui/core/macro';
+
 import { AdSlot } from '@/components/ads/AdSlot';
 import { LatestPosts } from '@/components/forum/LatestPosts';
 import { NotificationInvitation } from '@/components/notifications/NotificationInvitation';
@@ -15,7 +17,7 @@ export default function HomeScreen() {
   return (
     <Page
       title={name}
-      subtitle={`Welcome, ${username}`}
+      subtitle={t`Welcome, ${username}`}
       headerExtra={<HomeShortcuts />}
       onRefresh={() => queryClient.refetchQueries({ type: 'active' })}
     >
