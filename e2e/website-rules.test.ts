@@ -1,9 +1,12 @@
 import { describe, expect, it } from 'vitest';
 
+import { websiteSettings } from '../server/src/core/settings/website';
+import { RECHECK_BATCH } from '../server/src/links/website/account-source';
+import { accountSourceOf } from '../server/src/links/website/choose-source';
 import { withMariaDb } from './support/linked-community';
 import { MYBB, PHPBB, SAMP, SMF } from './support/site-tables';
 
-const { linkedCommunity } = withMariaDb();
+const { linkedCommunity, database } = withMariaDb();
 const TABLES = { phpbb: PHPBB, mybb: MYBB, smf: SMF };
 const [PAST, FUTURE] = [1_600_000_000, 2_100_000_000];
 
@@ -109,6 +112,14 @@ it('refuses each kind of write while the website does, and tells the open app', 
   await site.run('DELETE FROM phpbb_acl_users; INSERT INTO phpbb_acl_users VALUES (2, 2, 3, 0, 0)');
   await recheck();
   expect(await refusals()).toEqual(['restriction.post', 'restriction.post', undefined]);
+});
+
+it.each(Object.keys(TABLES))('%s: answers a recheck of several full batches', async (preset) => {
+  const { settings } = await database(TABLES[preset]);
+  const source = accountSourceOf(websiteSettings.parse({ preset, database: settings }));
+  const ids = Array.from({ length: 3 * RECHECK_BATCH }, (_, index) => String(index + 1));
+  const reading = { now: Date.now(), signal: new AbortController().signal };
+  expect((await source.recheck(ids, reading, async () => {})).missing).toEqual(ids.slice(3));
 });
 
 it("adds the owner's ban queries to the preset's, which only a setting drops", async () => {

@@ -42,6 +42,8 @@ queries:
   # A member may post if some forum takes their topics or replies without approval.
   # Each permission is one bit: f_post 1, f_reply 2, f_read 4, f_noapprove 8, u_sendpm 16 and
   # u_readpm 32. It holds if the member or one of their groups has YES, and none has NEVER.
+  # Members with the same groups share one answer in MariaDB's subquery cache, which a NULL in
+  # own_id would defeat.
   restrictions: |
     WITH grants AS (
       SELECT a.group_id, a.user_id, a.forum_id,
@@ -80,8 +82,8 @@ queries:
       ) = 0 AS no_inbox
     FROM (
       SELECT u.user_id AS account_id, MAX(u.user_allow_pm) AS allows_pm,
-        (SELECT MAX(a.user_id) FROM {prefix}acl_users a WHERE a.user_id = u.user_id) AS own_id,
-        CAST(GROUP_CONCAT(g.group_id ORDER BY g.group_id) AS CHAR(500)) AS group_ids
+        IF(u.user_id IN (SELECT user_id FROM {prefix}acl_users), u.user_id, -1) AS own_id,
+        CAST(GROUP_CONCAT(g.group_id ORDER BY g.group_id) AS CHAR(500) CHARACTER SET ascii) AS group_ids
       FROM {prefix}users u
       LEFT JOIN {prefix}user_group ug ON ug.user_id = u.user_id AND ug.user_pending = 0
       LEFT JOIN {prefix}groups g ON g.group_id = ug.group_id

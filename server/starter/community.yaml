@@ -75,6 +75,9 @@ ads:
 #     user: app_reader
 #     password: 'choose-a-password'
 #     name: forum
+#     tls: false # a public address needs true, or `tunnel: true` if a tunnel protects it
+#   queries: # these add to the preset's
+#     bans: SELECT user_id AS account_id, reason, expires AS ends_at FROM game_bans
 #   characters:
 #     preset: qbcore # or qbox, esx, samp
 #     database: { user: app_reader, password: 'choose-a-password', name: fivem }

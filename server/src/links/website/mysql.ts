@@ -85,6 +85,8 @@ async function* slicesOf(
     }
     // The driver ends a cut-off stream as if it were complete.
     broken.throwIfAborted();
+    // MariaDB can lose track of a subquery's columns when it runs a prepared statement again.
+    if (values) connection.unprepare(query.sql);
     if (slice.length > 0) yield slice;
   } catch (error) {
     broken.throwIfAborted();
