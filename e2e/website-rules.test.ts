@@ -4,7 +4,7 @@ import { websiteSettings } from '../server/src/core/settings/website';
 import { RECHECK_BATCH } from '../server/src/links/website/account-source';
 import { accountSourceOf } from '../server/src/links/website/choose-source';
 import { withMariaDb } from './support/linked-community';
-import { MYBB, PHPBB, SAMP, SMF } from './support/site-tables';
+import { MYBB, PHPBB, SAMP, SITE_PASSWORD, SMF } from './support/site-tables';
 
 const { linkedCommunity, database } = withMariaDb();
 const TABLES = { phpbb: PHPBB, mybb: MYBB, smf: SMF };
@@ -77,6 +77,55 @@ it.each(RULES)('%s: Bob with %s', async (preset, _, change, expected) => {
   expect(synced.banned ? 'banned' : synced.restrictions).toBe(String(expected));
   const { error, user } = await attempt('Bob');
   expect(error ?? user.restrictions).toEqual(expected);
+});
+
+const smfRange = (columns, values) => `${smfBan('1, 0, 0', "0, ''")};
+  ALTER TABLE smf_ban_items ADD (${columns.map((name) => `${name} ${values.type}`)});
+  UPDATE smf_ban_items SET ${columns.map((name, index) => `${name} = ${values.list[index]}`)}`;
+const OCTETS = [1, 2, 3, 4].flatMap((place) => [`ip_low${place}`, `ip_high${place}`]);
+
+// The addresses are only stated, as the owner's proxy does.
+it.each([
+  [
+    'phpbb',
+    phpbbBan('ban_ip, ban_exclude', "'203.0.113.*', 0), ('203.0.113.200', 1"),
+    '203.0.113.200',
+  ],
+  [
+    'mybb',
+    "INSERT INTO mybb_banfilters VALUES ('203.0.113.0/25', 1), ('2001:db8::/32', 1)",
+    '203.0.113.128',
+  ],
+  [
+    'mybb',
+    "INSERT INTO mybb_banfilters VALUES ('203.0.*', 1), ('198.51.100.7', 1)",
+    '198.51.100.70',
+  ],
+  [
+    'smf',
+    smfRange(['ip_low', 'ip_high'], {
+      type: 'VARBINARY(16)',
+      list: ["INET6_ATON('203.0.113.0')", "INET6_ATON('203.0.113.99')"],
+    }),
+    '203.0.113.100',
+  ],
+  [
+    'smf',
+    smfRange(OCTETS, { type: 'INT', list: [203, 203, 0, 0, 113, 113, 0, 99] }),
+    '203.0.113.100',
+  ],
+])('%s: refuses a sign-in from an address that it bans (%#)', async (preset, change, spared) => {
+  const { community } = await linkedCommunity(`${TABLES[preset]}; ${change}`, { preset });
+  const from = async (address) => {
+    const given = { username: 'Bob', password: SITE_PASSWORD };
+    const { body } = await community.guest.send('POST', '/session', given, {
+      'x-forwarded-for': address,
+    });
+    return body.code ?? body.user.id;
+  };
+  expect(await from('::ffff:203.0.113.9')).toBe('signIn.addressBanned');
+  expect(await from(spared)).toBe('2');
+  expect(await from('2001:db9::1')).toBe('2');
 });
 
 it('refuses each kind of write while the website does, and tells the open app', async () => {

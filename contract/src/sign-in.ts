@@ -5,6 +5,10 @@ export const notActivated = phrase(
   'signIn.notActivated',
   'Not activated yet. Activate your account on the website, then sign in.',
 );
+export const addressBanned = phrase(
+  'signIn.addressBanned',
+  'The website has banned the network that you are on.',
+);
 export const codeRequired = phrase('signIn.codeRequired', 'Enter your two-factor code.');
 export const wrongCode = phrase('signIn.wrongCode', 'That code is wrong or has expired.');
 export const codeAlreadyUsed = phrase(

@@ -26,7 +26,7 @@ export const PHPBB = `
   CREATE TABLE phpbb_ranks (rank_id INT PRIMARY KEY, rank_title VARCHAR(255));
   CREATE TABLE phpbb_banlist (ban_userid INT DEFAULT 0, ban_email VARCHAR(100) DEFAULT '',
     ban_end INT DEFAULT 0, ban_exclude TINYINT DEFAULT 0, ban_reason VARCHAR(255),
-    ban_give_reason VARCHAR(255), KEY (ban_userid)) COLLATE utf8mb3_bin;
+    ban_give_reason VARCHAR(255), ban_ip VARCHAR(40) DEFAULT '', KEY (ban_userid)) COLLATE utf8mb3_bin;
   CREATE TABLE phpbb_forums (forum_id INT, forum_type TINYINT);
   CREATE TABLE phpbb_acl_options (auth_option_id INT, auth_option VARCHAR(50));
   CREATE TABLE phpbb_acl_roles_data (role_id INT, auth_option_id INT, auth_setting TINYINT);

@@ -50,6 +50,22 @@ queries:
       WHERE f.type = 3
         AND NOT EXISTS (SELECT 1 FROM {prefix}settings WHERE name = 'emailkeep' AND value = '1')
 
+  # A filter is an address with wildcards, or a network such as 203.0.113.0/24. A network's bits
+  # are compared a hexadecimal digit at a time, and then those of the last digit.
+  addressBans: |
+    SELECT 1 FROM (
+      SELECT filter, HEX(INET6_ATON(:address)) AS visitor,
+        HEX(INET6_ATON(SUBSTRING_INDEX(filter, '/', 1))) AS network,
+        IF(filter LIKE '%/%', CAST(SUBSTRING_INDEX(filter, '/', -1) AS SIGNED), 128) AS bits
+      FROM {prefix}banfilters WHERE type = 1
+    ) f
+    WHERE :address LIKE LOWER(REPLACE(filter, '*', '%')) OR (
+      bits > 0 AND LENGTH(visitor) = LENGTH(network)
+      AND LEFT(visitor, bits DIV 4) = LEFT(network, bits DIV 4)
+      AND CONV(CONCAT('0', MID(visitor, bits DIV 4 + 1, 1)), 16, 10) >> (4 - bits % 4)
+        = CONV(CONCAT('0', MID(network, bits DIV 4 + 1, 1)), 16, 10) >> (4 - bits % 4)
+    )
+
   restrictions:
     # One member's posting is suspended, or waits for approval.
     - |

@@ -39,6 +39,14 @@ queries:
         AND (x.ban_end = 0 OR x.ban_end >= UNIX_TIMESTAMP())
     )
 
+  # An exemption of the account or of the address outweighs every ban.
+  addressBans: |
+    SELECT u.user_id FROM {prefix}users u
+    JOIN {prefix}banlist b ON (b.ban_userid = u.user_id AND b.ban_exclude = 1)
+      OR (b.ban_ip <> '' AND :address LIKE LOWER(REPLACE(b.ban_ip, '*', '%')))
+    WHERE u.user_id = :id AND u.user_type <> 3 AND (b.ban_end = 0 OR b.ban_end >= UNIX_TIMESTAMP())
+    GROUP BY u.user_id HAVING MAX(b.ban_exclude) = 0
+
   # A member may post if some forum takes their topics or replies without approval.
   # Each permission is one bit: f_post 1, f_reply 2, f_read 4, f_noapprove 8, u_sendpm 16 and
   # u_readpm 32. It holds if the member or one of their groups has YES, and none has NEVER.

@@ -3,6 +3,16 @@
 tablePrefix: smf_
 passwordScheme: smf
 htmlEscaped: true
+
+fragments:
+  addressBans: |
+    {prefix}ban_items i
+    JOIN {prefix}ban_groups b ON b.id_ban_group = i.id_ban_group
+    JOIN {prefix}members m ON m.id_member = :id
+    WHERE (b.cannot_access = 1 OR b.cannot_login = 1)
+      AND (b.expire_time IS NULL OR b.expire_time > UNIX_TIMESTAMP())
+      AND m.id_group <> 1 AND NOT FIND_IN_SET('1', m.additional_groups)
+
 queries:
   # Administrators (group 1) are full admins. is_activated is 1 when active, and a ban adds 10.
   accounts: |
@@ -29,6 +39,20 @@ queries:
     JOIN {prefix}members m ON i.email_address <> '' AND m.email_address LIKE i.email_address
     WHERE (b.cannot_access = 1 OR b.cannot_login = 1)
       AND m.id_group <> 1 AND NOT FIND_IN_SET('1', m.additional_groups)
+
+  # 2.1 keeps a range as two binary addresses, and 2.0 as the bounds of each of its four numbers.
+  addressBans:
+    - optional: true
+      sql: |
+        SELECT 1 FROM {addressBans} AND LENGTH(i.ip_low) = LENGTH(INET6_ATON(:address))
+          AND INET6_ATON(:address) BETWEEN i.ip_low AND i.ip_high
+    - optional: true
+      sql: |
+        SELECT 1 FROM {addressBans}
+          AND INET_ATON(:address) >> 24 BETWEEN i.ip_low1 AND i.ip_high1
+          AND INET_ATON(:address) >> 16 & 255 BETWEEN i.ip_low2 AND i.ip_high2
+          AND INET_ATON(:address) >> 8 & 255 BETWEEN i.ip_low3 AND i.ip_high3
+          AND INET_ATON(:address) & 255 BETWEEN i.ip_low4 AND i.ip_high4
 
   restrictions:
     # A ban from posting stops private messages too.

@@ -40,7 +40,7 @@ function listGroups(named: SiteGroup[], ids: string[], members?: Map<string, num
 }
 
 async function checkSignInQuery(source: AccountQueries, names: string[]) {
-  for (const name of names) if (await findAccountNamed(source, name, [], reading())) return;
+  for (const name of names) if (await findAccountNamed(source, { name }, [], reading())) return;
   const problem = `The query finds no account by its name, such as ${JSON.stringify(names[0])}.`;
   const fix = 'Compare :username with the name that the accounts query returns.';
   throw new LinkFailure(source.signIn.setting, problem, fix);
@@ -90,7 +90,9 @@ async function checkSqlAccounts(source: AccountQueries, ids: Set<string>): Promi
   }
 
   const { id, username } = sample.account;
-  if (!(await findAccountNamed(source, cleanText(username), [id], reading()))) {
+  // The address is only compared, so that those queries are tried too.
+  const asked = { name: cleanText(username), address: '127.0.0.1' };
+  if (!(await findAccountNamed(source, asked, [id], reading()))) {
     const problem = `The account ${JSON.stringify(id)} is not found again by its id.`;
     throw new LinkFailure(source.accounts.setting, problem, 'Return an id that never changes.');
   }

@@ -85,7 +85,14 @@ const presetFields = {
 const signIn = sql.regex(/(?<!['"]):username\b/, 'Compare the name with :username, unquoted.');
 
 /** The owner's queries of these names add to the preset's. */
-const QUERY_LISTS = ['bans', 'restrictions', 'secondFactors', 'groups', 'groupNames'] as const;
+const QUERY_LISTS = [
+  'bans',
+  'addressBans',
+  'restrictions',
+  'secondFactors',
+  'groups',
+  'groupNames',
+] as const;
 export type QueryList = (typeof QUERY_LISTS)[number];
 
 const listedQuery = z.union([
@@ -101,6 +108,7 @@ const accountQueries = z
     accounts: sql,
     signIn,
     bans: queryList,
+    addressBans: queryList,
     restrictions: queryList,
     secondFactors: queryList,
     groups: queryList,

@@ -5,7 +5,7 @@ import { nameKey } from '@rpg/contract/text';
 
 import type { Services } from '../../core/services';
 import type { SignInObstacle } from '../../links/website/account-source';
-import { type RateLimit, rateLimit } from '../access/rate-limit';
+import { networkOf, type RateLimit, rateLimit } from '../access/rate-limit';
 import { selectKnownDevices } from './queries';
 
 export type SignInRefusal = SignInObstacle | 'bad_credentials';
@@ -20,7 +20,10 @@ export function deviceDigests(
     createHmac('sha256', secrets.fingerprintKey)
       .update(JSON.stringify([...parts, nameKey(username)]))
       .digest('base64url');
-  return [...(deviceKey ? [digest('device', deviceKey)] : []), digest('address', address)];
+  return [
+    ...(deviceKey ? [digest('device', deviceKey)] : []),
+    digest('address', networkOf(address)),
+  ];
 }
 
 /**
@@ -54,8 +57,8 @@ export function createSignInLimits(services: Services) {
 
     let result: Result | undefined;
     try {
-      await spend(fromOnePlace, device ?? `${address} ${name}`);
-      const rank = device ? 0 : await spend(fromOneAddress, address);
+      await spend(fromOnePlace, device ?? `${networkOf(address)} ${name}`);
+      const rank = device ? 0 : await spend(fromOneAddress, networkOf(address));
       if (!device) await spend(fromUnknownPlaces, name);
       if (given.code) await spend(wrongCodes, device ?? name, 'bad_code');
       return (result = await check(rank));

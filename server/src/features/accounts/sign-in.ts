@@ -11,6 +11,7 @@ import { Refusal } from '../../core/refusal';
 import type { Services } from '../../core/services';
 import { secondFactorObstacle } from '../../links/passwords/one-time-code';
 import { verifyOrStall } from '../../links/passwords/verify';
+import type { SignInAttempt } from '../../links/website/account-source';
 import { openSession } from '../access/actions';
 import { refuseIfBanned } from '../access/bans';
 import { findBySignInName } from './actions';
@@ -25,7 +26,7 @@ export type SignInResult = { identity: Identity; refusal?: never } | { refusal: 
 
 /** `known` are the accounts that bore the name when last read. */
 export type WebsiteCheck = (
-  given: Credentials,
+  given: SignInAttempt,
   known: UserRow[],
   deadline: AbortSignal,
 ) => Promise<SignInResult>;
@@ -38,6 +39,7 @@ const WEBSITE_DEADLINE = 9 * SECOND;
 const REFUSALS: Record<SignInRefusal, () => Refusal> = {
   bad_credentials: () => new Refusal('bad_credentials', words.wrongCredentials()),
   not_activated: () => new Refusal('not_activated', words.notActivated()),
+  address_banned: () => new Refusal('forbidden', words.addressBanned()),
   code_required: () => new Refusal('code_required', words.codeRequired()),
   bad_code: () => new Refusal('bad_code', words.wrongCode()),
   unsupported_second_factor: () => new Refusal('forbidden', words.unsupportedSecondFactor()),
@@ -64,7 +66,7 @@ export function createSignIn(services: Services, websiteCheck: () => WebsiteChec
     return refusal ? { refusal } : { identity: user };
   }
 
-  async function check(given: Credentials, rank: number): Promise<SignInResult> {
+  async function check(given: SignInAttempt, rank: number): Promise<SignInResult> {
     const known = await findBySignInName(store.db, given.username);
     const askWebsite = known[0]?.password ? null : websiteCheck();
     if (!askWebsite) return localQueue(rank, () => checkLocally(given, known[0]));
@@ -102,7 +104,7 @@ export function createSignIn(services: Services, websiteCheck: () => WebsiteChec
   }
 
   return async function signIn(given: Credentials, address: string): Promise<string> {
-    const result = await withinLimits(given, address, (rank) => check(given, rank));
+    const result = await withinLimits(given, address, (rank) => check({ ...given, address }, rank));
     if (result.refusal) throw REFUSALS[result.refusal]();
     return store.write((tx) => admit(tx, result.identity, given, address));
   };

@@ -1,4 +1,5 @@
 import { isStorable } from '@rpg/contract/text';
+import ipaddr from 'ipaddr.js';
 
 import type { Services } from '../../core/services';
 import type { AccountSource, SiteAccount } from '../../links/website/account-source';
@@ -11,6 +12,10 @@ import { problemOf, recordHealth } from './health';
 import { fullReadJob } from './jobs';
 import { feedOf, mirrorAccounts } from './mirror';
 import { admitNewcomers } from './reused-ids';
+
+/** As the website sees it: an IPv4 visitor of a dual-stack server arrives as ::ffff:a.b.c.d. */
+const plainAddress = (address = '') =>
+  ipaddr.isValid(address) ? ipaddr.process(address).toString() : undefined;
 
 async function mirrorOne(
   services: Services,
@@ -36,7 +41,10 @@ export function websiteCheckOf(services: Services): WebsiteCheck | null {
     const feed = feedOf(services, source.kind);
     const knownIds = known.flatMap((user) => (LINKED_SOURCES.includes(user.source) ? user.id : []));
     const answer = await source
-      .checkSignIn(given, knownIds, { now: feed.asOf, signal })
+      .checkSignIn({ ...given, address: plainAddress(given.address) }, knownIds, {
+        now: feed.asOf,
+        signal,
+      })
       .catch(async (error: unknown) => {
         if (!signal.aborted) await recordHealth(services, 'accounts', { live: problemOf(error) });
         throw websiteUnavailable();

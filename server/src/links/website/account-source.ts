@@ -19,12 +19,16 @@ export interface SiteGroup {
 /** Why a website turns down a sign-in whose password was right. */
 export const SIGN_IN_OBSTACLES = [
   'not_activated',
+  'address_banned',
   'code_required',
   'bad_code',
   'unsupported_second_factor',
 ] as const;
 
 export type SignInObstacle = (typeof SIGN_IN_OBSTACLES)[number];
+
+/** `address` is the member's IP address. */
+export type SignInAttempt = Credentials & { address?: string };
 
 export type SignInAnswer =
   { account: SiteAccount } | { refusal: SignInObstacle | 'bad_credentials' | 'unknown_name' };
@@ -53,7 +57,7 @@ export interface AccountSource {
   /** Hands these accounts to `take`, and resolves with the ids that it no longer has. */
   recheck(ids: string[], reading: Reading, take: Take): Promise<ReadResult & { missing: string[] }>;
   /** `knownIds` are the accounts that bore the name when last read, newest claim first. */
-  checkSignIn(given: Credentials, knownIds: string[], reading: Reading): Promise<SignInAnswer>;
+  checkSignIn(given: SignInAttempt, knownIds: string[], reading: Reading): Promise<SignInAnswer>;
 }
 
 export const RECHECK_BATCH = 500;

@@ -162,8 +162,8 @@ export const hookSource = (hook: HookSettings): AccountSource => ({
     return { missing, groups, fault };
   },
 
-  async checkSignIn({ username, password, code }) {
-    const question = { action: 'sign-in', username: cleanText(username), password, code };
+  async checkSignIn({ username, password, code, address }) {
+    const question = { action: 'sign-in', username: cleanText(username), password, code, address };
     const { account, refusal } = await ask(hook, question, signInAnswer);
     return account && !refusal ? { account } : { refusal: refusal ?? 'bad_credentials' };
   },

@@ -27,6 +27,7 @@ export interface CharacterQueries {
 const PRESET_FILES: Record<string, string> = { qbox: 'qbcore' };
 const LIST_COLUMNS: Record<QueryList, string[]> = {
   bans: ['account_id'],
+  addressBans: [],
   restrictions: ['account_id'],
   secondFactors: ['account_id'],
   groups: ['account_id', 'group_id'],
@@ -89,6 +90,7 @@ export function accountQueriesOf(website: WebsiteSettings): AccountQueries | nul
     database,
     accounts: all,
     bans: list('bans'),
+    addressBans: list('addressBans'),
     restrictions: list('restrictions'),
     secondFactors: list('secondFactors'),
     groups: list('groups'),

@@ -1,11 +1,10 @@
-import type { Credentials } from '@rpg/contract/session';
 import { cleanText, nameKey } from '@rpg/contract/text';
 import { escapeAttribute } from 'entities/escape';
 import pLimit from 'p-limit';
 
 import { type SecondFactors, secondFactorObstacle } from '../passwords/one-time-code';
 import { verifyOrStall } from '../passwords/verify';
-import type { Reading, SignInAnswer } from './account-source';
+import type { Reading, SignInAnswer, SignInAttempt } from './account-source';
 import { textOf } from './cells';
 import { LinkFailure } from './failure';
 import { type Reader, withDatabase } from './mysql';
@@ -32,16 +31,28 @@ async function idsNamed(source: AccountQueries, reader: Reader, name: string): P
   }
 }
 
+async function isAddressBanned(
+  source: AccountQueries,
+  reader: Reader,
+  id: string,
+  address: string,
+) {
+  for (const query of source.addressBans) {
+    if ((await reader.rows(query, { id, address })).length > 0) return true;
+  }
+  return false;
+}
+
 /**
  * The account that bears a sign-in name now: an exact match first, then the newest claim. The
  * database's collation only proposes, as it may miss another letter case, or take José for jose.
  */
 export function findAccountNamed(
   source: AccountQueries,
-  name: string,
+  { name, address }: { name: string; address?: string },
   knownIds: string[],
   { now, signal }: Reading,
-): Promise<(SqlAccount & { factors: SecondFactors }) | null> {
+): Promise<(SqlAccount & { factors: SecondFactors; addressBanned: boolean }) | null> {
   const isExact = ({ account }: SqlAccount) => Number(cleanText(account.username) === name);
   const age = ({ account }: SqlAccount) => knownIds.indexOf(account.id);
 
@@ -62,7 +73,9 @@ export function findAccountNamed(
     for await (const rows of rowsOf(reader, source.secondFactors, [found.account.id])) {
       factors.push(...rows.map((row) => textOf(row.totp_secret)));
     }
-    return { ...found, factors };
+    const addressBanned =
+      !!address && (await isAddressBanned(source, reader, found.account.id, address));
+    return { ...found, factors, addressBanned };
   }
 
   return pool(() => {
@@ -74,17 +87,18 @@ export function findAccountNamed(
 
 export async function checkSignInBySql(
   source: AccountQueries,
-  { username, password, code }: Credentials,
+  { username, password, code, address }: SignInAttempt,
   knownIds: string[],
   reading: Reading,
 ): Promise<SignInAnswer> {
   const name = cleanText(username);
-  const found = await findAccountNamed(source, name, knownIds, reading);
+  const found = await findAccountNamed(source, { name, address }, knownIds, reading);
   const context = { username: found?.storedName ?? name, pepper: source.pepper };
   const right = await verifyOrStall(password, found?.password ?? null, context);
   if (!found) return { refusal: 'unknown_name' };
   if (!right) return { refusal: 'bad_credentials' };
   if (!found.activated) return { refusal: 'not_activated' };
+  if (found.addressBanned) return { refusal: 'address_banned' };
   const refusal = secondFactorObstacle(found.factors, code, reading.now);
   return refusal ? { refusal } : { account: found.account };
 }

@@ -1,3 +1,4 @@
+import dns from 'node:dns/promises';
 import { once } from 'node:events';
 import { createServer } from 'node:http';
 
@@ -5,11 +6,6 @@ import { expect, it, onTestFinished, vi } from 'vitest';
 
 import { websiteSettings } from '../../../core/settings/website';
 import { accountSourceOf } from '../choose-source';
-
-// Only the guard is told so: a connection to localhost still stays on this machine.
-vi.mock('node:dns/promises', () => ({
-  lookup: async () => [{ address: '10.0.0.1' }, { address: '203.0.113.5' }],
-}));
 
 const hookAt = (url, more = {}) => ({ hook: { url, secret: 'a-secret-of-the-hook', ...more } });
 const databaseAt = (host, more = {}) => ({
@@ -42,6 +38,11 @@ it.each([
 });
 
 it('does not connect to a name that leads to a public address, unless a tunnel protects it', async () => {
+  // Only the guard is told so: a connection to localhost still stays on this machine.
+  const lookup = vi
+    .spyOn(dns, 'lookup')
+    .mockResolvedValue([{ address: '10.0.0.1' }, { address: '203.0.113.5' }]);
+  onTestFinished(() => lookup.mockRestore());
   let connections = 0;
   const server = createServer((_, response) => response.end('{"account":null}'));
   server.on('connection', () => connections++);
