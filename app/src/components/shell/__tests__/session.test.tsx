@@ -157,7 +157,7 @@ it('shows "Update required" for a refused build, and keeps the session and the d
   await screen.findByText('This version is still not accepted.');
 
   await community.setSettings({});
-  fireEvent.press(screen.getByRole('button', { name: 'Check again' }));
+  fireEvent.press(await screen.findByRole('button', { name: 'Check again', busy: false }));
   await screen.findByText('Desk of ann');
   expect(screen.getByDisplayValue('Unsent note')).toBeTruthy();
   await connected();
