@@ -34,7 +34,7 @@ export default [
         { selector: `Property[key.name=${SHOWN}] > Literal.value[value=${WORD}]`, message },
         {
           selector:
-            'TemplateLiteral:not(TaggedTemplateExpression > *):not(NewExpression > *):not(Property[key.name=boxShadow] > *) > TemplateElement[value.raw=/[A-Za-z]{2}[,:.]? | [A-Za-z]{2}/]',
+            'TemplateLiteral:not(TaggedTemplateExpression > *):not(NewExpression > *):not(Property[key.name=/^(boxShadow|Authorization)$/] *) > TemplateElement[value.raw=/[A-Za-z]{2}[,:.]? | [A-Za-z]{2}/]',
           message,
         },
       ],

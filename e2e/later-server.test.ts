@@ -22,7 +22,7 @@ function fromLaterServer(value: any): any {
   return {
     ...Object.fromEntries(fields),
     ...(value.role && { role: 'visitor' }),
-    ...(!value.error && { addedLater: { depth: [1] } }),
+    ...(!value.error && { addedLater: 'yes' }),
   };
 }
 
