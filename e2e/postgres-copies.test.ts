@@ -20,6 +20,7 @@ const READS = [
   '/chat/public/messages',
   '/conversations',
   '/forum/recent',
+  '/forum/search?q=moving+soon',
   '/notifications',
   '/admin/audit',
   '/admin/users?q=nn',

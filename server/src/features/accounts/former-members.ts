@@ -5,6 +5,7 @@ import { sql } from 'kysely';
 import type { Db, Tx } from '../../core/db/store';
 import { closeAllSessions } from '../access/actions';
 import { setGroups } from '../access/groups/actions';
+import { queuePostsWhere } from '../forum/search/indexing';
 
 /** Begins the id under which a member's data is kept once their id has passed to a newcomer. */
 export const FORMER_PREFIX = 'former:';
@@ -86,6 +87,7 @@ export async function freeReusedId(tx: Tx, id: string): Promise<void> {
     );
   }
   await sortPairsOf(db, formerId);
+  await queuePostsWhere(tx, { authorId: formerId });
   for (const end of ['from', 'to'] as const) {
     await db
       .updateTable('characterEvents')

@@ -1,6 +1,7 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
 
+import { freeReusedId } from '../../accounts/former-members';
 import { markMatches, snippetOf } from '../search/marking';
 import { queryKeys } from '../search/terms';
 import { allPages, change, forumCommunity, hide, itemsOf, pageOf, reply, start } from './scene';
@@ -112,4 +113,17 @@ test("a profile shows a member's rank, visible groups and readable posts, and no
   await community.ingest.delete(`/accounts/${cop.id}`);
   expect((await bob.get(`/members/${cop.id}`)).status).toBe(404);
   expect(await itemsOf(bob, '/members?q=zoe')).toEqual([]);
+});
+
+test("a newcomer with a former member's id has none of their posts", async () => {
+  const community = await forumCommunity();
+  const [ann, bob] = [await community.member('Ann'), await community.member('Bob')];
+  await start(ann, 'general');
+  const byAuthor = () => search(bob, '', { authorId: ann.id });
+  expect(await byAuthor()).toHaveLength(1);
+  await community.services.store.write(async (tx) => {
+    await tx.db.updateTable('users').set({ idReused: 1 }).where('id', '=', ann.id).execute();
+    await freeReusedId(tx, ann.id);
+  });
+  expect(await byAuthor()).toEqual([]);
 });

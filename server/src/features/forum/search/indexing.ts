@@ -20,8 +20,8 @@ export const queuePosts = ({ db }: Tx, posts: { sequence: number }[]) =>
     posts.map(({ sequence }) => sequence),
   );
 
-export const queueThreadPosts = ({ db }: Tx, threadId: number, postIds?: number[]) =>
-  queries.insertQueuedOfThread(db, threadId, postIds);
+export const queuePostsWhere = ({ db }: Tx, filter: queries.PostFilter) =>
+  queries.insertQueuedWhere(db, filter);
 
 /** At once, so that words which were edited out or hidden find nothing meanwhile. */
 export const unindexPost = ({ db }: Tx, { sequence }: { sequence: number }) =>

@@ -12,7 +12,9 @@ export const insertQueued = (db: Db, sequences: number[]) =>
     .onConflict((conflict) => conflict.doNothing())
     .execute();
 
-export const insertQueuedOfThread = (db: Db, threadId: number, postIds?: number[]) =>
+export type PostFilter = { threadId: number } | { authorId: string } | { id: number };
+
+export const insertQueuedWhere = (db: Db, filter: PostFilter) =>
   db
     .insertInto('postsToIndex')
     .columns(['sequence'])
@@ -20,8 +22,7 @@ export const insertQueuedOfThread = (db: Db, threadId: number, postIds?: number[
       db
         .selectFrom('posts')
         .select('sequence')
-        .where('threadId', '=', threadId)
-        .$if(postIds !== undefined, (posts) => posts.where('id', 'in', postIds!)),
+        .where((eb) => eb.and(filter)),
     )
     .onConflict((conflict) => conflict.doNothing())
     .execute();

@@ -2,7 +2,7 @@ import type { Tx } from '../../../core/db/store';
 import type { ThreadRow } from '../../../core/db/tables/forum';
 import { announceThread } from '../events';
 import { reviseThreadNotifications, withdrawThreadNotifications } from '../notifications';
-import { queueThreadPosts } from '../search/indexing';
+import { queuePostsWhere } from '../search/indexing';
 import * as queries from './queries';
 
 export type ThreadFields = Pick<
@@ -35,9 +35,10 @@ async function save(tx: Tx, before: ThreadRow, change: Partial<ThreadRow>): Prom
   await recount(tx, before, after);
   if (changed('categoryId')) await queries.moveDeletedPosts(tx.db, after.id, after.categoryId);
 
-  if (changed('categoryId', 'authorId', 'hiddenBy')) await queueThreadPosts(tx, after.id);
+  if (changed('categoryId', 'authorId', 'hiddenBy'))
+    await queuePostsWhere(tx, { threadId: after.id });
   else if (changed('title', 'firstPostId') && before.firstPostId !== 0)
-    await queueThreadPosts(tx, after.id, [before.firstPostId, after.firstPostId]);
+    for (const { firstPostId: id } of [before, after]) await queuePostsWhere(tx, { id });
 
   if (changed('hiddenBy', 'titleHidden') && (after.hiddenBy !== null || after.titleHidden))
     await withdrawThreadNotifications(tx, after);
