@@ -9,6 +9,7 @@ import { describe, expect, it, onTestFinished } from 'vitest';
 
 import { issueBuildToken } from '../../features/access/integrity';
 import { expiryOf } from '../../features/characters/thinning';
+import { INDEX_JOB } from '../../features/forum/routes';
 import { openServer } from '../../server';
 import { connectSocket, httpClient } from '../../testing/client';
 import { createTestDatabase } from '../../testing/database';
@@ -167,5 +168,9 @@ describe.each(CASES)('a $kind written by $version', (release) => {
     const after = (await ada.get(`/forum/threads/1/posts?post=${reply.body.id}`)).body;
     expect(after.items.at(-1)).toMatchObject({ body: 'Still here' });
     expect(after.thread.postCount).toBe(thread.postCount + 1);
+    expect([after.items[0].format, reply.body.format]).toEqual(['plain', 'bbcode']);
+    expect((await ada.get('/forum/unread')).body.items).toEqual([]);
+    await server.services.jobs.run(INDEX_JOB);
+    expect((await ada.get('/forum/search?q=farm')).body.items).not.toHaveLength(0);
   });
 });
