@@ -74,13 +74,11 @@ export async function flaggedMembers(
   now: number,
 ): Promise<List<FlaggedMember>> {
   const rows = await queries.selectFlaggedOrExempt(db, now, before, MEMBERS_PER_PAGE + 1);
-  const items = rows
-    .slice(0, MEMBERS_PER_PAGE)
-    .map(({ id, username, adExemptUntil }) => ({
-      id,
-      username,
-      exempt: (adExemptUntil ?? 0) > now,
-    }));
+  const items = rows.slice(0, MEMBERS_PER_PAGE).map(({ id, username, adExemptUntil }) => ({
+    id,
+    username,
+    exempt: (adExemptUntil ?? 0) > now,
+  }));
   return { items, next: rows.length > items.length ? items.at(-1)!.id : null };
 }
 
