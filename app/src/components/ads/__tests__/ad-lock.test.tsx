@@ -9,6 +9,7 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { Image } from 'expo-image';
 import { openBrowserAsync } from 'expo-web-browser';
 
+import { ToastHost } from '@/components/ui/ToastHost';
 import { WriteLockNote } from '@/components/writing/WriteLockNote';
 import { loadBanner } from '@/lib/ads/load-banner';
 import { reviewSlot } from '@/lib/ads/slot';
@@ -49,7 +50,8 @@ const launch = (...parts) =>
   renderApp('/', {
     '(member)/(drawer)/index': () => parts.map((Part, index) => <Part key={index} />),
   });
-const press = async (name) => fireEvent.press(await screen.findByRole('button', { name }, PATIENT));
+const press = async (name) =>
+  fireEvent.press(await screen.findByRole('button', { name, disabled: false }, PATIENT));
 const expectUnlocked = () =>
   waitFor(() => expect(screen.queryByText(adBlockerActive().message)).toBeNull(), PATIENT);
 
@@ -66,7 +68,7 @@ async function signedIn(firstMode, fields = {}) {
 async function launchLocked() {
   const world = await signedIn('broken');
   await world.ann.post('/me/slot-result', { adblockFlag: true, seq: 1 });
-  launch(AdSlot, WriteLockNote);
+  launch(AdSlot, WriteLockNote, ToastHost);
   await screen.findByText('No ad right now', {}, PATIENT);
   await screen.findByText(adBlockerActive().message);
   return world;
@@ -133,9 +135,7 @@ it('blames nobody when "Check again" meets an ad host that is down for all', asy
   await screen.findByText(/^Ads cannot be checked now/, {}, PATIENT);
 
   mode = 'blocked';
-  const again = screen.getByRole('button', { name: 'Check again' });
-  await waitFor(() => expect(again).toBeEnabled());
-  fireEvent.press(again);
+  await press('Check again');
   await community.setSettings({ ads: { host: hostUrl } });
   await screen.findByText('Ads cannot be checked now. Writing is not locked.', {}, PATIENT);
   expect(screen.queryByText(/blocked/)).toBeNull();
