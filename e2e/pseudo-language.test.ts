@@ -11,6 +11,9 @@ import {
 } from './support/pseudo-language';
 import { TOURS, walkTo } from './support/tour';
 
+/** Contact shows the device's own name for its system. */
+const SYSTEM_NAMES = ['Linux', 'Mac OS', 'Windows'];
+
 const squeezed = (text: string) => text.replace(/\s+/g, ' ');
 
 test(
@@ -20,7 +23,7 @@ test(
     const sentences = await sentencesInSource();
     const demo = await startDemo({ host: '127.0.0.1', port: 0 });
     onTestFinished(demo.close);
-    const serverText = new Set<string>();
+    const serverText = new Set(SYSTEM_NAMES);
     const firstSeenOn = new Map<string, string>();
 
     async function walk({ username, stops, blocksAds }: (typeof TOURS)[number]) {

@@ -36,8 +36,10 @@ export function phrase<Data extends PhraseData | void = void>(
 
 /** Words a coded sentence. `fallback` is the English sent with it, for a code that is unknown. */
 export function translate(coded: Partial<Coded> | null | undefined, fallback: string): string {
-  const message = coded?.code && sentences.get(coded.code);
-  if (!coded?.code || !message) return fallback;
+  if (!coded?.code) return fallback;
+  const message = sentences.get(coded.code);
+  // The catalogue also knows the sentences of modules that the app has not loaded.
+  if (!message && !Object.hasOwn(i18n.messages, coded.code)) return fallback;
   try {
     return i18n._(coded.code, coded.data, { message });
   } catch {

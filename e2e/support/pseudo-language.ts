@@ -37,6 +37,9 @@ export function collectServerText(page: Page, into: Set<string>): void {
     JSON.parse(json, function (key, value) {
       const isCoded = this[`${key}Phrase`] || (key === 'message' && this.code);
       if (typeof value === 'string' && !isCoded) into.add(value);
+      // The game names a character's details, and the app capitalises them.
+      if (key === 'details' && value)
+        Object.keys(value).forEach((name) => into.add(name[0]!.toUpperCase() + name.slice(1)));
       return value;
     });
   page.on('response', (response) => {

@@ -68,3 +68,10 @@ it.each([
 ])('gives a failed check a sentence of ours (%#)', (schema, input, message) =>
   expect(problemOf(schema.safeParse(input).error!).message).toBe(message),
 );
+
+it('words a code that only the catalogue knows', () => {
+  i18n.loadAndActivate({ locale: 'de', messages: { 'test.elsewhere': '{name} ist da' } });
+  expect(translate({ code: 'test.elsewhere', data: { name: 'Ann' } }, 'Ann is here')).toBe(
+    'Ann ist da',
+  );
+});
