@@ -2,14 +2,14 @@ import { randomBytes } from 'node:crypto';
 
 import { inject } from 'vitest';
 
-import { callBridge } from '../../../server/src/links/bridge/client';
+import { callsTo } from '../../../server/src/links/bridge/__tests__/contract/calls';
 import { runPhp } from './run-php';
 
 export const PASSWORD = ' Pass <&"word> é';
 export const GROUPS = { registered: 2, moderators: 4, administrators: 5, newlyRegistered: 7 };
 
 export const php = (code: string, input?: unknown) => runPhp(inject('phpbb').dir, code, input);
-export const bridge = (action, request = {}) => callBridge(inject('phpbb'), action, request);
+export const { bridge, post, start, tell, takeChanges } = callsTo(() => inject('phpbb'));
 
 /** The board outlives a run, so names must differ between runs. */
 export const unique = (name: string) => `${name}${randomBytes(4).toString('hex')}`;
@@ -32,14 +32,15 @@ export async function addMember(name: string, { groups = [] as number[], isNew =
     $id = user_add(['username' => $typed($input['username']), 'user_email' => $input['email'],
       'user_password' => $phpbb_container->get('passwords.manager')->hash($typed($input['password']), 'passwords.driver.salted_md5'),
       'group_id' => 2, 'user_type' => USER_NORMAL, 'user_new' => (int) $input['isNew']]);
+    $db->sql_query('UPDATE ' . USERS_TABLE . " SET user_lastmark = 5 WHERE user_id = $id");
     foreach ($input['groups'] as $group) group_user_add($group, [$id]);
     return $id;`,
     { username, email: `${unique('m')}@example.com`, password: PASSWORD, groups, isNew },
   );
-  return { accountId: String(id), username };
+  return { accountId: String(id), username, password: PASSWORD };
 }
 
-/** A forum with the rights of the board's first one. */
+/** A forum with the rights of the board's first one, where moderators can also pin. */
 export const addForum = (columns: Record<string, string | number> = {}): Promise<string> =>
   php(
     `$right = $board->numbers('SELECT MAX(right_id) FROM ' . FORUMS_TABLE)[0];
@@ -50,6 +51,7 @@ export const addForum = (columns: Record<string, string | number> = {}): Promise
     $next = 1;
     recalc_nested_sets($next, 'forum_id', FORUMS_TABLE);
     copy_forum_permissions(2, [$id]);
+    (new auth_admin())->acl_set('group', $id, ${GROUPS.moderators}, ['f_sticky' => 1]);
     $cache->destroy('sql', FORUMS_TABLE);
     $auth->acl_clear_prefetch();
     return (string) $id;`,
