@@ -21,3 +21,18 @@ it('lets each permission reach only its own target, and nobody who holds more', 
   expect(await send(herald)).toBe('sent');
   expect((await herald.get('/admin/pushes')).body.items).toMatchObject([{ title: 'global' }]);
 });
+
+it('sends a refusal and an audit detail as codes, with the English beside them', async () => {
+  const root = await (await testCommunity()).admin('root');
+  const push = { target: 'global', title: 'News', body: 'Hello', clientKey: 'key' };
+  expect((await root.post('/admin/pushes', { ...push, title: 'x'.repeat(101) })).body).toEqual({
+    error: 'invalid',
+    code: 'input.tooLong',
+    data: { max: 100 },
+    message: 'title: Use at most 100 characters.',
+  });
+  await root.post('/admin/pushes', push);
+  expect((await root.get('/admin/audit')).body.items).toMatchObject([
+    { detail: 'To everyone', detailPhrase: { code: 'pushes.toEveryone' } },
+  ]);
+});
