@@ -1,6 +1,7 @@
 import { expect, it } from 'vitest';
 
 import { webCommunity } from './support/community';
+import { field, isOnScreen, post } from './support/forum';
 import { button, memberPhone, openSection, shown } from './support/phone';
 
 /** Ada starts a thread, and Bob writes posts 2 to `postCount`. */
@@ -21,16 +22,6 @@ async function forum(postCount = 2) {
   }
   return { community, ada, bob, category, posts, ids, path: `/thread/${thread.id}` };
 }
-
-const post = (page, number) => page.getByRole('group', { name: `Post ${number}`, exact: true });
-const field = (page, name) => page.getByRole('textbox', { name, exact: true });
-
-/** Whether a tap on the middle of the post would reach it, with no scrolling. */
-const isOnScreen = (page, number) =>
-  post(page, number).evaluate((card) => {
-    const { x, y, width, height } = card.getBoundingClientRect();
-    return card.contains(document.elementFromPoint(x + width / 2, y + height / 2));
-  });
 
 it('acceptance check 3: a member taps their own post, edits it, and sees the new text marked as edited', async () => {
   const { community, path } = await forum();

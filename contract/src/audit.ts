@@ -12,6 +12,7 @@ export const AUDIT_TOPICS = {
     'chat.unblock',
     'post.hide',
     'post.restore',
+    'post.approve',
     'thread.pin',
     'thread.unpin',
     'thread.lock',

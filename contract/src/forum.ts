@@ -74,6 +74,23 @@ export const startThread = httpCall({
   answer: threadSchema,
 });
 
+export const MAX_THREADS_ASKED = 100;
+
+export const findReadableThreads = httpCall({
+  summary: 'Which of these threads the member may read, for a phone that holds copies of them',
+  method: 'GET',
+  path: '/forum/readable',
+  access: 'member',
+  query: z.object({
+    /** Separated by commas. */
+    ids: z
+      .string()
+      .regex(new RegExp(`^(\\d{1,15}(,|$)){0,${MAX_THREADS_ASKED}}$`))
+      .default(''),
+  }),
+  answer: z.object({ ids: z.array(z.string()) }),
+});
+
 export const readThreadPage = httpCall({
   summary: 'A page of a thread: by its number, by a post on it, or where reading goes on',
   method: 'GET',
@@ -164,6 +181,16 @@ export const hidePost = httpCall({
   lock: 'open',
   params: serialParams,
   body: z.object({ hidden: z.boolean() }),
+  answer: postSchema,
+});
+
+export const approvePost = httpCall({
+  summary: "Publish a post that awaits approval, as one of its board's moderators",
+  method: 'POST',
+  path: '/forum/posts/:id/approve',
+  access: 'member',
+  lock: 'open',
+  params: serialParams,
   answer: postSchema,
 });
 

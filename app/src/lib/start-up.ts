@@ -4,6 +4,7 @@ import './language/set-up';
 import { preventAutoHideAsync } from 'expo-splash-screen';
 
 import { setUpCrashReports } from './crashes/reporting';
+import { setUpPictures } from './markup/pictures';
 import { setUpNotifications } from './notifications/set-up';
 import { setUpRadio } from './radio/player';
 import { onSessionWipe } from './session/wipe';
@@ -13,4 +14,5 @@ setUpCrashReports();
 void preventAutoHideAsync();
 onSessionWipe(clearToasts);
 setUpNotifications();
+setUpPictures();
 setUpRadio();

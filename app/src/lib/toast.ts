@@ -5,6 +5,7 @@ export interface Toast {
   message: string;
   tone?: 'success' | 'danger';
   retry?: () => void;
+  undo?: () => void;
   /** Set on a notification that the tray could not show. */
   news?: { open: () => void; onClosed: (wasShown: boolean) => void };
 }
@@ -14,8 +15,14 @@ const queue = createStore<Toast[]>([]);
 let lastId = 0;
 
 /** The outcome of an action. It goes ahead of news, and replaces a toast that says the same. */
-export function showToast(message: string, options: Pick<Toast, 'tone' | 'retry'> = {}): void {
-  const outcomes = queue.get().filter((toast) => !toast.news && toast.message !== message);
+export function showToast(
+  message: string,
+  options: Pick<Toast, 'tone' | 'retry' | 'undo'> = {},
+): void {
+  // Only the latest action is offered to be undone.
+  const outcomes = queue
+    .get()
+    .filter((toast) => !toast.news && !toast.undo && toast.message !== message);
   const news = queue.get().filter((toast) => toast.news);
   queue.set([...outcomes, { id: ++lastId, message, ...options }, ...news]);
 }

@@ -9,6 +9,7 @@ import { BanSheet } from '@/components/bans/BanSheet';
 import { ReportSheet } from '@/components/moderation/ReportSheet';
 import { ActionSheet, type SheetAction } from '@/components/ui/ActionSheet';
 import { useOpenMember } from '@/lib/admin/use-open-member';
+import { profileLink } from '@/lib/forum/places';
 import { setIgnored, useIgnoredIds } from '@/lib/ignores/use-ignored';
 import { adminsQuery } from '@/lib/pages/queries';
 import { useCan, useMe } from '@/lib/session/use-me';
@@ -18,9 +19,11 @@ interface MemberSheetProps {
   onClose: () => void;
   /** Opened from the conversation with this member, which it need not offer. */
   inConversation?: boolean;
+  /** The same for their profile, which has its own button for a message. */
+  onProfile?: boolean;
 }
 
-export function MemberSheet({ member, onClose, inConversation }: MemberSheetProps) {
+export function MemberSheet({ member, onClose, inConversation, onProfile }: MemberSheetProps) {
   const me = useMe();
   const openInPanel = useOpenMember(member?.id);
   const staff = useQuery({ ...adminsQuery, enabled: !!member }).data?.items;
@@ -34,7 +37,13 @@ export function MemberSheet({ member, onClose, inConversation }: MemberSheetProp
     const ignored = ignoredIds.has(id);
     const isStaff = staff?.some(({ userId }) => userId === id);
     const offered: (SheetAction | false)[] = [
+      !onProfile && {
+        label: t`View profile`,
+        icon: 'person-outline',
+        onPress: () => router.push(profileLink(id)),
+      },
       other &&
+        !onProfile &&
         !inConversation && {
           label: t`Send a private message`,
           icon: 'mail-outline',

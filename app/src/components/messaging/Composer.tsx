@@ -1,18 +1,17 @@
 import { t } from '@lingui/core/macro';
 import type { WriteRestriction } from '@rpg/contract/restrictions';
 import { type TextLimit, textLength, textProblem } from '@rpg/contract/text';
-import { useState } from 'react';
-import { Platform, TextInput, type TextInputKeyPressEvent, View } from 'react-native';
+import { Platform, StyleSheet, type TextInputKeyPressEvent, View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
+import { GrowingInput } from '@/components/ui/GrowingInput';
 import { IconButton } from '@/components/ui/IconButton';
 import { WriteLockNote } from '@/components/writing/WriteLockNote';
 import { formatNumber } from '@/lib/format/number';
 import { type Outbox, sendComposed } from '@/lib/messaging/outbox';
 import { useComposerText } from '@/lib/messaging/use-outbox';
 import { useWriteLock } from '@/lib/writing/use-write-lock';
-import { themedStyles, usePalette } from '@/theme/themed-styles';
-import { radius, space, TOUCH_SIZE, typeScale } from '@/theme/tokens';
+import { space } from '@/theme/tokens';
 
 export interface ComposerProps {
   outbox: Outbox;
@@ -27,8 +26,6 @@ export interface ComposerProps {
 /** The share of the limit at which the counter appears. */
 const NEARLY_FULL = 0.8;
 const IS_WEB = Platform.OS === 'web';
-// A browser's text area grows with its text only when told to.
-const GROWING: object = IS_WEB ? { fieldSizing: 'content' } : {};
 
 function isSendKey({ nativeEvent }: TextInputKeyPressEvent): boolean {
   const { key, shiftKey, isComposing } = nativeEvent as Partial<KeyboardEvent>;
@@ -44,9 +41,6 @@ export function Composer({
   disabled,
   newestId,
 }: ComposerProps) {
-  const styles = useStyles();
-  const palette = usePalette();
-  const [focused, setFocused] = useState(false);
   const locked = useWriteLock(restriction) !== null || !!disabled;
   const { text, type } = useComposerText(outbox);
   const submit = () => sendComposed(outbox, newestId);
@@ -66,26 +60,14 @@ export function Composer({
     <>
       <WriteLockNote restriction={restriction} />
       <View style={styles.bar}>
-        <TextInput
+        <GrowingInput
           aria-label={t`Message`}
-          aria-invalid={!!error}
-          multiline
-          numberOfLines={IS_WEB ? 1 : undefined}
           editable={!locked}
           placeholder={placeholder ?? t`Write a message`}
-          placeholderTextColor={palette.muted}
           value={text}
           onChangeText={type}
           onKeyPress={sendOnEnter}
-          onFocus={() => setFocused(true)}
-          onBlur={() => setFocused(false)}
-          style={[
-            styles.input,
-            GROWING,
-            focused && styles.focused,
-            !!error && styles.wrong,
-            locked && styles.off,
-          ]}
+          wrong={!!error}
         />
         <IconButton
           icon="arrow-up"
@@ -109,28 +91,8 @@ export function Composer({
   );
 }
 
-const useStyles = themedStyles((palette) => ({
+const styles = StyleSheet.create({
   bar: { flexDirection: 'row', alignItems: 'flex-end', gap: space.sm },
-  input: {
-    flex: 1,
-    minWidth: 0,
-    minHeight: TOUCH_SIZE,
-    maxHeight: 132,
-    paddingHorizontal: space.lg,
-    paddingVertical: space.sm + space.xxs,
-    borderRadius: radius.xl,
-    borderWidth: 1.5,
-    borderColor: palette.border,
-    backgroundColor: palette.sunken,
-    color: palette.text,
-    ...typeScale.body,
-    // The border shows the focus.
-    outlineWidth: 0,
-    outlineStyle: 'solid',
-  },
-  focused: { borderColor: palette.accent },
-  wrong: { borderColor: palette.danger },
-  off: { opacity: 0.6 },
   foot: {
     flexDirection: 'row',
     flexWrap: 'wrap',
@@ -138,4 +100,4 @@ const useStyles = themedStyles((palette) => ({
     marginVertical: -space.xs,
     paddingLeft: space.lg,
   },
-}));
+});

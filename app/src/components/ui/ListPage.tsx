@@ -1,4 +1,5 @@
-import type { ReactElement, ReactNode } from 'react';
+import { t } from '@lingui/core/macro';
+import { type ReactElement, type ReactNode, useRef } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
 
 import { queryPhase, type QueryLike } from '@/lib/query-phase';
@@ -6,23 +7,29 @@ import { useRefreshOnFocus } from '@/lib/query/use-refresh-on-focus';
 import { space } from '@/theme/tokens';
 
 import type { EmptyStateProps } from './EmptyState';
+import { FloatingChip } from './FloatingChip';
 import { MoreButton } from './MoreButton';
 import { PageFrame, type PageFrameProps } from './PageFrame';
 import { QueryState } from './QueryView';
 import { useRowsJustMoved } from './use-double-tap-guard';
+import { useSteadyRows } from './use-steady-rows';
 
 interface ListPageProps<Item> extends PageFrameProps {
   query: QueryLike;
   items: readonly Item[] | undefined;
   renderItem: (item: Item) => ReactElement | null;
   keyOf: (item: Item) => string;
-  empty: EmptyStateProps;
+  empty: EmptyStateProps | undefined;
   header?: ReactNode;
   trailer?: ReactNode;
+  /** New rows arrive at the top by themselves. They wait while the member has scrolled down. */
+  live?: boolean;
 }
 
 export function ListPage<Item>(props: ListPageProps<Item>) {
-  const { query, items = [], renderItem, keyOf, empty, header, trailer, ...frame } = props;
+  const { query, items: latest, renderItem, keyOf, empty, header, trailer, live, ...frame } = props;
+  const list = useRef<FlatList<Item>>(null);
+  const { items, hasNews, follow } = useSteadyRows(latest ?? [], keyOf, !!live);
   const rowStyle = useRowsJustMoved(items.map(keyOf)) && styles.untouchable;
   useRefreshOnFocus(query);
   const hasState = items.length === 0 || queryPhase(query) !== 'fresh';
@@ -49,17 +56,31 @@ export function ListPage<Item>(props: ListPageProps<Item>) {
   return (
     <PageFrame onRefresh={() => query.refetch()} {...frame}>
       {(scrolling) => (
-        <FlatList
-          {...scrolling}
-          data={items}
-          keyExtractor={(item) => keyOf(item)}
-          renderItem={({ item }) => <View style={rowStyle}>{renderItem(item)}</View>}
-          initialNumToRender={20}
-          onEndReached={pagesByItself ? loadMore : undefined}
-          onEndReachedThreshold={0.5}
-          ListHeaderComponent={top || null}
-          ListFooterComponent={end || null}
-        />
+        <>
+          <FlatList
+            {...scrolling}
+            ref={list}
+            onScroll={(event) => {
+              scrolling.onScroll?.(event);
+              follow(event.nativeEvent.contentOffset.y);
+            }}
+            data={items}
+            keyExtractor={(item) => keyOf(item)}
+            renderItem={({ item }) => <View style={rowStyle}>{renderItem(item)}</View>}
+            initialNumToRender={20}
+            onEndReached={pagesByItself ? loadMore : undefined}
+            onEndReachedThreshold={0.5}
+            ListHeaderComponent={top || null}
+            ListFooterComponent={end || null}
+          />
+          {hasNews && (
+            <FloatingChip
+              label={t`New posts`}
+              edge="top"
+              onPress={() => list.current?.scrollToOffset({ offset: 0, animated: false })}
+            />
+          )}
+        </>
       )}
     </PageFrame>
   );

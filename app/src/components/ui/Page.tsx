@@ -1,4 +1,4 @@
-import type { ReactNode, Ref } from 'react';
+import type { ReactNode } from 'react';
 import { ScrollView } from 'react-native';
 
 import { KeyboardAwareScrollView } from '@/lib/keyboard';
@@ -12,11 +12,9 @@ const ROOM_FOR_FOOTER = 120;
 interface PageProps extends PageFrameProps {
   children: ReactNode;
   form?: boolean;
-  /** Only for a page that is not a form. */
-  scrollRef?: Ref<ScrollView>;
 }
 
-export function Page({ children, form, scrollRef, ...frame }: PageProps) {
+export function Page({ children, form, ...frame }: PageProps) {
   const bottomOffset = frame.footer ? ROOM_FOR_FOOTER : ROOM_FOR_ERROR;
   return (
     <PageFrame {...frame}>
@@ -26,9 +24,7 @@ export function Page({ children, form, scrollRef, ...frame }: PageProps) {
             {children}
           </KeyboardAwareScrollView>
         ) : (
-          <ScrollView {...scrolling} ref={scrollRef}>
-            {children}
-          </ScrollView>
+          <ScrollView {...scrolling}>{children}</ScrollView>
         )
       }
     </PageFrame>

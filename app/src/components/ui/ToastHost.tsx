@@ -20,9 +20,9 @@ const NEWS_LINES = 4;
 function ToastCard({ toast }: { toast: Toast }) {
   const styles = useStyles();
   const { onToast } = usePalette();
-  const { id, message, tone, retry, news } = toast;
+  const { id, message, tone, retry, undo, news } = toast;
   const justReplaced = useRowsJustMoved([String(id)]);
-  const action = retry ?? news?.open;
+  const action = retry ?? undo ?? news?.open;
   useToastTimer(toast);
   useEffect(() => AccessibilityInfo.announceForAccessibility(message), [id, message]);
 
@@ -39,7 +39,7 @@ function ToastCard({ toast }: { toast: Toast }) {
       {action && (
         <Touchable onPress={act} style={styles.button}>
           <AppText variant="small" chrome bold style={styles.action}>
-            {retry ? t`Retry` : t`View`}
+            {retry ? t`Retry` : undo ? t`Undo` : t`View`}
           </AppText>
         </Touchable>
       )}

@@ -14,9 +14,9 @@ function onAppState(listener: () => void): () => void {
 }
 
 /** A toast that others wait for stays only as long as it takes to read. */
-function timeOnScreen({ message, retry, news }: Toast, othersWait: boolean): number {
+function timeOnScreen({ message, retry, undo, news }: Toast, othersWait: boolean): number {
   const usual = othersWait && !news && !retry ? SHORTEST_MS : SHOWN_MS;
-  const least = retry && !othersWait ? LONGEST_MS : usual;
+  const least = (retry || undo) && !othersWait ? LONGEST_MS : usual;
   return Math.min(Math.max(message.length * READING_MS_PER_CHARACTER, least), LONGEST_MS);
 }
 

@@ -17,6 +17,7 @@ const ACTION_LABELS: Record<AuditAction, (who: string, whom: string) => string> 
   'chat.unblock': (who, whom) => t`${who} unblocked a message by ${whom}`,
   'post.hide': (who, whom) => t`${who} hid a post by ${whom}`,
   'post.restore': (who, whom) => t`${who} restored a post by ${whom}`,
+  'post.approve': (who, whom) => t`${who} approved a post by ${whom}`,
   'thread.pin': (who, whom) => t`${who} pinned a thread by ${whom}`,
   'thread.unpin': (who, whom) => t`${who} unpinned a thread by ${whom}`,
   'thread.lock': (who, whom) => t`${who} locked a thread by ${whom}`,

@@ -1,23 +1,31 @@
 import { listCategories, listRecentPosts, listThreads, readThreadPage } from '@rpg/contract/forum';
+import type { ThreadPage } from '@rpg/contract/forum-shapes';
+import { listUnreadThreads } from '@rpg/contract/forum-unread';
 
+import { request } from '../api/client';
+import { isRefusal } from '../api/failure';
 import { callQuery, pagedQuery } from '../query/options';
-
-/** A place in a thread: the page that holds a post, or a page by its number. */
-export type ThreadPlace = { post: string } | { page: number };
+import { forgetThread } from './cache';
 
 const KEPT = { persist: true };
-// No event announces new posts, so a screen that is opened again asks again.
+// A screen that is opened again asks again, in case an event was missed.
 const FRESH = { staleTime: 2000 };
 
 export const categoriesQuery = { ...callQuery(listCategories, {}, KEPT), ...FRESH };
 export const recentPostsQuery = { ...callQuery(listRecentPosts, {}, KEPT), ...FRESH };
+export const unreadThreadsQuery = { ...pagedQuery(listUnreadThreads, {}, KEPT), ...FRESH };
 
 export const threadsQuery = (id: string) => ({
   ...pagedQuery(listThreads, { params: { id } }, KEPT),
   ...FRESH,
 });
 
-export const threadPageQuery = (id: string, place: ThreadPlace) => ({
-  ...callQuery(readThreadPage, { params: { id }, query: place }, KEPT),
-  ...FRESH,
-});
+export function threadPageQuery(id: string, page: number) {
+  const input = { params: { id }, query: { page } };
+  const queryFn = (): Promise<ThreadPage> =>
+    request(readThreadPage, input).catch((error: unknown) => {
+      if (isRefusal(error, 'not_found')) forgetThread(id);
+      throw error;
+    });
+  return { ...callQuery(readThreadPage, input, KEPT), ...FRESH, queryFn };
+}

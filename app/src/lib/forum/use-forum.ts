@@ -1,40 +1,61 @@
-import { useInfiniteQuery, useQuery } from '@tanstack/react-query';
+import { listPostVersions } from '@rpg/contract/forum';
+import { MAX_SEARCH_LENGTH, searchForum, type SearchResult } from '@rpg/contract/forum-search';
+import { findMembers, listMemberPosts, readProfile } from '@rpg/contract/members';
+import type { List } from '@rpg/contract/shapes';
+import { keepPreviousData, useInfiniteQuery, useQuery } from '@tanstack/react-query';
 import { useIsFocused } from 'expo-router';
 
-import { cachedPages } from './cache';
-import { holdsPlace } from './places';
-import {
-  categoriesQuery,
-  recentPostsQuery,
-  threadPageQuery,
-  type ThreadPlace,
-  threadsQuery,
-} from './queries';
+import { callQuery, pagedQuery } from '../query/options';
+import { useSettled } from '../use-settled';
+import { categoriesQuery, recentPostsQuery, threadsQuery, unreadThreadsQuery } from './queries';
 
-// Screens stay mounted behind others. Subscribing only in front makes a return fetch again.
+const TYPING_PAUSE_MS = 250;
 
-export const useCategories = () => useQuery({ ...categoriesQuery, subscribed: useIsFocused() });
+// Screens stay mounted behind others. They follow the cache there, but only the front one fetches.
 
-export const useCategory = (id: string) =>
-  useCategories().data?.items.find((category) => category.id === id);
+export const useCategories = () => useQuery({ ...categoriesQuery, enabled: useIsFocused() });
 
-export const useRecentPosts = () => useQuery({ ...recentPostsQuery, subscribed: useIsFocused() });
+export const useBoardTitles = () =>
+  new Map(useCategories().data?.items.map(({ id, title }) => [id, title]));
+
+export const useRecentPosts = () => useQuery({ ...recentPostsQuery, enabled: useIsFocused() });
 
 export const useThreads = (categoryId: string) =>
-  useInfiniteQuery({ ...threadsQuery(categoryId), subscribed: useIsFocused() });
+  useInfiniteQuery({ ...threadsQuery(categoryId), enabled: useIsFocused() });
 
-export function useThreadPage(threadId: string, place: ThreadPlace) {
-  const cached = cachedPages(threadId);
-  // A page that was read by its number also opens offline by a post on it, and the reverse.
-  const twin = cached.find(({ page }) => holdsPlace(page, place));
-  const query = useQuery({
-    ...threadPageQuery(threadId, place),
-    initialData: twin?.page,
-    initialDataUpdatedAt: twin?.fetchedAt,
-    refetchOnMount: 'always',
-    subscribed: useIsFocused(),
+export const useUnreadThreads = () =>
+  useInfiniteQuery({ ...unreadThreadsQuery, enabled: useIsFocused() });
+
+export const useProfile = (id: string) => useQuery(callQuery(readProfile, { params: { id } }));
+
+export const useMemberPosts = (id: string) =>
+  useInfiniteQuery(pagedQuery(listMemberPosts, { params: { id } }));
+
+export const usePostVersions = (id: string) =>
+  useInfiniteQuery({ ...pagedQuery(listPostVersions, { params: { id } }), gcTime: 0 });
+
+const useTyped = (text: string) =>
+  useSettled(text.trim().slice(0, MAX_SEARCH_LENGTH), TYPING_PAUSE_MS);
+
+const WHILE_TYPING = { placeholderData: keepPreviousData, staleTime: 0, gcTime: 0 };
+
+const NOTHING_ASKED = {
+  data: { pages: [] as List<SearchResult>[], pageParams: [] },
+  hasNextPage: false,
+  refetch: () => Promise.resolve(),
+};
+
+export function useForumSearch(text: string, filter: { categoryId?: string; authorId?: string }) {
+  const q = useTyped(text);
+  const asked = q !== '' || filter.authorId !== undefined;
+  const query = useInfiniteQuery({
+    ...pagedQuery(searchForum, { query: { q, ...filter } }),
+    ...WHILE_TYPING,
+    enabled: asked,
   });
-  // The title and the pager stay while another page loads, or fails to.
-  const known = query.data ?? cached[0]?.page;
-  return { query, thread: known?.thread, pageCount: known?.pageCount };
+  // With nothing to look for, the result is an empty list.
+  return { asked, query: asked ? query : { ...query, ...NOTHING_ASKED } };
 }
+
+export const useMembersNamed = (text: string) =>
+  useQuery({ ...callQuery(findMembers, { query: { q: useTyped(text) } }), ...WHILE_TYPING });

@@ -96,6 +96,19 @@ export async function setPostHidden(
   });
 }
 
+export async function approvePost(tx: Tx, caller: Caller, id: number): Promise<void> {
+  const { post, thread } = await findPost(tx.db, caller.boards, id);
+  requireModerator(caller.boards, thread.categoryId);
+  if (!post.pending) return;
+  await updatePost(tx, post, { pending: 0 });
+  await recordAudit(tx, {
+    actorId: caller.id,
+    action: 'post.approve',
+    targetUserId: post.authorId || undefined,
+    subject: `post:${id}`,
+  });
+}
+
 /** Skips posts on boards that the caller does not moderate. The caller audits the lot. */
 export async function setPostsHidden(
   tx: Tx,

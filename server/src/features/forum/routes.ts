@@ -11,8 +11,8 @@ import type { Feature } from '../access/api';
 import { findProfile } from '../members/profiles';
 import { deleteOwnPost, editPost, reply, startThread } from './actions';
 import { deliverForumEvents } from './events';
-import { reviseThread, setPostHidden } from './moderation';
-import { findPostIn, findThread } from './reading/find';
+import { approvePost, reviseThread, setPostHidden } from './moderation';
+import { findPostIn, findReadableIds, findThread } from './reading/find';
 import { readCategories, readRecentPosts, readThreads } from './reading/lists';
 import { readPost, readThreadPage, readVersions } from './reading/posts';
 import { readPostsBy, searchPosts } from './search/actions';
@@ -39,6 +39,9 @@ export const forumRoutes: Feature = (api, { store, hub, jobs }) => {
   api.http(calls.listThreads, ({ caller, params, query }) =>
     readThreads(db, caller.boards, params.id, query.before),
   );
+  api.http(calls.findReadableThreads, async ({ caller, query }) => ({
+    ids: await findReadableIds(db, caller.boards, query.ids.split(',').map(Number)),
+  }));
   api.http(calls.readThreadPage, ({ caller, params, query }) =>
     readThreadPage(db, caller, Number(params.id), query),
   );
@@ -73,6 +76,12 @@ export const forumRoutes: Feature = (api, { store, hub, jobs }) => {
   api.http(calls.hidePost, ({ caller, params, body }) =>
     store.write(async (tx) => {
       await setPostHidden(tx, caller, Number(params.id), body.hidden);
+      return readPost(tx.db, caller.boards, Number(params.id));
+    }),
+  );
+  api.http(calls.approvePost, ({ caller, params }) =>
+    store.write(async (tx) => {
+      await approvePost(tx, caller, Number(params.id));
       return readPost(tx.db, caller.boards, Number(params.id));
     }),
   );

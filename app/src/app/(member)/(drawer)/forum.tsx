@@ -1,29 +1,45 @@
 import { t } from '@lingui/core/macro';
-import { router } from 'expo-router';
+import { useState } from 'react';
 
 import { AdSlot } from '@/components/ads/AdSlot';
-import { CategoryRow } from '@/components/forum/CategoryRow';
+import { BoardCard } from '@/components/forum/lists/BoardCard';
+import { ForumShortcuts } from '@/components/forum/lists/ForumShortcuts';
+import { MarkReadDialog } from '@/components/forum/lists/MarkReadDialog';
 import { ListPage } from '@/components/ui/ListPage';
-import { categoryLink } from '@/lib/forum/places';
+import { boardsUnder } from '@/lib/forum/boards';
 import { useCategories } from '@/lib/forum/use-forum';
+import { useNow } from '@/lib/use-now';
 
 export default function ForumScreen() {
   const categories = useCategories();
+  const boards = categories.data?.items ?? [];
+  const now = useNow();
+  const [marking, setMarking] = useState(false);
   return (
-    <ListPage
-      title={t`Forum`}
-      query={categories}
-      items={categories.data?.items}
-      keyOf={({ id }) => id}
-      renderItem={(category) => (
-        <CategoryRow category={category} onOpen={() => router.push(categoryLink(category.id))} />
-      )}
-      empty={{
-        icon: 'albums-outline',
-        title: t`No categories yet`,
-        hint: t`The team has not opened the forum. Check back later.`,
-      }}
-      trailer={<AdSlot />}
-    />
+    <>
+      <ListPage
+        title={t`Forum`}
+        action={{
+          icon: 'checkmark-done',
+          label: t`Mark all read`,
+          disabled: !boards.some(({ unread }) => unread),
+          onPress: () => setMarking(true),
+        }}
+        headerExtra={<ForumShortcuts />}
+        query={categories}
+        items={boardsUnder(boards, null)}
+        keyOf={({ id }) => id}
+        renderItem={(board) => (
+          <BoardCard board={board} subBoards={boardsUnder(boards, board.id)} now={now} />
+        )}
+        empty={{
+          icon: 'albums-outline',
+          title: t`No boards yet`,
+          hint: t`The team has not opened the forum. Check back later.`,
+        }}
+        trailer={<AdSlot />}
+      />
+      <MarkReadDialog visible={marking} onClose={() => setMarking(false)} />
+    </>
   );
 }

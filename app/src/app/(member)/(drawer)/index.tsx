@@ -1,7 +1,7 @@
 import { t } from '@lingui/core/macro';
 
 import { AdSlot } from '@/components/ads/AdSlot';
-import { LatestPosts } from '@/components/forum/LatestPosts';
+import { LatestPosts } from '@/components/forum/lists/LatestPosts';
 import { NotificationInvitation } from '@/components/notifications/NotificationInvitation';
 import { MiniPlayer } from '@/components/radio/MiniPlayer';
 import { HomeShortcuts } from '@/components/shell/HomeShortcuts';

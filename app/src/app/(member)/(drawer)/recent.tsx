@@ -2,7 +2,7 @@ import { t } from '@lingui/core/macro';
 import { router } from 'expo-router';
 
 import { AdSlot } from '@/components/ads/AdSlot';
-import { noRecentPosts, RecentPostRow } from '@/components/forum/RecentPostRow';
+import { noRecentPosts, RecentPostRow } from '@/components/forum/lists/RecentPostRow';
 import { ListPage } from '@/components/ui/ListPage';
 import { postLink } from '@/lib/forum/places';
 import { useRecentPosts } from '@/lib/forum/use-forum';
@@ -14,6 +14,7 @@ export default function RecentPostsScreen() {
   return (
     <ListPage
       title={t`Recent posts`}
+      live
       query={recent}
       items={recent.data?.items}
       keyOf={({ id }) => id}

@@ -1,9 +1,18 @@
+import { searchForum } from '@rpg/contract/forum-search';
+import { listMemberPosts } from '@rpg/contract/members';
 import { QueryObserver } from '@tanstack/react-query';
 import { waitFor } from '@testing-library/react-native';
 
+import { pagedQuery } from '../../query/options';
 import { queryClient } from '../../query/query-client';
-import { cachedPages, replacePost } from '../cache';
-import { recentPostsQuery, threadPageQuery, threadsQuery } from '../queries';
+import { cachedThreadIds, forgetThread, patchThread, refreshForum, replacePost } from '../cache';
+import {
+  categoriesQuery,
+  recentPostsQuery,
+  threadPageQuery,
+  threadsQuery,
+  unreadThreadsQuery,
+} from '../queries';
 
 const post = (id, threadId, body) => ({ id, threadId, body, hidden: false });
 const FETCHED_AT = 1000;
@@ -12,47 +21,57 @@ beforeEach(() => {
   const thread = { id: '1', title: 'Rude title' };
   const items = [post('10', '1', 'rude words'), post('11', '1', 'a reply')];
   const other = { ...post('12', '2', 'elsewhere'), threadTitle: 'Other' };
+  const listed = [other, ...items.map((item) => ({ ...item, threadTitle: thread.title }))];
+  const found = listed.map((item) => ({ ...item, markedTitle: [{ text: item.threadTitle }] }));
+  const paged = (items) => ({ pages: [{ items }], pageParams: [null] });
   const hold = ({ queryKey }, data) =>
     queryClient.setQueryData(queryKey, data, { updatedAt: FETCHED_AT });
-  hold(threadPageQuery('1', { page: 1 }), { thread, items });
-  hold(threadPageQuery('1', { post: '11' }), { thread, items });
-  hold(threadsQuery('general'), { pages: [{ items: [thread] }], pageParams: [null] });
-  hold(recentPostsQuery, {
-    items: [other, ...items.map((item) => ({ ...item, threadTitle: thread.title }))],
-  });
+  hold(threadPageQuery('1', 1), { thread, items });
+  hold(categoriesQuery, { items: [{ id: 'general', latestThread: thread }] });
+  hold(threadsQuery('general'), paged([thread]));
+  hold(unreadThreadsQuery, paged([thread, { id: '3' }]));
+  hold(recentPostsQuery, { items: listed });
+  hold(pagedQuery(listMemberPosts, { params: { id: '7' } }), paged(listed));
+  hold(pagedQuery(searchForum, { query: { q: 'a' } }), paged(found));
 });
 
 afterEach(() => queryClient.clear());
 
-const recent = () => queryClient.getQueryData(recentPostsQuery.queryKey).items;
+const everything = () => JSON.stringify(queryClient.getQueriesData({}));
 
 it("leaves no copy of a hidden post's text or title in any cached list", () => {
-  replacePost({ ...post('10', '1', ''), hidden: true }, 'Thread removed');
-  expect(JSON.stringify(queryClient.getQueriesData({}))).not.toMatch(/rude/i);
-  expect(recent().map(({ id, threadTitle }) => [id, threadTitle])).toEqual([
+  replacePost({ ...post('10', '1', ''), hidden: true });
+  patchThread('1', { title: 'Title removed' });
+  expect(everything()).not.toMatch(/rude/i);
+  const recent = queryClient.getQueryData(recentPostsQuery.queryKey).items;
+  expect(recent.map(({ id, threadTitle }) => [id, threadTitle])).toEqual([
     ['12', 'Other'],
-    ['11', 'Thread removed'],
+    ['11', 'Title removed'],
   ]);
 });
 
-it('shows an edit in every copy, without making the old pages look freshly fetched', () => {
+it('forgets every trace of a thread, and no other', () => {
+  expect(cachedThreadIds().sort()).toEqual(['1', '2', '3']);
+  forgetThread('1');
+  expect(everything()).not.toMatch(/rude|a reply/i);
+  expect(cachedThreadIds().sort()).toEqual(['2', '3']);
+});
+
+it('shows an edit without making the old page look freshly fetched', () => {
   replacePost(post('11', '1', 'a better reply'));
-  expect(cachedPages('1').map(({ page, fetchedAt }) => [page.items[1].body, fetchedAt])).toEqual([
-    ['a better reply', FETCHED_AT],
-    ['a better reply', FETCHED_AT],
-  ]);
-  expect(recent()[2]).toMatchObject({ body: 'a better reply', threadTitle: 'Rude title' });
+  const { data, dataUpdatedAt } = queryClient.getQueryState(threadPageQuery('1', 1).queryKey);
+  expect([data.items[1].body, dataUpdatedAt]).toEqual(['a better reply', FETCHED_AT]);
 });
 
 it('does not settle for a first fetch that began before a post was hidden', async () => {
   const answers: ((page) => void)[] = [];
   const screen = new QueryObserver(queryClient, {
-    ...threadPageQuery('3', { page: 1 }),
+    ...threadPageQuery('3', 1),
     queryFn: () => new Promise((resolve) => answers.push(resolve)),
   });
   const close = screen.subscribe(() => {});
   const hidden = { ...post('30', '3', ''), hidden: true };
-  replacePost(hidden);
+  refreshForum();
   await waitFor(() => expect(answers).toHaveLength(2));
   answers[1]({ items: [hidden] });
   answers[0]({ items: [post('30', '3', 'rude words')] });

@@ -3,9 +3,11 @@ import fc from 'fast-check';
 import { pageChoices, placeOf } from '../places';
 
 it('reads a mistyped page number as the first page, and prefers a post to a page', () => {
-  for (const page of [undefined, '', '0', '-2', '1.5', 'last']) {
+  for (const page of ['', '0', '-2', '1.5', 'last']) {
     expect(placeOf({ page })).toEqual({ page: 1 });
   }
+  expect(placeOf({})).toEqual({ post: 'unread' });
+  expect(placeOf({ post: 'x' })).toEqual({ post: 'unread' });
   expect(placeOf({ page: '3' })).toEqual({ page: 3 });
   expect(placeOf({ page: '3', post: '7' })).toEqual({ post: '7' });
 });

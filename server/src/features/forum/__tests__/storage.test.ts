@@ -75,8 +75,20 @@ test('a post that awaits approval exists for its author and moderators alone', a
   expect((await bob.get(`/forum/posts/${posts[0].id}`)).status).toBe(404);
   await Promise.all(sockets.map(drained));
   expect(sockets.map((socket) => socket.heard('thread.changed').length)).toEqual([1, 0, 1]);
-  await store.write((tx) => updatePost(tx, posts[0], { pending: 0 }));
+  const approve = (member) => member.post(`/forum/posts/${posts[0].id}/approve`);
+  expect([(await approve(ann)).status, (await approve(bob)).status]).toEqual([403, 404]);
+  expect((await approve(ada)).body.pending).toBe(false);
   expect(await lengths()).toEqual([2, 2, 2]);
+  expect((await itemsOf(ada, '/admin/audit'))[0].action).toBe('post.approve');
+});
+
+test('a phone learns which of the threads that it holds it may still read', async () => {
+  const community = await forumCommunity();
+  const [ann, ada] = [await community.member('Ann'), await community.admin('Ada')];
+  const [open, closed] = [await start(ada, 'general'), await start(ada, 'pd')];
+  const ask = (ids) => ann.get(`/forum/readable?ids=${ids}`);
+  expect((await ask([open.id, closed.id, 999])).body).toEqual({ ids: [open.id] });
+  expect((await ask(Array(101).fill(1))).status).toBe(400);
 });
 
 test(

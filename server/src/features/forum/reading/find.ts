@@ -12,6 +12,11 @@ export async function findThread(db: Db, access: BoardAccess, id: number): Promi
   return found(thread && access.canRead(thread) ? thread : null, threadNotFound);
 }
 
+export async function findReadableIds(db: Db, access: BoardAccess, ids: number[]) {
+  const threads = await db.selectFrom('threads').selectAll().where('id', 'in', ids).execute();
+  return threads.filter((thread) => access.canRead(thread)).map(({ id }) => String(id));
+}
+
 export async function findPost(
   db: Db,
   access: BoardAccess,

@@ -9,6 +9,7 @@ import { Sheet } from '@/components/ui/Sheet';
 import { Touchable } from '@/components/ui/Touchable';
 import { Wrap } from '@/components/ui/Wrap';
 import { pageChoices } from '@/lib/forum/places';
+import { space } from '@/theme/tokens';
 
 interface PagerProps {
   page: number;
@@ -27,7 +28,7 @@ export function Pager({ page, pageCount, onTurn }: PagerProps) {
       <IconButton
         icon="chevron-back"
         label={t`Previous page`}
-        variant="tinted"
+
         disabled={page <= 1}
         onPress={() => onTurn(page - 1)}
       />
@@ -39,7 +40,7 @@ export function Pager({ page, pageCount, onTurn }: PagerProps) {
       <IconButton
         icon="chevron-forward"
         label={t`Next page`}
-        variant="tinted"
+
         disabled={page >= pageCount}
         onPress={() => onTurn(page + 1)}
       />
@@ -60,6 +61,11 @@ export function Pager({ page, pageCount, onTurn }: PagerProps) {
 }
 
 const styles = StyleSheet.create({
-  pager: { flex: 1, flexDirection: 'row', alignItems: 'center' },
+  pager: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    marginTop: -space.sm,
+    marginBottom: -space.xs,
+  },
   position: { flex: 1, justifyContent: 'center' },
 });

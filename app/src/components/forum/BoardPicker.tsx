@@ -1,0 +1,53 @@
+import { t } from '@lingui/core/macro';
+import type { Board } from '@rpg/contract/forum-shapes';
+import { StyleSheet, View } from 'react-native';
+
+import { CardRow } from '@/components/ui/CardRow';
+import { IconSquare } from '@/components/ui/IconSquare';
+import { QueryView } from '@/components/ui/QueryView';
+import { Sheet } from '@/components/ui/Sheet';
+import { pathTo } from '@/lib/forum/boards';
+import { useCategories } from '@/lib/forum/use-forum';
+import { space } from '@/theme/tokens';
+
+interface BoardPickerProps {
+  title: string;
+  offers?: (board: Board) => boolean;
+  onPick: (board: Board) => void;
+  onClose: () => void;
+}
+
+export function BoardPicker({ title, offers = () => true, onPick, onClose }: BoardPickerProps) {
+  const boards = useCategories();
+  const pick = (board: Board) => {
+    onClose();
+    onPick(board);
+  };
+  return (
+    <Sheet visible title={title} onClose={onClose}>
+      <QueryView
+        query={boards}
+        compact
+        isEmpty={({ items }) => !items.some(offers)}
+        empty={{ icon: 'albums-outline', title: t`There is no board to choose` }}
+      >
+        {({ items }) => (
+          <View style={styles.rows}>
+            {items.filter(offers).map((board) => (
+              <CardRow
+                key={board.id}
+                plain
+                leading={<IconSquare icon="albums-outline" size={32} />}
+                title={board.title}
+                meta={pathTo(items, board).join(' › ')}
+                onPress={() => pick(board)}
+              />
+            ))}
+          </View>
+        )}
+      </QueryView>
+    </Sheet>
+  );
+}
+
+const styles = StyleSheet.create({ rows: { marginHorizontal: -space.lg } });

@@ -1,0 +1,119 @@
+import { t } from '@lingui/core/macro';
+import type { ForumCategory, ForumThread } from '@rpg/contract/forum-shapes';
+import { router } from 'expo-router';
+import { StyleSheet, View } from 'react-native';
+
+import { AppText } from '@/components/ui/AppText';
+import { CardRow } from '@/components/ui/CardRow';
+import { Glyph } from '@/components/ui/Glyph';
+import { IconSquare } from '@/components/ui/IconSquare';
+import { Initial } from '@/components/ui/Initial';
+import { Panel } from '@/components/ui/Panel';
+import { Touchable } from '@/components/ui/Touchable';
+import { formatRelative } from '@/lib/format/time';
+import { lastPostByline, threadCountLabel } from '@/lib/forum/labels';
+import { categoryLink, postLink, threadLink } from '@/lib/forum/places';
+import { space } from '@/theme/tokens';
+
+import { NewMark } from './NewMark';
+
+interface BoardCardProps {
+  board: ForumCategory;
+  subBoards: ForumCategory[];
+  now: number;
+}
+
+const ICON_SIZE = 40;
+
+function LastPostRow({ thread, now }: { thread: ForumThread; now: number }) {
+  const { id, title, unread, lastPostId } = thread;
+  const byline = lastPostByline(thread, now);
+  return (
+    <Touchable
+      aria-label={t`Last post: ${title}, ${byline}`}
+      onPress={() =>
+        router.push(unread ? threadLink(id) : postLink({ id: lastPostId, threadId: id }))
+      }
+      style={styles.row}
+    >
+      <View style={styles.lead}>
+        <Initial name={thread.lastPosterName} size={28} />
+      </View>
+      <View style={styles.words}>
+        <AppText variant="small" bold={unread} numberOfLines={1}>
+          {title}
+        </AppText>
+        <AppText variant="meta" tone="muted" numberOfLines={1}>
+          {byline}
+        </AppText>
+      </View>
+    </Touchable>
+  );
+}
+
+function SubBoardRow({ board, now }: { board: ForumCategory; now: number }) {
+  const { latestThread: latest } = board;
+  const facts = [
+    threadCountLabel(board.threadCount),
+    latest && formatRelative(latest.lastPostAt, now),
+  ];
+  return (
+    <Touchable onPress={() => router.push(categoryLink(board.id))} style={styles.row}>
+      <View style={styles.lead}>
+        <Glyph name="return-down-forward" />
+      </View>
+      <View style={styles.words}>
+        <AppText variant="small" bold>
+          {board.title}
+        </AppText>
+        <AppText variant="meta" tone="muted" numberOfLines={1}>
+          {[...facts, latest?.title].filter(Boolean).join(' · ')}
+        </AppText>
+      </View>
+      {board.unread && <NewMark />}
+      <Glyph name="chevron-forward" size={18} />
+    </Touchable>
+  );
+}
+
+export function BoardCard({ board, subBoards, now }: BoardCardProps) {
+  const { unread, latestThread, threadCount } = board;
+  const icon = board.ownThreads ? 'shield' : 'albums';
+  return (
+    <Panel rows>
+      <CardRow
+        plain
+        leading={
+          <IconSquare
+            icon={unread ? icon : `${icon}-outline`}
+            tone={unread ? 'accent' : 'neutral'}
+            size={ICON_SIZE}
+          />
+        }
+        title={board.title}
+        subtitle={board.description}
+        subtitleLines={2}
+        meta={threadCount > 0 || subBoards.length === 0 ? threadCountLabel(threadCount) : null}
+        trailing={unread && <NewMark />}
+        chevron
+        onPress={() => router.push(categoryLink(board.id))}
+      />
+      {latestThread && <LastPostRow thread={latestThread} now={now} />}
+      {subBoards.map((below) => (
+        <SubBoardRow key={below.id} board={below} now={now} />
+      ))}
+    </Panel>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.md,
+    paddingHorizontal: space.lg,
+    paddingVertical: space.sm,
+  },
+  lead: { width: ICON_SIZE, alignItems: 'center' },
+  words: { flex: 1 },
+});

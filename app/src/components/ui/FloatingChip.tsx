@@ -1,0 +1,25 @@
+import { StyleSheet, View } from 'react-native';
+
+import { space } from '@/theme/tokens';
+
+import { Chip } from './Chip';
+import type { LabelledAction } from './PillButton';
+
+/** Lies over a list's edge, and points to what has arrived beyond it. */
+export function FloatingChip({ edge, ...action }: LabelledAction & { edge: 'top' | 'bottom' }) {
+  return (
+    <View style={[styles.layer, { [edge]: space.xs }]}>
+      <Chip {...action} selected icon={edge === 'top' ? 'arrow-up' : 'arrow-down'} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  layer: {
+    position: 'absolute',
+    left: 0,
+    right: 0,
+    alignItems: 'center',
+    pointerEvents: 'box-none',
+  },
+});
