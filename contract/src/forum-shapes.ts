@@ -5,6 +5,21 @@ import type { MarkupNode } from './markup/nodes';
 import { POST_FORMATS } from './markup/post';
 import { timeSchema } from './shapes';
 
+/** Besides posting and replying. The first two apply to the member's own posts. */
+export const BOARD_TOOLS = [
+  'edit',
+  'delete',
+  'report',
+  'approve',
+  'hide',
+  'lock',
+  'pin',
+  'move',
+  'retitle',
+] as const;
+
+export type BoardTool = (typeof BOARD_TOOLS)[number];
+
 /** A board, with what this member may do on it. The API calls boards categories. */
 export const boardSchema = z.object({
   id: z.string(),
@@ -18,7 +33,12 @@ export const boardSchema = z.object({
   ownThreads: z.boolean(),
   canPost: z.boolean(),
   canReply: z.boolean(),
+  /** The member sees what is hidden or awaits approval. */
   canModerate: z.boolean(),
+  /** Of `BOARD_TOOLS`. `approve` also restores what was hidden. */
+  allows: z.array(z.string() as z.ZodType<BoardTool>),
+  /** The community's website stores it, and decides the rights on it. */
+  onWebsite: z.boolean(),
 });
 
 /** Null for a post with no account behind it, which has only a name. */
@@ -78,6 +98,8 @@ export const postSchema = postBase.extend({
   tree: z.array(z.any() as z.ZodType<MarkupNode>).nullable(),
   /** Rises with each edit. */
   version: z.number(),
+  /** Its id on the website, by which a quote on the website's boards names it. */
+  websiteId: z.string().nullable(),
   /** It awaits approval. Only its author and the board's moderators are given it. */
   pending: z.boolean(),
 });

@@ -39,6 +39,7 @@ async function createApi(services: Services, webRoot: string): Promise<Api> {
   const api: Api = {
     fastify,
     gate,
+    sendFinders: new Map(),
     calls: [],
     reviewSockets: review.all,
     http(call, handle) {

@@ -7,6 +7,8 @@ use rpgcommunity\bridge\protocol\refusal;
 /** Converts between members' text and the forms in which phpBB stores it. */
 class text
 {
+	const MAX_STORED_SUBJECT = 255;
+
 	/** Names and subjects are stored as HTML. */
 	public static function plain(string $stored): string
 	{
@@ -20,12 +22,28 @@ class text
 		return $escaped;
 	}
 
-	public static function subject(string $plain, bool $may_use_emoji): string
+	/**
+	 * A subject as it is stored, cut to fit. phpBB would cut it too, but that decodes its emoji, which the database
+	 * then refuses.
+	 */
+	public static function subject(string $plain, int $max_characters): string
 	{
-		$subject = self::as_typed($plain);
-		refusal::unless(utf8_clean_string($subject) !== '', 'subject_empty');
-		refusal::unless($may_use_emoji || !preg_match('/[\x{10000}-\x{10FFFF}]/u', $subject), 'subject_emoji');
-		return utf8_encode_ucr($subject);
+		$stored = '';
+		foreach (array_slice(utf8_str_split(self::plain(self::as_typed($plain))), 0, $max_characters) as $character)
+		{
+			$longer = $stored . utf8_encode_ucr(utf8_htmlspecialchars($character));
+			if (utf8_strlen($longer) > self::MAX_STORED_SUBJECT)
+			{
+				break;
+			}
+			$stored = $longer;
+		}
+		return $stored;
+	}
+
+	public static function reply_subject(string $stored, int $max_characters): string
+	{
+		return self::subject('Re: ' . preg_replace('/^Re: /', '', self::plain($stored)), $max_characters);
 	}
 
 	/** The BBCode that the website's edit form would show. */

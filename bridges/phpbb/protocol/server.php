@@ -39,6 +39,7 @@ class server
 		'sendMessage' => [write\messaging::class, 'send'],
 		'readMessages' => [write\mailbox::class, 'read'],
 		'deleteMessages' => [write\mailbox::class, 'delete'],
+		'findSend' => [write\sends::class, 'find'],
 		'cancelSend' => [write\sends::class, 'cancel'],
 	];
 

@@ -16,6 +16,13 @@ class topics extends action
 		return 'topic_moved_id = 0 AND ' . $forums->condition('forum_id');
 	}
 
+	/** phpBB ends a pin whose time is over only when someone opens the topic. */
+	public static function type(array $topic): int
+	{
+		$is_over = $topic['topic_time_limit'] && $topic['topic_time'] + $topic['topic_time_limit'] < time();
+		return $is_over ? POST_NORMAL : (int) $topic['topic_type'];
+	}
+
 	public function page(array $request): array
 	{
 		$selection = new selection($this->board, $request, TOPICS_TABLE, 'topic_id', 'poll_title', self::condition(new forums($this->board)));
@@ -30,7 +37,6 @@ class topics extends action
 			WHERE ' . $this->board->among('t.topic_id', $ids) . ' ORDER BY t.topic_id DESC';
 
 		return array_map(function (array $topic) use ($options) {
-			$pin_is_over = $topic['topic_time_limit'] && $topic['topic_time'] + $topic['topic_time_limit'] < time();
 			return [
 				'id' => (int) $topic['topic_id'],
 				'boardId' => (string) $topic['forum_id'],
@@ -40,7 +46,7 @@ class topics extends action
 				'createdAt' => (int) $topic['topic_time'],
 				'state' => fields::STATES[$topic['topic_visibility']],
 				'locked' => $topic['topic_status'] == ITEM_LOCKED,
-				'pin' => self::PINS[$pin_is_over ? POST_NORMAL : $topic['topic_type']],
+				'pin' => self::PINS[self::type($topic)],
 				'poll' => $topic['poll_start'] ? [
 					'question' => self::poll_text($topic['poll_title']),
 					'options' => array_map([self::class, 'poll_text'], array_column($options[$topic['topic_id']] ?? [], 'poll_option_text')),

@@ -56,7 +56,7 @@ class editing extends action
 		$soft = $member->has('f_softdelete', $forum_id) || $member->has('m_softdelete', $forum_id);
 		if (!$member->has($soft ? 'm_softdelete' : 'm_delete', $forum_id))
 		{
-			refusal::unless($post['post_id'] == $post['topic_last_post_id'], 'replied');
+			refusal::unless($post['post_id'] == $post['topic_last_post_id'], $post['post_visibility'] == ITEM_APPROVED ? 'replied' : 'unapproved');
 			refusal::unless(!$post['post_edit_locked'], 'post_locked');
 			refusal::unless($this->is_within('delete_time', $post), 'too_late');
 		}

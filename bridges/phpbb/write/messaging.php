@@ -13,6 +13,8 @@ use rpgcommunity\bridge\read\site;
 /** `submit_pm` checks almost nothing, so the rules of the compose page are applied here. */
 class messaging extends action
 {
+	const MAX_SUBJECT = 60;
+
 	public function send(array $request): array
 	{
 		$sends = new sends($this->board);
@@ -30,7 +32,8 @@ class messaging extends action
 		$member->refuse_flood();
 
 		$earlier = $this->latest_between($member->id, $to);
-		$subject = $earlier ? 'Re: ' . preg_replace('/^Re: /', '', $earlier['message_subject']) : text::subject($request['subject'], true);
+		$subject = $earlier ? text::reply_subject($earlier['message_subject'], self::MAX_SUBJECT) : text::subject($request['subject'], self::MAX_SUBJECT);
+		refusal::unless(utf8_clean_string($subject) !== '', 'subject_empty');
 		$data = $this->parse($member, $request['body']) + [
 			'from_user_id' => $member->id,
 			'from_user_ip' => $member->user->ip,

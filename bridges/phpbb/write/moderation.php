@@ -35,14 +35,17 @@ class moderation extends action
 		{
 			case 'lock':
 			case 'unlock':
-				$this->set($member, $topic, 'topic_status', $operation === 'lock' ? ITEM_LOCKED : ITEM_UNLOCKED, 'LOG_' . strtoupper($operation));
+				$this->set($member, $topic, ['topic_status' => $operation === 'lock' ? ITEM_LOCKED : ITEM_UNLOCKED], 'LOG_' . strtoupper($operation));
 			break;
 
 			case 'pin':
 			case 'unpin':
-				// Pinning leaves an announcement as it is.
-				$type = $operation === 'pin' ? max(POST_STICKY, (int) $topic['topic_type']) : POST_NORMAL;
-				$this->set($member, $topic, 'topic_type', $type, 'LOG_TOPIC_TYPE_CHANGED');
+				// Pinning leaves an announcement as it is, and the time limit of an earlier pin must not end this one.
+				if (($operation === 'pin') === (topics::type($topic) == POST_NORMAL))
+				{
+					$type = $operation === 'pin' ? POST_STICKY : POST_NORMAL;
+					$this->set($member, $topic, ['topic_type' => $type, 'topic_time_limit' => 0], 'LOG_TOPIC_TYPE_CHANGED');
+				}
 			break;
 
 			case 'move':
@@ -68,11 +71,11 @@ class moderation extends action
 		$member->log($operation, $post, [$post[$took_the_topic ? 'topic_title' : 'post_subject'], $post['post_username'] ?: $post['username'], $reason]);
 	}
 
-	private function set(member $member, array $topic, string $column, int $value, string $log_operation): void
+	private function set(member $member, array $topic, array $columns, string $log_operation): void
 	{
-		if ($topic[$column] != $value)
+		if (array_diff_assoc($columns, $topic))
 		{
-			$this->board->db->sql_query('UPDATE ' . TOPICS_TABLE . " SET $column = $value WHERE topic_id = {$topic['topic_id']}");
+			$this->board->db->sql_query('UPDATE ' . TOPICS_TABLE . ' SET ' . $this->board->db->sql_build_array('UPDATE', $columns) . " WHERE topic_id = {$topic['topic_id']}");
 			$member->log($log_operation, $topic, [$topic['topic_title']]);
 		}
 	}
@@ -108,8 +111,8 @@ class moderation extends action
 		{
 			return;
 		}
-		$is_first = $post['post_id'] <= $post['topic_first_post_id'] || $post['post_time'] <= $post['topic_time'];
-		$is_last = $post['post_id'] >= $post['topic_last_post_id'] || $post['post_time'] >= $post['topic_last_post_time'];
+		$is_first = !$post['topic_posts_approved'] || $post['post_id'] <= $post['topic_first_post_id'] || $post['post_time'] <= $post['topic_time'];
+		$is_last = !$post['topic_posts_approved'] || $post['post_id'] >= $post['topic_last_post_id'] || $post['post_time'] >= $post['topic_last_post_time'];
 		$this->board->service('content.visibility')->set_post_visibility(ITEM_APPROVED, [(int) $post['post_id']], $post['topic_id'], $post['forum_id'], $member->id, time(), '', $is_first, $is_last);
 
 		$was_deleted = $post['post_visibility'] == ITEM_DELETED;

@@ -5,10 +5,13 @@ namespace rpgcommunity\bridge\write;
 use rpgcommunity\bridge\board\board;
 use rpgcommunity\bridge\board\member;
 use rpgcommunity\bridge\board\text;
+use rpgcommunity\bridge\protocol\refusal;
 
 /** What posting.php does around `submit_post`, for a new post and an edit alike. */
 class post_form
 {
+	const MAX_SUBJECT = 120;
+
 	/** @var board */
 	private $board;
 
@@ -27,7 +30,12 @@ class post_form
 
 	public function subject(string $title): string
 	{
-		return text::subject($title, $this->member->has('u_emoji'));
+		$typed = text::as_typed($title);
+		refusal::unless(utf8_clean_string($typed) !== '', 'subject_empty');
+		refusal::unless($this->member->has('u_emoji') || utf8_encode_ucr($typed) === $typed, 'subject_emoji');
+		$subject = text::subject($title, self::MAX_SUBJECT);
+		refusal::unless($subject === utf8_encode_ucr($typed), 'subject_long');
+		return $subject;
 	}
 
 	/** An edit keeps the post's own switches, so that text typed with BBCode off stays text. */
@@ -52,6 +60,7 @@ class post_form
 	public function submit(string $mode, string $subject, array $text, callable $before_storing): int
 	{
 		$user = $this->member->user;
+		refusal::unless(!$this->board->config['check_dnsbl'] || !$user->check_dnsbl('post'), 'banned');
 		$watches = isset($this->row['topic_id']) && $this->board->row('SELECT topic_id FROM ' . TOPICS_WATCH_TABLE . "
 			WHERE topic_id = {$this->row['topic_id']} AND user_id = {$this->member->id}");
 		$starts_watching = $mode !== 'edit' && $this->board->config['allow_topic_notify'] && $user->data['user_notify'];

@@ -3,6 +3,7 @@
 namespace rpgcommunity\bridge\write;
 
 use rpgcommunity\bridge\board\member;
+use rpgcommunity\bridge\board\text;
 use rpgcommunity\bridge\protocol\action;
 use rpgcommunity\bridge\protocol\refusal;
 use rpgcommunity\bridge\read\posts;
@@ -31,7 +32,7 @@ class posting extends action
 		$member->refuse_flood($forum_id);
 
 		$form = new post_form($this->board, $member, $row);
-		$subject = $is_reply ? 'Re: ' . preg_replace('/^Re: /', '', $row['topic_title']) : $form->subject($request['title']);
+		$subject = $is_reply ? text::reply_subject($row['topic_title'], post_form::MAX_SUBJECT) : $form->subject($request['title']);
 		$post_id = $form->submit($is_reply ? 'reply' : 'post', $subject, $form->parse($request['body']), function (array $rows) use ($sends, $request) {
 			$sends->claim($request, 'post');
 			return $rows;

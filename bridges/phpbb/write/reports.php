@@ -17,7 +17,9 @@ class reports extends action
 
 		// phpBB lets nobody delete the reason "other".
 		$reasons = array_change_key_case(array_column($this->board->rows('SELECT reason_id, reason_title FROM ' . REPORTS_REASONS_TABLE), 'reason_id', 'reason_title'));
-		$note = utf8_encode_ucr(text::as_typed($request['note'] ?: $request['reason']));
+		// A reason that the board does not list goes into the note.
+		$words = isset($reasons[$request['reason']]) ? [$request['note']] : [$request['reason'], $request['note']];
+		$note = utf8_encode_ucr(text::as_typed(implode(': ', array_filter($words, 'strlen')) ?: $request['reason']));
 		try
 		{
 			$this->board->service('phpbb.report.handlers.report_handler_post')->add_report($post['post_id'], $reasons[$request['reason']] ?? $reasons['other'], $note, true);

@@ -36,15 +36,20 @@ class sends extends action
 		$this->board->db->sql_query('UPDATE ' . $this->board->table('rpg_sends') . " SET item_id = $item_id WHERE " . self::where($request));
 	}
 
-	/** Says what the key stored. If nothing, it makes sure that a request still on its way stores nothing either. */
-	public function cancel(array $request): array
+	public function find(array $request): array
 	{
 		$send = $this->settled($request);
-		if (!$send)
+		return ['stored' => $send && $send['item_id'] ? ['kind' => $send['kind'], 'id' => (int) $send['item_id']] : null];
+	}
+
+	/** If the key stored nothing, this makes sure that a request still on its way stores nothing either. */
+	public function cancel(array $request): array
+	{
+		if (!$this->settled($request))
 		{
 			$this->insert($request, ['kind' => 'cancelled']);
 		}
-		return ['stored' => $send && $send['item_id'] ? ['kind' => $send['kind'], 'id' => (int) $send['item_id']] : null];
+		return $this->find($request);
 	}
 
 	public function prune(): void

@@ -162,5 +162,8 @@ export const parseBbcode = (source: string): MarkupNode[] =>
   toNodes(withBareVideos(readTags(source)));
 
 /** The BBCode that quotes a post, with its author and the way back to it. */
-export const quoteOf = (post: { id: string; authorName: string }, text: string): string =>
-  `[quote="${post.authorName.replaceAll('"', "'")}" post_id=${post.id}]\n${text}\n[/quote]\n`;
+export const quoteOf = (
+  post: { id: string; websiteId?: string | null; authorName: string },
+  text: string,
+): string =>
+  `[quote="${post.authorName.replaceAll('"', "'")}" post_id=${post.websiteId ?? post.id}]\n${text}\n[/quote]\n`;

@@ -42,14 +42,20 @@ export async function closeAllSessions(tx: Tx, userIds: string[]): Promise<void>
   await accessChanged(tx, userIds);
 }
 
-const keyReused = phrase('send.keyReused', 'This clientKey was already used for something else.');
+export const keyReused = phrase(
+  'send.keyReused',
+  'This clientKey was already used for something else.',
+);
 
-interface Send {
+export interface Send {
   authorId: string;
   clientKey: string;
   /** The kind of thing and all that the sender said of it, such as `['chat', channel, text]`. */
   content: unknown[];
 }
+
+export const digestOf = (content: Send['content']): string =>
+  hash('sha256', JSON.stringify(content), 'base64url').slice(0, 22);
 
 /** Runs `create` once for each key. A retry gets `recall` of the first result's id instead. */
 export async function createOnce<Result extends { id: string }>(
@@ -58,9 +64,9 @@ export async function createOnce<Result extends { id: string }>(
   create: () => Promise<Result>,
   recall: (id: number) => Promise<Result>,
 ): Promise<Result> {
-  const digest = hash('sha256', JSON.stringify(content), 'base64url').slice(0, 22);
+  const digest = digestOf(content);
   const receipt = await queries.selectReceipt(db, { authorId, clientKey });
-  if (receipt?.digest === digest) return recall(receipt.resultId);
+  if (receipt?.digest === digest && !receipt.awaits) return recall(receipt.resultId);
   if (receipt) throw new Refusal('conflict', keyReused());
 
   const result = await create();
@@ -69,6 +75,7 @@ export async function createOnce<Result extends { id: string }>(
     clientKey,
     digest,
     resultId: Number(result.id),
+    awaits: null,
     createdAt: now,
   });
   return result;

@@ -2,12 +2,15 @@ import type { Answer, Call, HttpCall, ParsedInput, SocketCall } from '@rpg/contr
 import type { Requirement } from '@rpg/contract/groups';
 import type { FastifyInstance } from 'fastify';
 
+import type { WebsiteSendKind } from '../../core/db/tables/access';
 import type { Services } from '../../core/services';
+import type { SendFinder } from '../sends/actions';
 import type { Caller } from './caller';
 import type { Gate } from './gate';
 
 type Request<C extends Call> = ParsedInput<C> &
-  (C['access'] extends Requirement ? { caller: Caller } : { address: string });
+  (C['access'] extends Requirement ? { caller: Caller } : unknown) &
+  (C extends HttpCall ? { address: string } : unknown);
 
 export type Handler<C extends Call> = (request: Request<C>) => Answer<C> | Promise<Answer<C>>;
 
@@ -18,6 +21,8 @@ export interface Api {
   /** For the few routes outside the contract, which pass no gate: files and crash reports. */
   fastify: FastifyInstance;
   gate: Gate;
+  /** For the kinds of send that go to the website. */
+  sendFinders: Map<WebsiteSendKind, SendFinder>;
   /** Every call mounted so far. */
   calls: Call[];
   /** Passes this instance's sockets through the gate again, after a change that affects all. */

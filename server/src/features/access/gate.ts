@@ -161,7 +161,9 @@ export function createGate(services: Services) {
       const mute = muteOf(caller, clock());
       const restricted = restrictionsOf(caller).includes(restriction);
       if (!mute && !restricted && !isAdLocked(caller)) return;
-      if (clientKey && (await selectReceipt(store.db, { authorId: caller.id, clientKey }))) return;
+      const receipt =
+        clientKey && (await selectReceipt(store.db, { authorId: caller.id, clientKey }));
+      if (receipt && !receipt.awaits) return;
       if (restricted) throw restrictedRefusal(restriction);
       throw mute
         ? new Refusal('muted', youAreMuted({ reason: mute.reason }))

@@ -101,8 +101,7 @@ export function mountHttpCall<C extends HttpCall>(
       if (caller && call.lock === 'locked')
         await gate.checkWriteLock(caller, call, request.body ?? {});
       const input = { params: request.params, query: request.query, body: request.body };
-      const sender = caller ? { caller } : { address: request.ip };
-      return handle(Object.assign(input, sender) as never);
+      return handle({ ...input, caller, address: request.ip } as never);
     },
   });
 }

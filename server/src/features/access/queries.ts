@@ -89,7 +89,7 @@ export const selectReceipt = preparedOne(
   (db, param: Params<{ authorId: string; clientKey: string }>) =>
     db
       .selectFrom('receipts')
-      .select(['digest', 'resultId'])
+      .select(['digest', 'resultId', 'awaits'])
       .where('authorId', '=', param('authorId'))
       .where('clientKey', '=', param('clientKey')),
 );
@@ -100,9 +100,23 @@ export const insertReceipt = prepared((db, param: Params<Schema['receipts']>) =>
     clientKey: param('clientKey'),
     digest: param('digest'),
     resultId: param('resultId'),
+    awaits: param('awaits'),
     createdAt: param('createdAt'),
   }),
 );
+
+export const settleReceipt = (
+  db: Db,
+  { authorId, clientKey }: { authorId: string; clientKey: string },
+  outcome: { resultId: number; digest?: string },
+) =>
+  db
+    .updateTable('receipts')
+    .set({ ...outcome, awaits: null })
+    .where('authorId', '=', authorId)
+    .where('clientKey', '=', clientKey)
+    .where('awaits', 'is not', null)
+    .execute();
 
 export const deleteExpiredSessions = (db: Db, now: number) =>
   deleteSome(db, 'sessions', ['id'], (rows) => rows.where('expiresAt', '<=', now));

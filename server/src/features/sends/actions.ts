@@ -1,21 +1,62 @@
-import type { Db, Tx } from '../../core/db/store';
-import { insertReceipt, selectReceipt } from '../access/queries';
+import type { Db, Store, Tx } from '../../core/db/store';
+import type { WebsiteSendKind } from '../../core/db/tables/access';
+import { insertReceipt, selectReceipt, settleReceipt } from '../access/queries';
 
 interface SendKey {
   authorId: string;
   clientKey: string;
 }
 
-/** No content has this digest, so a late arrival of the send is refused as a conflict. */
-const CANCELLED = 'cancelled';
+/**
+ * Asks the website what a send stored, mirrors that and gives its id here. After `cancelSend`, a
+ * send that stored nothing never will.
+ */
+export type SendFinder = (
+  action: 'findSend' | 'cancelSend',
+  key: { accountId: string; clientKey: string },
+) => Promise<number | null>;
 
-export async function storedId(db: Db, key: SendKey): Promise<string | null> {
-  const receipt = await selectReceipt(db, key);
-  return receipt && receipt.digest !== CANCELLED ? String(receipt.resultId) : null;
+export interface Sends {
+  store: Store;
+  finders: Map<WebsiteSendKind, SendFinder>;
 }
 
-export async function cancelUnlessStored({ db, now }: Tx, key: SendKey): Promise<string | null> {
-  if (await selectReceipt(db, key)) return storedId(db, key);
-  await insertReceipt(db, { ...key, digest: CANCELLED, resultId: 0, createdAt: now });
-  return null;
+/** No content has this digest, so a late arrival of the send is refused as a conflict. */
+const CANCELLED = { digest: 'cancelled', resultId: 0 };
+
+async function storedId(db: Db, key: SendKey): Promise<string | null> {
+  const receipt = await selectReceipt(db, key);
+  return receipt?.resultId ? String(receipt.resultId) : null;
+}
+
+/** Settles a send that went to the website and got no answer. */
+async function askAfter(
+  { store, finders }: Sends,
+  key: SendKey,
+  action: Parameters<SendFinder>[0],
+): Promise<void> {
+  const kind = (await selectReceipt(store.db, key))?.awaits;
+  if (!kind) return;
+  const resultId = await finders.get(kind)?.(action, {
+    accountId: key.authorId,
+    clientKey: key.clientKey,
+  });
+  if (resultId || action === 'cancelSend')
+    await store.write(({ db }) => settleReceipt(db, key, resultId ? { resultId } : CANCELLED));
+}
+
+export async function findStored(sends: Sends, key: SendKey): Promise<string | null> {
+  await askAfter(sends, key, 'findSend');
+  return storedId(sends.store.db, key);
+}
+
+async function takeKey({ db, now }: Tx, key: SendKey): Promise<void> {
+  if (await selectReceipt(db, key)) return;
+  await insertReceipt(db, { ...key, ...CANCELLED, awaits: null, createdAt: now });
+}
+
+export async function cancelUnlessStored(sends: Sends, key: SendKey): Promise<string | null> {
+  await sends.store.write((tx) => takeKey(tx, key));
+  await askAfter(sends, key, 'cancelSend');
+  return storedId(sends.store.db, key);
 }

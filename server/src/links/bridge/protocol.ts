@@ -60,6 +60,7 @@ export interface Requests {
   sendMessage: Send & { toAccountId: string; subject: string };
   readMessages: Actor & { ids: number[] };
   deleteMessages: Actor & { ids: number[] };
+  findSend: { accountId: string; clientKey: string };
   cancelSend: { accountId: string; clientKey: string };
 }
 
@@ -71,6 +72,9 @@ const forumRecords = z.object({
 });
 const writtenPost = forumRecords.extend({ postId: z.int() });
 const messagePage = z.object({ messages: z.array(records.messageSchema), next });
+const send = z.object({
+  stored: z.object({ kind: z.enum(['post', 'message']), id: z.int() }).nullable(),
+});
 
 export const RESULTS = {
   site: records.siteSchema,
@@ -97,9 +101,8 @@ export const RESULTS = {
   sendMessage: messagePage.extend({ messageId: z.int() }),
   readMessages: messagePage,
   deleteMessages: messagePage,
-  cancelSend: z.object({
-    stored: z.object({ kind: z.enum(['post', 'message']), id: z.int() }).nullable(),
-  }),
+  findSend: send,
+  cancelSend: send,
 } satisfies Record<Action, z.ZodType>;
 
 export type Result<A extends Action> = z.output<(typeof RESULTS)[A]>;

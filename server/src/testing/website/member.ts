@@ -78,8 +78,12 @@ export function storeOnce(
   return send.id;
 }
 
+export function findSend(state: WebsiteState, request: Requests['findSend']) {
+  const send = state.sends.get(keyOf(request));
+  return { stored: send && send.kind !== 'cancelled' ? { kind: send.kind, id: send.id } : null };
+}
+
 export function cancelSend(state: WebsiteState, request: Requests['cancelSend']) {
-  const send = state.sends.get(keyOf(request)) ?? { kind: 'cancelled' };
-  state.sends.set(keyOf(request), send);
-  return { stored: send.kind === 'cancelled' ? null : { kind: send.kind, id: send.id } };
+  if (!state.sends.has(keyOf(request))) state.sends.set(keyOf(request), { kind: 'cancelled' });
+  return findSend(state, request);
 }

@@ -15,7 +15,7 @@ import {
   SIGNATURE_HEADER,
   TIME_HEADER,
 } from '../../links/bridge/protocol';
-import { cancelSend } from './member';
+import { cancelSend, findSend } from './member';
 import { messagingActions } from './messaging';
 import { websitePages } from './pages';
 import { postingActions } from './posting';
@@ -35,6 +35,7 @@ export async function startWebsite() {
     ...readingActions(state),
     ...postingActions(state),
     ...messagingActions(state),
+    findSend: (request) => findSend(state, request),
     cancelSend: (request) => cancelSend(state, request),
   };
   const nonces = new Set<string>();

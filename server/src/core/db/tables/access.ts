@@ -2,6 +2,8 @@ import type { Generated } from 'kysely';
 
 import type { Flag } from '../flag';
 
+export type WebsiteSendKind = 'thread' | 'post' | 'message';
+
 export interface AccessTables {
   sessions: {
     id: string;
@@ -18,7 +20,10 @@ export interface AccessTables {
     authorId: string;
     clientKey: string;
     digest: string;
+    /** 0 unless it is known to be stored. */
     resultId: number;
+    /** Set while only the website knows whether it is stored. */
+    awaits: WebsiteSendKind | null;
     createdAt: number;
   };
   presence: { userId: string; seenAt: number };

@@ -1,4 +1,4 @@
-import type { Board } from '@rpg/contract/forum-shapes';
+import { type Board, BOARD_TOOLS, type BoardTool } from '@rpg/contract/forum-shapes';
 import { can, isStaff } from '@rpg/contract/groups';
 import { LRUCache } from 'lru-cache';
 
@@ -16,6 +16,12 @@ import {
 /** What the top of the forum passes down. A board is never more open than its parent. */
 const TOP = { id: null, post: true, reply: true, isModerator: false, ownThreads: false };
 type Inherited = Omit<typeof TOP, 'id'> & { id: string | null };
+
+/** Someone who may not write on a board may not rewrite what they have on it either. */
+const toolsOf = (writes: boolean, moderates: boolean): BoardTool[] =>
+  BOARD_TOOLS.filter((tool) =>
+    tool === 'edit' || tool === 'delete' ? writes : tool === 'report' || moderates,
+  );
 
 function boardsFor(rights: Rights, categories: Category[], maxPostLength: number): ReadableBoards {
   const boards = new Map<string, Board>();
@@ -36,6 +42,8 @@ function boardsFor(rights: Rights, categories: Category[], maxPostLength: number
       isModerator: parent.isModerator || isIn(category.moderators),
       ownThreads: parent.ownThreads || category.ownThreads,
     };
+    // The permission opens nothing, so it does not count where threads are private.
+    const canModerate = own.isModerator || (can(rights, 'moderate') && !own.ownThreads);
     boards.set(id, {
       id,
       parentId: parent.id,
@@ -46,8 +54,9 @@ function boardsFor(rights: Rights, categories: Category[], maxPostLength: number
       ownThreads: own.ownThreads,
       canPost: own.post,
       canReply: own.reply,
-      // The permission opens nothing, so it does not count where threads are private.
-      canModerate: own.isModerator || (can(rights, 'moderate') && !own.ownThreads),
+      canModerate,
+      allows: toolsOf(own.post || own.reply, canModerate),
+      onWebsite: false,
     });
     for (const child of categories) if (child.parent === id) add(child, own);
   }

@@ -151,7 +151,10 @@ export const selectVersions = (db: Db, scope: Scope, postId: number, before: num
     .limit(VERSIONS_PER_PAGE + 1)
     .execute();
 
-/** The posts that the member can report or moderate. What is hidden has text only for moderators. */
+/**
+ * The posts that our reports and moderation deal with, which leaves the website's to the website.
+ * What is hidden has text only for moderators.
+ */
 export const reportablePosts = (db: Db, access: BoardAccess) =>
   postsWithThreads(db)
     .select([
@@ -175,7 +178,7 @@ export const reportablePosts = (db: Db, access: BoardAccess) =>
         shown('title', eb('titleHidden', '=', 0)).as('title'),
       ];
     })
-    .where(readablePosts(access));
+    .where(readablePosts(access.where((board) => !board.onWebsite)));
 
 export const selectModeratedIds = (db: Db, access: BoardAccess, ids: number[]) =>
   postsWithThreads(db)

@@ -38,6 +38,7 @@ export const threadFlagsOf = (row: ThreadRow) => ({
   titleHidden: row.titleHidden === 1,
   locked: row.locked === 1,
   hidden: row.hiddenBy !== null,
+  pending: row.postCount === 0,
 });
 
 export const toThread = (
@@ -59,7 +60,6 @@ export const toThread = (
   lastPostAt: toIso(row.lastPostAt),
   postCount: row.postCount,
   pinned: row.pinned > 0,
-  pending: row.postCount === 0,
   ...threadFlagsOf(row),
   ...marks,
 });
@@ -78,6 +78,7 @@ export const toPost = (row: PostRow, position: number, nameOf: NameOf): ForumPos
   ...(row.hiddenBy === null ? textOf(row) : { body: '', format: 'plain', tree: null }),
   position,
   version: row.version,
+  websiteId: row.externalId,
   hidden: row.hiddenBy !== null,
   pending: row.pending === 1,
 });

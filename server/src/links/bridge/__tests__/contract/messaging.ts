@@ -31,9 +31,10 @@ export function testMessaging(scene) {
       body: 'Once',
       clientKey: randomUUID(),
     };
+    expect((await bridge('findSend', request)).stored).toBeNull();
     const { messageId } = await bridge('sendMessage', request);
     expect((await bridge('sendMessage', request)).messageId).toBe(messageId);
-    expect((await bridge('cancelSend', request)).stored).toEqual({
+    expect((await bridge('findSend', request)).stored).toEqual({
       kind: 'message',
       id: messageId,
     });
