@@ -105,7 +105,7 @@ describe('a signed-in phone', () => {
     await waitFor(() =>
       expect(sessionStore.get()).toEqual({
         status: 'banned',
-        ban: { reason: 'Cheating', until: null },
+        ban: { reason: 'Cheating', until: null, token: expect.any(String) },
       }),
     );
   });
