@@ -18,8 +18,8 @@ export default [
       'lingui/no-unlocalized-strings': [
         'error',
         {
-          // Keys, routes and units: no space, and not a capitalised word.
-          ignore: ['^(?![A-Z][a-z-]+\\W*$)\\S+$'],
+          // Keys, routes and units: no space, and not a capitalised word. Then BBCode, and a style.
+          ignore: ['^(?![A-Z][a-z-]+\\W*$)\\S+$', '^\\[', '^underline line-through$'],
           ignoreNames: ['displayName', 'Authorization', 'fontFamily', 'boxShadow', 'NEWER_DOMAINS'],
           ignoreFunctions: ['Error', 'console.*', '*.querySelector', 'themedStyles', 'require'],
         },
@@ -34,7 +34,7 @@ export default [
         { selector: `Property[key.name=${SHOWN}] > Literal.value[value=${WORD}]`, message },
         {
           selector:
-            'TemplateLiteral:not(TaggedTemplateExpression > *):not(NewExpression > *):not(Property[key.name=/^(boxShadow|Authorization)$/] *) > TemplateElement[value.raw=/[A-Za-z]{2}[,:.]? | [A-Za-z]{2}/]',
+            'TemplateLiteral:not(TaggedTemplateExpression > *):not(NewExpression > *):not(CallExpression[callee.property.name=includes] > *):not(Property[key.name=/^(boxShadow|Authorization)$/] *) > TemplateElement[value.raw=/[A-Za-z]{2}[,:.]? | [A-Za-z]{2}/]',
           message,
         },
       ],
