@@ -8,7 +8,7 @@ import { playerSampleSchema } from './status';
 import { userSchema } from './user';
 
 const linkSchema = z.object({
-  name: z.enum(['accounts', 'characters', 'game', 'radio', 'live', 'ads']),
+  name: z.enum(['accounts', 'bridge', 'characters', 'game', 'radio', 'live', 'ads']),
   /** `unused` until the link is first tried. */
   state: z.enum(['working', 'failing', 'unused']),
   lastSuccessAt: timeSchema.nullable(),

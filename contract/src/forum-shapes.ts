@@ -39,6 +39,12 @@ export const boardSchema = z.object({
   allows: z.array(z.string() as z.ZodType<BoardTool>),
   /** The community's website stores it, and decides the rights on it. */
   onWebsite: z.boolean(),
+  // The rest is for the website's boards.
+  /** It only groups the boards below it, and holds no threads. */
+  heading: z.boolean().optional(),
+  showsAttachments: z.boolean().optional(),
+  /** While the website is away, when it was last heard from. */
+  asOf: timeSchema.nullish(),
 });
 
 /** Null for a post with no account behind it, which has only a name. */

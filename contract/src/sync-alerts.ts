@@ -13,3 +13,7 @@ export const manyReusedIds = phrase<{ count: number }>(
   'sync.manyReusedIds',
   '{count, plural, one {# account seems} other {# accounts seem}} to belong to someone else now, and cannot sign in. Nothing was removed.',
 );
+export const bridgeHalted = phrase(
+  'sync.bridgeHalted',
+  "The sync of the website's forum has halted",
+);

@@ -5,6 +5,7 @@ import { adminRoutes } from './features/admin/routes';
 import { adminListRoutes } from './features/admin-list/routes';
 import { adRoutes } from './features/ads/routes';
 import { banRoutes } from './features/bans/routes';
+import { bridgeRoutes } from './features/bridge/routes';
 import { characterRoutes } from './features/characters/routes';
 import { chatRoutes } from './features/chat/routes';
 import { communityRoutes } from './features/community/routes';
@@ -47,6 +48,7 @@ export const FEATURES: Feature[] = [
   pushRoutes,
   liveRoutes,
   websiteRoutes,
+  bridgeRoutes,
   moderationRoutes,
   banRoutes,
   feedbackRoutes,

@@ -34,12 +34,13 @@ class rights extends action
 					'send' => $permissions->acl_get('u_sendpm'),
 					'delete' => $permissions->acl_get('u_pm_delete'),
 				])),
+				'declinesMessages' => strpos($key, 'nopm') !== false,
 			];
 		}
 		return ['classes' => $classes, 'next' => count($remaining) > self::PAGE_SIZE ? end($classes)['key'] : null];
 	}
 
-	/** Keys read `type:groups`, and end with the member's id where they have grants of their own. */
+	/** Keys read `type:groups`, say `nopm` for those who take no messages, and end with the member's id where they have grants of their own. */
 	private function members_by_class(): array
 	{
 		$groups = [];
@@ -54,10 +55,10 @@ class rights extends action
 		$personal = array_flip($this->board->numbers('SELECT DISTINCT user_id FROM ' . ACL_USERS_TABLE));
 
 		$members = [];
-		foreach ($this->board->each('SELECT user_id, user_type FROM ' . USERS_TABLE . ' WHERE ' . $this->board->among('user_type', [USER_NORMAL, USER_FOUNDER])) as $user)
+		foreach ($this->board->each('SELECT user_id, user_type, user_allow_pm FROM ' . USERS_TABLE . ' WHERE ' . $this->board->among('user_type', [USER_NORMAL, USER_FOUNDER])) as $user)
 		{
 			$id = (int) $user['user_id'];
-			$members[$user['user_type'] . ':' . ($groups[$id] ?? '') . (isset($personal[$id]) ? "u$id" : '')][] = $id;
+			$members[$user['user_type'] . ':' . ($groups[$id] ?? '') . ($user['user_allow_pm'] ? '' : 'nopm') . (isset($personal[$id]) ? "u$id" : '')][] = $id;
 		}
 		return $members;
 	}

@@ -14,6 +14,11 @@ class marks extends action
 		if (isset($request['threadId']))
 		{
 			$topic = $member->topic((int) $request['threadId']);
+			// A topic's own mark outranks the forum's, so an earlier one would make it unread again.
+			if ($through <= $this->forum_mark($member, $topic))
+			{
+				return [];
+			}
 			markread('topic', (int) $topic['forum_id'], (int) $topic['topic_id'], $through);
 			update_forum_tracking_info((int) $topic['forum_id'], (int) $topic['forum_last_post_time'], $this->forum_mark($member, $topic), false);
 		}

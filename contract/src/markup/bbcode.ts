@@ -67,6 +67,7 @@ function toLink(tag: Tag): MarkupElement | null {
 /** Null for a tag that makes no sense as typed. Its content is then still unconverted. */
 function toElement(tag: Tag): MarkupElement | null {
   const { name, argument, content } = tag;
+  if (tag.build) return tag.build(name === 'quote' ? boxed(content) : toNodes(content));
   const value = valueOf(argument);
   switch (name) {
     case 'b':
@@ -115,7 +116,7 @@ function toElement(tag: Tag): MarkupElement | null {
   }
 }
 
-function toNodes(pieces: Piece[]): MarkupNode[] {
+export function toNodes(pieces: Piece[]): MarkupNode[] {
   const nodes: MarkupNode[] = [];
   function add(piece: Piece): void {
     if (typeof piece === 'string') {

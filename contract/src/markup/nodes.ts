@@ -17,6 +17,12 @@ export interface TableCell extends Parent {
   header: boolean;
 }
 
+/** A thread or a post by the website's own id. The server replaces it before it answers. */
+export interface ExternalRef {
+  kind: 'thread' | 'post';
+  id: string;
+}
+
 /** Every `url` is an absolute http(s) address. */
 export type MarkupElement =
   | (Parent & { type: TextStyle })
@@ -24,9 +30,15 @@ export type MarkupElement =
   | (Parent & { type: 'color'; color: string })
   | (Parent & { type: 'size'; percent: number })
   | (Parent & { type: 'align'; align: Alignment })
-  | (Parent & { type: 'link'; url: string })
+  /** `path`, such as `/thread/3?post=9`, is where the same thing opens in the app. */
+  | (Parent & { type: 'link'; url: string; path?: string; external?: ExternalRef })
   /** `postId` is the id of one of our posts, which the reader may or may not be able to open. */
-  | (Parent & { type: 'quote'; author: string | null; postId: string | null })
+  | (Parent & {
+      type: 'quote';
+      author: string | null;
+      postId: string | null;
+      external?: ExternalRef;
+    })
   | (Parent & { type: 'spoiler'; title: string | null })
   | { type: 'list'; marker: ListMarker; items: MarkupNode[][] }
   | { type: 'table'; rows: TableCell[][] }

@@ -32,8 +32,6 @@ function textIn(element: MarkupElement, omitted: ElementType[]): string {
     case 'code':
     case 'smiley':
       return element.text;
-    case 'attachment':
-      return element.name;
     case 'video':
       return element.url;
     default:

@@ -1,4 +1,4 @@
-import { MAX_DEPTH, MAX_ELEMENTS } from './nodes';
+import { type MarkupElement, type MarkupNode, MAX_DEPTH, MAX_ELEMENTS } from './nodes';
 
 /** A known tag as it was typed, so that one which turns out broken can be shown unchanged. */
 export interface Tag {
@@ -9,6 +9,8 @@ export interface Tag {
   /** Null when the tag is never closed. */
   closing: string | null;
   content: Piece[];
+  /** For what another forum's parser knows and BBCode cannot say. */
+  build?(children: MarkupNode[]): MarkupElement;
 }
 
 export type Piece = string | Tag;

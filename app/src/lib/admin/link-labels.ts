@@ -5,6 +5,7 @@ import { formatRelative } from '../format/time';
 
 const LINK_LABELS = {
   accounts: msg`Accounts`,
+  bridge: msg`Website's forum`,
   characters: msg`Characters`,
   game: msg`Game server`,
   radio: msg`Radio`,

@@ -26,5 +26,6 @@ export const MIGRATIONS: Record<string, () => Promise<Change>> = {
   '010': () => import('./migrations/010-phrases'),
   '012': () => import('./migrations/012-characters-and-ads'),
   '013': () => import('./migrations/013-forum'),
+  '014': () => import('./migrations/014-bridge'),
   '015': () => import('./migrations/015-website-sends'),
 };

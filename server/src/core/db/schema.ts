@@ -2,6 +2,7 @@ import type { AccessTables } from './tables/access';
 import type { AccountsTables } from './tables/accounts';
 import type { AdsTables } from './tables/ads';
 import type { BansTables } from './tables/bans';
+import type { BridgeTables } from './tables/bridge';
 import type { CharactersTables } from './tables/characters';
 import type { ChatTables } from './tables/chat';
 import type { CrashesTables } from './tables/crashes';
@@ -21,6 +22,7 @@ export interface Schema
     BansTables,
     AccountsTables,
     AdsTables,
+    BridgeTables,
     CharactersTables,
     ChatTables,
     CrashesTables,

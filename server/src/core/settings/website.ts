@@ -59,20 +59,61 @@ const databaseSchema = z
     error: `${PLAIN_TEXT_PROBLEM} ${DATABASE_FIX}`,
   });
 
-const hookSchema = z
+/** A program on the website to which we send members' passwords. */
+const endpointSchema = z
   .strictObject({
     url: webAddress.refine(
       (url) => !/^\w+:\/\/[^/?#]*@/.test(url),
-      'Leave the user and password out of the address: the secret guards the hook.',
+      'Leave the user and password out of the address: the secret guards it.',
     ),
     secret: secret.regex(/^[!-~]{16,}$/, 'Use 16 or more ASCII letters, digits or signs.'),
-    timeoutSec: z.number().positive().max(10).default(5),
     tunnel: flag.default(false),
   })
-  .refine((hook) => !isPublicAddress(plainHookHost(hook) ?? ''), {
+  .refine((endpoint) => !isPublicAddress(plainHookHost(endpoint) ?? ''), {
     path: ['url'],
     error: `${PLAIN_TEXT_PROBLEM} ${HOOK_FIX}`,
   });
+
+const hookSchema = endpointSchema.safeExtend({
+  timeoutSec: z.number().positive().max(10).default(5),
+});
+
+/** Our own tags, then `text` for the content alone and `website` for none of it. */
+const TAG_TARGETS = [
+  'b',
+  'i',
+  'u',
+  's',
+  'color',
+  'size',
+  'left',
+  'center',
+  'right',
+  'url',
+  'img',
+  'video',
+  'youtube',
+  'quote',
+  'code',
+  'spoiler',
+  'hr',
+  'table',
+  'tr',
+  'th',
+  'td',
+  'text',
+  'website',
+] as const;
+export type TagTarget = (typeof TAG_TARGETS)[number];
+
+const bridgeSchema = endpointSchema.safeExtend({
+  tags: z
+    .record(
+      z.string().regex(/^[\w-]+$/, "Write the tag's name alone, without brackets."),
+      word(TAG_TARGETS),
+    )
+    .default({}),
+});
 
 /** What a preset supplies, and the owner may set or override under the same names. */
 const presetFields = {
@@ -149,16 +190,21 @@ const websiteSchema = z.strictObject({
   dropPresetQueries: z.array(queryListName, 'Write a list, such as [bans].').default([]),
   syncEverySec: cycleSeconds,
   hook: hookSchema.optional(),
+  bridge: bridgeSchema.optional(),
   characters: charactersSchema.optional(),
 });
 
 export type WebsiteSettings = z.output<typeof websiteSchema>;
 export type DatabaseSettings = z.output<typeof databaseSchema>;
+export type BridgeSettings = z.output<typeof bridgeSchema>;
 export type HookSettings = z.output<typeof hookSchema>;
 
 /** The first key that the others call for, or rule out, with what to do about it. */
 function mismatch(website: WebsiteSettings): [path: string, message: string] | null {
-  const { database, preset, queries, hook, characters: game } = website;
+  const { database, preset, queries, hook, bridge, characters: game } = website;
+  if (bridge && (hook ?? queries)) {
+    return [hook ? 'hook' : 'queries', 'Remove this: the bridge brings the accounts.'];
+  }
   const readsAccounts = preset ?? queries?.accounts;
   if (readsAccounts && hook) return ['hook', 'Use either the hook or accounts by SQL, not both.'];
   if (readsAccounts && !database) return ['database', "Name the website's database."];

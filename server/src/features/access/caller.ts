@@ -33,6 +33,7 @@ export interface Caller
   boards: BoardAccess;
   slotBlocked: number;
   restrictions: string;
+  rightsClass: string | null;
 }
 
 export function toUser(row: ProfileRow, now: number, groups: GroupSettings): User {

@@ -17,6 +17,7 @@ export const selectCaller = preparedOne((db, param: Params<{ sessionId: string; 
       'mutedUntil',
       'muteReason',
       'restrictions',
+      'rightsClass',
       'slotBlocked',
       'sessions.id as sessionId',
     ])

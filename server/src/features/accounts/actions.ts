@@ -22,7 +22,7 @@ import * as queries from './queries';
 export const LOCAL_PREFIX = 'local:';
 export const ERASED = { refused: 'This account was erased.' };
 /** Only one of these is set up at a time, and a website may move from one to the other. */
-export const LINKED_SOURCES: AccountOrigin[] = ['sql', 'hook'];
+export const LINKED_SOURCES: AccountOrigin[] = ['sql', 'hook', 'bridge'];
 
 /** The rows are in the order of their claims, and an exact match moves to the front. */
 function exactFirst(rows: UserRow[], name: string, nameOf: (row: UserRow) => string): UserRow[] {
@@ -141,7 +141,9 @@ export async function applyAccounts(tx: Tx, records: FedAccount[], feed: Feed) {
     }
     await queries.updateUser(tx.db, held.id, { ...next, asOf });
     if (next.signInName === held.username) await queries.forgetName(tx.db, held.id, held.username);
-    if (held.fingerprint && held.fingerprint !== next.fingerprint) rekeyed.push(held.id);
+    // Each kind of link marks the same password in its own way.
+    const isComparable = held.fingerprint && held.source === next.source;
+    if (isComparable && held.fingerprint !== next.fingerprint) rekeyed.push(held.id);
     else changed.push(held.id);
   }
   if (added.length > 0) await queries.insertUsers(tx.db, added);

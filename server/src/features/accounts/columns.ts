@@ -83,7 +83,11 @@ export function mirroredColumns(
     banned: toFlag(banned),
     banReason: banned ? (record.banReason ?? null) : null,
     banUntil: banned ? fromIsoOrNull(record.banUntil) : null,
-    restrictions: [...new Set(record.restrictions)].sort().join(),
+    // A bridge tells of them with the rights, and not with the account.
+    restrictions:
+      feed.source === 'bridge'
+        ? (held?.restrictions ?? '')
+        : [...new Set(record.restrictions)].sort().join(),
     password: password ? JSON.stringify(password) : (held?.password ?? null),
     fingerprint: fingerprintOf(record, feed.fingerprintKey) ?? held?.fingerprint ?? null,
     ...nameColumns(earlier ?? names, held, feed.asOf),

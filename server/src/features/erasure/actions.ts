@@ -44,6 +44,7 @@ const tombstone = (id: string, source: Source, now: number): UserRow => ({
   appBanReason: null,
   appBanUntil: null,
   restrictions: '',
+  rightsClass: null,
   idReused: 0,
   password: null,
   fingerprint: null,

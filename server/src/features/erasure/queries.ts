@@ -15,6 +15,8 @@ const OWN_TABLES = [
   'usedCodes',
   'ignores',
   'feedback',
+  'incomingReads',
+  'outgoingReads',
 ] as const;
 
 export const selectConversations = (db: Db, userId: string) =>

@@ -10,7 +10,7 @@ import {
 import type { Tx } from '../../core/db/store';
 import type { PostRow, ThreadRow } from '../../core/db/tables/forum';
 import { EVERYONE, type Hub, signal } from '../../core/hub';
-import type { ThreadVisibility } from '../access/boards/board-access';
+import { pendingReaderOf, type ThreadVisibility } from '../access/boards/board-access';
 import { stateOf } from '../access/socket-review';
 import { lookUpNames } from '../access/usernames';
 
@@ -51,7 +51,7 @@ function publish<Payload>(
       threadId: String(before.id),
       before: visibilityOf(before),
       after: after && visibilityOf(after),
-      pendingAuthorId: post?.pending ? post.authorId : null,
+      pendingAuthorId: post?.pending ? pendingReaderOf(post) : null,
     }),
   );
 }

@@ -20,7 +20,11 @@ export interface Halt {
   accepted: boolean;
 }
 
-const HALT_CAUSES = [...SYNCED_LINKS, 'reusedIds'] as const;
+/** What a bridge mirrors. */
+export const BRIDGED_KINDS = ['posts', 'threads', 'messages'] as const;
+export type BridgedKind = (typeof BRIDGED_KINDS)[number];
+
+const HALT_CAUSES = [...SYNCED_LINKS, ...BRIDGED_KINDS, 'reusedIds'] as const;
 type HaltCause = (typeof HALT_CAUSES)[number];
 
 /** Fewer than this may go at once, whatever the community's size. */
@@ -35,6 +39,11 @@ const isMassDisappearance = ({ missing, total, empty }: Disappearance): boolean 
 
 export const readHalt = async (db: Db, cause: HaltCause): Promise<Halt | null> =>
   (await haltOf(cause).read(db)) ?? null;
+
+function haltTitle(cause: HaltCause): Phrase {
+  if (cause === 'accounts' || cause === 'reusedIds') return alerts.accountsHalted();
+  return cause === 'characters' ? alerts.charactersHalted() : alerts.bridgeHalted();
+}
 
 /** Records, or with null ends, a halt. Answers whether the sync stays halted. */
 async function updateHalt(
@@ -51,7 +60,7 @@ async function updateHalt(
   const { missing, total, body } = found;
   await haltOf(cause).write(tx, { missing, total, accepted: false });
   if (held && !held.accepted) return true;
-  const title = cause === 'characters' ? alerts.charactersHalted() : alerts.accountsHalted();
+  const title = haltTitle(cause);
   const subject = `halt:${cause}`;
   await notify(tx, { kind: 'push', audience: 'admins', title, body, link: '/admin', subject });
   return true;
@@ -60,7 +69,7 @@ async function updateHalt(
 /** Null if the missing may be removed. Otherwise the sync halts, and this says why. */
 export async function haltOnMassDisappearance(
   tx: Tx,
-  link: SyncedLink,
+  link: SyncedLink | BridgedKind,
   gone: Disappearance,
 ): Promise<string | null> {
   const { missing, total } = gone;

@@ -25,6 +25,12 @@ export const feedOf = ({ clock, secrets }: Services, source: Feed['source']): Fe
   fingerprintKey: secrets.fingerprintKey,
 });
 
+export const withFittedText = (account: FedAccount): FedAccount => ({
+  ...account,
+  rank: fitted(account.rank, 100),
+  banReason: fitted(account.banReason, 2000),
+});
+
 /** Writes only the accounts that changed. Returns one outcome for each, and the newcomers. */
 export async function mirrorAccounts({ store }: Services, accounts: FedAccount[], feed: Feed) {
   const outcomes: Outcome[] = [];
@@ -32,13 +38,7 @@ export async function mirrorAccounts({ store }: Services, accounts: FedAccount[]
   for (let start = 0; start < accounts.length; start += SLICE_SIZE) {
     const slice = accounts.slice(start, start + SLICE_SIZE);
     const hasId = slice.map(({ id }) => externalIdSchema.safeParse(id).success);
-    const records = slice
-      .filter((_, index) => hasId[index])
-      .map((account) => ({
-        ...account,
-        rank: fitted(account.rank, 100),
-        banReason: fitted(account.banReason, 2000),
-      }));
+    const records = slice.filter((_, index) => hasId[index]).map(withFittedText);
     const plan = await planAccounts(store.db, records, feed);
     const changed = plan.writes.map(({ record }) => record);
     if (changed.length > 0) await store.writeSlice((tx) => applyAccounts(tx, changed, feed));

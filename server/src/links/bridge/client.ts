@@ -31,7 +31,7 @@ export class WebsiteRefusal extends Error {
 }
 
 const URL_SETTING = 'website.bridge.url';
-const TIMEOUT = 30 * SECOND;
+export const TIMEOUT = 30 * SECOND;
 const answerSchema = z.union([z.object({ result: z.looseObject({}) }), refusalSchema]);
 
 const unreachable = (error: Error): LinkFailure =>

@@ -81,6 +81,8 @@ export const rightsClassSchema = z.object({
   accountIds: z.array(key),
   boards: z.record(key, someOf(BOARD_RIGHTS)),
   messages: someOf(['read', 'send', 'delete']),
+  /** They have chosen to take no private messages. */
+  declinesMessages: z.boolean().optional(),
 });
 
 const textSchema = z.object({ format: z.string(), content: z.string() });
@@ -146,6 +148,8 @@ export type BridgeSite = z.infer<typeof siteSchema>;
 export type BridgeBoard = z.infer<typeof boardSchema>;
 export type BridgeAccount = z.infer<typeof accountSchema>;
 export type RightsClass = z.infer<typeof rightsClassSchema>;
+export type BridgeAuthor = z.infer<typeof authorSchema>;
+export type BridgeReadMarks = z.infer<typeof readMarksSchema>;
 export type BridgeText = z.infer<typeof textSchema>;
 export type BridgeThread = z.infer<typeof threadSchema>;
 export type BridgePost = z.infer<typeof postSchema>;

@@ -49,7 +49,7 @@ export interface ReadResult {
 
 /** A website that owns accounts. Each method rejects with a `LinkFailure` when it cannot answer. */
 export interface AccountSource {
-  kind: 'sql' | 'hook';
+  kind: 'sql' | 'hook' | 'bridge';
   /** The setting to name when its accounts are unusable. */
   setting: string;
   /** Hands every active account to `take`, and resolves only after a complete read. */

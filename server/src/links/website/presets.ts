@@ -69,7 +69,7 @@ export function accountQueriesOf(website: WebsiteSettings): AccountQueries | nul
   const database = websiteDatabase(website);
   const { accounts, signIn } = { ...preset?.queries, ...website.queries };
   const scheme = website.passwordScheme ?? preset?.passwordScheme;
-  if (!database || !accounts || !scheme) return null;
+  if (website.bridge || !database || !accounts || !scheme) return null;
 
   const prefix = website.tablePrefix ?? preset?.tablePrefix;
   const all = query('queries.accounts', accounts, ['id', 'username', 'password_hash'], prefix);

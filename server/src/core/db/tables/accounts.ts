@@ -3,7 +3,7 @@ import type { Generated, Selectable } from 'kysely';
 
 import type { Flag } from '../flag';
 
-export type AccountOrigin = 'command' | 'ingest' | 'sql' | 'hook';
+export type AccountOrigin = 'command' | 'ingest' | 'sql' | 'hook' | 'bridge';
 
 interface UsedDigest {
   digest: string;
@@ -38,6 +38,8 @@ export interface AccountsTables {
     appBanUntil: Generated<number | null>;
     /** What the source keeps the member from doing, joined by commas. */
     restrictions: Generated<string>;
+    /** Which of the website's sets of rights is theirs, where a bridge links it. */
+    rightsClass: Generated<string | null>;
     /** The source has given this id to a newcomer, and it is not yet handed over. */
     idReused: Generated<Flag>;
     /** A StoredPassword as JSON, for accounts whose password we check ourselves. */

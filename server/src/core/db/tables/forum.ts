@@ -9,6 +9,9 @@ export const NO_ACCOUNT = '';
 /** A post's `sequence` is close to its time in milliseconds, multiplied by this. */
 export const SEQUENCE_PER_MS = 100;
 
+/** The `pending` of a post that the website has removed, which not even its author is given. */
+export const WITHDRAWN = 2;
+
 export interface ForumTables {
   /** Of the threads that are neither hidden nor awaiting approval. */
   threadCounts: { categoryId: string; threads: number };
@@ -22,6 +25,10 @@ export interface ForumTables {
     guestName: string | null;
     /** 0 when not pinned. A higher number comes first. */
     pinned: Generated<number>;
+    /** It is pinned on every board of its source. */
+    global: Generated<Flag>;
+    /** Nodes as JSON, which are drawn above the first post. */
+    poll: string | null;
     locked: Generated<Flag>;
     hiddenBy: string | null;
     // The rest follows from the thread's posts.
@@ -42,7 +49,7 @@ export interface ForumTables {
     externalId: string | null;
     threadId: number;
     /**
-     * Its unique place in the order of the whole forum, which never changes. Posts written here
+     * Its unique place in the order of the whole forum. Posts written here
      * take odd numbers, and leave the even ones to imports.
      */
     sequence: number;
@@ -52,8 +59,8 @@ export interface ForumTables {
     editedAt: number | null;
     version: Generated<number>;
     hiddenBy: string | null;
-    /** It awaits approval. */
-    pending: Generated<Flag>;
+    /** 1 while it awaits approval. */
+    pending: Generated<Flag | typeof WITHDRAWN>;
     body: string;
     format: Generated<PostFormat>;
     /** As JSON, when another forum has parsed the body. */
@@ -75,6 +82,8 @@ export interface ForumTables {
   threadReads: { userId: string; threadId: number; through: number };
   /** An empty `categoryId` stands for every board. */
   boardReads: { userId: string; categoryId: string; through: number };
+  /** Marks that the website has yet to hear of. `target` is our id, or empty for every board. */
+  outgoingReads: { userId: string; kind: 'thread' | 'board'; target: string; through: number };
   threadFollows: { userId: string; threadId: number };
   /** The posts whose row in `postTerms` is due to be made again. */
   postsToIndex: { sequence: number };

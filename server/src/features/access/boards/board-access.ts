@@ -1,7 +1,7 @@
 import { boardNotFound } from '@rpg/contract/forum-rules';
 import type { Board } from '@rpg/contract/forum-shapes';
 
-import type { ThreadRow } from '../../../core/db/tables/forum';
+import { NO_ACCOUNT, type PostRow, type ThreadRow, WITHDRAWN } from '../../../core/db/tables/forum';
 import { found } from '../../../core/refusal';
 import type { Rights } from '../rights';
 
@@ -9,7 +9,10 @@ import type { Rights } from '../rights';
 export type ReadableBoards = ReadonlyMap<string, Board>;
 
 /** Owns some boards and decides the rights on them. No two sources use the same id. */
-export type BoardSource = (member: { id: string; rights: Rights }) => ReadableBoards;
+export type BoardSource = (member: {
+  rights: Rights;
+  rightsClass: string | null;
+}) => ReadableBoards;
 
 /** What decides who may read a thread. */
 export type ThreadVisibility = Pick<
@@ -18,6 +21,10 @@ export type ThreadVisibility = Pick<
 >;
 
 export const seesOwnThreadsOnly = (board: Board): boolean => board.ownThreads && !board.canModerate;
+
+/** Who is given a post that is not public, beside the board's moderators. */
+export const pendingReaderOf = (post: Pick<PostRow, 'pending' | 'authorId'>): string =>
+  post.pending === WITHDRAWN ? NO_ACCOUNT : post.authorId;
 
 /** One member's rights in the forum. Every query that returns forum text takes it. */
 export class BoardAccess {

@@ -59,7 +59,7 @@ export const readablePosts = (access: BoardAccess): Expression<SqlBool> =>
     readableThreads(access),
     eb.or([
       eb('posts.pending', '=', 0),
-      eb('posts.authorId', '=', access.userId),
+      eb('posts.authorId', '=', access.userId).and('posts.pending', '=', 1),
       moderatedThreads(access),
     ]),
   ]);

@@ -3,7 +3,7 @@ import { postNotFound, threadNotFound } from '@rpg/contract/forum-rules';
 import type { Db } from '../../../core/db/store';
 import type { PostRow, ThreadRow } from '../../../core/db/tables/forum';
 import { found } from '../../../core/refusal';
-import type { BoardAccess } from '../../access/boards/board-access';
+import { type BoardAccess, pendingReaderOf } from '../../access/boards/board-access';
 import { selectPost, selectThread } from '../storage/queries';
 
 /** A thread that the member may not read is `not_found`, like one that does not exist. */
@@ -26,7 +26,7 @@ export async function findPost(
   const thread = found(await selectThread(db, { id: post.threadId }), postNotFound);
   const isReadable =
     access.canRead(thread) &&
-    (!post.pending || access.canReadPending(thread.categoryId, post.authorId));
+    (!post.pending || access.canReadPending(thread.categoryId, pendingReaderOf(post)));
   return found(isReadable ? { post, thread } : null, postNotFound);
 }
 

@@ -1,5 +1,5 @@
 import { THREADS_PER_PAGE } from '@rpg/contract/forum';
-import type { ForumCategory, ForumThread, RecentPost } from '@rpg/contract/forum-shapes';
+import type { Board, ForumCategory, ForumThread, RecentPost } from '@rpg/contract/forum-shapes';
 import type { List } from '@rpg/contract/shapes';
 
 import { cursorOf, toPage } from '../../../core/db/paging';
@@ -64,6 +64,18 @@ export async function readCategories(db: Db, access: BoardAccess): Promise<Forum
   }));
 }
 
+/** The website's global announcements head each of its boards. */
+async function pinnedOn(db: Db, access: BoardAccess, board: Board) {
+  const own = await queries.selectPinnedThreads(
+    db,
+    access.where((other) => other === board),
+  );
+  if (!board.onWebsite || board.heading) return own;
+  const others = access.where((other) => other !== board);
+  const global = await queries.selectGlobalThreads(db, others);
+  return [...own, ...global].sort((left, right) => right.pinned - left.pinned);
+}
+
 export async function readThreads(
   db: Db,
   access: BoardAccess,
@@ -72,7 +84,7 @@ export async function readThreads(
 ): Promise<List<ForumThread>> {
   const board = access.require(categoryId);
   const here = access.where((other) => other === board);
-  const pinned = before === undefined ? await queries.selectPinnedThreads(db, here) : [];
+  const pinned = before === undefined ? await pinnedOn(db, access, board) : [];
   const { items, next } = toPage(
     await queries.selectUnpinnedThreads(db, here, cursorOf(before)),
     THREADS_PER_PAGE,

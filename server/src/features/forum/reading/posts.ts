@@ -16,6 +16,7 @@ import { findPost, findPostIn, findThread } from './find';
 import { peopleIn } from './lists';
 import * as queries from './queries';
 import { toPost, toThread } from './views';
+import { withWebsiteParts } from './website-parts';
 
 export function requireModerator(access: BoardAccess, categoryId: string): void {
   if (!access.require(categoryId).canModerate) throw new Refusal('forbidden', moderatorsOnly());
@@ -24,7 +25,8 @@ export function requireModerator(access: BoardAccess, categoryId: string): void 
 export async function readPost(db: Db, access: BoardAccess, id: number): Promise<ForumPost> {
   const { post, thread } = await findPost(db, access, id);
   const position = await queries.selectPosition(db, queries.scopeOf(access, thread), post.sequence);
-  return toPost(post, position, await lookUpNames(db, [post.authorId]));
+  const shown = toPost(post, position, await lookUpNames(db, [post.authorId]));
+  return (await withWebsiteParts(db, access, thread, [shown]))[0]!;
 }
 
 /** A page past the end gives the last one. */
@@ -58,10 +60,11 @@ export async function readThreadPage(
   const authorIds = rows.map(({ authorId }) => authorId);
   const profiles = await lookUpProfiles(db, caller, [...peopleIn([thread]), ...authorIds]);
   const nameOf = (id: string) => profiles.get(id)?.username ?? id;
+  const posts = rows.map((row, index) => toPost(row, skipped + index + 1, nameOf));
   return {
     board: access.require(thread.categoryId),
     thread: toThread(thread, marks, nameOf),
-    items: rows.map((row, index) => toPost(row, skipped + index + 1, nameOf)),
+    items: await withWebsiteParts(db, access, thread, posts),
     authors: [...profiles.values()]
       .map(({ id, rank, groups }) => ({ id, rank, group: groups[0] ?? null }))
       .filter(({ id, rank, group }) => (rank ?? group) !== null && authorIds.includes(id)),

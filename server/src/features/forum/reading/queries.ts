@@ -1,10 +1,9 @@
 import { POSTS_PER_PAGE, RECENT_POST_COUNT, THREADS_PER_PAGE } from '@rpg/contract/forum';
 import { type Expression, sql, type SqlBool } from 'kysely';
 
-import { toFlag } from '../../../core/db/flag';
 import { type Params, prepared, preparedOne } from '../../../core/db/prepared';
 import type { Db } from '../../../core/db/store';
-import type { ThreadRow } from '../../../core/db/tables/forum';
+import { type PostRow, type ThreadRow, WITHDRAWN } from '../../../core/db/tables/forum';
 import type { BoardAccess } from '../../access/boards/board-access';
 import {
   moderatedThreads,
@@ -27,6 +26,9 @@ export const selectPinnedThreads = (db: Db, access: BoardAccess) =>
     .orderBy('pinned', 'desc')
     .orderBy('lastSequence', 'desc')
     .execute();
+
+export const selectGlobalThreads = (db: Db, access: BoardAccess) =>
+  threads(db, access).where('global', '=', sql.lit(1)).execute();
 
 export const selectUnpinnedThreads = (db: Db, access: BoardAccess, before: number) =>
   threads(db, access)
@@ -91,21 +93,29 @@ export async function selectRecentPosts(db: Db, access: BoardAccess) {
     .execute();
 }
 
+interface Scope {
+  threadId: number;
+  userId: string;
+  mostPending: PostRow['pending'];
+}
+
 /** One member's view of one thread. It is empty unless they may read the thread. */
-export const scopeOf = (access: BoardAccess, thread: ThreadRow) => ({
+export const scopeOf = (access: BoardAccess, thread: ThreadRow): Scope => ({
   threadId: access.canRead(thread) ? thread.id : 0,
   userId: access.userId,
-  mostPending: toFlag(access.get(thread.categoryId)?.canModerate === true),
+  mostPending: access.get(thread.categoryId)?.canModerate ? WITHDRAWN : 0,
 });
-
-type Scope = ReturnType<typeof scopeOf>;
 
 /** Read from the index alone, so that counting and skipping stay quick in a long thread. */
 const postsIn = (db: Db, param: Params<Scope>) =>
   db
     .selectFrom('posts')
     .where('threadId', '=', param('threadId'))
-    .where((eb) => eb('pending', '<=', param('mostPending')).or('authorId', '=', param('userId')));
+    .where((eb) =>
+      eb('pending', '<=', param('mostPending')).or(
+        eb('authorId', '=', param('userId')).and('pending', '=', 1),
+      ),
+    );
 
 const countThrough = preparedOne((db, param: Params<Scope & { sequence: number }>) =>
   postsIn(db, param)
@@ -138,6 +148,16 @@ export const selectFirstPostAfter = preparedOne((db, param: Params<Scope & { seq
     .orderBy('sequence')
     .limit(1),
 );
+
+export const selectExternalThreads = (db: Db, access: BoardAccess, ids: string[]) =>
+  threads(db, access).where('externalId', 'in', ids).execute();
+
+export const selectExternalPosts = (db: Db, access: BoardAccess, ids: string[]) =>
+  postsWithThreads(db)
+    .select(['posts.id', 'posts.externalId', 'threadId'])
+    .where('posts.externalId', 'in', ids)
+    .where(readablePosts(access))
+    .execute();
 
 export const selectVersions = (db: Db, scope: Scope, postId: number, before: number) =>
   db

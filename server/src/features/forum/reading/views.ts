@@ -38,7 +38,7 @@ export const threadFlagsOf = (row: ThreadRow) => ({
   titleHidden: row.titleHidden === 1,
   locked: row.locked === 1,
   hidden: row.hiddenBy !== null,
-  pending: row.postCount === 0,
+  pending: row.postCount === 0 && row.hiddenBy === null,
 });
 
 export const toThread = (

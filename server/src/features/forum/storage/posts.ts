@@ -26,6 +26,9 @@ export interface PostChange extends Partial<PostFields> {
   text?: PostText;
   /** Moves the post, which takes its place there by its sequence. */
   threadId?: number;
+  /** Both, when the website gives the post another time. */
+  sequence?: number;
+  createdAt?: number;
 }
 
 const textColumns = (text: PostText) => ({

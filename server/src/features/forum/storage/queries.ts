@@ -20,8 +20,14 @@ export const selectPost = preparedOne((db, param: Params<{ id: number }>) =>
   db.selectFrom('posts').selectAll().where('id', '=', param('id')),
 );
 
-export const selectFirstPost = preparedOne((db, param: Params<{ id: number }>) =>
-  postsOf(db, param).select(SUMMARY).orderBy('sequence').limit(1),
+export const selectFirstPost = preparedOne(
+  (db, param: Params<{ id: number; mostPending: PostRow['pending'] }>) =>
+    postsOf(db, param)
+      .select(SUMMARY)
+      .select('pending')
+      .where('pending', '<=', param('mostPending'))
+      .orderBy('sequence')
+      .limit(1),
 );
 
 export const selectLastPublishedPost = preparedOne((db, param: Params<{ id: number }>) =>

@@ -1,5 +1,5 @@
 import type { Tx } from '../../../core/db/store';
-import type { ThreadRow } from '../../../core/db/tables/forum';
+import { type ThreadRow, WITHDRAWN } from '../../../core/db/tables/forum';
 import { announceThread } from '../events';
 import { reviseThreadNotifications, withdrawThreadNotifications } from '../notifications';
 import { queuePostsWhere } from '../search/indexing';
@@ -13,6 +13,8 @@ export type ThreadFields = Pick<
   | 'authorId'
   | 'guestName'
   | 'pinned'
+  | 'global'
+  | 'poll'
   | 'locked'
   | 'hiddenBy'
 >;
@@ -76,7 +78,9 @@ export async function updateThread(
 export async function summariseThread(tx: Tx, thread: ThreadRow): Promise<ThreadRow | null> {
   const { db } = tx;
   const { id } = thread;
-  const first = await queries.selectFirstPost(db, { id });
+  const first =
+    (await queries.selectFirstPost(db, { id, mostPending: 0 })) ??
+    (await queries.selectFirstPost(db, { id, mostPending: WITHDRAWN }));
   if (!first) {
     await queries.deleteThread(db, id);
     await recount(tx, thread, null);
@@ -85,7 +89,7 @@ export async function summariseThread(tx: Tx, thread: ThreadRow): Promise<Thread
   const last = (await queries.selectLastPublishedPost(db, { id })) ?? first;
   return save(tx, thread, {
     firstPostId: first.id,
-    titleHidden: first.hiddenBy === null ? 0 : 1,
+    titleHidden: first.hiddenBy === null || first.pending ? 0 : 1,
     lastPostId: last.id,
     lastSequence: last.sequence,
     lastPosterId: last.authorId,

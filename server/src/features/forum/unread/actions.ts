@@ -16,7 +16,7 @@ import * as queries from './queries';
 /** Begins a cursor that is still among the followed threads. */
 const FOLLOWED = 'f';
 
-function tellDevices(tx: Tx, userId: string, threadId: number | null): void {
+export function tellDevices(tx: Tx, userId: string, threadId: number | null): void {
   const payload = { threadId: threadId === null ? null : String(threadId) };
   tx.afterCommit((hub) => hub.emit(roomOf(userId), readMarksChanged, payload));
 }
@@ -24,7 +24,10 @@ function tellDevices(tx: Tx, userId: string, threadId: number | null): void {
 export async function markReadThrough(tx: Tx, userId: string, post: PostRow): Promise<void> {
   const { threadId, sequence: through } = post;
   const raised = await queries.raiseThreadRead(tx.db, { userId, threadId, through });
-  if (raised.length > 0) tellDevices(tx, userId, threadId);
+  if (raised.length === 0) return;
+  tellDevices(tx, userId, threadId);
+  if (post.externalId !== null)
+    await queries.queueRead(tx.db, { userId, kind: 'thread', target: String(threadId), through });
 }
 
 export async function markAllRead(tx: Tx, access: BoardAccess, categoryId?: string): Promise<void> {
@@ -33,7 +36,13 @@ export async function markAllRead(tx: Tx, access: BoardAccess, categoryId?: stri
   // The one mark for every board replaces all the others.
   if (!categoryId) await queries.deleteReadMarks(tx.db, userId);
   const ids = boards.map(({ id }) => id);
-  await queries.upsertBoardReads(tx.db, userId, ids, await selectLatestSequence(tx.db));
+  const through = await selectLatestSequence(tx.db);
+  await queries.upsertBoardReads(tx.db, userId, ids, through);
+  for (const target of ids) {
+    const covered = target ? [access.require(target)] : access.all();
+    if (covered.some((board) => board.onWebsite && !board.heading))
+      await queries.queueRead(tx.db, { userId, kind: 'board', target, through });
+  }
   tellDevices(tx, userId, null);
 }
 

@@ -132,6 +132,15 @@ export const upsertBoardReads = (db: Db, userId: string, categoryIds: string[], 
     .onConflict((conflict) => conflict.columns(['userId', 'categoryId']).doUpdateSet({ through }))
     .execute();
 
+export const queueRead = (db: Db, mark: Schema['outgoingReads']) =>
+  db
+    .insertInto('outgoingReads')
+    .values(mark)
+    .onConflict((conflict) =>
+      conflict.columns(['userId', 'kind', 'target']).doUpdateSet({ through: mark.through }),
+    )
+    .execute();
+
 export async function deleteReadMarks(db: Db, userId: string): Promise<void> {
   await db.deleteFrom('threadReads').where('userId', '=', userId).execute();
   await db.deleteFrom('boardReads').where('userId', '=', userId).execute();

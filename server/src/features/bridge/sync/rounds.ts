@@ -1,0 +1,97 @@
+import { MINUTE } from '../../../core/clock';
+import { sharedValue } from '../../../core/db/shared-value';
+import type { Db } from '../../../core/db/store';
+import { MAX_BLOCKS } from '../../../links/bridge/protocol';
+import { readHalt } from '../../website/halt';
+import { type Bridge, readSite, refreshSite, siteOf } from '../bridge';
+import { styleOf } from '../text/style';
+import { checkBlocks, lastBlockOf, removeMissing } from './blocks';
+import type { AnyCollection, Mirroring } from './collection';
+import { mirroredCollections } from './kinds';
+
+// Each collection is walked from its newest block to its oldest, again and again. The first round
+// is the import and takes no rest, and neither does the one after the text's style has changed.
+
+const ROUND_TIME = 30 * MINUTE;
+export const LONGEST_REST = MINUTE;
+
+interface Round {
+  /** The key of the text's style. */
+  style: string;
+  isImport: boolean;
+  blocks: number;
+  /** The block to check next, or -1 when the round is over. */
+  next: number;
+}
+
+const roundOf = ({ name }: AnyCollection) => sharedValue<Round>(`bridge.round.${name}`);
+
+const isImporting = (round: Round | undefined, { style }: Mirroring): boolean =>
+  round?.style !== style.key || (round.isImport && round.next >= 0);
+
+async function advance(mirroring: Mirroring, collection: AnyCollection): Promise<Round> {
+  const { store } = mirroring.bridge;
+  const stored = roundOf(collection);
+  let round = await stored.read(store.db);
+  const style = mirroring.style.key;
+  if (round?.style !== style || round.next < 0) {
+    const next = await lastBlockOf(mirroring, collection);
+    round = { style, isImport: round?.style !== style, blocks: next + 1, next };
+  }
+  const begun = round;
+  const save = (next: number) => store.writeSlice((tx) => stored.write(tx, { ...begun, next }));
+  const next = await checkBlocks(mirroring, collection, round.next, (block) => save(block - 1));
+  await save(next);
+  return { ...round, next };
+}
+
+async function mirroringOf(bridge: Bridge): Promise<Mirroring> {
+  const site = await siteOf(bridge);
+  return { bridge, site, style: styleOf(site, bridge.link) };
+}
+
+async function dueForImport(mirroring: Mirroring): Promise<AnyCollection[]> {
+  const due = [];
+  for (const collection of mirroredCollections(mirroring.site)) {
+    const round = await roundOf(collection).read(mirroring.bridge.store.db);
+    if (isImporting(round, mirroring)) due.push(collection);
+  }
+  return due;
+}
+
+export const needsImport = async (bridge: Bridge): Promise<boolean> =>
+  (await dueForImport(await mirroringOf(bridge))).length > 0;
+
+/** Finishes any import, or else takes each round one step. Returns a halt, and how long to rest. */
+export async function checkMirror(bridge: Bridge): Promise<{ halt: string | null; rest: number }> {
+  await refreshSite(bridge);
+  let mirroring = await mirroringOf(bridge);
+  let due = await dueForImport(mirroring);
+  if (due.length === 0) due = mirroredCollections(mirroring.site);
+  let blocks = 1;
+  while (due.length > 0) {
+    for (const collection of due)
+      blocks = Math.max(blocks, (await advance(mirroring, collection)).blocks);
+    mirroring = await mirroringOf(bridge);
+    due = await dueForImport(mirroring);
+  }
+
+  let halt: string | null = null;
+  for (const collection of mirroredCollections(mirroring.site)) {
+    const isHalted = (await readHalt(bridge.store.db, collection.name)) !== null;
+    halt = (await removeMissing(mirroring, collection, isHalted)) ?? halt;
+  }
+  return { halt, rest: Math.min(LONGEST_REST, ROUND_TIME / Math.ceil(blocks / MAX_BLOCKS)) };
+}
+
+/** From 0 to 1, or null when no import is under way. */
+export async function importProgress(db: Db): Promise<number | null> {
+  const site = await readSite(db);
+  let [left, all] = [0, 0];
+  for (const collection of site ? mirroredCollections(site) : []) {
+    const round = await roundOf(collection).read(db);
+    all += round?.blocks ?? 1;
+    left += round ? Number(round.isImport) * (round.next + 1) : 1;
+  }
+  return left > 0 ? 1 - left / all : null;
+}
