@@ -15,6 +15,11 @@ export interface QueryLike<Data = unknown> {
   isFetchingNextPage?: boolean;
   isFetchNextPageError?: boolean;
   fetchNextPage?: () => Promise<unknown>;
+  /** These belong to a list that does not reach its newest item. */
+  hasPreviousPage?: boolean;
+  isFetchingPreviousPage?: boolean;
+  isFetchPreviousPageError?: boolean;
+  fetchPreviousPage?: () => Promise<unknown>;
 }
 
 type QueryPhase = 'loading' | 'failed' | 'stale' | 'fresh';
@@ -24,6 +29,7 @@ export function queryPhase(query: QueryLike): QueryPhase {
   if (query.data === undefined) {
     return offline || (query.error && query.fetchStatus === 'idle') ? 'failed' : 'loading';
   }
-  const refreshFailed = query.error && !query.isFetchNextPageError;
+  const refreshFailed =
+    query.error && !query.isFetchNextPageError && !query.isFetchPreviousPageError;
   return offline || refreshFailed || query.overdue ? 'stale' : 'fresh';
 }

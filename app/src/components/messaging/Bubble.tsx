@@ -1,20 +1,21 @@
 import { t } from '@lingui/core/macro';
 import { isolate } from '@rpg/contract/bidi';
-import { useState } from 'react';
-import { Pressable, View } from 'react-native';
+import { type ReactNode, useState } from 'react';
+import { Platform, Pressable, View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
 import { Gradient } from '@/components/ui/Gradient';
-import { IconButton } from '@/components/ui/IconButton';
 import { Initial } from '@/components/ui/Initial';
+import { LinkedText } from '@/components/ui/LinkedText';
 import { Touchable } from '@/components/ui/Touchable';
-import { UserText } from '@/components/ui/UserText';
 import { formatTime } from '@/lib/format/time';
 import { withTick } from '@/lib/haptics';
 import { collapseEmptyLines, FOLDED_LINES, isTall } from '@/lib/messaging/bubble-text';
 import { splitLinks } from '@/lib/split-links';
-import { themedStyles } from '@/theme/themed-styles';
+import { themedStyles, usePalette } from '@/theme/themed-styles';
 import { PRESSED_OPACITY, radius, space, TOUCH_SIZE } from '@/theme/tokens';
+
+import { MenuButton } from './MenuButton';
 
 interface BubbleProps {
   text: string;
@@ -28,16 +29,32 @@ interface BubbleProps {
   /** Follows the time, such as "Read". */
   note?: string;
   removed?: boolean;
+  /** It is addressed to the reader. */
+  highlighted?: boolean;
+  /** The message that it replies to. */
+  quote?: ReactNode;
+  heading?: string;
+  /** Draws the text's pieces, inside one paragraph. */
+  renderText?: (text: string) => ReactNode;
+  /** Drawn in place of the text. */
+  children?: ReactNode;
   onPress?: () => void;
+  /** Opens the message's menu, on a long press and its equivalents. By default `onPress`. */
+  onMenu?: () => void;
 }
 
+const IS_WEB = Platform.OS === 'web';
+
 export function Bubble(props: BubbleProps) {
-  const { at, own, author, continues, note, removed, onPress } = props;
+  const { at, own, author, continues, note, removed, onPress, onMenu = onPress } = props;
+  const { highlighted, quote, heading, renderText, children } = props;
+  const [hovered, setHovered] = useState(false);
   const styles = useStyles();
+  const { onBrand } = usePalette();
   const text = collapseEmptyLines(props.text);
   // Rows are recycled, so the state names the text that it is about.
   const [unfoldedText, setUnfoldedText] = useState<string | null>(null);
-  const foldable = isTall(text);
+  const foldable = !children && isTall(text);
   const folded = foldable && unfoldedText !== text;
   const lines = folded ? FOLDED_LINES : undefined;
   const filled = own && !removed;
@@ -45,11 +62,23 @@ export function Bubble(props: BubbleProps) {
   const named = own || continues ? undefined : author;
   const stamp = [at && formatTime(at), note].filter(Boolean).join(' · ');
   // A link may not sit inside a button, so such a bubble gets a button beside it.
-  const hasLink = !removed && splitLinks(text).some((piece) => piece.url);
+  const hasLink = !!children || (!removed && splitLinks(text).some((piece) => piece.url));
   const isButton = !!onPress && !hasLink;
+  // A browser has no actions for screen readers, and no long press for a keyboard.
+  const hasMenuButton = hasLink || (IS_WEB && onMenu !== onPress);
+  const rightClick = IS_WEB &&
+    !hasLink &&
+    onMenu && {
+      onContextMenu(event: Event) {
+        event.preventDefault();
+        onMenu();
+      },
+    };
 
   return (
     <View
+      onPointerEnter={() => setHovered(true)}
+      onPointerLeave={() => setHovered(false)}
       style={[
         styles.row,
         own && styles.ownRow,
@@ -80,12 +109,18 @@ export function Bubble(props: BubbleProps) {
             </AppText>
           </Pressable>
         )}
+        {quote}
         <Pressable
           role={isButton ? 'button' : undefined}
           accessible={!hasLink}
           tabIndex={isButton ? 0 : -1}
           onPress={onPress}
-          onLongPress={onPress && withTick(onPress)}
+          onLongPress={onMenu && withTick(onMenu)}
+          accessibilityActions={
+            onMenu && [{ name: 'longpress', label: t`Options for this message` }]
+          }
+          onAccessibilityAction={onMenu}
+          {...rightClick}
           style={({ pressed }) => [styles.holder, pressed && !!onPress && styles.pressed]}
         >
           <Background
@@ -93,20 +128,31 @@ export function Bubble(props: BubbleProps) {
               styles.bubble,
               own ? styles.ownTail : styles.tail,
               removed ? styles.removed : !own && styles.card,
+              highlighted && !filled && styles.highlighted,
               !at && styles.pending,
             ]}
           >
-            {removed ? (
+            {!!heading && (
+              <AppText bold tone={filled ? 'onBrand' : 'text'} style={styles.block}>
+                {isolate(heading)}
+              </AppText>
+            )}
+            {children ? (
+              <View style={styles.block}>{children}</View>
+            ) : removed ? (
               <AppText tone="muted" numberOfLines={lines} style={[styles.words, styles.italic]}>
                 {text}
               </AppText>
             ) : (
-              <UserText
-                text={text}
+              <AppText
                 numberOfLines={lines}
                 tone={filled ? 'onBrand' : 'text'}
                 style={styles.words}
-              />
+              >
+                {renderText?.(text) ?? (
+                  <LinkedText text={text} linkColor={filled ? onBrand : undefined} />
+                )}
+              </AppText>
             )}
             <AppText variant="tiny" tone={filled ? 'onBrand' : 'muted'} style={styles.time}>
               {stamp}
@@ -121,13 +167,7 @@ export function Bubble(props: BubbleProps) {
           </Touchable>
         )}
       </View>
-      {onPress && hasLink && (
-        <IconButton
-          icon="ellipsis-vertical"
-          label={t`Options for this message`}
-          onPress={onPress}
-        />
-      )}
+      {onMenu && hasMenuButton && <MenuButton shown={hasLink || hovered} onPress={onMenu} />}
     </View>
   );
 }
@@ -159,6 +199,12 @@ const useStyles = themedStyles((palette) => ({
   tail: { borderBottomLeftRadius: radius.sm },
   ownTail: { borderBottomRightRadius: radius.sm },
   card: { backgroundColor: palette.card, boxShadow: palette.cardShadow },
+  highlighted: {
+    borderWidth: 1,
+    borderColor: palette.warning,
+    backgroundColor: palette.warningTint,
+  },
+  block: { width: '100%' },
   pending: { backgroundColor: palette.pending },
   removed: { borderWidth: 1, borderColor: palette.border, backgroundColor: palette.sunken },
   words: { flexShrink: 1, maxWidth: '100%' },

@@ -1,7 +1,14 @@
 import { t } from '@lingui/core/macro';
 import type { WriteRestriction } from '@rpg/contract/restrictions';
 import { type TextLimit, textLength, textProblem } from '@rpg/contract/text';
-import { Platform, StyleSheet, type TextInputKeyPressEvent, View } from 'react-native';
+import { type ReactNode, useEffect, useRef, useState } from 'react';
+import {
+  Platform,
+  StyleSheet,
+  type TextInput,
+  type TextInputKeyPressEvent,
+  View,
+} from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
 import { GrowingInput } from '@/components/ui/GrowingInput';
@@ -9,9 +16,15 @@ import { IconButton } from '@/components/ui/IconButton';
 import { WriteLockNote } from '@/components/writing/WriteLockNote';
 import { formatNumber } from '@/lib/format/number';
 import { type Outbox, sendComposed } from '@/lib/messaging/outbox';
-import { useComposerText } from '@/lib/messaging/use-outbox';
+import { useComposerText, useReplyToId } from '@/lib/messaging/use-outbox';
 import { useWriteLock } from '@/lib/writing/use-write-lock';
 import { space } from '@/theme/tokens';
+
+export interface Typing {
+  text: string;
+  /** Replaces the text, and leaves the cursor in the field. */
+  replace: (text: string) => void;
+}
 
 export interface ComposerProps {
   outbox: Outbox;
@@ -20,7 +33,12 @@ export interface ComposerProps {
   placeholder?: string;
   /** A note above the composer says why. */
   disabled?: boolean;
-  newestId: string | undefined;
+  /** The member may type, but not send yet. A note says why. */
+  waiting?: boolean;
+  newestId?: string;
+  onType?: () => void;
+  /** Stands right above the field, and follows what is typed. */
+  renderSuggestions?: (typing: Typing) => ReactNode;
 }
 
 /** The share of the limit at which the counter appears. */
@@ -33,22 +51,31 @@ function isSendKey({ nativeEvent }: TextInputKeyPressEvent): boolean {
 }
 
 /** For a page's footer, which rides the keyboard. */
-export function Composer({
-  outbox,
-  restriction,
-  limit,
-  placeholder,
-  disabled,
-  newestId,
-}: ComposerProps) {
+export function Composer(props: ComposerProps) {
+  const { outbox, restriction, limit, placeholder, disabled, waiting, newestId } = props;
   const locked = useWriteLock(restriction) !== null || !!disabled;
   const { text, type } = useComposerText(outbox);
   const submit = () => sendComposed(outbox, newestId);
 
+  const input = useRef<TextInput>(null);
+  const replyToId = useReplyToId(outbox);
+  const focusedFor = useRef(replyToId);
+  useEffect(() => {
+    if (replyToId && replyToId !== focusedFor.current) input.current?.focus();
+    focusedFor.current = replyToId;
+  }, [replyToId]);
+
+  const [replacements, setReplacements] = useState(0);
+  useEffect(() => void (replacements > 0 && input.current?.focus()), [replacements]);
+  function replace(next: string): void {
+    type(next);
+    setReplacements(replacements + 1);
+  }
+
   const length = textLength(text);
   const problem = textProblem(text, limit);
   const error = length > 0 ? problem : null;
-  const sendable = !locked && !problem;
+  const sendable = !locked && !problem && !waiting;
 
   function sendOnEnter(event: TextInputKeyPressEvent): void {
     if (!isSendKey(event)) return;
@@ -59,13 +86,18 @@ export function Composer({
   return (
     <>
       <WriteLockNote restriction={restriction} />
+      {!locked && props.renderSuggestions?.({ text, replace })}
       <View style={styles.bar}>
         <GrowingInput
+          ref={input}
           aria-label={t`Message`}
           editable={!locked}
           placeholder={placeholder ?? t`Write a message`}
           value={text}
-          onChangeText={type}
+          onChangeText={(typed) => {
+            type(typed);
+            props.onType?.();
+          }}
           onKeyPress={sendOnEnter}
           wrong={!!error}
         />

@@ -1,9 +1,15 @@
-import { t } from '@lingui/core/macro';
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
-import { type ReactElement, useEffect, useEffectEvent, useMemo, useRef, useState } from 'react';
-import { Platform, StyleSheet, View } from 'react-native';
+import {
+  type ReactElement,
+  type ReactNode,
+  useEffect,
+  useEffectEvent,
+  useMemo,
+  useRef,
+  useState,
+} from 'react';
+import { Platform, View } from 'react-native';
 
-import { IconButton } from '@/components/ui/IconButton';
 import { ListCell } from '@/components/ui/ListCell';
 import { useRowsJustMoved } from '@/components/ui/use-double-tap-guard';
 import type { Outbox } from '@/lib/messaging/outbox';
@@ -14,11 +20,16 @@ import {
   type TranscriptRow,
   transcriptRows,
 } from '@/lib/messaging/transcript-rows';
+import { themedStyles } from '@/theme/themed-styles';
 import { contentColumn, space } from '@/theme/tokens';
 
 import { DaySeparator } from './DaySeparator';
+import { LatestButton } from './LatestButton';
+import { NewerMessages } from './NewerMessages';
 import { OlderMessages } from './OlderMessages';
 import { OutgoingBubble } from './OutgoingBubble';
+import { UnreadDivider } from './UnreadDivider';
+import { useFocusedRow } from './use-focused-row';
 import { useFollowing } from './use-following';
 
 /** FlashList ignores scroll events for 100 ms after its top changes, and a phone sends no more. */
@@ -37,32 +48,72 @@ export interface MessageListProps<Item> {
   isOwn: (item: Item) => boolean;
   /** Told whether the member has scrolled away from the newest messages. */
   onAway?: (away: boolean) => void;
+  /** Draws the message that an outgoing one replies to. */
+  renderQuote?: (id: string) => ReactNode;
+  /** Scrolled to and highlighted once it is among the items. `onFocused` follows the highlight. */
+  focusId?: string;
+  onFocused?: () => void;
+  /** The member wants the newest messages. Needed where `query.hasPreviousPage` can be true. */
+  onLatest?: () => void;
+  /** The "New messages" divider stands above it. */
+  firstUnreadId?: string;
+  /** Shown on the button that leads to the newest message. */
+  unreadCount?: number;
 }
 
 export function MessageList<Item extends TranscriptItem>(props: MessageListProps<Item>) {
   const { query, items, renderItem, isOwn, onAway, outbox, outgoing } = props;
+  const { renderQuote, focusId, onFocused, onLatest, firstUnreadId, unreadCount } = props;
+  const styles = useStyles();
   const list = useRef<FlashListRef<TranscriptRow<Item>>>(null);
-  const { away, follow, resume, onScroll, onContentSizeChange } = useFollowing(() =>
-    list.current?.getNativeScrollRef()?.scrollToEnd({ animated: false }),
-  );
   const hasOlder = !!query.hasNextPage;
+  const hasNewer = !!query.hasPreviousPage;
   // A row that was once the top one keeps its author's name, or the list would jump as it went.
   const [formerTops, setFormerTops] = useState<string[]>([]);
   const topId = items.at(-1)?.id;
   if (topId && !formerTops.includes(topId)) setFormerTops([...formerTops, topId]);
   const rows = useMemo(
-    () => transcriptRows(items, hasOlder, outgoing),
-    [items, hasOlder, outgoing],
+    () => transcriptRows(items, hasOlder, hasNewer ? [] : outgoing, firstUnreadId),
+    [items, hasOlder, hasNewer, outgoing, firstUnreadId],
   );
+
+  const focusIndex = focusId ? rows.findIndex(({ key }) => key === focusId) : -1;
+  const [firstIndex] = useState(focusIndex < 0 ? undefined : focusIndex);
+  const { away, follow, resume, leave, onScroll, onContentSizeChange } = useFollowing(
+    () => list.current?.getNativeScrollRef()?.scrollToEnd({ animated: false }),
+    hasNewer,
+  );
+  const [drawn, setDrawn] = useState(false);
+  function showFocused(): void {
+    // The last rows are in sight already, and no scroll would tell that the end is too.
+    if (!hasNewer && !away && focusIndex >= (list.current?.getFirstVisibleIndex() ?? 0) + 1) return;
+    leave();
+    void list.current?.scrollToIndex({ index: focusIndex, viewPosition: 0.4, animated: false });
+  }
+  const highlightedId = useFocusedRow(
+    drawn && focusIndex >= 0 ? focusId : undefined,
+    showFocused,
+    onFocused,
+  );
+
+  function showLatest(): void {
+    onLatest?.();
+    if (!hasNewer) resume();
+  }
 
   // Counted from the bottom, where the list is anchored.
   const outgoingMoved = useRowsJustMoved(outgoing.map(({ clientKey }) => clientKey).reverse());
   const newest = items[0];
   const ownNewestId = newest && isOwn(newest) ? newest.id : null;
-  const showOwn = useEffectEvent(resume);
-  useEffect(() => void (ownNewestId && showOwn()), [ownNewestId]);
   const lastSentKey = outgoing.at(-1)?.clientKey;
-  useEffect(() => void (lastSentKey && showOwn()), [lastSentKey]);
+  const before = useRef({ ownNewestId, lastSentKey, hasNewer });
+  const showOwn = useEffectEvent(showLatest);
+  useEffect(() => {
+    const was = before.current;
+    before.current = { ownNewestId, lastSentKey, hasNewer };
+    const arrived = ownNewestId && ownNewestId !== was.ownNewestId && !hasNewer && !was.hasNewer;
+    if (arrived || (lastSentKey && lastSentKey !== was.lastSentKey)) showOwn();
+  }, [ownNewestId, lastSentKey, hasNewer]);
   useEffect(() => {
     onAway?.(away);
     return () => onAway?.(false);
@@ -81,6 +132,12 @@ export function MessageList<Item extends TranscriptItem>(props: MessageListProps
     }
   }
 
+  function loadNewer(): void {
+    if (hasNewer && !query.isFetchingPreviousPage && !query.isFetchPreviousPageError) {
+      void query.fetchPreviousPage?.();
+    }
+  }
+
   return (
     <View style={styles.frame} onLayout={follow}>
       <FlashList
@@ -91,43 +148,45 @@ export function MessageList<Item extends TranscriptItem>(props: MessageListProps
         keyExtractor={(row) => row.key}
         getItemType={(row) => row.kind}
         renderItem={({ item: row }) => (
-          <View style={styles.row}>
+          <View style={[styles.row, row.key === highlightedId && styles.focused]}>
+            {row.kind === 'unread' && <UnreadDivider />}
             {row.kind === 'day' && <DaySeparator at={row.at} />}
             {row.kind === 'message' &&
               renderItem(row.item, formerTops.includes(row.key) ? undefined : row.justAfter)}
             {row.kind === 'outgoing' && (
-              <OutgoingBubble outbox={outbox} message={row.message} justMoved={outgoingMoved} />
+              <OutgoingBubble
+                outbox={outbox}
+                message={row.message}
+                justMoved={outgoingMoved}
+                quote={row.message.replyToId ? renderQuote?.(row.message.replyToId) : undefined}
+              />
             )}
           </View>
         )}
         ListHeaderComponent={<OlderMessages query={query} />}
+        ListFooterComponent={<NewerMessages query={query} />}
+        initialScrollIndex={hasNewer ? firstIndex : undefined}
+        onLoad={() => setDrawn(true)}
         // Never disabled: turned on again, FlashList and iOS measure from an old anchor, and jump.
         maintainVisibleContentPosition={{ startRenderingFromBottom: true }}
         onStartReached={loadOlder}
         onStartReachedThreshold={1}
+        onEndReached={loadNewer}
+        onEndReachedThreshold={1}
         onScroll={onScroll}
         onContentSizeChange={onContentSizeChange}
         keyboardShouldPersistTaps="handled"
         tabIndex={Platform.OS === 'web' ? 0 : undefined}
         contentContainerStyle={styles.content}
       />
-      {away && (
-        <View style={styles.jump}>
-          <IconButton
-            icon="chevron-down"
-            label={t`Go to the newest message`}
-            variant="filled"
-            onPress={resume}
-          />
-        </View>
-      )}
+      {away && <LatestButton count={unreadCount} onPress={showLatest} />}
     </View>
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = themedStyles((palette) => ({
   frame: { ...contentColumn, flex: 1 },
   content: { paddingBottom: space.md },
   row: { paddingHorizontal: space.lg },
-  jump: { position: 'absolute', right: space.lg, bottom: space.md },
-});
+  focused: { backgroundColor: palette.border },
+}));

@@ -5,32 +5,51 @@ import { useState } from 'react';
 
 import { Quote } from '@/components/moderation/Quote';
 import { ReportSheet } from '@/components/moderation/ReportSheet';
-import { ActionSheet } from '@/components/ui/ActionSheet';
+import { ActionSheet, type SheetAction } from '@/components/ui/ActionSheet';
+import { copyText } from '@/lib/clipboard';
 
 interface MessageMenuProps {
   kind: 'chat' | 'pm';
-  /** Someone else's. */
-  message: { id: string; text: string; authorName: string } | null;
+  message: { id: string; text: string; authorName: string; own?: boolean } | null;
+  /** They stand before Copy and Report, and the dangerous ones after. */
+  actions?: SheetAction[];
+  /** By default, whether it is someone else's. */
+  reportable?: boolean;
   onClose: () => void;
 }
 
-export function MessageMenu({ kind, message, onClose }: MessageMenuProps) {
+export function MessageMenu({
+  kind,
+  message,
+  actions = [],
+  reportable,
+  onClose,
+}: MessageMenuProps) {
   const [reported, setReported] = useState<ReportSubject | null>(null);
   const name = message?.authorName ?? '';
+
+  function actionsFor({ id, text, own }: NonNullable<typeof message>): SheetAction[] {
+    const report: SheetAction = {
+      label: t`Report`,
+      icon: 'flag-outline',
+      danger: true,
+      onPress: () => setReported({ kind, id }),
+    };
+    return [
+      ...actions.filter(({ danger }) => !danger),
+      { label: t`Copy text`, icon: 'copy-outline', onPress: () => void copyText(text) },
+      ...((reportable ?? !own) ? [report] : []),
+      ...actions.filter(({ danger }) => danger),
+    ];
+  }
+
   return (
     <>
       {message && (
         <ActionSheet
           visible
-          title={t`Message from ${name}`}
-          actions={[
-            {
-              label: t`Report`,
-              icon: 'flag-outline',
-              danger: true,
-              onPress: () => setReported({ kind, id: message.id }),
-            },
-          ]}
+          title={message.own ? t`Your message` : t`Message from ${name}`}
+          actions={actionsFor(message)}
           onClose={onClose}
         >
           <Quote text={excerpt(message.text, TEXT_LIMITS.chat.max)} />

@@ -1,4 +1,5 @@
 import { t } from '@lingui/core/macro';
+import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { PillButton } from '@/components/ui/PillButton';
@@ -13,13 +14,20 @@ interface OutgoingBubbleProps {
   message: Outgoing;
   /** A tap now may be the second half of a double tap on the row that stood here. */
   justMoved: boolean;
+  quote?: ReactNode;
 }
 
-export function OutgoingBubble({ outbox, message, justMoved }: OutgoingBubbleProps) {
+export function OutgoingBubble({ outbox, message, justMoved, quote }: OutgoingBubbleProps) {
   const { text, failed } = message;
   return (
     <>
-      <Bubble own text={text.trim()} at={null} note={failed ? t`Not sent` : t`Sending…`} />
+      <Bubble
+        own
+        quote={quote}
+        text={text.trim()}
+        at={null}
+        note={failed ? t`Not sent` : t`Sending…`}
+      />
       {failed && (
         <View style={[styles.actions, justMoved && styles.inert]}>
           <PillButton variant="quiet" label={t`Discard`} onPress={() => discard(outbox, message)} />

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
 import type { EmptyStateProps } from '@/components/ui/EmptyState';
@@ -6,7 +6,7 @@ import { PageFrame, type PageFrameProps } from '@/components/ui/PageFrame';
 import { QueryState } from '@/components/ui/QueryView';
 import { StaleLine } from '@/components/ui/StaleLine';
 import { queryPhase } from '@/lib/query-phase';
-import type { TranscriptItem } from '@/lib/messaging/transcript-rows';
+import { overlap, type TranscriptItem } from '@/lib/messaging/transcript-rows';
 import { useOutgoing } from '@/lib/messaging/use-outbox';
 import { contentColumn, space } from '@/theme/tokens';
 
@@ -19,7 +19,9 @@ interface TranscriptProps<Item>
     Omit<MessageListProps<Item>, 'outbox' | 'outgoing'>,
     Omit<PageFrameProps, 'overlap' | 'onRefresh' | 'footer'> {
   empty: EmptyStateProps;
-  composer: Omit<ComposerProps, 'newestId'>;
+  composer: ComposerProps;
+  /** Stands between the header and the messages. */
+  banner?: ReactNode;
   /** Stands above the composer. */
   note?: ReactNode;
   /** Hides the composer, until it is known where a message would go. */
@@ -28,14 +30,21 @@ interface TranscriptProps<Item>
 
 /** A whole screen of messages, the newest at the bottom, with the composer under them. */
 export function Transcript<Item extends TranscriptItem>(props: TranscriptProps<Item>) {
-  const { query, items, renderItem, isOwn, onAway, ...rest } = props;
-  const { empty, composer, note, readOnly, ...frame } = rest;
+  const { query, items, renderItem, isOwn, onAway, renderQuote, ...others } = props;
+  const { focusId, onFocused, onLatest, firstUnreadId, unreadCount, ...rest } = others;
+  const { empty, composer, banner, note, readOnly, ...frame } = rest;
   const { outbox } = composer;
   const outgoing = useOutgoing(outbox, items.filter(isOwn));
+  // A jump to another part of the history starts a new list, as no row is left to anchor the old.
+  const [listed, setListed] = useState({ items, jumps: 0 });
+  if (listed.items[0]?.id !== items[0]?.id || listed.items.length !== items.length) {
+    const jumped = listed.items.length > 0 && !overlap(listed.items, items);
+    setListed({ items, jumps: listed.jumps + Number(jumped) });
+  }
   const footer = !readOnly && (
     <>
       {note}
-      <Composer {...composer} newestId={items[0]?.id} />
+      <Composer newestId={items[0]?.id} {...composer} />
     </>
   );
 
@@ -44,18 +53,24 @@ export function Transcript<Item extends TranscriptItem>(props: TranscriptProps<I
       {(scrolling) =>
         items.length === 0 && outgoing.length === 0 ? (
           <ScrollView {...scrolling}>
+            {banner}
             <QueryState query={query} isEmpty={() => !query.hasNextPage} empty={empty}>
               {() => <OlderMessages query={query} />}
             </QueryState>
           </ScrollView>
         ) : (
           <>
+            {banner && <View style={styles.banner}>{banner}</View>}
             {queryPhase(query) === 'stale' && (
               <View style={styles.stale}>
                 <StaleLine query={query} />
               </View>
             )}
-            <MessageList {...{ query, items, renderItem, isOwn, onAway, outbox, outgoing }} />
+            <MessageList
+              key={listed.jumps}
+              {...{ query, items, renderItem, renderQuote, isOwn, onAway, outbox, outgoing }}
+              {...{ focusId, onFocused, onLatest, firstUnreadId, unreadCount }}
+            />
           </>
         )
       }
@@ -64,5 +79,6 @@ export function Transcript<Item extends TranscriptItem>(props: TranscriptProps<I
 }
 
 const styles = StyleSheet.create({
+  banner: { ...contentColumn, paddingHorizontal: space.lg, paddingTop: space.sm, gap: space.sm },
   stale: { ...contentColumn, paddingHorizontal: space.lg, paddingVertical: space.sm },
 });

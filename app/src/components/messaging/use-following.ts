@@ -7,11 +7,11 @@ const SETTLING_MS = 1000;
 
 /**
  * Holds a list at its end until the member scrolls up. Distance alone cannot tell that, as a rush
- * of messages also moves the end away.
+ * of messages also moves the end away. An `endless` list has more to load below its last row.
  */
-export function useFollowing(scrollToEnd: () => void) {
-  const [away, setAway] = useState(false);
-  const seen = useRef({ away: false, offset: 0, height: 0, jumpedAt: 0 });
+export function useFollowing(scrollToEnd: () => void, endless: boolean) {
+  const [away, setAway] = useState(endless);
+  const seen = useRef({ away: endless, offset: 0, height: 0, jumpedAt: 0 });
 
   function mark(isAway: boolean): void {
     seen.current.away = isAway;
@@ -28,12 +28,19 @@ export function useFollowing(scrollToEnd: () => void) {
     scrollToEnd();
   }
 
+  /** For a scroll that the app makes itself. */
+  function leave(): void {
+    seen.current.jumpedAt = 0;
+    mark(true);
+  }
+
   function onScroll({ nativeEvent }: NativeSyntheticEvent<NativeScrollEvent>): void {
     const offset = nativeEvent.contentOffset.y;
     const { height } = nativeEvent.contentSize;
     const scrolledUp = offset < seen.current.offset && Math.abs(height - seen.current.height) < 2;
     Object.assign(seen.current, { offset, height });
-    if (height - offset - nativeEvent.layoutMeasurement.height <= NEAR_END) mark(false);
+    if (endless) mark(true);
+    else if (height - offset - nativeEvent.layoutMeasurement.height <= NEAR_END) mark(false);
     else if (Date.now() - seen.current.jumpedAt < SETTLING_MS) follow();
     else if (scrolledUp) mark(true);
   }
@@ -43,5 +50,5 @@ export function useFollowing(scrollToEnd: () => void) {
     follow();
   }
 
-  return { away, follow, resume, onScroll, onContentSizeChange };
+  return { away, follow, resume, leave, onScroll, onContentSizeChange };
 }

@@ -10,7 +10,11 @@ export interface OutboxPlace {
   memoryOnly?: boolean;
 }
 
-const keyedSchema = z.object({ text: z.string(), clientKey: z.string() });
+const keyedSchema = z.object({
+  text: z.string(),
+  clientKey: z.string(),
+  replyToId: z.string().optional(),
+});
 const outgoingSchema = keyedSchema.extend({
   order: z.number(),
   afterId: z.string(),
@@ -48,6 +52,12 @@ export interface Composed extends KeyedText {
 const toKeyed = ({ values, clientKey }: HeldDraft): KeyedText => ({
   text: typeof values.text === 'string' ? values.text : '',
   clientKey,
+  replyToId: typeof values.replyToId === 'string' ? values.replyToId : undefined,
+});
+
+const toValues = ({ text = '', replyToId }: Partial<KeyedText>) => ({
+  text,
+  ...(replyToId && { replyToId }),
 });
 
 export function composedOf({ draftName }: OutboxPlace): Composed | undefined {
@@ -57,10 +67,11 @@ export function composedOf({ draftName }: OutboxPlace): Composed | undefined {
 
 export function putComposed(
   { draftName, memoryOnly }: OutboxPlace,
-  { text, clientKey = newClientKey(), returned }: Partial<Composed>,
+  { text, replyToId, clientKey = newClientKey(), returned }: Partial<Composed>,
 ): void {
-  const unsettled = returned && { values: { text: returned.text }, clientKey: returned.clientKey };
-  putDraft(draftName, text ? { values: { text }, clientKey, unsettled, memoryOnly } : null);
+  const unsettled = returned && { values: toValues(returned), clientKey: returned.clientKey };
+  const values = toValues({ text, replyToId });
+  putDraft(draftName, text || replyToId ? { values, clientKey, unsettled, memoryOnly } : null);
 }
 
 export function eraseOutbox(place: OutboxPlace): void {

@@ -22,16 +22,22 @@ export interface Outbox extends OutboxPlace {
   send: (body: KeyedText) => Promise<{ id: string }>;
 }
 
+/** What stays in the composer once the message that it began with has gone. */
+const leftAfter = (sent: Omit<KeyedText, 'clientKey'>, composed: KeyedText) => ({
+  text: remainder(sent.text, composed.text),
+  replyToId: composed.replyToId === sent.replyToId ? undefined : composed.replyToId,
+});
+
 /** Sends a text, and forgets it wherever it waits. For a stored one this only fetches its copy. */
-async function post(outbox: Outbox, { text, clientKey }: KeyedText): Promise<void> {
-  const { id } = await outbox.send({ text, clientKey });
+async function post(outbox: Outbox, { text, clientKey, replyToId }: KeyedText): Promise<void> {
+  const { id } = await outbox.send({ text, clientKey, replyToId });
   removeOutgoing(outbox, clientKey);
   for (const other of outgoingOf(outbox)) {
     if (Number(other.afterId) < Number(id)) putOutgoing(outbox, { ...other, afterId: id });
   }
   const composed = composedOf(outbox);
   if (composed?.returned?.clientKey === clientKey) {
-    putComposed(outbox, { text: remainder(text, composed.text) });
+    putComposed(outbox, leftAfter({ text, replyToId }, composed));
   }
   withdrawRetry(clientKey);
   leaveQueue(clientKey);
@@ -90,12 +96,12 @@ async function deliver(outbox: Outbox, message: Outgoing): Promise<void> {
 /** Moves the composer's text to the outbox. `afterId` is the newest message that is listed. */
 export function sendComposed(outbox: Outbox, afterId = '0'): void {
   const composed = composedOf(outbox);
-  if (!composed) return;
-  const { text, clientKey, returned } = composed;
+  if (!composed?.text) return;
+  const { text, clientKey, replyToId, returned } = composed;
   const replaces = returned?.clientKey === clientKey ? undefined : returned;
   const order = (outgoingOf(outbox).at(-1)?.order ?? 0) + 1;
   if (replaces) withdrawRetry(replaces.clientKey);
-  void deliver(outbox, { text, clientKey, order, afterId, failed: false, replaces });
+  void deliver(outbox, { text, clientKey, replyToId, order, afterId, failed: false, replaces });
   putComposed(outbox, {});
 }
 
@@ -109,7 +115,7 @@ export function retry(outbox: Outbox, message: Outgoing): void {
   if (composed?.returned?.clientKey !== returnedKey) return;
   if (!composed.text.startsWith(message.text)) return;
   void deliver(outbox, message);
-  putComposed(outbox, { text: remainder(message.text, composed.text) });
+  putComposed(outbox, leftAfter(message, composed));
 }
 
 export function discard(outbox: Outbox, { clientKey }: Outgoing): void {

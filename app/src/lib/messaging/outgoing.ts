@@ -4,6 +4,7 @@ import { cleanText } from '@rpg/contract/text';
 export interface KeyedText {
   text: string;
   clientKey: string;
+  replyToId?: string;
 }
 
 /** A message that was sent, and that the server is not yet known to have. */

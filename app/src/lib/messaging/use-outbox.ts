@@ -49,13 +49,24 @@ export function useComposerText(outbox: Outbox) {
   const text = useSyncExternalStore(draftStore.subscribe, () => composedOf(outbox)?.text ?? '');
 
   function type(typed: string): void {
-    const { returned, text: before, clientKey } = composedOf(outbox) ?? {};
+    const { returned, text: before, clientKey, replyToId } = composedOf(outbox) ?? {};
     if (typed === before) return;
     // Retry would send the words that have just been changed.
     if (returned && !typed.startsWith(returned.text)) withdrawRetry(returned.clientKey);
     if (clientKey && clientKey !== returned?.clientKey) withdrawRetry(clientKey);
-    putComposed(outbox, { text: typed, returned });
+    putComposed(outbox, { text: typed, replyToId, returned });
   }
 
   return { text, type };
+}
+
+export const useReplyToId = (outbox: Outbox): string | undefined =>
+  useSyncExternalStore(draftStore.subscribe, () => composedOf(outbox)?.replyToId);
+
+/** Makes the composer's text a reply to this message, or to none. */
+export function setReplyTo(outbox: Outbox, replyToId: string | undefined): void {
+  const { text, returned, clientKey, replyToId: before } = composedOf(outbox) ?? {};
+  if (replyToId === before) return;
+  if (clientKey) withdrawRetry(clientKey);
+  putComposed(outbox, { text, replyToId, returned });
 }
