@@ -1,10 +1,11 @@
-import { useState } from 'react';
+import { type Ref, useState } from 'react';
 import { Platform, TextInput, type TextInputProps } from 'react-native';
 
 import { themedStyles, usePalette } from '@/theme/themed-styles';
 import { radius, space, TOUCH_SIZE, typeScale } from '@/theme/tokens';
 
 interface GrowingInputProps extends Omit<TextInputProps, 'style' | 'onFocus' | 'onBlur'> {
+  ref?: Ref<TextInput>;
   wrong: boolean;
   onFocusChange?: (focused: boolean) => void;
 }

@@ -1,14 +1,8 @@
 import { t } from '@lingui/core/macro';
-import { setStringAsync } from 'expo-clipboard';
 import { Platform, Share } from 'react-native';
 
 import { serverUrl } from '../api/build-settings';
-import { showToast } from '../toast';
-
-export async function copyText(text: string, done: string): Promise<void> {
-  const copied = await setStringAsync(text).catch(() => false);
-  showToast(copied ? done : t`It could not be copied.`, { tone: copied ? 'success' : 'danger' });
-}
+import { copyText } from '../clipboard';
 
 /** The link goes without the title, which its receiver may have no right to read. */
 export async function shareLink(threadId: string, postId?: string): Promise<void> {
