@@ -25,25 +25,27 @@ class connection_module
 		}
 
 		add_form_key('rpg_bridge');
-		$lifts_limit = $request->is_set_post('lift_limit');
-		if ($lifts_limit || $request->is_set_post('new_secret'))
+		if ($request->is_set_post('lift_limit'))
 		{
 			if (!check_form_key('rpg_bridge'))
 			{
 				trigger_error($user->lang('FORM_INVALID') . adm_back_link($this->u_action), E_USER_WARNING);
 			}
-			if ($lifts_limit)
-			{
-				$board->config->set('pm_max_msgs', 0);
-				$board->db->sql_query('UPDATE ' . GROUPS_TABLE . ' SET group_message_limit = 0');
-				$board->service('cache')->destroy('sql', GROUPS_TABLE);
-			}
-			else
+			$board->config->set('pm_max_msgs', 0);
+			$board->db->sql_query('UPDATE ' . GROUPS_TABLE . ' SET group_message_limit = 0');
+			$board->service('cache')->destroy('sql', GROUPS_TABLE);
+			$board->service('log')->add('admin', $user->data['user_id'], $user->ip, 'LOG_RPG_BRIDGE_LIMIT');
+			redirect($this->u_action);
+		}
+		if ($request->is_set_post('new_secret'))
+		{
+			if (confirm_box(true))
 			{
 				$board->config->set('rpg_bridge_secret', signature::new_secret());
+				$board->service('log')->add('admin', $user->data['user_id'], $user->ip, 'LOG_RPG_BRIDGE_SECRET');
+				redirect($this->u_action);
 			}
-			$board->service('log')->add('admin', $user->data['user_id'], $user->ip, $lifts_limit ? 'LOG_RPG_BRIDGE_LIMIT' : 'LOG_RPG_BRIDGE_SECRET');
-			redirect($this->u_action);
+			confirm_box(false, 'RPG_BRIDGE_NEW_SECRET', build_hidden_fields(['new_secret' => 1]));
 		}
 
 		$contact = (int) $board->config['rpg_bridge_contact'];

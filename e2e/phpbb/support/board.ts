@@ -25,20 +25,26 @@ export const sql = (statement: string) =>
 export const configure = (values: Record<string, string | number>) =>
   php('foreach ($input as $name => $value) $config->set($name, $value);', values);
 
-export async function addMember(name: string, { groups = [] as number[], isNew = false } = {}) {
+export async function addMember(
+  name: string,
+  { groups = [] as number[], isNew = false, founder = false } = {},
+) {
   const username = unique(name);
   const id = await php(
     `$typed = [\\rpgcommunity\\bridge\\board\\text::class, 'as_typed'];
     $id = user_add(['username' => $typed($input['username']), 'user_email' => $input['email'],
       'user_password' => $phpbb_container->get('passwords.manager')->hash($typed($input['password']), 'passwords.driver.salted_md5'),
-      'group_id' => 2, 'user_type' => USER_NORMAL, 'user_new' => (int) $input['isNew']]);
+      'group_id' => 2, 'user_type' => $input['founder'] ? USER_FOUNDER : USER_NORMAL, 'user_new' => (int) $input['isNew']]);
     $db->sql_query('UPDATE ' . USERS_TABLE . " SET user_lastmark = 5 WHERE user_id = $id");
     foreach ($input['groups'] as $group) group_user_add($group, [$id]);
     return $id;`,
-    { username, email: `${unique('m')}@example.com`, password: PASSWORD, groups, isNew },
+    { username, email: `${unique('m')}@example.com`, password: PASSWORD, groups, isNew, founder },
   );
   return { accountId: String(id), username, password: PASSWORD };
 }
+
+export const addFounder = () =>
+  addMember('founder', { founder: true, groups: [GROUPS.administrators, GROUPS.moderators] });
 
 /** A forum with the rights of the board's first one, where moderators can also pin. */
 export const addForum = (columns: Record<string, string | number> = {}): Promise<string> =>

@@ -1,5 +1,11 @@
 import { execFile } from 'node:child_process';
 import { join } from 'node:path';
+import { promisify } from 'node:util';
+
+export const EXTENSION = 'rpgcommunity/bridge';
+
+export const switchExtension = (dir: string, step: 'enable' | 'disable' | 'purge') =>
+  promisify(execFile)('php', ['bin/phpbbcli.php', `extension:${step}`, EXTENSION], { cwd: dir });
 
 /** Runs PHP inside the board, with `$input`, and resolves to what it returns. */
 export const runPhp = (dir: string, code: string, input: unknown = {}): Promise<any> =>

@@ -11,9 +11,12 @@ foreach (['functions_admin', 'functions_user', 'functions_posting', 'functions_p
 	require_once "./includes/$file.php";
 }
 
-set_error_handler([\rpgcommunity\bridge\protocol\server::class, 'throw_error']);
-$board = $phpbb_container->get('rpgcommunity.bridge.board');
-new \rpgcommunity\bridge\board\member($board, ['accountId' => 2]);
+if ($phpbb_container->has('rpgcommunity.bridge.board'))
+{
+	set_error_handler([\rpgcommunity\bridge\protocol\server::class, 'throw_error']);
+	$board = $phpbb_container->get('rpgcommunity.bridge.board');
+	new \rpgcommunity\bridge\board\member($board, ['accountId' => 2]);
+}
 ['code' => $code, 'input' => $input] = json_decode(stream_get_contents(STDIN), true);
 echo json_encode(eval($code));
 garbage_collection();

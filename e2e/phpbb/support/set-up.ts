@@ -1,22 +1,18 @@
-import { execFile, spawn } from 'node:child_process';
+import { spawn } from 'node:child_process';
 import { once } from 'node:events';
 import { cpSync, existsSync, rmSync } from 'node:fs';
-
 import { join, resolve } from 'node:path';
-import { promisify } from 'node:util';
 
 import type { TestProject } from 'vitest/node';
 
 import { findProgram } from '../../support/programs';
-import { runPhp } from './run-php';
+import { EXTENSION, runPhp, switchExtension } from './run-php';
 
 declare module 'vitest' {
   interface ProvidedContext {
     phpbb: { dir: string; url: string; secret: string };
   }
 }
-
-const EXTENSION = 'rpgcommunity/bridge';
 
 /** Installs the extension afresh in the board that RPG_TEST_PHPBB names, and serves that board. */
 export default async function setUp(project: TestProject) {
@@ -25,20 +21,20 @@ export default async function setUp(project: TestProject) {
     throw new Error('Set RPG_TEST_PHPBB to the folder of an installed, throwaway phpBB 3.3.');
   }
   const program = findProgram(['php'], 'php-cli');
-  const command = (...words: string[]) =>
-    promisify(execFile)(program, ['bin/phpbbcli.php', ...words], { cwd: dir });
 
   const target = join(dir, 'ext', EXTENSION);
   // Both fail where the extension was never installed.
-  for (const step of ['disable', 'purge'])
-    await command(`extension:${step}`, EXTENSION).catch(() => {});
+  for (const step of ['disable', 'purge'] as const)
+    await switchExtension(dir, step).catch(() => {});
   rmSync(target, { recursive: true, force: true });
   cpSync(join(import.meta.dirname, '../../../bridges/phpbb'), target, { recursive: true });
-  await command('extension:enable', EXTENSION);
+  await switchExtension(dir, 'enable');
   const secret = await runPhp(dir, `return $config['rpg_bridge_secret'];`);
 
   const limits = ['-d', 'memory_limit=128M', '-d', 'max_execution_time=30'];
-  const server = spawn(program, [...limits, '-S', '127.0.0.1:0'], {
+  // Tests switch the extension on the command line, which cannot empty the server's opcode cache.
+  const fresh = ['-d', 'opcache.revalidate_freq=0'];
+  const server = spawn(program, [...limits, ...fresh, '-S', '127.0.0.1:0'], {
     cwd: dir,
     env: { ...process.env, PHP_CLI_SERVER_WORKERS: '4' },
     stdio: ['ignore', 'ignore', 'pipe'],

@@ -20,6 +20,7 @@ $lang = array_merge($lang ?? [], [
 	'RPG_BRIDGE_MESSAGES_OFF' => 'Private messages are switched off on this board, so the app keeps its own.',
 	'RPG_BRIDGE_MESSAGES_ON' => 'Private messages are bridged.',
 	'RPG_BRIDGE_NEW_SECRET' => 'Replace the secret',
+	'RPG_BRIDGE_NEW_SECRET_CONFIRM' => 'Replacing the secret cuts the app off from this board until community.yaml has the new one. Replace it?',
 	'RPG_BRIDGE_NO_CONTACT' => 'The app’s server has not made contact yet.',
 	'RPG_BRIDGE_SECRET_EXPLAIN' => 'Whoever has the secret can read everything and act as any member. If it leaks, replace it here and in community.yaml.',
 ]);
