@@ -5,6 +5,11 @@ export const boardNotFound = phrase('forum.boardNotFound', 'The board was not fo
 export const threadNotFound = phrase('forum.threadNotFound', 'The thread was not found.');
 export const postNotFound = phrase('forum.postNotFound', 'The post was not found.');
 export const cannotPost = phrase('forum.cannotPost', 'You cannot start threads on this board.');
+export const cannotReport = phrase('forum.cannotReport', 'You cannot report posts on this board.');
+export const cannotMoveThere = phrase(
+  'forum.cannotMoveThere',
+  'You cannot move the thread to that board.',
+);
 export const moderatorsOnly = phrase(
   'forum.moderatorsOnly',
   "Only this board's moderators can do this.",

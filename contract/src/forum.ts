@@ -146,6 +146,20 @@ export const readPost = httpCall({
   answer: postSchema,
 });
 
+const postSourceSchema = z.object({ body: z.string(), version: z.number() });
+
+export type PostSource = z.infer<typeof postSourceSchema>;
+
+export const readPostSource = httpCall({
+  summary:
+    "The text and version that an edit begins from. On the website's boards, a post's own body has no tags",
+  method: 'GET',
+  path: '/forum/posts/:id/source',
+  access: 'member',
+  params: serialParams,
+  answer: postSourceSchema,
+});
+
 export const editPost = httpCall({
   summary: "Edit one's own post, which keeps its format",
   method: 'PATCH',

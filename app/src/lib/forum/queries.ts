@@ -1,4 +1,10 @@
-import { listCategories, listRecentPosts, listThreads, readThreadPage } from '@rpg/contract/forum';
+import {
+  listCategories,
+  listRecentPosts,
+  listThreads,
+  readPostSource,
+  readThreadPage,
+} from '@rpg/contract/forum';
 import type { ThreadPage } from '@rpg/contract/forum-shapes';
 import { listUnreadThreads } from '@rpg/contract/forum-unread';
 
@@ -18,6 +24,12 @@ export const unreadThreadsQuery = { ...pagedQuery(listUnreadThreads, {}, KEPT), 
 export const threadsQuery = (id: string) => ({
   ...pagedQuery(listThreads, { params: { id } }, KEPT),
   ...FRESH,
+});
+
+/** Not kept, so that an edit never begins from an old text. */
+export const postSourceQuery = (id: string) => ({
+  ...callQuery(readPostSource, { params: { id } }),
+  gcTime: 0,
 });
 
 export function threadPageQuery(id: string, page: number) {

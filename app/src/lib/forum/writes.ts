@@ -1,8 +1,15 @@
 import type { CallInput } from '@rpg/contract/call';
-import { changeThread, editPost, replyToThread, startThread } from '@rpg/contract/forum';
+import {
+  changeThread,
+  editPost,
+  readPostSource,
+  replyToThread,
+  startThread,
+} from '@rpg/contract/forum';
 import type { ForumThread } from '@rpg/contract/forum-shapes';
 
 import { request } from '../api/client';
+import { refreshCalls } from '../query/refresh';
 import { patchThread, refreshForum, replacePost } from './cache';
 
 export type ThreadChanges = CallInput<typeof changeThread>['body'];
@@ -19,14 +26,17 @@ export async function publishReply(id: string, body: CallInput<typeof replyToThr
   return post;
 }
 
+/** Without a version, the text replaces whatever the post holds. */
 export async function publishEdit(id: string, body: CallInput<typeof editPost>['body']) {
   // A refusal too may mean that the post has changed.
   try {
-    const post = await request(editPost, { params: { id }, body });
+    const version = body.version ?? (await request(readPostSource, { params: { id } })).version;
+    const post = await request(editPost, { params: { id }, body: { ...body, version } });
     replacePost(post);
     return post;
   } finally {
     refreshForum();
+    refreshCalls(readPostSource);
   }
 }
 

@@ -11,7 +11,7 @@ import type { Phrase } from '@rpg/contract/phrase';
 import { textLength } from '@rpg/contract/text';
 import { tooLong } from '@rpg/contract/validation';
 
-import type { Tx } from '../../core/db/store';
+import type { Db, Tx } from '../../core/db/store';
 import type { PostRow, ThreadRow } from '../../core/db/tables/forum';
 import { Refusal } from '../../core/refusal';
 import type { GroupSettings } from '../../core/settings/groups';
@@ -28,11 +28,7 @@ import { deleteVersionsBy } from './storage/queries';
 import { storeThread } from './storage/threads';
 import { markReadThrough, setFollowing } from './unread/actions';
 import { deleteFollows, deleteReadMarks } from './unread/queries';
-
-interface PostInput {
-  body: string;
-  clientKey: string;
-}
+import type { NewReply, NewThread, PostEdit } from './writers/writer';
 
 export const contextOf = (access: BoardAccess, thread: ThreadRow): ThreadContext => ({
   userId: access.userId,
@@ -44,17 +40,33 @@ export function refuseOn(problem: Phrase | null): void {
   if (problem) throw new Refusal('forbidden', problem);
 }
 
-function requireFit(body: string, { maxPostLength: max }: Board): void {
+export function requireFit(body: string, { maxPostLength: max }: Board): void {
   if (body.length > max && textLength(body) > max) throw new Refusal('invalid', tooLong({ max }));
 }
 
-const ownershipOf = (post: PostRow) => ({
+export const ownershipOf = (post: PostRow) => ({
   authorId: post.authorId,
   hidden: post.hiddenBy !== null,
 });
 
-async function addPost(tx: Tx, access: BoardAccess, thread: ThreadRow, body: string) {
+export function requirePostable(access: BoardAccess, categoryId: string, body: string): void {
+  const board = access.require(categoryId);
+  refuseOn(board.canPost ? null : cannotPost());
+  requireFit(body, board);
+}
+
+export function requireRepliable(access: BoardAccess, thread: ThreadRow, body: string): void {
+  refuseOn(replyProblem(contextOf(access, thread)));
   requireFit(body, access.require(thread.categoryId));
+}
+
+export async function findEditable(db: Db, access: BoardAccess, id: number) {
+  const { post, thread } = await findPost(db, access, id);
+  refuseOn(editProblem(contextOf(access, thread), ownershipOf(post)));
+  return { post, thread };
+}
+
+async function addPost(tx: Tx, access: BoardAccess, thread: ThreadRow, body: string) {
   const stored = await storePosts(tx, thread, [
     {
       sequence: await nextSequence(tx),
@@ -72,14 +84,14 @@ export function startThread(
   tx: Tx,
   access: BoardAccess,
   categoryId: string,
-  { title, body, clientKey }: PostInput & { title: string },
+  { title, body, clientKey }: NewThread,
 ): Promise<ForumThread> {
   const authorId = access.userId;
   const recall = async (id: number) =>
     showThread(tx.db, authorId, await findThread(tx.db, access, id));
 
   async function create(): Promise<ForumThread> {
-    refuseOn(access.require(categoryId).canPost ? null : cannotPost());
+    requirePostable(access, categoryId, body);
     const thread = await storeThread(tx, { categoryId, title, authorId });
     await addPost(tx, access, thread, body);
     await setFollowing(tx, authorId, thread.id, true);
@@ -95,13 +107,13 @@ export function reply(
   access: BoardAccess,
   groups: GroupSettings,
   threadId: number,
-  { body, clientKey }: PostInput,
+  { body, clientKey }: NewReply,
 ): Promise<ForumPost> {
   const recall = (id: number) => readPost(tx.db, access, id);
 
   async function create(): Promise<ForumPost> {
     const thread = await findThread(tx.db, access, threadId);
-    refuseOn(replyProblem(contextOf(access, thread)));
+    requireRepliable(access, thread, body);
     const post = await addPost(tx, access, thread, body);
     await notifyLastPoster(tx, groups, thread, post);
     return recall(post.id);
@@ -116,10 +128,9 @@ export async function editPost(
   tx: Tx,
   access: BoardAccess,
   id: number,
-  { body, version }: { body: string; version?: number },
+  { body, version }: PostEdit,
 ): Promise<ForumPost> {
-  const { post, thread } = await findPost(tx.db, access, id);
-  refuseOn(editProblem(contextOf(access, thread), ownershipOf(post)));
+  const { post, thread } = await findEditable(tx.db, access, id);
   if (body !== post.body) {
     requireFit(body, access.require(thread.categoryId));
     if (version !== undefined && version !== post.version)

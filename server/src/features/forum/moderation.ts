@@ -1,8 +1,13 @@
 import type { AuditAction } from '@rpg/contract/audit';
-import type { ParsedInput } from '@rpg/contract/call';
-import type { changeThread } from '@rpg/contract/forum';
-import { boardNotFound, cannotPost, retitleProblem } from '@rpg/contract/forum-rules';
-import type { ForumThread } from '@rpg/contract/forum-shapes';
+import {
+  cannotMoveThere,
+  cannotReport,
+  hidingTool,
+  isDestination,
+  moderatorsOnly,
+  retitleProblem,
+} from '@rpg/contract/forum-rules';
+import type { BoardTool, ForumThread } from '@rpg/contract/forum-shapes';
 
 import { toFlag } from '../../core/db/flag';
 import type { Tx } from '../../core/db/store';
@@ -15,16 +20,15 @@ import { recordAudit } from '../audit/actions';
 import { contextOf, refuseOn } from './actions';
 import { findPost, findThread } from './reading/find';
 import { showThread } from './reading/lists';
-import { requireModerator } from './reading/posts';
 import { selectModeratedIds } from './reading/queries';
 import { updateHiddenPosts, updatePost } from './storage/posts';
 import { type ThreadFields, updateThread } from './storage/threads';
+import type { ThreadEdit } from './writers/writer';
 
-type ThreadInput = ParsedInput<typeof changeThread>['body'];
 type Step = [AuditAction, Partial<ThreadFields>];
 
 /** What the input would really change, each with its name in the audit log. */
-function stepsOf(thread: ThreadRow, input: ThreadInput, actorId: string): Step[] {
+function stepsOf(thread: ThreadRow, input: ThreadEdit, actorId: string): Step[] {
   const { pinned, locked, hidden, categoryId, title } = input;
   const steps: Step[] = [];
   if (pinned === (thread.pinned === 0))
@@ -38,10 +42,26 @@ function stepsOf(thread: ThreadRow, input: ThreadInput, actorId: string): Step[]
   return steps;
 }
 
-function requireDestination(access: BoardAccess, from: string, to: string): void {
-  if (!access.haveSameSource(from, to)) throw new Refusal('not_found', boardNotFound());
-  const { canPost, canModerate } = access.require(to);
-  refuseOn(canPost || canModerate ? null : cannotPost());
+export function requireTool(access: BoardAccess, categoryId: string, tool: BoardTool): void {
+  if (access.require(categoryId).allows.includes(tool)) return;
+  throw new Refusal('forbidden', tool === 'report' ? cannotReport() : moderatorsOnly());
+}
+
+export function requireThreadRights(
+  access: BoardAccess,
+  thread: ThreadRow,
+  input: ThreadEdit,
+): void {
+  const { pinned, locked, hidden, categoryId, title } = input;
+  const needs = (tool: BoardTool) => requireTool(access, thread.categoryId, tool);
+  if (pinned !== undefined) needs('pin');
+  if (locked !== undefined) needs('lock');
+  if (hidden !== undefined) needs(hidingTool(hidden));
+  if (title) refuseOn(retitleProblem(contextOf(access, thread)));
+  if (!categoryId) return;
+  needs('move');
+  const [from, to] = [access.require(thread.categoryId), access.require(categoryId)];
+  refuseOn(isDestination(from, to) ? null : cannotMoveThere());
 }
 
 /** A moderator's change, or an author's new title. */
@@ -49,14 +69,11 @@ export async function reviseThread(
   tx: Tx,
   caller: Caller,
   id: number,
-  input: ThreadInput,
+  input: ThreadEdit,
 ): Promise<ForumThread> {
   const { boards: access } = caller;
   const thread = await findThread(tx.db, access, id);
-  const { title, ...tools } = input;
-  if (Object.keys(tools).length > 0) requireModerator(access, thread.categoryId);
-  if (title) refuseOn(retitleProblem(contextOf(access, thread)));
-  if (input.categoryId) requireDestination(access, thread.categoryId, input.categoryId);
+  requireThreadRights(access, thread, input);
 
   const steps = stepsOf(thread, input, caller.id);
   const change: Partial<ThreadFields> = Object.assign({}, ...steps.map(([, fields]) => fields));
@@ -84,7 +101,7 @@ export async function setPostHidden(
   hidden: boolean,
 ): Promise<void> {
   const { post, thread } = await findPost(tx.db, caller.boards, id);
-  requireModerator(caller.boards, thread.categoryId);
+  requireTool(caller.boards, thread.categoryId, hidingTool(hidden));
   await requireAuthorityOver(tx.db, caller, post.authorId);
   if ((post.hiddenBy !== null) === hidden) return;
   await updatePost(tx, post, { hiddenBy: hidden ? caller.id : null });
@@ -98,7 +115,7 @@ export async function setPostHidden(
 
 export async function approvePost(tx: Tx, caller: Caller, id: number): Promise<void> {
   const { post, thread } = await findPost(tx.db, caller.boards, id);
-  requireModerator(caller.boards, thread.categoryId);
+  requireTool(caller.boards, thread.categoryId, 'approve');
   if (!post.pending) return;
   await updatePost(tx, post, { pending: 0 });
   await recordAudit(tx, {

@@ -9,22 +9,23 @@ import { wholeList } from '../../core/db/paging';
 import type { Tx } from '../../core/db/store';
 import type { Feature } from '../access/api';
 import { findProfile } from '../members/profiles';
-import { deleteOwnPost, editPost, reply, startThread } from './actions';
 import { deliverForumEvents } from './events';
-import { approvePost, reviseThread, setPostHidden } from './moderation';
 import { findPostIn, findReadableIds, findThread } from './reading/find';
 import { readCategories, readRecentPosts, readThreads } from './reading/lists';
 import { readPost, readThreadPage, readVersions } from './reading/posts';
 import { readPostsBy, searchPosts } from './search/actions';
 import { indexSomePosts } from './search/indexing';
 import { markAllRead, markReadThrough, readUnreadThreads, setFollowing } from './unread/actions';
+import { writingRoutes } from './writers/routes';
 
 export const INDEX_JOB = 'index posts';
 
-export const forumRoutes: Feature = (api, { store, hub, jobs }) => {
+export const forumRoutes: Feature = async (api, services) => {
+  const { store, hub, jobs } = services;
   const { db } = store;
   const done = (work: (tx: Tx) => Promise<void>) => store.write(work).then(() => DONE);
 
+  await writingRoutes(api, services);
   deliverForumEvents(hub);
   jobs.every(INDEX_JOB, SECOND, async (stopping) => {
     while (!stopping.aborted && (await indexSomePosts(store)));
@@ -54,37 +55,6 @@ export const forumRoutes: Feature = (api, { store, hub, jobs }) => {
     const { id } = await findProfile(db, caller, params.id);
     return readPostsBy(store, caller.boards, id, query.before);
   });
-
-  api.http(calls.startThread, ({ caller, params, body }) =>
-    store.write((tx) => startThread(tx, caller.boards, params.id, body)),
-  );
-  api.http(calls.replyToThread, ({ caller, params, body }) =>
-    store.write((tx) => reply(tx, caller.boards, caller.groupSettings, Number(params.id), body)),
-  );
-  api.http(calls.editPost, ({ caller, params, body }) =>
-    store.write((tx) => editPost(tx, caller.boards, Number(params.id), body)),
-  );
-  api.http(calls.deletePost, ({ caller, params }) =>
-    done((tx) => deleteOwnPost(tx, caller.boards, Number(params.id))),
-  );
-  api.http(calls.changeThread, async ({ caller, params, body }) => {
-    const { authorId } = await findThread(db, caller.boards, Number(params.id));
-    if (body.title && authorId === caller.id)
-      await api.gate.checkWriteLock(caller, { restriction: 'post' }, {});
-    return store.write((tx) => reviseThread(tx, caller, Number(params.id), body));
-  });
-  api.http(calls.hidePost, ({ caller, params, body }) =>
-    store.write(async (tx) => {
-      await setPostHidden(tx, caller, Number(params.id), body.hidden);
-      return readPost(tx.db, caller.boards, Number(params.id));
-    }),
-  );
-  api.http(calls.approvePost, ({ caller, params }) =>
-    store.write(async (tx) => {
-      await approvePost(tx, caller, Number(params.id));
-      return readPost(tx.db, caller.boards, Number(params.id));
-    }),
-  );
 
   api.http(unreadCalls.listUnreadThreads, ({ caller, query }) =>
     readUnreadThreads(db, caller.boards, query.before),

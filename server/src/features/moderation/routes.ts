@@ -7,6 +7,7 @@ import { Refusal } from '../../core/refusal';
 import { createOnce } from '../access/actions';
 import type { Feature } from '../access/api';
 import { rateLimit } from '../access/rate-limit';
+import { boardWriters } from '../forum/writers/choose';
 import { recordOf } from './actions';
 import { resolveReport, undoClosing } from './reports/closing';
 import { recordReport } from './reports/filing';
@@ -19,9 +20,15 @@ import { setHidden, contentBy } from './content/actions';
 const reportRoutes: Feature = (api, services) => {
   const { store, clock } = services;
   const reporting = rateLimit(services, 30, 600);
+  const writers = boardWriters(api, services);
 
-  api.http(reports.fileReport, async ({ caller, body: { clientKey, ...filing } }) => {
+  api.http(reports.fileReport, async (call) => {
+    const { caller } = call;
+    const { clientKey, ...filing } = call.body;
     await reporting.spend(caller.id);
+    const postId = Number(filing.subject.id);
+    const writer = filing.subject.kind === 'post' ? await writers.ofPost(call, postId) : null;
+    if (writer?.report) return writer.report(call, postId, filing).then(() => DONE);
     await store.write((tx) =>
       createOnce(
         tx,

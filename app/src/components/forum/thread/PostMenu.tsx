@@ -1,5 +1,5 @@
 import { t } from '@lingui/core/macro';
-import { deleteProblem, editProblem, replyProblem } from '@rpg/contract/forum-rules';
+import { deleteProblem, editProblem, hidingTool, replyProblem } from '@rpg/contract/forum-rules';
 import type { ForumPost, ThreadPage } from '@rpg/contract/forum-shapes';
 import { nodesOf, plainText } from '@rpg/contract/markup/post';
 import { router } from 'expo-router';
@@ -76,7 +76,7 @@ export function PostMenu({ page, postId, onClose }: PostMenuProps) {
           icon: 'time-outline',
           onPress: () => setStep({ kind: 'versions', id }),
         },
-      board.canModerate && {
+      board.allows.includes(hidingTool(!hidden)) && {
         label: hidden ? t`Restore post` : t`Hide post`,
         icon: hidden ? 'eye-outline' : 'eye-off-outline',
         danger: !hidden,
@@ -89,6 +89,7 @@ export function PostMenu({ page, postId, onClose }: PostMenuProps) {
         onPress: () => setStep({ kind: 'delete', id }),
       },
       !hidden &&
+        board.allows.includes('report') &&
         post.authorId !== context.userId && {
           label: t`Report`,
           icon: 'flag-outline',

@@ -1,5 +1,5 @@
 import { t } from '@lingui/core/macro';
-import { retitleProblem } from '@rpg/contract/forum-rules';
+import { hidingTool, isDestination, retitleProblem } from '@rpg/contract/forum-rules';
 import type { ThreadPage } from '@rpg/contract/forum-shapes';
 import { router } from 'expo-router';
 import { useState } from 'react';
@@ -30,7 +30,7 @@ export function ThreadMenu({ page: { board, thread }, visible, onClose }: Thread
   const endStep = () => setStep(null);
   const change = (fields: ThreadChanges) => void changeThreadWithUndo(thread, fields);
   const { id, following, pinned, locked, hidden } = thread;
-  const { canModerate, title: boardTitle } = board;
+  const { allows, title: boardTitle } = board;
   const canRetitle = !thread.titleHidden && !retitleProblem({ userId, board, thread });
 
   const offered: (SheetAction | false)[] = [
@@ -56,18 +56,22 @@ export function ThreadMenu({ page: { board, thread }, visible, onClose }: Thread
       disabled: writeLocked && thread.authorId === userId,
       onPress: () => setStep('title'),
     },
-    canModerate && {
+    allows.includes('pin') && {
       label: pinned ? t`Unpin` : t`Pin`,
       icon: 'pin-outline',
       onPress: () => change({ pinned: !pinned }),
     },
-    canModerate && {
+    allows.includes('lock') && {
       label: locked ? t`Unlock` : t`Lock`,
       icon: locked ? 'lock-open-outline' : 'lock-closed-outline',
       onPress: () => change({ locked: !locked }),
     },
-    canModerate && { label: t`Move`, icon: 'arrow-redo-outline', onPress: () => setStep('move') },
-    canModerate && {
+    allows.includes('move') && {
+      label: t`Move`,
+      icon: 'arrow-redo-outline',
+      onPress: () => setStep('move'),
+    },
+    allows.includes(hidingTool(!hidden)) && {
       label: hidden ? t`Restore thread` : t`Hide thread`,
       icon: hidden ? 'eye-outline' : 'eye-off-outline',
       danger: !hidden,
@@ -84,10 +88,10 @@ export function ThreadMenu({ page: { board, thread }, visible, onClose }: Thread
         onClose={onClose}
       />
       {step === 'title' && canRetitle && <TitleSheet thread={thread} onClose={endStep} />}
-      {step === 'move' && canModerate && (
+      {step === 'move' && allows.includes('move') && (
         <BoardPicker
           title={t`Move to`}
-          offers={(to) => to.id !== board.id && (to.canPost || to.canModerate)}
+          offers={(to) => to.id !== board.id && isDestination(board, to)}
           onPick={(to) => change({ categoryId: to.id })}
           onClose={endStep}
         />

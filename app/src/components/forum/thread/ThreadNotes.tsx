@@ -21,7 +21,7 @@ export function ThreadNotes({ page, missingPost }: { page: ThreadPage; missingPo
           message={t`This thread is hidden. Only the board’s moderators see it.`}
         />
       )}
-      {thread.locked && board.canModerate && (
+      {thread.locked && board.allows.includes('lock') && (
         <Notice
           tone="warning"
           icon="lock-closed-outline"

@@ -59,11 +59,6 @@ export class BoardAccess {
     return this.where((board) => ids.has(board.id));
   }
 
-  /** A thread moves only among the boards of one source. */
-  haveSameSource(one: string, other: string): boolean {
-    return this.sources.some((boards) => boards.has(one) && boards.has(other));
-  }
-
   /** `readableThreads` is the same rule in SQL. */
   canRead(thread: ThreadVisibility): boolean {
     const board = this.get(thread.categoryId);

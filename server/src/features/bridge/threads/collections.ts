@@ -1,4 +1,3 @@
-import type { BridgeCall } from '../../../links/bridge/connection';
 import type { Requests, Result } from '../../../links/bridge/protocol';
 import { deletePost } from '../../forum/storage/posts';
 import type { Bridge } from '../bridge';
@@ -75,15 +74,9 @@ export function writeToForum<Write extends ForumWrite>(
   bridge: Bridge,
   action: Write,
   request: Requests[Write],
-  call?: BridgeCall,
 ): Promise<Result<Write>>;
-export function writeToForum(
-  bridge: Bridge,
-  action: ForumWrite,
-  request: Requests[ForumWrite],
-  call = bridge.call,
-) {
-  const send = () => call(action, request);
+export function writeToForum(bridge: Bridge, action: ForumWrite, request: Requests[ForumWrite]) {
+  const send = () => bridge.call(action, request);
   if ('postId' in request) return mirrorWrite(bridge, POSTS, send, () => [request.postId]);
   return action === 'createPost'
     ? mirrorWrite(bridge, POSTS, send)

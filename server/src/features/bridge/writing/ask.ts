@@ -4,12 +4,16 @@ import type { RefusalCode } from '@rpg/contract/refusal';
 import * as says from '@rpg/contract/website-refusals';
 
 import { SECOND } from '../../../core/clock';
-import type { Log } from '../../../core/log';
+import type { PostRow } from '../../../core/db/tables/forum';
 import { Refusal } from '../../../core/refusal';
-import { type BridgeAddress, callBridge, WebsiteRefusal } from '../../../links/bridge/client';
-import type { Action, RefusalAnswer, Requests, Result } from '../../../links/bridge/protocol';
+import type { Services } from '../../../core/services';
+import { WebsiteRefusal } from '../../../links/bridge/client';
+import { type BridgeCall, connect } from '../../../links/bridge/connection';
+import type { Action, Actor, RefusalAnswer, Requests } from '../../../links/bridge/protocol';
 import { LinkFailure } from '../../../links/website/failure';
 import { keyReused } from '../../access/actions';
+import type { Sender } from '../../forum/writers/writer';
+import { type Bridge, bridgeOf } from '../bridge';
 
 /** Less than the app waits, so that it hears why. */
 const PATIENCE = 12 * SECOND;
@@ -44,18 +48,34 @@ function toRefusal({ refused, message = '', retryAfterSec = 1 }: RefusalAnswer):
   return new Refusal(code, reason());
 }
 
-/** A call that a member waits for. After `unavailable`, a write may or may not have been stored. */
-export async function askWebsite<A extends Action>(
-  { address, log }: { address: BridgeAddress; log: Log },
-  action: A,
-  request: Requests[A],
-): Promise<Result<A>> {
+/**
+ * Does work with the website that a member waits for, and words its failures for them. After
+ * `unavailable`, a write may or may not have been stored.
+ */
+export async function withWebsite<Outcome>(
+  services: Services,
+  work: (bridge: Bridge) => Promise<Outcome>,
+): Promise<Outcome> {
+  const bridge = bridgeOf(services);
+  if (!bridge) throw new Refusal('unavailable', says.websiteAway());
+  const call: BridgeCall = (...asked) =>
+    connect(bridge.link, AbortSignal.timeout(PATIENCE))(...asked);
   try {
-    return await callBridge(address, action, request, AbortSignal.timeout(PATIENCE));
+    return await work({ ...bridge, call });
   } catch (error) {
     if (error instanceof WebsiteRefusal) throw toRefusal(error.answer);
     if (!(error instanceof LinkFailure)) throw error;
-    log.warn({ action }, error.message);
+    services.log.warn(error.message);
     throw new Refusal('unavailable', says.websiteAway());
   }
 }
+
+export const askWebsite = <A extends Action>(services: Services, action: A, request: Requests[A]) =>
+  withWebsite(services, ({ call }) => call(action, request));
+
+export const actorOf = ({ caller, address }: Sender): Actor => ({ accountId: caller.id, address });
+
+export const aboutPost = (sender: Sender, { externalId }: PostRow) => ({
+  ...actorOf(sender),
+  postId: Number(externalId),
+});

@@ -6,6 +6,7 @@ import type { List } from '@rpg/contract/shapes';
 import { toIso } from '../../../core/clock';
 import { cursorOf, toPage } from '../../../core/db/paging';
 import type { Db } from '../../../core/db/store';
+import type { PostRow, ThreadRow } from '../../../core/db/tables/forum';
 import { Refusal } from '../../../core/refusal';
 import type { BoardAccess } from '../../access/boards/board-access';
 import type { Caller } from '../../access/caller';
@@ -18,12 +19,21 @@ import * as queries from './queries';
 import { toPost, toThread } from './views';
 import { withWebsiteParts } from './website-parts';
 
-export function requireModerator(access: BoardAccess, categoryId: string): void {
+function requireModerator(access: BoardAccess, categoryId: string): void {
   if (!access.require(categoryId).canModerate) throw new Refusal('forbidden', moderatorsOnly());
 }
 
 export async function readPost(db: Db, access: BoardAccess, id: number): Promise<ForumPost> {
   const { post, thread } = await findPost(db, access, id);
+  return showPost(db, access, post, thread);
+}
+
+export async function showPost(
+  db: Db,
+  access: BoardAccess,
+  post: PostRow,
+  thread: ThreadRow,
+): Promise<ForumPost> {
   const position = await queries.selectPosition(db, queries.scopeOf(access, thread), post.sequence);
   const shown = toPost(post, position, await lookUpNames(db, [post.authorId]));
   return (await withWebsiteParts(db, access, thread, [shown]))[0]!;
