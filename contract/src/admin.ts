@@ -14,6 +14,10 @@ const linkSchema = z.object({
   lastSuccessAt: timeSchema.nullable(),
   lastErrorAt: timeSchema.nullable(),
   lastError: z.string().nullable(),
+  /** From 0 to 1, while the bridge imports the website's history. */
+  imported: z.number().nullish(),
+  /** Whether the bridge carries private messages. `limited` folders on the website would lose some. */
+  messages: z.enum(['on', 'off', 'limited']).optional(),
 });
 
 export type LinkReport = z.infer<typeof linkSchema>;

@@ -67,6 +67,7 @@ ads:
 
 # Where accounts and characters come from. docs/connect.md explains it, and
 # `rpg-community check DIR` tries them. The server only reads: give it a user with SELECT alone.
+# A phpBB board can bring its forum and private messages too: see docs/bridge.md.
 # website:
 #   preset: phpbb # or mybb, smf, samp
 #   database:

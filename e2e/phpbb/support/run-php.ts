@@ -2,10 +2,12 @@ import { execFile } from 'node:child_process';
 import { join } from 'node:path';
 import { promisify } from 'node:util';
 
-export const EXTENSION = 'rpgcommunity/bridge';
+import { EXTENSION_NAME } from '../../../server/src/cli/extension';
 
 export const switchExtension = (dir: string, step: 'enable' | 'disable' | 'purge') =>
-  promisify(execFile)('php', ['bin/phpbbcli.php', `extension:${step}`, EXTENSION], { cwd: dir });
+  promisify(execFile)('php', ['bin/phpbbcli.php', `extension:${step}`, EXTENSION_NAME], {
+    cwd: dir,
+  });
 
 /** Runs PHP inside the board, with `$input`, and resolves to what it returns. */
 export const runPhp = (dir: string, code: string, input: unknown = {}): Promise<any> =>

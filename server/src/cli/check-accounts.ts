@@ -124,11 +124,32 @@ async function checkHook(hook: AccountSource): Promise<string[]> {
   ];
 }
 
+async function checkListed(source: AccountSource, ids: Set<string>): Promise<string[]> {
+  const members = new Map<string, number>();
+  const count = { admins: 0, banned: 0 };
+  let sample: SiteAccount | undefined;
+  const { groups } = await source.listAccounts!(reading(), async (accounts) => {
+    for (const account of accounts) {
+      ids.add(account.id);
+      countMembers(members, account);
+      if (account.role === 'admin') count.admins++;
+      if (account.banned) count.banned++;
+      sample ??= account;
+    }
+  });
+  return [
+    `${ids.size} read (admins: ${count.admins}, banned: ${count.banned})`,
+    ...(sample ? [describe(sample)] : []),
+    ...listGroups(groups ?? [], [...members.keys()], members),
+  ];
+}
+
 /** Null where no website is linked. Adds each account's id to `ids`, if they can be listed. */
 export function checkAccounts(
   website: WebsiteSettings,
   ids: Set<string>,
 ): Promise<string[]> | null {
   const [queries, source] = [accountQueriesOf(website), accountSourceOf(website)];
-  return queries ? checkSqlAccounts(queries, ids) : source && checkHook(source);
+  if (queries) return checkSqlAccounts(queries, ids);
+  return source && (source.listAccounts ? checkListed(source, ids) : checkHook(source));
 }

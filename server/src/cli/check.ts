@@ -14,6 +14,7 @@ import { readStation } from '../links/radio/station';
 import { LinkFailure } from '../links/website/failure';
 import { characterQueriesOf } from '../links/website/presets';
 import { checkAccounts } from './check-accounts';
+import { checkBridge } from './check-bridge';
 import { checkSqlCharacters } from './check-characters';
 
 const blame = (setting: string, fix: string) => (error: Error) => {
@@ -76,6 +77,7 @@ export async function check(dir: string): Promise<void> {
   const accountIds = new Set<string>();
   const probes = {
     files: () => checkFiles(dir),
+    bridge: () => website.bridge && checkBridge(website.bridge),
     accounts: () => checkAccounts(website, accountIds),
     characters: () => characters && checkSqlCharacters(characters, accountIds),
     game: () => game && checkGame(game),

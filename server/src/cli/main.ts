@@ -71,8 +71,14 @@ program
   .action(lazily(async () => (await import('./check')).check));
 
 program
+  .command('phpbb-extension')
+  .description('write the extension that brings a phpBB board into the app, as a zip')
+  .argument('<file>', 'the zip to write')
+  .action(lazily(async () => (await import('./extension')).writeExtension));
+
+program
   .command('accept-purge')
-  .description('let a halted sync remove the accounts or characters that it found missing')
+  .description('let a halted sync remove the accounts, characters or posts that it found missing')
   .argument(...DIR)
   .action(lazily(async () => (await import('./accept-purge')).acceptHaltedPurge));
 

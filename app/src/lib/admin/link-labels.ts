@@ -15,6 +15,19 @@ const LINK_LABELS = {
 
 export const linkLabel = ({ name }: LinkReport): string => t(LINK_LABELS[name]);
 
+/** Why it fails, or what else there is to know. */
+export function linkNote({ state, lastError, imported, messages }: LinkReport): string | null {
+  if (state === 'failing') return lastError;
+  const percent = Math.floor((imported ?? 0) * 100);
+  const notes = [
+    typeof imported === 'number' && t`Importing history: ${percent}%`,
+    messages === 'off' && t`Private messages stay in the app: the website has switched them off.`,
+    messages === 'limited' &&
+      t`Private messages stay in the app until the folder limit is lifted on the extension's page.`,
+  ];
+  return notes.filter(Boolean).join('\n') || null;
+}
+
 export function linkHistory(link: LinkReport, now: number): string | null {
   const { state, lastSuccessAt, lastErrorAt } = link;
   if (state === 'unused') return null;

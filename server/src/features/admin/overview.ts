@@ -7,6 +7,8 @@ import type { Db } from '../../core/db/store';
 import { LINK_NAMES, type LinkName, readLinkHealth } from '../../core/link-health';
 import type { Services } from '../../core/services';
 import type { Caller } from '../access/caller';
+import { readSite } from '../bridge/bridge';
+import { importProgress } from '../bridge/sync/rounds';
 import { countVisibleReports } from '../moderation/reports/views';
 import { countMembers, memberSet } from '../search/queries';
 import { playerSamplesSince } from '../status/actions';
@@ -20,6 +22,10 @@ async function reportOn(db: Db, name: LinkName): Promise<LinkReport> {
     lastSuccessAt: toIsoOrNull(lastSuccessAt),
     lastErrorAt: toIsoOrNull(lastErrorAt),
     lastError,
+    ...(name === 'bridge' && {
+      imported: await importProgress(db),
+      messages: (await readSite(db))?.messages,
+    }),
   };
 }
 

@@ -69,11 +69,13 @@ function unsigned({ status, headers }: Response, text: string): LinkFailure {
 function failureOf(answer: RefusalAnswer): Error {
   const failure = (problem: string, fix: string) => new LinkFailure('website.bridge', problem, fix);
   switch (answer.refused) {
-    case 'clock':
+    case 'clock': {
+      const ahead = Math.round(answer.now! - Date.now() / SECOND);
       return failure(
-        `The website's clock is ${Math.round(answer.now! - Date.now() / SECOND)} seconds ahead of this server's.`,
+        `The website's clock is ${Math.abs(ahead)} seconds ${ahead < 0 ? 'behind' : 'ahead of'} this server's.`,
         'Set both clocks from the network.',
       );
+    }
     case 'protocol':
       return failure(
         `The extension speaks version ${answer.protocol} of the protocol, and this server version ${PROTOCOL_VERSION}.`,

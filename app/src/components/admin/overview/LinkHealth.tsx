@@ -4,7 +4,7 @@ import type { LinkReport } from '@rpg/contract/admin';
 import { Badge } from '@/components/ui/Badge';
 import { CardRow } from '@/components/ui/CardRow';
 import { Panel } from '@/components/ui/Panel';
-import { linkHistory, linkLabel } from '@/lib/admin/link-labels';
+import { linkHistory, linkLabel, linkNote } from '@/lib/admin/link-labels';
 
 const STATES = {
   working: { label: msg`Working`, tone: 'success' },
@@ -20,7 +20,7 @@ export function LinkHealth({ links, now }: { links: LinkReport[]; now: number })
           key={link.name}
           plain
           title={linkLabel(link)}
-          subtitle={link.state === 'failing' ? link.lastError : null}
+          subtitle={linkNote(link)}
           meta={linkHistory(link, now)}
           trailing={<Badge label={t(STATES[link.state].label)} tone={STATES[link.state].tone} />}
         />

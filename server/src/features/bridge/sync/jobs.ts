@@ -19,6 +19,7 @@ export const CHECK_JOB = 'bridge check';
 export const MARKS_JOB = 'bridge read marks';
 
 const POLL_EVERY = 1.5 * SECOND;
+const POLL_AFTER_FAILURE = 5 * SECOND;
 /** For the marks that raised no entry, and those made before the website was linked. */
 const ALL_MARKS_EVERY = HOUR;
 const RETRY_AFTER = 10 * SECOND;
@@ -28,6 +29,7 @@ const UPDATES_KEPT = 10 * MINUTE;
 export function scheduleBridgeJobs(services: Services): void {
   const { jobs, settings } = services;
   const report = createHealthLog(services);
+  let pause = POLL_EVERY;
   let rest = LONGEST_REST;
   let isChecking = false;
   let marksDueAt = 0;
@@ -46,8 +48,9 @@ export function scheduleBridgeJobs(services: Services): void {
     };
 
   async function follow(bridge: Bridge): Promise<void> {
-    await refreshRightsWhenDue(bridge);
-    await followChanges(bridge);
+    pause = POLL_AFTER_FAILURE;
+    await refreshRightsWhenDue(bridge).finally(() => followChanges(bridge));
+    pause = POLL_EVERY;
     await report('changes', null);
     if (!isChecking && rest !== RETRY_AFTER && (await needsImport(bridge)))
       void jobs.run(CHECK_JOB);
@@ -69,7 +72,7 @@ export function scheduleBridgeJobs(services: Services): void {
 
   jobs.every(
     CHANGES_JOB,
-    POLL_EVERY,
+    () => pause,
     whenLinked(follow, (problem) => report('changes', problem)),
   );
   jobs.every(
