@@ -21,7 +21,4 @@ process.on('message', async ({ id, handle, path, args }: any) => {
   }
 });
 
-process.on('disconnect', async () => {
-  await objects[1]?.stop();
-  process.exit();
-});
+process.on('disconnect', () => process.exit());

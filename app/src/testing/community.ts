@@ -4,11 +4,7 @@ import { join } from 'node:path';
 
 export const PASSWORD = 'correct horse';
 
-/**
- * The server's test community (server/src/testing/community.ts) in a child process, with the app
- * pointed at it. Its methods, and those of its members and their sockets, all return promises.
- */
-export async function startCommunity(options = {}): Promise<any> {
+function startServerProcess() {
   const child = fork(join(__dirname, 'community-process.mts'), {
     cwd: join(__dirname, '../../..'),
     execArgv: ['--import', 'tsx'],
@@ -37,7 +33,6 @@ export async function startCommunity(options = {}): Promise<any> {
     return new Proxy(call, {
       get(_, name) {
         if (name === 'then' || typeof name === 'symbol') return undefined;
-        if (name === 'stop') return stop;
         return Object.hasOwn(known, name) ? known[name] : remote(handle, [...path, name]);
       },
     });
@@ -48,7 +43,20 @@ export async function startCommunity(options = {}): Promise<any> {
     await exited;
   }
 
-  const community = await remote(0, []).startCommunity(options);
+  return { root: remote(0, []), stop };
+}
+
+// One for each test file, as loading the server takes longer than most tests.
+let server;
+afterAll(() => server?.stop());
+
+/**
+ * The server's test community (server/src/testing/community.ts) in a child process, with the app
+ * pointed at it. Its methods, and those of its members and their sockets, all return promises.
+ */
+export async function startCommunity(options = {}): Promise<any> {
+  server ??= startServerProcess();
+  const community = await server.root.startCommunity(options);
   process.env.EXPO_PUBLIC_SERVER_URL = community.url;
   process.env.EXPO_PUBLIC_INTEGRITY_TOKEN = community.integrity;
   return community;

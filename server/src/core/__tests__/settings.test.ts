@@ -12,6 +12,8 @@ const leavesOf = (shape, path = []) =>
     ? Object.entries(shape.properties).flatMap(([key, inner]) => leavesOf(inner, [...path, key]))
     : [[path.join('.'), shape.default]];
 
+const isMap = (value) => value?.constructor === Object;
+
 it('has each key and its default in docs/settings.md, and no other', () => {
   const page = readFileSync(packageFile('docs', 'settings.md'), 'utf8');
   const rows = [...page.matchAll(/^\| `([a-z][\w.]*)` +\| (.*?) *\|/gm)];
@@ -24,7 +26,9 @@ it('has each key and its default in docs/settings.md, and no other', () => {
 
   expect(Object.keys(documented).sort()).toEqual([...keys.keys()].sort());
   for (const [key, fallback] of keys) {
-    if (fallback !== undefined) expect(documented[key], key).toContain(String(fallback));
+    // A map's default is described in words.
+    if (fallback !== undefined && !isMap(fallback))
+      expect(documented[key], key).toContain(String(fallback));
   }
 });
 

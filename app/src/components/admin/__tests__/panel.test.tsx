@@ -19,7 +19,7 @@ test('an admin finds a member and mutes them, and nothing of it reaches the disk
   await screen.findByText('Game server');
   await press('Find a member or character');
   fireEvent.changeText(await screen.findByLabelText('Username, ID or character'), 'USPE');
-  await waitFor(() => expect(screen.queryByText('Admin')).toBeNull());
+  await waitFor(() => expect(screen.queryByText('Admin')).not.toBeOnTheScreen());
   fireEvent.press(await screen.findByText('Suspect'));
 
   await press('Mute');
@@ -64,7 +64,7 @@ test('an overview that fails to load says so above the queues, and loads on Retr
   await community.restart();
   await press('Retry');
   await screen.findByText('Game server');
-  expect(screen.queryByText('Could not load this')).toBeNull();
+  expect(screen.queryByText('Could not load this')).not.toBeOnTheScreen();
 });
 
 test('a report appears in the open queue as it arrives, and dismissing it harms nobody', async () => {

@@ -53,7 +53,10 @@ const launch = (...parts) =>
 const press = async (name) =>
   fireEvent.press(await screen.findByRole('button', { name, disabled: false }, PATIENT));
 const expectUnlocked = () =>
-  waitFor(() => expect(screen.queryByText(adBlockerActive().message)).toBeNull(), PATIENT);
+  waitFor(
+    () => expect(screen.queryByText(adBlockerActive().message)).not.toBeOnTheScreen(),
+    PATIENT,
+  );
 
 async function signedIn(firstMode, fields = {}) {
   mode = firstMode;
@@ -138,7 +141,7 @@ it('blames nobody when "Check again" meets an ad host that is down for all', asy
   await press('Check again');
   await community.setSettings({ ads: { host: hostUrl } });
   await screen.findByText('Ads cannot be checked now. Writing is not locked.', {}, PATIENT);
-  expect(screen.queryByText(/blocked/)).toBeNull();
+  expect(screen.queryByText(/blocked/)).not.toBeOnTheScreen();
   expect((await ann.get('/me')).body.adLocked).toBe(false);
 });
 
@@ -150,7 +153,7 @@ it('drops a withdrawn ad at the next look, even if its successor does not load',
   await community.writeFile('ads/ads.yaml', '- { id: next, image: house.png, alt: Next, link: / }');
   await waitFor(async () => {
     await reviewSlot();
-    expect(screen.queryByRole('link')).toBeNull();
+    expect(screen.queryByRole('link')).not.toBeOnTheScreen();
   }, PATIENT);
 });
 

@@ -32,7 +32,7 @@ describe('the characters screens', () => {
     screen.getByText('−500 zł');
     screen.getByText('2,999,999,500 zł');
     expect(names()).toEqual(['Ada Vale', 'Bo Reed']);
-    expect(screen.queryByRole('tab', { name: 'Play time' })).toBeNull();
+    expect(screen.queryByRole('tab', { name: 'Play time' })).not.toBeOnTheScreen();
     fireEvent.press(screen.getByRole('tab', { name: 'Level' }));
     expect(names()).toEqual(['Bo Reed', 'Ada Vale']);
   });
@@ -42,7 +42,7 @@ describe('the characters screens', () => {
     await community.pause();
     renderApp('/characters');
     const retry = await screen.findByRole('button', { name: 'Retry' });
-    expect(screen.queryByText('No characters yet.')).toBeNull();
+    expect(screen.queryByText('No characters yet.')).not.toBeOnTheScreen();
     await community.restart();
     fireEvent.press(retry);
     await screen.findByText('No characters yet.');

@@ -124,7 +124,7 @@ describe('the chatbox on a phone', () => {
     await screen.findByText('Message from bob');
     await socket.ask('message.block', { id });
     await screen.findByText('Message removed');
-    expect(screen.queryByText('Rude', { includeHiddenElements: true })).toBeNull();
+    expect(screen.queryByText('Rude', { includeHiddenElements: true })).not.toBeOnTheScreen();
   });
 
   it('reads back past the pages that an ignored member filled', async () => {
@@ -137,7 +137,7 @@ describe('the chatbox on a phone', () => {
     }
     await openChat();
     await screen.findByText('Before the flood');
-    expect(screen.queryByText('Spam')).toBeNull();
+    expect(screen.queryByText('Spam')).not.toBeOnTheScreen();
   });
 
   it('wipes an old message that was blocked while away, without the chatbox being opened', async () => {

@@ -87,7 +87,9 @@ it('clears a failed line that is found stored, and leaves what was typed meanwhi
   leaving.open();
 
   await waitFor(async () => expect(await diskContents()).not.toContain('/outbox/'));
-  await waitFor(() => expect(screen.queryByRole('button', { name: 'Retry' })).toBeNull());
+  await waitFor(() =>
+    expect(screen.queryByRole('button', { name: 'Retry' })).not.toBeOnTheScreen(),
+  );
   expect(composer()).toHaveDisplayValue('Next');
   expect(await stored()).toEqual(['Only once']);
 });

@@ -120,8 +120,8 @@ it('leaves nothing of an admin who signs out offline with a request in flight', 
   await closeApp();
   launch();
   await screen.findByText('Desk of cat');
-  expect(screen.queryByText('Secret letter')).toBeNull();
-  expect(screen.queryByDisplayValue('Unsent note')).toBeNull();
+  expect(screen.queryByText('Secret letter')).not.toBeOnTheScreen();
+  expect(screen.queryByDisplayValue('Unsent note')).not.toBeOnTheScreen();
   expect(await diskContents()).not.toMatch(TRACES);
 
   const asAnn = () =>

@@ -38,7 +38,7 @@ it('shows a spinner, then the empty state', async () => {
 it('draws a failure as an error, never as the empty state, and retries', async () => {
   show(jest.fn().mockImplementationOnce(failing).mockResolvedValue(['Ada']));
   await screen.findByText(/^The server took too long/);
-  expect(screen.queryByText('Nothing yet.')).toBeNull();
+  expect(screen.queryByText('Nothing yet.')).not.toBeOnTheScreen();
 
   fireEvent.press(screen.getByRole('button', { name: 'Retry' }));
   expect(await screen.findByText('Ada')).toBeTruthy();

@@ -75,7 +75,7 @@ it('shows a toast once, above an open sheet, and keeps it when the sheet closes'
   screen.rerender(app(false));
   fireEvent.press(screen.getByRole('button', { name: 'Retry' }));
   expect(retry).toHaveBeenCalledTimes(1);
-  expect(screen.queryByText('Not sent.')).toBeNull();
+  expect(screen.queryByText('Not sent.')).not.toBeOnTheScreen();
 });
 
 it('queues toasts, with the outcome of an action ahead of news that then keeps its turn', async () => {
@@ -92,7 +92,7 @@ it('queues toasts, with the outcome of an action ahead of news that then keeps i
     expect(showing()).toHaveTextContent(message, { exact: false });
     await waitFor(() => {
       fireEvent.press(screen.getByLabelText('Dismiss'));
-      expect(screen.queryByText(message)).toBeNull();
+      expect(screen.queryByText(message)).not.toBeOnTheScreen();
     });
   }
   expect([await news, showing()]).toEqual([true, null]);

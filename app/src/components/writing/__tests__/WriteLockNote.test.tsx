@@ -38,7 +38,7 @@ beforeEach(async () => {
   await community.account('ann');
   await signInAs('ann');
   render(<Note />);
-  expect(screen.queryByText(/./)).toBeNull();
+  expect(screen.queryByText(/./)).not.toBeOnTheScreen();
 });
 
 it('shows a mute and its reason once a write is refused', async () => {
@@ -52,7 +52,7 @@ it('shortens a long reason, and shows it whole on request', () => {
   const reason = 'Advertising another server after three warnings. '.repeat(6).trim();
   act(() => updateMe({ mute: { until: new Date(serverNow() + 60_000).toISOString(), reason } }));
   expect(screen.getByText(/^Advertising.*…$/)).toBeTruthy();
-  expect(screen.queryByText(reason)).toBeNull();
+  expect(screen.queryByText(reason)).not.toBeOnTheScreen();
   fireEvent.press(screen.getByText('Read the reason'));
   expect(screen.getByText(reason)).toBeTruthy();
 });
@@ -64,7 +64,7 @@ it('lifts a mute by itself when its time is up', async () => {
   expect(screen.getByText('Spam')).toBeTruthy();
   act(() => jest.advanceTimersByTime(61_000));
   jest.useRealTimers();
-  expect(screen.queryByText('Spam')).toBeNull();
+  expect(screen.queryByText('Spam')).not.toBeOnTheScreen();
 });
 
 it('shows the ad-block note once a write is refused', async () => {

@@ -181,7 +181,7 @@ it('without permission shows three pushes in turn, and counts none before it was
   for (const title of ['First', 'Second', 'Third']) await push(title);
   renderApp('/notifications');
   await screen.findByText('First: Hello');
-  expect(screen.queryByText('Second: Hello')).toBeNull();
+  expect(screen.queryByText('Second: Hello')).not.toBeOnTheScreen();
   expect(await delivered()).toEqual([0, 0, 0]);
 
   await closeApp();

@@ -61,10 +61,10 @@ it('starts a new device after what the member has already seen', async () => {
 
 it('withdraws by subject, and tells the recipient', async () => {
   const { ann, write, tell, titles } = await setUp();
-  await tell({ title: 'hidden', subject: 'post:9' });
-  await tell({ title: 'kept', subject: 'post:91' });
+  await tell({ title: 'hidden', subject: 'pm:9' });
+  await tell({ title: 'kept', subject: 'pm:91' });
   const socket = await ann.connect();
-  await write((tx) => withdrawNotifications(tx, ['post:9']));
+  await write((tx) => withdrawNotifications(tx, ['pm:9']));
   expect(await titles()).toEqual(['kept']);
   await expect.poll(() => socket.heard('notifications.changed').length).toBe(1);
 });
