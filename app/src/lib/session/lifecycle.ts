@@ -11,7 +11,7 @@ import { retryRevocations, revoke } from './revocation';
 import { eraseSavedSession, readSavedSession, saveProfile } from './saved';
 import { activeSession, type Session, sessionStore } from './state';
 import { claimsOf } from './token';
-import { tokenStorage } from './token-storage';
+import { tokenStorage } from './secret-store';
 import { runWipers } from './wipe';
 
 let queue: Promise<unknown> = Promise.resolve();

@@ -5,7 +5,7 @@ import { z } from 'zod';
 import { parseStored } from '../stored-json';
 import type { SavedBan } from './state';
 import { claimsOf } from './token';
-import { tokenStorage } from './token-storage';
+import { tokenStorage } from './secret-store';
 
 const KEY = 'rpg.account.v1';
 
