@@ -90,7 +90,9 @@ export function createGate(services: Services) {
     if (!call?.evenIfBanned) refuseIfBanned(row, now, secrets);
     const groupSettings = settings.current.groups;
     const rights = rightsFrom(row, groupSettings);
-    const boards = boardSources.map((source) => source({ rights, rightsClass: row.rightsClass }));
+    const boards = boardSources.map((source) =>
+      source({ id: row.id, rights, rightsClass: row.rightsClass }),
+    );
     return { ...row, rights, groupSettings, boards: new BoardAccess(row.id, boards) };
   }
 

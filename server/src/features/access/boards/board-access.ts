@@ -10,6 +10,7 @@ export type ReadableBoards = ReadonlyMap<string, Board>;
 
 /** Owns some boards and decides the rights on them. No two sources use the same id. */
 export type BoardSource = (member: {
+  id: string;
   rights: Rights;
   rightsClass: string | null;
 }) => ReadableBoards;
