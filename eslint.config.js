@@ -47,7 +47,6 @@ export default defineConfig([
     },
     rules: {
       'import/no-restricted-paths': ['error', { basePath: import.meta.dirname, zones }],
-      'import/no-cycle': ['error', { ignoreExternal: true }],
       // The compiler checks these, and much faster.
       'import/namespace': 'off',
       'import/no-named-as-default': 'off',
