@@ -7,7 +7,7 @@ import { externalIdSchema, listOf, pageQuery, storableSchema } from './shapes';
 export const MAX_SEARCH_LENGTH = 100;
 
 /** A text in pieces, in order. Those that match the search are to be marked. */
-const markedSchema = z.array(z.object({ text: z.string(), match: z.boolean() }));
+export const markedSchema = z.array(z.object({ text: z.string(), match: z.boolean() }));
 export type MarkedText = z.infer<typeof markedSchema>;
 
 /** `markedBody` is the part of the post around its first match. */

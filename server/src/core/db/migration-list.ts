@@ -28,4 +28,5 @@ export const MIGRATIONS: Record<string, () => Promise<Change>> = {
   '013': () => import('./migrations/013-forum'),
   '014': () => import('./migrations/014-bridge'),
   '015': () => import('./migrations/015-website-sends'),
+  '016': () => import('./migrations/016-mailboxes'),
 };

@@ -1,12 +1,10 @@
 import { OWNER_ID } from '@rpg/contract/audit';
 import { erasedByCommand, erasedByIngest } from '@rpg/contract/erasure';
-import { conversationRemoved } from '@rpg/contract/messages';
 import { NOTIFICATION_MAX_AGE_MS } from '@rpg/contract/notifications';
 import { DELETED_MEMBER_NAME } from '@rpg/contract/user';
 
 import type { Store, Tx } from '../../core/db/store';
 import type { UserRow } from '../../core/db/tables/accounts';
-import { roomOf } from '../../core/hub';
 import { closeAllSessions } from '../access/actions';
 import { markSessionsErased } from '../access/erased-sessions';
 import { eraseGroups } from '../access/groups/actions';
@@ -16,11 +14,10 @@ import { recordAudit } from '../audit/actions';
 import { eraseBans } from '../bans/actions';
 import { eraseCharacters } from '../characters/actions';
 import { eraseForumData } from '../forum/actions';
+import { eraseSomeMessages, overwriteMessages } from '../messages/erasure';
 import { eraseModeration } from '../moderation/actions';
 import { eraseNotificationsOf, withdrawNotifications } from '../notifications/actions';
 import * as queries from './queries';
-
-const MESSAGES_PER_WRITE = 200;
 
 type Source = 'ingest' | 'command';
 
@@ -56,36 +53,6 @@ const tombstone = (id: string, source: Source, now: number): UserRow => ({
   mutedUntil: null,
   muteReason: null,
 });
-
-/** A deletion moves the rows beside it, and SQLite may keep their old copies in the file. */
-async function overwriteMessages(store: Store, userId: string): Promise<void> {
-  for (const { conversationId } of await queries.selectConversations(store.db, userId).execute()) {
-    for (let after = 0; ;) {
-      const done = await store.writeSlice(({ db }) =>
-        queries.overwriteSomeMessages(db, conversationId, after, MESSAGES_PER_WRITE),
-      );
-      if (done.length < MESSAGES_PER_WRITE) break;
-      after = Math.max(...done.map(({ id }) => id));
-    }
-  }
-}
-
-/** Answers false once the member has no conversation left. */
-async function eraseSomeMessages(tx: Tx, userId: string): Promise<boolean> {
-  const side = await queries.selectConversations(tx.db, userId).limit(1).executeTakeFirst();
-  if (!side) return false;
-  const gone = await queries.deleteSomeMessages(tx.db, side.conversationId, MESSAGES_PER_WRITE);
-  await withdrawNotifications(
-    tx,
-    gone.map(({ id }) => `pm:${id}`),
-  );
-  if (gone.length < MESSAGES_PER_WRITE) {
-    await queries.deleteConversation(tx.db, side.conversationId);
-    const removed = { conversationId: String(side.conversationId) };
-    tx.afterCommit((hub) => hub.emit(roomOf(side.counterpartId), conversationRemoved, removed));
-  }
-  return true;
-}
 
 /** A reply stays, but its notification names the author. */
 async function withdrawReplyNotifications(tx: Tx, userId: string): Promise<void> {

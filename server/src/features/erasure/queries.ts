@@ -1,4 +1,3 @@
-import { TEXT_LIMITS } from '@rpg/contract/text';
 import { type Insertable, sql } from 'kysely';
 
 import { deleteSome } from '../../core/db/retention';
@@ -6,8 +5,6 @@ import type { Schema } from '../../core/db/schema';
 import type { Db } from '../../core/db/store';
 import { recipientOf } from '../notifications/queries';
 
-/** A character takes up to four bytes. */
-const FILLER = ' '.repeat(TEXT_LIMITS.privateMessage.max * 4);
 const OWN_TABLES = [
   'presence',
   'observedBans',
@@ -17,39 +14,8 @@ const OWN_TABLES = [
   'feedback',
   'incomingReads',
   'outgoingReads',
+  'messagePrivacy',
 ] as const;
-
-export const selectConversations = (db: Db, userId: string) =>
-  db.selectFrom('inboxes').select(['conversationId', 'counterpartId']).where('userId', '=', userId);
-
-const someMessages = (db: Db, conversationId: number, limit: number) =>
-  db
-    .selectFrom('privateMessages')
-    .select('id')
-    .where('conversationId', '=', conversationId)
-    .orderBy('id')
-    .limit(limit);
-
-/** With as many bytes as the text had, so that each row is overwritten where it lies. */
-export const overwriteSomeMessages = (
-  db: Db,
-  conversationId: number,
-  after: number,
-  limit: number,
-) =>
-  db
-    .updateTable('privateMessages')
-    .set({ text: sql`substr(${FILLER}, 1, octet_length("text"))` })
-    .where('id', 'in', someMessages(db, conversationId, limit).where('id', '>', after))
-    .returning('id')
-    .execute();
-
-export const deleteSomeMessages = (db: Db, conversationId: number, limit: number) =>
-  db
-    .deleteFrom('privateMessages')
-    .where('id', 'in', someMessages(db, conversationId, limit))
-    .returning('id')
-    .execute();
 
 /** Each deletes one slice of the rows that an active member has by the thousand. */
 export const LARGE_SETS: ((db: Db, userId: string) => Promise<number>)[] = [
@@ -70,11 +36,6 @@ export const LARGE_SETS: ((db: Db, userId: string) => Promise<number>)[] = [
       ),
     ),
 ];
-
-export async function deleteConversation(db: Db, id: number): Promise<void> {
-  await db.deleteFrom('inboxes').where('conversationId', '=', id).execute();
-  await db.deleteFrom('conversations').where('id', '=', id).execute();
-}
 
 export const selectPostsSince = (db: Db, authorId: string, since: number) =>
   db

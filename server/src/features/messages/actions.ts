@@ -1,107 +1,78 @@
 import {
   type Conversation,
   conversationRead,
-  type PrivateMessage,
-  privateMessageArrived,
+  mailboxChanged,
   privateMessageNotFound,
 } from '@rpg/contract/messages';
-import { excerpt } from '@rpg/contract/text';
 
-import type { Db, Tx } from '../../core/db/store';
+import { toFlag } from '../../core/db/flag';
+import type { Tx } from '../../core/db/store';
 import { roomOf } from '../../core/hub';
 import { found } from '../../core/refusal';
-import { createOnce } from '../access/actions';
-import type { Caller } from '../access/caller';
-import { selectUsers } from '../accounts/queries';
-import { notify, withdrawNotifications } from '../notifications/actions';
-import * as queries from './queries';
-import { findSide, toConversation, toPrivateMessage } from './reading';
-import { canRead, memberNamed, requireOpenBothWays } from './recipients';
+import { withdrawNotifications } from '../notifications/actions';
+import { privacyOf } from './privacy';
+import { findSide, showConversation } from './reading/conversations';
+import { type Reader, selectHeld } from './reading/queries';
+import { notificationSubject, removeCopy } from './storage/mailboxes';
+import { updateSide } from './storage/queries';
+import { selectMarked, unreadThrough, updateRead, updateSeen } from './storage/read-marks';
 
-type Address = { username: string } | { conversationId: number };
-
-async function recipientAt(db: Db, sender: Caller, address: Address) {
-  if ('username' in address) return memberNamed(db, address.username);
-  const side = await findSide(db, sender.id, address.conversationId);
-  const [counterpart] = await selectUsers(db, [side.counterpartId]);
-  return counterpart!;
-}
-
-async function deliver(
-  tx: Tx,
-  sender: Caller,
-  address: Address,
-  text: string,
-): Promise<PrivateMessage> {
-  const recipient = await recipientAt(tx.db, sender, address);
-  await requireOpenBothWays(tx.db, sender, recipient);
-
-  const recipientId = recipient.id;
-  const conversationId = await queries.ensureConversation(tx.db, [sender.id, recipientId]);
-  const row = await queries.insertMessage(
-    tx.db,
-    { conversationId, senderId: sender.id, text, createdAt: tx.now },
-    recipientId,
-  );
-  const message = toPrivateMessage(row, 0);
-  tx.afterCommit((hub) =>
-    hub.emit([roomOf(sender.id), roomOf(recipientId)], privateMessageArrived, message),
-  );
-  await notify(tx, {
-    kind: 'pm',
-    audience: { userId: recipientId },
-    title: sender.username,
-    body: excerpt(text),
-    link: `/conversation/${conversationId}`,
-    subject: `pm:${row.id}`,
-  });
-  return message;
-}
-
-export async function sendMessage(
-  tx: Tx,
-  sender: Caller,
-  address: Address,
-  { text, clientKey }: { text: string; clientKey: string },
-): Promise<PrivateMessage & { recipientCanRead: boolean }> {
-  async function recall(id: number): Promise<PrivateMessage> {
-    const row = found(await queries.selectMessage(tx.db, id), privateMessageNotFound);
-    return toPrivateMessage(
-      row,
-      (await findSide(tx.db, sender.id, row.conversationId)).theyReadThroughId,
-    );
-  }
-  const message = await createOnce(
-    tx,
-    { authorId: sender.id, clientKey, content: ['pm', address, text] },
-    () => deliver(tx, sender, address, text),
-    recall,
-  );
-  const { counterpartId } = await findSide(tx.db, sender.id, Number(message.conversationId));
-  return { ...message, recipientCanRead: await canRead(tx.db, counterpartId, tx.now) };
-}
-
-/** The mark only moves forward, and never past the newest message. */
-export async function markRead(
-  tx: Tx,
-  readerId: string,
-  conversationId: number,
-  requestedId: number,
-): Promise<Conversation> {
-  const held = await findSide(tx.db, readerId, conversationId);
-  const throughId = Math.min(requestedId, held.lastId);
-  if (throughId <= held.readThroughId) return toConversation(held);
-
-  const nowRead = await queries.selectUnreadIds(tx.db, held, throughId);
-  const side = { ...held, readThroughId: throughId, unread: held.unread - nowRead.length };
-  await queries.updateReadMark(tx.db, side);
+/** Answers whether there was an unread message up to `sequence`. */
+async function withdrawUnread(tx: Tx, reader: Reader, conversationId: number, sequence: number) {
+  const unread = await unreadThrough(tx.db, reader, conversationId, sequence)
+    .select(['id', 'audience'])
+    .execute();
   await withdrawNotifications(
     tx,
-    nowRead.map(({ id }) => `pm:${id}`),
+    unread.map((message) => notificationSubject(message, reader.id)),
   );
-  const mark = { conversationId: String(conversationId), readerId, throughId: String(throughId) };
-  tx.afterCommit((hub) =>
-    hub.emit([roomOf(readerId), roomOf(held.counterpartId)], conversationRead, mark),
-  );
-  return toConversation(side);
+  return unread.length > 0;
+}
+
+/** What is read stays read, and a mark never covers a message that comes later. */
+export async function markRead(
+  tx: Tx,
+  reader: Reader,
+  conversationId: number,
+  throughId: number,
+): Promise<Conversation> {
+  const { db } = tx;
+  const { counterpartId, standaloneId } = await findSide(db, reader, conversationId);
+  const through = await selectMarked(db, reader, conversationId, throughId);
+  if (through && (await withdrawUnread(tx, reader, conversationId, through.sequence))) {
+    await updateRead(db, reader, conversationId, through.sequence);
+    const told = [reader.id];
+    if (!standaloneId && (await privacyOf(db, reader.id)).seen) {
+      await updateSeen(db, conversationId, counterpartId, through.sequence);
+      if ((await privacyOf(db, counterpartId)).seen) told.push(counterpartId);
+    }
+    const mark = {
+      conversationId: String(conversationId),
+      readerId: reader.id,
+      throughId: String(through.id),
+      throughSequence: through.sequence,
+    };
+    tx.afterCommit((hub) => hub.emit(told.map(roomOf), conversationRead, mark));
+  }
+  return showConversation(db, reader, conversationId);
+}
+
+export async function fileConversation(
+  tx: Tx,
+  reader: Reader,
+  conversationId: number,
+  change: Partial<Pick<Conversation, 'archived' | 'muted'>>,
+): Promise<Conversation> {
+  const conversation = { ...(await showConversation(tx.db, reader, conversationId)), ...change };
+  const flags = { archived: toFlag(conversation.archived), muted: toFlag(conversation.muted) };
+  await updateSide(tx.db, { conversationId, userId: reader.id }, flags);
+  if (change.muted || change.archived)
+    await withdrawUnread(tx, reader, conversationId, Number.MAX_SAFE_INTEGER);
+  tx.afterCommit((hub) => hub.emit(roomOf(reader.id), mailboxChanged, null));
+  return conversation;
+}
+
+export async function deleteOwnCopy(tx: Tx, reader: Reader, id: number): Promise<void> {
+  const message = found(await selectHeld(tx.db, reader, id), privateMessageNotFound);
+  await removeCopy(tx, message, reader.id);
 }

@@ -1,7 +1,9 @@
 import { isStaff } from '@rpg/contract/groups';
 import {
   cannotMessageSelf,
+  conversationNotFound,
   recipientIgnoresYou,
+  takesNoReplies,
   unknownRecipient,
   youIgnoreRecipient,
 } from '@rpg/contract/messages';
@@ -16,7 +18,10 @@ import { restrictedRefusal, restrictionsOf } from '../access/restrictions';
 import { findByName } from '../accounts/actions';
 import { selectUsers } from '../accounts/queries';
 import { selectIgnore } from '../ignores/queries';
-import { selectDeactivated } from './queries';
+import { selectSides } from './reading/queries';
+import { selectDeactivated } from './storage/queries';
+
+export type Address = { username: string } | { conversationId: number };
 
 /** A ban can end and an account can return, so messages to them are kept. */
 export async function canRead(db: Db, userId: string, now: number): Promise<boolean> {
@@ -24,14 +29,14 @@ export async function canRead(db: Db, userId: string, now: number): Promise<bool
   return member?.state === 'active' && !isBanned(member, now);
 }
 
-export const memberNamed = async (db: Db, username: string): Promise<UserRow> =>
+const memberNamed = async (db: Db, username: string): Promise<UserRow> =>
   found(
     (await findByName(db, username)) ?? (await selectDeactivated(db, nameKey(username))),
     unknownRecipient,
   );
 
 /** Nobody writes to someone who could not answer them. */
-export async function requireOpenBothWays(
+async function requireOpenBothWays(
   db: Db,
   sender: Caller,
   recipient: Pick<UserRow, 'id' | 'username' | 'restrictions'>,
@@ -46,4 +51,21 @@ export async function requireOpenBothWays(
   if (restrictionsOf(recipient).includes('receiveMessages') && !isStaff(sender.rights)) {
     throw restrictedRefusal('receiveMessages');
   }
+}
+
+async function counterpartIn(db: Db, userId: string, conversationId: number): Promise<UserRow> {
+  const [held] = await selectSides(db, { id: userId, ownOnly: false }, [conversationId]);
+  const side = found(held, conversationNotFound);
+  if (side.standaloneId) throw new Refusal('invalid', takesNoReplies());
+  return (await selectUsers(db, [side.counterpartId]))[0]!;
+}
+
+/** Refuses unless the sender may write to them. */
+export async function recipientAt(db: Db, sender: Caller, address: Address): Promise<UserRow> {
+  const recipient =
+    'username' in address
+      ? await memberNamed(db, address.username)
+      : await counterpartIn(db, sender.id, address.conversationId);
+  await requireOpenBothWays(db, sender, recipient);
+  return recipient;
 }

@@ -138,7 +138,7 @@ it('erases a conversation that is longer than one write', async () => {
   await community.services.store.write(({ db, now }) =>
     db
       .insertInto('privateMessages')
-      .values(Array(998).fill({ ...row, createdAt: now }))
+      .values(Array.from({ length: 998 }, (_, sequence) => ({ ...row, sequence, createdAt: now })))
       .execute(),
   );
   await community.ingest.delete('/accounts/gone-1');
@@ -220,7 +220,7 @@ it.each([
       };
       await db
         .insertInto('privateMessages')
-        .values({ ...row, createdAt: now })
+        .values({ ...row, sequence: n, createdAt: now })
         .execute();
     }
   });

@@ -9,14 +9,14 @@ const REPORTS_SHOWN = 20;
 
 type NewFiling = Insertable<Schema['reportFilings']>;
 
-/** Finds it only for the participant who did not send it. */
+/** Finds it only for a recipient who still holds it. */
 export const selectReceivedMessage = (db: Db, id: number, recipientId: string) =>
   db
     .selectFrom('privateMessages')
-    .innerJoin('inboxes', 'inboxes.conversationId', 'privateMessages.conversationId')
+    .innerJoin('mailboxes', 'mailboxes.sequence', 'privateMessages.sequence')
     .select(['senderId as authorId', 'text'])
     .where('id', '=', id)
-    .where('inboxes.userId', '=', recipientId)
+    .where('mailboxes.userId', '=', recipientId)
     .where('senderId', '!=', recipientId)
     .executeTakeFirst();
 
