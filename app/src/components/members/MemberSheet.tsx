@@ -21,9 +21,12 @@ interface MemberSheetProps {
   inConversation?: boolean;
   /** The same for their profile, which has its own button for a message. */
   onProfile?: boolean;
+  /** They stand before its own. */
+  actions?: SheetAction[];
 }
 
-export function MemberSheet({ member, onClose, inConversation, onProfile }: MemberSheetProps) {
+export function MemberSheet(props: MemberSheetProps) {
+  const { member, onClose, inConversation, onProfile, actions = [] } = props;
   const me = useMe();
   const openInPanel = useOpenMember(member?.id);
   const staff = useQuery({ ...adminsQuery, enabled: !!member }).data?.items;
@@ -37,6 +40,7 @@ export function MemberSheet({ member, onClose, inConversation, onProfile }: Memb
     const ignored = ignoredIds.has(id);
     const isStaff = staff?.some(({ userId }) => userId === id);
     const offered: (SheetAction | false)[] = [
+      ...actions,
       !onProfile && {
         label: t`View profile`,
         icon: 'person-outline',

@@ -1,39 +1,68 @@
 import { plural, t } from '@lingui/core/macro';
 import type { Conversation } from '@rpg/contract/messages';
 import { excerpt } from '@rpg/contract/text';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
-import { CardRow } from '@/components/ui/CardRow';
+import { Badge } from '@/components/ui/Badge';
 import { CountPill } from '@/components/ui/CountPill';
-import { Initial } from '@/components/ui/Initial';
+import { Glyph } from '@/components/ui/Glyph';
+import { Panel } from '@/components/ui/Panel';
+import { RowContent } from '@/components/ui/RowContent';
 import { formatRelative } from '@/lib/format/time';
+import { useIsTyping } from '@/lib/messages/typing';
+import { useMe } from '@/lib/session/use-me';
+import { space } from '@/theme/tokens';
+
+import { ConversationFace } from './ConversationFace';
 
 interface ConversationRowProps {
   conversation: Conversation;
   now: number;
   onOpen: () => void;
+  onMenu: () => void;
 }
 
-export function ConversationRow({ conversation, now, onOpen }: ConversationRowProps) {
-  const { counterpartId, counterpartName, lastSenderId, lastText, lastAt, unread } = conversation;
+export function ConversationRow({ conversation, now, onOpen, onMenu }: ConversationRowProps) {
+  const { id, counterpartName, lastSenderId, lastText, lastAt, unread, muted } = conversation;
+  const shared = conversation.standalone?.shared;
   const text = excerpt(lastText);
-  const line = lastSenderId === counterpartId ? text : t`You: ${text}`;
+  const line = lastSenderId === useMe().id ? t`You: ${text}` : text;
   return (
-    <CardRow
-      leading={<Initial name={counterpartName} />}
-      title={counterpartName}
-      titleLines={1}
-      subtitle={line}
-      subtitleLines={1}
-      meta={formatRelative(lastAt, now)}
-      trailing={
-        unread > 0 && (
-          <View role="img" aria-label={plural(unread, { other: '# unread' })}>
-            <CountPill count={unread} />
+    <Panel onPress={onOpen} onLongPress={onMenu}>
+      <RowContent
+        leading={<ConversationFace name={counterpartName} shared={shared} />}
+        title={counterpartName}
+        titleLines={1}
+        subtitle={useIsTyping(id) ? t`Typing…` : line}
+        subtitleLines={1}
+        meta={formatRelative(lastAt, now)}
+        trailing={
+          (muted || unread > 0) && (
+            <View style={styles.marks}>
+              {muted && (
+                <View role="img" aria-label={t`Muted`}>
+                  <Glyph name="notifications-off-outline" />
+                </View>
+              )}
+              {unread > 0 && (
+                <View role="img" aria-label={plural(unread, { other: '# unread' })}>
+                  <CountPill count={unread} />
+                </View>
+              )}
+            </View>
+          )
+        }
+      >
+        {shared && (
+          <View style={styles.marks}>
+            <Badge label={t`To several members`} tone="warning" />
           </View>
-        )
-      }
-      onPress={onOpen}
-    />
+        )}
+      </RowContent>
+    </Panel>
   );
 }
+
+const styles = StyleSheet.create({
+  marks: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
+});

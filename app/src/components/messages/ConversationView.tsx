@@ -1,32 +1,47 @@
 import { t } from '@lingui/core/macro';
-import type { PrivateMessage } from '@rpg/contract/messages';
-import type { Person } from '@rpg/contract/moderation';
+import type { Conversation, PrivateMessage } from '@rpg/contract/messages';
 import { TEXT_LIMITS } from '@rpg/contract/text';
 import { router } from 'expo-router';
-import { useState } from 'react';
+import { useMemo, useState } from 'react';
 
-import { MemberSheet } from '@/components/members/MemberSheet';
-import { Bubble } from '@/components/messaging/Bubble';
-import { MessageMenu } from '@/components/messaging/MessageMenu';
 import { Transcript } from '@/components/messaging/Transcript';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Page } from '@/components/ui/Page';
 import { useIgnoredIds } from '@/lib/ignores/use-ignored';
+import { newSubjects } from '@/lib/messages/subjects';
+import { useIsTyping, useTypingSignal } from '@/lib/messages/typing';
 import { useConversation } from '@/lib/messages/use-conversation';
 import { useReadMark } from '@/lib/messages/use-read-mark';
 import { conversationOutbox } from '@/lib/messages/writes';
 import { useSilenced } from '@/lib/notifications/use-silenced';
 import { useMe } from '@/lib/session/use-me';
 
+import { ConversationMenu } from './ConversationMenu';
+import { PrivateBubble } from './PrivateBubble';
+import { PrivateMessageMenu } from './PrivateMessageMenu';
 import { RecipientNote } from './RecipientNote';
+import { StandaloneNote } from './StandaloneNote';
 
-export function ConversationView({ id }: { id: string }) {
+const openInbox = () => router.dismissTo('/messages');
+
+function statusOf(conversation: Conversation | undefined, isTyping: boolean): string | undefined {
+  if (isTyping) return t`Typing…`;
+  if (conversation?.muted) return t`Muted`;
+  return conversation?.archived ? t`Archived` : undefined;
+}
+
+/** It opens at `messageId`, if there is one. */
+export function ConversationView({ id, messageId }: { id: string; messageId?: string }) {
   const me = useMe();
-  const { query, gone, messages, conversation, recipientCanRead } = useConversation(id);
+  const [around, setAround] = useState(messageId);
+  const { query, gone, messages, conversation, recipientCanRead } = useConversation(id, around);
+  const subjects = useMemo(() => newSubjects(messages), [messages]);
   const ignoredIds = useIgnoredIds();
   const [scrolledAway, setScrolledAway] = useState(false);
   const [chosen, setChosen] = useState<PrivateMessage | null>(null);
-  const [member, setMember] = useState<Person | null>(null);
+  const [menuOpen, setMenuOpen] = useState(false);
+  const isTyping = useIsTyping(id);
+  const onType = useTypingSignal(id);
   useSilenced(`/conversation/${id}`);
   useReadMark(id, messages, !scrolledAway);
 
@@ -36,41 +51,46 @@ export function ConversationView({ id }: { id: string }) {
         <EmptyState
           icon="mail-outline"
           title={t`This conversation is not available`}
-          action={{ label: t`Open the inbox`, onPress: () => router.dismissTo('/messages') }}
+          action={{ label: t`Open the inbox`, onPress: openInbox }}
         />
       </Page>
     );
   }
 
   const name = conversation?.counterpartName ?? t`Conversation`;
+  const standalone = conversation?.standalone;
   const isOwn = ({ senderId }: PrivateMessage) => senderId === me.id;
   return (
     <>
       <Transcript
         title={name}
+        subtitle={statusOf(conversation, isTyping)}
         back="/messages"
         action={
           conversation && {
             icon: 'ellipsis-vertical',
             label: t`Options for ${name}`,
-            onPress: () => setMember({ id: conversation.counterpartId, name }),
+            onPress: () => setMenuOpen(true),
           }
         }
         query={query}
         items={messages}
         isOwn={isOwn}
         onAway={setScrolledAway}
+        focusId={around}
+        onLatest={() => query.hasPreviousPage && setAround(undefined)}
+        unreadCount={messages.filter((message) => !isOwn(message) && !message.read).length}
+        banner={standalone && <StandaloneNote conversation={conversation} />}
         renderItem={(message) => (
-          <Bubble
-            text={message.text}
-            at={message.createdAt}
+          <PrivateBubble
+            message={message}
             own={isOwn(message)}
-            note={isOwn(message) && message.read ? t`Read` : undefined}
-            onPress={isOwn(message) ? undefined : () => setChosen(message)}
+            subject={subjects.get(message.id)}
+            onMenu={() => setChosen(message)}
           />
         )}
         empty={{ icon: 'mail-outline', title: t`No messages yet`, hint: t`Write the first one.` }}
-        readOnly={!conversation}
+        readOnly={!conversation || !!standalone}
         note={
           conversation && <RecipientNote canRead={recipientCanRead} conversation={conversation} />
         }
@@ -79,14 +99,26 @@ export function ConversationView({ id }: { id: string }) {
           restriction: 'sendMessages',
           limit: TEXT_LIMITS.privateMessage,
           disabled: !!conversation && ignoredIds.has(conversation.counterpartId),
+          // The website's older messages may have the higher ids.
+          newestId: String(Math.max(0, ...messages.map((message) => Number(message.id)))),
+          onType,
         }}
       />
-      <MessageMenu
-        kind="pm"
-        message={chosen && { ...chosen, authorName: name }}
-        onClose={() => setChosen(null)}
-      />
-      <MemberSheet inConversation member={member} onClose={() => setMember(null)} />
+      {conversation && (
+        <>
+          <PrivateMessageMenu
+            conversation={conversation}
+            message={chosen}
+            onClose={() => setChosen(null)}
+            onDeleted={standalone ? openInbox : undefined}
+          />
+          <ConversationMenu
+            conversation={menuOpen ? conversation : null}
+            onClose={() => setMenuOpen(false)}
+            onArchived={openInbox}
+          />
+        </>
+      )}
     </>
   );
 }

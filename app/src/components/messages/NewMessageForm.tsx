@@ -17,6 +17,7 @@ import { useWriteLock } from '@/lib/writing/use-write-lock';
 import { space } from '@/theme/tokens';
 
 import { IgnoredNote } from './RecipientNote';
+import { RecipientSuggestions } from './RecipientSuggestions';
 
 /** `recipient` fills the first field, and each recipient has a draft of their own. */
 export function NewMessageForm({ recipient }: { recipient: string }) {
@@ -29,6 +30,8 @@ export function NewMessageForm({ recipient }: { recipient: string }) {
   });
   const locked = useWriteLock('sendMessages') !== null;
   const [checked, setChecked] = useState(false);
+  // Not tied to the field's focus, which a tap on a suggestion would take away first.
+  const [choosing, setChoosing] = useState(!recipient && !draft.values.to);
   const textField = useRef<TextInput>(null);
 
   const { to, text } = draft.values;
@@ -69,7 +72,10 @@ export function NewMessageForm({ recipient }: { recipient: string }) {
           label={t`Recipient`}
           placeholder={t`Username`}
           value={to}
-          onChangeText={(name) => draft.edit({ to: name })}
+          onChangeText={(name) => {
+ draft.edit({ to: name });
+ setChoosing(true);
+ }}
           error={(ignored ? null : problem) ?? (checked ? toFault : null)}
           editable={editable}
           autoFocus={!locked && !recipient}
@@ -79,8 +85,19 @@ export function NewMessageForm({ recipient }: { recipient: string }) {
           returnKeyType="next"
           onSubmitEditing={() => textField.current?.focus()}
         />
+        {choosing && editable && (
+          <RecipientSuggestions
+            typed={to}
+            onPick={(name) => {
+              draft.edit({ to: name });
+              setChoosing(false);
+              textField.current?.focus();
+            }}
+          />
+        )}
         <Field
           ref={textField}
+          onFocus={() => setChoosing(false)}
           label={t`Your message`}
           value={text}
           onChangeText={(typed) => draft.edit({ text: typed })}

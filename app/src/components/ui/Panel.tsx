@@ -1,6 +1,7 @@
 import { Children, isValidElement, type ReactNode } from 'react';
 import { StyleSheet, View, type ViewProps } from 'react-native';
 
+import { withTick } from '@/lib/haptics';
 import { themedStyles } from '@/theme/themed-styles';
 import { radius, space } from '@/theme/tokens';
 
@@ -12,11 +13,13 @@ interface PanelProps {
   /** The children are rows that bring their own padding, and get hairlines between them. */
   rows?: boolean;
   onPress?: () => void;
+  /** A shortcut to something that can also be reached without it. */
+  onLongPress?: () => void;
   label?: string;
   testID?: string;
 }
 
-export function Panel({ children, style, rows, onPress, label, testID }: PanelProps) {
+export function Panel({ children, style, rows, onPress, onLongPress, label, testID }: PanelProps) {
   const styles = useStyles();
   const box = { testID, style: [styles.card, !rows && styles.padded, style] };
   const content = rows
@@ -28,7 +31,7 @@ export function Panel({ children, style, rows, onPress, label, testID }: PanelPr
     : children;
 
   return onPress ? (
-    <Touchable {...box} aria-label={label} onPress={() => onPress()}>
+    <Touchable {...box} aria-label={label} onPress={() => onPress()} onLongPress={onLongPress && withTick(onLongPress)}>
       {content}
     </Touchable>
   ) : (

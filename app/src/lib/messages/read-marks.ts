@@ -9,26 +9,30 @@ import { storeReadMark } from './cache';
 // A mark waits among the drafts, which are this member's and outlast a restart.
 const PREFIX = 'read-mark/';
 
-const waitingMark = (conversationId: string) =>
-  Number(draftStore.get().get(PREFIX + conversationId)?.values.throughId ?? 0);
+function waitingMark(conversationId: string) {
+  const values = draftStore.get().get(PREFIX + conversationId)?.values;
+  return { throughId: String(values?.throughId), throughSequence: Number(values?.sequence ?? 0) };
+}
 
 async function sendMark(conversationId: string): Promise<void> {
   const readerId = activeSession()?.me.id;
   if (!readerId) return;
-  const throughId = String(waitingMark(conversationId));
+  const mark = waitingMark(conversationId);
+  const { throughId } = mark;
   try {
     await request(markConversationRead, { params: { id: conversationId }, body: { throughId } });
-    storeReadMark({ conversationId, readerId, throughId });
+    storeReadMark({ conversationId, readerId, ...mark });
   } catch (error) {
     if (isTemporary(error) || isDropped(error)) return;
   }
-  if (waitingMark(conversationId) === Number(throughId)) putDraft(PREFIX + conversationId, null);
+  if (waitingMark(conversationId).throughId === throughId) putDraft(PREFIX + conversationId, null);
 }
 
 /** Without a connection, the mark waits for `sendWaitingMarks`. */
-export function markRead(conversationId: string, throughId: string): void {
-  if (Number(throughId) > waitingMark(conversationId)) {
-    putDraft(PREFIX + conversationId, { values: { throughId }, clientKey: throughId });
+export function markRead(conversationId: string, id: string, sequence: number): void {
+  if (sequence > waitingMark(conversationId).throughSequence) {
+    const values = { throughId: id, sequence: String(sequence) };
+    putDraft(PREFIX + conversationId, { values, clientKey: id });
   }
   void sendMark(conversationId);
 }

@@ -7,8 +7,8 @@ import { queryClient } from '../query/query-client';
 import { forgetConversation } from './cache';
 import { conversationQuery } from './queries';
 
-export function useConversation(id: string) {
-  const options = conversationQuery(id);
+export function useConversation(id: string, around?: string) {
+  const options = conversationQuery(id, around);
   const query = useInfiniteQuery(options);
   const { data, error } = query;
   const gone = isRefusal(error, 'not_found', 'invalid');

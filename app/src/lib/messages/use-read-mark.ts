@@ -17,11 +17,12 @@ export function useReadMark(
 ): void {
   const readerId = useMe().id;
   const visible = useAppInFront() && inView;
-  const throughId = messages.find(({ senderId, read }) => senderId !== readerId && !read)?.id;
+  const { id, sequence } =
+ messages.find(({ senderId, read }) => senderId !== readerId && !read) ?? {};
 
   useFocusEffect(
     useCallback(() => {
-      if (throughId && visible) markRead(conversationId, throughId);
-    }, [conversationId, throughId, visible]),
+      if (id && sequence && visible) markRead(conversationId, id, sequence);
+    }, [conversationId, id, sequence, visible]),
   );
 }

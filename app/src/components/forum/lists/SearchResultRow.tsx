@@ -1,24 +1,14 @@
 import { t } from '@lingui/core/macro';
-import { withoutDirectionControls } from '@rpg/contract/bidi';
-import type { MarkedText, SearchResult } from '@rpg/contract/forum-search';
+import type { SearchResult } from '@rpg/contract/forum-search';
 import { router } from 'expo-router';
-import { Text } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
+import { Marked } from '@/components/ui/Marked';
 import { Panel } from '@/components/ui/Panel';
 import { formatRelative } from '@/lib/format/time';
 import { postLink } from '@/lib/forum/places';
-import { themedStyles } from '@/theme/themed-styles';
 import { space } from '@/theme/tokens';
-
-function Marked({ pieces }: { pieces: MarkedText }) {
-  const styles = useStyles();
-  return pieces.map(({ text, match }, index) => (
-    <Text key={index} testID={match ? 'match' : undefined} style={match && styles.match}>
-      {withoutDirectionControls(text)}
-    </Text>
-  ));
-}
 
 interface SearchResultRowProps {
   result: SearchResult;
@@ -27,7 +17,6 @@ interface SearchResultRowProps {
 }
 
 export function SearchResultRow({ result, boardTitle, now }: SearchResultRowProps) {
-  const styles = useStyles();
   const { authorName } = result;
   const when = formatRelative(result.createdAt, now);
   return (
@@ -45,7 +34,4 @@ export function SearchResultRow({ result, boardTitle, now }: SearchResultRowProp
   );
 }
 
-const useStyles = themedStyles((palette) => ({
-  card: { gap: space.xs },
-  match: { fontWeight: '700', color: palette.warning, backgroundColor: palette.warningTint },
-}));
+const styles = StyleSheet.create({ card: { gap: space.xs } });
