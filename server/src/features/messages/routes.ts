@@ -3,43 +3,63 @@ import { DONE } from '@rpg/contract/shapes';
 
 import type { Feature } from '../access/api';
 import type { Caller } from '../access/caller';
+import { bridgeOf } from '../bridge/bridge';
 import { deleteOwnCopy, fileConversation, markRead } from './actions';
 import { changePrivacy, privacyOf, relayTyping } from './privacy';
 import { readConversation, readInbox } from './reading/conversations';
+import { selectHeld } from './reading/queries';
 import { searchMessages } from './reading/search';
 import { type MessageDraft, sendOwnMessage, showSent } from './sending';
+import { createReaders } from './website/readers';
+import { deleteOnWebsite, findOnWebsite, sendOnWebsite } from './website/writing';
 
-export const messageRoutes: Feature = (api, { clock, hub, store }) => {
-  const readerOf = (caller: Caller) => ({ id: caller.id, ownOnly: false });
+export const messageRoutes: Feature = (api, services) => {
+  const { clock, hub, store } = services;
+  const readerOf = createReaders(services);
+  const sends = { store, finders: api.sendFinders };
 
-  async function send(caller: Caller, draft: MessageDraft) {
-    const message = await store.write((tx) => sendOwnMessage(tx, caller, draft));
+  api.sendFinders.set('message', async (action, key) => {
+    const bridge = bridgeOf(services);
+    return bridge && findOnWebsite(bridge, action, key);
+  });
+
+  async function send(caller: Caller, address: string, draft: MessageDraft) {
+    const bridge = bridgeOf(services);
+    const actor = { accountId: caller.id, address };
+    const message =
+      (bridge && (await sendOnWebsite(bridge, sends, caller, draft, actor))) ??
+      (await store.write((tx) => sendOwnMessage(tx, caller, draft)));
     return showSent(store.db, message, clock());
   }
 
-  api.http(calls.listConversations, ({ caller, query }) =>
-    readInbox(store.db, readerOf(caller), query),
+  api.http(calls.listConversations, async ({ caller, query }) =>
+    readInbox(store.db, await readerOf(caller), query),
   );
-  api.http(calls.listPrivateMessages, ({ caller, params, query }) =>
-    readConversation(store.db, readerOf(caller), Number(params.id), query, clock()),
+  api.http(calls.listPrivateMessages, async ({ caller, params, query }) =>
+    readConversation(store.db, await readerOf(caller), Number(params.id), query, clock()),
   );
-  api.http(calls.searchPrivateMessages, ({ caller, query }) =>
-    searchMessages(store.db, readerOf(caller), query),
+  api.http(calls.searchPrivateMessages, async ({ caller, query }) =>
+    searchMessages(store.db, await readerOf(caller), query),
   );
-  api.http(calls.sendPrivateMessage, ({ caller, body }) =>
-    send(caller, { ...body, address: { username: body.to } }),
+  api.http(calls.sendPrivateMessage, ({ caller, address, body }) =>
+    send(caller, address, { ...body, address: { username: body.to } }),
   );
-  api.http(calls.replyInConversation, ({ caller, params, body }) =>
-    send(caller, { ...body, address: { conversationId: Number(params.id) } }),
+  api.http(calls.replyInConversation, ({ caller, address, params, body }) =>
+    send(caller, address, { ...body, address: { conversationId: Number(params.id) } }),
   );
-  api.http(calls.markConversationRead, ({ caller, params, body }) =>
-    store.write((tx) => markRead(tx, readerOf(caller), Number(params.id), Number(body.throughId))),
-  );
-  api.http(calls.changeConversation, ({ caller, params, body }) =>
-    store.write((tx) => fileConversation(tx, readerOf(caller), Number(params.id), body)),
-  );
-  api.http(calls.deletePrivateMessage, async ({ caller, params }) => {
-    await store.write((tx) => deleteOwnCopy(tx, readerOf(caller), Number(params.id)));
+  api.http(calls.markConversationRead, async ({ caller, params, body }) => {
+    const reader = await readerOf(caller);
+    return store.write((tx) => markRead(tx, reader, Number(params.id), Number(body.throughId)));
+  });
+  api.http(calls.changeConversation, async ({ caller, params, body }) => {
+    const reader = await readerOf(caller);
+    return store.write((tx) => fileConversation(tx, reader, Number(params.id), body));
+  });
+  api.http(calls.deletePrivateMessage, async ({ caller, address, params }) => {
+    const [reader, bridge] = [await readerOf(caller), bridgeOf(services)];
+    const externalId = (await selectHeld(store.db, reader, Number(params.id)))?.externalId;
+    if (bridge && externalId) await deleteOnWebsite(bridge, { accountId: caller.id, address }, externalId);
+    else await store.write((tx) => deleteOwnCopy(tx, reader, Number(params.id)));
     return DONE;
   });
   api.http(calls.readMessagePrivacy, ({ caller }) => privacyOf(store.db, caller.id));

@@ -2,6 +2,7 @@ import { privateMessageDeleted } from '@rpg/contract/messages';
 
 import { toFlag } from '../../../core/db/flag';
 import type { Db, Tx } from '../../../core/db/store';
+import { NO_ACCOUNT } from '../../../core/db/tables/forum';
 import { roomOf } from '../../../core/hub';
 import { withdrawNotifications } from '../../notifications/actions';
 import type { MessageRow } from '../reading/queries';
@@ -31,6 +32,15 @@ export async function ensurePair(db: Db, pair: [string, string]): Promise<number
   for (const [userId, counterpartId] of [pair, pair.toReversed() as typeof pair])
     await queries.upsertSide(db, { conversationId, userId, counterpartId, lastSequence: 0 });
   return conversationId;
+}
+
+/** For one message of the website's. Its sender gets a side for the same reason. */
+export async function ensureStandalone(db: Db, senderId: string, standaloneId: string): Promise<number> {
+  const key = { firstId: '', secondId: senderId, standaloneId };
+  const { id } = (await queries.selectConversation(db, key)) ?? (await queries.insertConversation(db, key));
+  const side = { conversationId: id, userId: senderId, counterpartId: senderId, lastSequence: 0 };
+  if (senderId !== NO_ACCOUNT) await queries.upsertSide(db, side);
+  return id;
 }
 
 export interface Holder {
