@@ -173,7 +173,11 @@ export const searchPrivateMessages = httpCall({
 const privacySchema = z.object({ typing: z.boolean(), seen: z.boolean() });
 export type MessagePrivacy = z.infer<typeof privacySchema>;
 
-const privacyCall = { path: '/me/message-privacy', access: 'member', answer: privacySchema } as const;
+const privacyCall = {
+  path: '/me/message-privacy',
+  access: 'member',
+  answer: privacySchema,
+} as const;
 
 export const readMessagePrivacy = httpCall({
   summary: 'Whether the caller shows that they type, and that they have seen a message',

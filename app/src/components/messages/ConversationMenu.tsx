@@ -32,7 +32,9 @@ export function ConversationMenu({ conversation, onClose, onArchived }: Conversa
   return (
     <MemberSheet
       inConversation
-      member={conversation && { id: conversation.counterpartId, name: conversation.counterpartName }}
+      member={
+        conversation && { id: conversation.counterpartId, name: conversation.counterpartName }
+      }
       actions={actions}
       onClose={onClose}
     />

@@ -73,9 +73,9 @@ export function NewMessageForm({ recipient }: { recipient: string }) {
           placeholder={t`Username`}
           value={to}
           onChangeText={(name) => {
- draft.edit({ to: name });
- setChoosing(true);
- }}
+            draft.edit({ to: name });
+            setChoosing(true);
+          }}
           error={(ignored ? null : problem) ?? (checked ? toFault : null)}
           editable={editable}
           autoFocus={!locked && !recipient}

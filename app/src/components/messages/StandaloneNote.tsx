@@ -24,7 +24,9 @@ export function StandaloneNote({ conversation }: { conversation: Conversation })
       tone="warning"
       icon="people-outline"
       title={t`Sent to several members`}
-      message={to ? t`From ${senderName} to ${to}.` : t`From ${senderName}. Its recipients are not shown.`}
+      message={
+        to ? t`From ${senderName} to ${to}.` : t`From ${senderName}. Its recipients are not shown.`
+      }
       action={isOwn || isErased(senderName) ? undefined : answer}
     />
   );

@@ -31,7 +31,12 @@ export function Panel({ children, style, rows, onPress, onLongPress, label, test
     : children;
 
   return onPress ? (
-    <Touchable {...box} aria-label={label} onPress={() => onPress()} onLongPress={onLongPress && withTick(onLongPress)}>
+    <Touchable
+      {...box}
+      aria-label={label}
+      onPress={() => onPress()}
+      onLongPress={onLongPress && withTick(onLongPress)}
+    >
       {content}
     </Touchable>
   ) : (

@@ -1,8 +1,4 @@
-import {
-  listConversations,
-  listPrivateMessages,
-  readMessagePrivacy,
-} from '@rpg/contract/messages';
+import { listConversations, listPrivateMessages, readMessagePrivacy } from '@rpg/contract/messages';
 import { infiniteQueryOptions, type QueryKey } from '@tanstack/react-query';
 
 import { request } from '../api/client';

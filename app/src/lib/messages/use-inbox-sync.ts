@@ -6,6 +6,7 @@ import {
   privateMessageArrived,
   privateMessageDeleted,
 } from '@rpg/contract/messages';
+import { meChanged } from '@rpg/contract/session';
 
 import { activeSession } from '../session/state';
 import { useOnConnect, useServerEvent } from '../socket/hooks';
@@ -27,6 +28,8 @@ export function useInboxSync(): void {
   useServerEvent(conversationRead, storeReadMark);
   useServerEvent(privateMessageDeleted, forgetMessage);
   useServerEvent(mailboxChanged, refreshMessages);
+  // The right to read the website's messages may have come or gone.
+  useServerEvent(meChanged, refreshMessages);
   useServerEvent(counterpartTyping, ({ conversationId }) => noteTyping(conversationId));
   useServerEvent(conversationRemoved, ({ conversationId }) => forgetConversation(conversationId));
   useOnConnect(refreshMessages);

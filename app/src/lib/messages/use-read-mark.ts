@@ -18,7 +18,7 @@ export function useReadMark(
   const readerId = useMe().id;
   const visible = useAppInFront() && inView;
   const { id, sequence } =
- messages.find(({ senderId, read }) => senderId !== readerId && !read) ?? {};
+    messages.find(({ senderId, read }) => senderId !== readerId && !read) ?? {};
 
   useFocusEffect(
     useCallback(() => {

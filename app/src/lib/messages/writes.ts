@@ -1,6 +1,13 @@
 import { t } from '@lingui/core/macro';
 import type { Answer } from '@rpg/contract/call';
-import { changeConversation, type Conversation, deletePrivateMessage, type PrivateMessage, replyInConversation, sendPrivateMessage } from '@rpg/contract/messages';
+import {
+  changeConversation,
+  type Conversation,
+  deletePrivateMessage,
+  type PrivateMessage,
+  replyInConversation,
+  sendPrivateMessage,
+} from '@rpg/contract/messages';
 
 import { request } from '../api/client';
 import { isRefusal } from '../api/failure';
@@ -29,9 +36,9 @@ export async function deleteMessage(message: PrivateMessage): Promise<boolean> {
     await request(deletePrivateMessage, { params: { id: message.id } });
   } catch (error) {
     if (!isRefusal(error, 'not_found')) {
- toastFailure(error, () => void deleteMessage(message));
- return false;
-}
+      toastFailure(error, () => void deleteMessage(message));
+      return false;
+    }
   }
   forgetMessage(message);
   return true;
@@ -59,5 +66,9 @@ export const setArchived = (id: string, archived: boolean, onDone?: () => void):
 
 export const setMuted = (id: string, muted: boolean): Promise<void> =>
   file(id, { muted }, () =>
-    showToast(muted ? t`This conversation no longer notifies you.` : t`This conversation notifies you again.`),
+    showToast(
+      muted
+        ? t`This conversation no longer notifies you.`
+        : t`This conversation notifies you again.`,
+    ),
   );

@@ -14,8 +14,9 @@ const prefsQuery = callQuery(readNotificationPrefs, {}, { persist: true });
 
 export function useNotificationPrefs() {
   const query = useQuery(prefsQuery);
-  const { unsaved, change } = useSwitches(prefsQuery.queryKey, (body: Partial<NotificationToggles>) =>
-    request(changeNotificationPrefs, { body }),
+  const { unsaved, change } = useSwitches(
+    prefsQuery.queryKey,
+    (body: Partial<NotificationToggles>) => request(changeNotificationPrefs, { body }),
   );
   return {
     query,

@@ -36,9 +36,12 @@ export async function refreshSite({ call, store }: Bridge): Promise<Site> {
   const { now: _now, ...described } = await call('site', {});
   return store.write(async (tx) => {
     const held = await readSite(tx.db);
-    const site = { ...described, history: held?.history ?? described.lastIds };
+    const history = { ...(held?.history ?? described.lastIds) };
+    // What was sent while messages were not bridged is history too.
+    if (held?.messages !== 'on') history.messages = described.lastIds.messages;
+    const site = { ...described, history };
     if (!isDeepStrictEqual(site, held)) await storedSite.write(tx, site);
-    if (site.maxPostLength !== held?.maxPostLength)
+    if (site.maxPostLength !== held?.maxPostLength || site.messages !== held.messages)
       tx.afterCommit((hub) => hub.raise(boardsChanged, null));
     return site;
   });

@@ -52,7 +52,9 @@ export async function eraseSomeMessages(tx: Tx, userId: string): Promise<boolean
     );
   }
   if (rows.length < MESSAGES_PER_WRITE) {
-    const rooms = (await queries.deleteSides(db, conversationId)).map((held) => roomOf(held.userId));
+    const rooms = (await queries.deleteSides(db, conversationId)).map((held) =>
+      roomOf(held.userId),
+    );
     await deleteConversation(db, conversationId);
     const removed = { conversationId: String(conversationId) };
     tx.afterCommit((hub) => hub.emit(rooms, conversationRemoved, removed));

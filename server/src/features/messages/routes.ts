@@ -4,6 +4,7 @@ import { DONE } from '@rpg/contract/shapes';
 import type { Feature } from '../access/api';
 import type { Caller } from '../access/caller';
 import { bridgeOf } from '../bridge/bridge';
+import { resolveLinks } from '../forum/reading/website-parts';
 import { deleteOwnCopy, fileConversation, markRead } from './actions';
 import { changePrivacy, privacyOf, relayTyping } from './privacy';
 import { readConversation, readInbox } from './reading/conversations';
@@ -35,9 +36,16 @@ export const messageRoutes: Feature = (api, services) => {
   api.http(calls.listConversations, async ({ caller, query }) =>
     readInbox(store.db, await readerOf(caller), query),
   );
-  api.http(calls.listPrivateMessages, async ({ caller, params, query }) =>
-    readConversation(store.db, await readerOf(caller), Number(params.id), query, clock()),
-  );
+  api.http(calls.listPrivateMessages, async ({ caller, params, query }) => {
+    const reader = await readerOf(caller);
+    const page = await readConversation(store.db, reader, Number(params.id), query, clock());
+    await resolveLinks(
+      store.db,
+      caller.boards,
+      page.items.map(({ tree }) => tree),
+    );
+    return page;
+  });
   api.http(calls.searchPrivateMessages, async ({ caller, query }) =>
     searchMessages(store.db, await readerOf(caller), query),
   );
@@ -58,7 +66,8 @@ export const messageRoutes: Feature = (api, services) => {
   api.http(calls.deletePrivateMessage, async ({ caller, address, params }) => {
     const [reader, bridge] = [await readerOf(caller), bridgeOf(services)];
     const externalId = (await selectHeld(store.db, reader, Number(params.id)))?.externalId;
-    if (bridge && externalId) await deleteOnWebsite(bridge, { accountId: caller.id, address }, externalId);
+    if (bridge && externalId)
+      await deleteOnWebsite(bridge, { accountId: caller.id, address }, externalId);
     else await store.write((tx) => deleteOwnCopy(tx, reader, Number(params.id)));
     return DONE;
   });

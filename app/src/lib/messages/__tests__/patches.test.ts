@@ -16,7 +16,8 @@ const sender = fc.constantFrom('ann', 'bob');
 
 /** Two pages that cover the sequences from `low` to `high`. Null is an end of the conversation. */
 function fetched(messages, low, high) {
-  const between = (from, to) => newestFirst(messages).filter((m) => m.sequence >= from && m.sequence <= to);
+  const between = (from, to) =>
+    newestFirst(messages).filter((m) => m.sequence >= from && m.sequence <= to);
   return [
     { items: between(20, high ?? 99), next: '20', newer: high && String(high) },
     { items: between(low ?? 0, 19), next: low && String(low), newer: '19' },

@@ -24,7 +24,10 @@ async function extendMessages({ run, index }: Ddl): Promise<void> {
     select max("readThroughId") from "inboxes"
     where "inboxes"."conversationId" = "privateMessages"."conversationId" and "userId" <> "senderId")`);
   await index('privateMessages', ['sequence'], { unique: true });
-  await index('privateMessages', ['externalId'], { unique: true, where: '"externalId" is not null' });
+  await index('privateMessages', ['externalId'], {
+    unique: true,
+    where: '"externalId" is not null',
+  });
   await index('privateMessages', ['conversationId', 'senderId'], { where: '"seen" = 0' });
 }
 

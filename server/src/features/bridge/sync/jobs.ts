@@ -3,6 +3,7 @@ import { isDeepStrictEqual } from 'node:util';
 import { HOUR, MINUTE, SECOND } from '../../../core/clock';
 import type { Services } from '../../../core/services';
 import { LinkFailure } from '../../../links/website/failure';
+import { sendReads } from '../../messages/website/collection';
 import { problemOf } from '../../website/health';
 import { storedBoards } from '../boards/stored';
 import { refreshRightsWhenDue } from '../boards/sync';
@@ -65,6 +66,7 @@ export function scheduleBridgeJobs(services: Services): void {
 
   async function exchangeMarks(bridge: Bridge): Promise<void> {
     await sendMarks(bridge);
+    await sendReads(bridge);
     if (bridge.clock() < marksDueAt || !(await storedBoards.read(bridge.store.db))) return;
     await receiveMarks(bridge);
     marksDueAt = bridge.clock() + ALL_MARKS_EVERY;

@@ -1,3 +1,4 @@
+import { MESSAGES, receiveReads } from '../../messages/website/collection';
 import { refreshAccounts, refreshBans, refreshGroups } from '../accounts/sync';
 import { refreshBoards, refreshRights } from '../boards/sync';
 import { type Bridge, refreshSite, type Site } from '../bridge';
@@ -6,7 +7,7 @@ import { POSTS, THREADS } from '../threads/collections';
 import type { AnyCollection } from './collection';
 
 /** Posts come first, as they bring their threads. */
-export const COLLECTIONS: AnyCollection[] = [POSTS, THREADS];
+export const COLLECTIONS: AnyCollection[] = [POSTS, THREADS, MESSAGES];
 
 /** Reads again what the entries name. It is run again if the server stops before they are acknowledged. */
 export type ChangeHandler = (bridge: Bridge, ids: number[]) => Promise<unknown>;
@@ -20,6 +21,7 @@ export const CHANGE_HANDLERS: Record<string, ChangeHandler> = {
   boards: refreshBoards,
   rights: refreshRights,
   readMarks: (bridge, ids) => receiveMarks(bridge, ids.map(String)),
+  mailbox: receiveReads,
 };
 
 export const mirroredCollections = (site: Site): AnyCollection[] =>

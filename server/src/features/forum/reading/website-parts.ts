@@ -49,6 +49,13 @@ async function resolve(db: Db, access: BoardAccess, nodes: Referring[]): Promise
   }
 }
 
+/** For text that is no post: its links to threads that the reader may open lead into the app. */
+export async function resolveLinks(db: Db, access: BoardAccess, trees: (MarkupNode[] | null)[]) {
+  const referring: Referring[] = [];
+  for (const tree of trees) survey(tree ?? [], true, referring);
+  await resolve(db, access, referring);
+}
+
 /** Completes the website's posts with what depends on the reader, or on what is mirrored by now. */
 export async function withWebsiteParts(
   db: Db,

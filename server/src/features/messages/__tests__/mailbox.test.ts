@@ -1,21 +1,8 @@
-import { randomUUID } from 'node:crypto';
-
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
 
 import { testCommunity } from '../../../testing/test-community';
-
-const write = async (from, to, text) =>
-  (await from.post('/messages', { to, text, clientKey: randomUUID() })).body;
-const read = (member, { conversationId, id }) =>
-  member.post(`/conversations/${conversationId}/read`, { throughId: id });
-const pageOf = async (member, { conversationId }, query = '') =>
-  (await member.get(`/conversations/${conversationId}/messages?${query}`)).body;
-const inboxOf = async (member, folder = 'inbox') =>
-  (await member.get(`/conversations?folder=${folder}`)).body;
-const noticesOf = async (member) => (await member.get('/notifications')).body.items;
-const search = async (member, q, before = '') =>
-  (await member.get(`/messages/search?q=${encodeURIComponent(q)}${before}`)).body;
+import { inboxOf, noticesOf, pageOf, read, search, write } from './scene';
 
 async function threeMembers() {
   const community = await testCommunity();
@@ -131,7 +118,8 @@ test("search finds the starts of words, in any case and without accents, in one'
 test('paging either way from any message, and through a search, gives each message once', async () => {
   const { ann, bob } = await threeMembers();
   const sent = [];
-  for (let n = 0; n < 130; n++) sent.unshift(await write(n % 3 ? ann : bob, n % 3 ? 'Bob' : 'Ann', `Line ${n}`));
+  for (let n = 0; n < 130; n++)
+    sent.unshift(await write(n % 3 ? ann : bob, n % 3 ? 'Bob' : 'Ann', `Line ${n}`));
   let held = sent.map(({ id }) => id);
   const idsOf = ({ items }) => items.map(({ id }) => id);
 
@@ -145,13 +133,15 @@ test('paging either way from any message, and through a search, gives each messa
 
       const pages = [first];
       while (pages[0].newer) pages.unshift(await pageOf(ann, sent[0], `after=${pages[0].newer}`));
-      while (pages.at(-1).next) pages.push(await pageOf(ann, sent[0], `before=${pages.at(-1).next}`));
+      while (pages.at(-1).next)
+        pages.push(await pageOf(ann, sent[0], `before=${pages.at(-1).next}`));
       expect(pages.flatMap(idsOf).filter((id) => id !== gone)).toEqual(held);
     }),
     { seed: 1, numRuns: 20 },
   );
 
   const results = [await search(ann, 'line')];
-  while (results.at(-1).next) results.push(await search(ann, 'line', `&before=${results.at(-1).next}`));
+  while (results.at(-1).next)
+    results.push(await search(ann, 'line', `&before=${results.at(-1).next}`));
   expect(results.flatMap(idsOf)).toEqual(held);
 });

@@ -1,12 +1,7 @@
-import { randomUUID } from 'node:crypto';
-
 import { expect, test } from 'vitest';
 
 import { testCommunity } from '../../../testing/test-community';
-
-const write = async (from, to, text) =>
-  (await from.post('/messages', { to, text, clientKey: randomUUID() })).body;
-const inboxOf = async (member) => (await member.get('/conversations')).body;
+import { inboxOf, write } from './scene';
 
 test('reading two messages as a third arrives leaves one unread on each device, and none for the sender', async () => {
   const community = await testCommunity();

@@ -55,7 +55,9 @@ export async function readInbox(
 async function anchorOf(db: Db, reader: queries.Reader, id: number, query: PageQuery) {
   if (query.after) return { at: Number(query.after), newer: MESSAGE_PAGE_SIZE };
   const wanted =
-    query.around && !query.before ? await queries.selectHeld(db, reader, Number(query.around)) : null;
+    query.around && !query.before
+      ? await queries.selectHeld(db, reader, Number(query.around))
+      : null;
   if (wanted?.conversationId === id) return { at: wanted.sequence, newer: MESSAGE_PAGE_SIZE / 2 };
   return { at: cursorOf(query.before) - 1, newer: 0 };
 }

@@ -34,7 +34,6 @@ async function findMatches(db: Db, reader: Reader, keys: string[], before: numbe
   for (let read = 0; read < MESSAGES_PER_PAGE; read += MESSAGES_PER_TURN) {
     const rows = await selectNewestHeld(db, reader, before, MESSAGES_PER_TURN);
     for (const row of rows) {
-
       const whole = row.subject ? `${row.subject}: ${row.text}` : row.text;
       const words = matchingWords(whole, keys);
       if (words && items.length === RESULTS_PER_PAGE) return { items, next: String(before) };

@@ -50,7 +50,9 @@ async function lookUpRecipients(db: Db, audiences: Audience[]) {
 
 /** Even an app that knows only pairs then shows that it is no conversation of two. */
 const titleOf = (senderName: string, to: string[], shared: boolean): string =>
-  excerpt(`${isolate(senderName)} → ${[...to.map(isolate), ...(shared && to.length < 2 ? ['…'] : [])].join(', ')}`);
+  excerpt(
+    `${isolate(senderName)} → ${[...to.map(isolate), ...(shared && to.length < 2 ? ['…'] : [])].join(', ')}`,
+  );
 
 export async function showConversations(db: Db, sides: Side[]): Promise<Conversation[]> {
   const audiences = sides.map((side) => parsed<Audience>(side.audience));
@@ -62,7 +64,12 @@ export async function showConversations(db: Db, sides: Side[]): Promise<Conversa
     const name = side.counterpartName ?? DELETED_MEMBER_NAME;
     const audience = audiences[index];
     const standalone = audience
-      ? { subject: side.subject ?? '', senderName: name, to: namesOf(audience), shared: audience.shared }
+      ? {
+          subject: side.subject ?? '',
+          senderName: name,
+          to: namesOf(audience),
+          shared: audience.shared,
+        }
       : null;
     const namesAll = standalone && (standalone.shared || side.counterpartId === side.userId);
     return {

@@ -35,7 +35,9 @@ type Row = Awaited<ReturnType<typeof selectSomeMessages>>[number];
 
 /** With as many bytes as each text had, so that each row is overwritten where it lies. */
 export function overwrite(db: Db, rows: Row[]) {
-  const sizes = rows.flatMap((row) => TEXT_COLUMNS.map((name) => Buffer.byteLength(row[name] ?? '')));
+  const sizes = rows.flatMap((row) =>
+    TEXT_COLUMNS.map((name) => Buffer.byteLength(row[name] ?? '')),
+  );
   const filler = ' '.repeat(Math.max(...sizes));
   const blank = (name: string) => sql<string>`substr(${filler}, 1, octet_length(${sql.ref(name)}))`;
   return db

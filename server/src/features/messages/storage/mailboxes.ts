@@ -35,9 +35,14 @@ export async function ensurePair(db: Db, pair: [string, string]): Promise<number
 }
 
 /** For one message of the website's. Its sender gets a side for the same reason. */
-export async function ensureStandalone(db: Db, senderId: string, standaloneId: string): Promise<number> {
+export async function ensureStandalone(
+  db: Db,
+  senderId: string,
+  standaloneId: string,
+): Promise<number> {
   const key = { firstId: '', secondId: senderId, standaloneId };
-  const { id } = (await queries.selectConversation(db, key)) ?? (await queries.insertConversation(db, key));
+  const { id } =
+    (await queries.selectConversation(db, key)) ?? (await queries.insertConversation(db, key));
   const side = { conversationId: id, userId: senderId, counterpartId: senderId, lastSequence: 0 };
   if (senderId !== NO_ACCOUNT) await queries.upsertSide(db, side);
   return id;

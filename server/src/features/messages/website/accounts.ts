@@ -24,7 +24,8 @@ export async function lookUpAccounts(db: Db, records: BridgeMessage[]) {
   const accounts = new Map<string | null, Account>();
   for (const some of chunks(ids, MAX_IDS)) {
     for (const account of await selectAccounts(db, some))
-      if (account.state === 'erased' || hasWebsiteAccount(account)) accounts.set(account.id, account);
+      if (account.state === 'erased' || hasWebsiteAccount(account))
+        accounts.set(account.id, account);
   }
   return accounts;
 }

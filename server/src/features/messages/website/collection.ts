@@ -44,13 +44,13 @@ export async function receiveReads(bridge: Bridge, accountIds: number[]): Promis
 export async function sendReads(bridge: Bridge): Promise<void> {
   const waiting = await queries.selectReadsToSend(bridge.store.db, READS_PER_RUN);
   for (const accountId of new Set(waiting.map(({ userId }) => userId))) {
- const reads = waiting.filter(({ userId }) => userId === accountId);
+    const reads = waiting.filter(({ userId }) => userId === accountId);
     const ids = reads.map(({ externalId }) => Number(externalId));
-    await mirrorWrite(bridge, MESSAGES, () => bridge.call('readMessages', { accountId, ids })).catch(
-      (error: unknown) => {
-        if (!(error instanceof WebsiteRefusal)) throw error;
-      },
-    );
+    await mirrorWrite(bridge, MESSAGES, () =>
+      bridge.call('readMessages', { accountId, ids }),
+    ).catch((error: unknown) => {
+      if (!(error instanceof WebsiteRefusal)) throw error;
+    });
     const sequences = reads.map(({ sequence }) => sequence);
     await bridge.store.writeSlice(({ db }) =>
       queries.updateCopies(db, accountId, sequences, { readToSend: 0 }),

@@ -36,7 +36,11 @@ export const selectAccounts = (db: Db, ids: string[]) =>
     .execute();
 
 export const selectCopies = (db: Db, sequence: number) =>
-  db.selectFrom('mailboxes').select(['userId', 'unread']).where('sequence', '=', sequence).execute();
+  db
+    .selectFrom('mailboxes')
+    .select(['userId', 'unread'])
+    .where('sequence', '=', sequence)
+    .execute();
 
 /** The sequences in use from this one up, as far as a free one is likely to be. */
 export const selectSequencesFrom = (db: Db, sequence: number) =>

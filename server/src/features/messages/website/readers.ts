@@ -13,7 +13,8 @@ const KEPT_FOR = 5 * SECOND;
 async function readingClasses(db: Db): Promise<Set<string | null> | null> {
   const site = await readSite(db);
   if (!site) return null;
-  const classes = site.messages === 'off' ? [] : Object.entries((await storedRights.read(db)) ?? {});
+  const classes =
+    site.messages === 'off' ? [] : Object.entries((await storedRights.read(db)) ?? {});
   return new Set(classes.flatMap(([key, { messages }]) => (messages.includes('read') ? key : [])));
 }
 

@@ -81,7 +81,12 @@ async function add(storing: Storing, record: BridgeMessage, boxes: Box[]): Promi
     const counterpartId = isPair && account === sender ? recipient.id : senderId;
     const holder = { userId, counterpartId, unread };
     if (isNew && (await mayRead(storing, account))) {
-      const ignored = !!(await selectIgnore(tx.db, bridge.settings.current.groups, userId, senderId));
+      const ignored = !!(await selectIgnore(
+        tx.db,
+        bridge.settings.current.groups,
+        userId,
+        senderId,
+      ));
       await deliverTo(tx, row, holder, { senderName, shared: audience.shared, ignored });
     } else {
       await mailboxes.addCopy(tx.db, row, holder);
@@ -109,7 +114,9 @@ async function revise(storing: Storing, row: MessageRow, record: BridgeMessage, 
     if (!copy) {
       const side = { userId, conversationId: row.conversationId };
       const counterpartId =
-        row.audience === null ? (await selectCounterpart(tx.db, side))?.counterpartId : row.senderId;
+        row.audience === null
+          ? (await selectCounterpart(tx.db, side))?.counterpartId
+          : row.senderId;
       if (counterpartId === undefined) continue;
       await mailboxes.addCopy(tx.db, row, { userId, counterpartId, unread });
     } else if (copy.unread && !unread) {
@@ -130,7 +137,9 @@ export async function storeMessages(slice: Slice, records: BridgeMessage[]): Pro
   const accounts = await lookUpAccounts(tx.db, records);
   const storing: Storing = { ...slice, accounts, changed: new Set() };
   const erased = new Set((await queries.selectErased(tx.db, ids)).map((row) => row.externalId));
-  const held = new Map((await queries.selectMirrored(tx.db, ids)).map((row) => [row.externalId, row]));
+  const held = new Map(
+    (await queries.selectMirrored(tx.db, ids)).map((row) => [row.externalId, row]),
+  );
 
   for (const record of records) {
     const externalId = String(record.id);
@@ -138,7 +147,8 @@ export async function storeMessages(slice: Slice, records: BridgeMessage[]): Pro
     const [row, boxes] = [held.get(externalId), boxesOf(storing, record)];
     const parties = [record.author.accountId, record.soleRecipientId];
     // Noted, since the website drops the sender's id when it deletes the account.
-    if (parties.some((id) => accounts.get(id)?.state === 'erased')) await insertErased(tx.db, [externalId]);
+    if (parties.some((id) => accounts.get(id)?.state === 'erased'))
+      await insertErased(tx.db, [externalId]);
     else if (row) await revise(storing, row, record, boxes);
     else if (boxes.length > 0) await add(storing, record, boxes);
   }

@@ -33,7 +33,9 @@ export async function findOnWebsite(
 ): Promise<number | null> {
   const { stored } = await askWebsite(linkOf(bridge), action, key);
   if (stored?.kind !== 'message') return null;
-  await mirrorWrite(bridge, MESSAGES, () => askWebsite(linkOf(bridge), 'messages', { ids: [stored.id] }));
+  await mirrorWrite(bridge, MESSAGES, () =>
+    askWebsite(linkOf(bridge), 'messages', { ids: [stored.id] }),
+  );
   return (await selectMirrored(bridge.store.db, [stored.id]))[0]?.id ?? null;
 }
 
@@ -80,7 +82,8 @@ export async function sendOnWebsite(
     { ...sendOf(sender, draft), kind: 'message' },
     {
       check: async (tx) => void (await recipientAt(tx.db, sender, draft.address)),
-      deliver: async () => mirroredId(bridge, (await mirrorWrite(bridge, MESSAGES, send)).messageId),
+      deliver: async () =>
+        mirroredId(bridge, (await mirrorWrite(bridge, MESSAGES, send)).messageId),
     },
   );
   return recallMessage(db, id);
