@@ -38,7 +38,8 @@ export async function refreshSite({ call, store }: Bridge): Promise<Site> {
     const held = await readSite(tx.db);
     const history = { ...(held?.history ?? described.lastIds) };
     // What was sent while messages were not bridged is history too.
-    if (held?.messages !== 'on') history.messages = described.lastIds.messages;
+    if (held?.messages !== 'on' && described.messages === 'on')
+      history.messages = described.lastIds.messages;
     const site = { ...described, history };
     if (!isDeepStrictEqual(site, held)) await storedSite.write(tx, site);
     if (site.maxPostLength !== held?.maxPostLength || site.messages !== held.messages)
