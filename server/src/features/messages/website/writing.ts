@@ -20,8 +20,6 @@ import { selectMirrored } from './queries';
 /** For a pair's first message, which the website wants to have one. */
 const SUBJECT_LENGTH = 40;
 
-const linkOf = ({ link, log }: Bridge) => ({ address: link, log });
-
 async function mirroredId({ store }: Bridge, websiteId: number): Promise<number> {
   const [row] = await selectMirrored(store.db, [websiteId]);
   return found(row, privateMessageNotFound).id;
@@ -31,11 +29,9 @@ export async function findOnWebsite(
   bridge: Bridge,
   ...[action, key]: Parameters<SendFinder>
 ): Promise<number | null> {
-  const { stored } = await askWebsite(linkOf(bridge), action, key);
+  const { stored } = await askWebsite(bridge, action, key);
   if (stored?.kind !== 'message') return null;
-  await mirrorWrite(bridge, MESSAGES, () =>
-    askWebsite(linkOf(bridge), 'messages', { ids: [stored.id] }),
-  );
+  await mirrorWrite(bridge, MESSAGES, () => askWebsite(bridge, 'messages', { ids: [stored.id] }));
   return (await selectMirrored(bridge.store.db, [stored.id]))[0]?.id ?? null;
 }
 
@@ -76,7 +72,7 @@ export async function sendOnWebsite(
     subject: excerpt(text, SUBJECT_LENGTH),
     body: text,
   };
-  const send = () => askWebsite(linkOf(bridge), 'sendMessage', request);
+  const send = () => askWebsite(bridge, 'sendMessage', request);
   const id = await sendThroughWebsite(
     sends,
     { ...sendOf(sender, draft), kind: 'message' },
@@ -91,6 +87,6 @@ export async function sendOnWebsite(
 
 export async function deleteOnWebsite(bridge: Bridge, actor: Actor, externalId: string) {
   const ids = [Number(externalId)];
-  const send = () => askWebsite(linkOf(bridge), 'deleteMessages', { ...actor, ids });
+  const send = () => askWebsite(bridge, 'deleteMessages', { ...actor, ids });
   await mirrorWrite(bridge, MESSAGES, send, () => ids);
 }
