@@ -153,9 +153,11 @@ it('keeps a scrolled list still while threads are bumped, and marks a board read
     )
     .toContain('Harbour market');
 
+  const marks = page.getByRole('img', { name: 'Unread' });
+  expect(await marks.count()).toBe(16);
   await button(page, 'Mark all read').click();
   await button(page, 'Yes').click();
-  await expect.poll(() => shown(page, 'New').count()).toBe(0);
+  await expect.poll(() => marks.count()).toBe(0);
   await page.goto('/unread');
   await shown(page, 'You have read everything').waitFor();
 });

@@ -43,7 +43,7 @@ const PLAYER: Stop[] = [
   ['thread menu', [/^Thread options/], 'Always load pictures'],
   ['unread threads', ['/unread'], 'Threads that you follow come first'],
   ['forum search', ['/search?q=tow'], /^Guide: your first/],
-  ['author picker', [/^Any author/], 'Bea_Blocker'],
+  ['author picker', [/^Any author/], 'Whose posts?'],
   ['recent posts', ['/recent'], 'Free helicopters'],
   ['radio', ['/radio'], 'Harbour FM'],
   ['characters', ['/characters'], 'Total of 3 characters'],

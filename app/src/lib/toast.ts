@@ -19,10 +19,10 @@ export function showToast(
   message: string,
   options: Pick<Toast, 'tone' | 'retry' | 'undo'> = {},
 ): void {
-  // Only the latest action is offered to be undone.
-  const outcomes = queue
-    .get()
-    .filter((toast) => !toast.news && !toast.undo && toast.message !== message);
+  // Undo is for the latest action alone, and does not wait behind reports of earlier ones.
+  const isOutdated = (toast: Toast) =>
+    toast.message === message || toast.undo || (options.undo && toast.tone === 'success');
+  const outcomes = queue.get().filter((toast) => !toast.news && !isOutdated(toast));
   const news = queue.get().filter((toast) => toast.news);
   queue.set([...outcomes, { id: ++lastId, message, ...options }, ...news]);
 }

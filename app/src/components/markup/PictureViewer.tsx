@@ -20,13 +20,18 @@ interface PictureViewerProps {
   onClose: () => void;
 }
 
+// In a browser a click goes on from a modal to what opened it, here the post and its menu.
+const KEEPS_CLICKS = Platform.select<object>({
+  web: { onClick: (event: Event) => event.stopPropagation() },
+});
+
 export function PictureViewer({ url, link, aspectRatio, onClose }: PictureViewerProps) {
-  const { top } = useSafeAreaInsets();
+  const { bottom } = useSafeAreaInsets();
   const { zoom, handlers, zoomBy } = useZoom(aspectRatio);
   const transform = [{ translateX: zoom.x }, { translateY: zoom.y }, { scale: zoom.scale }];
   return (
     <Overlay visible label={t`Picture`} onClose={onClose} style={styles.ground}>
-      <View {...handlers} onAccessibilityEscape={onClose} style={styles.stage}>
+      <View {...handlers} {...KEEPS_CLICKS} onAccessibilityEscape={onClose} style={styles.stage}>
         <View style={[styles.picture, { transform }]}>
           <Image
             source={url}
@@ -37,7 +42,7 @@ export function PictureViewer({ url, link, aspectRatio, onClose }: PictureViewer
           />
         </View>
       </View>
-      <View style={[styles.bar, { top: top + space.md }]}>
+      <View style={[styles.bar, { bottom: bottom + space.xl }]}>
         <IconButton icon="close" label={t`Close`} variant="filled" onPress={onClose} />
         <View style={styles.spacer} />
         <IconButton

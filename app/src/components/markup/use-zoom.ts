@@ -35,6 +35,7 @@ export function useZoom(aspectRatio: number) {
 
   const handlers: ViewProps = {
     onStartShouldSetResponder: () => true,
+    onResponderTerminationRequest: () => false,
     onResponderGrant: (event) =>
       void Object.assign(gesture.current, { grip: gripOf(event), travel: 0 }),
     onResponderMove(event) {

@@ -18,7 +18,8 @@ export const replyDelivery = (threadId: string): Delivery<{ body: string }, Foru
 
 /** Adds the post's own words, without its quotes and spoilers, unless the text quotes it already. */
 export function withQuote(text: string, post: ForumPost): string {
-  if (text.includes(` post_id=${post.id}]`)) return text;
+  const [opening = ''] = quoteOf(post, '').split('\n');
+  if (text.includes(opening)) return text;
   const letters = Array.from(previewText(nodesOf(post)));
   const cut = letters.length > LONGEST_QUOTE || letters.length === 0;
   const words = letters.slice(0, LONGEST_QUOTE).join('') + (cut ? '…' : '');

@@ -1,3 +1,5 @@
+/* eslint-disable lingui/no-unlocalized-strings -- BBCode is the same in every language */
+
 export interface Selection {
   start: number;
   end: number;

@@ -1,16 +1,15 @@
 import { msg, t } from '@lingui/core/macro';
 import { hexColor } from '@rpg/contract/markup/values';
-import { useState } from 'react';
-import { ScrollView, StyleSheet, type TextStyle, View } from 'react-native';
+import { type ReactNode, useState } from 'react';
+import { ScrollView, StyleSheet, type TextStyle, useWindowDimensions, View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
 import { Glyph, type GlyphName } from '@/components/ui/Glyph';
-import { IconButton } from '@/components/ui/IconButton';
 import { Touchable } from '@/components/ui/Touchable';
 import { blockTag, LIST, RULE, TABLE, tag, type Tool } from '@/lib/markup/tools';
 import { readableColor } from '@/theme/readable';
 import { usePalette } from '@/theme/themed-styles';
-import { space, TOUCH_SIZE } from '@/theme/tokens';
+import { contentColumn, space, TOUCH_SIZE } from '@/theme/tokens';
 
 type Label = ReturnType<typeof msg>;
 
@@ -49,26 +48,42 @@ export function Toolbar({ onUse }: { onUse: (tool: Tool) => void }) {
   const palette = usePalette();
   const [colouring, setColouring] = useState(false);
 
-  const swatches = Object.entries(COLORS).map(([name, label]) => (
-    <Touchable
-      key={name}
-      aria-label={t(label)}
-      onPress={() => {
+  // The last key in sight is cut in half, which shows that there are more.
+  const room = Math.min(useWindowDimensions().width, contentColumn.maxWidth);
+  const width = room / (Math.floor(room / TOUCH_SIZE - 0.5) + 0.5);
+  const key = (label: string, face: ReactNode, onPress: () => void) => (
+    <Touchable key={label} aria-label={label} onPress={onPress} style={[styles.key, { width }]}>
+      {face}
+    </Touchable>
+  );
+
+  const swatches = Object.entries(COLORS).map(([name, label]) =>
+    key(
+      t(label),
+      <Glyph name="ellipse" size={28} color={readableColor(hexColor(name)!, palette)} />,
+      () => {
         setColouring(false);
         onUse(tag('color', name));
-      }}
-      style={styles.key}
-    >
-      <Glyph name="ellipse" size={28} color={readableColor(hexColor(name)!, palette)} />
-    </Touchable>
-  ));
-  const letters = STYLES.map(([label, name, style]) => (
-    <Touchable key={name} aria-label={t(label)} onPress={() => onUse(tag(name))} style={styles.key}>
+      },
+    ),
+  );
+  const letters = STYLES.map(([label, name, style]) =>
+    key(
+      t(label),
       <AppText variant="title" tone="muted" style={[styles.letter, style]}>
         {name.toUpperCase()}
-      </AppText>
-    </Touchable>
-  ));
+      </AppText>,
+      () => onUse(tag(name)),
+    ),
+  );
+  const tools = TOOLS.map(([label, icon, tool]) =>
+    key(t(label), <Glyph name={icon} size={22} />, () => onUse(tool)),
+  );
+  const colours = key(
+    colouring ? t`Close the colours` : t`Colour`,
+    <Glyph name={colouring ? 'close' : 'color-palette-outline'} size={22} />,
+    () => setColouring(!colouring),
+  );
 
   return (
     <View role="toolbar" aria-label={t`Formatting`} style={styles.bar}>
@@ -77,19 +92,8 @@ export function Toolbar({ onUse }: { onUse: (tool: Tool) => void }) {
         horizontal
         keyboardShouldPersistTaps="always"
         showsHorizontalScrollIndicator={false}
-        contentContainerStyle={styles.keys}
       >
-        {!colouring && letters}
-        <IconButton
-          icon={colouring ? 'close' : 'color-palette-outline'}
-          label={colouring ? t`Close the colours` : t`Colour`}
-          onPress={() => setColouring(!colouring)}
-        />
-        {colouring
-          ? swatches
-          : TOOLS.map(([label, icon, tool]) => (
-              <IconButton key={icon} icon={icon} label={t(label)} onPress={() => onUse(tool)} />
-            ))}
+        {colouring ? [colours, ...swatches] : [...letters, colours, ...tools]}
       </ScrollView>
     </View>
   );
@@ -97,7 +101,6 @@ export function Toolbar({ onUse }: { onUse: (tool: Tool) => void }) {
 
 const styles = StyleSheet.create({
   bar: { marginHorizontal: -space.lg, marginTop: -space.sm, marginBottom: -space.xs },
-  keys: { paddingHorizontal: space.xl + space.xs },
-  key: { width: TOUCH_SIZE, alignItems: 'center', justifyContent: 'center' },
+  key: { alignItems: 'center', justifyContent: 'center' },
   letter: { fontWeight: '500' },
 });

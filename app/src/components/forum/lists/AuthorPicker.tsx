@@ -42,22 +42,24 @@ export function AuthorPicker({ onPick, onClose }: AuthorPickerProps) {
           isEmpty={({ items }) => items.length === 0}
           empty={{
             icon: 'search-outline',
-            title: t`Nobody matches`,
+            title: text.trim() ? t`Nobody matches` : t`Whose posts?`,
             hint: t`Type the beginning of a name.`,
           }}
         >
-          {({ items }) =>
-            items.map(({ id, username, rank }) => (
-              <CardRow
-                key={id}
-                plain
-                leading={<Initial name={username} size={36} />}
-                title={username}
-                meta={rank}
-                onPress={() => pick({ id, name: username })}
-              />
-            ))
-          }
+          {({ items }) => (
+            <View style={styles.rows}>
+              {items.map(({ id, username, rank }) => (
+                <CardRow
+                  key={id}
+                  plain
+                  leading={<Initial name={username} size={36} />}
+                  title={username}
+                  meta={rank}
+                  onPress={() => pick({ id, name: username })}
+                />
+              ))}
+            </View>
+          )}
         </QueryView>
       </View>
     </Sheet>
@@ -65,4 +67,7 @@ export function AuthorPicker({ onPick, onClose }: AuthorPickerProps) {
 }
 
 // Taller than any phone, so that the field stays at the top while the results change under it.
-const styles = StyleSheet.create({ results: { minHeight: 900, marginHorizontal: -space.lg } });
+const styles = StyleSheet.create({
+  results: { minHeight: 900 },
+  rows: { marginHorizontal: -space.lg },
+});

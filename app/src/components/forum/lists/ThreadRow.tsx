@@ -32,7 +32,7 @@ export function ThreadRow({ thread, now, boardTitle }: ThreadRowProps) {
       }
       title={thread.title}
       titleLines={2}
-      subtitle={boardTitle ? t`by ${authorName} in ${boardTitle}` : t`by ${authorName}`}
+      subtitle={boardTitle ? t`${boardTitle} · by ${authorName}` : t`by ${authorName}`}
       subtitleLines={1}
       meta={
         replies > 0

@@ -25,6 +25,7 @@ export function Byline({ post, author }: BylineProps) {
   const large = useLargeText();
   const { authorId, authorName } = post;
   const group = author?.group;
+  const badge = group?.title ?? author?.rank;
   const facts = [`#${post.position}`, formatMoment(post.createdAt), post.editedAt && t`edited`];
   const content = (
     <>
@@ -42,7 +43,7 @@ export function Byline({ post, author }: BylineProps) {
           >
             {authorName}
           </AppText>
-          {group && <Badge label={group.title} tone="neutral" dot={group.colour} />}
+          {!!badge && <Badge label={badge} tone="neutral" dot={group?.colour} />}
           {/* A guest can type any name, a member's too. */}
           {authorId === null && !isErased(authorName) && <Badge label={t`Guest`} tone="neutral" />}
         </View>

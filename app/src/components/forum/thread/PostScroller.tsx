@@ -40,7 +40,8 @@ export function PostScroller(props: PostScrollerProps) {
   const rowIds = [HEAD, ...posts.map(({ id }) => id)];
   const { scroller, scrolling, measureRow, release, seenId } = usePostScroll(
     rowIds,
-    opening?.postId,
+    // The notes above a page's first post stay in sight.
+    opening?.postId === posts[0]?.id ? HEAD : opening?.postId,
     visit,
   );
   const [menuPostId, setMenuPostId] = useState<string | null>(null);

@@ -2,6 +2,7 @@ import { plural, t } from '@lingui/core/macro';
 import type { ForumPost } from '@rpg/contract/forum-shapes';
 import { textProblem } from '@rpg/contract/text';
 import { router } from 'expo-router';
+import { useState } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
@@ -34,6 +35,8 @@ export function QuickReply({ threadId, maxLength, typing, onTyping, onSent }: Qu
     },
   });
   const locked = useWriteLock() !== null;
+  // A draft that was begun elsewhere goes on in the editor, unless the member types here.
+  const [typedHere, setTypedHere] = useState(false);
   const openEditor = () => router.push(replyLink(threadId));
   const { body } = draft.values;
   const problem = textProblem(body, { min: 1, max: maxLength });
@@ -52,12 +55,15 @@ export function QuickReply({ threadId, maxLength, typing, onTyping, onSent }: Qu
           aria-label={t`Quick reply`}
           placeholder={t`Quick reply`}
           value={body}
-          onChangeText={(text) => draft.edit({ body: text })}
+          onChangeText={(text) => {
+            setTypedHere(true);
+            draft.edit({ body: text });
+          }}
           onFocusChange={onTyping}
           editable={!locked && !sending}
           wrong={!!error}
         />
-        {body === '' || locked ? (
+        {body === '' || locked || !typedHere ? (
           <PillButton
             label={t`Reply`}
             disabled={locked}
