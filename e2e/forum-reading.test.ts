@@ -49,10 +49,8 @@ it('loads a picture only when asked, zooms it, and holds a linked post while oth
   const bodies = [image('one'), image('two'), ...numbered(12)];
   const { community, ids, path } = await boardsWithThread(bodies);
   const asked: string[] = [];
-  const page = await memberPhone(community, 'Ann', { path });
-  await servePictures(page, asked);
-  await page.reload();
-  await page.goto(`${path}?page=1`);
+  const prepare = (fresh) => servePictures(fresh, asked);
+  const page = await memberPhone(community, 'Ann', { path, prepare });
   await post(page, 1)
     .getByRole('button', { name: /^Load picture/ })
     .click();
@@ -65,6 +63,17 @@ it('loads a picture only when asked, zooms it, and holds a linked post while oth
   await expect.poll(width).toBe(780);
   await page.mouse.dblclick(200, 400);
   await expect.poll(width).toBe(390);
+  const fingers = await page.context().newCDPSession(page);
+  for (const [type, apart] of [
+    ['touchStart', 40],
+    ['touchMove', 50],
+    ['touchMove', 150],
+  ] as const) {
+    const touchPoints = [-apart, apart].map((x, id) => ({ id, x: 195 + x, y: 400 }));
+    await fingers.send('Input.dispatchTouchEvent', { type, touchPoints });
+  }
+  await fingers.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
+  await expect.poll(width).toBeGreaterThan(800);
   await button(page, 'Close').click();
 
   await button(page, 'Thread options').click();
@@ -185,10 +194,16 @@ it('finds a post by word and author, and leads on to the profile and a message',
 });
 
 it("draws a website's nodes and a guest without a profile, and lets a moderator approve", async () => {
-  const { community, ann, thread, path } = await boardsWithThread(['First']);
+  const { community, ann, thread, ids, path } = await boardsWithThread(['First']);
   const tree = [
     'Hello ',
     { type: 'smiley', text: ':)', url: 'https://pictures.example/smile.svg' },
+    {
+      type: 'link',
+      url: 'https://site.example/first',
+      path: `${path}?post=${ids[1]}`,
+      children: ['above'],
+    },
     { type: 'attachment', name: 'minutes.pdf', url: 'https://site.example/file' },
     { type: 'website', url: 'https://site.example/topic' },
   ];
@@ -202,6 +217,7 @@ it("draws a website's nodes and a guest without a profile, and lets a moderator 
   const page = await memberPhone(community, 'Ada', { path, prepare: (p) => servePictures(p, []) });
   await post(page, 2).getByRole('img', { name: ':)' }).first().waitFor();
   expect(await post(page, 2).getByRole('link').allInnerTexts()).toEqual([
+    'above',
     expect.stringMatching(/minutes\.pdf\s+site\.example/),
     expect.stringContaining('Open on the website'),
   ]);
@@ -209,4 +225,6 @@ it("draws a website's nodes and a guest without a profile, and lets a moderator 
   await screenshot(page, 'forum-website-post');
   await button(page, 'Approve').click();
   await expect.poll(async () => (await pageOf(ann, thread)).items.length).toBe(2);
+  await page.getByRole('link', { name: 'above' }).click();
+  await page.waitForURL(`**${path}?post=${ids[1]}`);
 });

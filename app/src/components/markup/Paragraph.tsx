@@ -1,5 +1,6 @@
 import { withoutDirectionControls } from '@rpg/contract/bidi';
 import type { Alignment } from '@rpg/contract/markup/nodes';
+import { type Href, router } from 'expo-router';
 import { useState } from 'react';
 import { Image, StyleSheet, Text, type TextStyle } from 'react-native';
 
@@ -49,10 +50,14 @@ function Smiley({ url, text }: { url: string; text: string }) {
 
 function RunText({ text, picture, format }: Run) {
   const style = styleOf(format, usePalette());
-  const { url } = format;
+  const { url, path } = format;
   if (picture) return <Smiley url={picture} text={text} />;
   return url ? (
-    <Text role="link" style={style} onPress={() => openLink(url)}>
+    <Text
+      role="link"
+      style={style}
+      onPress={() => (path ? router.push(path as Href) : openLink(url))}
+    >
       {withoutDirectionControls(text)}
     </Text>
   ) : (

@@ -9,6 +9,8 @@ export interface Format extends Partial<Record<TextStyle, true>> {
   percent?: number;
   align?: Alignment;
   url?: string;
+  /** Where the link leads inside the app, if it does. */
+  path?: string;
 }
 
 export interface Run {
@@ -77,9 +79,9 @@ export function blocksOf(nodes: MarkupNode[], inherited: Format = {}): Block[] {
       case 'size':
         return addWithin(node.children, { percent: node.percent });
       case 'link':
-        addWithin(node.children, { url: node.url });
+        addWithin(node.children, { url: node.url, path: node.path });
         if (readsAsAnotherHost(node.url, node.children))
-          addWithin([` (${hostOf(node.url)})`], { url: node.url });
+          addWithin([` (${hostOf(node.url)})`], { url: node.url, path: node.path });
         return;
       case 'smiley':
         return addRun({ text: node.text, picture: node.url, format });

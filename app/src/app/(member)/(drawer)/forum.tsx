@@ -13,6 +13,7 @@ import { useNow } from '@/lib/use-now';
 export default function ForumScreen() {
   const categories = useCategories();
   const boards = categories.data?.items ?? [];
+  const topBoards = boardsUnder(boards, null);
   const now = useNow();
   const [marking, setMarking] = useState(false);
   return (
@@ -26,12 +27,11 @@ export default function ForumScreen() {
           onPress: () => setMarking(true),
         }}
         headerExtra={<ForumShortcuts />}
+        overlap={!topBoards[0]?.heading}
         query={categories}
-        items={boardsUnder(boards, null)}
+        items={topBoards}
         keyOf={({ id }) => id}
-        renderItem={(board) => (
-          <BoardCard board={board} subBoards={boardsUnder(boards, board.id)} now={now} />
-        )}
+        renderItem={(board) => <BoardCard board={board} boards={boards} now={now} />}
         empty={{
           icon: 'albums-outline',
           title: t`No boards yet`,

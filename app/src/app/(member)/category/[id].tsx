@@ -6,6 +6,7 @@ import { AdSlot } from '@/components/ads/AdSlot';
 import { BoardCard } from '@/components/forum/lists/BoardCard';
 import { MarkReadDialog } from '@/components/forum/lists/MarkReadDialog';
 import { ThreadRow } from '@/components/forum/lists/ThreadRow';
+import { WebsiteAwayNote } from '@/components/forum/WebsiteAwayNote';
 import { IconButton } from '@/components/ui/IconButton';
 import { ListPage } from '@/components/ui/ListPage';
 import { Notice } from '@/components/ui/Notice';
@@ -32,21 +33,17 @@ export default function CategoryScreen() {
   const compose = () => router.push({ pathname: '/compose/thread/[id]', params: { id } });
   const search = () => router.push({ pathname: '/search', params: { board: id } });
 
-  const header = (board?.ownThreads || subBoards.length > 0) && (
+  const header = board && (board.asOf || board.ownThreads || subBoards.length > 0) && (
     <>
-      {board?.ownThreads && (
+      <WebsiteAwayNote board={board} />
+      {board.ownThreads && (
         <Notice
           icon="shield-outline"
           message={t`Each thread here is seen only by its author and the board’s moderators.`}
         />
       )}
       {subBoards.map((below) => (
-        <BoardCard
-          key={below.id}
-          board={below}
-          subBoards={boardsUnder(boards, below.id)}
-          now={now}
-        />
+        <BoardCard key={below.id} board={below} boards={boards} now={now} />
       ))}
     </>
   );
@@ -60,7 +57,7 @@ export default function CategoryScreen() {
     <>
       <ListPage
         title={board?.title ?? t`Forum`}
-        subtitle={board && threadCountLabel(board.threadCount)}
+        subtitle={board && !board.heading ? threadCountLabel(board.threadCount) : undefined}
         back={board?.parentId ? categoryLink(board.parentId) : '/forum'}
         aside={
           board?.unread && (
@@ -73,6 +70,7 @@ export default function CategoryScreen() {
           )
         }
         action={board && { icon: 'search', label: t`Search this board`, onPress: search }}
+        overlap={!subBoards[0]?.heading}
         live
         query={threads}
         items={itemsOf(threads.data)}
@@ -82,7 +80,8 @@ export default function CategoryScreen() {
         empty={subBoards.length > 0 ? undefined : empty}
         trailer={<AdSlot />}
         footer={
-          board?.canPost && (
+          board?.canPost &&
+          !board.heading && (
             <>
               <WriteLockNote />
               <PillButton label={t`New thread`} icon="add" disabled={locked} onPress={compose} />

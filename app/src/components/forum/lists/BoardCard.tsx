@@ -9,8 +9,10 @@ import { Glyph } from '@/components/ui/Glyph';
 import { IconSquare } from '@/components/ui/IconSquare';
 import { Initial } from '@/components/ui/Initial';
 import { Panel } from '@/components/ui/Panel';
+import { SectionTitle } from '@/components/ui/SectionTitle';
 import { Touchable } from '@/components/ui/Touchable';
 import { formatRelative } from '@/lib/format/time';
+import { boardsUnder } from '@/lib/forum/boards';
 import { lastPostByline, threadCountLabel } from '@/lib/forum/labels';
 import { categoryLink, postLink, threadLink } from '@/lib/forum/places';
 import { space } from '@/theme/tokens';
@@ -19,7 +21,8 @@ import { NewMark } from './NewMark';
 
 interface BoardCardProps {
   board: ForumCategory;
-  subBoards: ForumCategory[];
+  /** All that the member may read. */
+  boards: ForumCategory[];
   now: number;
 }
 
@@ -54,7 +57,7 @@ function LastPostRow({ thread, now }: { thread: ForumThread; now: number }) {
 function SubBoardRow({ board, now }: { board: ForumCategory; now: number }) {
   const { latestThread: latest } = board;
   const facts = [
-    threadCountLabel(board.threadCount),
+    !board.heading && threadCountLabel(board.threadCount),
     latest && formatRelative(latest.lastPostAt, now),
   ];
   return (
@@ -76,7 +79,19 @@ function SubBoardRow({ board, now }: { board: ForumCategory; now: number }) {
   );
 }
 
-export function BoardCard({ board, subBoards, now }: BoardCardProps) {
+export function BoardCard({ board, boards, now }: BoardCardProps) {
+  const subBoards = boardsUnder(boards, board.id);
+  if (board.heading) {
+    return (
+      <View style={styles.section}>
+        <SectionTitle title={board.title} />
+        {subBoards.map((below) => (
+          <BoardCard key={below.id} board={below} boards={boards} now={now} />
+        ))}
+      </View>
+    );
+  }
+
   const { unread, latestThread, threadCount } = board;
   const icon = board.ownThreads ? 'shield' : 'albums';
   return (
@@ -93,7 +108,7 @@ export function BoardCard({ board, subBoards, now }: BoardCardProps) {
         title={board.title}
         subtitle={board.description}
         subtitleLines={2}
-        meta={threadCount > 0 || subBoards.length === 0 ? threadCountLabel(threadCount) : null}
+        meta={threadCountLabel(threadCount)}
         trailing={unread && <NewMark />}
         chevron
         onPress={() => router.push(categoryLink(board.id))}
@@ -114,6 +129,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: space.lg,
     paddingVertical: space.sm,
   },
+  section: { gap: space.md },
   lead: { width: ICON_SIZE, alignItems: 'center' },
   words: { flex: 1 },
 });

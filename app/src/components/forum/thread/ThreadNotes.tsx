@@ -8,11 +8,14 @@ import { Notice } from '@/components/ui/Notice';
 import { themedStyles } from '@/theme/themed-styles';
 import { space } from '@/theme/tokens';
 
+import { WebsiteAwayNote } from '../WebsiteAwayNote';
+
 /** Above the posts. Members learn of a lock where they would reply. */
 export function ThreadNotes({ page, missingPost }: { page: ThreadPage; missingPost: boolean }) {
   const { board, thread } = page;
   return (
     <>
+      <WebsiteAwayNote board={board} />
       {missingPost && <Notice tone="warning" message={postNotFound().message} />}
       {thread.hidden && (
         <Notice
