@@ -20,17 +20,23 @@ interface QuickReplyProps {
   threadId: string;
   maxLength: number;
   typing: boolean;
-  onTyping: (typing: boolean) => void;
+  onFocusChange: (typing: boolean) => void;
   onSent: (post: ForumPost) => void;
 }
 
-export function QuickReply({ threadId, maxLength, typing, onTyping, onSent }: QuickReplyProps) {
+export function QuickReply({
+  threadId,
+  maxLength,
+  typing,
+  onFocusChange,
+  onSent,
+}: QuickReplyProps) {
   const draft = useReplyDraft(threadId);
   const { submit, sending } = useSubmitDraft(draft, {
     ...replyDelivery(threadId),
     onSent(post) {
       Keyboard.dismiss();
-      onTyping(false);
+      onFocusChange(false);
       onSent(post);
     },
   });
@@ -59,7 +65,7 @@ export function QuickReply({ threadId, maxLength, typing, onTyping, onSent }: Qu
             setTypedHere(true);
             draft.edit({ body: text });
           }}
-          onFocusChange={onTyping}
+          onFocusChange={onFocusChange}
           editable={!locked && !sending}
           wrong={!!error}
         />

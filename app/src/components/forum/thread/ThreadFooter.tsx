@@ -33,7 +33,7 @@ export function ThreadFooter({ known, page, onTurn, onReplied }: ThreadFooterPro
           threadId={thread.id}
           maxLength={board.maxPostLength}
           typing={typing}
-          onTyping={setTyping}
+          onFocusChange={setTyping}
           onSent={onReplied}
         />
       )}
