@@ -3,7 +3,7 @@ import { randomUUID } from 'node:crypto';
 import { expect, test } from 'vitest';
 
 import { followWebsite } from '../../../testing/linked-community';
-import { bodiesIn, linkedScene, threadTitled, titlesOn } from './scene';
+import { bodiesIn, linkedScene, threadTitled, titlesOn } from './linked-scene';
 
 async function sendScene() {
   const scene = await linkedScene(({ website, ann, board }) =>

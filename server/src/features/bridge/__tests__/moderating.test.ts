@@ -5,7 +5,7 @@ import { expect, test } from 'vitest';
 import { followWebsite } from '../../../testing/linked-community';
 import { MEMBER_RIGHTS } from '../../../testing/website/state';
 import { change, hide, itemsOf, start } from '../../forum/__tests__/scene';
-import { bodiesIn, linkedScene, postsIn, threadTitled, titlesOn } from './scene';
+import { bodiesIn, linkedScene, postsIn, threadTitled, titlesOn } from './linked-scene';
 
 async function marketScene() {
   let docks;

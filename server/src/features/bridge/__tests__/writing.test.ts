@@ -12,7 +12,7 @@ import {
   tryToReply,
   tryToStart,
 } from '../../forum/__tests__/scene';
-import { bodiesIn, linkedScene, postsIn, threadTitled, titlesOn } from './scene';
+import { bodiesIn, linkedScene, postsIn, threadTitled, titlesOn } from './linked-scene';
 
 const withThread = (body = 'Opening') =>
   linkedScene(({ website, ann, board }) => website.addThread(ann, board, 'Market', body));
