@@ -21,6 +21,14 @@ export const serverStatusSchema = z.object({
   fetchedAt: timeSchema.nullable(),
   /** There is no recent answer: the rest is only the last that was known. */
   stale: z.boolean(),
+  /** What players type to connect. */
+  address: z.string().nullable(),
+  /** Starts the game and joins the server. */
+  playLink: z.string().nullable(),
+  /** The owner's note. */
+  maintenance: z.string().nullable(),
+  /** Whether the owner lets members see who is in the game. */
+  showsPlayers: z.boolean(),
 });
 
 export type ServerStatus = z.infer<typeof serverStatusSchema>;
@@ -33,6 +41,26 @@ export const readStatus = httpCall({
   answer: serverStatusSchema,
 });
 
+export const PLAY_SCHEMES = 'samp omp mtasa fivem redm rage altv minecraft steam https'.split(' ');
+
+const PLAY_LINK = new RegExp(`^(${PLAY_SCHEMES.join('|')})://\\S+$`);
+
+export const isPlayLink = (link: string): boolean => PLAY_LINK.test(link);
+
+export const MAX_PLAYER_NAMES = 5000;
+export const MAX_PLAYER_NAME_LENGTH = 100;
+
+export const readPlayers = httpCall({
+  summary: 'Who is in the game',
+  method: 'GET',
+  path: '/status/players',
+  access: 'member',
+  answer: z.object({
+    /** Null unless the owner shows them and the game has just named them. It may name only some. */
+    names: z.array(z.string()).nullable(),
+  }),
+});
+
 const countSchema = z.int32().min(0);
 
 export const statusReportSchema = z.object({
@@ -40,6 +68,7 @@ export const statusReportSchema = z.object({
   online: z.boolean(),
   players: countSchema.nullish(),
   maxPlayers: countSchema.nullish(),
+  playerNames: z.array(storableSchema(MAX_PLAYER_NAME_LENGTH)).max(MAX_PLAYER_NAMES).nullish(),
   uptimeSec: countSchema.nullish(),
   version: storableSchema(200).nullish(),
   lastRestartAt: timeInputSchema.nullish(),
@@ -61,7 +90,48 @@ export const ingestStatus = httpCall({
 
 export const PLAYER_SAMPLE_MS = 5 * 60_000;
 
-/** The most players seen in the five minutes from `at`: null if the server was down throughout. */
+/** The most players seen in the step that starts at `at`: null if the server was down throughout. */
 export const playerSampleSchema = z.object({ at: timeSchema, players: z.number().nullable() });
 
 export type PlayerSample = z.infer<typeof playerSampleSchema>;
+
+const HOUR = 3_600_000;
+
+export const HISTORY_PERIODS = {
+  day: { spanMs: 24 * HOUR, stepMs: PLAYER_SAMPLE_MS },
+  week: { spanMs: 7 * 24 * HOUR, stepMs: HOUR },
+};
+
+export type HistoryPeriod = keyof typeof HISTORY_PERIODS;
+
+const outageSchema = z.object({
+  from: timeSchema,
+  /** When the game was seen back if it `recovered`, or else when it was last seen down. */
+  until: timeSchema,
+  end: z.enum(['recovered', 'ongoing', 'unknown']),
+});
+
+export type Outage = z.infer<typeof outageSchema>;
+
+const statusHistorySchema = z.object({
+  from: timeSchema,
+  to: timeSchema,
+  /** Oldest first. A step in which nothing was heard has no sample. */
+  samples: z.array(playerSampleSchema),
+  peak: z.object({ at: timeSchema, players: z.number() }).nullable(),
+  /** The latest ones, newest first. The two figures below count them all. */
+  outages: z.array(outageSchema),
+  outageCount: z.number(),
+  downSec: z.number(),
+});
+
+export type StatusHistory = z.infer<typeof statusHistorySchema>;
+
+export const readStatusHistory = httpCall({
+  summary: 'Player counts, their peak and outages, over 24 hours or 7 days',
+  method: 'GET',
+  path: '/status/history',
+  access: 'member',
+  query: z.object({ period: z.enum(['day', 'week']).default('day') }),
+  answer: statusHistorySchema,
+});

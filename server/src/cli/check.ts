@@ -29,10 +29,13 @@ async function checkGame(game: NonNullable<Settings['game']>): Promise<string[]>
 }
 
 async function checkRadio({ streamUrl, encoding }: NonNullable<Settings['radio']>) {
-  const { title } = await readStation(streamUrl, { encoding }).catch(
+  const { title, directUrl } = await readStation(streamUrl, { encoding }).catch(
     blame('radio.streamUrl', 'Use an address that plays in a media player.'),
   );
-  return [title ? `playing ${JSON.stringify(title)}` : 'playing, with no title'];
+  return [
+    title ? `playing ${JSON.stringify(title)}` : 'playing, with no title',
+    ...(directUrl ? [] : ['it is on http://, so this server relays it']),
+  ];
 }
 
 async function checkLive({ owncast }: NonNullable<Settings['live']>): Promise<string[]> {

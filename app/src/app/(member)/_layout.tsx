@@ -1,5 +1,6 @@
 import { Stack } from 'expo-router';
 
+import { WithRadioBar } from '@/components/radio/RadioBar';
 import { AppStack } from '@/components/shell/AppStack';
 import { BackgroundWork } from '@/components/shell/BackgroundWork';
 import { claimsOf } from '@/lib/session/token';
@@ -15,9 +16,11 @@ export default function MemberLayout() {
   return (
     <MeContext key={claimsOf(session.token)?.sid} value={session.me}>
       <BackgroundWork />
-      <AppStack>
-        <Stack.Screen name="(drawer)" />
-      </AppStack>
+      <WithRadioBar>
+        <AppStack>
+          <Stack.Screen name="(drawer)" />
+        </AppStack>
+      </WithRadioBar>
     </MeContext>
   );
 }

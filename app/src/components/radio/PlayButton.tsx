@@ -5,11 +5,17 @@ import { isOn, type OnAir } from '@/lib/radio/playback';
 import { playRadio, stopRadio } from '@/lib/radio/player';
 import { usePlaybackPhase } from '@/lib/radio/use-radio';
 
-export function PlayButton({ station, size }: { station: OnAir; size: number }) {
+interface PlayButtonProps {
+  station: OnAir;
+  size: number;
+  variant?: 'filled' | 'tinted';
+}
+
+export function PlayButton({ station, size, variant = 'filled' }: PlayButtonProps) {
   const on = isOn(usePlaybackPhase());
   return (
     <IconButton
-      variant="filled"
+      variant={variant}
       size={size}
       icon={on ? 'stop' : 'play'}
       label={on ? t`Stop radio` : t`Play radio`}

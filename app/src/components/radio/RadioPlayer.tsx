@@ -7,15 +7,23 @@ import { Glyph } from '@/components/ui/Glyph';
 import { Gradient } from '@/components/ui/Gradient';
 import { Notice } from '@/components/ui/Notice';
 import { Panel } from '@/components/ui/Panel';
-import { isOn, type OnAir } from '@/lib/radio/playback';
+import { isOn, type OnAir, type PlaybackPhase } from '@/lib/radio/playback';
 import { usePermissionPrompt } from '@/lib/radio/use-permission-prompt';
 import { stationLine, usePlaybackPhase } from '@/lib/radio/use-radio';
 import { usePalette } from '@/theme/themed-styles';
 import { radius, space } from '@/theme/tokens';
 
+import { LastTitles } from './LastTitles';
 import { PlayButton } from './PlayButton';
 
 const COVER_SIZE = 176;
+
+function hintFor({ full }: OnAir, phase: PlaybackPhase): string {
+  if (full && phase !== 'playing') return t`The radio is full right now. Try again later.`;
+  return phase === 'unavailable'
+    ? t`Check your connection, then press play to try again.`
+    : t`It keeps playing when you leave the app.`;
+}
 
 export function RadioPlayer({ station }: { station: OnAir }) {
   const phase = usePlaybackPhase();
@@ -44,9 +52,7 @@ export function RadioPlayer({ station }: { station: OnAir }) {
         </View>
         <PlayButton station={station} size={72} />
         <AppText variant="meta" tone="muted" center>
-          {unavailable
-            ? t`Check your connection, then press play to try again.`
-            : t`It keeps playing when you leave the app.`}
+          {hintFor(station, phase)}
         </AppText>
       </Panel>
       {askPermission && (
@@ -56,6 +62,7 @@ export function RadioPlayer({ station }: { station: OnAir }) {
           action={{ label: t`Allow notifications`, onPress: askPermission }}
         />
       )}
+      <LastTitles titles={station.lastTitles} />
     </>
   );
 }

@@ -6,6 +6,10 @@ import { Panel } from '@/components/ui/Panel';
 import { formatDuration, formatMoment } from '@/lib/format/time';
 import { type StatusView, uptimeHint } from '@/lib/status/status-view';
 
+import { ConnectPanel } from './ConnectPanel';
+import { MaintenanceNote } from './MaintenanceNote';
+import { PlayerHistory } from './PlayerHistory';
+import { PlayersInGame } from './PlayersInGame';
 import { StatusSummary } from './StatusSummary';
 
 export function ServerDetails({ status, view }: { status: ServerStatus; view: StatusView }) {
@@ -13,7 +17,9 @@ export function ServerDetails({ status, view }: { status: ServerStatus; view: St
     <>
       <Panel>
         <StatusSummary status={status} view={view} />
+        {!!status.maintenance && <MaintenanceNote note={status.maintenance} />}
       </Panel>
+      <ConnectPanel status={status} />
       <Panel rows>
         <DetailRow
           icon="timer-outline"
@@ -33,6 +39,8 @@ export function ServerDetails({ status, view }: { status: ServerStatus; view: St
           value={formatMoment(status.fetchedAt)}
         />
       </Panel>
+      {status.showsPlayers && status.online && <PlayersInGame players={status.players} />}
+      <PlayerHistory />
     </>
   );
 }

@@ -4,6 +4,7 @@ import { Panel } from '@/components/ui/Panel';
 import { QueryView } from '@/components/ui/QueryView';
 import { useServerStatus } from '@/lib/status/use-server-status';
 
+import { MaintenanceNote } from './MaintenanceNote';
 import { StatusSummary } from './StatusSummary';
 
 export function StatusCard() {
@@ -18,6 +19,7 @@ export function StatusCard() {
   return (
     <Panel testID="status-card" onPress={() => router.navigate('/server')}>
       <StatusSummary status={query.data} view={view} />
+      {!!query.data.maintenance && <MaintenanceNote brief note={query.data.maintenance} />}
     </Panel>
   );
 }

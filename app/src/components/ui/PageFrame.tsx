@@ -1,4 +1,4 @@
-import { useState, type ReactNode } from 'react';
+import { use, useState, type ReactNode } from 'react';
 import {
   Animated,
   Platform,
@@ -15,6 +15,7 @@ import { InChrome } from '@/theme/large-text';
 import { themedStyles, usePalette } from '@/theme/themed-styles';
 import { CARD_OVERLAP, contentColumn, space } from '@/theme/tokens';
 
+import { PageBar } from './page-bar';
 import { PageHeader, type PageHeaderProps } from './PageHeader';
 import { ToastHost } from './ToastHost';
 
@@ -54,6 +55,9 @@ export function PageFrame(props: PageFrameProps & Scroller) {
   const styles = useStyles();
   const { bottom } = useSafeAreaInsets();
   const hasToast = useToast() !== null;
+  const bar = use(PageBar);
+  // Whatever is lowest keeps clear of the home bar.
+  const contentInset = footer || bar ? 0 : bottom;
   const [lift] = useState(() => new Animated.Value(0));
   const scrolling: ScrollViewProps = {
     // Text between the cards would otherwise scroll across the header's blue.
@@ -68,7 +72,7 @@ export function PageFrame(props: PageFrameProps & Scroller) {
     tabIndex: Platform.OS === 'web' ? 0 : undefined,
     contentContainerStyle: [
       styles.content,
-      { paddingTop: overlap ? 0 : space.lg, paddingBottom: space.xl + (footer ? 0 : bottom) },
+      { paddingTop: overlap ? 0 : space.lg, paddingBottom: space.xl + contentInset },
     ],
   };
 
@@ -84,7 +88,8 @@ export function PageFrame(props: PageFrameProps & Scroller) {
       </PageHeader>
       {/* A scroll view would clip its first card's negative margin, so it moves up itself. */}
       <View style={[styles.body, overlap && styles.raised]}>{children(scrolling)}</View>
-      <ToastHost style={!footer && { marginBottom: bottom }} />
+      <ToastHost style={{ marginBottom: contentInset }} />
+      {!!bar && <View style={[styles.footer, !footer && { paddingBottom: bottom }]}>{bar}</View>}
       {!!footer && (
         <View style={[styles.footer, { paddingBottom: bottom }]}>
           <View style={styles.footerColumn}>

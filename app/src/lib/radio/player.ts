@@ -1,5 +1,6 @@
 import { type RadioStation, readRadio } from '@rpg/contract/radio';
 
+import { serverUrl } from '@/lib/api/build-settings';
 import { request } from '@/lib/api/client';
 import { callQuery } from '@/lib/query/options';
 import { queryClient } from '@/lib/query/query-client';
@@ -18,13 +19,22 @@ const TITLE_REFRESH_MS = 15_000;
 
 export const stationQuery = callQuery(readRadio, {}, { persist: true });
 export const playbackPhase = createStore<PlaybackPhase>('stopped');
+/** The station as of the last answer since Play. Unlike the query, nothing resets it. */
+export const tunedStation = createStore<OnAir | null>(null);
 
 let titleAskedAt = 0;
+
+/** Behind a proxy the server may not know its own address, and the app does. */
+function tune(station: OnAir): OnAir {
+  tunedStation.set(station);
+  const { relayPath } = station;
+  return relayPath ? { ...station, streamUrl: serverUrl() + relayPath } : station;
+}
 
 function takeStation(station: RadioStation): void {
   queryClient.setQueryData(stationQuery.queryKey, station);
   // Without a station no screen has a Stop button.
-  if (isOnAir(station)) playback.update(station);
+  if (isOnAir(station)) playback.update(tune(station));
   else playback.stop();
 }
 
@@ -46,7 +56,7 @@ const playback = createPlayback(openOutput, {
 
 export function playRadio(station: OnAir): void {
   titleAskedAt = 0;
-  playback.start(station);
+  playback.start(tune(station));
   showOngoingNotification(station.name);
 }
 

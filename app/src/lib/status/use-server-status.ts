@@ -1,4 +1,11 @@
-import { readStatus, STATUS_REFRESH_MS } from '@rpg/contract/status';
+import {
+  type HistoryPeriod,
+  readPlayers,
+  readStatus,
+  readStatusHistory,
+  STATUS_REFRESH_MS,
+} from '@rpg/contract/status';
+import { useIsFocused } from 'expo-router';
 
 import { useOnline } from '@/lib/network/use-online';
 import { usePolledQuery } from '@/lib/polling';
@@ -17,3 +24,17 @@ export function useServerStatus() {
   const now = useNow();
   return { query, view: query.data && statusView(query.data, reach, now) };
 }
+
+export const useStatusHistory = (period: HistoryPeriod) =>
+  usePolledQuery({
+    ...callQuery(readStatusHistory, { query: { period } }, { persist: true }),
+    refetchInterval: STATUS_REFRESH_MS,
+    subscribed: useIsFocused(),
+  });
+
+export const usePlayerNames = () =>
+  usePolledQuery({
+    ...callQuery(readPlayers, {}),
+    refetchInterval: STATUS_REFRESH_MS,
+    subscribed: useIsFocused(),
+  });

@@ -122,7 +122,7 @@ describe('the commands', { timeout: 240_000 }, () => {
     expect((await signIn('Rex_Rulebreak')).error).toBe('banned');
     expect((await signIn('Hal_Hypothesis')).user.permissions).toEqual(['members', 'push']);
     expect((await signIn('Mia_Madeup')).user.permissions).toEqual(['moderate', 'members']);
-    expect(await get('/status')).toMatchObject({ online: true, maxPlayers: 500, stale: false });
+    expect(await get('/status')).toMatchObject({ online: true, maxPlayers: 100, stale: false });
     expect((await get('/radio')).title).toContain(' - ');
     expect((await get('/chat/public/messages')).next).not.toBeNull();
     expect((await get('/forum/recent')).items).toHaveLength(30);

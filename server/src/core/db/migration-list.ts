@@ -29,4 +29,5 @@ export const MIGRATIONS: Record<string, () => Promise<Change>> = {
   '014': () => import('./migrations/014-bridge'),
   '015': () => import('./migrations/015-website-sends'),
   '016': () => import('./migrations/016-mailboxes'),
+  '018': () => import('./migrations/018-outages'),
 };

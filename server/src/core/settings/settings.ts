@@ -10,6 +10,7 @@ import { gameSettings } from './game';
 import { groupSettings } from './groups';
 import { liveSettings } from './live';
 import { radioSettings } from './radio';
+import { statusSettings } from './status';
 import { websiteSettings } from './website';
 
 export const SETTINGS_FILE = 'community.yaml';
@@ -58,6 +59,7 @@ export const settingsSchema = z.strictObject({
   website: websiteSettings,
   forum: forumSettings,
   game: gameSettings,
+  status: statusSettings,
   radio: radioSettings,
   live: liveSettings,
   ads: adSettings,

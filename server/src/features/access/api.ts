@@ -1,6 +1,6 @@
 import type { Answer, Call, HttpCall, ParsedInput, SocketCall } from '@rpg/contract/call';
 import type { Requirement } from '@rpg/contract/groups';
-import type { FastifyInstance } from 'fastify';
+import type { FastifyInstance, FastifyRequest } from 'fastify';
 
 import type { WebsiteSendKind } from '../../core/db/tables/access';
 import type { Services } from '../../core/services';
@@ -14,11 +14,17 @@ type Request<C extends Call> = ParsedInput<C> &
 
 export type Handler<C extends Call> = (request: Request<C>) => Answer<C> | Promise<Answer<C>>;
 
+export type HttpHandler<C extends Call> = (
+  request: Request<C>,
+  /** The server's own address, as the caller or a trusted proxy named it. */
+  origin: Pick<FastifyRequest, 'protocol' | 'host'>,
+) => ReturnType<Handler<C>>;
+
 /** How a feature answers the contract's calls. Each passes the gate as its definition says. */
 export interface Api {
-  http<C extends HttpCall>(call: C, handle: Handler<C>): void;
+  http<C extends HttpCall>(call: C, handle: HttpHandler<C>): void;
   socket<C extends SocketCall>(call: C, handle: Handler<C>): void;
-  /** For the few routes outside the contract, which pass no gate: files and crash reports. */
+  /** For the few routes outside the contract, which pass no gate: files, crash reports and the radio's sound. */
   fastify: FastifyInstance;
   gate: Gate;
   /** For the kinds of send that go to the website. */

@@ -5,7 +5,7 @@ import Fastify, { type FastifyInstance, type FastifyReply, type FastifyRequest }
 
 import { SECOND } from '../../core/clock';
 import type { Services } from '../../core/services';
-import type { Handler } from './api';
+import type { HttpHandler } from './api';
 import type { Caller } from './caller';
 import { answerFailure } from './errors';
 import type { Gate } from './gate';
@@ -67,7 +67,7 @@ export function mountHttpCall<C extends HttpCall>(
   fastify: FastifyInstance,
   gate: Gate,
   call: C,
-  handle: Handler<C>,
+  handle: HttpHandler<C>,
 ): void {
   const { access, params, query, body } = call;
   fastify.route({
@@ -101,7 +101,7 @@ export function mountHttpCall<C extends HttpCall>(
       if (caller && call.lock === 'locked')
         await gate.checkWriteLock(caller, call, request.body ?? {});
       const input = { params: request.params, query: request.query, body: request.body };
-      return handle({ ...input, caller, address: request.ip } as never);
+      return handle({ ...input, caller, address: request.ip } as never, request);
     },
   });
 }

@@ -2,20 +2,28 @@ import type { ServerStatus, StatusReport } from '@rpg/contract/status';
 
 import { fromIsoOrNull, MINUTE, SECOND, toIso, toIsoOrNull } from '../../core/clock';
 
-const STALE_AFTER = 5 * MINUTE;
+export const STALE_AFTER = 5 * MINUTE;
+
+type ReportedStatus = Omit<ServerStatus, 'address' | 'playLink' | 'maintenance' | 'showsPlayers'>;
 
 export interface Observation extends Omit<
-  ServerStatus,
+  ReportedStatus,
   'name' | 'lastRestartAt' | 'fetchedAt' | 'stale'
 > {
   name: string | null;
   lastRestartAt: number | null;
   at: number;
   source?: StatusSource;
+  /** The start of the outage that this is part of. */
+  downSince?: number | null;
 }
 
 export type StatusSource = 'poll' | 'ingest';
 export type SourcedReport = StatusReport & { source: StatusSource };
+
+/** Whether the time from `held` until `at` is known: no long silence, and no start of our own server. */
+export const isWatched = (held: Observation, at: number, startedAt: number): boolean =>
+  at - held.at <= STALE_AFTER && !(held.at < startedAt && startedAt <= at);
 
 /** A game's script may name its version otherwise than its query port, so sources do not mix. */
 const versionChanged = (held: Observation, { version, source }: SourcedReport): boolean =>
@@ -68,7 +76,7 @@ export function toStatus(
   held: Observation | undefined,
   communityName: string,
   now: number,
-): ServerStatus {
+): ReportedStatus {
   if (!held) return { name: communityName, ...NOTHING_KNOWN };
   const { at, name, lastRestartAt, online, players, maxPlayers, uptimeSec, version } = held;
   return {

@@ -1,9 +1,8 @@
 import { addAbortListener } from 'node:events';
 
 import { recordLinkResult } from '../../core/link-health';
-import type { Services } from '../../core/services';
 import { queryGame } from '../../links/game/query';
-import { recordStatus } from './actions';
+import { recordStatus, type Watcher } from './actions';
 
 /** gamedig cannot be cancelled, and a shutdown should not wait out its retries. */
 function unlessStopped<Result>(work: Promise<Result>, stopping: AbortSignal): Promise<Result> {
@@ -13,14 +12,12 @@ function unlessStopped<Result>(work: Promise<Result>, stopping: AbortSignal): Pr
   });
 }
 
-export async function pollGame(
-  { settings, store, log }: Services,
-  stopping: AbortSignal,
-): Promise<void> {
-  const { game } = settings.current;
+export async function pollGame(watcher: Watcher, stopping: AbortSignal): Promise<void> {
+  const { settings, store, log } = watcher;
+  const { game, status } = settings.current;
   if (!game) return;
   const answer = await unlessStopped(
-    queryGame(game).catch((error: Error) => error),
+    queryGame({ ...game, withNames: status.showPlayers }).catch((error: Error) => error),
     stopping,
   );
   if (answer instanceof Error) {
@@ -29,7 +26,8 @@ export async function pollGame(
     return store.write((tx) => recordLinkResult(tx, 'game', answer.message));
   }
   await store.write(async (tx) => {
-    await recordStatus(tx, { online: answer !== null, ...answer, source: 'poll' }, tx.now);
+    const report = { online: answer !== null, ...answer, source: 'poll' } as const;
+    await recordStatus(tx, watcher, report, tx.now);
     await recordLinkResult(tx, 'game', answer ? null : `${game.host} did not answer the query.`);
   });
 }

@@ -1,12 +1,15 @@
 import { createSocket } from 'node:dgram';
 import { once } from 'node:events';
 
+import { z } from 'zod';
+
 const REQUEST = Buffer.from('\xff\xff\xff\xffgetinfo xxx', 'latin1');
 const ANSWER_HEADER = Buffer.from('\xff\xff\xff\xffinfoResponse\n', 'latin1');
 
 interface FivemAddress {
   host: string;
   port: number;
+  withNames?: boolean;
 }
 
 /** The server's variables, such as `clients`, or null when the packet goes unanswered. */
@@ -30,27 +33,35 @@ async function getInfo({ host, port }: FivemAddress, timeoutMs: number) {
   }
 }
 
-async function readVersion({ host, port }: FivemAddress, timeoutMs: number) {
+const infoSchema = z.object({ server: z.string() });
+// The entries also hold licences and addresses, which go no further than this.
+const playersSchema = z.array(z.object({ name: z.string() }));
+
+async function readJson<Value>(url: string, schema: z.ZodType<Value>, timeoutMs: number) {
   try {
     const signal = AbortSignal.timeout(timeoutMs);
-    const response = await fetch(`http://${host}:${port}/info.json`, { signal, redirect: 'error' });
-    const { server } = (await response.json()) as { server?: unknown };
-    return typeof server === 'string' ? server : undefined;
+    return schema.parse(await (await fetch(url, { signal, redirect: 'error' })).json());
   } catch {
     return undefined;
   }
 }
 
-/** gamedig calls a FiveM server down when its HTTP port is closed, which only hides the version. */
+/** gamedig calls a FiveM server down when its HTTP port is closed, which hides only version and names. */
 export async function queryFivem(address: FivemAddress, attempts: number, timeoutMs: number) {
   for (let attempt = 0; attempt < attempts; attempt++) {
     const info = await getInfo(address, timeoutMs);
     if (!info) continue;
+    const origin = `http://${address.host}:${address.port}`;
+    const [details, players] = await Promise.all([
+      readJson(`${origin}/info.json`, infoSchema, timeoutMs),
+      address.withNames ? readJson(`${origin}/players.json`, playersSchema, timeoutMs) : undefined,
+    ]);
     return {
       name: info.get('hostname'),
       numplayers: info.get('clients'),
       maxplayers: info.get('sv_maxclients'),
-      version: await readVersion(address, timeoutMs),
+      version: details?.server,
+      players,
     };
   }
   return null;

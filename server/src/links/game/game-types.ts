@@ -19,10 +19,14 @@ const THIRD_PARTY_PROTOCOLS = new Set(
    renegadex renown scpsl squad starrupture theisleevrima vintagestory`.split(/\s+/),
 );
 
+export function gameIdOf(typed: string): string {
+  const name = typed.trim().toLowerCase();
+  return ALIASES.get(name) ?? name;
+}
+
 /** The gamedig id for what the owner typed. Throws, saying what to do, if there is none to use. */
 export function resolveGameType(typed: string, known: typeof games): string {
-  const name = typed.trim().toLowerCase();
-  const id = ALIASES.get(name) ?? name;
+  const id = gameIdOf(typed);
   const game = Object.hasOwn(known, id) ? known[id] : undefined;
   if (!game) {
     throw new Error(

@@ -1,3 +1,4 @@
+import { MAX_PLAYER_NAME_LENGTH, MAX_PLAYER_NAMES } from '@rpg/contract/status';
 import { excerpt } from '@rpg/contract/text';
 import type { QueryOptions } from 'gamedig';
 
@@ -10,6 +11,8 @@ export interface GameAddress {
   port?: number;
   /** The code page of the server's name, where it is not the game's usual one. */
   encoding?: string;
+  /** Whether to ask who is playing. */
+  withNames?: boolean;
 }
 
 export interface GameAnswer {
@@ -17,6 +20,7 @@ export interface GameAnswer {
   players: number | null;
   maxPlayers: number | null;
   version: string | null;
+  playerNames?: string[] | null;
 }
 
 /** One lost packet fails an attempt, so a single attempt would call a healthy server down. */
@@ -25,10 +29,11 @@ const PACKET_TIMEOUT_MS = 2000;
 const FIVEM_PORT = 30_120;
 const MAX_COUNT = 1_000_000;
 const COLOUR_CODES = /\^\d|\{[\da-f]{6}\}/gi;
+const MTA_COLOURS = /#[\da-f]{6}/gi;
 
-function label(text: string | undefined): string | null {
+function label(text: string | undefined, length = 200): string | null {
   const plain = (text ?? '').replace(COLOUR_CODES, '').replace(/[\p{Cc}\p{Cs}]/gu, ' ');
-  return excerpt(plain.trim(), 200) || null;
+  return excerpt(plain.trim(), length) || null;
 }
 
 /** FiveM sends its counts as strings. */
@@ -42,15 +47,25 @@ interface RawAnswer {
   numplayers?: number | string;
   maxplayers?: number | string;
   version?: string;
+  players?: { name?: string }[];
 }
 
-function toAnswer(result: RawAnswer): GameAnswer {
+/** Null when there are players but the game lists none of them. */
+function namesOf({ players = [], numplayers }: RawAnswer): string[] | null {
+  const names = players
+    .slice(0, MAX_PLAYER_NAMES)
+    .flatMap(({ name }) => label(name?.replace(MTA_COLOURS, ''), MAX_PLAYER_NAME_LENGTH) ?? []);
+  return names.length > 0 || count(numplayers) === 0 ? names : null;
+}
+
+function toAnswer(result: RawAnswer, { withNames }: GameAddress): GameAnswer {
   return {
     name: label(result.name),
     // Never the length of the list: SA-MP sends none from 100 players up.
     players: count(result.numplayers),
     maxPlayers: count(result.maxplayers),
     version: label(result.version),
+    ...(withNames && { playerNames: namesOf(result) }),
   };
 }
 
@@ -63,9 +78,9 @@ export async function queryGame(
   const { GameDig, games } = await import('gamedig');
   const type = resolveGameType(game.type, games);
   if (games[type]?.options.protocol === 'fivem') {
-    const address = { host: game.host, port: game.port ?? FIVEM_PORT };
+    const address = { ...game, port: game.port ?? FIVEM_PORT };
     const result = await queryFivem(address, ATTEMPTS, packetTimeoutMs);
-    return result && toAnswer(result);
+    return result && toAnswer(result, game);
   }
   const options: QueryOptions & Pick<GameAddress, 'encoding'> = {
     type,
@@ -79,5 +94,8 @@ export async function queryGame(
     ipFamily: 4,
     portCache: false,
   };
-  return GameDig.query(options).then(toAnswer, () => null);
+  return GameDig.query(options).then(
+    (result) => toAnswer(result, game),
+    () => null,
+  );
 }

@@ -1,10 +1,15 @@
+import type { LookupAddress } from 'node:dns';
 import { once } from 'node:events';
 import { get, type IncomingMessage } from 'node:http';
-import { connect as connectTcp, isIP, type Socket } from 'node:net';
+import { connect as connectTcp, isIP, type LookupFunction, type Socket } from 'node:net';
 import { Duplex } from 'node:stream';
 import { connect as connectTls } from 'node:tls';
 
 const SHOUTCAST_1 = 'ICY';
+
+export const hostOf = (url: URL): string => url.hostname.replace(/^\[|\]$/g, '');
+export const portOf = (url: URL): number =>
+  Number(url.port || (url.protocol === 'https:' ? 443 : 80));
 
 /** SHOUTcast 1 answers "ICY 200 OK", which Node's HTTP parser refuses. */
 async function* withHttpStatusLine(socket: AsyncIterable<Buffer>): AsyncGenerator<Buffer> {
@@ -24,21 +29,27 @@ async function* withHttpStatusLine(socket: AsyncIterable<Buffer>): AsyncGenerato
   }
 }
 
-function dial(url: URL): Socket {
-  const host = url.hostname.replace(/^\[|\]$/g, '');
-  if (url.protocol === 'http:') return connectTcp({ host, port: Number(url.port || 80) });
-  if (url.protocol !== 'https:') throw new Error(`${url.href} is not an http(s) address.`);
-  const servername = isIP(host) ? undefined : host;
-  return connectTls({ host, port: Number(url.port || 443), servername });
+/** Dials only the addresses that were checked, since a second look-up could give others. */
+function dial(url: URL, addresses: LookupAddress[]): Socket {
+  const lookup: LookupFunction = (_, __, answer) => process.nextTick(answer, null, addresses);
+  const host = hostOf(url);
+  const target = { host, port: portOf(url), lookup, autoSelectFamily: true };
+  if (url.protocol === 'http:') return connectTcp(target);
+  return connectTls({ ...target, servername: isIP(host) ? undefined : host });
 }
 
 /** Asks for a stream with its titles, and hangs up afterwards to free the listener's slot. */
 export async function listenTo<Result>(
   url: URL,
+  addresses: LookupAddress[],
   signal: AbortSignal,
   read: (response: IncomingMessage) => Promise<Result>,
 ): Promise<Result> {
-  const socket = dial(url);
+  signal.throwIfAborted();
+  const socket = dial(url, addresses);
+  // A reader that waits on a silent socket is woken only by the socket itself.
+  const hangUp = () => socket.destroy();
+  signal.addEventListener('abort', hangUp);
   try {
     const request = get({
       path: url.pathname + url.search,
@@ -59,6 +70,7 @@ export async function listenTo<Result>(
     signal.throwIfAborted();
     return result;
   } finally {
-    socket.destroy();
+    signal.removeEventListener('abort', hangUp);
+    hangUp();
   }
 }

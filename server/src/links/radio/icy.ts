@@ -1,35 +1,34 @@
-import { excerpt } from '@rpg/contract/text';
 import { decodeHTMLStrict } from 'entities';
 import iconv from 'iconv-lite';
+
+import { cleanTitle } from './title';
 
 export const ICY_BLOCK_UNIT = 16;
 
 // Nothing is escaped, so a title ends only where another field or the block's padding begins.
 const TITLE_END = /';(?=\w+='|\0|$)/;
 const TITLE_START = "StreamTitle='";
-// Stations send a lone dash when the artist and the song are both blank.
-const BLANK = /^[\s-]*$/;
 
-/** The metadata blocks of a stream that has one after every `interval` bytes of audio. */
-export async function* metadataBlocks(
-  stream: AsyncIterable<Buffer> | Iterable<Buffer>,
-  interval: number,
-): AsyncGenerator<Buffer> {
+type IcyPart = { audio: Buffer } | { block: Buffer };
+
+/** Takes apart a stream that has a metadata block after every `interval` bytes of audio. */
+export function icySplitter(interval: number): (chunk: Buffer) => Generator<IcyPart> {
   let audioLeft = interval;
   let held: Buffer = Buffer.alloc(0);
-  for await (const chunk of stream) {
-    held = Buffer.concat([held, chunk]);
+  return function* (chunk) {
+    held = held.length > 0 ? Buffer.concat([held, chunk]) : chunk;
     for (;;) {
-      const skipped = Math.min(audioLeft, held.length);
-      audioLeft -= skipped;
-      held = held.subarray(skipped);
+      const audio = held.subarray(0, audioLeft);
+      audioLeft -= audio.length;
+      held = held.subarray(audio.length);
+      if (audio.length > 0) yield { audio };
       const end = 1 + (held[0] ?? 0) * ICY_BLOCK_UNIT;
-      if (held.length < end) break;
-      yield held.subarray(1, end);
+      if (held.length < end) return;
+      yield { block: held.subarray(1, end) };
       held = held.subarray(end);
       audioLeft = interval;
     }
-  }
+  };
 }
 
 export function titleOf(block: Buffer, encoding = 'utf8'): string | null {
@@ -37,9 +36,5 @@ export function titleOf(block: Buffer, encoding = 'utf8'): string | null {
   const start = text.indexOf(TITLE_START);
   const rest = text.slice(start + TITLE_START.length);
   const end = rest.search(TITLE_END);
-  if (start < 0 || end < 0) return null;
-  const title = decodeHTMLStrict(rest.slice(0, end))
-    .replace(/\p{Cc}/gu, ' ')
-    .trim();
-  return BLANK.test(title) ? null : excerpt(title, 300);
+  return start < 0 || end < 0 ? null : cleanTitle(decodeHTMLStrict(rest.slice(0, end)));
 }

@@ -2,6 +2,7 @@ import { t } from '@lingui/core/macro';
 
 import { RadioPlayer } from '@/components/radio/RadioPlayer';
 import { Page } from '@/components/ui/Page';
+import { PageBar } from '@/components/ui/page-bar';
 import { QueryView } from '@/components/ui/QueryView';
 import { isOnAir } from '@/lib/radio/playback';
 import { useStation } from '@/lib/radio/use-radio';
@@ -16,10 +17,13 @@ const noRadio = () =>
 export default function RadioScreen() {
   const query = useStation();
   return (
-    <Page title={t`Radio`} onRefresh={query.refetch}>
-      <QueryView query={query} isEmpty={(station) => !isOnAir(station)} empty={noRadio()}>
-        {(station) => isOnAir(station) && <RadioPlayer station={station} />}
-      </QueryView>
-    </Page>
+    // The full player stands in for the bar.
+    <PageBar value={null}>
+      <Page title={t`Radio`} onRefresh={query.refetch}>
+        <QueryView query={query} isEmpty={(station) => !isOnAir(station)} empty={noRadio()}>
+          {(station) => isOnAir(station) && <RadioPlayer station={station} />}
+        </QueryView>
+      </Page>
+    </PageBar>
   );
 }

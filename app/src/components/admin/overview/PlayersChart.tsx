@@ -1,17 +1,16 @@
 import { t } from '@lingui/core/macro';
 import type { Overview } from '@rpg/contract/admin';
 import { WINDOW_MS } from '@rpg/contract/characters';
+import { PLAYER_SAMPLE_MS } from '@rpg/contract/status';
 import { useMemo } from 'react';
 
 import { LineChart } from '@/components/charts/LineChart';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Panel } from '@/components/ui/Panel';
+import { playerPoints } from '@/lib/status/player-points';
 
 export function PlayersChart({ overview: { players, now } }: { overview: Overview }) {
-  const points = useMemo(
-    () => players.map((sample) => ({ at: Date.parse(sample.at), value: sample.players })),
-    [players],
-  );
+  const points = useMemo(() => playerPoints(players, PLAYER_SAMPLE_MS), [players]);
   const to = Date.parse(now);
   if (points.length === 0) {
     return (

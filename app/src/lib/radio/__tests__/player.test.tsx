@@ -13,8 +13,8 @@ const NOT_PLAYING = { playing: false, timeControlStatus: 'paused' };
 
 async function playing() {
   const community = await testCommunity();
-  const uri = `${community.url}/api/no-stream`;
-  await community.setSettings({ radio: { name: 'Harbour FM', streamUrl: uri } });
+  const streamUrl = `${community.url}/api/no-stream`;
+  await community.setSettings({ radio: { name: 'Harbour FM', streamUrl } });
   await community.account('ann');
   await signInAs('ann');
   renderApp('/radio');
@@ -22,7 +22,9 @@ async function playing() {
   const player = players.at(-1);
   const report = (status) => act(() => player.report(status));
   await waitFor(() => expect(player.play).toHaveBeenCalled());
-  expect(player.replace).toHaveBeenCalledWith({ uri });
+  expect(player.replace).toHaveBeenCalledWith({
+    uri: expect.stringContaining(`${community.url}/api/radio/stream?ticket=`),
+  });
   [1, 2].forEach((currentTime) => report({ ...PLAYING, currentTime }));
   await screen.findByText('Playing');
   return { player, report };

@@ -63,6 +63,18 @@ describe('the game query', () => {
     });
   });
 
+  it("takes only the names from FiveM's list, and asks only when they are wanted", async () => {
+    const asked = [];
+    const port = await fivemPort((response) => {
+      asked.push(response.req.url);
+      response.end('[{"id":1,"name":"^2Ann","identifiers":["license:abc"]}]');
+    });
+    await queryGame({ type: 'fivem', host, port });
+    expect(asked).toEqual(['/info.json']);
+    const answer = await queryGame({ type: 'fivem', host, port, withNames: true });
+    expect(answer.playerNames).toEqual(['Ann']);
+  });
+
   it.each([
     ['cuts connections', (response) => response.destroy()],
     ['stays silent', () => {}],

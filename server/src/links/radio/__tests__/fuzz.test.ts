@@ -2,7 +2,7 @@ import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
 
 import { expectLinearWork } from '../../../testing/linear-work';
-import { metadataBlocks, titleOf } from '../icy';
+import { icySplitter, titleOf } from '../icy';
 import { firstEntry } from '../playlist';
 
 const SEEDED = { seed: 9, numRuns: 1000 };
@@ -21,20 +21,17 @@ describe('stream metadata', () => {
     fc.assert(property, SEEDED);
   });
 
-  it('takes no more from any bytes than they hold', async () => {
+  it('takes no more from any bytes than they hold', () => {
     const packets = fc.array(fc.uint8Array({ max: 3, maxLength: 200, size: 'max' }));
-    const property = fc.asyncProperty(
-      packets,
-      fc.integer({ min: 1, max: 20 }),
-      async (all, gap) => {
-        let taken = 0;
-        for await (const block of metadataBlocks(all.map(Buffer.from), gap)) {
-          taken += gap + 1 + block.length;
-        }
-        expect(taken).toBeLessThanOrEqual(Buffer.concat(all).length);
-      },
-    );
-    await fc.assert(property, { ...SEEDED, numRuns: 200 });
+    const property = fc.property(packets, fc.integer({ min: 1, max: 20 }), (all, gap) => {
+      let taken = 0;
+      const split = icySplitter(gap);
+      for (const { audio, block } of all.flatMap((bytes) => [...split(Buffer.from(bytes))])) {
+        taken += audio?.length ?? 1 + block.length;
+      }
+      expect(taken).toBeLessThanOrEqual(Buffer.concat(all).length);
+    });
+    fc.assert(property, { ...SEEDED, numRuns: 200 });
   });
 
   it('is read with work in step with its size', () => {

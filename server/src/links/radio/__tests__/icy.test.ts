@@ -3,7 +3,7 @@ import iconv from 'iconv-lite';
 import { describe, expect, it } from 'vitest';
 
 import { titleBlock } from '../../../demo/radio-station';
-import { metadataBlocks, titleOf } from '../icy';
+import { icySplitter, titleOf } from '../icy';
 
 describe('a stream title', () => {
   it.each([
@@ -25,25 +25,27 @@ describe('a stream title', () => {
     expect(titleOf(block, 'cp1251')).toBe('Кино');
   });
 
-  it('comes out as written, whatever the audio holds and wherever the packets break', async () => {
+  it('comes out as written, whatever the audio holds and wherever the packets break', () => {
     const title = fc
       .string({ unit: fc.constantFrom(..."ab'; é😀"), maxLength: 40 })
       .map((text) => `x${text}x`.replace(/ +/g, ' '));
-    const property = fc.asyncProperty(
+    const property = fc.property(
       fc.array(fc.option(title), { maxLength: 6 }),
       fc.uint8Array({ minLength: 1, maxLength: 200 }),
       fc.array(fc.nat(2000), { maxLength: 30 }),
-      async (titles, audio, cuts) => {
+      (titles, audio, cuts) => {
         const stream = Buffer.concat(
           titles.flatMap((text) => [audio, text ? titleBlock(text) : Buffer.of(0)]),
         );
         const starts = [0, ...cuts.sort((a, b) => a - b)];
         const packets = starts.map((start, index) => stream.subarray(start, starts[index + 1]));
-        const heard = [];
-        for await (const block of metadataBlocks(packets, audio.length)) heard.push(titleOf(block));
-        expect(heard).toEqual(titles);
+        const split = icySplitter(audio.length);
+        const parts = packets.flatMap((packet) => [...split(packet)]);
+        expect(parts.flatMap(({ block }) => (block ? [titleOf(block)] : []))).toEqual(titles);
+        const sound = Buffer.concat(parts.flatMap((part) => part.audio ?? []));
+        expect(sound.equals(Buffer.concat(titles.map(() => audio)))).toBe(true);
       },
     );
-    await fc.assert(property, { seed: 9, numRuns: 300 });
+    fc.assert(property, { seed: 9, numRuns: 300 });
   });
 });
