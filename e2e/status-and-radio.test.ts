@@ -1,7 +1,10 @@
 import { describe, expect, it, onTestFinished } from 'vitest';
 
 import { startRadioStation, STREAM_PATH } from '../server/src/demo/radio-station';
+import { testPlayer } from '../server/src/testing/radio';
+import { say } from './support/chat';
 import { webCommunity } from './support/community';
+import { setSong, startIcecast } from './support/icecast';
 import { button, memberPhone, openSection, screenshot, shown } from './support/phone';
 
 // The app's audio element is never in the page, so it is caught as it is made.
@@ -26,15 +29,17 @@ const WATCH_AUDIO = `{
   };
 }`;
 
-async function radioPhone(options = {}) {
-  const radio = await startRadioStation('127.0.0.1');
+const prepare = (page) => page.addInitScript(WATCH_AUDIO);
+
+async function radioPhone(options = {}, now = Date.now) {
+  const radio = await startRadioStation('127.0.0.1', now);
   onTestFinished(radio.close);
   const streamUrl = `http://127.0.0.1:${radio.port}${STREAM_PATH}`;
   const community = await webCommunity({ settings: { radio: { name: 'Harbour FM', streamUrl } } });
   await community.account('ann');
-  const prepare = (page) => page.addInitScript(WATCH_AUDIO);
   return {
     radio,
+    community,
     page: await memberPhone(community, 'ann', { path: '/radio', prepare, ...options }),
   };
 }
@@ -70,10 +75,114 @@ describe('the radio', () => {
     await shown(page, 'Radio unavailable.').waitFor({ timeout: 90_000 });
     expect(await page.evaluate('tries')).toBe(3);
     await screenshot(page, 'radio-unavailable');
+    await openSection(page, 'Forum');
+    await shown(page, 'Radio unavailable.').waitFor();
+    await screenshot(page, 'radio-bar-unavailable');
+    await button(page, 'Close the player').click();
+    await shown(page, 'Radio unavailable.').waitFor({ state: 'hidden' });
+  });
+
+  it('follows the member in a bar that covers neither a toast nor the composer', async () => {
+    let ahead = 0;
+    const { page, community } = await radioPhone({}, () => Date.now() + ahead);
+    const bar = page.getByTestId('radio-bar').filter({ visible: true });
+    await button(page, 'Play radio').click();
+    await shown(page, 'Playing').waitFor();
+    expect(await bar.count()).toBe(0);
+    ahead = 30_000;
+
+    await openSection(page, 'Chatbox');
+    await (await community.member('bob')).connect().then((bob) => say(bob, 'Good song'));
+    await shown(page, 'Good song').click({ delay: 800 });
+    await button(page, /^Copy/).click();
+    const toast = page.getByRole('alert');
+    await toast.waitFor();
+    const composer = page.getByRole('textbox');
+    const boxes = await Promise.all([toast, bar, composer].map((part) => part.boundingBox()));
+    for (const n of [0, 1])
+      expect(boxes[n].y + boxes[n].height).toBeLessThanOrEqual(boxes[n + 1].y);
+    await screenshot(page, 'radio-bar-chat');
+
+    await openSection(page, 'Private messages');
+    await button(page, /^New message/)
+      .first()
+      .click();
+    await button(page, 'Back').waitFor();
+    await screenshot(page, 'radio-bar-form');
+    await bar.getByText('Harbour FM').click();
+    await shown(page, 'Played earlier').waitFor({ timeout: 40_000 });
+    await screenshot(page, 'radio-last-titles');
+
+    await openSection(page, 'Home');
+    await screenshot(page, 'radio-bar-home');
+    await bar.getByRole('button', { name: 'Stop radio' }).click();
+    await bar.waitFor({ state: 'hidden' });
+    expect(await page.evaluate('audio.src')).toBe('');
+  });
+
+  it("plays a real Icecast's Ogg stream that it joins late", async () => {
+    const origin = await startIcecast('application/ogg');
+    await setSong(origin, 'Vorbis song');
+    const community = await webCommunity({ settings: { radio: { streamUrl: `${origin}/live` } } });
+    const early = await testPlayer(
+      (await (await community.member('ann')).get('/radio')).body.streamUrl,
+    );
+    const page = await memberPhone(community, 'ann', { path: '/radio', prepare });
+    await expect.poll(() => early.heard().length, { timeout: 60_000 }).toBeGreaterThan(120_000);
+    await button(page, 'Play radio').click();
+    await shown(page, 'Playing').waitFor();
+    await expect.poll(() => page.evaluate('loudness()')).toBeGreaterThan(0.05);
+    await shown(page, 'Vorbis song').waitFor();
   });
 });
 
 describe('server data', () => {
+  it.each(['light', 'dark'])(
+    'shows the address, the players and their history (%s)',
+    async (colorScheme) => {
+      const address = 'play.a-rather-long-community-name.example:7777';
+      const maintenance = 'Restart on Tuesday at 06:00.';
+      const status = { address, playLink: `samp://${address}`, showPlayers: true, maintenance };
+      const community = await webCommunity({ settings: { status } });
+      await community.account('ann');
+      const report = (minutesAgo, body) =>
+        community.ingest.put('/status', {
+          fetchedAt: new Date(Date.now() - minutesAgo * 60_000).toISOString(),
+          ...body,
+        });
+      for (let ago = 3000; ago > 2800; ago -= 60) await report(ago, { online: true, players: 91 });
+      for (let ago = 900; ago > 0; ago -= 4) {
+        const online = ago > 120 || ago <= 100;
+        if (ago > 600 || ago < 400)
+          await report(ago, { online, players: 20 + Math.round(ago / 30) });
+      }
+      const playerNames = Array.from({ length: 14 }, (_, n) => `Citizen_${n}`);
+      await report(0, { online: true, players: 16, maxPlayers: 100, playerNames });
+
+      const page = await memberPhone(community, 'ann', { colorScheme });
+      await page.context().grantPermissions(['clipboard-read', 'clipboard-write']);
+      await shown(page, maintenance).click();
+      await button(page, 'Copy the address').click();
+      expect(await page.evaluate('navigator.clipboard.readText()')).toBe(address);
+      await screenshot(page, `server-address-${colorScheme}`);
+      await page.evaluate('window.open = (url) => void (window.opened = url)');
+      await button(page, /^Play$/).click();
+      expect(await page.evaluate('opened')).toBe(`samp://${address}`);
+
+      await button(page, 'Show 2 more').click();
+      await shown(page, 'The game does not name 2 more players.').waitFor();
+      await screenshot(page, `server-players-${colorScheme}`);
+      await shown(page, '1 outage').waitFor();
+      await shown(page, '20 min').waitFor();
+      await shown(page, /^A gap in the line/).scrollIntoViewIfNeeded();
+      await screenshot(page, `server-day-${colorScheme}`);
+      await page.getByRole('tab', { name: '7 days' }).click();
+      await page.getByRole('img', { name: /^Players over 7 days/ }).waitFor();
+      await shown(page, /^91$/).scrollIntoViewIfNeeded();
+      await screenshot(page, `server-week-${colorScheme}`);
+    },
+  );
+
   it('refreshes each minute, and tells a server that is down from a phone that is offline', async () => {
     const community = await webCommunity();
     const game = { name: 'Harbour', players: 545, maxPlayers: 1000, version: '0.3.7' };

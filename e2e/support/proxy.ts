@@ -1,12 +1,13 @@
-import { execFileSync, spawn } from 'node:child_process';
+import { spawn } from 'node:child_process';
 import { once } from 'node:events';
-import { mkdtempSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
+import { mkdtempSync, readFileSync, writeFileSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { createInterface } from 'node:readline';
 
 import { onTestFinished } from 'vitest';
 
+import { selfSigned } from './certificate';
 import { freePort } from './mariadb';
 import { findProgram } from './programs';
 
@@ -16,25 +17,13 @@ const GUIDE = readFileSync(join(import.meta.dirname, '../../docs/deploy.md'), 'u
 const documented = (language: string): string =>
   GUIDE.split(`\`\`\`${language}\n`)[1]!.split('```')[0]!;
 
-function selfSign(dir: string): Buffer {
-  const key = '-newkey ec -pkeyopt ec_paramgen_curve:prime256v1 -nodes -keyout key.pem';
-  const name = '-subj /CN=test -addext subjectAltName=IP:127.0.0.1';
-  execFileSync('openssl', `req -x509 ${key} ${name} -out cert.pem`.split(' '), {
-    cwd: dir,
-    stdio: 'pipe',
-  });
-  return readFileSync(join(dir, 'cert.pem'));
-}
-
 /** Caddy with the guide's Caddyfile, on loopback ports and with a self-signed certificate. */
-export async function startProxy(serverPort: number, radioPort = serverPort) {
+export async function startProxy(serverPort: number) {
   const dir = mkdtempSync(join(tmpdir(), 'rpg-proxy-'));
-  const ca = selfSign(dir);
+  const ca = selfSigned(dir).cert;
   const url = `https://127.0.0.1:${await freePort()}`;
   const plainUrl = `http://127.0.0.1:${await freePort()}`;
-  const site = documented('caddyfile')
-    .replace('127.0.0.1:3000', `127.0.0.1:${serverPort}`)
-    .replace('127.0.0.1:8000', `127.0.0.1:${radioPort}`);
+  const site = documented('caddyfile').replace('127.0.0.1:3000', `127.0.0.1:${serverPort}`);
   const at = (address: string, more = '') =>
     site.replace('community.example.com {', `${address} {\nbind 127.0.0.1\n${more}`);
   const options = '{\nadmin off\nauto_https disable_redirects\n}\n';
@@ -49,7 +38,6 @@ export async function startProxy(serverPort: number, radioPort = serverPort) {
   onTestFinished(async () => {
     child.kill('SIGKILL');
     await exited;
-    rmSync(dir, { recursive: true, force: true });
   });
   await new Promise<void>((resolve, reject) => {
     let last = '';

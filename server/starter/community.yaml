@@ -55,7 +55,13 @@ ads:
 #   host: play.example.com
 #   port: 7777
 
-# The radio: an https:// stream, or an .m3u, .pls or HLS playlist.
+# What members are told beside the status.
+# status:
+#   address: play.example.com:7777
+#   showPlayers: true
+#   maintenance: Restart on Tuesday at 06:00.
+
+# The radio: a stream, or an .m3u, .pls or HLS playlist. This server relays one on http://.
 # radio:
 #   name: Community FM
 #   streamUrl: https://radio.example.com/live
