@@ -182,6 +182,8 @@ test('after random sends, reads and deletions on both sides, the mirror equals t
     expect(there).not.toHaveLength(0);
     expect(
       items.map((item) => [item.text, item.senderId !== member.id && !item.read]).reverse(),
-    ).toEqual(there.map((row) => [/Line \d+/.exec(row.message_text)![0], row.pm_unread == 1]));
+    ).toEqual(
+      there.map((row) => [/Line \d+/.exec(row.message_text)![0], Number(row.pm_unread) === 1]),
+    );
   }
 });

@@ -2,9 +2,10 @@ import * as calls from '@rpg/contract/messages';
 import { DONE } from '@rpg/contract/shapes';
 
 import type { Feature } from '../access/api';
-import type { Caller } from '../access/caller';
 import { bridgeOf } from '../bridge/bridge';
+import { withWebsite } from '../bridge/writing/ask';
 import { resolveLinks } from '../forum/reading/website-parts';
+import type { Sender } from '../forum/writers/writer';
 import { deleteOwnCopy, fileConversation, markRead } from './actions';
 import { changePrivacy, privacyOf, relayTyping } from './privacy';
 import { readConversation, readInbox } from './reading/conversations';
@@ -19,17 +20,15 @@ export const messageRoutes: Feature = (api, services) => {
   const readerOf = createReaders(services);
   const sends = { store, finders: api.sendFinders };
 
-  api.sendFinders.set('message', async (action, key) => {
-    const bridge = bridgeOf(services);
-    return bridge && findOnWebsite(bridge, action, key);
-  });
+  api.sendFinders.set('message', (action, key) =>
+    withWebsite(services, (bridge) => findOnWebsite(bridge, action, key)),
+  );
 
-  async function send(caller: Caller, address: string, draft: MessageDraft) {
-    const bridge = bridgeOf(services);
-    const actor = { accountId: caller.id, address };
+  async function send(sender: Sender, draft: MessageDraft) {
     const message =
-      (bridge && (await sendOnWebsite(bridge, sends, caller, draft, actor))) ??
-      (await store.write((tx) => sendOwnMessage(tx, caller, draft)));
+      (bridgeOf(services) &&
+        (await withWebsite(services, (bridge) => sendOnWebsite(bridge, sends, sender, draft)))) ??
+      (await store.write((tx) => sendOwnMessage(tx, sender.caller, draft)));
     return showSent(store.db, message, clock());
   }
 
@@ -50,10 +49,10 @@ export const messageRoutes: Feature = (api, services) => {
     searchMessages(store.db, await readerOf(caller), query),
   );
   api.http(calls.sendPrivateMessage, ({ caller, address, body }) =>
-    send(caller, address, { ...body, address: { username: body.to } }),
+    send({ caller, address }, { ...body, address: { username: body.to } }),
   );
   api.http(calls.replyInConversation, ({ caller, address, params, body }) =>
-    send(caller, address, { ...body, address: { conversationId: Number(params.id) } }),
+    send({ caller, address }, { ...body, address: { conversationId: Number(params.id) } }),
   );
   api.http(calls.markConversationRead, async ({ caller, params, body }) => {
     const reader = await readerOf(caller);
@@ -64,10 +63,12 @@ export const messageRoutes: Feature = (api, services) => {
     return store.write((tx) => fileConversation(tx, reader, Number(params.id), body));
   });
   api.http(calls.deletePrivateMessage, async ({ caller, address, params }) => {
-    const [reader, bridge] = [await readerOf(caller), bridgeOf(services)];
+    const reader = await readerOf(caller);
     const externalId = (await selectHeld(store.db, reader, Number(params.id)))?.externalId;
-    if (bridge && externalId)
-      await deleteOnWebsite(bridge, { accountId: caller.id, address }, externalId);
+    if (externalId)
+      await withWebsite(services, (bridge) =>
+        deleteOnWebsite(bridge, { caller, address }, externalId),
+      );
     else await store.write((tx) => deleteOwnCopy(tx, reader, Number(params.id)));
     return DONE;
   });

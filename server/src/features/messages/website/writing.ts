@@ -2,13 +2,13 @@ import { type PrivateMessage, privateMessageNotFound } from '@rpg/contract/messa
 import { excerpt } from '@rpg/contract/text';
 
 import { found } from '../../../core/refusal';
-import type { Actor } from '../../../links/bridge/protocol';
 import type { Caller } from '../../access/caller';
 import { selectReceipt } from '../../access/queries';
 import { selectUsers } from '../../accounts/queries';
 import { type Bridge, readSite } from '../../bridge/bridge';
 import { mirrorWrite } from '../../bridge/sync/answers';
-import { askWebsite } from '../../bridge/writing/ask';
+import { actorOf } from '../../bridge/writing/ask';
+import type { Sender } from '../../forum/writers/writer';
 import { cancelUnlessStored, findStored, type SendFinder, type Sends } from '../../sends/actions';
 import { sendThroughWebsite } from '../../sends/through-website';
 import { recipientAt } from '../recipients';
@@ -16,6 +16,8 @@ import { type MessageDraft, recallMessage, sendOf } from '../sending';
 import { hasWebsiteAccount } from './accounts';
 import { MESSAGES } from './collection';
 import { selectMirrored } from './queries';
+
+// These take the bridge that `withWebsite` gives, which turns the website's refusals into ours.
 
 /** For a pair's first message, which the website wants to have one. */
 const SUBJECT_LENGTH = 40;
@@ -29,9 +31,9 @@ export async function findOnWebsite(
   bridge: Bridge,
   ...[action, key]: Parameters<SendFinder>
 ): Promise<number | null> {
-  const { stored } = await askWebsite(bridge, action, key);
+  const { stored } = await bridge.call(action, key);
   if (stored?.kind !== 'message') return null;
-  await mirrorWrite(bridge, MESSAGES, () => askWebsite(bridge, 'messages', { ids: [stored.id] }));
+  await mirrorWrite(bridge, MESSAGES, () => bridge.call('messages', { ids: [stored.id] }));
   return (await selectMirrored(bridge.store.db, [stored.id]))[0]?.id ?? null;
 }
 
@@ -47,11 +49,11 @@ async function websiteRecipient({ store }: Bridge, sender: Caller, { address }: 
 export async function sendOnWebsite(
   bridge: Bridge,
   sends: Sends,
-  sender: Caller,
+  from: Sender,
   draft: MessageDraft,
-  actor: Actor,
 ): Promise<PrivateMessage | null> {
   const { db } = bridge.store;
+  const sender = from.caller;
   const { text, clientKey } = draft;
   const key = { authorId: sender.id, clientKey };
   // A retry finds what its first try stored, whatever has changed since.
@@ -66,13 +68,13 @@ export async function sendOnWebsite(
     return null;
   }
   const request = {
-    ...actor,
+    ...actorOf(from),
     clientKey,
     toAccountId: recipient.id,
     subject: excerpt(text, SUBJECT_LENGTH),
     body: text,
   };
-  const send = () => askWebsite(bridge, 'sendMessage', request);
+  const send = () => bridge.call('sendMessage', request);
   const id = await sendThroughWebsite(
     sends,
     { ...sendOf(sender, draft), kind: 'message' },
@@ -85,8 +87,8 @@ export async function sendOnWebsite(
   return recallMessage(db, id);
 }
 
-export async function deleteOnWebsite(bridge: Bridge, actor: Actor, externalId: string) {
+export async function deleteOnWebsite(bridge: Bridge, from: Sender, externalId: string) {
   const ids = [Number(externalId)];
-  const send = () => askWebsite(bridge, 'deleteMessages', { ...actor, ids });
+  const send = () => bridge.call('deleteMessages', { ...actorOf(from), ids });
   await mirrorWrite(bridge, MESSAGES, send, () => ids);
 }
