@@ -19,9 +19,11 @@ let community;
 const sync = () => syncWebsite(community);
 
 async function join(account) {
+  // First, as the website then hashes the password anew, which ends the app's sessions.
+  const site = await visitAs(account);
   await sync();
   const member = await community.signIn(account.username, account.password);
-  return { ...account, ...member, site: await visitAs(account) };
+  return { ...account, ...member, site };
 }
 
 async function members(...names) {

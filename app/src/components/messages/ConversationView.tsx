@@ -43,7 +43,7 @@ export function ConversationView({ id, messageId }: { id: string; messageId?: st
   const isTyping = useIsTyping(id);
   const onType = useTypingSignal(id);
   useSilenced(`/conversation/${id}`);
-  useReadMark(id, messages, !scrolledAway);
+  useReadMark(id, messages, !scrolledAway && !query.hasPreviousPage);
 
   if (gone) {
     return (
@@ -79,8 +79,11 @@ export function ConversationView({ id, messageId }: { id: string; messageId?: st
         onAway={setScrolledAway}
         focusId={around}
         onLatest={() => query.hasPreviousPage && setAround(undefined)}
-        unreadCount={messages.filter((message) => !isOwn(message) && !message.read).length}
-        banner={standalone && <StandaloneNote conversation={conversation} />}
+        unreadCount={
+          query.hasPreviousPage
+            ? conversation?.unread
+            : messages.filter((message) => !isOwn(message) && !message.read).length
+        }
         renderItem={(message) => (
           <PrivateBubble
             message={message}
@@ -92,7 +95,12 @@ export function ConversationView({ id, messageId }: { id: string; messageId?: st
         empty={{ icon: 'mail-outline', title: t`No messages yet`, hint: t`Write the first one.` }}
         readOnly={!conversation || !!standalone}
         note={
-          conversation && <RecipientNote canRead={recipientCanRead} conversation={conversation} />
+          conversation &&
+          (standalone ? (
+            <StandaloneNote conversation={conversation} />
+          ) : (
+            <RecipientNote canRead={recipientCanRead} conversation={conversation} />
+          ))
         }
         composer={{
           outbox: conversationOutbox(id),

@@ -24,7 +24,7 @@ interface TranscriptProps<Item>
   banner?: ReactNode;
   /** Stands above the composer. */
   note?: ReactNode;
-  /** Hides the composer, until it is known where a message would go. */
+  /** Leaves only the note, while a message would have nowhere to go. */
   readOnly?: boolean;
 }
 
@@ -41,7 +41,9 @@ export function Transcript<Item extends TranscriptItem>(props: TranscriptProps<I
     const jumped = listed.items.length > 0 && !overlap(listed.items, items);
     setListed({ items, jumps: listed.jumps + Number(jumped) });
   }
-  const footer = !readOnly && (
+  const footer = readOnly ? (
+    note
+  ) : (
     <>
       {note}
       <Composer newestId={items[0]?.id} {...composer} />

@@ -41,14 +41,14 @@ async function createMailboxes({ table, index, run }: Ddl): Promise<void> {
       unread: FLAG,
       readToSend: FLAG,
     },
-    ['userId', 'sequence'],
+    ['conversationId', 'userId', 'sequence'],
   );
   await run(`insert into "mailboxes" ("userId", "sequence", "conversationId", "unread")
     select "userId", "sequence", "inboxes"."conversationId",
       case when "userId" <> "senderId" and "seen" = 0 then 1 else 0 end
     from "privateMessages" join "inboxes" using ("conversationId")`);
   await index('mailboxes', ['sequence']);
-  await index('mailboxes', ['conversationId', 'userId', 'sequence']);
+  await index('mailboxes', ['userId', 'sequence'], { unique: true });
   await index('mailboxes', ['userId', 'conversationId', 'unread'], { where: '"unread" = 1' });
   await index('mailboxes', ['readToSend'], { where: '"readToSend" = 1' });
 }
