@@ -5,6 +5,9 @@ import { change, pageOf, reply, start } from '../server/src/features/forum/__tes
 import { INDEX_JOB } from '../server/src/features/forum/routes';
 import { nextSequence, storePosts } from '../server/src/features/forum/storage/posts';
 import { selectThread } from '../server/src/features/forum/storage/queries';
+import { followWebsite, syncWebsite } from '../server/src/testing/linked-community';
+import { testWebsite } from '../server/src/testing/website/test-website';
+import { webCommunity } from './support/community';
 import { boardsWithThread, field, isOnScreen, numbered, post, topOf } from './support/forum';
 import { button, memberPhone, screenshot, shown } from './support/phone';
 
@@ -78,12 +81,12 @@ it('loads a picture only when asked, zooms it, and holds a linked post while oth
 
   await button(page, 'Thread options').click();
   await button(page, 'Always load pictures').click();
-  const gate = Promise.withResolvers<void>();
-  await servePictures(page, asked, gate.promise);
+  let letPicturesIn;
+  await servePictures(page, asked, new Promise((resolve) => (letPicturesIn = resolve)));
   await page.goto(`${path}?post=${ids[5]}`, { waitUntil: 'commit' });
   await expect.poll(() => topOf(page, 5)).toBeLessThan(150);
   const before = await topOf(page, 5);
-  gate.resolve();
+  letPicturesIn();
   await expect.poll(async () => (await post(page, 2).boundingBox()).height).toBeGreaterThan(400);
   await expect.poll(() => topOf(page, 5)).toBe(before);
 });
@@ -227,4 +230,39 @@ it("draws a website's nodes and a guest without a profile, and lets a moderator 
   await expect.poll(async () => (await pageOf(ann, thread)).items.length).toBe(2);
   await page.getByRole('link', { name: 'above' }).click();
   await page.waitForURL(`**${path}?post=${ids[1]}`);
+});
+
+it('drops a board that is open when its reader leaves the group, and offers no erased author', async () => {
+  const { community, bob, ada } = await boardsWithThread(['First']);
+  const cop = await community.member('Cop', { groups: ['police'] });
+  const secret = await start(cop, 'pd', 'Raid xyzzy', 'xyzzy');
+  await reply(ada, secret);
+  await community.ingest.delete(`/accounts/${cop.id}`);
+  const page = await memberPhone(community, 'Bob', { path: `/thread/${secret.id}` });
+  await shown(page, 'Deleted member').waitFor();
+  expect(await page.getByRole('button', { name: /Deleted member/ }).count()).toBe(0);
+  const disk = () => page.evaluate('JSON.stringify({ ...localStorage })');
+  await expect.poll(disk).toContain('xyzzy');
+
+  await community.account('Bob', { id: bob.id, groups: [] });
+  await shown(page, 'The thread was not found.').waitFor();
+  expect(await page.content()).not.toContain('xyzzy');
+  await expect.poll(disk).not.toContain('xyzzy');
+});
+
+it("lists a website's boards under its headings, and says when the website is away", async () => {
+  const website = await testWebsite();
+  const parentId = website.addBoard({ title: 'In character', kind: 'heading' });
+  const board = website.addBoard({ title: 'Town hall', description: 'Laws and votes', parentId });
+  website.addThread(website.addMember('Ann'), board, 'Election');
+  const community = await webCommunity({ settings: website.settings });
+  await syncWebsite(community);
+  const page = await memberPhone(community, 'Ann', { path: '/forum' });
+  await page.getByRole('heading', { name: 'In character' }).waitFor();
+  await screenshot(page, 'forum-website-boards');
+
+  website.goDown();
+  await followWebsite(community);
+  await page.goto(`/category/website.${board}`);
+  await shown(page, /^The website cannot be reached/).waitFor();
 });
