@@ -49,6 +49,9 @@ class changes implements EventSubscriberInterface
 	/** @var array ids by kind, as keys */
 	private $noted = [];
 
+	/** @var \p_master|null */
+	private $control_panel;
+
 	public function __construct(board $board)
 	{
 		$this->board = $board;
@@ -107,13 +110,10 @@ class changes implements EventSubscriberInterface
 		$this->note('message', $event['data']['msg_id']);
 	}
 
-	/** Reading a message has no event, but happens nowhere else. */
+	/** Reading a message has no event, but happens nowhere else. The panel chooses its page after this event. */
 	public function on_control_panel(data $event): void
 	{
-		if ($event['module']->p_name === 'ucp_pm')
-		{
-			$this->note('mailbox', $this->board->service('user')->data['user_id']);
-		}
+		$this->control_panel = $event['module'];
 	}
 
 	public function on_read_mark(data $event): void
@@ -144,6 +144,11 @@ class changes implements EventSubscriberInterface
 
 	public function store(): void
 	{
+		if ($this->control_panel && $this->control_panel->p_name === 'ucp_pm')
+		{
+			$this->note('mailbox', $this->board->service('user')->data['user_id']);
+		}
+		$this->control_panel = null;
 		[$noted, $this->noted] = [$this->noted, []];
 		// Removing the extension drops its tables and settings in the middle of a request.
 		if (!$noted || $this->board->config['rpg_bridge_contact'] < time() - self::MAX_SILENCE)

@@ -95,7 +95,7 @@ test("without the website's right to read, a member has only the app's own messa
   await sync();
   for (const from of [ann, cat]) website.addMessage(from, [bob], 'Secret');
   await follow();
-  const [{ items }] = await pagesOf(bob);
+  const fromCat = (await inboxOf(bob)).items.find((item) => item.counterpartId === cat.id);
 
   const socket = await bob.connect();
   website.changeMember(bob, { messages: [] });
@@ -107,7 +107,7 @@ test("without the website's right to read, a member has only the app's own messa
   });
   expect(await textsOf(bob)).toEqual([['From the app']]);
   expect((await search(bob, 'secret')).items).toEqual([]);
-  expect((await bob.get(`/conversations/${items[0].conversationId}/messages`)).status).toBe(404);
+  expect((await bob.get(`/conversations/${fromCat.id}/messages`)).status).toBe(404);
   expect(JSON.stringify([socket.heard('pm.new'), await noticesOf(bob)])).not.toContain('too');
 
   website.changeMember(bob, { messages: ['read'] });
