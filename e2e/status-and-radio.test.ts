@@ -114,6 +114,9 @@ describe('the radio', () => {
     await screenshot(page, 'radio-last-titles');
 
     await openSection(page, 'Home');
+    await bar.getByText('Harbour FM').click();
+    await shown(page, 'Played earlier').waitFor();
+    await openSection(page, 'Home');
     await screenshot(page, 'radio-bar-home');
     await bar.getByRole('button', { name: 'Stop radio' }).click();
     await bar.waitFor({ state: 'hidden' });
@@ -122,17 +125,24 @@ describe('the radio', () => {
 
   it("plays a real Icecast's Ogg stream that it joins late", async () => {
     const origin = await startIcecast('application/ogg');
-    await setSong(origin, 'Vorbis song');
     const community = await webCommunity({ settings: { radio: { streamUrl: `${origin}/live` } } });
     const early = await testPlayer(
       (await (await community.member('ann')).get('/radio')).body.streamUrl,
     );
+    await setSong(origin, 'Vorbis song');
     const page = await memberPhone(community, 'ann', { path: '/radio', prepare });
     await expect.poll(() => early.heard().length, { timeout: 60_000 }).toBeGreaterThan(120_000);
     await button(page, 'Play radio').click();
     await shown(page, 'Playing').waitFor();
     await expect.poll(() => page.evaluate('loudness()')).toBeGreaterThan(0.05);
     await shown(page, 'Vorbis song').waitFor();
+
+    // A new title starts a new Ogg stream inside the same response.
+    await page.evaluate("window.tries = 0; audio.addEventListener('loadstart', () => tries++)");
+    await setSong(origin, 'Next song');
+    await shown(page, 'Next song').waitFor();
+    await page.waitForTimeout(25000);
+    console.log('TRIES', await page.evaluate('[tries, audio.currentTime, audio.error?.message]'));
   });
 });
 

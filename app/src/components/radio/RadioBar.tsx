@@ -15,6 +15,10 @@ import { contentColumn, space, TOUCH_SIZE } from '@/theme/tokens';
 
 import { PlayButton } from './PlayButton';
 
+/** From a detail screen, `navigate` would open a second drawer on top of it. */
+const openRadio = () =>
+  router.canDismiss() ? router.dismissTo('/radio') : router.navigate('/radio');
+
 function RadioBar() {
   const station = useStore(tunedStation);
   const phase = usePlaybackPhase();
@@ -22,7 +26,7 @@ function RadioBar() {
   const unavailable = phase === 'unavailable';
   return (
     <View testID="radio-bar" style={styles.bar}>
-      <Touchable style={styles.station} onPress={() => router.navigate('/radio')}>
+      <Touchable style={styles.station} onPress={openRadio}>
         <IconSquare
           icon="radio-outline"
           size={32}

@@ -1,13 +1,15 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, use } from 'react';
 import { ScrollView } from 'react-native';
 
 import { KeyboardAwareScrollView } from '@/lib/keyboard';
 
+import { PageBar } from './page-bar';
 import { PageFrame, type PageFrameProps } from './PageFrame';
 
-// Above the keyboard there is room for a field's error and, where there is one, the footer.
+// Above the keyboard there is room for a field's error and, where there are any, the footer and the bar.
 const ROOM_FOR_ERROR = 48;
 const ROOM_FOR_FOOTER = 120;
+const ROOM_FOR_BAR = 56;
 
 interface PageProps extends PageFrameProps {
   children: ReactNode;
@@ -15,7 +17,8 @@ interface PageProps extends PageFrameProps {
 }
 
 export function Page({ children, form, ...frame }: PageProps) {
-  const bottomOffset = frame.footer ? ROOM_FOR_FOOTER : ROOM_FOR_ERROR;
+  const roomForBar = use(PageBar) ? ROOM_FOR_BAR : 0;
+  const bottomOffset = (frame.footer ? ROOM_FOR_FOOTER : ROOM_FOR_ERROR) + roomForBar;
   return (
     <PageFrame {...frame}>
       {(scrolling) =>

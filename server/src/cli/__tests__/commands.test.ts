@@ -123,7 +123,11 @@ describe('the commands', { timeout: 240_000 }, () => {
     expect((await signIn('Hal_Hypothesis')).user.permissions).toEqual(['members', 'push']);
     expect((await signIn('Mia_Madeup')).user.permissions).toEqual(['moderate', 'members']);
     expect(await get('/status')).toMatchObject({ online: true, maxPlayers: 100, stale: false });
-    expect((await get('/radio')).title).toContain(' - ');
+    const radio = await get('/radio');
+    expect(radio.title).toContain(' - ');
+    expect(radio.lastTitles.length).toBeGreaterThan(0);
+    expect((await get('/status/history?period=week')).outageCount).toBe(2);
+    expect((await get('/status/players')).names.length).toBeGreaterThan(0);
     expect((await get('/chat/public/messages')).next).not.toBeNull();
     expect((await get('/forum/recent')).items).toHaveLength(30);
     expect((await get('/conversations')).unread).toBeGreaterThan(0);

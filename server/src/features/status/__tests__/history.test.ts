@@ -1,6 +1,8 @@
 import { describe, expect, it, onTestFinished } from 'vitest';
 
 import { DAY, HOUR, MINUTE, toIso } from '../../../core/clock';
+import { createDdl } from '../../../core/db/ddl';
+import { up } from '../../../core/db/migrations/018-outages';
 import { parseSettings } from '../../../core/settings/settings';
 import { startGameServer } from '../../../demo/game-server';
 import { testCommunity } from '../../../testing/test-community';
@@ -53,6 +55,32 @@ describe('the history', () => {
     expect(await community.services.store.db.selectFrom('outages').selectAll().execute()).toEqual(
       [],
     );
+  });
+
+  it('finds the outages in the samples of the first release', async () => {
+    const { community, read, at } = await watched();
+    const { store } = community.services;
+    const samples = [
+      [0, 5],
+      [5, null],
+      [10, null],
+      [15, 2],
+      [20, null],
+      [60, null],
+      [65, 0],
+    ];
+    await store.write(async ({ db }) => {
+      const rows = samples.map(([minute, players]) => ({ at: Date.parse(at(minute)), players }));
+      await db.insertInto('playerSamples').values(rows).execute();
+      await db.schema.dropTable('outages').execute();
+      await up(createDdl(db, store.dialect));
+    });
+    community.clock.advance(2 * HOUR);
+    expect((await read('/status/history')).outages).toEqual([
+      { from: at(60), until: at(65), end: 'recovered' },
+      { from: at(20), until: at(20), end: 'unknown' },
+      { from: at(5), until: at(15), end: 'recovered' },
+    ]);
   });
 
   it('counts no time as an outage in which we were down ourselves, or heard nothing', async () => {
