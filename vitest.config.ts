@@ -14,7 +14,7 @@ export default defineConfig({
       {
         test: {
           name: 'unit',
-          include: ['{contract,server,bench,scripts}/**/__tests__/**/*.test.ts'],
+          include: ['{contract,server,bench,scripts,bridges}/**/__tests__/**/*.test.ts'],
           ...quick,
         },
       },

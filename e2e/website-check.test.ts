@@ -59,7 +59,7 @@ it('names the setting at fault, the cause and the fix', async () => {
       { queries: { signIn: 'SELECT id FROM accounts WHERE salt = :username' } },
       /website\.queries\.signIn: .*finds no account by its name/,
     ],
-    [{ characters: { preset: 'esx' } }, /line \d+: website\.characters\.owners/],
+    [{ characters: { query: 'SELECT 1 AS id, 2 AS name, 3 AS money' } }, /does not say whose/],
   ]) {
     const { status, output } = await check({
       website: { preset: 'samp', database: settings, ...change },

@@ -1,11 +1,12 @@
 import { Argument, program } from 'commander';
 
+import { fivemTarget } from './build-fivem';
 import { serverTarget } from './build-server';
 import { type BuildTarget, buildIfStale } from './build-target';
 import { webTarget } from './build-web';
 import { ROOT } from './checkout';
 
-const TARGETS = [serverTarget, webTarget];
+const TARGETS = [serverTarget, fivemTarget, webTarget];
 
 function announced(target: BuildTarget): BuildTarget {
   return {

@@ -28,6 +28,7 @@ export const AUDIT_TOPICS = {
   ],
   bans: ['ban.apply', 'ban.lift'],
   reports: ['report.settle', 'report.dismiss', 'report.reopen'],
+  gameLinks: ['gameLink.move', 'gameLink.remove'],
   views: ['member.view'],
   pushes: ['push.send'],
   exemptions: ['exemption.grant', 'exemption.revoke'],

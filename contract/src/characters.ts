@@ -1,6 +1,9 @@
 import { z } from 'zod';
 
 import { httpCall, serverEvent } from './call';
+import { cellSchema } from './character-sections';
+import { gameAccountIdSchema } from './game-links';
+import { groupIdSchema } from './groups';
 import { INGEST_BATCH_LIMIT, ingestRecordsSchema, ingestResultSchema } from './ingest';
 import { phrase } from './phrase';
 import {
@@ -16,6 +19,11 @@ import { TEXT_LIMITS, textSchema } from './text';
 
 const DAY_MS = 86_400_000;
 const DETAILS_MAX_LENGTH = 8000;
+const SECTIONS_MAX_LENGTH = 32_000;
+const MAX_LIST_LENGTH = 20;
+
+/** The `userId` of a character whose game account no member has linked. */
+export const NO_OWNER = '';
 
 export const characterNotFound = phrase('characters.notFound', 'The character was not found.');
 
@@ -28,10 +36,9 @@ export type ChangeWindow = keyof typeof WINDOW_MS;
 export const moverWindowSchema = z.enum(['day', 'week']);
 export type MoverWindow = z.infer<typeof moverWindowSchema>;
 
-const detailSchema = z.union([storableSchema(1000), z.number(), z.boolean(), z.null()]);
 const detailsSchema = z.record(
   storableSchema(100).min(1),
-  z.union([detailSchema, z.array(detailSchema)], {
+  z.union([cellSchema, z.array(cellSchema)], {
     error: 'Use text of up to 1,000 characters, a number, true, false or a list of those.',
   }),
 );
@@ -40,25 +47,57 @@ export type CharacterDetails = z.infer<typeof detailsSchema>;
 
 const countSchema = z.int32().min(0);
 
-/** A record is whole: what it leaves out becomes unknown. */
-export const characterRecordSchema = z.object({
+const moneySchema = z.int('Use a whole number between -9007199254740991 and 9007199254740991.');
+
+/** PHP and Lua write an empty map as `[]`. */
+const boundedMap = <Shape extends z.ZodType>(map: Shape, maxLength: number) =>
+  z.preprocess(
+    (given) => (Array.isArray(given) && given.length === 0 ? {} : given),
+    map.refine(
+      (entries) => JSON.stringify(entries).length <= maxLength,
+      `Use at most ${maxLength} characters of JSON.`,
+    ),
+  );
+
+const keySchema = storableSchema(100).min(1);
+const sentSectionsSchema = z.record(keySchema, z.array(z.record(keySchema, cellSchema)));
+
+const recordFieldsSchema = z.object({
   id: externalIdSchema,
-  userId: externalIdSchema,
+  userId: externalIdSchema.nullish(),
+  /** In place of `userId`: the character is its linked member's. */
+  gameAccountId: gameAccountIdSchema.nullish(),
   name: textSchema(TEXT_LIMITS.username),
-  money: z.int('Use a whole number between -9007199254740991 and 9007199254740991.'),
+  money: moneySchema.optional(),
+  /** In place of `money`: the details that add up to it. */
+  wealth: z.array(keySchema).max(MAX_LIST_LENGTH).nullish(),
   level: countSchema.nullish(),
   playMinutes: countSchema.nullish(),
   createdAt: timeInputSchema.nullish(),
-  // PHP and Lua write an empty map as `[]`.
-  details: z
-    .preprocess(
-      (details) => (Array.isArray(details) && details.length === 0 ? {} : details),
-      detailsSchema.refine(
-        (details) => JSON.stringify(details).length <= DETAILS_MAX_LENGTH,
-        `Use at most ${DETAILS_MAX_LENGTH} characters of JSON.`,
-      ),
-    )
-    .nullish(),
+  /** Each puts the character's member in the group `game:ID`. */
+  groups: z.array(groupIdSchema).max(MAX_LIST_LENGTH).nullish(),
+  details: boundedMap(detailsSchema, DETAILS_MAX_LENGTH).nullish(),
+  /** The rows of each section, by its id in the settings. */
+  sections: boundedMap(sentSectionsSchema, SECTIONS_MAX_LENGTH).nullish(),
+});
+
+/** An absent part counts as nothing. NaN where all are absent, or one is not a number. */
+export function moneyOf({ money, wealth, details }: z.infer<typeof recordFieldsSchema>): number {
+  if (!wealth?.length) return money ?? NaN;
+  const parts = [...new Set(wealth)].map((label) => details?.[label] ?? null);
+  if (parts.every((part) => part === null)) return NaN;
+  const amounts = parts.map((part) => (typeof part === 'number' ? part : part === null ? 0 : NaN));
+  return Math.trunc(amounts.reduce((sum, amount) => sum + amount, 0)) + 0;
+}
+
+/** A record is whole: what it leaves out becomes unknown. */
+export const characterRecordSchema = recordFieldsSchema.superRefine((record, context) => {
+  const refuse = (field: string, message: string) =>
+    context.addIssue({ code: 'custom', path: [field], message });
+  if (!record.userId && !record.gameAccountId) refuse('userId', 'Send userId or gameAccountId.');
+  if (Number.isSafeInteger(moneyOf(record))) return;
+  if (record.wealth?.length) refuse('wealth', 'Name details that hold amounts of money.');
+  else refuse('money', 'Send money or wealth.');
 });
 
 export type CharacterRecord = z.infer<typeof characterRecordSchema>;
@@ -76,6 +115,8 @@ export const characterSchema = z.object({
   ...figures,
   createdAt: timeSchema.nullable(),
   details: detailsSchema,
+  /** The labels of the details that add up to `money`. */
+  wealth: z.array(z.string()).optional(),
   /** When the game last reported it, changed or not. */
   asOf: timeSchema,
   /** Only holders of `characters` are shown removed characters. */
@@ -91,7 +132,7 @@ const eventSchema = z.object({
   id: z.string(),
   at: timeSchema,
   kind: z.enum(['seen', 'level', 'rename', 'transfer', 'removal', 'return']),
-  /** Levels or names; for a transfer, usernames, or the id where the account is unknown. */
+  /** Levels or names; for a transfer, usernames, the id of an unknown account, or `NO_OWNER`. */
   from: z.string().nullable(),
   to: z.string().nullable(),
 });
@@ -108,7 +149,7 @@ const summarySchema = z.object({
   events: z.array(eventSchema),
 });
 
-/** `username` is null while the character's account has not arrived. */
+/** `username` is null while the character's account has not arrived, and for `NO_OWNER`. */
 const ownerSchema = z.object({ id: z.string(), username: z.string().nullable() });
 
 const adminViewSchema = summarySchema.extend({

@@ -130,8 +130,8 @@ export const ESX = `
 
 export const QBCORE = `
   CREATE TABLE players (citizenid VARCHAR(50) PRIMARY KEY, license VARCHAR(255), name VARCHAR(255),
-    money TEXT, charinfo TEXT, job TEXT);
-  INSERT INTO players VALUES
+    money TEXT, charinfo TEXT, job TEXT, gang TEXT);
+  INSERT INTO players (citizenid, license, name, money, charinfo, job) VALUES
     ('QB1', 'license:abc123', 'steam name', '{"cash":500.75,"bank":3000000000,"crypto":9}',
       '{"firstname":"Rita","lastname":"Vale"}', '{"label":"Taxi","grade":{"name":"Driver"}}'),
     ('QB2', 'license:nobody', 'other', '{"cash":1,"bank":1}', NULL, '{}')`;

@@ -1,12 +1,14 @@
 # An example for a SA-MP or open.mp gamemode in which the account row is the character.
 # No two gamemodes share a schema, so copy these keys under `website` in community.yaml
-# (the last query to website.characters.query) and put in your own tables and columns.
+# (`wealth` and the last query under website.characters) and put in your own tables and columns.
 
 # Older rows often hold an earlier scheme in the same column. Each is tried with and without
 # the salt, and the pepper if website.pepper is set.
 passwordScheme: [whirlpool, sha256, md5]
 # If players type passwords outside ASCII, set the code page of the game as well:
 # passwordEncoding: windows-1251
+
+wealth: [Cash, Bank]
 
 queries:
   accounts: |
@@ -27,6 +29,6 @@ queries:
   # The account's id is both the character's id and its owner.
   characters: |
     SELECT id, id AS account_id, REPLACE(username, '_', ' ') AS name,
-      cash + bank AS money, level, hours_played * 60 AS play_minutes, registered AS created_at,
+      level, hours_played * 60 AS play_minutes, registered AS created_at,
       cash AS `Cash`, bank AS `Bank`
     FROM accounts

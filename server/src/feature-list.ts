@@ -13,6 +13,7 @@ import { crashRoutes } from './features/crashes/routes';
 import { erasureRoutes } from './features/erasure/routes';
 import { feedbackRoutes } from './features/feedback/routes';
 import { forumRoutes } from './features/forum/routes';
+import { gameLinkRoutes } from './features/game-links/routes';
 import { ignoreRoutes } from './features/ignores/routes';
 import { liveRoutes } from './features/live/routes';
 import { memberRoutes } from './features/members/routes';
@@ -43,6 +44,7 @@ export const FEATURES: Feature[] = [
   pageRoutes,
   adminListRoutes,
   characterRoutes,
+  gameLinkRoutes,
   adRoutes,
   notificationRoutes,
   pushRoutes,

@@ -88,4 +88,7 @@ ads:
 #   characters:
 #     preset: qbcore # or qbox, esx, samp
 #     database: { user: app_reader, password: 'choose-a-password', name: fivem }
-#     owners: SELECT licence, user_id AS account_id FROM linked_licences
+
+# How members prove which game account is theirs: docs/linking.md.
+# gameAccounts:
+#   code: true

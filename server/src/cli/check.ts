@@ -15,7 +15,9 @@ import { LinkFailure } from '../links/website/failure';
 import { characterQueriesOf } from '../links/website/presets';
 import { checkAccounts } from './check-accounts';
 import { checkBridge } from './check-bridge';
-import { checkSqlCharacters } from './check-characters';
+import { checkSqlCharacters, type SeenCharacters } from './check-characters';
+import { checkGameAccounts } from './check-game-accounts';
+import { checkSections } from './check-sections';
 
 const blame = (setting: string, fix: string) => (error: Error) => {
   throw new LinkFailure(setting, error.message.replace(/\.?$/, '.'), fix);
@@ -75,14 +77,18 @@ async function checkAds(dir: string, ads: Settings['ads']): Promise<string[]> {
 
 /** Tries each link without changing anything, and fails if any of them does. */
 export async function check(dir: string): Promise<void> {
-  const { website, game, radio, live, ads } = readOwnerFile(dir, SETTINGS_FILE, parseSettings);
+  const settings = readOwnerFile(dir, SETTINGS_FILE, parseSettings);
+  const { website, game, radio, live, ads } = settings;
   const characters = characterQueriesOf(website);
   const accountIds = new Set<string>();
+  const seen: SeenCharacters = { gameAccountIds: new Set() };
   const probes = {
     files: () => checkFiles(dir),
     bridge: () => website.bridge && checkBridge(website.bridge),
     accounts: () => checkAccounts(website, accountIds),
-    characters: () => characters && checkSqlCharacters(characters, accountIds),
+    characters: () => characters && checkSqlCharacters(characters, accountIds, seen),
+    linking: () => checkGameAccounts(settings, seen),
+    sections: () => checkSections(settings, seen),
     game: () => game && checkGame(game),
     radio: () => radio && checkRadio(radio),
     live: () => live && checkLive(live),
@@ -96,7 +102,7 @@ export async function check(dir: string): Promise<void> {
       const lines = await probe();
       say(lines ? 'ok' : '-', lines ?? [`not set up in ${SETTINGS_FILE}`]);
     } catch (error) {
-      say('FAILED', [(error as Error).message.trim()]);
+      say('FAILED', (error as Error).message.trim().split('\n'));
       process.exitCode = 1;
     }
   }

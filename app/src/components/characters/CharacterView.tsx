@@ -7,6 +7,8 @@ import type {
 import { useState } from 'react';
 
 import { detailText, ownerText } from '@/lib/characters/labels';
+import { useCommunity } from '@/lib/community/use-community';
+import { formatMoney } from '@/lib/format/number';
 import { formatDate } from '@/lib/format/time';
 
 import { DetailRow } from '../ui/DetailRow';
@@ -14,6 +16,7 @@ import { Panel } from '../ui/Panel';
 import { SectionTitle } from '../ui/SectionTitle';
 import { SegmentedTabs } from '../ui/SegmentedTabs';
 import { CharacterCard } from './CharacterCard';
+import { CharacterSections } from './CharacterSections';
 import { HistoryChart } from './HistoryChart';
 import { MoneyLedger } from './MoneyLedger';
 import { MoneyStepRow } from './MoneyStepRow';
@@ -32,6 +35,7 @@ interface CharacterViewProps {
 
 export function CharacterView({ summary, onOpenOwner }: CharacterViewProps) {
   const { character, events } = summary;
+  const { currency } = useCommunity();
   const adminView = 'owner' in summary ? summary : null;
   const [record, setRecord] = useState('timeline');
   return (
@@ -66,9 +70,19 @@ export function CharacterView({ summary, onOpenOwner }: CharacterViewProps) {
         {adminView && <DetailRow label={t`Character ID`} value={character.id} />}
         <DetailRow label={t`Created`} value={formatDate(character.createdAt)} />
         {Object.entries(character.details).map(([label, value]) => (
-          <DetailRow key={label} label={label} value={detailText(value)} />
+          <DetailRow
+            key={label}
+            label={label}
+            value={
+              typeof value === 'number' && character.wealth?.includes(label)
+                ? formatMoney(value, currency)
+                : detailText(value)
+            }
+          />
         ))}
       </Panel>
+
+      <CharacterSections characterId={character.id} forStaff={adminView !== null} />
 
       <SectionTitle title={t`History`} />
       <SegmentedTabs

@@ -1,10 +1,12 @@
 import { t } from '@lingui/core/macro';
+import type { Cell, CellFormat } from '@rpg/contract/character-sections';
 import {
   type ChangeWindow,
   type CharacterDetails,
   type CharacterEvent,
   type CharacterOwner,
   type FigureChange,
+  NO_OWNER,
   WINDOW_MS,
 } from '@rpg/contract/characters';
 
@@ -15,7 +17,7 @@ import {
   formatSignedMoney,
   UNKNOWN,
 } from '../format/number';
-import { formatMoment, formatPlayTime } from '../format/time';
+import { formatDate, formatDuration, formatMoment, formatPlayTime } from '../format/time';
 import type { FigureKey } from './roster';
 
 export const windowLabel = (window: ChangeWindow): string =>
@@ -46,7 +48,7 @@ export function playedText(minutes: FigureChange['playMinutes']): string {
 }
 
 export const ownerText = ({ id, username }: CharacterOwner): string =>
-  username ?? t`Unknown account ${id}`;
+  username ?? (id === NO_OWNER ? t`Not linked` : t`Unknown account ${id}`);
 
 /** A number stays as the game sent it, since it may be a phone number or a year. */
 export function detailText(value: CharacterDetails[string]): string {
@@ -55,13 +57,29 @@ export function detailText(value: CharacterDetails[string]): string {
   return String(value ?? '') || UNKNOWN;
 }
 
+const ISO_TIME = /^\d{4}-\d\d-\d\dT[\d:.]+Z$/;
+
+export function cellText(cell: Cell, format: CellFormat | null, currency: string): string {
+  if (typeof cell === 'number') {
+    if (format === 'money') return formatMoney(cell, currency);
+    return format === 'duration' ? formatDuration(cell) : formatNumber(cell);
+  }
+  const isDate = format === 'date' && typeof cell === 'string' && ISO_TIME.test(cell);
+  return isDate ? formatDate(cell) : detailText(cell);
+}
+
+function transferText(from: string, to: string): string {
+  if (from === NO_OWNER) return t`Linked by ${to}`;
+  return to === NO_OWNER ? t`Unlinked from ${from}` : t`Moved from ${from} to ${to}`;
+}
+
 export function eventText(event: CharacterEvent): string {
   const [from, to] = [event.from ?? UNKNOWN, event.to ?? UNKNOWN];
   return {
     seen: t`First seen`,
     level: Number(to) > Number(from) ? t`Reached level ${to}` : t`Dropped to level ${to}`,
     rename: t`Renamed from ${from} to ${to}`,
-    transfer: t`Moved from ${from} to ${to}`,
+    transfer: transferText(from, to),
     removal: t`Removed from the game`,
     return: t`Back in the game`,
   }[event.kind];

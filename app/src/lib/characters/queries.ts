@@ -1,3 +1,4 @@
+import { listAllSections, listSections } from '@rpg/contract/character-sections';
 import {
   listCharacterHistory,
   listCharacters,
@@ -17,6 +18,11 @@ export const summaryQuery = (id: string) =>
   callQuery(readCharacterSummary, { params: { id } }, KEPT);
 export const adminViewQuery = (id: string) => callQuery(readCharacterAdminView, { params: { id } });
 export const moversQuery = (window: MoverWindow) => callQuery(readMovers, { query: { window } });
+
+export const sectionsQuery = (id: string, forStaff: boolean) =>
+  forStaff
+    ? callQuery(listAllSections, { params: { id } })
+    : callQuery(listSections, { params: { id } }, KEPT);
 
 export const historyQuery = (id: string, whole: boolean) =>
   pagedQuery(whole ? listWholeCharacterHistory : listCharacterHistory, { params: { id } });

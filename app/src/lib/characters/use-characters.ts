@@ -1,3 +1,4 @@
+import { listAllSections, listSections } from '@rpg/contract/character-sections';
 import type { MoverWindow } from '@rpg/contract/characters';
 import { useInfiniteQuery, useQuery } from '@tanstack/react-query';
 import { useEffect } from 'react';
@@ -5,11 +6,13 @@ import { useEffect } from 'react';
 import { isRefusal } from '../api/failure';
 import { itemsOf } from '../query/options';
 import { queryClient } from '../query/query-client';
+import { refreshCalls } from '../query/refresh';
 import {
   adminViewQuery,
   historyQuery,
   moversQuery,
   ownCharactersQuery,
+  sectionsQuery,
   summaryQuery,
 } from './queries';
 import { moneySteps } from './series';
@@ -38,7 +41,10 @@ export function useCharacterSummary(id: string) {
 }
 
 export const useCharacterAdminView = (id: string) => useQuery(adminViewQuery(id));
+export const useSections = (id: string, forStaff: boolean) => useQuery(sectionsQuery(id, forStaff));
 export const useMovers = (window: MoverWindow) => useQuery(moversQuery(window));
+
+export const refreshSections = () => refreshCalls(listSections, listAllSections);
 
 export function useMoneySteps(id: string, whole: boolean) {
   const query = useInfiniteQuery(historyQuery(id, whole));

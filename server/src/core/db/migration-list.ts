@@ -30,4 +30,5 @@ export const MIGRATIONS: Record<string, () => Promise<Change>> = {
   '015': () => import('./migrations/015-website-sends'),
   '016': () => import('./migrations/016-mailboxes'),
   '018': () => import('./migrations/018-outages'),
+  '019': () => import('./migrations/019-game-links'),
 };

@@ -8,6 +8,7 @@ import type { ChatTables } from './tables/chat';
 import type { CrashesTables } from './tables/crashes';
 import type { FeedbackTables } from './tables/feedback';
 import type { ForumTables } from './tables/forum';
+import type { GameLinksTables } from './tables/game-links';
 import type { GroupsTables } from './tables/groups';
 import type { MessagesTables } from './tables/messages';
 import type { ModerationTables } from './tables/moderation';
@@ -28,6 +29,7 @@ export interface Schema
     CrashesTables,
     FeedbackTables,
     ForumTables,
+    GameLinksTables,
     MessagesTables,
     ModerationTables,
     NotificationsTables,

@@ -4,9 +4,11 @@ import { z } from 'zod';
 
 import { yamlParser } from '../owner-yaml';
 import { adSettings } from './ads';
+import { characterPageSettings } from './character-page';
 import { flag, looseText, webAddress, word } from './fields';
 import { forumSettings } from './forum';
 import { gameSettings } from './game';
+import { gameAccountSettings, requireGameDatabase } from './game-accounts';
 import { groupSettings } from './groups';
 import { liveSettings } from './live';
 import { radioSettings } from './radio';
@@ -57,6 +59,8 @@ export const settingsSchema = z.strictObject({
   crashes: z.strictObject({ sentryDsn: webAddress.optional() }).prefault({}),
   groups: groupSettings,
   website: websiteSettings,
+  gameAccounts: gameAccountSettings,
+  characterPage: characterPageSettings,
   forum: forumSettings,
   game: gameSettings,
   status: statusSettings,
@@ -67,4 +71,4 @@ export const settingsSchema = z.strictObject({
 
 export type Settings = z.output<typeof settingsSchema>;
 
-export const parseSettings = yamlParser(settingsSchema);
+export const parseSettings = yamlParser(settingsSchema.superRefine(requireGameDatabase));

@@ -4,6 +4,7 @@ import { isIPv6 } from 'node:net';
 import { PASSWORD_SCHEMES } from '@rpg/contract/accounts';
 import { z } from 'zod';
 
+import { listsSchema, sectionSchema } from './character-page';
 import { codePage, flag, looseText, webAddress, word } from './fields';
 import {
   DATABASE_FIX,
@@ -14,13 +15,13 @@ import {
   plainHookHost,
 } from './plain-text';
 
-const sql = z.string().trim().min(1);
+export const sql = z.string().trim().min(1);
 // As a number, 007 or 1e5 would silently become another secret.
-const secret = z
+export const secret = z
   .string('Put this in quotes.')
   .refine((text) => !/^[‘’“”„].*[‘’“”]$/.test(text), "Use 'straight quotes', not curly ones.");
 const scheme = word(PASSWORD_SCHEMES);
-const schemes = z.union([scheme, z.array(scheme).min(1)], {
+export const schemes = z.union([scheme, z.array(scheme).min(1)], {
   error: `Use one of ${PASSWORD_SCHEMES.join(', ')}, or a list of them.`,
 });
 const cycleSeconds = z.int().min(1).max(86_400).default(300);
@@ -162,8 +163,13 @@ const queryListName = z
   .transform((typed) => QUERY_LISTS.find((name) => name.toLowerCase() === typed.toLowerCase()))
   .pipe(z.enum(QUERY_LISTS, `Use only ${QUERY_LISTS.join(', ')}.`));
 
+const wealth = z.array(looseText, 'Write a list of columns, such as [Cash, Bank].').optional();
+
 export const presetSchema = z.strictObject({
   ...presetFields,
+  wealth,
+  sections: z.record(z.string(), sectionSchema).default({}),
+  lists: listsSchema.default({}),
   /** SQL that several of its queries share, each written there as {name}. */
   fragments: z.record(z.string(), sql).default({}),
   queries: accountQueries.extend({
@@ -176,6 +182,7 @@ const charactersSchema = z.strictObject({
   database: databaseSchema.optional(),
   preset: word(['esx', 'qbcore', 'qbox', 'samp']).optional(),
   query: sql.optional(),
+  wealth,
   owners: sql.optional(),
   ownersFrom: word(['website', 'game']).default('website'),
   syncEverySec: cycleSeconds,
@@ -217,9 +224,6 @@ function mismatch(website: WebsiteSettings): [path: string, message: string] | n
   if (!game) return null;
   if (!game.database && !database) return ['characters.database', "Name the game's database."];
   if (!game.preset && !game.query) return ['characters.preset', 'Choose one, or write a query.'];
-  if (game.preset !== 'samp' && !game.query && !game.owners) {
-    return ['characters.owners', 'Write the query that gives each licence its account_id.'];
-  }
   return null;
 }
 

@@ -7,18 +7,26 @@ import { Refusal } from '../../core/refusal';
 import type { Secrets } from '../../core/secrets';
 import { signToken } from './tokens';
 
-/** The source's ban and the app's own. */
+/** The source's ban, the app's own and the game's. */
 export const BAN_COLUMNS = [
   'users.banned',
   'users.banReason',
   'users.banUntil',
   'users.appBanReason',
   'users.appBanUntil',
+  'users.gameBanReason',
+  'users.gameBanUntil',
 ] as const;
 
 export type BanColumns = Pick<
   UserRow,
-  'banned' | 'banReason' | 'banUntil' | 'appBanReason' | 'appBanUntil'
+  | 'banned'
+  | 'banReason'
+  | 'banUntil'
+  | 'appBanReason'
+  | 'appBanUntil'
+  | 'gameBanReason'
+  | 'gameBanUntil'
 >;
 
 export interface BanClaims {
@@ -27,22 +35,31 @@ export interface BanClaims {
   at: number;
 }
 
-/** Of two bans in force, the one that ends later. */
+/** Of the bans in force, the one that ends last. */
 export function banOf(user: BanColumns, now: number): Ban | null {
-  const ownEnd = user.appBanReason === null ? 0 : (user.appBanUntil ?? Infinity);
-  const sourceEnd = user.banned === 1 ? (user.banUntil ?? Infinity) : 0;
-  if (Math.max(ownEnd, sourceEnd) <= now) return null;
-  return ownEnd > sourceEnd
-    ? { reason: user.appBanReason, until: toIsoOrNull(user.appBanUntil) }
-    : { reason: user.banReason, until: toIsoOrNull(user.banUntil) };
+  const bans = [
+    { given: user.banned === 1, reason: user.banReason, until: user.banUntil },
+    { given: user.appBanReason !== null, reason: user.appBanReason, until: user.appBanUntil },
+    {
+      given: user.gameBanReason !== null,
+      reason: user.gameBanReason || null,
+      until: user.gameBanUntil,
+    },
+  ];
+  const ends = bans.map(({ given, until }) => (given ? (until ?? Infinity) : 0));
+  const end = Math.max(...ends);
+  if (end <= now) return null;
+  const { reason, until } = bans[ends.indexOf(end)]!;
+  return { reason, until: toIsoOrNull(until) };
 }
 
 export const isBanned = (user: BanColumns, now: number): boolean => banOf(user, now) !== null;
 
-/** `isBanned` as a condition on `users`. Each half matches a partial index. */
+/** `isBanned` as a condition on `users`. Each part matches a partial index. */
 export const bannedCondition = (now: number) => sql<SqlBool>`(
   ("banned" = 1 and coalesce("banUntil", ${now + 1}) > ${now})
-  or ("appBanReason" is not null and coalesce("appBanUntil", ${now + 1}) > ${now}))`;
+  or ("appBanReason" is not null and coalesce("appBanUntil", ${now + 1}) > ${now})
+  or ("gameBanReason" is not null and coalesce("gameBanUntil", ${now + 1}) > ${now}))`;
 
 /** A key of its own, so that a ban's token never passes for a session's. */
 export const banKeyOf = ({ sessionKey }: Secrets): string => `ban:${sessionKey}`;

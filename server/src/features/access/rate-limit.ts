@@ -1,4 +1,4 @@
-import { tooManyAttempts } from '@rpg/contract/refusal';
+import { type RefusalCode, tooManyAttempts } from '@rpg/contract/refusal';
 import ipaddr from 'ipaddr.js';
 import { LRUCache } from 'lru-cache';
 import { RateLimiterMemory, type RateLimiterRes } from 'rate-limiter-flexible';
@@ -61,4 +61,26 @@ export function rateLimit(
     },
     refund,
   };
+}
+
+/**
+ * What `attempt` counts is taken back unless it is refused as `wrong`. It counts before it checks,
+ * so that guesses sent at once cannot all pass.
+ */
+export async function limitingGuesses<Result>(
+  wrong: RefusalCode,
+  attempt: (count: (limit: RateLimit, key: string) => Promise<void>) => Promise<Result>,
+): Promise<Result> {
+  const counted: [RateLimit, string][] = [];
+  try {
+    return await attempt(async (limit, key) => {
+      await limit.spend(key);
+      counted.push([limit, key]);
+    });
+  } catch (error) {
+    if (error instanceof Refusal && error.body.error === wrong) counted.length = 0;
+    throw error;
+  } finally {
+    for (const [limit, key] of counted) limit.refund(key);
+  }
 }

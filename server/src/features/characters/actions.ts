@@ -18,9 +18,14 @@ import { found } from '../../core/refusal';
 import type { Services } from '../../core/services';
 import type { Caller } from '../access/caller';
 import { applyBatch } from '../access/ingest';
-import { deleteCharactersOf, selectReportsAfter } from './feed/queries';
-import { applyUpdates, type Feed, type Update } from './feed/slice';
-import { reportedColumns } from './feed/transition';
+import {
+  deleteCharactersOf,
+  ERASED_DIGEST,
+  selectCharactersOn,
+  selectReportsAfter,
+} from './feed/queries';
+import { applyUpdates, type Feed, storeTransitions, type Update } from './feed/slice';
+import { afterLinkChange, reportedColumns } from './feed/transition';
 import { selectCharacter, selectCharactersOf } from './queries';
 import { type HeldCharacter, toCharacter, type Viewer } from './views';
 
@@ -79,7 +84,9 @@ export async function unseenCharacters(db: Db, source: FeedSource, asOf: number)
   const unseen = { ids: [] as string[], total: 0 };
   for (let after: string | undefined = ''; after !== undefined; await nextTurn()) {
     const reports = await selectReportsAfter(db, after, SCAN_SIZE);
-    const held = reports.filter((report) => report.source === source && report.digest !== null);
+    const held = reports.filter(
+      (report) => report.source === source && ![null, ERASED_DIGEST].includes(report.digest),
+    );
     unseen.total += held.length;
     unseen.ids.push(...held.filter((report) => report.asOf < asOf).map(({ id }) => id));
     after = reports.at(-1)?.id;
@@ -92,6 +99,15 @@ export const charactersOf = async (
   userId: string,
   { withRemoved = false } = {},
 ): Promise<Character[]> => (await selectCharactersOf(db, userId, withRemoved)).map(toCharacter);
+
+/** Gives a game account's characters to the member who linked it, or to `NO_OWNER`. */
+export async function reassignCharacters(tx: Tx, gameAccountId: string, userId: string) {
+  const characters = await selectCharactersOn(tx.db, gameAccountId);
+  const transitions = characters.map((held) => afterLinkChange(held, userId, tx.now));
+  for (let start = 0; start < transitions.length; start += UPDATES_PER_WRITE) {
+    await storeTransitions(tx, transitions.slice(start, start + UPDATES_PER_WRITE));
+  }
+}
 
 /** Later batches are held off by the account's own tombstone. */
 export const eraseCharacters = ({ db }: Tx, userId: string): Promise<void> =>

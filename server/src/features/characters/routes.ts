@@ -1,3 +1,4 @@
+import { listAllSections, listSections } from '@rpg/contract/character-sections';
 import {
   ingestCharacters,
   listCharacterHistory,
@@ -17,11 +18,13 @@ import { parseAsOf } from '../access/ingest';
 import { applyCharacters, charactersOf, openCharacter } from './actions';
 import { deleteExpiredPoints } from './feed/queries';
 import { largestMoves, reviewDueMoves } from './movers/actions';
+import { createSectionReader } from './sections/actions';
 import { adminViewOf, historyPage, summaryOf, toCharacter } from './views';
 
 export const characterRoutes: Feature = (api, services) => {
   const { clock, jobs, store } = services;
   const { db } = store;
+  const sectionsOf = createSectionReader(services);
 
   jobs.prune('character history', (tx) => deleteExpiredPoints(tx.db, tx.now));
   jobs.every('review gains and losses', MINUTE, (stopping) => reviewDueMoves(store, stopping));
@@ -61,6 +64,16 @@ export const characterRoutes: Feature = (api, services) => {
   api.http(listWholeCharacterHistory, async ({ caller, params, query }) => {
     const { held, viewer } = await openCharacter(db, params.id, caller, ['staff']);
     return historyPage(db, held, viewer, query.before);
+  });
+
+  api.http(listSections, async ({ caller, params }) => {
+    const { held, viewer } = await openCharacter(db, params.id, caller, ['owner']);
+    return wholeList(await sectionsOf(held, viewer, caller.id));
+  });
+
+  api.http(listAllSections, async ({ caller, params }) => {
+    const { held, viewer } = await openCharacter(db, params.id, caller, ['staff']);
+    return wholeList(await sectionsOf(held, viewer, caller.id));
   });
 
   api.http(readMovers, async ({ query }) => {

@@ -44,6 +44,7 @@ export const toCharacter = (row: HeldCharacter): Character => ({
   playMinutes: row.playMinutes,
   createdAt: toIsoOrNull(row.createdAt),
   details: JSON.parse(row.details) as Character['details'],
+  wealth: JSON.parse(row.wealth ?? '[]') as string[],
   asOf: toIso(row.asOf),
   removedAt: toIsoOrNull(row.removedAt),
 });
@@ -109,7 +110,7 @@ export async function adminViewOf(
 ): Promise<CharacterAdminView> {
   const { summary, tracked } = await readSummary(db, held, 'staff', now);
   const parties = summary.events.flatMap(({ kind, from, to }) =>
-    kind === 'transfer' && from && to ? [from, to] : [],
+    kind === 'transfer' && from !== null && to !== null ? [from, to] : [],
   );
   const members = await selectUsernames(db, [held.userId, ...parties]);
   const usernames = new Map(members.map(({ id, username }) => [id, username]));

@@ -15,6 +15,7 @@ import { eraseBans } from '../bans/actions';
 import { eraseCharacters } from '../characters/actions';
 import { eraseForumData } from '../forum/actions';
 import { eraseSomeMessages, overwriteMessages } from '../messages/erasure';
+import { eraseGameLinks } from '../game-links/actions';
 import { eraseModeration } from '../moderation/actions';
 import { eraseNotificationsOf, withdrawNotifications } from '../notifications/actions';
 import * as queries from './queries';
@@ -40,6 +41,8 @@ const tombstone = (id: string, source: Source, now: number): UserRow => ({
   banUntil: null,
   appBanReason: null,
   appBanUntil: null,
+  gameBanReason: null,
+  gameBanUntil: null,
   restrictions: '',
   rightsClass: null,
   idReused: 0,
@@ -75,6 +78,7 @@ async function eraseProfile(tx: Tx, userId: string, source: Source): Promise<voi
     eraseGroups,
     eraseBans,
     eraseCharacters,
+    eraseGameLinks,
     eraseForumData,
     eraseModeration,
     eraseNotificationsOf,

@@ -1,10 +1,20 @@
+import type { CharacterRecord } from '@rpg/contract/characters';
+
+import type { Db } from '../../core/db/store';
 import type { Services } from '../../core/services';
 import type { CharacterQueries } from '../../links/website/presets';
 import { readAllCharacters } from '../../links/website/sql-characters';
 import { ERASED } from '../accounts/actions';
 import { applyCharacters, unseenCharacters } from '../characters/actions';
+import { selectLinks } from '../characters/feed/queries';
 import { haltOnMassDisappearance } from './halt';
 import { recordHealth, RowCount } from './health';
+
+async function withOwners(db: Db, characters: CharacterRecord[]): Promise<CharacterRecord[]> {
+  const unclaimed = characters.flatMap(({ gameAccountId }) => gameAccountId ?? []);
+  const linked = (await selectLinks(db, unclaimed)).map(({ gameAccountId }) => gameAccountId);
+  return characters.filter(({ gameAccountId }) => !gameAccountId || linked.includes(gameAccountId));
+}
 
 /** Mirrors every character, and only then removes those that the read did not hold. */
 export async function syncCharacters(
@@ -18,7 +28,9 @@ export async function syncCharacters(
   // A row that cannot be read is not gone.
   const skipped = new Set<string>();
 
-  await readAllCharacters(source, signal, async (characters) => {
+  await readAllCharacters(source, signal, async (read) => {
+    // A licence that `owners` no longer lists counts as gone, so a broken mapping halts the sync.
+    const characters = source.owners ? await withOwners(store.db, read) : read;
     const { refused } = await applyCharacters(services, { ...feed, characters });
     rows.read += characters.length;
     for (const { index, message } of refused) {

@@ -1,4 +1,5 @@
 import { sharedValue } from '../../core/db/shared-value';
+import type { Db } from '../../core/db/store';
 import { recordLinkResult } from '../../core/link-health';
 import type { Services } from '../../core/services';
 import { LinkFailure } from '../../links/website/failure';
@@ -11,6 +12,11 @@ type Problems = Partial<Record<'cycle' | 'live' | 'reuse', string | null>>;
 
 const firstOf = ({ live, cycle, reuse }: Problems) => live ?? cycle ?? reuse ?? null;
 
+const problemsOf = (link: SyncedLink) => sharedValue<Problems>(`website.problems.${link}`);
+
+export const readProblems = async (db: Db, link: SyncedLink): Promise<Problems> =>
+  (await problemsOf(link).read(db)) ?? {};
+
 /** `note` tells of skipped rows: admins see it as the last error of a link that works. */
 export async function recordHealth(
   { store, log }: Services,
@@ -18,13 +24,12 @@ export async function recordHealth(
   change: Problems,
   note?: string,
 ): Promise<void> {
-  const shared = sharedValue<Problems>(`website.problems.${link}`);
   await store.write(async (tx) => {
-    const held = (await shared.read(tx.db)) ?? {};
+    const held = await readProblems(tx.db, link);
     const problems = { ...held, ...change };
     const problem = firstOf(problems);
     if (problem && problem !== firstOf(held)) log.error({ link }, problem);
-    await shared.write(tx, problems);
+    await problemsOf(link).write(tx, problems);
     if (note) await recordLinkResult(tx, link, note);
     await recordLinkResult(tx, link, problem);
   });

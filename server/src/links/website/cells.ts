@@ -4,6 +4,32 @@ export type Row = Record<string, unknown>;
 export const textOf = (cell: unknown): string | null =>
   cell === null || cell === undefined ? null : String(cell);
 
+/** The driver parses a JSON column, but not JSON that a text column or function holds. */
+export function parsedOf(cell: unknown): unknown {
+  const value = Buffer.isBuffer(cell) ? String(cell) : cell;
+  if (typeof value !== 'string' || !/^[[{]/.test(value)) return value;
+  try {
+    return JSON.parse(value);
+  } catch {
+    return value;
+  }
+}
+
+const MAX_JSON_DEPTH = 4;
+
+function wordsOf(value: unknown, depth: number): string {
+  if (typeof value !== 'object' || value === null) return String(value ?? '');
+  if (depth === MAX_JSON_DEPTH) return '…';
+  const parts = Object.entries(value).flatMap(([key, inner]) => {
+    const words = wordsOf(inner, depth + 1);
+    return words && !Array.isArray(value) ? `${key}: ${words}` : words || [];
+  });
+  return parts.join(', ');
+}
+
+/** For members to read: JSON loses its brackets and quotes, and NULL is empty. */
+export const plainTextOf = (cell: unknown): string => wordsOf(parsedOf(cell), 0);
+
 const FIRST_PRINTABLE = 0x20;
 
 /** A BIT column arrives as bytes, but so does a binary text such as '0', which must stay false. */

@@ -43,6 +43,8 @@ const SLOW_FIX = 'See what holds a lock on the database, such as a backup, or sp
 /** A lock wait, and the statement timeouts of MariaDB and MySQL. */
 const TIMEOUT_ERRNOS = [1205, 1969, 3024];
 
+export const isTimeout = ({ errno }: { errno?: number }) => TIMEOUT_ERRNOS.includes(errno ?? 0);
+
 const QUERY_FIXES: Record<string, string> = {
   ER_NO_SUCH_TABLE:
     "Check the preset or the table's name, the database's name and website.tablePrefix.",
@@ -69,7 +71,7 @@ export const queryFailure = (setting: string, error: DriverError) =>
   new LinkFailure(
     setting,
     causeOf(error),
-    TIMEOUT_ERRNOS.includes(error.errno ?? 0)
+    isTimeout(error)
       ? SLOW_FIX
       : (QUERY_FIXES[error.code ?? ''] ?? 'Run the query in a database client and correct it.'),
     error.errno,

@@ -19,6 +19,8 @@ export interface AccountQueries extends Record<QueryList, Query[]> {
 export interface CharacterQueries {
   database: Database;
   characters: Query;
+  /** The columns that add up to a character's money. Without any, it is the column `money`. */
+  wealth: string[];
   owners: { database: Database; query: Query } | null;
   /** Pairs of licences that the game knows to be one player's. */
   sameLicences: Query[];
@@ -36,7 +38,7 @@ const LIST_COLUMNS: Record<QueryList, string[]> = {
 
 const presets = new Map<string, ReturnType<typeof presetSchema.parse>>();
 
-function presetNamed(name: string | undefined) {
+export function presetNamed(name: string | undefined) {
   if (!name) return undefined;
   if (!presets.has(name)) {
     const file = packageFile(`server/presets/${PRESET_FILES[name] ?? name}.yaml`);
@@ -104,21 +106,27 @@ export function accountQueriesOf(website: WebsiteSettings): AccountQueries | nul
   };
 }
 
+export function gameDatabaseOf(website: WebsiteSettings): Database | undefined {
+  const own = website.characters?.database;
+  return own ? { ...own, setting: 'website.characters.database' } : websiteDatabase(website);
+}
+
 export function characterQueriesOf(website: WebsiteSettings): CharacterQueries | null {
   const { characters: game } = website;
   const site = websiteDatabase(website);
-  const database = game?.database
-    ? { ...game.database, setting: 'website.characters.database' }
-    : site;
+  const database = gameDatabaseOf(website);
   const preset = presetNamed(game?.preset)?.queries;
   const sql = game?.query ?? preset?.characters;
   if (!game || !database || !sql) return null;
 
   const prefix = website.tablePrefix ?? presetNamed(website.preset)?.tablePrefix;
-  const columns = ['id', game.owners ? 'licence' : 'account_id', 'name', 'money'];
+  const wealth = game.wealth ?? (game.query ? [] : (presetNamed(game.preset)?.wealth ?? []));
+  const money = wealth.length > 0 ? wealth : ['money'];
+  const columns = ['id', ...(game.owners ? ['licence'] : []), 'name', ...money];
   return {
     database,
     characters: query('characters.query', sql, columns, prefix),
+    wealth,
     owners: game.owners
       ? {
           database: (game.ownersFrom === 'website' && site) || database,

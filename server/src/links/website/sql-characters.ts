@@ -1,14 +1,17 @@
 import type { CharacterRecord } from '@rpg/contract/characters';
+import { gameAccountKey } from '@rpg/contract/game-links';
 
-import { textOf, timeOf, wholeOf, type Row } from './cells';
+import { parsedOf, plainTextOf, textOf, timeOf, wholeOf, type Row } from './cells';
+import { LinkFailure } from './failure';
 import { FULL_READ_TIMEOUT_SEC, type Query, type Reader, withDatabase } from './mysql';
 import type { CharacterQueries } from './presets';
 import { rowsOf } from './sql-accounts';
 
+const OWNER_COLUMNS = ['account_id', 'game_account_id', 'licence'];
 const NAMED_COLUMNS = new Set([
   'id',
-  'account_id',
-  'licence',
+  ...OWNER_COLUMNS,
+  'group_ids',
   'name',
   'money',
   'level',
@@ -56,36 +59,52 @@ async function withSameLicences(stated: Claims, reader: Reader, queries: Query[]
   return claims;
 }
 
-/** A licence that two accounts claim belongs to neither. */
-function ownerOf(claims: Claims, row: Row): string | undefined {
-  const ids = claims.get(licenceOf(row.licence));
-  return ids?.length === 1 ? ids[0] : undefined;
+type Owner = { userId: string } | { gameAccountId: string };
+
+/** The member whom the owner's SQL names, or else the game account. Two claims cancel out. */
+function ownerOf(row: Row, claims: Claims | null): Owner | null {
+  const licence = licenceOf(row.licence);
+  const [userId, rival] = claims ? (claims.get(licence) ?? []) : [textOf(row.account_id)];
+  if (userId && !rival) return { userId };
+  const gameAccountId = textOf(row.game_account_id) || (licence && `license:${licence}`);
+  return gameAccountId ? { gameAccountId: gameAccountKey(gameAccountId) } : null;
 }
 
-function detailsOf(row: Row): CharacterRecord['details'] {
+function requireOwnerColumn({ setting }: Query, row: Row): void {
+  if (OWNER_COLUMNS.some((column) => column in row)) return;
+  const fix = `Return one of ${OWNER_COLUMNS.join(', ')}, named with AS in lower case.`;
+  throw new LinkFailure(setting, 'The query does not say whose each character is.', fix);
+}
+
+const scalarOf = (cell: unknown) => (typeof cell === 'number' ? cell : plainTextOf(cell));
+
+function detailsOf(row: Row, wealth: string[]): CharacterRecord['details'] {
   const details: NonNullable<CharacterRecord['details']> = {};
   for (const [label, cell] of Object.entries(row)) {
-    if (NAMED_COLUMNS.has(label) || cell === null) continue;
-    const isJson = typeof cell === 'object' && !Buffer.isBuffer(cell);
-    details[label] = typeof cell === 'number' ? cell : isJson ? JSON.stringify(cell) : `${cell}`;
+    const isMoney = wealth.includes(label);
+    if (cell === null || (NAMED_COLUMNS.has(label) && !isMoney)) continue;
+    const value = isMoney ? Number(textOf(cell)) : parsedOf(cell);
+    details[label] = Array.isArray(value) ? value.map(scalarOf) : scalarOf(value);
   }
   return details;
 }
 
-const characterOf = (row: Row, userId: string, utcOffsetMs: number): CharacterRecord => ({
+const characterOf = (row: Row, wealth: string[], utcOffsetMs: number): CharacterRecord => ({
   id: textOf(row.id) ?? '',
-  userId,
   name: textOf(row.name) ?? '',
-  money: wholeOf(row.money) ?? NaN,
+  ...(wealth.length > 0 ? { wealth } : { money: wholeOf(row.money) ?? NaN }),
   level: wholeOf(row.level),
   playMinutes: wholeOf(row.play_minutes),
   createdAt: timeOf(row.created_at, utcOffsetMs),
-  details: detailsOf(row),
+  groups: plainTextOf(row.group_ids)
+    .split(',')
+    .flatMap((id) => id.trim() || []),
+  details: detailsOf(row, wealth),
 });
 
 /**
- * Hands every character that has an owner to `take`, a slice at a time and as yet unchecked.
- * It resolves only after a complete read, with the number that have no owner.
+ * Hands every character that has a member or a game account to `take`, a slice at a time and as yet unchecked.
+ * It resolves only after a complete read, with the number that have neither.
  */
 export async function readAllCharacters(
   source: CharacterQueries,
@@ -98,9 +117,10 @@ export async function readAllCharacters(
     const claims = stated && (await withSameLicences(stated, reader, source.sameLicences));
     let unowned = 0;
     for await (const rows of reader.slices(source.characters)) {
+      requireOwnerColumn(source.characters, rows[0]!);
       const owned = rows.flatMap((row) => {
-        const userId = claims ? ownerOf(claims, row) : textOf(row.account_id);
-        return userId ? characterOf(row, userId, reader.utcOffsetMs) : [];
+        const owner = ownerOf(row, claims);
+        return owner ? { ...characterOf(row, source.wealth, reader.utcOffsetMs), ...owner } : [];
       });
       unowned += rows.length - owned.length;
       await take(owned);

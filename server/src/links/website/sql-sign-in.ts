@@ -5,9 +5,9 @@ import pLimit from 'p-limit';
 import { type SecondFactors, secondFactorObstacle } from '../passwords/one-time-code';
 import { verifyOrStall } from '../passwords/verify';
 import type { Reading, SignInAnswer, SignInAttempt } from './account-source';
-import { textOf } from './cells';
+import { type Row, textOf } from './cells';
 import { LinkFailure } from './failure';
-import { type Reader, withDatabase } from './mysql';
+import { type Query, type Reader, withDatabase } from './mysql';
 import type { AccountQueries } from './presets';
 import { accountsWithIds, rowsOf, type SqlAccount } from './sql-accounts';
 
@@ -19,16 +19,20 @@ const CHARSET_ERRNOS = [1267, 1270, 1271, 1300, 1366, 3854, 3988];
 export const SIGN_IN_CONNECTIONS = 4;
 const pool = pLimit(SIGN_IN_CONNECTIONS);
 
-async function idsNamed(source: AccountQueries, reader: Reader, name: string): Promise<string[]> {
-  const username = source.htmlEscaped ? escapeAttribute(name) : name;
+/** The rows of a query that takes `:username`. A name that its column cannot spell has none. */
+export async function rowsNamed(reader: Reader, query: Query, username: string): Promise<Row[]> {
   try {
-    const rows = await reader.rows(source.signIn, { username });
-    return rows.slice(0, MAX_NAMESAKES).map((row) => String(row.id));
+    return (await reader.rows(query, { username })).slice(0, MAX_NAMESAKES);
   } catch (error) {
     const unspellable = error instanceof LinkFailure && CHARSET_ERRNOS.includes(error.errno ?? 0);
-    if (unspellable && /\P{ASCII}/u.test(name)) return [];
+    if (unspellable && /\P{ASCII}/u.test(username)) return [];
     throw error;
   }
+}
+
+async function idsNamed(source: AccountQueries, reader: Reader, name: string): Promise<string[]> {
+  const username = source.htmlEscaped ? escapeAttribute(name) : name;
+  return (await rowsNamed(reader, source.signIn, username)).map((row) => String(row.id));
 }
 
 async function isAddressBanned(

@@ -2,6 +2,7 @@ import { t } from '@lingui/core/macro';
 import { router } from 'expo-router';
 
 import { IdentityCard } from '@/components/account/IdentityCard';
+import { OwnGameLinks } from '@/components/game-links/OwnGameLinks';
 import { AppText } from '@/components/ui/AppText';
 import { DetailRow } from '@/components/ui/DetailRow';
 import { Page } from '@/components/ui/Page';
@@ -13,6 +14,7 @@ export default function UserDataRoute() {
   return (
     <Page title={t`User data`}>
       <IdentityCard user={me} groups={me.groups} />
+      <OwnGameLinks />
       <Panel rows>
         <DetailRow
           icon="people-outline"

@@ -3,6 +3,7 @@ import { router } from 'expo-router';
 
 import { AdSlot } from '@/components/ads/AdSlot';
 import { CharacterList } from '@/components/characters/CharacterList';
+import { LinkOfferCard } from '@/components/game-links/LinkOfferCard';
 import { Page } from '@/components/ui/Page';
 import { QueryView } from '@/components/ui/QueryView';
 import { rosterTotals } from '@/lib/characters/roster';
@@ -29,6 +30,7 @@ export default function CharactersRoute() {
           />
         )}
       </QueryView>
+      {query.data && <LinkOfferCard />}
       <AdSlot />
     </Page>
   );

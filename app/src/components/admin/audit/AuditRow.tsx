@@ -12,6 +12,7 @@ const ICONS: Record<AuditTopic, GlyphName> = {
   moderation: 'shield-outline',
   bans: 'ban-outline',
   reports: 'flag-outline',
+  gameLinks: 'link-outline',
   views: 'eye-outline',
   pushes: 'megaphone-outline',
   exemptions: 'lock-open-outline',

@@ -5,6 +5,7 @@ import { router } from 'expo-router';
 import { useState } from 'react';
 
 import { CharacterList } from '@/components/characters/CharacterList';
+import { MemberGameLinks } from '@/components/game-links/MemberGameLinks';
 import { SegmentedTabs } from '@/components/ui/SegmentedTabs';
 import type { MemberTab } from '@/lib/admin/places';
 import { useMe } from '@/lib/session/use-me';
@@ -43,6 +44,7 @@ export function MemberTabs({ details, firstTab }: { details: MemberDetails; firs
           onOpen={({ id }) => router.push({ pathname: '/panel/character/[id]', params: { id } })}
         />
       )}
+      {tab === 'characters' && <MemberGameLinks memberId={member.id} canAct={details.canAct} />}
       {tab === 'activity' && <MemberActivity member={member} canAct={details.canAct} />}
       {tab === 'record' && <MemberRecord member={member} canAct={details.canAct} />}
     </>

@@ -36,6 +36,9 @@ export interface AccountsTables {
     /** The app's own ban, which always has a reason. */
     appBanReason: Generated<string | null>;
     appBanUntil: Generated<number | null>;
+    /** A linked game account's ban, where those close the app. Empty for one without a reason. */
+    gameBanReason: Generated<string | null>;
+    gameBanUntil: Generated<number | null>;
     /** What the source keeps the member from doing, joined by commas. */
     restrictions: Generated<string>;
     /** Which of the website's sets of rights is theirs, where a bridge links it. */

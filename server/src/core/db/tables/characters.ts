@@ -5,12 +5,18 @@ export type FeedSource = 'ingest' | 'sql';
 
 export interface CharacterRow extends Figures {
   id: string;
+  /** `NO_OWNER` while nobody has linked its game account. */
   userId: string;
+  /** Set where a link decides the owner, and not the source. */
+  gameAccountId: string | null;
   name: string;
   searchKey: string;
   createdAt: number | null;
-  /** JSON. */
+  /** JSON, as are the next three. */
   details: string;
+  groups: string | null;
+  wealth: string | null;
+  sections: string | null;
   /** Counts its owners. A member sees only the history of the present ownership. */
   ownership: number;
   ownedSince: number;

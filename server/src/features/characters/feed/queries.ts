@@ -4,7 +4,11 @@ import { deleteSome } from '../../../core/db/retention';
 import type { Schema } from '../../../core/db/schema';
 import type { Db } from '../../../core/db/store';
 import type { CharacterRow, FeedSource } from '../../../core/db/tables/characters';
+import type { GameLinkRow } from '../../../core/db/tables/game-links';
 import type { EventRow, PointRow } from './transition';
+
+/** The digest of an erased member's character, which stays away until someone links it. */
+export const ERASED_DIGEST = 'erased';
 
 export type ReportRow = Schema['characterReports'];
 
@@ -36,6 +40,31 @@ export async function selectCharacters(db: Db, ids: string[]): Promise<Character
   if (ids.length === 0) return [];
   return db.selectFrom('characters').selectAll().where('id', 'in', ids).execute();
 }
+
+export const selectCharactersOn = (db: Db, gameAccountId: string) =>
+  db
+    .selectFrom('characters')
+    .selectAll()
+    .where('gameAccountId', '=', gameAccountId)
+    .where('removedAt', 'is', null)
+    .execute();
+
+export async function selectLinks(db: Db, gameAccountIds: string[]): Promise<GameLinkRow[]> {
+  if (gameAccountIds.length === 0) return [];
+  return db
+    .selectFrom('gameLinks')
+    .selectAll()
+    .where('gameAccountId', 'in', gameAccountIds)
+    .execute();
+}
+
+export const selectGroupsOf = (db: Db, userIds: string[]) =>
+  db
+    .selectFrom('characters')
+    .select(['userId', 'groups'])
+    .where('userId', 'in', userIds)
+    .where('removedAt', 'is', null)
+    .execute();
 
 export async function selectErasedAmong(db: Db, userIds: string[]): Promise<string[]> {
   if (userIds.length === 0) return [];
@@ -124,5 +153,10 @@ export async function deleteCharactersOf(db: Db, userId: string): Promise<void> 
     await db.deleteFrom(table).where('characterId', 'in', owned).execute();
   }
   await db.updateTable('characterReports').set({ digest: null }).where('id', 'in', owned).execute();
+  await db
+    .updateTable('characterReports')
+    .set({ digest: ERASED_DIGEST })
+    .where('id', 'in', owned.where('gameAccountId', 'is not', null))
+    .execute();
   await db.deleteFrom('characters').where('userId', '=', userId).execute();
 }

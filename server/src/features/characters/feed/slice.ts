@@ -1,12 +1,13 @@
 import { hash } from 'node:crypto';
 
-import { charactersChanged } from '@rpg/contract/characters';
+import { charactersChanged, NO_OWNER } from '@rpg/contract/characters';
 
 import type { Tx } from '../../../core/db/store';
 import type { FeedSource } from '../../../core/db/tables/characters';
 import { roomOf } from '../../../core/hub';
 import type { Outcome } from '../../access/ingest';
 import { reviewMoves } from '../movers/queries';
+import { ownersIn, updateGameGroups } from './owners';
 import * as queries from './queries';
 import { afterRemoval, afterReport, type Reported, type Transition } from './transition';
 
@@ -28,7 +29,7 @@ const digestOf = (state: Reported | null): string | null =>
 
 const byId = <Row extends { id: string }>(rows: Row[]) => new Map(rows.map((row) => [row.id, row]));
 
-async function storeTransitions(tx: Tx, transitions: Transition[]): Promise<void> {
+export async function storeTransitions(tx: Tx, transitions: Transition[]): Promise<void> {
   const { db, now } = tx;
   await queries.upsertCharacters(
     db,
@@ -52,8 +53,8 @@ async function storeTransitions(tx: Tx, transitions: Transition[]): Promise<void
     now,
   );
 
-  const owners = transitions.flatMap(({ held, row }) => [row.userId, (held ?? row).userId]);
-  tx.afterCommit((hub) => hub.emit([...new Set(owners)].map(roomOf), charactersChanged, null));
+  await updateGameGroups(tx, transitions);
+  tx.afterCommit((hub) => hub.emit(ownersIn(transitions).map(roomOf), charactersChanged, null));
 }
 
 /** Applies a slice with a fixed number of statements. `changed` counts the characters it altered. */
@@ -78,20 +79,35 @@ export async function applyUpdates(
   }
   await queries.touchReports(db, unchanged, asOf, source);
 
+  const links = await queries.selectLinks(
+    db,
+    changed.flatMap(({ state }) => state?.gameAccountId ?? []),
+  );
+  const members = new Map(links.map(({ gameAccountId, userId }) => [gameAccountId, userId]));
+  const ownerOf = ({ userId, gameAccountId }: Reported) =>
+    (gameAccountId && members.get(gameAccountId)) || userId;
+
   const erased = new Set(
     await queries.selectErasedAmong(
       db,
       changed.flatMap(({ state }) => state?.userId ?? []),
     ),
   );
-  const isErased = ({ state }: Update) => state !== null && erased.has(state.userId);
+  const staysErased = ({ id, state }: Update) =>
+    state !== null &&
+    ownerOf(state) === NO_OWNER &&
+    reports.get(id)?.digest === queries.ERASED_DIGEST;
+  const isErased = (update: Update) =>
+    update.state !== null && (erased.has(update.state.userId) || staysErased(update));
   const known = changed.filter(({ id }) => reports.has(id)).map(({ id }) => id);
   const characters = byId(await queries.selectCharacters(db, known));
 
   // A character that passes to an erased member leaves its present owner all the same.
   const transitions = changed.flatMap((update) => {
     const held = characters.get(update.id);
-    if (update.state && !isErased(update)) return afterReport(held, update.state, asOf);
+    if (update.state && !isErased(update)) {
+      return afterReport(held, { ...update.state, userId: ownerOf(update.state) }, asOf);
+    }
     return held?.removedAt === null ? afterRemoval(held, asOf) : [];
   });
   await storeTransitions(tx, transitions);
@@ -102,7 +118,7 @@ export async function applyUpdates(
       // What the SQL link has once read stays its to remove, though ingest may report in between.
       source: reports.get(update.id)?.source === 'sql' ? 'sql' : source,
       asOf,
-      digest: isErased(update) ? null : update.digest,
+      digest: staysErased(update) ? queries.ERASED_DIGEST : isErased(update) ? null : update.digest,
     })),
   );
 

@@ -1,4 +1,10 @@
-import type { CharacterEvent, CharacterRecord } from '@rpg/contract/characters';
+import {
+  type CharacterEvent,
+  type CharacterRecord,
+  moneyOf,
+  NO_OWNER,
+} from '@rpg/contract/characters';
+import { GAME_GROUP_PREFIX } from '@rpg/contract/groups';
 import { searchKey } from '@rpg/contract/text';
 import type { Insertable } from 'kysely';
 
@@ -17,15 +23,25 @@ export interface Transition {
   events: EventRow[];
 }
 
+const gameGroupId = (id: string) =>
+  id.startsWith(GAME_GROUP_PREFIX) ? id : GAME_GROUP_PREFIX + id;
+
+const jsonOrNull = (value: object | null | undefined) =>
+  value && Object.keys(value).length > 0 ? JSON.stringify(value) : null;
+
 export const reportedColumns = (record: CharacterRecord) => ({
   id: record.id,
-  userId: record.userId,
+  userId: record.userId ?? NO_OWNER,
+  gameAccountId: record.userId ? null : (record.gameAccountId ?? null),
   name: record.name,
   level: record.level ?? null,
-  money: record.money,
+  money: moneyOf(record),
   playMinutes: record.playMinutes ?? null,
   createdAt: fromIsoOrNull(record.createdAt),
   details: JSON.stringify(record.details ?? {}),
+  groups: jsonOrNull(record.groups?.map(gameGroupId).sort()),
+  wealth: jsonOrNull(record.wealth),
+  sections: jsonOrNull(record.sections),
 });
 
 export type Reported = ReturnType<typeof reportedColumns>;
@@ -73,14 +89,21 @@ function eventsBetween(held: CharacterRow, next: Reported, at: number): EventRow
   ].filter((event) => event !== false);
 }
 
+/** Without members, the game accounts tell one player from another. */
+const changesHands = (held: CharacterRow, next: Reported): boolean =>
+  held.userId !== next.userId ||
+  (next.userId === NO_OWNER && held.gameAccountId !== next.gameAccountId);
+
 export function afterReport(
   held: CharacterRow | undefined,
   next: Reported,
-  at: number,
+  asOf: number,
 ): Transition {
+  // A link may have been made after the game read these figures.
+  const at = Math.max(asOf, held?.changedAt ?? asOf);
   const present = { ...next, searchKey: searchKey(next.name), removedAt: null };
   const newOwnership = { ownership: (held?.ownership ?? 0) + 1, ownedSince: at, changedAt: at };
-  const transferred = held?.userId !== next.userId;
+  const transferred = !held || changesHands(held, next);
 
   // Games give a deleted character's id to the next one made in its slot.
   if (!held || (held.removedAt !== null && (transferred || held.name !== next.name))) {
@@ -103,6 +126,21 @@ export function afterReport(
 
   const row = { ...held, ...present, changedAt: at };
   return { held, row, points: pointsAfter(held, row), events };
+}
+
+/** A game account's first member also gets the history from before the link: it is nobody else's. */
+export function afterLinkChange(held: CharacterRow, userId: string, now: number): Transition {
+  const row = { ...held, userId };
+  if (held.userId === NO_OWNER && held.ownership === 1)
+    return { held, row, points: [], events: [] };
+  const at = Math.max(now, held.changedAt + 1);
+  const moved = { ...row, ownership: held.ownership + 1, ownedSince: at, changedAt: at };
+  return {
+    held,
+    row: moved,
+    points: pointsAfter(held, moved),
+    events: eventsBetween(held, moved, at),
+  };
 }
 
 export const afterRemoval = (held: CharacterRow, at: number): Transition => ({

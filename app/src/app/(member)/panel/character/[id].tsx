@@ -1,11 +1,12 @@
 import { t } from '@lingui/core/macro';
+import { NO_OWNER } from '@rpg/contract/characters';
 import { router } from 'expo-router';
 
 import { CharacterView } from '@/components/characters/CharacterView';
 import { Page } from '@/components/ui/Page';
 import { QueryView } from '@/components/ui/QueryView';
 import { ownerText } from '@/lib/characters/labels';
-import { useCharacterAdminView } from '@/lib/characters/use-characters';
+import { refreshSections, useCharacterAdminView } from '@/lib/characters/use-characters';
 import { useCan } from '@/lib/session/use-me';
 import { useRouteParams } from '@/lib/use-route-params';
 
@@ -19,9 +20,9 @@ export default function CharacterAdminViewRoute() {
   return (
     <Page
       title={query.data?.character.name ?? t`Character`}
-      subtitle={owner && t`Owned by ${owner}`}
+      subtitle={query.data?.owner.id === NO_OWNER ? owner : owner && t`Owned by ${owner}`}
       back="/admin"
-      onRefresh={query.refetch}
+      onRefresh={() => Promise.all([query.refetch(), refreshSections()])}
     >
       <QueryView query={query}>
         {(adminView) => (
