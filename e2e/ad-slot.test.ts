@@ -91,7 +91,7 @@ describe('the slot', () => {
     expect(await isFlagged()).toBe(false);
   });
 
-  it('flags nobody when our own policy refuses an ad host that is newer than the page', async () => {
+  it('flags nobody when an ad host that is newer than the page fails, and our own policy hides why', async () => {
     const { community, phone, isFlagged } = await adCommunity();
     const moveAds = async (route) => {
       const ads = { host: 'http://ads.example.com', probeUrl: `${community.url}/health` };
@@ -100,7 +100,10 @@ describe('the slot', () => {
     };
     const page = await phone({
       expectedErrors: /^CSP: .*ads\.example\.com/,
-      prepare: (page) => page.route('**/api/slot', moveAds),
+      async prepare(page) {
+        await page.route('**/api/slot', moveAds);
+        await page.route('http://ads.example.com/**', (route) => route.fulfill({ status: 503 }));
+      },
     });
     await shown(page, 'No ad right now').waitFor();
     expect(await isFlagged()).toBe(false);
