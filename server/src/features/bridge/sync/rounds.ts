@@ -3,8 +3,10 @@ import { sharedValue } from '../../../core/db/shared-value';
 import type { Db } from '../../../core/db/store';
 import { MAX_BLOCKS } from '../../../links/bridge/protocol';
 import { readHalt } from '../../website/halt';
+import { fullReadJob } from '../../website/jobs';
 import { type Bridge, readSite, refreshSite, siteOf } from '../bridge';
 import { styleOf } from '../text/style';
+import { POSTS } from '../threads/collections';
 import { checkBlocks, lastBlockOf, removeMissing } from './blocks';
 import type { AnyCollection, Mirroring } from './collection';
 import { mirroredCollections } from './kinds';
@@ -65,6 +67,8 @@ export const needsImport = async (bridge: Bridge): Promise<boolean> =>
 /** Finishes any import, or else takes each round one step. Returns a halt, and how long to rest. */
 export async function checkMirror(bridge: Bridge): Promise<{ halt: string | null; rest: number }> {
   await refreshSite(bridge);
+  // Otherwise the import would fetch the same authors again, a few at a time.
+  if (!(await roundOf(POSTS).read(bridge.store.db))) await bridge.jobs.run(fullReadJob('accounts'));
   let mirroring = await mirroringOf(bridge);
   let due = await dueForImport(mirroring);
   if (due.length === 0) due = mirroredCollections(mirroring.site);
