@@ -26,7 +26,10 @@ export const wordsOf = (html: string) =>
     .replace(/\s+/g, ' ')
     .slice(0, 600);
 
-/** A member signed in on the board's own pages, with cookies and forms as in a browser. */
+/**
+ * A member signed in on the board's own pages, with cookies and forms as in a browser. Do this
+ * before linking: phpBB hashes the password anew, which ends the member's sessions in the app.
+ */
 export async function visitAs({ username, password }: { username: string; password: string }) {
   const browser = await request.newContext({ baseURL: inject('phpbb').url });
   const get = async (path: string) => (await browser.get(path)).text();
