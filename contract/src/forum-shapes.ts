@@ -42,6 +42,8 @@ export const boardSchema = z.object({
   // The rest is for the website's boards.
   /** It only groups the boards below it, and holds no threads. */
   heading: z.boolean().optional(),
+  /** The BBCode tags that the website knows. Our own boards take them all. */
+  tags: z.array(z.string()).optional(),
   showsAttachments: z.boolean().optional(),
   /** While the website is away, when it was last heard from. */
   asOf: timeSchema.nullish(),

@@ -49,14 +49,12 @@ test.each(['before', 'after'])(
     const { community, interceptions, member, thread, send, stored } = await scene();
     await community.pause();
     const doomed = await startInstance(community);
-    const { promise: isOver, resolve } = Promise.withResolvers();
     interceptions.set('createPost', async (pass) => {
       if (moment === 'after') await pass();
       await doomed.kill();
-      resolve(null);
     });
     await expect(send(doomed.as(member))).rejects.toThrow('fetch failed');
-    await isOver;
+    await doomed.kill();
     expect(await stored()).toHaveLength(moment === 'after' ? 1 : 0);
 
     interceptions.clear();

@@ -44,6 +44,10 @@ test('a member edits from the source, is told of a flood, and mends a reply whos
   const page = await phoneOf(ann);
   await choose(page, 'Options for post 1', 'Edit');
   expect(await field(page, 'Your post').inputValue()).toBe(OPENING);
+  // phpBB would show a spoiler's tags and text as typed.
+  expect([await button(page, 'Quote').count(), await button(page, 'Spoiler').count()]).toEqual([
+    1, 0,
+  ]);
   await screenshot(page, 'website-edit');
   await field(page, 'Your post').fill(`${OPENING} today`);
   await button(page, 'Save').click();

@@ -59,7 +59,10 @@ export function randomActions({ community, members, staff, boardIds, pick }) {
       const post = pick(posts.filter(({ id }) => threads.every((one) => one.firstPostId !== id)));
       return staff.web.split(post.threadId, post.id, pick(boardIds), title());
     },
-    merge: ({ threads }) => staff.web.merge(pick(threads).id, pick(threads).id),
+    merge({ threads }) {
+      const { id, boardId } = pick(threads);
+      return staff.web.merge(id, boardId, pick(threads).id);
+    },
     lock({ threads }) {
       const { id, locked } = pick(threads);
       return staff.web.quickly(locked ? 'unlock' : 'lock', id);

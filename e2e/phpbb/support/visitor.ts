@@ -102,9 +102,9 @@ export async function visitAs({ username, password }: { username: string; passwo
         subject,
         mcp_topic_submit: 1,
       }),
-    merge: (threadId: number, intoId: number) =>
+    merge: (threadId: number, boardId: string, intoId: number) =>
       confirm(
-        `mcp.php?i=main&mode=forum_view&action=merge_topic&t=${threadId}&to_topic_id=${intoId}`,
+        `mcp.php?i=main&mode=forum_view&action=merge_topic&f=${boardId}&t=${threadId}&to_topic_id=${intoId}`,
       ),
     sendMessage: (accountId: string, subject: string, message: string) =>
       submit(`ucp.php?i=pm&mode=compose&u=${accountId}`, 'postform', {

@@ -19,6 +19,8 @@ export const tag = (name: string, value?: string): Tool => ({
   close: `[/${name}]`,
 });
 
+export const tagOf = ({ open }: Tool): string => /\w+/.exec(open)![0];
+
 export const blockTag = (name: string): Tool => ({ ...tag(name), block: true });
 
 export const LIST: Tool = {

@@ -41,7 +41,7 @@ export function EditPostForm({ page, post }: { page: ThreadPage; post: ForumPost
       context={thread.title}
       back={back}
       draft={draft}
-      maxLength={board.maxPostLength}
+      board={board}
       format={post.format}
       refusal={editProblem({ userId: useMe().id, board, thread }, post)?.message}
       submit={{ label: t`Save`, sending, disabled: !draft.dirty || outdated, onPress: submit }}

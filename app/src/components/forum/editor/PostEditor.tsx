@@ -1,4 +1,5 @@
 import { t } from '@lingui/core/macro';
+import type { Board } from '@rpg/contract/forum-shapes';
 import type { PostFormat } from '@rpg/contract/markup/post';
 import { TEXT_LIMITS, textProblem } from '@rpg/contract/text';
 import { type Href, router } from 'expo-router';
@@ -29,7 +30,8 @@ interface PostEditorProps {
   back: Href;
   /** A new thread's has a title too. */
   draft: Pick<Draft<{ title?: string; body: string }>, 'values' | 'dirty' | 'edit' | 'discard'>;
-  maxLength: number | undefined;
+  /** Undefined until it is loaded. */
+  board: Board | undefined;
   format?: PostFormat;
   /** Why the board or the thread takes no such post. The text can still be copied. */
   refusal?: string;
@@ -47,7 +49,7 @@ export function PostEditor(props: PostEditorProps) {
   const [discarding, setDiscarding] = useState(false);
   const { ref, input, apply } = useTools(body, (text) => draft.edit({ body: text }));
 
-  const limit = { ...TEXT_LIMITS.post, max: props.maxLength ?? TEXT_LIMITS.post.max };
+  const limit = { ...TEXT_LIMITS.post, max: props.board?.maxPostLength ?? TEXT_LIMITS.post.max };
   const titleProblem = title === undefined ? null : textProblem(title, TEXT_LIMITS.threadTitle);
   const bodyProblem = textProblem(body, limit);
   const editable = !locked && !submit.sending;
@@ -81,7 +83,7 @@ export function PostEditor(props: PostEditorProps) {
       footer={
         <>
           {writing && !locked && format === 'bbcode' && (
-            <Toolbar onUse={(tool) => editable && apply(tool)} />
+            <Toolbar tags={props.board?.tags} onUse={(tool) => editable && apply(tool)} />
           )}
           <WriteLockNote />
           {!!refusal && <Notice tone="warning" icon="lock-closed-outline" message={refusal} />}

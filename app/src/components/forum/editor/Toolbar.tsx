@@ -6,7 +6,7 @@ import { ScrollView, StyleSheet, type TextStyle, useWindowDimensions, View } fro
 import { AppText } from '@/components/ui/AppText';
 import { Glyph, type GlyphName } from '@/components/ui/Glyph';
 import { Touchable } from '@/components/ui/Touchable';
-import { blockTag, LIST, RULE, TABLE, tag, type Tool } from '@/lib/markup/tools';
+import { blockTag, LIST, RULE, TABLE, tag, tagOf, type Tool } from '@/lib/markup/tools';
 import { readableColor } from '@/theme/readable';
 import { usePalette } from '@/theme/themed-styles';
 import { contentColumn, space, TOUCH_SIZE } from '@/theme/tokens';
@@ -44,7 +44,14 @@ const COLORS = {
   gray: msg`Grey`,
 };
 
-export function Toolbar({ onUse }: { onUse: (tool: Tool) => void }) {
+interface ToolbarProps {
+  /** The tags to offer. By default, all. */
+  tags?: string[];
+  onUse: (tool: Tool) => void;
+}
+
+export function Toolbar({ tags, onUse }: ToolbarProps) {
+  const offers = (name: string) => tags?.includes(name) ?? true;
   const palette = usePalette();
   const [colouring, setColouring] = useState(false);
 
@@ -67,7 +74,7 @@ export function Toolbar({ onUse }: { onUse: (tool: Tool) => void }) {
       },
     ),
   );
-  const letters = STYLES.map(([label, name, style]) =>
+  const letters = STYLES.filter(([, name]) => offers(name)).map(([label, name, style]) =>
     key(
       t(label),
       <AppText variant="title" tone="muted" style={[styles.letter, style]}>
@@ -76,7 +83,7 @@ export function Toolbar({ onUse }: { onUse: (tool: Tool) => void }) {
       () => onUse(tag(name)),
     ),
   );
-  const tools = TOOLS.map(([label, icon, tool]) =>
+  const tools = TOOLS.filter(([, , tool]) => offers(tagOf(tool))).map(([label, icon, tool]) =>
     key(t(label), <Glyph name={icon} size={22} />, () => onUse(tool)),
   );
   const colours = key(

@@ -11,7 +11,7 @@ type Granted = ClassRights['boards'];
 export function boardsFor(
   all: BridgeBoard[],
   granted: Granted,
-  { maxPostLength, asOf }: { maxPostLength: number; asOf: string | null },
+  { maxPostLength, tags, asOf }: Pick<Board, 'maxPostLength' | 'tags' | 'asOf'>,
 ): ReadableBoards {
   const below = new Map<string | null, BridgeBoard[]>();
   for (const board of all) below.set(board.parentId, [...(below.get(board.parentId) ?? []), board]);
@@ -38,6 +38,7 @@ export function boardsFor(
       allows: BOARD_TOOLS.filter((tool) => rights.includes(tool)),
       onWebsite: true,
       heading,
+      tags,
       showsAttachments: rights.includes('attachments'),
       asOf,
     };

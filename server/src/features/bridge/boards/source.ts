@@ -15,12 +15,16 @@ import { rightsReadAt, storedBoards, storedRights } from './stored';
 export const BOARDS_JOB = 'load website boards';
 
 const RIGHTS_LAST = HOUR;
+const COMMON_TAGS = ['b', 'i', 'u', 'color', 'size', 'url', 'img', 'quote', 'list', 'code'];
 const NO_BOARDS: ReadableBoards = new Map();
 
 const load = async (db: Db) => ({
   boards: (await storedBoards.read(db)) ?? [],
   classes: new Map(Object.entries((await storedRights.read(db)) ?? {})),
   maxPostLength: Math.min((await readSite(db))?.maxPostLength ?? Infinity, LONGEST_POST),
+  tags: [...COMMON_TAGS, ...((await readSite(db))?.customTags ?? [])].map((tag) =>
+    tag.toLowerCase(),
+  ),
   asOf: toIsoOrNull((await awaySince.read(db)) ?? null),
 });
 

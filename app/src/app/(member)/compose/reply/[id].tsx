@@ -31,7 +31,7 @@ export default function ReplyScreen() {
       context={known?.thread.title}
       back={threadLink(id)}
       draft={draft}
-      maxLength={known?.board.maxPostLength}
+      board={known?.board}
       refusal={(known ? replyProblem({ userId, ...known }) : lost)?.message}
       submit={{ label: t`Post reply`, sending, onPress: submit }}
     />

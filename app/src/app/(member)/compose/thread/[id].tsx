@@ -38,7 +38,7 @@ export default function NewThreadScreen() {
       context={board?.title}
       back={categoryLink(id)}
       draft={draft}
-      maxLength={board?.maxPostLength}
+      board={board}
       refusal={problem ? problem.message : undefined}
       submit={{ label: t`Post thread`, sending, onPress: submit }}
     />
