@@ -10,6 +10,10 @@ export const AUDIT_TOPICS = {
   moderation: [
     'chat.block',
     'chat.unblock',
+    'slowMode.set',
+    'slowMode.end',
+    'notice.pin',
+    'notice.unpin',
     'post.hide',
     'post.restore',
     'post.approve',

@@ -1,30 +1,60 @@
 import { z } from 'zod';
 
 import { httpCall, serverEvent, socketCall } from './call';
+import { groupIdSchema } from './groups';
 import { phrase } from './phrase';
 import { clientKeySchema, listOf, pageQuery, serialIdSchema, timeSchema } from './shapes';
-import { TEXT_LIMITS, textSchema } from './text';
+import { excerpt, TEXT_LIMITS, textSchema } from './text';
 
 export const CHAT_PAGE_SIZE = 50;
 
-export const channelSchema = z.enum(['public', 'admin']);
-export type Channel = z.infer<typeof channelSchema>;
+/** `public`, `admin`, or the id of a group that has a chatbox. */
+export type Channel = string;
+export const channelParams = z.object({ channel: groupIdSchema });
 
-/** Who reads and writes in each chatbox. */
-export const CHATBOX_READERS = { public: 'member', admin: 'staff' } as const;
+/** The chatbox's screen in the app. */
+export function chatboxPath(channel: Channel): string {
+  if (channel === 'public') return '/chat';
+  return channel === 'admin' ? '/admin-chat' : `/chatbox/${encodeURIComponent(channel)}`;
+}
+
+const statusSchema = z.enum(['visible', 'blocked']);
+
+const quoteSchema = z.object({
+  id: z.string(),
+  authorId: z.string(),
+  authorName: z.string(),
+  /** Its beginning. Empty for everyone while it is blocked. */
+  text: z.string(),
+  status: statusSchema,
+});
+
+export type ChatQuote = z.infer<typeof quoteSchema>;
+
+export const quoteOf = ({ id, authorId, authorName, text, status }: ChatQuote): ChatQuote => ({
+  id,
+  authorId,
+  authorName,
+  text: status === 'blocked' ? '' : excerpt(text),
+  status,
+});
 
 export const chatMessageSchema = z.object({
   id: z.string(),
-  channel: channelSchema,
+  channel: z.string(),
   authorId: z.string(),
   authorName: z.string(),
   /** Empty once the message is blocked, except for holders of `moderate`. */
   text: z.string(),
   createdAt: timeSchema,
-  status: z.enum(['visible', 'blocked']),
+  status: statusSchema,
   /** Only holders of `moderate` learn who blocked it. */
   blockedBy: z.string().optional(),
   blockedByName: z.string().optional(),
+  /** These two go with the text when the message is blocked. */
+  replyTo: quoteSchema.optional(),
+  /** Each `name` is as the text spells it, without the `@`. */
+  mentions: z.array(z.object({ userId: z.string(), name: z.string() })).optional(),
 });
 
 export type ChatMessage = z.infer<typeof chatMessageSchema>;
@@ -39,12 +69,12 @@ export interface BulkModeration extends Pick<
 }
 
 export const listChat = httpCall({
-  summary: 'A page of a chatbox, newest first',
+  summary: 'A page of a chatbox, newest first. With `after`, the page that follows that message',
   method: 'GET',
   path: '/chat/:channel/messages',
   access: 'member',
-  params: z.object({ channel: channelSchema }),
-  query: pageQuery,
+  params: channelParams,
+  query: pageQuery.extend({ after: serialIdSchema.optional() }),
   answer: listOf(chatMessageSchema),
 });
 
@@ -54,9 +84,10 @@ export const sendChat = socketCall({
   access: 'member',
   lock: 'locked',
   body: z.object({
-    channel: channelSchema,
+    channel: groupIdSchema,
     text: textSchema(TEXT_LIMITS.chat),
     clientKey: clientKeySchema,
+    replyToId: serialIdSchema.nullish(),
   }),
   answer: chatMessageSchema,
 });
@@ -69,7 +100,7 @@ const moderation = {
 } as const;
 
 export const blockChat = socketCall({
-  summary: 'Block a public message',
+  summary: 'Block a message',
   event: 'message.block',
   ...moderation,
 });
@@ -98,4 +129,6 @@ export const chatRestored = serverEvent('message.restored', chatMessageSchema);
 export const chatModeratedInBulk = serverEvent<BulkModeration>('messages.moderated');
 
 export const chatMessageNotFound = phrase('chat.notFound', 'The message was not found.');
+export const chatboxNotFound = phrase('chat.noChatbox', 'The chatbox was not found.');
+export const mentionedYou = phrase<{ name: string }>('chat.mention', '{name} mentioned you');
 export const noBlockingHere = phrase('chat.noBlocking', 'The admin chatbox has no blocking.');

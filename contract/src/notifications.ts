@@ -23,6 +23,7 @@ export const isFresh = (createdAt: number, now: number): boolean =>
 const GAME_KINDS = ['sms', 'payment', 'restart'] as const;
 export const NOTIFICATION_KINDS = [
   'pm',
+  'mention',
   'live',
   'forumReply',
   'push',
@@ -69,12 +70,25 @@ export const readInbox = httpCall({
   answer: inboxPageSchema,
 });
 
+const listedSchema = notificationSchema.extend({ read: z.boolean() });
+export type ListedNotification = z.infer<typeof listedSchema>;
+
 export const readLatestNotifications = httpCall({
   summary: "The caller's newest notifications, newest first",
   method: 'GET',
   path: '/notifications/latest',
   access: 'member',
-  answer: listOf(notificationSchema),
+  answer: listOf(listedSchema),
+});
+
+export const markNotificationsRead = httpCall({
+  summary: 'Mark notifications as read, on all devices',
+  method: 'POST',
+  path: '/notifications/read',
+  access: 'member',
+  lock: 'open',
+  body: z.object({ ids: z.array(serialIdSchema).min(1).max(NOTIFICATION_PAGE_SIZE) }),
+  answer: doneSchema,
 });
 
 export const registerDevice = httpCall({
@@ -101,6 +115,7 @@ export const inboxChanged = serverEvent<{ spreadMs: number }>('notifications.cha
 
 const togglesSchema = z.object({
   pm: z.boolean(),
+  mention: z.boolean(),
   live: z.boolean(),
   forumReply: z.boolean(),
   push: z.boolean(),

@@ -51,6 +51,8 @@ export const meSchema = userSchema.extend({
   /** The boards that they may read, by id: as `own` (their own threads), `read` or `moderate`. */
   boards: z.record(z.string(), z.string()),
   groups: z.array(groupSchema.extend({ chat: z.boolean() })),
+  /** The groups whose chatbox they read. */
+  chatboxes: z.array(groupSchema).default([]),
 });
 
 export type Me = z.infer<typeof meSchema>;

@@ -42,6 +42,7 @@ async function createApi(services: Services, webRoot: string): Promise<Api> {
     sendFinders: new Map(),
     calls: [],
     reviewSockets: review.all,
+    settleRooms: review.settle,
     http(call, handle) {
       api.calls.push(call);
       mountHttpCall(fastify, gate, call, handle);

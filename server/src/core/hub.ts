@@ -11,6 +11,8 @@ export const STAFF = 'staff';
 export const ADMINS = 'admins';
 export const permissionRoom = (permission: Permission): string => `permission:${permission}`;
 export const groupRoom = (groupId: string): string => `group:${groupId}`;
+/** The group's members who hold `moderate`. */
+export const groupModeratorsRoom = (groupId: string): string => `moderators:${groupId}`;
 export const roomOf = (userId: string): string => `user:${userId}`;
 
 const SPREAD_MS_PER_SOCKET = 2;
@@ -65,12 +67,12 @@ export class Hub {
 
   /** Reaches only this instance's sockets, for use in a signal's listener. */
   emitHere<Payload>(
-    room: string,
+    rooms: string | [string, ...string[]],
     event: ServerEvent<Payload>,
     payload: NoInfer<Payload>,
     except: string[] = [],
   ): void {
-    this.io.local.to(room).except(except).emit(event.name, payload);
+    this.io.local.to(rooms).except(except).emit(event.name, payload);
   }
 
   /** The time over which apps spread the fetch that an event to everyone causes. */

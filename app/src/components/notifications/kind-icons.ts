@@ -4,6 +4,7 @@ import type { GlyphName } from '@/components/ui/Glyph';
 
 export const KIND_ICONS: Record<NotificationKind, GlyphName> = {
   pm: 'mail-outline',
+  mention: 'at-outline',
   live: 'videocam-outline',
   forumReply: 'chatbubble-ellipses-outline',
   push: 'megaphone-outline',

@@ -7,6 +7,7 @@ import { warnBeforeUnload } from '@/lib/drafts/unload-warning';
 import { useForumSync } from '@/lib/forum/use-forum-sync';
 import { useIgnoredSync } from '@/lib/ignores/use-ignored-sync';
 import { useInboxSync } from '@/lib/messages/use-inbox-sync';
+import { useNotificationReadMarks } from '@/lib/notifications/use-latest';
 import { useNotificationDelivery } from '@/lib/notifications/use-notification-delivery';
 import { useOfflineReading } from '@/lib/pages/use-offline-reading';
 import { useCharacterSync } from '@/lib/characters/use-character-sync';
@@ -24,6 +25,7 @@ export function BackgroundWork() {
   useOfflineReading();
   useAdminSync();
   useNotificationDelivery();
+  useNotificationReadMarks();
   useEffect(keepConnected, []);
   useEffect(warnBeforeUnload, []);
   return <AdCheck />;

@@ -1,7 +1,7 @@
 import { t } from '@lingui/core/macro';
 import { meets } from '@rpg/contract/groups';
 import { type DrawerContentComponentProps, useDrawerStatus } from 'expo-router/drawer';
-import { useState } from 'react';
+import { Fragment, useState } from 'react';
 import { Platform, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -12,11 +12,12 @@ import { Initial } from '@/components/ui/Initial';
 import { useOpenReportCount } from '@/lib/admin/use-open-reports';
 import { useCommunity } from '@/lib/community/use-community';
 import { useUnreadTotal } from '@/lib/messages/use-inbox';
-import { useUnseenCount } from '@/lib/notifications/unseen';
+import { useUnreadNotificationCount } from '@/lib/notifications/use-latest';
 import { signOut } from '@/lib/session/lifecycle';
 import { useMe } from '@/lib/session/use-me';
 import { radius, space } from '@/theme/tokens';
 
+import { ChatboxRow, GroupChatboxRows } from './ChatboxRows';
 import { DrawerRow } from './DrawerRow';
 import { SECTION_GROUPS } from './sections';
 
@@ -28,10 +29,16 @@ export function DrawerMenu({ state, navigation }: DrawerContentComponentProps) {
   const [leaving, setLeaving] = useState(false);
   const counts: Record<string, number | null | undefined> = {
     messages: useUnreadTotal(),
-    latest: useUnseenCount(),
+    latest: useUnreadNotificationCount(),
     admin: useOpenReportCount(),
   };
   const groups = SECTION_GROUPS.filter(({ access = 'member' }) => meets(me, access));
+
+  const current = state.routes[state.index];
+  const groupId =
+    current?.name === 'chatbox/[id]'
+      ? (current.params as { id?: string } | undefined)?.id
+      : undefined;
 
   const open = (route: string) => {
     navigation.navigate(route);
@@ -59,16 +66,29 @@ export function DrawerMenu({ state, navigation }: DrawerContentComponentProps) {
             <AppText variant="meta" tone="muted" bold style={styles.title}>
               {t(title)}
             </AppText>
-            {sections.map(({ route, label, icon }) => (
-              <DrawerRow
-                key={route}
-                label={t(label)}
-                icon={icon}
-                count={counts[route]}
-                selected={state.routes[state.index]?.name === route}
-                onPress={() => open(route)}
-              />
-            ))}
+            {sections.map(({ route, label, icon, channel }) => {
+              const row = {
+                label: t(label),
+                icon,
+                selected: current?.name === route,
+                onPress: () => open(route),
+              };
+              return (
+                <Fragment key={route}>
+                  {channel ? (
+                    <ChatboxRow {...row} channel={channel} />
+                  ) : (
+                    <DrawerRow {...row} count={counts[route]} />
+                  )}
+                  {channel === 'public' && (
+                    <GroupChatboxRows
+                      selectedId={groupId}
+                      onOpened={() => navigation.closeDrawer()}
+                    />
+                  )}
+                </Fragment>
+              );
+            })}
           </View>
         ))}
         <DrawerRow label={t`Sign out`} icon="log-out" onPress={() => setLeaving(true)} />

@@ -1,5 +1,9 @@
+import { plural, t } from '@lingui/core/macro';
+import { View } from 'react-native';
+
 import { AppText } from '@/components/ui/AppText';
-import { CountPill, countedLabel } from '@/components/ui/CountPill';
+import { Badge } from '@/components/ui/Badge';
+import { cappedCount, CountPill, countedLabel } from '@/components/ui/CountPill';
 import { Glyph } from '@/components/ui/Glyph';
 import { Touchable } from '@/components/ui/Touchable';
 import { themedStyles, usePalette } from '@/theme/themed-styles';
@@ -7,19 +11,25 @@ import { radius, space } from '@/theme/tokens';
 
 import type { Section } from './sections';
 
-interface DrawerRowProps extends Pick<Section, 'icon'> {
+export interface DrawerRowProps extends Pick<Section, 'icon'> {
   label: string;
   selected?: boolean;
   count?: number | null;
+  mentions?: number;
   onPress: () => void;
 }
 
-export function DrawerRow({ label, icon, selected, count, onPress }: DrawerRowProps) {
+export function DrawerRow({ label, icon, selected, count, mentions, onPress }: DrawerRowProps) {
   const styles = useStyles();
   const { accent, muted } = usePalette();
+  const counted = countedLabel(label, count);
   return (
     <Touchable
-      aria-label={countedLabel(label, count)}
+      aria-label={
+        mentions
+          ? t`${counted}, ${plural(mentions, { one: '# mention', other: '# mentions' })}`
+          : counted
+      }
       aria-current={selected ? 'page' : undefined}
       accessibilityState={{ selected }}
       onPress={onPress}
@@ -33,6 +43,11 @@ export function DrawerRow({ label, icon, selected, count, onPress }: DrawerRowPr
       <AppText tone={selected ? 'accent' : 'text'} bold={selected} style={styles.label}>
         {label}
       </AppText>
+      {!!mentions && (
+        <View>
+          <Badge icon="at" tone="danger" label={cappedCount(mentions)} />
+        </View>
+      )}
       <CountPill count={count} />
     </Touchable>
   );

@@ -11,6 +11,8 @@ export interface Section {
   route: string;
   label: MessageDescriptor;
   icon: FilledIcon;
+  /** The chatbox that it shows. */
+  channel?: string;
 }
 
 interface SectionGroup {
@@ -24,7 +26,7 @@ export const SECTION_GROUPS: SectionGroup[] = [
     title: msg`Community`,
     sections: [
       { route: 'index', label: msg`Home`, icon: 'home' },
-      { route: 'chat', label: msg`Chatbox`, icon: 'chatbubbles' },
+      { route: 'chat', label: msg`Chatbox`, icon: 'chatbubbles', channel: 'public' },
       { route: 'messages', label: msg`Private messages`, icon: 'mail' },
       { route: 'forum', label: msg`Forum`, icon: 'library' },
       { route: 'recent', label: msg`Recent posts`, icon: 'time' },
@@ -37,7 +39,12 @@ export const SECTION_GROUPS: SectionGroup[] = [
     access: 'staff',
     sections: [
       { route: 'admin', label: msg`Admin panel`, icon: 'shield-checkmark' },
-      { route: 'admin-chat', label: msg`Admin chatbox`, icon: 'chatbox-ellipses' },
+      {
+        route: 'admin-chat',
+        label: msg`Admin chatbox`,
+        icon: 'chatbox-ellipses',
+        channel: 'admin',
+      },
     ],
   },
   {

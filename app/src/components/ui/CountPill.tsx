@@ -18,13 +18,15 @@ interface CountPillProps {
 export const countedLabel = (label: string, count: CountPillProps['count']): string =>
   count ? t`${label}, ${plural(count, { one: '# new', other: '# new' })}` : label;
 
+export const cappedCount = (count: number): string => (count > MOST ? `${MOST}+` : `${count}`);
+
 export function CountPill({ count, onBrand }: CountPillProps) {
   const styles = useStyles();
   if (!count) return null;
   return (
     <View style={[styles.pill, onBrand && styles.white]}>
       <AppText variant="meta" tone="onBrand" bold center chrome style={onBrand && styles.blue}>
-        {count > MOST ? `${MOST}+` : count}
+        {cappedCount(count)}
       </AppText>
     </View>
   );

@@ -10,6 +10,7 @@ export const ICON_NAMES = [
   'arrow-redo',
   'arrow-up',
   'attach',
+  'at',
   'ban',
   'boat',
   'bookmark',

@@ -16,6 +16,10 @@ export const TOPIC_LABELS = {
 const ACTION_LABELS: Record<AuditAction, (who: string, whom: string) => string> = {
   'chat.block': (who, whom) => t`${who} blocked a message by ${whom}`,
   'chat.unblock': (who, whom) => t`${who} unblocked a message by ${whom}`,
+  'slowMode.set': (who) => t`${who} set slow mode in a chatbox`,
+  'slowMode.end': (who) => t`${who} ended slow mode in a chatbox`,
+  'notice.pin': (who) => t`${who} pinned a notice in a chatbox`,
+  'notice.unpin': (who) => t`${who} removed the notice of a chatbox`,
   'post.hide': (who, whom) => t`${who} hid a post by ${whom}`,
   'post.restore': (who, whom) => t`${who} restored a post by ${whom}`,
   'post.approve': (who, whom) => t`${who} approved a post by ${whom}`,

@@ -18,9 +18,14 @@ const ignoredQuery = callQuery(listIgnored, {}, { persist: 'essential' });
 
 export const useIgnored = () => useQuery(ignoredQuery);
 
+const idsOf = (items: IgnoredMember[] | undefined) => new Set(items?.map(({ userId }) => userId));
+
+export const ignoredIdsNow = (): ReadonlySet<string> =>
+  idsOf(queryClient.getQueryData(ignoredQuery.queryKey)?.items);
+
 export function useIgnoredIds(): ReadonlySet<string> {
   const items = useIgnored().data?.items;
-  return useMemo(() => new Set(items?.map(({ userId }) => userId)), [items]);
+  return useMemo(() => idsOf(items), [items]);
 }
 
 export async function storeIgnored(items: IgnoredMember[]): Promise<void> {

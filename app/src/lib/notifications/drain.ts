@@ -13,7 +13,6 @@ import { readPermission } from './permission';
 import { isSilenced } from './silence';
 import { readTray, removeFromTray, showInTray } from './tray';
 import { freshItems, outdatedEntries, planTray, revisedEntries, type TrayEntry } from './tray-plan';
-import { markUnseen } from './unseen';
 
 export interface Arrival {
   entry: TrayEntry;
@@ -49,7 +48,6 @@ async function announce(items: InboxItem[], sessionEnd: AbortSignal): Promise<bo
     arrivals.push({ entry, inTray: await showInTray(entry) });
     if (sessionEnd.aborted) await removeFromTray(entry.key);
   }
-  if (!sessionEnd.aborted && arrivals.some(({ inTray }) => !inTray)) await markUnseen(audible);
   if (sessionEnd.aborted) return false;
   const handled = arrivals.flatMap((arrival) =>
     [...arrivalHandlers].map((handle) => handle(arrival)),

@@ -18,6 +18,12 @@ export const KIND_WORDING: Record<NotificationKind, KindWording> = {
       plural(count, { one: '# new private message', other: '# new private messages' }),
     discreet: msg`New private message`,
   },
+  mention: {
+    label: msg`Mentions`,
+    hint: msg`When someone names you in a chatbox`,
+    several: (count) => plural(count, { one: '# new mention', other: '# new mentions' }),
+    discreet: msg`New mention in a chatbox`,
+  },
   live: {
     label: msg`Live stream`,
     hint: msg`When the community goes live`,

@@ -5,10 +5,9 @@ import { defineBackgroundCheck, stopBackgroundChecks } from './background-task';
 import { eraseCursor } from './cursor';
 import { drainInbox } from './drain';
 import { clearTray, prepareTray } from './tray';
-import { eraseUnseen } from './unseen';
 
 export function setUpNotifications(): void {
   void prepareTray();
   defineBackgroundCheck(() => restoreSession().then(reconnectNow).then(drainInbox));
-  [clearTray, eraseCursor, eraseUnseen, stopBackgroundChecks].forEach(onSessionWipe);
+  [clearTray, eraseCursor, stopBackgroundChecks].forEach(onSessionWipe);
 }

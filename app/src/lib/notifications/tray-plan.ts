@@ -1,6 +1,12 @@
 import { plural, t } from '@lingui/core/macro';
 import { isolate } from '@rpg/contract/bidi';
-import { type InboxItem, isFresh, type NotificationKind } from '@rpg/contract/notifications';
+import { chatboxPath } from '@rpg/contract/chat';
+import {
+  type InboxItem,
+  isFresh,
+  type ListedNotification,
+  type NotificationKind,
+} from '@rpg/contract/notifications';
 import { translate } from '@rpg/contract/phrase';
 import type { List } from '@rpg/contract/shapes';
 
@@ -39,7 +45,8 @@ const keyOf = ({ id, kind, link }: InboxItem): string =>
 // so private text never enters one.
 function entryOf(newest: InboxItem, count: number, link: string): TrayEntry {
   const { several, discreet } = KIND_WORDING[newest.kind];
-  const single = discreet ? t(discreet) : isolate(bodyOf(newest));
+  const isPublic = placeOf(link) === chatboxPath('public');
+  const single = discreet && !isPublic ? t(discreet) : isolate(bodyOf(newest));
   return {
     key: keyOf(newest),
     itemId: newest.id,
@@ -82,9 +89,12 @@ export function planTray(items: InboxItem[]): TrayEntry[] {
     : [...entries.values()];
 }
 
-/** The shown entries whose item the server no longer lists: read elsewhere, hidden or too old. */
-export function outdatedEntries(shown: ShownEntry[], latest: List<InboxItem>): ShownEntry[] {
-  const standing = new Set(latest.items.map(({ id }) => id));
+/** The shown entries whose item the server no longer lists as unread. */
+export function outdatedEntries(
+  shown: ShownEntry[],
+  latest: List<ListedNotification>,
+): ShownEntry[] {
+  const standing = new Set(latest.items.filter(({ read }) => !read).map(({ id }) => id));
   const listedFrom = Number(latest.next ?? 0);
   return shown.filter(({ itemId }) => Number(itemId) >= listedFrom && !standing.has(itemId));
 }

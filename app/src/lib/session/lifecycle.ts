@@ -128,10 +128,11 @@ export async function updateBan(token: string, ban: Ban | null): Promise<boolean
 }
 
 /** All that decides what a member may see, as one list. */
-const rightsOf = ({ fullAdmin, permissions, groups, boards }: Me): string[] => [
+const rightsOf = ({ fullAdmin, permissions, groups, boards, chatboxes }: Me): string[] => [
   ...(fullAdmin ? ['admin'] : []),
   ...permissions,
   ...groups.map(({ id }) => `group:${id}`),
+  ...chatboxes.map(({ id }) => `chatbox:${id}`),
   ...Object.entries(boards).map(([id, level]) => `board:${id}:${level}`),
 ];
 

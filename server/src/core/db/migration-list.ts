@@ -29,6 +29,7 @@ export const MIGRATIONS: Record<string, () => Promise<Change>> = {
   '014': () => import('./migrations/014-bridge'),
   '015': () => import('./migrations/015-website-sends'),
   '016': () => import('./migrations/016-mailboxes'),
+  '017': () => import('./migrations/017-chatboxes'),
   '018': () => import('./migrations/018-outages'),
   '019': () => import('./migrations/019-game-links'),
 };

@@ -33,6 +33,8 @@ export interface Api {
   calls: Call[];
   /** Passes this instance's sockets through the gate again, after a change that affects all. */
   reviewSockets(): void;
+  /** Resolves once this instance's sockets are in the rooms that the stored rights give them. */
+  settleRooms(): Promise<void>;
 }
 
 export type Feature = (api: Api, services: Services) => void | Promise<void>;

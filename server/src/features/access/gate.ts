@@ -22,6 +22,7 @@ import { refuseIfBanned } from './bans';
 import { BoardAccess, type BoardSource } from './boards/board-access';
 import { ownBoards } from './boards/own-boards';
 import { type Caller, muteOf, runsAdBlocker, toUser } from './caller';
+import { chatGroupsOf } from './chatboxes';
 import { isSessionErased } from './erased-sessions';
 import { lookUpGroups } from './groups/views';
 import { requireAcceptedBuild } from './integrity';
@@ -104,7 +105,9 @@ export function createGate(services: Services) {
 
   async function describe(caller: Caller): Promise<Me> {
     const { rights, groupSettings } = caller;
-    const show = await lookUpGroups(store.db, groupSettings, rights, rights.groups);
+    const chatGroups = chatGroupsOf(caller);
+    const named = [...rights.groups, ...chatGroups];
+    const show = await lookUpGroups(store.db, groupSettings, rights, named);
     const now = clock();
     return {
       ...toUser(caller, now, groupSettings),
@@ -118,6 +121,7 @@ export function createGate(services: Services) {
         ...group,
         chat: groupSettings.get(group.id)!.chat,
       })),
+      chatboxes: show(chatGroups),
     };
   }
 

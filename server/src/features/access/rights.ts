@@ -1,4 +1,5 @@
 import {
+  can,
   isStaff,
   mayActOn,
   meets,
@@ -11,7 +12,14 @@ import { memberOutranksYou, permissionMissing } from '@rpg/contract/session';
 import type { Role } from '@rpg/contract/user';
 
 import type { Db } from '../../core/db/store';
-import { ADMINS, EVERYONE, groupRoom, permissionRoom, STAFF } from '../../core/hub';
+import {
+  ADMINS,
+  EVERYONE,
+  groupModeratorsRoom,
+  groupRoom,
+  permissionRoom,
+  STAFF,
+} from '../../core/hub';
 import { Refusal } from '../../core/refusal';
 import type { GroupSettings } from '../../core/settings/groups';
 import { adminsAndMembersOf, GROUP_SEPARATOR, selectRolesAndGroups } from './groups/queries';
@@ -98,4 +106,5 @@ export const roomsOf = (rights: Rights): string[] => [
   ...(rights.fullAdmin ? [ADMINS] : []),
   ...rights.permissions.map(permissionRoom),
   ...rights.groups.map(groupRoom),
+  ...(can(rights, 'moderate') ? rights.groups.map(groupModeratorsRoom) : []),
 ];

@@ -104,6 +104,7 @@ export async function reviewSockets(services: Services, gate: Gate) {
 
   return {
     all,
+    settle: () => jobs.run(JOB),
     count: () => reviews,
     welcome(socket: Socket): void {
       joinRooms(socket);

@@ -29,7 +29,7 @@ export async function adminList(
         rank: textOf(rank),
         rankPhrase: codedOf(rank),
         groups,
-        online: row.seenAt !== null && row.seenAt > onlineSince(now),
+        online: !row.hidden && row.seenAt !== null && row.seenAt > onlineSince(now),
       };
     })
     .sort((a, b) => Number(b.online) - Number(a.online));

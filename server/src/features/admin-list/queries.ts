@@ -8,7 +8,15 @@ export const selectStaff = (db: Db, groups: GroupSettings) =>
   db
     .selectFrom('users')
     .leftJoin('presence', 'presence.userId', 'users.id')
-    .select(['users.id', 'username', 'role', 'rank', 'presence.seenAt', GROUP_IDS])
+    .select([
+      'users.id',
+      'username',
+      'role',
+      'rank',
+      'presence.seenAt',
+      'presence.hidden',
+      GROUP_IDS,
+    ])
     .select(BAN_COLUMNS)
     .where('users.id', 'in', membersWhoMeet(db, groups, 'staff'))
     .where('state', '=', 'active')

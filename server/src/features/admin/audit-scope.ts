@@ -3,6 +3,7 @@ import { can } from '@rpg/contract/groups';
 
 import type { Db } from '../../core/db/store';
 import type { Caller } from '../access/caller';
+import { readsChatbox } from '../access/chatboxes';
 import { selectReadableIds, selectReadableThreadIds } from '../moderation/content/queries';
 
 const partsOf = ({ subject }: AuditEntry) => subject?.split(':') ?? [];
@@ -27,6 +28,9 @@ export async function visibleEntries(
     if (actor.id === viewer.id && kind !== 'character') return true;
     if (action.startsWith('report.') && target?.id === viewer.id) return false;
     if (kind === 'character') return can(viewer.rights, 'characters');
+    if (kind === 'chatbox' && !readsChatbox(viewer, entry.subject!.slice('chatbox:'.length))) {
+      return viewer.rights.fullAdmin;
+    }
     // A full admin also sees what was done in a board that has since been closed.
     return viewer.rights.fullAdmin || (readable.get(kind)?.includes(Number(id)) ?? true);
   });

@@ -4,86 +4,79 @@ import {
   type Channel,
   type ChatMessage,
   chatMessageNotFound,
+  type listChat,
   noBlockingHere,
   type sendChat,
 } from '@rpg/contract/chat';
 import type { List } from '@rpg/contract/shapes';
 
-import { toIso } from '../../core/clock';
 import { cursorOf, toPage } from '../../core/db/paging';
 import type { Db, Tx } from '../../core/db/store';
 import { found, Refusal } from '../../core/refusal';
 import { createOnce } from '../access/actions';
 import type { Caller } from '../access/caller';
-import { type ChatAccess, chatAccessOf, requireChatbox } from '../access/chatboxes';
+import { chatAccessOf, requireChatbox } from '../access/chatboxes';
 import { requireAuthorityOver } from '../access/rights';
-import { type NameOf, lookUpNames } from '../access/usernames';
 import { recordAudit } from '../audit/actions';
 import { chatModerated, chatStored } from './broadcast';
+import { recordMentions, withdrawMentions } from './mentions';
 import * as queries from './queries';
-
-function toMessage(row: queries.ChatRow, nameOf: NameOf, access: ChatAccess): ChatMessage {
-  const { channel, authorId, text, blockedBy } = row;
-  return {
-    id: String(row.id),
-    channel,
-    authorId,
-    authorName: nameOf(authorId),
-    text,
-    createdAt: toIso(row.createdAt),
-    status: blockedBy === null ? 'visible' : 'blocked',
-    ...(blockedBy !== null &&
-      access.seesBlockedText && { blockedBy, blockedByName: nameOf(blockedBy) }),
-  };
-}
-
-const peopleIn = (rows: queries.ChatRow[]) => rows.flatMap((row) => [row.authorId, row.blockedBy]);
+import { requireSlowModePause } from './rules';
+import { lookUpMessages, toBareMessage } from './views';
 
 async function readMessage(db: Db, caller: Caller, id: number): Promise<ChatMessage> {
   const access = chatAccessOf(caller);
-  const row = found(await queries.selectMessage(db, access, id), chatMessageNotFound);
-  return toMessage(row, await lookUpNames(db, peopleIn([row])), access);
+  const rows = await queries.selectMessages(db, access, [id]);
+  return (await lookUpMessages(db, access, rows))(found(rows[0], chatMessageNotFound));
 }
 
 export async function readChat(
   db: Db,
   caller: Caller,
   channel: Channel,
-  before: string | undefined,
+  { before, after }: ParsedInput<typeof listChat>['query'],
 ): Promise<List<ChatMessage>> {
   requireChatbox(caller, channel);
   const access = chatAccessOf(caller);
-  const rows = await queries.selectPage(db, access, channel, cursorOf(before));
-  const nameOf = await lookUpNames(db, peopleIn(rows));
-  return toPage(
-    rows,
-    CHAT_PAGE_SIZE,
-    (row) => toMessage(row, nameOf, access),
-    (row) => row.id,
-  );
+  const rows = after
+    ? await queries.selectNewer(db, access, channel, Number(after))
+    : await queries.selectOlder(db, access, channel, cursorOf(before));
+  const page = toPage(rows, CHAT_PAGE_SIZE, await lookUpMessages(db, access, rows), ({ id }) => id);
+  return after ? { ...page, next: page.items.at(-1)?.id ?? null } : page;
+}
+
+/** A quote must not carry a message to those who cannot read it. */
+async function requireQuotable(db: Db, caller: Caller, channel: Channel, id: number) {
+  const rows = await queries.selectMessages(db, chatAccessOf(caller), [id]);
+  if (rows[0]?.channel !== channel) throw new Refusal('not_found', chatMessageNotFound());
 }
 
 export function postChat(
   tx: Tx,
   caller: Caller,
-  { channel, text, clientKey }: ParsedInput<typeof sendChat>['body'],
+  { channel, text, clientKey, replyToId: quoted }: ParsedInput<typeof sendChat>['body'],
 ): Promise<ChatMessage> {
   requireChatbox(caller, channel);
   const authorId = caller.id;
+  const replyToId = quoted ? Number(quoted) : null;
 
   async function create(): Promise<ChatMessage> {
-    const row = { channel, authorId, text, createdAt: tx.now };
-    const { id } = (await queries.insertMessage(tx.db, row))!;
-    const message = toMessage(
-      { ...row, id, blockedBy: null },
-      () => caller.username,
-      chatAccessOf(caller),
-    );
+    if (replyToId) await requireQuotable(tx.db, caller, channel, replyToId);
+    await requireSlowModePause(tx, caller, channel);
+    const values = { channel, authorId, text, createdAt: tx.now, replyToId };
+    const { id } = (await queries.insertMessage(tx.db, values))!;
+    const row = { ...values, id, blockedBy: null };
+    const mentions = await recordMentions(tx, caller, row);
+    const message =
+      replyToId || mentions > 0
+        ? await readMessage(tx.db, caller, id)
+        : toBareMessage(row, () => caller.username, chatAccessOf(caller));
     tx.afterCommit((hub) => hub.raise(chatStored, message));
     return message;
   }
 
-  return createOnce(tx, { authorId, clientKey, content: ['chat', channel, text] }, create, (id) =>
+  const content = ['chat', channel, text, ...(replyToId ? [replyToId] : [])];
+  return createOnce(tx, { authorId, clientKey, content }, create, (id) =>
     readMessage(tx.db, caller, id),
   );
 }
@@ -100,7 +93,8 @@ export async function setChatBlocked(
   await requireAuthorityOver(tx.db, moderator, held.authorId);
   if ((held.status === 'blocked') === blocked) return held;
 
-  await queries.updateBlocker(tx.db, id, blocked ? moderator.id : null);
+  await queries.updateBlocker(tx.db, [id], blocked ? moderator.id : null);
+  if (blocked) await withdrawMentions(tx, [id]);
   const action = blocked ? 'chat.block' : 'chat.unblock';
   await recordAudit(tx, {
     actorId: moderator.id,

@@ -1,27 +1,30 @@
 import type { Db, Tx } from '../../core/db/store';
 import type { Caller } from '../access/caller';
-import { chatAccessOf } from '../access/chatboxes';
+import { chatGroupsOf } from '../access/chatboxes';
 import { bulkModerated } from './broadcast';
+import { withdrawMentions } from './mentions';
+import { updateBlocker } from './queries';
 
 /** The messages that the viewer can report or moderate, blocked ones included. */
 export const readableMessages = (db: Db, viewer: Caller) =>
   db
     .selectFrom('chatMessages')
     .select(['id', 'authorId', 'text', 'createdAt', 'blockedBy as hiddenBy'])
-    .where('channel', '=', 'public')
-    .where('channel', 'in', chatAccessOf(viewer).channels);
+    .where('channel', 'in', ['public', ...chatGroupsOf(viewer)]);
 
-/** For ids from `readableMessages`. One event tells of them all, and the caller audits it. */
+/** For ids from `readableMessages`. One event a chatbox tells of them, and the caller audits it. */
 export async function setMessagesBlocked(
   tx: Tx,
   admin: Caller,
   ids: number[],
   blocked: boolean,
 ): Promise<void> {
-  const blockedBy = blocked ? admin.id : null;
-  await tx.db.updateTable('chatMessages').set({ blockedBy }).where('id', 'in', ids).execute();
+  const rows = await updateBlocker(tx.db, ids, blocked ? admin.id : null);
+  if (blocked) await withdrawMentions(tx, ids);
   const blocker = blocked && { blockedBy: admin.id, blockedByName: admin.username };
-  tx.afterCommit((hub) =>
-    hub.raise(bulkModerated, { channel: 'public', ids: ids.map(String), blocked, ...blocker }),
-  );
+  for (const channel of new Set(rows.map((row) => row.channel))) {
+    const changed = rows.filter((row) => row.channel === channel);
+    const change = { channel, ids: changed.map(({ id }) => String(id)), blocked, ...blocker };
+    tx.afterCommit((hub) => hub.raise(bulkModerated, change));
+  }
 }

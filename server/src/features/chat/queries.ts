@@ -7,9 +7,9 @@ import type { ChatAccess } from '../access/chatboxes';
 const messages = (db: Db) =>
   db
     .selectFrom('chatMessages')
-    .select(['id', 'channel', 'authorId', 'text', 'createdAt', 'blockedBy']);
+    .select(['id', 'channel', 'authorId', 'text', 'createdAt', 'blockedBy', 'replyToId']);
 
-const page = prepared((db, param: Params<{ channel: Channel; before: number }>) =>
+const older = prepared((db, param: Params<{ channel: Channel; before: number }>) =>
   messages(db)
     .where('channel', '=', param('channel'))
     .where('id', '<', param('before'))
@@ -17,41 +17,73 @@ const page = prepared((db, param: Params<{ channel: Channel; before: number }>) 
     .limit((eb) => eb.lit(CHAT_PAGE_SIZE + 1)),
 );
 
-export type ChatRow = Awaited<ReturnType<typeof page>>[number];
+export type ChatRow = Awaited<ReturnType<typeof older>>[number];
 
 const asSeenWith = (access: ChatAccess, row: ChatRow): ChatRow =>
-  row.blockedBy === null || access.seesBlockedText ? row : { ...row, text: '' };
+  row.blockedBy === null || access.seesBlockedText ? row : { ...row, text: '', replyToId: null };
 
-export async function selectPage(
-  db: Db,
-  access: ChatAccess,
-  channel: Channel,
-  before: number,
-): Promise<ChatRow[]> {
-  const rows = access.channels.includes(channel) ? await page(db, { channel, before }) : [];
-  return rows.map((row) => asSeenWith(access, row));
+const seenWith = (access: ChatAccess, rows: ChatRow[]): ChatRow[] =>
+  rows
+    .filter(({ channel }) => access.channels.includes(channel))
+    .map((row) => asSeenWith(access, row));
+
+/** Newest first, and one more than a page. */
+export const selectOlder = async (db: Db, access: ChatAccess, channel: Channel, before: number) =>
+  seenWith(access, await older(db, { channel, before }));
+
+/** The page that follows a message, newest first. */
+export async function selectNewer(db: Db, access: ChatAccess, channel: Channel, after: number) {
+  const rows = await messages(db)
+    .where('channel', '=', channel)
+    .where('id', '>', after)
+    .orderBy('id')
+    .limit(CHAT_PAGE_SIZE)
+    .execute();
+  return seenWith(access, rows.reverse());
 }
 
-export async function selectMessage(db: Db, access: ChatAccess, id: number) {
-  const row = await messages(db)
-    .where('id', '=', id)
-    .where('channel', 'in', access.channels)
-    .executeTakeFirst();
-  return row && asSeenWith(access, row);
-}
+export const selectMessages = async (db: Db, access: ChatAccess, ids: number[]) =>
+  ids.length === 0 ? [] : seenWith(access, await messages(db).where('id', 'in', ids).execute());
 
-export const insertMessage = preparedOne(
-  (db, param: Params<Pick<ChatRow, 'channel' | 'authorId' | 'text' | 'createdAt'>>) =>
-    db
-      .insertInto('chatMessages')
-      .values({
-        channel: param('channel'),
-        authorId: param('authorId'),
-        text: param('text'),
-        createdAt: param('createdAt'),
-      })
-      .returning('id'),
+export const insertMessage = preparedOne((db, param: Params<Omit<ChatRow, 'id' | 'blockedBy'>>) =>
+  db
+    .insertInto('chatMessages')
+    .values({
+      channel: param('channel'),
+      authorId: param('authorId'),
+      text: param('text'),
+      createdAt: param('createdAt'),
+      replyToId: param('replyToId'),
+    })
+    .returning('id'),
 );
 
-export const updateBlocker = (db: Db, id: number, blockedBy: string | null) =>
-  db.updateTable('chatMessages').set({ blockedBy }).where('id', '=', id).execute();
+export const selectLastSentAt = async (db: Db, channel: Channel, authorId: string) =>
+  (
+    await db
+      .selectFrom('chatMessages')
+      .select('createdAt')
+      .where('authorId', '=', authorId)
+      .where('channel', '=', channel)
+      .orderBy('id', 'desc')
+      .limit(1)
+      .executeTakeFirst()
+  )?.createdAt;
+
+export const updateBlocker = (db: Db, ids: number[], blockedBy: string | null) =>
+  db
+    .updateTable('chatMessages')
+    .set({ blockedBy })
+    .where('id', 'in', ids)
+    .returning(['id', 'channel'])
+    .execute();
+
+export const selectMentions = async (db: Db, messageIds: number[]) =>
+  messageIds.length === 0
+    ? []
+    : db
+        .selectFrom('chatMentions')
+        .select(['messageId', 'userId', 'name'])
+        .where('messageId', 'in', messageIds)
+        .orderBy('userId')
+        .execute();

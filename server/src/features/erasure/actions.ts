@@ -13,6 +13,7 @@ import { eraseLockHistory } from '../ads/actions';
 import { recordAudit } from '../audit/actions';
 import { eraseBans } from '../bans/actions';
 import { eraseCharacters } from '../characters/actions';
+import { withdrawMentionsBy } from '../chat/mentions';
 import { eraseForumData } from '../forum/actions';
 import { eraseSomeMessages, overwriteMessages } from '../messages/erasure';
 import { eraseGameLinks } from '../game-links/actions';
@@ -79,6 +80,7 @@ async function eraseProfile(tx: Tx, userId: string, source: Source): Promise<voi
     eraseBans,
     eraseCharacters,
     eraseGameLinks,
+    withdrawMentionsBy,
     eraseForumData,
     eraseModeration,
     eraseNotificationsOf,

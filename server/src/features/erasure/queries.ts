@@ -7,6 +7,7 @@ import { recipientOf } from '../notifications/queries';
 
 const OWN_TABLES = [
   'presence',
+  'chatReads',
   'observedBans',
   'knownDevices',
   'usedCodes',
@@ -19,6 +20,10 @@ const OWN_TABLES = [
 
 /** Each deletes one slice of the rows that an active member has by the thousand. */
 export const LARGE_SETS: ((db: Db, userId: string) => Promise<number>)[] = [
+  (db, userId) =>
+    deleteSome(db, 'chatMentions', ['messageId', 'userId'], (rows) =>
+      rows.where('userId', '=', userId),
+    ),
   (db, userId) =>
     deleteSome(db, 'receipts', ['authorId', 'clientKey'], (rows) =>
       rows.where('authorId', '=', userId),

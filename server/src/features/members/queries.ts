@@ -13,7 +13,7 @@ export const selectProfiles = (db: Db, ids: string[]) =>
     .execute();
 
 /** Present usernames only: former names and characters are for staff. */
-export const selectIdsByPrefix = (db: Db, key: string) =>
+export const membersByPrefix = (db: Db, key: string) =>
   db
     .selectFrom('searchNames')
     .innerJoin('users', 'users.id', 'searchNames.userId')
@@ -22,6 +22,7 @@ export const selectIdsByPrefix = (db: Db, key: string) =>
     .where('key', '>=', key)
     .where('key', '<', key + AFTER_ANY_CHARACTER)
     .where('state', '=', 'active')
-    .orderBy('key')
-    .limit(MEMBERS_FOUND)
-    .execute();
+    .orderBy('key');
+
+export const selectIdsByPrefix = (db: Db, key: string) =>
+  membersByPrefix(db, key).limit(MEMBERS_FOUND).execute();

@@ -12,7 +12,7 @@ import type { Db, Tx } from '../../core/db/store';
 import { fromStoredPhrase } from '../../core/db/stored-phrase';
 import type { Caller } from '../access/caller';
 import * as queries from './queries';
-import { withoutUnreadablePosts } from './readable';
+import { withoutUnreadable } from './readable';
 
 async function pageOf(db: Db, caller: Caller, rows: queries.ItemRow[]): Promise<List<InboxItem>> {
   const { items, next } = toPage(
@@ -28,7 +28,7 @@ async function pageOf(db: Db, caller: Caller, rows: queries.ItemRow[]): Promise<
     (row) => row.id,
   );
   const available = items.filter(({ kind }) => isKindAvailable(kind));
-  return { items: await withoutUnreadablePosts(db, caller.boards, available), next };
+  return { items: await withoutUnreadable(db, caller, available), next };
 }
 
 export async function inboxPage(

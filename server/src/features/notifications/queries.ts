@@ -191,6 +191,7 @@ export async function deleteAllOf(db: Db, userId: string): Promise<void> {
   await db.deleteFrom('notifications').where('recipient', '=', recipientOf(userId)).execute();
   await db.deleteFrom('notificationPrefs').where('userId', '=', userId).execute();
   await db.deleteFrom('notificationGaps').where('userId', '=', userId).execute();
+  await db.deleteFrom('notificationReads').where('userId', '=', userId).execute();
   await db.deleteFrom('inboxCursors').where('userId', '=', userId).execute();
   await db.deleteFrom('pushes').where('targetUserId', '=', userId).execute();
 }

@@ -1,23 +1,40 @@
 import type { Db } from '../../core/db/store';
-import type { BoardAccess } from '../access/boards/board-access';
 import { postsWithThreads, publishedPosts } from '../access/boards/conditions';
+import type { Caller } from '../access/caller';
+import { chatAccessOf } from '../access/chatboxes';
 
-const postIdOf = (subject: string) =>
-  subject.startsWith('post:') ? Number(subject.slice(5)) : null;
+type Readable = (db: Db, caller: Caller, ids: number[]) => Promise<{ id: number }[]>;
 
-/** Asked on delivery, as a thread may have moved or the member left a group since the reply. */
-export async function withoutUnreadablePosts<Row extends { subject: string }>(
+/** By the first part of a subject, such as `post` in `post:91`. */
+const READABLE: Record<string, Readable> = {
+  post: (db, { boards }, ids) =>
+    postsWithThreads(db)
+      .select('posts.id')
+      .where('posts.id', 'in', ids)
+      .where(publishedPosts(boards))
+      .execute(),
+  chat: (db, caller, ids) =>
+    db
+      .selectFrom('chatMessages')
+      .select('id')
+      .where('id', 'in', ids)
+      .where('channel', 'in', chatAccessOf(caller).channels)
+      .execute(),
+};
+
+/** Asked on delivery, as a thread may have moved or the member left a group since. */
+export async function withoutUnreadable<Row extends { subject: string }>(
   db: Db,
-  access: BoardAccess,
+  caller: Caller,
   rows: Row[],
 ): Promise<Row[]> {
-  const ids = rows.flatMap(({ subject }) => postIdOf(subject) ?? []);
-  if (ids.length === 0) return rows;
-  const readable = await postsWithThreads(db)
-    .select('posts.id')
-    .where('posts.id', 'in', ids)
-    .where(publishedPosts(access))
-    .execute();
-  const allowed = new Set([null, ...readable.map(({ id }) => id)]);
-  return rows.filter(({ subject }) => allowed.has(postIdOf(subject)));
+  const withheld = new Set<string>();
+  for (const [kind, selectReadable] of Object.entries(READABLE)) {
+    const subjects = rows.map((row) => row.subject).filter((one) => one.startsWith(`${kind}:`));
+    if (subjects.length === 0) continue;
+    subjects.forEach((subject) => withheld.add(subject));
+    const ids = subjects.map((subject) => Number(subject.slice(kind.length + 1)));
+    for (const { id } of await selectReadable(db, caller, ids)) withheld.delete(`${kind}:${id}`);
+  }
+  return rows.filter(({ subject }) => !withheld.has(subject));
 }

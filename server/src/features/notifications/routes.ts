@@ -1,6 +1,7 @@
 import {
   changeNotificationPrefs,
   confirmDelivery,
+  markNotificationsRead,
   readInbox,
   readLatestNotifications,
   readNotificationPrefs,
@@ -11,13 +12,20 @@ import { DONE } from '@rpg/contract/shapes';
 import type { Feature } from '../access/api';
 import { confirmShown, inboxPage, latestItems } from './inbox';
 import { changePrefs, prefsOf } from './prefs';
+import { deleteSpentMarks, markRead, withReadMarks } from './read-marks';
 import { deleteExpired, deleteSpentGaps, selectConfirmedId } from './queries';
 
 export const notificationRoutes: Feature = (api, { clock, jobs, store }) => {
   api.http(readInbox, ({ caller, query }) =>
     inboxPage(store.db, caller, Number(query.after ?? 0), clock()),
   );
-  api.http(readLatestNotifications, ({ caller }) => latestItems(store.db, caller, clock()));
+  api.http(readLatestNotifications, async ({ caller }) =>
+    withReadMarks(store.db, caller, await latestItems(store.db, caller, clock())),
+  );
+  api.http(markNotificationsRead, async ({ caller, body }) => {
+    await store.write((tx) => markRead(tx, caller, body.ids));
+    return DONE;
+  });
 
   api.http(registerDevice, async ({ caller }) => ({
     confirmedId: String(await selectConfirmedId(store.db, caller.id)),
@@ -33,5 +41,6 @@ export const notificationRoutes: Feature = (api, { clock, jobs, store }) => {
   );
 
   jobs.prune('notifications', ({ db, now }) => deleteExpired(db, now));
+  jobs.prune('notification marks', ({ db }) => deleteSpentMarks(db));
   jobs.prune('notification gaps', ({ db }) => deleteSpentGaps(db));
 };

@@ -1,13 +1,15 @@
+import { changePresence, readPresence } from '@rpg/contract/chatboxes';
+
 import { SECOND } from '../../core/clock';
 import type { Feature } from '../access/api';
 import { stateOf } from '../access/socket-review';
-import { upsertPresence } from './queries';
+import { selectHidden, upsertHidden, upsertPresence } from './queries';
 
 const HEARTBEAT = 20 * SECOND;
 const MEMBERS_PER_WRITE = 500;
 
 /** Presence is kept in the database, so a lost instance's members go offline by themselves. */
-export const presenceRoutes: Feature = (_api, { hub, jobs, store }) => {
+export const presenceRoutes: Feature = (api, { hub, jobs, store }) => {
   const seen = new Set<string>();
 
   async function record(): Promise<void> {
@@ -23,6 +25,14 @@ export const presenceRoutes: Feature = (_api, { hub, jobs, store }) => {
     seen.add(userId);
     void jobs.run('presence');
   }
+
+  api.http(readPresence, async ({ caller }) => ({
+    hidden: await selectHidden(store.db, caller.id),
+  }));
+  api.http(changePresence, async ({ caller, body }) => {
+    await store.write(({ db, now }) => upsertHidden(db, caller.id, body.hidden, now));
+    return body;
+  });
 
   hub.io.on('connection', (socket) => {
     const { id } = stateOf(socket).me;

@@ -1,5 +1,14 @@
+import { t } from '@lingui/core/macro';
+
 import { Chatbox } from '@/components/chat/Chatbox';
 
 export default function ChatScreen() {
-  return <Chatbox channel="public" />;
+  return (
+    <Chatbox
+      channel="public"
+      title={t`Chatbox`}
+      placeholder={t`Write to everyone`}
+      hint={t`Say hello below.`}
+    />
+  );
 }

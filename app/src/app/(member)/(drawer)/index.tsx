@@ -2,6 +2,7 @@ import { t } from '@lingui/core/macro';
 
 import { AdSlot } from '@/components/ads/AdSlot';
 import { LatestPosts } from '@/components/forum/lists/LatestPosts';
+import { NotificationBell } from '@/components/notifications/NotificationBell';
 import { NotificationInvitation } from '@/components/notifications/NotificationInvitation';
 import { MiniPlayer } from '@/components/radio/MiniPlayer';
 import { HomeShortcuts } from '@/components/shell/HomeShortcuts';
@@ -18,6 +19,7 @@ export default function HomeScreen() {
     <Page
       title={name}
       subtitle={t`Welcome, ${username}`}
+      aside={<NotificationBell />}
       headerExtra={<HomeShortcuts />}
       onRefresh={() => queryClient.refetchQueries({ type: 'active' })}
     >

@@ -6,12 +6,14 @@ import { formatMoment } from '@/lib/format/time';
 import { openNotificationLink } from '@/lib/notifications/open-notification';
 import { bodyOf, titleOf } from '@/lib/notifications/tray-plan';
 import { useLatestNotifications } from '@/lib/notifications/use-latest';
+import { useNewIds } from '@/lib/notifications/use-new-ids';
 
 const openerOf = (link: string | null) =>
   link === null ? undefined : () => openNotificationLink(link);
 
 export default function LatestNotificationsScreen() {
   const query = useLatestNotifications();
+  const newIds = useNewIds(query.data?.items);
   return (
     <ListPage
       title={t`Latest notifications`}
@@ -25,13 +27,14 @@ export default function LatestNotificationsScreen() {
           title={titleOf(item)}
           body={bodyOf(item)}
           when={formatMoment(item.createdAt)}
+          isNew={newIds.includes(item.id)}
           onPress={openerOf(item.link)}
         />
       )}
       empty={{
         icon: 'notifications-outline',
         title: t`Nothing new`,
-        hint: t`Replies, unread messages and news from the admins stay here for 3 days.`,
+        hint: t`Mentions, replies, unread messages and news from the admins stay here for 3 days.`,
       }}
     />
   );

@@ -26,7 +26,7 @@ export interface AccessTables {
     awaits: WebsiteSendKind | null;
     createdAt: number;
   };
-  presence: { userId: string; seenAt: number };
+  presence: { userId: string; seenAt: number; hidden: Generated<Flag> };
   /** Lets an erased member's phones learn of the erasure. It names nobody. */
   erasedSessions: { id: string; expiresAt: number };
   auditEntries: {

@@ -23,6 +23,7 @@ export interface NotificationsTables {
   };
   /** How far any of a member's devices has shown their inbox. */
   inboxCursors: { userId: string; confirmedId: number };
+  notificationReads: { userId: string; notificationId: number };
   /** A toggle with no row is on. While one is off, what follows `sinceId` is withheld. */
   notificationPrefs: { userId: string; kind: NotificationKind; enabled: Flag; sinceId: number };
   /** The ids that were given out while a toggle was off, which stay withheld. */

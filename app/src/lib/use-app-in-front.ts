@@ -1,0 +1,5 @@
+import { focusManager } from '@tanstack/react-query';
+import { useSyncExternalStore } from 'react';
+
+export const useAppInFront = (): boolean =>
+  useSyncExternalStore(focusManager.subscribe, () => focusManager.isFocused());

@@ -1,0 +1,89 @@
+import type { ParsedInput } from '@rpg/contract/call';
+import type { Channel } from '@rpg/contract/chat';
+import {
+  type changeChatbox,
+  type ChatboxRules,
+  slowModeSet,
+  slowModeWait,
+} from '@rpg/contract/chatboxes';
+import { can } from '@rpg/contract/groups';
+import type { Wording } from '@rpg/contract/phrase';
+import type { Updateable } from 'kysely';
+
+import { SECOND, toIso } from '../../core/clock';
+import { type Params, preparedOne } from '../../core/db/prepared';
+import type { Schema } from '../../core/db/schema';
+import type { Db, Tx } from '../../core/db/store';
+import { Refusal } from '../../core/refusal';
+import type { Caller } from '../access/caller';
+import { requireChatbox } from '../access/chatboxes';
+import { lookUpNames } from '../access/usernames';
+import { recordAudit } from '../audit/actions';
+import { rulesChanged } from './broadcast';
+import { selectLastSentAt } from './queries';
+
+const selectPause = preparedOne((db, param: Params<{ channel: Channel }>) =>
+  db.selectFrom('chatboxes').select('slowModeSeconds').where('channel', '=', param('channel')),
+);
+
+/** Looks up the slow mode and the notice of chatboxes that the caller reads. */
+export async function lookUpRules(db: Db, channels: Channel[]) {
+  const rows = await db
+    .selectFrom('chatboxes')
+    .selectAll()
+    .where('channel', 'in', channels)
+    .execute();
+  const nameOf = await lookUpNames(
+    db,
+    rows.map(({ pinnedBy }) => pinnedBy),
+  );
+  return (channel: Channel): ChatboxRules => {
+    const row = rows.find((held) => held.channel === channel);
+    const notice = row?.notice
+      ? { text: row.notice, authorName: nameOf(row.pinnedBy!), pinnedAt: toIso(row.pinnedAt!) }
+      : null;
+    return { channel, slowModeSeconds: row?.slowModeSeconds ?? 0, notice };
+  };
+}
+
+export async function requireSlowModePause({ db, now }: Tx, author: Caller, channel: Channel) {
+  const pause = (await selectPause(db, { channel }))?.slowModeSeconds;
+  if (!pause || can(author.rights, 'moderate')) return;
+  const lastSentAt = (await selectLastSentAt(db, channel, author.id)) ?? 0;
+  const seconds = Math.min(pause, Math.ceil((lastSentAt - now) / SECOND + pause));
+  if (seconds <= 0) return;
+  throw new Refusal('rate_limited', slowModeWait({ seconds }), { retryAfterSec: seconds });
+}
+
+export async function changeRules(
+  tx: Tx,
+  moderator: Caller,
+  channel: Channel,
+  { slowModeSeconds, notice }: ParsedInput<typeof changeChatbox>['body'],
+): Promise<ChatboxRules> {
+  requireChatbox(moderator, channel);
+  const read = async () => (await lookUpRules(tx.db, [channel]))(channel);
+  const held = await read();
+
+  async function apply(change: Updateable<Schema['chatboxes']>, action: string, detail?: Wording) {
+    await tx.db
+      .insertInto('chatboxes')
+      .values({ ...change, channel })
+      .onConflict((conflict) => conflict.column('channel').doUpdateSet(change))
+      .execute();
+    await recordAudit(tx, { actorId: moderator.id, action, subject: `chatbox:${channel}`, detail });
+  }
+
+  if (slowModeSeconds !== undefined && slowModeSeconds !== held.slowModeSeconds) {
+    if (slowModeSeconds === 0) await apply({ slowModeSeconds }, 'slowMode.end');
+    else
+      await apply({ slowModeSeconds }, 'slowMode.set', slowModeSet({ seconds: slowModeSeconds }));
+  }
+  if (notice !== undefined && notice !== (held.notice?.text ?? null)) {
+    const pinned = { notice, pinnedBy: moderator.id, pinnedAt: tx.now };
+    await apply(pinned, notice ? 'notice.pin' : 'notice.unpin');
+  }
+  const rules = await read();
+  tx.afterCommit((hub) => hub.raise(rulesChanged, rules));
+  return rules;
+}

@@ -1,0 +1,106 @@
+import type { Channel } from '@rpg/contract/chat';
+import {
+  type ChatboxState,
+  chatRead,
+  UNREAD_IDS_LISTED,
+  type UnreadIds,
+} from '@rpg/contract/chatboxes';
+
+import { type Params, prepared, preparedOne } from '../../core/db/prepared';
+import type { Db, Tx } from '../../core/db/store';
+import { roomOf } from '../../core/hub';
+import type { Caller } from '../access/caller';
+import { chatAccessOf, requireChatbox } from '../access/chatboxes';
+import { selectIgnored } from '../ignores/queries';
+import { lookUpRules } from './rules';
+
+type Mark = { userId: string; channel: Channel; throughId: number };
+
+const selectNewestUpTo = preparedOne((db, param: Params<Omit<Mark, 'userId'>>) =>
+  db
+    .selectFrom('chatMessages')
+    .select('id')
+    .where('channel', '=', param('channel'))
+    .where('id', '<=', param('throughId'))
+    .orderBy('id', 'desc')
+    .limit(1),
+);
+
+const raiseMark = prepared((db, param: Params<Mark>) =>
+  db
+    .insertInto('chatReads')
+    .values({ userId: param('userId'), channel: param('channel'), throughId: param('throughId') })
+    .onConflict((conflict) =>
+      conflict
+        .columns(['userId', 'channel'])
+        .doUpdateSet({ throughId: param('throughId') })
+        .where('chatReads.throughId', '<', param('throughId')),
+    )
+    .returning('throughId'),
+);
+
+/** The mark only rises, and never past the newest message. */
+export async function markRead(tx: Tx, reader: Caller, channel: Channel, throughId: number) {
+  requireChatbox(reader, channel);
+  const newest = await selectNewestUpTo(tx.db, { channel, throughId });
+  if (!newest) return;
+  const raised = await raiseMark(tx.db, { userId: reader.id, channel, throughId: newest.id });
+  if (raised.length === 0) return;
+  const mark = { channel, throughId: String(newest.id) };
+  tx.afterCommit((hub) => hub.emit(roomOf(reader.id), chatRead, mark));
+}
+
+const toUnreadIds = (rows: { id: number }[]): UnreadIds => ({
+  ids: rows.slice(0, UNREAD_IDS_LISTED).map(({ id }) => String(id)),
+  more: rows.length > UNREAD_IDS_LISTED,
+});
+
+async function unreadAfter(db: Db, { userId, channel, throughId }: Mark, uncounted: string[]) {
+  const counted = db
+    .selectFrom('chatMessages')
+    .select('id')
+    .where('blockedBy', 'is', null)
+    .where('authorId', 'not in', uncounted)
+    .limit(UNREAD_IDS_LISTED + 1);
+  const unread = await counted
+    .where('channel', '=', channel)
+    .where('id', '>', throughId)
+    .orderBy('id', 'desc')
+    .execute();
+  const mentions =
+    unread.length === 0
+      ? []
+      : await counted
+          .innerJoin('chatMentions as mention', 'mention.messageId', 'chatMessages.id')
+          .where('mention.userId', '=', userId)
+          .where('mention.channel', '=', channel)
+          .where('mention.messageId', '>', throughId)
+          .orderBy('mention.messageId', 'desc')
+          .execute();
+  return { unread: toUnreadIds(unread), mentions: toUnreadIds(mentions) };
+}
+
+export async function chatboxesOf(
+  db: Db,
+  reader: Caller,
+  onlineIn: (channel: Channel) => number,
+): Promise<ChatboxState[]> {
+  const { id: userId, groupSettings } = reader;
+  const { channels } = chatAccessOf(reader);
+  const rulesOf = await lookUpRules(db, channels);
+  const marks = await db.selectFrom('chatReads').selectAll().where('userId', '=', userId).execute();
+  const ignored = await selectIgnored(db, groupSettings, userId);
+  const uncounted = [userId, ...ignored.map((member) => member.userId)];
+
+  const states: ChatboxState[] = [];
+  for (const channel of channels) {
+    const throughId = marks.find((mark) => mark.channel === channel)?.throughId ?? 0;
+    states.push({
+      ...rulesOf(channel),
+      ...(await unreadAfter(db, { userId, channel, throughId }, uncounted)),
+      readThroughId: String(throughId),
+      online: onlineIn(channel),
+    });
+  }
+  return states;
+}
