@@ -22,6 +22,9 @@ const PLAYER: Stop[] = [
   ['chatbox', ['/chat'], 'Live'],
   ['chat message menu', [ANY_BUBBLE], /^Message from /],
   ['report sheet', [/^Report$/], 'Details (optional)'],
+  ['who is online', ['/chat', /^Who is online/], 'Moe_Mockup'],
+  ['group chatbox', ['/chatbox/coast-guard'], /^Slow mode/],
+  ['pinned notice', [/^Pinned notice/], /^Pinned by/],
   ['inbox', ['/messages'], 'Sam_Sample'],
   ['message privacy', [/^Message privacy$/], 'Show when I am typing'],
   ['conversation', [/^Close$/, /^Sam_Sample/], /^The sea floor/],
@@ -71,6 +74,7 @@ const PLAYER: Stop[] = [
 
 const ADMIN: Stop[] = [
   ['block dialog', ['/chat', ANY_BUBBLE], /lock this message\?$/],
+  ['slow mode and notice', ['/chat', /^Chatbox options/, /^Slow mode and/], 'Pin the notice'],
   ['admin chatbox', ['/admin-chat'], 'Moe_Mockup'],
   ['move sheet', ['/category/general', /^Vote: should/, /^Thread options/, /^Move$/], 'Move to'],
   ['admin panel', ['/admin'], 'Links'],

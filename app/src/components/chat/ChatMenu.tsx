@@ -5,7 +5,7 @@ import { router } from 'expo-router';
 
 import { MessageMenu } from '@/components/messaging/MessageMenu';
 import type { SheetAction } from '@/components/ui/ActionSheet';
-import { profileLink } from '@/lib/forum/links';
+import { profileLink } from '@/lib/forum/places';
 import { useMe } from '@/lib/session/use-me';
 import { useWriteLock } from '@/lib/writing/use-write-lock';
 

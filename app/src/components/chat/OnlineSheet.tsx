@@ -14,7 +14,7 @@ import { Sheet } from '@/components/ui/Sheet';
 import { SwitchRow } from '@/components/ui/SwitchRow';
 import { request } from '@/lib/api/client';
 import { toastFailure } from '@/lib/api/toast-failure';
-import { profileLink } from '@/lib/forum/links';
+import { profileLink } from '@/lib/forum/places';
 import { usePolledQuery } from '@/lib/polling';
 import { callQuery } from '@/lib/query/options';
 import { refreshCalls } from '@/lib/query/refresh';

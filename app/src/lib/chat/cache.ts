@@ -10,7 +10,7 @@ export interface CachePlace {
 /** Options of a query that events keep true between fetches. */
 export const KEPT_BY_EVENTS = {
   refetchOnReconnect: false,
-  refetchInterval: ({ state }: { state: { error: unknown } }) =>
+  refetchInterval: ({ state }: { state: { error: Error | null } }) =>
     state.error ? RETRY_EVERY_MS : (false as const),
 };
 

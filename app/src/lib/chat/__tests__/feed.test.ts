@@ -1,8 +1,11 @@
 import { CHAT_PAGE_SIZE } from '@rpg/contract/chat';
+import { UNREAD_IDS_LISTED } from '@rpg/contract/chatboxes';
 import { QueryClient, QueryObserver } from '@tanstack/react-query';
 import fc from 'fast-check';
 
 import { createChatFeed, HELD_AT_MOST, HELD_WHILE_READING_BACK } from '../feed';
+import { createStateFeed } from '../state-feed';
+import { countOf, lacksIds } from '../unread';
 
 const tick = () => new Promise((resolve) => setImmediate(resolve));
 const ids = (history) => history.items.map(({ id }) => Number(id));
@@ -14,40 +17,100 @@ function world({ admin = false } = {}) {
   const events: any[] = [];
   const answers: any[] = [];
   let connected = true;
+  let readThroughId = 0;
+  // The server knows at once that the member has left the group, and the app only when told.
+  const member = { onServer: true, inApp: true };
 
   const blocker = admin ? { blockedBy: 'root', blockedByName: 'Root' } : {};
-  const view = ({ blocked, ...row }) =>
-    blocked
-      ? { ...row, ...blocker, status: 'blocked', text: admin ? row.text : '' }
-      : { ...row, status: 'visible' };
+  const quote = ({ id, authorId, authorName, text, blocked }) => ({
+    id,
+    authorId,
+    authorName,
+    text: blocked ? '' : text,
+    status: blocked ? 'blocked' : 'visible',
+  });
+  function view({ blocked, quoted, mentions, ...row }: any) {
+    const parts = { replyTo: quoted && quote(quoted), mentions };
+    if (!blocked) return { ...row, ...parts, status: 'visible' };
+    return { ...row, ...(admin ? { ...parts, ...blocker } : { text: '' }), status: 'blocked' };
+  }
+  const listed = (rows) => ({
+    ids: rows
+      .slice(-UNREAD_IDS_LISTED)
+      .reverse()
+      .map(({ id }) => id),
+    more: rows.length > UNREAD_IDS_LISTED,
+  });
+  function statesNow(): any[] {
+    const unread = stored
+      .slice(readThroughId)
+      .filter((row) => row.authorId === 'bob' && !row.blocked);
+    const mentions = listed(unread.filter((row) => row.mentions));
+    const state = {
+      channel: 'police',
+      readThroughId: String(readThroughId),
+      unread: listed(unread),
+      mentions,
+    };
+    return member.onServer ? [state] : [];
+  }
+  const later = (answer): Promise<any> =>
+    new Promise((resolve, reject) =>
+      answers.push({
+        give: () => (answer ? resolve(answer) : reject(new Error('not_found'))),
+        reject,
+      }),
+    );
   const pageBefore = (before = Infinity, size = CHAT_PAGE_SIZE) => {
     const older = stored.slice(0, before - 1);
     const items = older.slice(-size).reverse().map(view);
     return { items, next: older.length > size ? items.at(-1).id : null };
   };
-  const emit = (change) => connected && events.push(change);
+  const emit = (change) => connected && member.onServer && events.push(change);
 
   const client = new QueryClient({ defaultOptions: { queries: { retry: false, gcTime: 0 } } });
   const feed = createChatFeed({
     client,
     queryKey: ['chat'],
-    fetchPage: (before) => {
-      const page = pageBefore(before ? Number(before) : undefined);
-      return new Promise((resolve, reject) => answers.push({ give: () => resolve(page), reject }));
-    },
+    fetchPage: (before) =>
+      later(member.onServer && pageBefore(before ? Number(before) : undefined)),
   });
-  const observer = new QueryObserver(client, feed.options);
-  const close = observer.subscribe(() => undefined);
+  const states = createStateFeed({
+    client,
+    queryKey: ['states'],
+    fetchStates: () => later(statesNow()),
+    reader: () => ({ id: 'me', ignored: new Set(['gus']) }),
+    unconfirmed: () => [],
+  });
+  const observers = [feed, states].map(({ options }) => new QueryObserver(client, options as any));
+  const stops = [states.stop, ...observers.map((observer) => observer.subscribe(() => undefined))];
+  const close = () => stops.forEach((stop) => stop());
+
+  function learnMembership(isMember) {
+    if (isMember === member.inApp) return;
+    member.inApp = isMember;
+    void (isMember ? Promise.all([feed.catchUp(), states.catchUp()]) : client.resetQueries());
+  }
+
+  function deliver(change) {
+    if (change.kind === 'membership') return learnMembership(change.isMember);
+    if (change.kind !== 'read') feed.apply(change);
+    states.apply({ ...change, channel: 'police' });
+  }
 
   const steps = {
     send(count) {
       const rows = Array.from({ length: count }, (_, step) => {
         const id = String(stored.length + step + 1);
-        const author = { authorId: 'bob', authorName: 'Bob' };
-        return { id, channel: 'public', ...author, text: `text ${id}`, createdAt: '2027-01-01' };
+        const authorId = ['me', 'gus'][Number(id) % 9] ?? 'bob';
+        const quoted =
+          step % 3 === 0 ? stored.at(-1 - ((count * (step + 1)) % stored.length)) : undefined;
+        const mentions = count % 2 || step % 5 === 0 ? [{ userId: 'me', name: 'Me' }] : undefined;
+        const row = { id, channel: 'police', authorId, authorName: authorId, text: `text ${id}` };
+        return { ...row, createdAt: '2027-01-01', quoted, mentions };
       });
       stored.push(...rows);
-      emit({ kind: 'arrived', messages: rows.map(view as any) });
+      emit({ kind: 'arrived', messages: rows.map(view) });
     },
     toggleBlock(back) {
       const row = stored.at(-1 - (back % stored.length));
@@ -56,7 +119,17 @@ function world({ admin = false } = {}) {
       if (row.blocked) emit({ kind: 'blocked', block: { id: row.id, ...blocker } });
       else emit({ kind: 'restored', message: view(row) });
     },
-    deliverEvents: (count) => events.splice(0, count).forEach(feed.apply),
+    toggleBlocks: (count) => countdown(count, 1).forEach((back) => steps.toggleBlock(back)),
+    readElsewhere(back) {
+      if (!member.onServer || stored.length - back <= readThroughId) return;
+      readThroughId = stored.length - back;
+      emit({ kind: 'read', throughId: String(readThroughId) });
+    },
+    toggleMembership() {
+      member.onServer = !member.onServer;
+      if (connected) events.push({ kind: 'membership', isMember: member.onServer });
+    },
+    deliverEvents: (count) => events.splice(0, count).forEach(deliver),
     answer: (which) => answers.splice(which % answers.length, 1)[0]?.give(),
     fail: (which) => answers.splice(which % answers.length, 1)[0]?.reject(new Error('timeout')),
     scroll: () => void feed.loadOlder().catch(() => undefined),
@@ -67,7 +140,9 @@ function world({ admin = false } = {}) {
     reconnect() {
       if (connected) return;
       connected = true;
+      learnMembership(member.onServer);
       void feed.catchUp();
+      void states.catchUp();
     },
   };
 
@@ -77,22 +152,39 @@ function world({ admin = false } = {}) {
       steps.deliverEvents(Infinity);
       steps.answer(0);
       await tick();
-      // Stands in for the timer that tries a failed refresh again.
-      if (observer.getCurrentResult().isError && answers.length === 0) void observer.refetch();
+      if (answers.length > 0) continue;
+      // Stand in for the timers that try a failed refresh again, and refill a short list.
+      for (const observer of observers.slice(member.onServer ? 0 : 1)) {
+        if (observer.getCurrentResult().isError) void observer.refetch();
+      }
+      if (heldStates()?.some(lacksIds)) void states.catchUp();
+      await tick();
     } while (answers.length > 0);
   }
 
   const held = (): any => client.getQueryData(['chat']);
-  const fresh = () => pageBefore(undefined, Math.max(held().items.length, CHAT_PAGE_SIZE));
-  return { ...steps, steps, feed, settle, held, fresh, close };
+  const fresh = () =>
+    member.onServer
+      ? pageBefore(undefined, Math.max(held().items.length, CHAT_PAGE_SIZE))
+      : undefined;
+  const heldStates = (): any => client.getQueryData(['states']);
+  const counts = (list) =>
+    list.map(({ readThroughId, unread, mentions }) => [
+      readThroughId,
+      countOf(unread),
+      countOf(mentions),
+    ]);
+  const [heldCounts, freshCounts] = [() => counts(heldStates()), () => counts(statesNow())];
+  return { ...steps, steps, feed, settle, held, fresh, heldCounts, freshCounts, close };
 }
 
 describe('a chat feed', () => {
-  it('equals a fresh fetch after any sends, blocks, scrolls, failures and disconnects', async () => {
+  it('equals a fresh fetch after any replies, blocks, reads, changes of group, scrolls and failures', async () => {
     const step = fc.tuple(
       fc.constantFrom(
         ...['send', 'toggleBlock', 'toggleBlock', 'deliverEvents', 'deliverEvents'],
         ...['answer', 'answer', 'answer', 'fail', 'scroll', 'drop', 'reconnect', 'reconnect'],
+        ...['send', 'answer', 'answer', 'toggleBlocks', 'readElsewhere', 'toggleMembership'],
       ),
       fc.integer({ min: 1, max: 130 }),
     );
@@ -107,6 +199,7 @@ describe('a chat feed', () => {
           }
           await chat.settle();
           expect(chat.held()).toEqual(chat.fresh());
+          expect(chat.heldCounts()).toEqual(chat.freshCounts());
         } finally {
           chat.close();
         }

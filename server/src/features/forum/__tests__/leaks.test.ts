@@ -1,7 +1,7 @@
 import { PERMISSIONS } from '@rpg/contract/groups';
 import { expect, test } from 'vitest';
 
-import { examplePath } from '../../../testing/client';
+import { findLeaks, MARKER } from '../../../testing/leaks';
 import {
   BOARDS,
   change,
@@ -14,29 +14,9 @@ import {
   start,
 } from './scene';
 
-const MARKER = 'xyzzy';
 const QUERIES = ['', `q=${MARKER}`, 'q=shared', 'kind=post&hours=24', 'status=closed'];
 
-/** The answers of every GET route, for each of these ids, that hold the marker. */
-async function leaksTo(community, member, ids) {
-  const paths = community.api.calls
-    .filter((call) => call.method === 'GET' && call.access !== 'ingest')
-    .flatMap((call) =>
-      ids.flatMap((id) =>
-        (call.query ? QUERIES : ['']).map((query) => `${examplePath(call, id)}?${query}`),
-      ),
-    );
-  const leaks = [];
-  for (const path of new Set(paths)) {
-    const answer = await community.api.fastify.inject({
-      url: `/api${path}`,
-      headers: member.headers,
-    });
-    expect(answer.statusCode, path).not.toBe(500);
-    if (answer.body.includes(MARKER)) leaks.push(path);
-  }
-  return leaks;
-}
+const leaksTo = (community, member, ids) => findLeaks(community, member, ids, QUERIES);
 
 test(
   'what a member may not read appears in no answer and no event',
