@@ -1,13 +1,10 @@
 import type { PrivateMessage } from '@rpg/contract/messages';
-import { focusManager } from '@tanstack/react-query';
 import { useFocusEffect } from 'expo-router';
-import { useCallback, useSyncExternalStore } from 'react';
+import { useCallback } from 'react';
 
 import { useMe } from '../session/use-me';
+import { useAppInFront } from '../use-app-in-front';
 import { markRead } from './read-marks';
-
-const useAppInFront = () =>
-  useSyncExternalStore(focusManager.subscribe, () => focusManager.isFocused());
 
 /** Marks these messages, newest first, as read, but only while a member can be looking at them. */
 export function useReadMark(
