@@ -18,9 +18,11 @@ interface ReplyNoteProps {
 
 export function ReplyNote({ outbox, renderQuote }: ReplyNoteProps) {
   const replyToId = useReplyToId(outbox);
+  const { accent } = usePalette();
   if (!replyToId) return null;
   return (
     <View style={styles.row}>
+      <Glyph name="return-up-back-outline" color={accent} />
       <View style={styles.wide}>{renderQuote(replyToId)}</View>
       <IconButton
         icon="close"

@@ -29,7 +29,7 @@ import { NewerMessages } from './NewerMessages';
 import { OlderMessages } from './OlderMessages';
 import { OutgoingBubble } from './OutgoingBubble';
 import { UnreadDivider } from './UnreadDivider';
-import { useFocusedRow } from './use-focused-row';
+import { scrollToRow, useFocusedRow } from './use-focused-row';
 import { useFollowing } from './use-following';
 
 /** FlashList ignores scroll events for 100 ms after its top changes, and a phone sends no more. */
@@ -84,15 +84,9 @@ export function MessageList<Item extends TranscriptItem>(props: MessageListProps
     hasNewer,
   );
   const [drawn, setDrawn] = useState(false);
-  function showFocused(): void {
-    // The last rows are in sight already, and no scroll would tell that the end is too.
-    if (!hasNewer && !away && focusIndex >= (list.current?.getFirstVisibleIndex() ?? 0) + 1) return;
-    leave();
-    void list.current?.scrollToIndex({ index: focusIndex, viewPosition: 0.4, animated: false });
-  }
   const highlightedId = useFocusedRow(
     drawn && focusIndex >= 0 ? focusId : undefined,
-    showFocused,
+    () => void leave(() => scrollToRow(list, focusId)),
     onFocused,
   );
 
@@ -188,5 +182,5 @@ const useStyles = themedStyles((palette) => ({
   frame: { ...contentColumn, flex: 1 },
   content: { paddingBottom: space.md },
   row: { paddingHorizontal: space.lg },
-  focused: { backgroundColor: palette.border },
+  focused: { paddingBottom: space.xs, marginBottom: -space.xs, backgroundColor: palette.border },
 }));

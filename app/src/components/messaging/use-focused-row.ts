@@ -1,6 +1,20 @@
-import { useEffect, useEffectEvent, useState } from 'react';
+import type { FlashListRef } from '@shopify/flash-list';
+import { type RefObject, useEffect, useEffectEvent, useState } from 'react';
 
 const HIGHLIGHT_MS = 2500;
+
+/** FlashList does not hold its place while it scrolls, so rows that load meanwhile call for another go. */
+export async function scrollToRow<Row extends { key: string }>(
+  list: RefObject<FlashListRef<Row> | null>,
+  key: string | undefined,
+): Promise<void> {
+  const indexNow = () => list.current?.props.data?.findIndex((row) => row.key === key) ?? -1;
+  let index;
+  do {
+    index = indexNow();
+    await list.current?.scrollToIndex({ index, viewPosition: 0.4, animated: false });
+  } while (index !== indexNow());
+}
 
 /** Shows a message once the list can reach it, and answers its id for as long as it stands out. */
 export function useFocusedRow(

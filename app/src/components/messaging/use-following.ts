@@ -11,7 +11,14 @@ const SETTLING_MS = 1000;
  */
 export function useFollowing(scrollToEnd: () => void, endless: boolean) {
   const [away, setAway] = useState(endless);
-  const seen = useRef({ away: endless, offset: 0, height: 0, jumpedAt: 0 });
+  const seen = useRef({
+    away: endless,
+    offset: 0,
+    height: 0,
+    jumpedAt: 0,
+    atEnd: true,
+    steered: false,
+  });
 
   function mark(isAway: boolean): void {
     seen.current.away = isAway;
@@ -29,18 +36,23 @@ export function useFollowing(scrollToEnd: () => void, endless: boolean) {
   }
 
   /** For a scroll that the app makes itself. */
-  function leave(): void {
-    seen.current.jumpedAt = 0;
+  async function leave(scroll: () => Promise<void>): Promise<void> {
+    Object.assign(seen.current, { jumpedAt: 0, steered: true });
     mark(true);
+    await scroll();
+    seen.current.steered = false;
+    if (seen.current.atEnd && !endless) mark(false);
   }
 
   function onScroll({ nativeEvent }: NativeSyntheticEvent<NativeScrollEvent>): void {
     const offset = nativeEvent.contentOffset.y;
     const { height } = nativeEvent.contentSize;
     const scrolledUp = offset < seen.current.offset && Math.abs(height - seen.current.height) < 2;
-    Object.assign(seen.current, { offset, height });
+    const atEnd = height - offset - nativeEvent.layoutMeasurement.height <= NEAR_END;
+    Object.assign(seen.current, { offset, height, atEnd });
+    if (seen.current.steered) return;
     if (endless) mark(true);
-    else if (height - offset - nativeEvent.layoutMeasurement.height <= NEAR_END) mark(false);
+    else if (atEnd) mark(false);
     else if (Date.now() - seen.current.jumpedAt < SETTLING_MS) follow();
     else if (scrolledUp) mark(true);
   }

@@ -22,7 +22,7 @@ export const KIND_WORDING: Record<NotificationKind, KindWording> = {
     label: msg`Mentions`,
     hint: msg`When someone names you in a chatbox`,
     several: (count) => plural(count, { one: '# new mention', other: '# new mentions' }),
-    discreet: msg`New mention in a chatbox`,
+    discreet: msg`Open the chatbox to read it.`,
   },
   live: {
     label: msg`Live stream`,

@@ -35,10 +35,12 @@ function check(): void {
 const onInboxChanged = ({ spreadMs }: { spreadMs: number }): void =>
   spreadMs === 0 || isInBackground() ? check() : checkAfter(Math.random() * spreadMs);
 
-/** Messages and replies are only counted in the drawer, unless they stand in a summary. */
+const ONLY_COUNTED = ['pm', 'mention', 'forumReply'];
+
+/** Messages, mentions and replies are only counted in the drawer, unless they stand in a summary. */
 function toastUnshown({ entry, inTray }: Arrival): Promise<boolean> | void {
   const { kind, title, body, link } = entry;
-  if (inTray || (link !== LATEST_LINK && (kind === 'pm' || kind === 'forumReply'))) return;
+  if (inTray || (link !== LATEST_LINK && ONLY_COUNTED.includes(kind))) return;
   return showNews(t`${title}: ${body}`, () => openNotificationLink(link));
 }
 
