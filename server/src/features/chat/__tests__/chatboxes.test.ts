@@ -185,3 +185,24 @@ test('who is online leaves out those who hide or have gone, and a crowd makes on
   await expect.poll(() => counts().slice(heardBefore)).toEqual([1]);
   expect((await ada.get('/me/presence')).body).toEqual({ hidden: true });
 });
+
+test("a bulk removal covers the moderator's own chatboxes, and tells each only of its own lines", async () => {
+  const community = await chatCommunity();
+  const troll = await join(community, 'Troll', inGroup('police', 'medics'));
+  const chief = await join(community, 'Chief', inGroup('police', 'mods'));
+  const ann = await join(community, 'Ann');
+  const [open, closed] = [await troll.say('@Ann spam'), await troll.say('Spam', POLICE)];
+  await troll.say('Spam', { channel: 'medics' });
+  const path = `/admin/users/${troll.id}/bulk-removal`;
+  const { order } = (await chief.get(`${path}?kind=chat&hours=1`)).body;
+  expect((await chief.post(`${path}s`, { ...order, clientKey: 'k' })).body.count).toBe(2);
+
+  const heardIds = ({ socket }) =>
+    socket
+      .heard('messages.moderated')
+      .map(({ ids }) => ids)
+      .sort();
+  await expect.poll(() => heardIds(troll)).toEqual([[open.id], [closed.id]].sort());
+  await expect.poll(() => heardIds(ann)).toEqual([[open.id]]);
+  expect(await ann.items('/notifications')).toEqual([]);
+});
