@@ -4,6 +4,7 @@ import { findMentions, MENTIONS_PER_MESSAGE, possibleNames } from '@rpg/contract
 import type { Person } from '@rpg/contract/moderation';
 import { NOTIFICATION_MAX_AGE_MS } from '@rpg/contract/notifications';
 import { excerpt, searchKey } from '@rpg/contract/text';
+import { sql } from 'kysely';
 
 import type { Db, Tx } from '../../core/db/store';
 import type { Caller } from '../access/caller';
@@ -87,13 +88,27 @@ export async function suggestReaders(
   text: string,
 ): Promise<Person[]> {
   requireChatbox(caller, channel);
-  let members = membersByPrefix(db, searchKey(text)).where('users.id', '<>', caller.id);
-  if (channel !== 'public') {
-    const readers =
-      channel === 'admin'
-        ? membersWhoMeet(db, caller.groupSettings, 'staff')
-        : adminsAndMembersOf(db, [channel]);
-    members = members.where('users.id', 'in', readers);
+  const key = searchKey(text);
+  if (channel === 'public') {
+    return membersByPrefix(db, key)
+      .select('username as name')
+      .where('users.id', '<>', caller.id)
+      .limit(SUGGESTIONS_LISTED)
+      .execute();
   }
-  return members.select('username as name').limit(SUGGESTIONS_LISTED).execute();
+  // Read from the few readers, and not from all the names that begin so.
+  const readers =
+    channel === 'admin'
+      ? membersWhoMeet(db, caller.groupSettings, 'staff')
+      : adminsAndMembersOf(db, [channel]);
+  return db
+    .selectFrom('users')
+    .select(['id', 'username as name'])
+    .where('id', 'in', readers)
+    .where('id', '<>', caller.id)
+    .where('state', '=', 'active')
+    .where(sql<boolean>`substr("searchKey", 1, ${sql.lit([...key].length)}) = ${key}`)
+    .orderBy('searchKey')
+    .limit(SUGGESTIONS_LISTED)
+    .execute();
 }

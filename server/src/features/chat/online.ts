@@ -12,6 +12,7 @@ import { selectShownOnline } from '../presence/queries';
 const ANNOUNCE_EVERY = 5 * SECOND;
 /** A list is reused for longer the longer it is, so that making it takes a fixed share of the time. */
 const REUSE_MS_PER_MEMBER = 2;
+const ALWAYS_FRESH_UP_TO = 50;
 
 type OnlineReaders = Map<Channel, (Person & { staff: boolean })[]>;
 
@@ -22,12 +23,18 @@ export function watchOnline({ clock, hub, jobs, settings, store }: Services) {
   async function load(): Promise<OnlineReaders> {
     const groupSettings = settings.current.groups;
     const readers: OnlineReaders = new Map();
+    const standings = new Map<string, { staff: boolean; channels: Channel[] }>();
     for (const row of await selectShownOnline(store.db, clock())) {
-      const rights = rightsFrom(row, groupSettings);
-      const member = { id: row.id, name: row.username, staff: isStaff(rights) };
-      for (const channel of chatAccessOf({ rights, groupSettings }).channels) {
+      // Thousands of members share a few sets of groups.
+      const key = `${row.role}\n${row.groupIds ?? ''}`;
+      if (!standings.has(key)) {
+        const rights = rightsFrom(row, groupSettings);
+        standings.set(key, { staff: isStaff(rights), ...chatAccessOf({ rights, groupSettings }) });
+      }
+      const { staff, channels } = standings.get(key)!;
+      for (const channel of channels) {
         if (!readers.has(channel)) readers.set(channel, []);
-        readers.get(channel)!.push(member);
+        readers.get(channel)!.push({ id: row.id, name: row.username, staff });
       }
     }
     return readers;
@@ -39,7 +46,8 @@ export function watchOnline({ clock, hub, jobs, settings, store }: Services) {
     loading.readers.then(
       (readers) => {
         const members = readers.get('public')?.length ?? 0;
-        loading.expiresAt = performance.now() + (members > 50 ? members * REUSE_MS_PER_MEMBER : 0);
+        loading.expiresAt =
+          performance.now() + (members > ALWAYS_FRESH_UP_TO ? members * REUSE_MS_PER_MEMBER : 0);
       },
       () => (loading.expiresAt = 0),
     );

@@ -60,6 +60,8 @@ test("suggestions are a chatbox's readers, and nobody else can be mentioned in i
     (await cop.items(`/chat/${channel}/members?q=${q}`)).map(({ name }) => name);
   expect(await names('public', 'sa')).toEqual(['Sam Lee', 'Sara']);
   expect(await names('public', 'sam%20l')).toEqual(['Sam Lee']);
+  expect(await names('police', 'SÁ')).toEqual(['Sam Lee']);
+  expect(await names('police', 'sar')).toEqual([]);
   expect(await names('police', '')).toEqual(['Sam Lee']);
   expect((await cop.say('@Sara @Sam Lee', POLICE)).mentions).toEqual([
     { userId: sam.id, name: 'Sam Lee' },
