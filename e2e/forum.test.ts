@@ -35,6 +35,8 @@ it('acceptance check 3: a member taps their own post, edits it, and sees the new
   await button(page, 'Save').click();
 
   await expect.poll(() => post(page, 1).innerText()).toMatch(/edited[^]*Stalls open at nine\./);
+  // The address follows the screen a moment later.
+  await page.waitForURL(`**${path}?post=*`);
   await page.reload();
   await expect.poll(() => post(page, 1).innerText()).toMatch(/edited[^]*Stalls open at nine\./);
 });
