@@ -150,7 +150,7 @@ userCommand('erase', "erase a member's personal data for good, wherever the acco
 
 // A reader such as `head` may stop early. The command still finishes, with its own status.
 process.stdout.on('error', (error: NodeJS.ErrnoException) => {
-  if (error.code !== 'EPIPE') throw error;
+  if (error.code !== 'EPIPE') process.exitCode = 1;
 });
 
 await program.parseAsync().catch((error: unknown) => program.error(describeFailure(error)));
