@@ -4,10 +4,13 @@ import { promisify } from 'node:util';
 
 import { EXTENSION_NAME } from '../../../server/src/cli/extension';
 
-export const switchExtension = (dir: string, step: 'enable' | 'disable' | 'purge') =>
-  promisify(execFile)('php', ['bin/phpbbcli.php', `extension:${step}`, EXTENSION_NAME], {
-    cwd: dir,
-  });
+export async function switchExtension(dir: string, step: 'enable' | 'disable' | 'purge') {
+  const command = (...words: string[]) =>
+    promisify(execFile)('php', ['bin/phpbbcli.php', ...words], { cwd: dir });
+  await command(`extension:${step}`, EXTENSION_NAME);
+  // The admin panel does this by itself, and the command line does not.
+  await command('cache:purge');
+}
 
 /** Runs PHP inside the board, with `$input`, and resolves to what it returns. */
 export const runPhp = (dir: string, code: string, input: unknown = {}): Promise<any> =>

@@ -29,6 +29,7 @@ test('deletes one slice in a write, and in the end all that has expired and noth
     clientKey: `key-${key}`,
     digest: '',
     resultId: 1,
+    awaits: null,
     createdAt: community.clock.now() - age,
   });
   const old = Array.from({ length: 3 * RETENTION_SLICE }, (_, n) => receipt('ann', n, 91 * DAY));

@@ -42,7 +42,8 @@ export async function refreshSite({ call, store }: Bridge): Promise<Site> {
       history.messages = described.lastIds.messages;
     const site = { ...described, history };
     if (!isDeepStrictEqual(site, held)) await storedSite.write(tx, site);
-    if (site.maxPostLength !== held?.maxPostLength || site.messages !== held.messages)
+    const shown = ['maxPostLength', 'customTags', 'messages'] as const;
+    if (shown.some((field) => !isDeepStrictEqual(site[field], held?.[field])))
       tx.afterCommit((hub) => hub.raise(boardsChanged, null));
     return site;
   });
