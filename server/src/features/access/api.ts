@@ -4,7 +4,6 @@ import type { FastifyInstance, FastifyRequest } from 'fastify';
 
 import type { WebsiteSendKind } from '../../core/db/tables/access';
 import type { Services } from '../../core/services';
-import type { SendFinder } from '../sends/actions';
 import type { Caller } from './caller';
 import type { Gate } from './gate';
 
@@ -19,6 +18,15 @@ export type HttpHandler<C extends Call> = (
   /** The server's own address, as the caller or a trusted proxy named it. */
   origin: Pick<FastifyRequest, 'protocol' | 'host'>,
 ) => ReturnType<Handler<C>>;
+
+/**
+ * Asks the website what a send stored, mirrors that and gives its id here. After `cancelSend`, a
+ * send that stored nothing never will.
+ */
+export type SendFinder = (
+  action: 'findSend' | 'cancelSend',
+  key: { accountId: string; clientKey: string },
+) => Promise<number | null>;
 
 /** How a feature answers the contract's calls. Each passes the gate as its definition says. */
 export interface Api {

@@ -1,20 +1,12 @@
 import type { Db, Store, Tx } from '../../core/db/store';
 import type { WebsiteSendKind } from '../../core/db/tables/access';
+import type { SendFinder } from '../access/api';
 import { insertReceipt, selectReceipt, settleReceipt } from '../access/queries';
 
 interface SendKey {
   authorId: string;
   clientKey: string;
 }
-
-/**
- * Asks the website what a send stored, mirrors that and gives its id here. After `cancelSend`, a
- * send that stored nothing never will.
- */
-export type SendFinder = (
-  action: 'findSend' | 'cancelSend',
-  key: { accountId: string; clientKey: string },
-) => Promise<number | null>;
 
 export interface Sends {
   store: Store;

@@ -2,6 +2,7 @@ import { type PrivateMessage, privateMessageNotFound } from '@rpg/contract/messa
 import { excerpt } from '@rpg/contract/text';
 
 import { found } from '../../../core/refusal';
+import type { SendFinder } from '../../access/api';
 import type { Caller } from '../../access/caller';
 import { selectReceipt } from '../../access/queries';
 import { selectUsers } from '../../accounts/queries';
@@ -9,7 +10,7 @@ import { type Bridge, readSite } from '../../bridge/bridge';
 import { mirrorWrite } from '../../bridge/sync/answers';
 import { actorOf } from '../../bridge/writing/ask';
 import type { Sender } from '../../forum/writers/writer';
-import { cancelUnlessStored, findStored, type SendFinder, type Sends } from '../../sends/actions';
+import { cancelUnlessStored, findStored, type Sends } from '../../sends/actions';
 import { sendThroughWebsite } from '../../sends/through-website';
 import { recipientAt } from '../recipients';
 import { type MessageDraft, recallMessage, sendOf } from '../sending';
