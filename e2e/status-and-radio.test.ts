@@ -118,6 +118,8 @@ describe('the radio', () => {
     await shown(page, 'Played earlier').waitFor();
     await openSection(page, 'Home');
     await screenshot(page, 'radio-bar-home');
+    const titles = await shown(page, /^.+ - .+$/).allInnerTexts();
+    expect(titles).toEqual([titles[0], titles[0]]);
     await bar.getByRole('button', { name: 'Stop radio' }).click();
     await bar.waitFor({ state: 'hidden' });
     expect(await page.evaluate('audio.src')).toBe('');

@@ -8,9 +8,8 @@ import { IconButton } from '@/components/ui/IconButton';
 import { IconSquare } from '@/components/ui/IconSquare';
 import { PageBar } from '@/components/ui/page-bar';
 import { Touchable } from '@/components/ui/Touchable';
-import { stopRadio, tunedStation } from '@/lib/radio/player';
-import { stationLine, usePlaybackPhase } from '@/lib/radio/use-radio';
-import { useStore } from '@/lib/store';
+import { stopRadio } from '@/lib/radio/player';
+import { stationLine, usePlaybackPhase, useTunedStation } from '@/lib/radio/use-radio';
 import { contentColumn, space, TOUCH_SIZE } from '@/theme/tokens';
 
 import { PlayButton } from './PlayButton';
@@ -20,7 +19,7 @@ const openRadio = () =>
   router.canDismiss() ? router.dismissTo('/radio') : router.navigate('/radio');
 
 function RadioBar() {
-  const station = useStore(tunedStation);
+  const station = useTunedStation();
   const phase = usePlaybackPhase();
   if (!station) return null;
   const unavailable = phase === 'unavailable';

@@ -7,8 +7,8 @@ import { useOverdue } from '@/lib/polling';
 import { queryPhase } from '@/lib/query-phase';
 import { useStore } from '@/lib/store';
 
-import { isOn, type PlaybackPhase } from './playback';
-import { playbackPhase, stationQuery } from './player';
+import { isOn, isOnAir, type OnAir, type PlaybackPhase } from './playback';
+import { playbackPhase, stationQuery, tunedStation } from './player';
 
 const IDLE_REFRESH_MS = 30_000;
 
@@ -31,6 +31,13 @@ export function useStation() {
   // An old title would name a song that has ended.
   const isOld = queryPhase(query) === 'stale';
   return { ...query, data: query.data && isOld ? { ...query.data, title: null } : query.data };
+}
+
+/** The newest that any screen has fetched, so that two players never name two songs. */
+export function useTunedStation(): OnAir | null {
+  const { data } = useQuery({ ...stationQuery, enabled: false });
+  const tuned = useStore(tunedStation);
+  return data && isOnAir(data) ? data : tuned;
 }
 
 /** The line under the station's name. */
