@@ -79,12 +79,14 @@ it("links by the game's password, with the faction and the sum of cash and bank"
     wealth: ['Cash', 'Bank'],
   });
   expect((await ann.get('/forum/categories/pd/threads')).status).toBe(200);
+  expect((await ann.get('/chat/game:3/messages')).status).toBe(200);
   expect(JSON.stringify(community.logged)).not.toMatch(/in-game-secret|not-this-one/);
 
   await game.run('UPDATE characters SET Money = 0, BankMoney = 7500, Faction = -1 WHERE ID = 1');
   await sync();
   expect(await itemsAt(ann, '/characters/1/history')).toHaveLength(1);
   expect((await ann.get('/forum/categories/pd/threads')).status).toBe(404);
+  expect((await ann.get('/chat/game:3/messages')).status).toBe(404);
 
   await game.run('RENAME TABLE accounts TO away');
   expect((await prove(ann, 'JOSÉ')).error).toBe('unavailable');
@@ -288,7 +290,7 @@ it('`check` prints the proofs and each section, and names what fails', async () 
     characterPage: { sections: SECTIONS },
   });
   expect(good.status, good.output).toBe(0);
-  expect(good.output).toMatch(/3 show to whoever links[^]*by password: 2 accounts/);
+  expect(good.output).toMatch(/3 show to whoever links[^]*by password: 2 of 2 accounts/);
   expect(good.output).toMatch(
     /Model: Infernus, Locked: Yes[^]*Price: 185,000 zł[^]*Record \(staff only/,
   );

@@ -43,7 +43,7 @@ async function checkPasswords(source: PasswordSource, withCharacters: Set<string
     const problem = "No account's id is the game_account_id of a character.";
     throw new LinkFailure(setting, problem, 'Return the same id in both queries.');
   }
-  return `by password: ${count.all} accounts, ${count.readable} with a readable hash, such as ${JSON.stringify(sample.name)}`;
+  return `by password: ${count.readable} of ${count.all} accounts can link, such as ${JSON.stringify(sample.name)}`;
 }
 
 /** Null where nothing is set up, and no character waits for a link. */
