@@ -27,14 +27,13 @@ export function LinkCodeView({ command, code }: { command: string; code: LinkCod
     );
   }
 
-  const line = `${command} ${issued.code}`;
   const end = formatTime(issued.expiresAt);
   return (
     <>
       <AppText tone="muted">{t`Join the game, and type this in its chat:`}</AppText>
       <View style={styles.box}>
         <AppText variant="display" center selectable testID="link-code" style={styles.code}>
-          {line}
+          {command} {issued.code}
         </AppText>
       </View>
       <AppText variant="small" tone="muted" center>
@@ -44,7 +43,7 @@ export function LinkCodeView({ command, code }: { command: string; code: LinkCod
         variant="secondary"
         icon="copy-outline"
         label={t`Copy`}
-        onPress={() => void copyText(line)}
+        onPress={() => void copyText(`${command} ${issued.code}`)}
       />
     </>
   );
