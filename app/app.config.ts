@@ -1,12 +1,22 @@
 import type { ExpoConfig } from 'expo/config';
 import { withEntitlementsPlist } from 'expo/config-plugins';
 
-const BRAND = '#0055c7';
-const BRAND_IN_THE_DARK = '#0c3577';
+const UNBRANDED = {
+  name: 'RPG Community',
+  id: 'community.rpg.app',
+  version: '1.0.0',
+  buildNumber: 1,
+  color: '#0055c7',
+  darkColor: '#0c3577',
+};
 
-// An owner's own build sets these two, and RPG_APPLE_TEAM_ID.
-const name = process.env.RPG_APP_NAME || 'RPG Community';
-const applicationId = process.env.RPG_APP_ID || 'community.rpg.app';
+// `rpg-community phone-build` writes this folder, and the .env.local that names it.
+const branding = process.env.RPG_BRANDING;
+const identity: typeof UNBRANDED = branding ? require(`./${branding}/identity.json`) : UNBRANDED;
+const picture = (file: string) => `./${branding || 'assets'}/${file}.png`;
+
+const name = process.env.RPG_APP_NAME || identity.name;
+const applicationId = process.env.RPG_APP_ID || identity.id;
 
 /** Expo's template or a library asks for each of these, and the app needs none. */
 const UNUSED_PERMISSIONS = [
@@ -40,29 +50,31 @@ const UNUSED_PERMISSIONS = [
 const config: ExpoConfig = {
   name,
   slug: 'rpg-community',
-  scheme: 'rpgcommunity',
-  version: '1.0.0',
+  scheme: branding ? applicationId.toLowerCase() : 'rpgcommunity',
+  version: identity.version,
   orientation: 'portrait',
   userInterfaceStyle: 'automatic',
-  icon: './assets/icon.png',
-  primaryColor: BRAND,
+  icon: picture('icon'),
+  primaryColor: identity.color,
   ios: {
     bundleIdentifier: applicationId,
+    buildNumber: String(identity.buildNumber),
     appleTeamId: process.env.RPG_APPLE_TEAM_ID || undefined,
     config: { usesNonExemptEncryption: false },
   },
   android: {
     package: applicationId,
+    versionCode: identity.buildNumber,
     // The cache holds private messages.
     allowBackup: false,
     blockedPermissions: UNUSED_PERMISSIONS,
     adaptiveIcon: {
-      foregroundImage: './assets/adaptive-foreground.png',
-      monochromeImage: './assets/adaptive-foreground.png',
-      backgroundImage: './assets/adaptive-background.png',
+      foregroundImage: picture('adaptive-foreground'),
+      monochromeImage: picture(branding ? 'monochrome' : 'adaptive-foreground'),
+      backgroundImage: picture('adaptive-background'),
     },
   },
-  web: { output: 'single', favicon: './assets/favicon.png', themeColor: BRAND },
+  web: { output: 'single', favicon: './assets/favicon.png', themeColor: identity.color },
   experiments: { typedRoutes: true },
   plugins: [
     'expo-router',
@@ -74,15 +86,15 @@ const config: ExpoConfig = {
       'expo-audio',
       { enableBackgroundPlayback: true, microphonePermission: false, recordAudioAndroid: false },
     ],
-    ['expo-notifications', { icon: './assets/notification.png', color: BRAND }],
+    ['expo-notifications', { icon: picture('notification'), color: identity.color }],
     ['expo-secure-store', { faceIDPermission: false, configureAndroidBackup: false }],
     [
       'expo-splash-screen',
       {
-        image: './assets/splash.png',
+        image: picture('splash'),
         imageWidth: 128,
-        backgroundColor: BRAND,
-        dark: { image: './assets/splash.png', backgroundColor: BRAND_IN_THE_DARK },
+        backgroundColor: identity.color,
+        dark: { image: picture('splash'), backgroundColor: identity.darkColor },
       },
     ],
   ],

@@ -1,3 +1,7 @@
+/* global __dirname */
+const { readdirSync } = require('node:fs');
+const { join, parse } = require('node:path');
+
 /** The contract runs without Babel, so it declares its sentences as `phrase(code, english)`. */
 const phraseExtractor = {
   match: (filename) => /contract[\\/]src[\\/]/.test(filename),
@@ -23,7 +27,7 @@ const macroExtractor = {
 
 module.exports = {
   sourceLocale: 'en',
-  locales: ['en'],
+  locales: readdirSync(join(__dirname, 'locales')).map((file) => parse(file).name),
   catalogs: [
     {
       path: '<rootDir>/locales/{locale}',

@@ -5,6 +5,7 @@ import { promisify } from 'node:util';
 import { brotliCompress, constants, gzip } from 'node:zlib';
 
 import type { BuildTarget } from './build-target';
+import { buildServiceWorker } from './build-service-worker';
 import { APP_DIR, expoCli } from './checkout';
 import { trimIconFont } from './icon-font';
 
@@ -41,6 +42,7 @@ export const webTarget: BuildTarget = {
     'app',
     'contract/src',
     'package-lock.json',
+    'scripts/build-service-worker.ts',
     'scripts/build-web.ts',
     'scripts/icon-font.ts',
   ],
@@ -58,5 +60,6 @@ export const webTarget: BuildTarget = {
         .filter((file) => COMPRESSIBLE.test(file))
         .map((file) => precompress(join(outDir, file))),
     );
+    await buildServiceWorker(outDir, files);
   },
 };

@@ -16,6 +16,8 @@ export const FEEDBACK_PAGE_SIZE = 20;
 export const DEVICE_INFO_LIMIT = 1000;
 
 const contactTypeSchema = z.enum(['bug', 'idea']);
+/** A report about an ad comes from the slot, not from Contact. */
+const sentTypeSchema = z.enum([...contactTypeSchema.options, 'ad']);
 const statusSchema = z.enum(['open', 'handled']);
 
 const feedbackSchema = z.object({
@@ -23,7 +25,7 @@ const feedbackSchema = z.object({
   userId: z.string(),
   username: z.string(),
   /** A request for erasure reaches the admins through the same inbox. */
-  type: z.enum([...contactTypeSchema.options, 'erasure']),
+  type: z.enum([...sentTypeSchema.options, 'erasure']),
   subject: z.string(),
   text: z.string(),
   deviceInfo: z.string().nullable(),
@@ -34,7 +36,7 @@ const feedbackSchema = z.object({
 });
 
 const feedbackRequestSchema = z.object({
-  type: contactTypeSchema,
+  type: sentTypeSchema,
   subject: textSchema(TEXT_LIMITS.feedbackSubject),
   text: textSchema(TEXT_LIMITS.feedbackText),
   deviceInfo: storableSchema(DEVICE_INFO_LIMIT).nullish(),
@@ -47,7 +49,7 @@ export type Feedback = z.infer<typeof feedbackSchema>;
 export type FeedbackRequest = z.infer<typeof feedbackRequestSchema>;
 
 export const sendFeedback = httpCall({
-  summary: 'Send a bug report or an idea to the admins',
+  summary: 'Send a bug report, an idea or a report about an ad to the admins',
   method: 'POST',
   path: '/feedback',
   access: 'member',

@@ -42,6 +42,8 @@ export interface IntegrityClaims {
 export const meSchema = userSchema.extend({
   /** Whether this session's writes are refused with `adblock`. */
   adLocked: z.boolean(),
+  /** Whether they must accept the terms of use before they write. */
+  needsTerms: z.boolean().default(false),
   mute: z.object({ until: timeSchema, reason: z.string() }).nullable(),
   /** What the member's website keeps them from doing. */
   restrictions: z.array(z.string()).default([]),

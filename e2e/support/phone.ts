@@ -4,26 +4,36 @@ import { type Browser, type BrowserContextOptions, chromium, type Page } from 'p
 import { afterAll, expect, onTestFinished } from 'vitest';
 
 import { PASSWORD } from '../../server/src/testing/community';
-import { findChromium } from './programs';
+import { findChromium, findProgram } from './programs';
 
 export interface PhoneOptions extends BrowserContextOptions {
   /** Where to open the app. */
   path?: string;
   /** Chromium's command-line arguments. */
   args?: string[];
+  /** The headless shell, which is the default, refuses notifications and installs nothing. */
+  fullBrowser?: boolean;
   /** Uncaught errors that the test provokes on purpose. */
   expectedErrors?: RegExp;
   /** Runs before the first page loads, to install routes or scripts. */
   prepare?: (page: Page) => unknown;
 }
 
-const PHONE = { viewport: { width: 390, height: 844 }, hasTouch: true, locale: 'en-US' };
+const PHONE = {
+  viewport: { width: 390, height: 844 },
+  hasTouch: true,
+  locale: 'en-US',
+  // A service worker would hide requests from the tests that intercept or count them.
+  serviceWorkers: 'block',
+} as const;
 const browsers = new Map<string, Promise<Browser>>();
 
-function browserWith(args: string[]) {
-  const key = args.join(' ');
+function browserWith(args: string[], isFull?: boolean) {
+  const executablePath = isFull
+    ? findProgram(['chromium', 'chromium-browser'], 'chromium')
+    : findChromium();
+  const key = [executablePath, ...args].join(' ');
   if (!browsers.has(key)) {
-    const executablePath = findChromium();
     browsers.set(key, chromium.launch({ executablePath, args }));
   }
   return browsers.get(key)!;
@@ -33,8 +43,10 @@ afterAll(() => Promise.allSettled([...browsers.values()].map(async (one) => (awa
 
 /** A fresh install at phone size. The test fails on an uncaught error or a policy violation. */
 export async function openPhone({ url }: { url: string }, options: PhoneOptions = {}) {
-  const { path = '/', args = [], expectedErrors, prepare, ...device } = options;
-  const context = await (await browserWith(args)).newContext({ ...PHONE, baseURL: url, ...device });
+  const { path = '/', args = [], fullBrowser, expectedErrors, prepare, ...device } = options;
+  const context = await (
+    await browserWith(args, fullBrowser)
+  ).newContext({ ...PHONE, baseURL: url, ...device });
   const faults: string[] = [];
   context.on('weberror', (failure) => faults.push(String(failure.error().stack)));
   await context.exposeFunction('reportViolation', (text: string) => faults.push(text));

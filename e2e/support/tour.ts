@@ -19,6 +19,7 @@ const PLAYER: Stop[] = [
   ['home', ['/'], 'Free helicopters'],
   ['drawer', [/^Open menu/], 'Vehicle repair helper'],
   ['sign-out dialog', [/^Sign out$/], 'Sign out?'],
+  ['ad report sheet', ['/', /^Report this ad/], 'It is offensive'],
   ['chatbox', ['/chat'], 'Live'],
   ['chat message menu', [ANY_BUBBLE], /^Message from /],
   ['report sheet', [/^Report$/], 'Details (optional)'],

@@ -11,6 +11,7 @@ import { createHttpServer, mountHttpCall } from './features/access/http-calls';
 import { publishOpenApi } from './features/access/open-api';
 import { serveSockets } from './features/access/socket-calls';
 import { reviewSockets } from './features/access/socket-review';
+import { watchBrand } from './features/community/brand';
 import { serveWebApp } from './features/web/routes';
 
 const SHUTDOWN_GRACE = 5 * SECOND;
@@ -39,6 +40,7 @@ async function createApi(services: Services, webRoot: string): Promise<Api> {
   const api: Api = {
     fastify,
     gate,
+    brand: await watchBrand(services),
     sendFinders: new Map(),
     calls: [],
     reviewSockets: review.all,
@@ -59,7 +61,7 @@ async function createApi(services: Services, webRoot: string): Promise<Api> {
     return { ok: true };
   });
   for (const feature of FEATURES) await feature(api, services);
-  await serveWebApp(fastify, services, webRoot);
+  await serveWebApp(api, services, webRoot);
   relayEvents(services);
   services.hub.io.attach(fastify.server);
   return api;

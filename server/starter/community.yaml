@@ -7,7 +7,19 @@ name: My Roleplay Community
 # How money is written. {amount} stands for the figure.
 currency: '${amount}'
 
-# Linked from the sign-in screen. The app stores require both.
+# For phones whose own language the app lacks: en, de, es, fr, pl, pt-BR, ru or tr.
+language: en
+
+# Your own look. The logo is a PNG, JPEG or WebP in this folder, best 1024 pixels square.
+# brand:
+#   color: '#c2185b'
+#   logo: logo.png
+#   links:
+#     website: https://example.com
+#     discord: https://discord.gg/example
+#     shop: https://shop.example.com
+
+# The app stores require both. Members accept the terms before they first write.
 # termsUrl: https://example.com/terms
 # privacyUrl: https://example.com/privacy
 

@@ -1,23 +1,32 @@
 import { useSyncExternalStore } from 'react';
 import { Appearance, StyleSheet } from 'react-native';
 
-import { darkPalette, lightPalette, type Palette } from './palette';
+import { palettesOf } from './brand-palette';
+import type { Palette } from './palette';
 
 // Not `useColorScheme`: on the web it asks at every render, and Chromium drops the change event
 // when it is asked first, which leaves the screen half light and half dark.
 let scheme = Appearance.getColorScheme();
+let brandColor: string | null = null;
+let palettes = palettesOf(brandColor);
 const listeners = new Set<() => void>();
 Appearance.addChangeListener(({ colorScheme }) => {
   scheme = colorScheme;
   listeners.forEach((listener) => listener());
 });
 
+export function setBrandColor(color: string | null): void {
+  if (color === brandColor) return;
+  [brandColor, palettes] = [color, palettesOf(color)];
+  listeners.forEach((listener) => listener());
+}
+
 function subscribe(listener: () => void): () => void {
   listeners.add(listener);
   return () => listeners.delete(listener);
 }
 
-const currentPalette = () => (scheme === 'dark' ? darkPalette : lightPalette);
+const currentPalette = () => (scheme === 'dark' ? palettes.dark : palettes.light);
 
 export const usePalette = (): Palette => useSyncExternalStore(subscribe, currentPalette);
 
@@ -25,7 +34,7 @@ export const usePalette = (): Palette => useSyncExternalStore(subscribe, current
 export function themedStyles<Styles extends StyleSheet.NamedStyles<Styles>>(
   build: (palette: Palette) => Styles,
 ): () => Styles {
-  const sheets = new Map<Palette, Styles>();
+  const sheets = new WeakMap<Palette, Styles>();
   const sheetFor = (palette: Palette): Styles => {
     const sheet = sheets.get(palette) ?? StyleSheet.create(build(palette));
     sheets.set(palette, sheet);

@@ -16,6 +16,7 @@ import { characterQueriesOf } from '../links/website/presets';
 import { checkAccounts } from './check-accounts';
 import { checkBridge } from './check-bridge';
 import { checkSqlCharacters, type SeenCharacters } from './check-characters';
+import { checkBrand, checkLanguages } from './check-community';
 import { checkGameAccounts } from './check-game-accounts';
 import { checkSections } from './check-sections';
 
@@ -23,14 +24,14 @@ const blame = (setting: string, fix: string) => (error: Error) => {
   throw new LinkFailure(setting, error.message.replace(/\.?$/, '.'), fix);
 };
 
-async function checkGame(game: NonNullable<Settings['game']>): Promise<string[]> {
+export async function checkGame(game: NonNullable<Settings['game']>): Promise<string[]> {
   const answer = await queryGame(game).catch(blame('game.type', ''));
   if (answer) return [`online: ${JSON.stringify(answer)}`];
   const fix = 'Check host, port and type, and that the game is up and answers queries.';
   throw new LinkFailure('game.host', `${game.host} does not answer.`, fix);
 }
 
-async function checkRadio({ streamUrl, encoding }: NonNullable<Settings['radio']>) {
+export async function checkRadio({ streamUrl, encoding }: NonNullable<Settings['radio']>) {
   const { title, directUrl } = await readStation(streamUrl, { encoding }).catch(
     blame('radio.streamUrl', 'Use an address that plays in a media player.'),
   );
@@ -78,12 +79,14 @@ async function checkAds(dir: string, ads: Settings['ads']): Promise<string[]> {
 /** Tries each link without changing anything, and fails if any of them does. */
 export async function check(dir: string): Promise<void> {
   const settings = readOwnerFile(dir, SETTINGS_FILE, parseSettings);
-  const { website, game, radio, live, ads } = settings;
+  const { website, game, radio, live, ads, brand, language } = settings;
   const characters = characterQueriesOf(website);
   const accountIds = new Set<string>();
   const seen: SeenCharacters = { gameAccountIds: new Set() };
   const probes = {
     files: () => checkFiles(dir),
+    brand: () => checkBrand(dir, brand),
+    language: () => checkLanguages(dir, language),
     bridge: () => website.bridge && checkBridge(website.bridge),
     accounts: () => checkAccounts(website, accountIds),
     characters: () => characters && checkSqlCharacters(characters, accountIds, seen),

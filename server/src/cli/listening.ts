@@ -5,6 +5,8 @@ export interface Address {
   host: string;
 }
 
+export const DEFAULT_ADDRESS: Address = { port: 3000, host: '127.0.0.1' };
+
 export const isEveryNetwork = (host: string): boolean => host === '0.0.0.0' || host === '::';
 
 export const originOf = ({ host, port }: Address): string =>

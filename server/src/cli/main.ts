@@ -2,6 +2,7 @@ import { InvalidArgumentError, Option, program } from 'commander';
 
 import { packageVersion } from '../core/package-files';
 import { describeFailure } from './failure';
+import { DEFAULT_ADDRESS } from './listening';
 
 function parsePort(text: string): number {
   if (/^\d{1,5}$/.test(text) && Number(text) <= 65_535) return Number(text);
@@ -24,10 +25,14 @@ const listening = (name: string) =>
     .addOption(
       new Option('--port <port>', 'the port to listen on; 0 picks a free one')
         .env('PORT')
-        .default(3000)
+        .default(DEFAULT_ADDRESS.port)
         .argParser(parsePort),
     )
-    .option('--host <host>', 'the address to listen on; 0.0.0.0 is every network', '127.0.0.1');
+    .option(
+      '--host <host>',
+      'the address to listen on; 0.0.0.0 is every network',
+      DEFAULT_ADDRESS.host,
+    );
 
 program
   .name('rpg-community')
@@ -40,8 +45,9 @@ listening('demo')
 
 program
   .command('init')
-  .description("make a real community's data folder, with fresh secrets and no accounts")
+  .description("make a real community's data folder, and in a terminal ask how to set it up")
   .argument(...DIR)
+  .option('-y, --yes', 'ask nothing: the folder gets the starter settings and no accounts')
   .action(lazily(async () => (await import('./init')).init));
 
 listening('serve')
@@ -63,6 +69,21 @@ program
   .argument(...DIR)
   .requiredOption('--app-version <version>', 'the version in app.config.ts, such as 1.0.0')
   .action(lazily(async () => (await import('./build-token')).buildToken));
+
+program
+  .command('phone-build')
+  .description("write a phone build's name, icons, splash screen, id and token")
+  .argument(...DIR)
+  .argument('<out>', "a checkout's app folder, or any folder to copy there")
+  .requiredOption('--url <address>', "the server's https:// address")
+  .requiredOption('--app-version <version>', 'the version to publish, such as 1.0.0')
+  .action(lazily(async () => (await import('./phone-build')).writePhoneBuild));
+
+program
+  .command('phrases')
+  .description('print every sentence of the app, in the form of a language file')
+  .argument('[language]', 'whose translations to print', 'en')
+  .action(lazily(async () => (await import('./phrases')).printPhrases));
 
 program
   .command('check')

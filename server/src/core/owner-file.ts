@@ -74,16 +74,48 @@ export class OwnerFiles {
       try {
         file.current = readOwnerFile(this.dir, name, parse);
       } catch (error) {
-        const { message } = error as OwnerError;
-        this.failures.set(name, message);
-        this.log.error(`${message} The last good version stays in service.`);
-        return;
+        return this.fail(name, error);
       }
       this.failures.delete(name);
       this.log.info({ file: name }, 'file reloaded');
       for (const listener of listeners) listener(file.current);
     });
     return file;
+  }
+
+  /** For files that may come and go. A bad one is reported, and never stops the server. */
+  async watchEach<Value>(
+    list: () => string[],
+    read: (name: string) => Value | Promise<Value>,
+  ): Promise<OwnerFile<ReadonlyMap<string, Value>>> {
+    const listeners: ((values: Map<string, Value>) => void)[] = [];
+    const stamps = new Map<string, string>();
+    const current = new Map<string, Value>();
+    const update = async () => {
+      const names = list();
+      const gone = [...stamps.keys()].filter((name) => !names.includes(name));
+      const saved = names.filter((name) => stamps.get(name) !== this.stampOf(name));
+      for (const name of saved) {
+        stamps.set(name, this.stampOf(name));
+        try {
+          current.set(name, await read(name));
+          this.failures.delete(name);
+        } catch (error) {
+          this.fail(name, error);
+        }
+      }
+      for (const name of gone)
+        for (const held of [stamps, current, this.failures, this.warnings]) held.delete(name);
+      if (gone.length + saved.length > 0) for (const listener of listeners) listener(current);
+    };
+    let updating = Promise.resolve();
+    const refresher = () => {
+      updating = updating.then(update).catch((err) => this.log.error({ err }, 'files not read'));
+    };
+    this.refreshers.push(refresher);
+    refresher();
+    await updating;
+    return { current, onChange: (listener) => void listeners.push(listener) };
   }
 
   /** Tells the owner what a stricter parser finds in a file that stays in service. */
@@ -109,6 +141,12 @@ export class OwnerFiles {
 
   close(): void {
     clearInterval(this.timer);
+  }
+
+  private fail(name: string, error: unknown): void {
+    const { message } = error as OwnerError;
+    this.failures.set(name, message);
+    this.log.error(`${message} The last good version stays in service.`);
   }
 
   private stampOf(name: string): string {

@@ -1,3 +1,5 @@
+import { CommunityLinks } from '@/components/community/CommunityLinks';
+import { LanguageButton } from '@/components/community/LanguageButton';
 import { LegalLinks } from '@/components/session/LegalLinks';
 import { SignInForm } from '@/components/session/SignInForm';
 import { WelcomePage } from '@/components/session/WelcomePage';
@@ -6,6 +8,8 @@ export default function SignInScreen() {
   return (
     <WelcomePage>
       <SignInForm />
+      <CommunityLinks />
+      <LanguageButton />
       <LegalLinks />
     </WelcomePage>
   );

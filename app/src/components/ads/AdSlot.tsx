@@ -9,9 +9,10 @@ import { Touchable } from '@/components/ui/Touchable';
 import { openAd } from '@/lib/ads/slot';
 import { useSlot } from '@/lib/ads/use-slot';
 import { themedStyles } from '@/theme/themed-styles';
-import { radius, space } from '@/theme/tokens';
+import { radius, space, TOUCH_SIZE } from '@/theme/tokens';
 
 import { AdLockSheet } from './AdLockSheet';
+import { ReportAd } from './ReportAd';
 
 /** Keeps one size whether the ad is loading, shown, blocked or out of reach. */
 export function AdSlot() {
@@ -22,10 +23,13 @@ export function AdSlot() {
   const description = result?.status === 'loaded' ? result.ad.alt : '';
 
   return (
-    <View style={styles.slot}>
-      <AppText variant="tiny" tone="muted" chrome>
-        {t`Ad · supports the community`}
-      </AppText>
+    <View>
+      <View style={styles.caption}>
+        <AppText variant="tiny" tone="muted" chrome style={styles.label}>
+          {t`Ad · supports the community`}
+        </AppText>
+        {result?.status === 'loaded' && <ReportAd ad={result.ad} />}
+      </View>
       <View ref={frame} collapsable={false} testID="banner-frame" style={styles.frame}>
         {result?.status === 'loaded' && (
           <Touchable
@@ -65,7 +69,8 @@ export function AdSlot() {
 }
 
 const useStyles = themedStyles((palette) => ({
-  slot: { gap: space.xs },
+  caption: { flexDirection: 'row', alignItems: 'flex-end', minHeight: TOUCH_SIZE },
+  label: { flex: 1, paddingBottom: space.xs },
   frame: {
     width: '100%',
     aspectRatio: BANNER.width / BANNER.height,

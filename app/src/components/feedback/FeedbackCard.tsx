@@ -21,6 +21,7 @@ import { DeclineSheet } from './DeclineSheet';
 const BADGES = {
   bug: { label: msg`Bug`, icon: 'bug-outline', tone: 'warning' },
   idea: { label: msg`Idea`, icon: 'bulb-outline', tone: 'accent' },
+  ad: { label: msg`Reported ad`, icon: 'flag-outline', tone: 'warning' },
   erasure: { label: msg`Erasure`, icon: 'trash-outline', tone: 'danger' },
 } as const;
 

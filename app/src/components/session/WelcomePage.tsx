@@ -4,6 +4,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { CommunityLogo } from '@/components/community/CommunityLogo';
 import { AppText } from '@/components/ui/AppText';
 import { ToastHost } from '@/components/ui/ToastHost';
 import { useCommunity } from '@/lib/community/use-community';
@@ -12,6 +13,7 @@ import { themedStyles, usePalette } from '@/theme/themed-styles';
 import { contentColumn, radius, space } from '@/theme/tokens';
 
 const MARK: number = require('../../../assets/splash.png');
+const MARK_SIZE = 88;
 // Keeps the field's error and the button above the keyboard.
 const ROOM_BELOW_FIELD = 112;
 
@@ -20,7 +22,7 @@ export function WelcomePage({ children }: { children: ReactNode }) {
   const styles = useStyles();
   const { top, bottom } = useSafeAreaInsets();
   const { gradient } = usePalette();
-  const { name } = useCommunity();
+  const { name, logoPath } = useCommunity();
   return (
     <View style={styles.page}>
       {/* The gradient runs straight down from this strip, so that no seam shows. */}
@@ -31,7 +33,11 @@ export function WelcomePage({ children }: { children: ReactNode }) {
         bounces={false}
       >
         <LinearGradient colors={gradient} style={styles.hero}>
-          <Image source={MARK} accessibilityLabel="" style={styles.mark} contentFit="contain" />
+          {logoPath ? (
+            <CommunityLogo size={MARK_SIZE} />
+          ) : (
+            <Image source={MARK} accessibilityLabel="" style={styles.mark} contentFit="contain" />
+          )}
           <AppText role="heading" variant="display" tone="onBrand" center chrome>
             {name}
           </AppText>
@@ -55,6 +61,6 @@ const useStyles = themedStyles((palette) => ({
     borderBottomRightRadius: radius.xl,
     backgroundColor: palette.gradient[0],
   },
-  mark: { width: 88, height: 88 },
+  mark: { width: MARK_SIZE, height: MARK_SIZE },
   body: { ...contentColumn, gap: space.md, paddingHorizontal: space.lg, marginTop: -space.xxl },
 }));

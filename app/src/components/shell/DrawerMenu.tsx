@@ -5,6 +5,7 @@ import { Fragment, useState } from 'react';
 import { Platform, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { CommunityLogo } from '@/components/community/CommunityLogo';
 import { AppText } from '@/components/ui/AppText';
 import { ConfirmDialog } from '@/components/ui/ConfirmDialog';
 import { Gradient } from '@/components/ui/Gradient';
@@ -18,6 +19,7 @@ import { useMe } from '@/lib/session/use-me';
 import { radius, space } from '@/theme/tokens';
 
 import { ChatboxRow, GroupChatboxRows } from './ChatboxRows';
+import { DrawerLinks } from './DrawerLinks';
 import { DrawerRow } from './DrawerRow';
 import { SECTION_GROUPS } from './sections';
 
@@ -57,6 +59,7 @@ export function DrawerMenu({ state, navigation }: DrawerContentComponentProps) {
             {community.name}
           </AppText>
         </View>
+        <CommunityLogo size={40} />
       </Gradient>
       <ScrollView
         contentContainerStyle={[styles.list, { paddingBottom: insets.bottom + space.lg }]}
@@ -91,6 +94,7 @@ export function DrawerMenu({ state, navigation }: DrawerContentComponentProps) {
             })}
           </View>
         ))}
+        <DrawerLinks />
         <DrawerRow label={t`Sign out`} icon="log-out" onPress={() => setLeaving(true)} />
       </ScrollView>
       <ConfirmDialog

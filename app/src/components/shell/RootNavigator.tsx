@@ -3,7 +3,9 @@ import { hideAsync } from 'expo-splash-screen';
 import { useEffect } from 'react';
 
 import { UpdateNotice } from '@/components/session/UpdateNotice';
+import { useAppearance } from '@/lib/community/use-appearance';
 import { useLinkAfterSignIn } from '@/lib/deep-link';
+import { useLanguage } from '@/lib/language/current';
 import { updateNotice } from '@/lib/session/state';
 import { useSession } from '@/lib/session/use-session';
 import { useStore } from '@/lib/store';
@@ -13,9 +15,11 @@ import { AppStack } from './AppStack';
 export function RootNavigator() {
   const { status } = useSession();
   const refusal = useStore(updateNotice);
-  const loading = status === 'loading';
+  const hasAppearance = useAppearance();
+  const language = useLanguage();
+  const loading = status === 'loading' || (status === 'signedOut' && !hasAppearance);
 
-  useLinkAfterSignIn(status);
+  useLinkAfterSignIn(loading ? 'loading' : status);
   useEffect(() => {
     if (!loading) void hideAsync();
   }, [loading]);
@@ -24,7 +28,8 @@ export function RootNavigator() {
   if (loading) return null;
   if (refusal !== null) return <UpdateNotice message={refusal} />;
   return (
-    <AppStack>
+    // Components word their text as they render, so another language draws them all afresh.
+    <AppStack key={language}>
       <Stack.Protected guard={status === 'signedIn'}>
         <Stack.Screen name="(member)" options={NO_SLIDE} />
       </Stack.Protected>

@@ -5,6 +5,7 @@ import { Notice } from '@/components/ui/Notice';
 import { useWriteLock } from '@/lib/writing/use-write-lock';
 
 import { MuteNote } from './MuteNote';
+import { TermsNote } from './TermsNote';
 
 /** Says why writing is disabled. Draws nothing while it is allowed. */
 export function WriteLockNote({ restriction = 'post' }: { restriction?: WriteRestriction }) {
@@ -12,6 +13,7 @@ export function WriteLockNote({ restriction = 'post' }: { restriction?: WriteRes
   if (!lock) return null;
   if (lock.kind === 'muted') return <MuteNote until={lock.until} reason={lock.reason} />;
   if (lock.kind === 'adblock') return <AdLockNote />;
+  if (lock.kind === 'terms') return <TermsNote />;
   const { message } = RESTRICTION_NOTES[restriction]();
   return <Notice tone="warning" icon="lock-closed-outline" message={message} />;
 }

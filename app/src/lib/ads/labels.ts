@@ -3,12 +3,13 @@ import type { AdFigure, AdFigures, LockEvent, LockState, MemberLock } from '@rpg
 
 import type { Tone } from '@/theme/palette';
 
+import { numberFormat } from '../format/formatters';
 import { formatNumber, UNKNOWN } from '../format/number';
 
 type Counts = { views: number; clicks: number };
 type Label = { label: string; tone: Tone };
 
-const percent = new Intl.NumberFormat(undefined, { style: 'percent', minimumFractionDigits: 1 });
+const percent = numberFormat({ style: 'percent', minimumFractionDigits: 1 });
 
 export function lockNotice(state: LockState): { title: string; message: string; tone: Tone } {
   const title = t`The lock is suspended`;

@@ -49,6 +49,9 @@ export async function eraseDrafts(): Promise<void> {
   await Promise.all((await savedKeys()).map((key) => AsyncStorage.removeItem(key)));
 }
 
+export const hasMemoryOnlyDraft = (): boolean =>
+  [...draftStore.get().values()].some(({ memoryOnly }) => memoryOnly);
+
 export function dropMemoryOnlyDrafts(): void {
   draftStore.set(new Map([...draftStore.get()].filter(([, draft]) => !draft.memoryOnly)));
 }

@@ -1,7 +1,7 @@
-import { draftStore } from './store';
+import { hasMemoryOnlyDraft } from './store';
 
 function askIfUnsaved(event: BeforeUnloadEvent): void {
-  if ([...draftStore.get().values()].some(({ memoryOnly }) => memoryOnly)) event.preventDefault();
+  if (hasMemoryOnlyDraft()) event.preventDefault();
 }
 
 /** Staff's drafts and unsent messages are not on disk, so the browser asks before they are lost. */

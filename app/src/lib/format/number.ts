@@ -1,14 +1,15 @@
 import { t } from '@lingui/core/macro';
 
+import { numberFormat } from './formatters';
+
 export const UNKNOWN = '—';
 
 const MINUS = '−';
 
 type Figure = number | null | undefined;
 
-// Making a formatter is slow on Hermes, so each is made once.
-const whole = new Intl.NumberFormat(undefined, { maximumFractionDigits: 2 });
-const short = new Intl.NumberFormat(undefined, { maximumFractionDigits: 1 });
+const whole = numberFormat({ maximumFractionDigits: 2 });
+const short = numberFormat({ maximumFractionDigits: 1 });
 
 const MAGNITUDES = [
   [1e12, (trillions: string) => t`${trillions}T`],

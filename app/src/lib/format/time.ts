@@ -5,6 +5,7 @@ import { isSameDay } from 'date-fns/isSameDay';
 import { isSameYear } from 'date-fns/isSameYear';
 import { isValid } from 'date-fns/isValid';
 
+import { dateFormat } from './formatters';
 import { UNKNOWN } from './number';
 
 type Instant = string | number | Date | null | undefined;
@@ -13,12 +14,12 @@ type Now = number | Date;
 const CLOCK = { hour: 'numeric', minute: '2-digit' } as const;
 const DAY = { day: 'numeric', month: 'short' } as const;
 
-const clock = new Intl.DateTimeFormat(undefined, CLOCK);
-const day = new Intl.DateTimeFormat(undefined, DAY);
-const weekday = new Intl.DateTimeFormat(undefined, { ...DAY, weekday: 'short' });
-const dayAndYear = new Intl.DateTimeFormat(undefined, { ...DAY, year: 'numeric' });
-const dayAndClock = new Intl.DateTimeFormat(undefined, { ...DAY, ...CLOCK });
-const full = new Intl.DateTimeFormat(undefined, { ...DAY, year: 'numeric', ...CLOCK });
+const clock = dateFormat(CLOCK);
+const day = dateFormat(DAY);
+const weekday = dateFormat({ ...DAY, weekday: 'short' });
+const dayAndYear = dateFormat({ ...DAY, year: 'numeric' });
+const dayAndClock = dateFormat({ ...DAY, ...CLOCK });
+const full = dateFormat({ ...DAY, year: 'numeric', ...CLOCK });
 
 function ifKnown(instant: Instant, write: (date: Date) => string): string {
   const date = new Date(instant ?? NaN);

@@ -1,8 +1,7 @@
 import './plural-rules';
 
-import { i18n } from '@rpg/contract/i18n';
+import { SOURCE_LANGUAGE } from '@rpg/contract/community';
 
-const { locale: deviceLocale } = new Intl.DateTimeFormat().resolvedOptions();
+import { activateLanguage } from './activate';
 
-// Lingui takes its plural rules from the same list, so only a region of the language may go in it.
-if (deviceLocale.startsWith(`${i18n.locale}-`)) i18n.activate(i18n.locale, [deviceLocale]);
+activateLanguage(SOURCE_LANGUAGE);

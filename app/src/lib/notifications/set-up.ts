@@ -1,3 +1,6 @@
+import { i18n } from '@rpg/contract/i18n';
+
+import { restoreLanguage } from '../language/current';
 import { restoreSession } from '../session/lifecycle';
 import { onSessionWipe } from '../session/wipe';
 import { reconnectNow } from '../socket/connection';
@@ -8,6 +11,10 @@ import { clearTray, prepareTray } from './tray';
 
 export function setUpNotifications(): void {
   void prepareTray();
-  defineBackgroundCheck(() => restoreSession().then(reconnectNow).then(drainInbox));
+  // The system's settings show the channels' names.
+  i18n.on('change', () => void prepareTray());
+  defineBackgroundCheck(() =>
+    restoreLanguage().then(restoreSession).then(reconnectNow).then(drainInbox),
+  );
   [clearTray, eraseCursor, stopBackgroundChecks].forEach(onSessionWipe);
 }

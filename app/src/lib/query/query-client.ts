@@ -36,5 +36,7 @@ export const queryClient = new QueryClient({
 /** Ordinary lists can hold admin data too, such as blocked text, so all but the essentials go. */
 export function dropAdminData(): void {
   queryClient.getMutationCache().clear();
-  void queryClient.resetQueries({ predicate: (query) => query.meta?.persist !== 'essential' });
+  void queryClient.resetQueries({
+    predicate: ({ meta }) => meta?.persist !== 'essential' && !meta?.public,
+  });
 }

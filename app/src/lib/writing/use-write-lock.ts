@@ -5,13 +5,13 @@ import { serverNow } from '../api/server-clock';
 import { useMe } from '../session/use-me';
 
 type WriteLock =
-  { kind: 'adblock' | 'restricted' } | { kind: 'muted'; until: string; reason: string };
+  { kind: 'adblock' | 'restricted' | 'terms' } | { kind: 'muted'; until: string; reason: string };
 
 const LONGEST_WAIT_MS = 60 * 60_000;
 
 /** Why the member cannot write in chat, messages or the forum now, or null. */
 export function useWriteLock(restriction: WriteRestriction = 'post'): WriteLock | null {
-  const { adLocked, mute, restrictions } = useMe();
+  const { adLocked, mute, needsTerms, restrictions } = useMe();
   const [now, setNow] = useState(serverNow);
   const mutedUntil = mute ? Date.parse(mute.until) : 0;
   const muted = mutedUntil > now;
@@ -25,5 +25,6 @@ export function useWriteLock(restriction: WriteRestriction = 'post'): WriteLock 
 
   if (restrictions.includes(restriction)) return { kind: 'restricted' };
   if (mute && muted) return { kind: 'muted', ...mute };
-  return adLocked ? { kind: 'adblock' } : null;
+  if (adLocked) return { kind: 'adblock' };
+  return needsTerms ? { kind: 'terms' } : null;
 }

@@ -1,3 +1,6 @@
+import fc from 'fast-check';
+
+import { palettesOf } from '../brand-palette';
 import { darkPalette, lightPalette, toneColors } from '../palette';
 
 function luminance(hex) {
@@ -28,10 +31,7 @@ it("measures contrast as WCAG's own examples do", () => {
   expect(contrast('#777777', '#ffffff')).toBeCloseTo(4.48);
 });
 
-it.each([
-  ['light', lightPalette],
-  ['dark', darkPalette],
-])('holds every text pair of the %s palette at 4.5:1', (_name, palette) => {
+function faintPairs(palette) {
   const fills = [palette.brand, palette.pending, palette.dangerFill, ...palette.gradient];
   const pairs = [
     ...INKS.flatMap((ink) => GROUNDS.map((ground) => [palette[ink], palette[ground]])),
@@ -41,5 +41,30 @@ it.each([
     [palette.onToast, palette.toast],
     [palette.toastAction, palette.toast],
   ];
-  expect(pairs.filter(([ink, ground]) => !(contrast(ink, ground) >= 4.5))).toEqual([]);
+  return pairs.filter(([ink, ground]) => !(contrast(ink, ground) >= 4.5));
+}
+
+it('holds every text pair of both palettes at 4.5:1, and uses them without a brand', () => {
+  expect(palettesOf(null)).toEqual({ light: lightPalette, dark: darkPalette });
+  expect([lightPalette, darkPalette].flatMap(faintPairs)).toEqual([]);
+});
+
+it('holds them at 4.5:1 from any brand colour', () => {
+  const channel = fc
+    .integer({ min: 0, max: 255 })
+    .map((value) => value.toString(16).padStart(2, '0'));
+  const anyColor = fc.tuple(channel, channel, channel).map((parts) => `#${parts.join('')}`);
+  const examples = ['#ffff00', '#000000', '#ffffff', '#00ff00', '#0000ff', '#777777'].map(
+    (color) => [color],
+  );
+  fc.assert(
+    fc.property(anyColor, (color) => {
+      expect(Object.values(palettesOf(color)).flatMap(faintPairs)).toEqual([]);
+    }),
+    { seed: 18, numRuns: 1000, examples },
+  );
+});
+
+it("keeps the owner's exact colour where white text reads on it", () => {
+  expect(palettesOf('#c2185b').light).toMatchObject({ brand: '#c2185b', accent: '#c2185b' });
 });

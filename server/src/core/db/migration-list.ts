@@ -32,4 +32,5 @@ export const MIGRATIONS: Record<string, () => Promise<Change>> = {
   '017': () => import('./migrations/017-chatboxes'),
   '018': () => import('./migrations/018-outages'),
   '019': () => import('./migrations/019-game-links'),
+  '020': () => import('./migrations/020-terms'),
 };

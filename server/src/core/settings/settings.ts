@@ -4,6 +4,7 @@ import { z } from 'zod';
 
 import { yamlParser } from '../owner-yaml';
 import { adSettings } from './ads';
+import { brandSettings, languageSetting } from './brand';
 import { characterPageSettings } from './character-page';
 import { flag, looseText, webAddress, word } from './fields';
 import { forumSettings } from './forum';
@@ -38,6 +39,8 @@ export const settingsSchema = z.strictObject({
       error: 'Show where the figure goes, as in "${amount}" or "{amount} zł".',
     })
     .default('${amount}'),
+  language: languageSetting,
+  brand: brandSettings,
   termsUrl: webAddress.optional(),
   privacyUrl: webAddress.optional(),
   app: z

@@ -32,6 +32,7 @@ export interface Caller
   sessionId: string;
   boards: BoardAccess;
   slotBlocked: number;
+  termsAcceptedAt: number | null;
   restrictions: string;
   rightsClass: string | null;
 }

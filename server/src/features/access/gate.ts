@@ -1,6 +1,7 @@
 import { hash, timingSafeEqual } from 'node:crypto';
 
 import type { Call, WriteLock } from '@rpg/contract/call';
+import { termsNotAccepted } from '@rpg/contract/community';
 import { accountErased } from '@rpg/contract/erasure';
 import type { Requirement } from '@rpg/contract/groups';
 import { phrase } from '@rpg/contract/phrase';
@@ -69,6 +70,8 @@ export function createGate(services: Services) {
   let isAdLockEnforced = () => false;
 
   const isAdLocked = (caller: Caller) => runsAdBlocker(caller, clock()) && isAdLockEnforced();
+  const needsTerms = (caller: Caller) =>
+    settings.current.termsUrl !== undefined && caller.termsAcceptedAt === null;
 
   function checkBuild({ integrity, build }: Omit<Visitor, 'address'>): void {
     requireAcceptedBuild(readIntegrity(integrity), build, settings.current);
@@ -112,6 +115,7 @@ export function createGate(services: Services) {
     return {
       ...toUser(caller, now, groupSettings),
       adLocked: isAdLocked(caller),
+      needsTerms: needsTerms(caller),
       mute: muteOf(caller, now),
       restrictions: restrictionsOf(caller),
       fullAdmin: rights.fullAdmin,
@@ -158,7 +162,7 @@ export function createGate(services: Services) {
     loadCaller,
     authorize,
 
-    /** Restriction, mute and ad-block lock. A retry of what is already stored passes: it writes nothing. */
+    /** Restriction, mute, ad-block lock and terms. A retry of what is already stored passes: it writes nothing. */
     async checkWriteLock(
       caller: Caller,
       { restriction = 'post' }: Pick<Call, 'restriction'>,
@@ -166,14 +170,14 @@ export function createGate(services: Services) {
     ): Promise<void> {
       const mute = muteOf(caller, clock());
       const restricted = restrictionsOf(caller).includes(restriction);
-      if (!mute && !restricted && !isAdLocked(caller)) return;
+      if (!mute && !restricted && !isAdLocked(caller) && !needsTerms(caller)) return;
       const receipt =
         clientKey && (await selectReceipt(store.db, { authorId: caller.id, clientKey }));
       if (receipt && !receipt.awaits) return;
       if (restricted) throw restrictedRefusal(restriction);
-      throw mute
-        ? new Refusal('muted', youAreMuted({ reason: mute.reason }))
-        : new Refusal('adblock', adBlockerActive());
+      if (mute) throw new Refusal('muted', youAreMuted({ reason: mute.reason }));
+      if (isAdLocked(caller)) throw new Refusal('adblock', adBlockerActive());
+      throw new Refusal('forbidden', termsNotAccepted());
     },
 
     enforceAdLockWhile(condition: () => boolean): void {

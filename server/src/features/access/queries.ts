@@ -14,6 +14,7 @@ export const selectCaller = preparedOne((db, param: Params<{ sessionId: string; 
     .select(PROFILE_COLUMNS)
     .select([
       'adExemptUntil',
+      'termsAcceptedAt',
       'mutedUntil',
       'muteReason',
       'restrictions',

@@ -56,6 +56,7 @@ const tombstone = (id: string, source: Source, now: number): UserRow => ({
   adExemptUntil: null,
   mutedUntil: null,
   muteReason: null,
+  termsAcceptedAt: null,
 });
 
 /** A reply stays, but its notification names the author. */

@@ -1,46 +1,79 @@
+import { hash } from 'node:crypto';
 import { readFile } from 'node:fs/promises';
 import { join } from 'node:path';
 
 import fastifyStatic from '@fastify/static';
+import { SERVICE_WORKER_PATH } from '@rpg/contract/community';
 import { phrase } from '@rpg/contract/phrase';
 import { nothingHere } from '@rpg/contract/refusal';
 import { WEB_INTEGRITY_META } from '@rpg/contract/session';
-import type { FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
+import type { FastifyReply, FastifyRequest } from 'fastify';
 
 import { packageVersion } from '../../core/package-files';
 import { Refusal } from '../../core/refusal';
 import type { Services } from '../../core/services';
+import type { Api } from '../access/api';
 import { issueWebToken } from '../access/integrity';
 import { contentPolicy } from './content-policy';
+import { MANIFEST_PATH, manifestOf, withIdentity } from './identity';
 
-const NOT_A_SCREEN = /^\/(api|ingest|ads|_expo|assets)(\/|$)/;
+const NOT_A_SCREEN = /^\/(api|ingest|ads|brand|_expo|assets)(\/|$)/;
 const NAMED_BY_CONTENT = /[.-][0-9a-f]{32}[.@]/;
 
 const notBuilt = phrase('web.notBuilt', 'The web app is not built. Run `npm run build`.');
 
 /** Serves the exported app. Any path that is not a file or a call is one of its screens. */
 export async function serveWebApp(
-  fastify: FastifyInstance,
+  { fastify, brand }: Api,
   { settings, secrets }: Services,
   root: string,
 ): Promise<void> {
   const version = packageVersion();
 
-  async function sendPage(request: FastifyRequest, reply: FastifyReply): Promise<string> {
-    const isScreen = ['GET', 'HEAD'].includes(request.method) && !NOT_A_SCREEN.test(request.url);
-    if (!isScreen || !settings.current.web.enabled) throw new Refusal('not_found', nothingHere());
-    const page = await readFile(join(root, 'index.html'), 'utf8').catch(() => {
+  function requireEnabled(): void {
+    if (!settings.current.web.enabled) throw new Refusal('not_found', nothingHere());
+  }
+
+  async function readBuilt(name: string): Promise<string> {
+    requireEnabled();
+    return readFile(join(root, name), 'utf8').catch(() => {
       throw new Refusal('unavailable', notBuilt());
     });
+  }
+
+  async function buildPage(): Promise<string> {
+    const page = await readBuilt('index.html');
+    const token = issueWebToken(version, settings.current, secrets);
+    const meta = `<meta name="${WEB_INTEGRITY_META}" content="${token}">`;
+    return withIdentity(page.replace('</head>', `${meta}</head>`), settings.current, brand);
+  }
+
+  async function sendPage(request: FastifyRequest, reply: FastifyReply): Promise<string> {
+    const isScreen = ['GET', 'HEAD'].includes(request.method) && !NOT_A_SCREEN.test(request.url);
+    if (!isScreen) throw new Refusal('not_found', nothingHere());
+    const page = await buildPage();
     reply.type('text/html; charset=utf-8').headers({
       'content-security-policy': contentPolicy(settings.current),
       'cache-control': 'no-store',
       'referrer-policy': 'no-referrer',
       'x-content-type-options': 'nosniff',
     });
-    const token = issueWebToken(version, settings.current, secrets);
-    return page.replace('</head>', `<meta name="${WEB_INTEGRITY_META}" content="${token}"></head>`);
+    return page;
   }
+
+  fastify.get(MANIFEST_PATH, async (_, reply) => {
+    requireEnabled();
+    reply.type('application/manifest+json').header('cache-control', 'no-cache');
+    return manifestOf(settings.current, brand);
+  });
+
+  // A browser stores the page again only when the worker's own text changes.
+  fastify.get(SERVICE_WORKER_PATH, async (_, reply) => {
+    const worker = await readBuilt(SERVICE_WORKER_PATH);
+    const revision = hash('sha256', (await buildPage()) + contentPolicy(settings.current));
+    reply.type('text/javascript; charset=utf-8').header('cache-control', 'no-cache');
+    return `const PAGE_REVISION = '${revision}';\n${worker}`;
+  });
 
   fastify.setNotFoundHandler(sendPage);
   await fastify.register(fastifyStatic, {

@@ -4,6 +4,7 @@ import { ERASED, LINKED_SOURCES } from '../accounts/actions';
 import type { FedAccount } from '../accounts/columns';
 import { recordHealth, RowCount } from './health';
 import { deactivateMissing, feedOf, forEachRow, mirrorAccounts, mirrorGroups } from './mirror';
+import { firstSyncProgress } from './progress';
 import { selectAccountsAfter, selectSignedInAfter } from './queries';
 import { admitNewcomers } from './reused-ids';
 
@@ -15,11 +16,13 @@ export async function syncAccounts(services: Services, source: AccountSource, si
   const seen = new Set<string>();
   const newcomers: FedAccount[] = [];
   const rows = new RowCount();
+  const progress = await firstSyncProgress(services, 'accounts');
 
   const { groups } = await source.listAccounts({ now: asOf, signal }, async (accounts) => {
     const mirrored = await mirrorAccounts(services, accounts, feed);
     newcomers.push(...mirrored.newcomers);
     rows.read += accounts.length;
+    progress.advance(rows.read);
     for (const [index, { id }] of accounts.entries()) {
       const outcome = mirrored.outcomes[index];
       seen.add(id);
@@ -42,6 +45,7 @@ export async function syncAccounts(services: Services, source: AccountSource, si
   );
   const halt = await deactivateMissing(services, missing, { asOf, total, empty: !rows.read });
   await recordHealth(services, 'accounts', { cycle: halt }, rows.note);
+  progress.finish(rows.read - rows.skipped);
 }
 
 async function signedInIds({ store, clock }: Services): Promise<string[]> {

@@ -9,6 +9,7 @@ import { applyCharacters, unseenCharacters } from '../characters/actions';
 import { selectLinks } from '../characters/feed/queries';
 import { haltOnMassDisappearance } from './halt';
 import { recordHealth, RowCount } from './health';
+import { firstSyncProgress } from './progress';
 
 async function withOwners(db: Db, characters: CharacterRecord[]): Promise<CharacterRecord[]> {
   const unclaimed = characters.flatMap(({ gameAccountId }) => gameAccountId ?? []);
@@ -25,6 +26,7 @@ export async function syncCharacters(
   const { store } = services;
   const feed = { source: 'sql' as const, asOf: services.clock() };
   const rows = new RowCount();
+  const progress = await firstSyncProgress(services, 'characters');
   // A row that cannot be read is not gone.
   const skipped = new Set<string>();
 
@@ -33,6 +35,7 @@ export async function syncCharacters(
     const characters = source.owners ? await withOwners(store.db, read) : read;
     const { refused } = await applyCharacters(services, { ...feed, characters });
     rows.read += characters.length;
+    progress.advance(rows.read);
     for (const { index, message } of refused) {
       if (message.endsWith(ERASED.refused)) continue;
       const { id } = characters[index]!;
@@ -48,4 +51,5 @@ export async function syncCharacters(
   const halt = await store.write((tx) => haltOnMassDisappearance(tx, 'characters', gone));
   if (!halt) await applyCharacters(services, { ...feed, characters: [], removed });
   await recordHealth(services, 'characters', { cycle: halt }, rows.note);
+  progress.finish(rows.read - rows.skipped);
 }

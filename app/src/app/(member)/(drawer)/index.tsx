@@ -1,6 +1,8 @@
 import { t } from '@lingui/core/macro';
 
 import { AdSlot } from '@/components/ads/AdSlot';
+import { CommunityLinks } from '@/components/community/CommunityLinks';
+import { CommunityLogo } from '@/components/community/CommunityLogo';
 import { LatestPosts } from '@/components/forum/lists/LatestPosts';
 import { NotificationBell } from '@/components/notifications/NotificationBell';
 import { NotificationInvitation } from '@/components/notifications/NotificationInvitation';
@@ -19,7 +21,12 @@ export default function HomeScreen() {
     <Page
       title={name}
       subtitle={t`Welcome, ${username}`}
-      aside={<NotificationBell />}
+      aside={
+        <>
+          <CommunityLogo size={36} />
+          <NotificationBell />
+        </>
+      }
       headerExtra={<HomeShortcuts />}
       onRefresh={() => queryClient.refetchQueries({ type: 'active' })}
     >
@@ -27,6 +34,7 @@ export default function HomeScreen() {
       <NotificationInvitation />
       <MiniPlayer />
       <LatestPosts />
+      <CommunityLinks />
       <AdSlot />
     </Page>
   );

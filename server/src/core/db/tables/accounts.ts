@@ -53,6 +53,7 @@ export interface AccountsTables {
     firstSeenAt: number;
     lastLoginAt: Generated<number | null>;
     adblockFlag: Generated<Flag>;
+    termsAcceptedAt: Generated<number | null>;
     adExemptUntil: Generated<number | null>;
     mutedUntil: Generated<number | null>;
     muteReason: Generated<string | null>;

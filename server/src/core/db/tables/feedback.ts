@@ -4,7 +4,7 @@ export interface FeedbackTables {
   feedback: {
     id: Generated<number>;
     userId: string;
-    type: 'bug' | 'idea' | 'erasure';
+    type: 'bug' | 'idea' | 'ad' | 'erasure';
     subject: string;
     text: string;
     deviceInfo: string | null;

@@ -43,6 +43,7 @@ async function served() {
   writeFileSync(join(outer, 'private.txt'), PRIVATE);
   writeFileSync(join(webRoot, 'index.html'), '<head></head>');
   writeFileSync(join(webRoot, 'app.js'), 'start();');
+  writeFileSync(join(webRoot, 'service-worker.js'), 'store();');
   const community = await testCommunity({ webRoot });
 
   /** Not `fetch`, which would tidy the path. Resolves to 0 where the server hangs up. */

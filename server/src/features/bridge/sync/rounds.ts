@@ -32,7 +32,7 @@ const isImporting = (round: Round | undefined, { style }: Mirroring): boolean =>
   round?.style !== style.key || (round.isImport && round.next >= 0);
 
 async function advance(mirroring: Mirroring, collection: AnyCollection): Promise<Round> {
-  const { store } = mirroring.bridge;
+  const { store, log } = mirroring.bridge;
   const stored = roundOf(collection);
   let round = await stored.read(store.db);
   const style = mirroring.style.key;
@@ -44,6 +44,10 @@ async function advance(mirroring: Mirroring, collection: AnyCollection): Promise
   const save = (next: number) => store.writeSlice((tx) => stored.write(tx, { ...begun, next }));
   const next = await checkBlocks(mirroring, collection, round.next, (block) => save(block - 1));
   await save(next);
+  if (round.isImport) {
+    const percent = Math.floor(100 * (1 - (next + 1) / Math.max(round.blocks, 1)));
+    log.info({ link: 'bridge', percent }, `import: ${percent}% of the ${collection.name}`);
+  }
   return { ...round, next };
 }
 

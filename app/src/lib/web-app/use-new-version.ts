@@ -1,0 +1,2 @@
+// A phone build is updated by its store.
+export function useNewVersion(): void {}
