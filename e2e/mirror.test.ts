@@ -14,7 +14,7 @@ it("shows the website's boards, polls and files, and opens its links in the app"
     parentId: website.addBoard({ title: 'The city', kind: 'heading' }),
   });
   const rules = website.addThread('A visitor', board, 'House rules', 'Be kind.');
-  const content = `<r>Read <URL url="${website.url}viewtopic.php?t=${rules.id}">the rules</URL> first.<VIP>Secret</VIP></r>`;
+  const content = `<r>Read <URL url="${website.url}viewtopic.php?t=${rules.id}">the rules</URL> first.</r>`;
   const vote = website.addThread(ann, board, 'The next event', '', {
     text: { format: 'textformatter', content },
     attachments: [{ id: '1', name: 'route.pdf' }],
@@ -23,6 +23,9 @@ it("shows the website's boards, polls and files, and opens its links in the app"
     question: format('Where shall we race?'),
     options: [format('The docks'), format('The hills')],
   };
+  website.addPost(ann, vote.id, '', {
+    text: { format: 'textformatter', content: '<r>The prize:<VIP>Secret</VIP></r>' },
+  });
   website.changeThread(vote.id, { poll, pin: 'announcement' });
   const community = await webCommunity({ settings: website.settings });
   await syncWebsite(community);

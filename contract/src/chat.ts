@@ -83,6 +83,7 @@ export const sendChat = socketCall({
   event: 'message.send',
   access: 'member',
   lock: 'locked',
+  restriction: 'postInApp',
   body: z.object({
     channel: groupIdSchema,
     text: textSchema(TEXT_LIMITS.chat),

@@ -1,3 +1,4 @@
+import { Secret, TOTP } from 'otpauth';
 import { beforeAll, expect, inject, onTestFinished, test } from 'vitest';
 
 import { checkBridge } from '../../server/src/cli/check-bridge';
@@ -13,6 +14,7 @@ import {
   addMember,
   bridge,
   configure,
+  GROUPS,
   PASSWORD,
   php,
   post,
@@ -110,8 +112,24 @@ test('read marks travel both ways, and an old one never makes a topic unread the
   expect((await marks()).threads[unmarked]).toBeUndefined();
 });
 
-test('a member who takes no messages there takes none here', async () => {
+test('a new member, and one who takes no messages, are restricted here too', async () => {
   await sql(`UPDATE phpbb_users SET user_allow_pm = 0 WHERE user_id = ${bob.accountId}`);
-  const { member } = await linkedAs(bob);
+  const { community, member } = await linkedAs(bob);
   expect((await member.get('/me')).body.restrictions).toEqual(['receiveMessages']);
+  const newcomer = await addMember('New', { isNew: true, groups: [GROUPS.newlyRegistered] });
+  const { body } = await (await community.signIn(newcomer.username, PASSWORD)).get('/me');
+  expect(body.restrictions).toContain('postInApp');
+});
+
+test('a member with an authenticator app signs in with its code', async () => {
+  const { community } = await linkedAs(bob);
+  const secret = new Secret();
+  await sql('CREATE TABLE phpbb_tfa_otp_reg (user_id INTEGER, secret VARCHAR(64))');
+  onTestFinished(() => sql('DROP TABLE phpbb_tfa_otp_reg'));
+  await sql(`INSERT INTO phpbb_tfa_otp_reg VALUES (${ann.accountId}, '${secret.base32}')`);
+  const signIn = async (code?: string) =>
+    (await community.guest.post('/session', { username: ann.username, password: PASSWORD, code }))
+      .body;
+  expect((await signIn()).error).toBe('code_required');
+  expect((await signIn(TOTP.generate({ secret }))).user.id).toBe(ann.accountId);
 });

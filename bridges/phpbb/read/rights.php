@@ -25,10 +25,15 @@ class rights extends action
 		foreach (array_slice($remaining, 0, self::PAGE_SIZE) as $key => $ids)
 		{
 			$permissions = permissions::of(['user_id' => $ids[0], 'user_type' => (int) $key]);
+			$boards = array_filter(array_map([$permissions, 'in_forum'], $forums->open));
+			$without_approval = array_filter($boards, function (array $rights, int $id) use ($permissions) {
+				return array_intersect($rights, ['post', 'reply']) && $permissions->acl_get('f_noapprove', $id);
+			}, ARRAY_FILTER_USE_BOTH);
 			$classes[] = [
 				'key' => $key,
 				'accountIds' => array_map('strval', $ids),
-				'boards' => (object) array_filter(array_map([$permissions, 'in_forum'], $forums->open)),
+				'boards' => (object) $boards,
+				'needsApproval' => !$without_approval,
 				'messages' => array_keys(array_filter([
 					'read' => $permissions->acl_get('u_readpm'),
 					'send' => $permissions->acl_get('u_sendpm'),

@@ -10,8 +10,8 @@ use rpgcommunity\bridge\read\accounts;
 
 class sign_in extends action
 {
-	/** Where the extension paul999/tfa keeps members' second factors. */
-	const SECOND_FACTOR_TABLES = ['tfa_otp_reg', 'tfa_u2f_reg'];
+	/** Where extensions keep members' second factors. The first holds secrets for codes. */
+	const SECOND_FACTOR_TABLES = ['tfa_otp_reg', 'tfa_u2f_reg', 'tfa_registration', 'tfa_methods'];
 
 	public function check(array $request): array
 	{
@@ -22,8 +22,7 @@ class sign_in extends action
 		}
 		$account = (new accounts($this->board))->page(['ids' => [$row['user_id']]])['accounts'][0];
 		refusal::unless($account['ban'] || !member::is_banned(member::assume($this->board, $row, $request['address'] ?? '')), 'banned');
-		refusal::unless(!$this->has_second_factor((int) $row['user_id']), 'second_factor');
-		return ['account' => $account];
+		return ['account' => $account, 'secondFactors' => $this->second_factors((int) $row['user_id'])];
 	}
 
 	/** The database provider would ask for a CAPTCHA after a few attempts. The backend limits guesses instead. */
@@ -48,15 +47,18 @@ class sign_in extends action
 		return $password !== '' && $passwords->check($password, $row['user_password'], $row) ? $row : null;
 	}
 
-	private function has_second_factor(int $user_id): bool
+	private function second_factors(int $user_id): array
 	{
-		if (!$this->board->service('ext.manager')->is_enabled('paul999/tfa'))
+		$factors = [];
+		foreach (self::SECOND_FACTOR_TABLES as $name)
 		{
-			return false;
-		}
-		return (bool) array_filter(self::SECOND_FACTOR_TABLES, function (string $name) use ($user_id) {
 			$table = $this->board->table($name);
-			return $this->board->service('dbal.tools')->sql_table_exists($table) && $this->board->row("SELECT user_id FROM $table WHERE user_id = $user_id");
-		});
+			$rows = $this->board->service('dbal.tools')->sql_table_exists($table) ? $this->board->rows("SELECT * FROM $table WHERE user_id = $user_id") : [];
+			foreach ($rows as $row)
+			{
+				$factors[] = $name === 'tfa_otp_reg' ? $row['secret'] : null;
+			}
+		}
+		return $factors;
 	}
 }

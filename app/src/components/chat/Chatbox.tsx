@@ -107,6 +107,7 @@ export function Chatbox({ channel, title, placeholder, hint }: ChatboxProps) {
         }
         composer={{
           outbox,
+          restriction: 'postInApp',
           limit: TEXT_LIMITS.chat,
           placeholder,
           waiting: wait > 0,

@@ -1,4 +1,4 @@
-import type { WriteRestriction } from '@rpg/contract/restrictions';
+import { isRestricted, type WriteRestriction } from '@rpg/contract/restrictions';
 import { useEffect, useState } from 'react';
 
 import { serverNow } from '../api/server-clock';
@@ -23,7 +23,7 @@ export function useWriteLock(restriction: WriteRestriction = 'post'): WriteLock 
     return () => clearTimeout(timer);
   }, [muted, mutedUntil, now]);
 
-  if (restrictions.includes(restriction)) return { kind: 'restricted' };
+  if (isRestricted(restrictions, restriction)) return { kind: 'restricted' };
   if (mute && muted) return { kind: 'muted', ...mute };
   if (adLocked) return { kind: 'adblock' };
   return needsTerms ? { kind: 'terms' } : null;

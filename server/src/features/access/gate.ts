@@ -6,6 +6,7 @@ import { accountErased } from '@rpg/contract/erasure';
 import type { Requirement } from '@rpg/contract/groups';
 import { phrase } from '@rpg/contract/phrase';
 import { signInAgain } from '@rpg/contract/refusal';
+import { isRestricted } from '@rpg/contract/restrictions';
 import {
   adBlockerActive,
   type Grant,
@@ -94,10 +95,9 @@ export function createGate(services: Services) {
     if (!call?.evenIfBanned) refuseIfBanned(row, now, secrets);
     const groupSettings = settings.current.groups;
     const rights = rightsFrom(row, groupSettings);
-    const boards = boardSources.map((source) =>
-      source({ id: row.id, rights, rightsClass: row.rightsClass }),
-    );
-    return { ...row, rights, groupSettings, boards: new BoardAccess(row.id, boards) };
+    const member = { ...row, rights };
+    const boards = boardSources.map((source) => source(member));
+    return { ...member, groupSettings, boards: new BoardAccess(row.id, boards) };
   }
 
   /** Rate and permission. */
@@ -169,7 +169,7 @@ export function createGate(services: Services) {
       { clientKey }: { clientKey?: string },
     ): Promise<void> {
       const mute = muteOf(caller, clock());
-      const restricted = restrictionsOf(caller).includes(restriction);
+      const restricted = isRestricted(restrictionsOf(caller), restriction);
       if (!mute && !restricted && !isAdLocked(caller) && !needsTerms(caller)) return;
       const receipt =
         clientKey && (await selectReceipt(store.db, { authorId: caller.id, clientKey }));

@@ -1,5 +1,6 @@
 import { SECOND, toIsoOrNull } from '../../core/clock';
 import type { BridgeSettings } from '../../core/settings/website';
+import { secondFactorObstacle } from '../passwords/one-time-code';
 import type {
   AccountSource,
   SignInObstacle,
@@ -80,9 +81,15 @@ export const bridgeSource = (settings: BridgeSettings): AccountSource => ({
     return { missing: [...missing], groups: await readGroups(call) };
   },
 
-  checkSignIn: ({ username, password, address }, _knownIds, { signal }) =>
-    connect(settings, signal)('signIn', { username, password, address }).then(({ account }) => {
-      if (!account) return { refusal: 'bad_credentials' };
-      return account.active ? { account: toSiteAccount(account) } : { refusal: 'not_activated' };
-    }, obstacleOf),
+  checkSignIn: ({ username, password, address, code }, _knownIds, { now, signal }) =>
+    connect(settings, signal)('signIn', { username, password, address }).then(
+      ({ account, secondFactors = [] }) => {
+        if (!account) return { refusal: 'bad_credentials' };
+        const refusal = account.active
+          ? secondFactorObstacle(secondFactors, code, now)
+          : 'not_activated';
+        return refusal ? { refusal } : { account: toSiteAccount(account) };
+      },
+      obstacleOf,
+    ),
 });

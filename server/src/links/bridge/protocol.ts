@@ -90,7 +90,10 @@ export const RESULTS = {
   messages: messagePage,
   mailbox: z.object({ unreadIds: z.array(z.int()) }),
   readMarks: z.object({ marks: z.array(records.readMarksSchema) }),
-  signIn: z.object({ account: records.accountSchema.nullable() }),
+  signIn: z.object({
+    account: records.accountSchema.nullable(),
+    secondFactors: z.array(z.string().nullable()).optional(),
+  }),
   createPost: writtenPost,
   postSource: z.object({ body: z.string(), revision: z.string() }),
   editPost: writtenPost,

@@ -83,6 +83,8 @@ export const rightsClassSchema = z.object({
   messages: someOf(['read', 'send', 'delete']),
   /** They have chosen to take no private messages. */
   declinesMessages: z.boolean().optional(),
+  /** Wherever they may post, a moderator must approve it. */
+  needsApproval: z.boolean().optional(),
 });
 
 const textSchema = z.object({ format: z.string(), content: z.string() });

@@ -81,8 +81,9 @@ export const readingActions = (state: WebsiteState) => ({
           .filter(([, rights]) => rights.length > 0),
       );
       const { messages } = account;
-      const key = digest([boards, messages]);
-      if (!byKey.has(key)) byKey.set(key, { key, accountIds: [], boards, messages });
+      const more = { needsApproval: account.isNew, declinesMessages: !account.takesMessages };
+      const key = digest([boards, messages, more]);
+      if (!byKey.has(key)) byKey.set(key, { key, accountIds: [], boards, messages, ...more });
       byKey.get(key)!.accountIds.push(account.id);
     }
     const keys = [...byKey.keys()].filter((key) => key > after).sort();

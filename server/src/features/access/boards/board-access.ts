@@ -13,6 +13,7 @@ export type BoardSource = (member: {
   id: string;
   rights: Rights;
   rightsClass: string | null;
+  restrictions: string;
 }) => ReadableBoards;
 
 /** What decides who may read a thread. */

@@ -4,6 +4,7 @@ import { LRUCache } from 'lru-cache';
 
 import type { Services } from '../../../core/services';
 import { everyonesAccessChanged } from '../actions';
+import { restrictionsOf } from '../restrictions';
 import type { Rights } from '../rights';
 import type { BoardSource, ReadableBoards } from './board-access';
 import {
@@ -23,7 +24,12 @@ const toolsOf = (writes: boolean, moderates: boolean): BoardTool[] =>
     tool === 'edit' || tool === 'delete' ? writes : tool === 'report' || moderates,
   );
 
-function boardsFor(rights: Rights, categories: Category[], maxPostLength: number): ReadableBoards {
+function boardsFor(
+  rights: Rights,
+  writes: boolean,
+  categories: Category[],
+  maxPostLength: number,
+): ReadableBoards {
   const boards = new Map<string, Board>();
   const isIn = (audience: string[]) =>
     rights.fullAdmin ||
@@ -61,7 +67,8 @@ function boardsFor(rights: Rights, categories: Category[], maxPostLength: number
     for (const child of categories) if (child.parent === id) add(child, own);
   }
 
-  for (const category of categories) if (!category.parent) add(category, TOP);
+  for (const category of categories)
+    if (!category.parent) add(category, { ...TOP, post: writes, reply: writes });
   return boards;
 }
 
@@ -81,11 +88,13 @@ export function ownBoards({ files, settings, hub }: Services): BoardSource {
     hub.raise(everyonesAccessChanged, null);
   });
 
-  return ({ rights }) => {
-    const key = JSON.stringify(rights);
+  return (member) => {
+    const { rights } = member;
+    const writes = !restrictionsOf(member).includes('postInApp');
+    const key = JSON.stringify([rights, writes]);
     const boards =
       answers.get(key) ??
-      boardsFor(rights, categories.current, settings.current.forum.maxPostLength);
+      boardsFor(rights, writes, categories.current, settings.current.forum.maxPostLength);
     answers.set(key, boards);
     return boards;
   };

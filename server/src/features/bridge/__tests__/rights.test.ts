@@ -1,3 +1,5 @@
+import { randomUUID } from 'node:crypto';
+
 import { expect, test, vi } from 'vitest';
 
 import { HOUR } from '../../../core/clock';
@@ -5,7 +7,7 @@ import { parseSettings } from '../../../core/settings/settings';
 import { followWebsite, syncWebsite } from '../../../testing/linked-community';
 import { testCommunity } from '../../../testing/test-community';
 import { testWebsite } from '../../../testing/website/test-website';
-import { itemsOf, pageOf, start } from '../../forum/__tests__/scene';
+import { itemsOf, pageOf, start, tryToStart } from '../../forum/__tests__/scene';
 import { bridgeReport, linkedScene, postsIn, threadTitled, websiteBoards } from './linked-scene';
 
 const titlesOf = async (member) => (await websiteBoards(member)).map(({ title }) => title);
@@ -174,4 +176,20 @@ test('the settings refuse plain http to a public address, and a second source of
   expect(parse({ bridge: { ...bridge, tunnel: true } })).not.toThrow();
   const safe = { ...bridge, url: 'https://forum.example.com/' };
   expect(parse({ bridge: safe, hook: safe })).toThrow('the bridge brings the accounts');
+});
+
+test("a member whose posts need approval writes only on the website's boards", async () => {
+  const { website, community, board, app, ann } = await linkedScene();
+  community.writeFile('categories.yaml', '- { id: own, title: Own }');
+  const socket = await app.ann.connect();
+  const outcomes = async () => [
+    (await tryToStart(app.ann, `website.${board}`)).status,
+    (await tryToStart(app.ann, 'own')).status,
+    (await socket.ask('message.send', { channel: 'public', text: 'Hi', clientKey: randomUUID() }))
+      .error,
+  ];
+  expect(await outcomes()).toEqual([200, 200, undefined]);
+  website.changeMember(ann, { isNew: true });
+  await followWebsite(community);
+  expect(await outcomes()).toEqual([200, 403, 'forbidden']);
 });

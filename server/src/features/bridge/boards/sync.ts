@@ -29,10 +29,18 @@ export async function refreshBoards({ call, store }: Bridge): Promise<void> {
   });
 }
 
-function standingOf({ key, boards, messages, declinesMessages }: RightsClass): Standing {
-  const granted = Object.values(boards).flat();
+function standingOf({
+  key,
+  boards,
+  messages,
+  declinesMessages,
+  needsApproval,
+}: RightsClass): Standing {
+  const mayPost = Object.values(boards)
+    .flat()
+    .some((right) => right === 'post' || right === 'reply');
   const restrictions: (Restriction | false)[] = [
-    !granted.includes('post') && !granted.includes('reply') && 'post',
+    mayPost ? needsApproval === true && 'postInApp' : 'post',
     (declinesMessages || !messages.includes('read')) && 'receiveMessages',
     !messages.includes('send') && 'sendMessages',
   ];

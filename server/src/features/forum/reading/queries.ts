@@ -152,12 +152,15 @@ export const selectFirstPostAfter = preparedOne((db, param: Params<Scope & { seq
 export const selectExternalThreads = (db: Db, access: BoardAccess, ids: string[]) =>
   threads(db, access).where('externalId', 'in', ids).execute();
 
-export const selectExternalPosts = (db: Db, access: BoardAccess, ids: string[]) =>
-  postsWithThreads(db)
-    .select(['posts.id', 'posts.externalId', 'threadId'])
+/** Rights are checked on the few rows, which is quicker than compiling them into each query. */
+export async function selectExternalPosts(db: Db, access: BoardAccess, ids: string[]) {
+  const rows = await postsWithThreads(db)
+    .select(['posts.id', 'posts.externalId', 'threadId', 'pending', 'categoryId', 'postCount'])
+    .select(['threads.authorId', 'threads.hiddenBy'])
     .where('posts.externalId', 'in', ids)
-    .where(readablePosts(access))
     .execute();
+  return rows.filter((row) => !row.pending && access.canRead(row));
+}
 
 export const selectVersions = (db: Db, scope: Scope, postId: number, before: number) =>
   db
