@@ -71,6 +71,9 @@ it('jumps from a reply to a line far back, reads on, follows a block there and r
   await comesIntoView(page, 'Meanwhile');
   await button(page, 'In reply to bob: Message removed').waitFor();
 
+  await page.goto(`/chat?message=${lines[369].id}`);
+  await comesIntoView(page, 'Line 370');
+  await comesIntoView(page, 'Line 366');
   await page.goto(`/chat?message=${lines[19].id}`);
   await comesIntoView(page, 'Line 20');
   await composer(page).fill('From the past');
@@ -217,4 +220,25 @@ it("keeps an admin's tap for blocking, and sets slow mode, a notice and hiding",
   await screenshot(member, 'chat-online');
   await member.getByRole('switch', { name: /^Hide that I am online/ }).click();
   await shown(admin, '1 online').waitFor();
+});
+
+it("leads back to the first of many unread lines, in a game group's chatbox", async () => {
+  const community = await webCommunity({
+    settings: { groups: { 'game:7': { title: 'Medics', chat: true } } },
+  });
+  const say = await speaker(await community.admin('bob'));
+  const ada = await community.admin('ada');
+  const medics = { channel: 'game:7' };
+  const { id } = await say('Already read', medics);
+  await ada.post('/chat/game%3A7/read', { throughId: id });
+  for (let line = 1; line <= 70; line++) await say(`Line ${line}`, medics);
+  const page = await memberPhone(community, 'ada', { viewport: { width: 320, height: 640 } });
+
+  await openSection(page, 'Medics');
+  await comesIntoView(page, 'Line 70');
+  await screenshot(page, 'chat-missed');
+  await page.getByText('Go to the first of 70 new messages').click();
+  await comesIntoView(page, 'New messages');
+  expect(await inView(page, 'Line 1')).toBe(true);
+  await screenshot(page, 'chat-first-unread');
 });

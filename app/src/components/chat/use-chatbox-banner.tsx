@@ -9,7 +9,7 @@ import type { Missed } from '@/lib/chat/use-reading';
 import { PinnedNotice } from './PinnedNotice';
 
 /** With fewer, the divider is in sight. */
-const MISSED_OUT_OF_SIGHT = 10;
+const MISSED_OUT_OF_SIGHT = 6;
 
 interface BannerSource {
   notice: ChatboxRules['notice'] | undefined;

@@ -29,11 +29,12 @@ import { NewerMessages } from './NewerMessages';
 import { OlderMessages } from './OlderMessages';
 import { OutgoingBubble } from './OutgoingBubble';
 import { UnreadDivider } from './UnreadDivider';
-import { scrollToRow, useFocusedRow } from './use-focused-row';
+import { scrollToRow, useFocusedRow, useSettled } from './use-focused-row';
 import { useFollowing } from './use-following';
 
 /** FlashList ignores scroll events for 100 ms after its top changes, and a phone sends no more. */
 const SCROLL_IGNORED_MS = 200;
+const ROWS_ABOVE_FOCUS = 4;
 
 export interface MessageListProps<Item> {
   query: QueryLike;
@@ -78,14 +79,16 @@ export function MessageList<Item extends TranscriptItem>(props: MessageListProps
   );
 
   const focusIndex = focusId ? rows.findIndex(({ key }) => key === focusId) : -1;
-  const [firstIndex] = useState(focusIndex < 0 ? undefined : focusIndex);
+  const [firstIndex] = useState(
+    focusIndex < 0 ? undefined : Math.max(0, focusIndex - ROWS_ABOVE_FOCUS),
+  );
   const { away, follow, resume, leave, onScroll, onContentSizeChange } = useFollowing(
     () => list.current?.getNativeScrollRef()?.scrollToEnd({ animated: false }),
     hasNewer,
   );
-  const [drawn, setDrawn] = useState(false);
+  const { settled, onLoad } = useSettled(SCROLL_IGNORED_MS);
   const highlightedId = useFocusedRow(
-    drawn && focusIndex >= 0 ? focusId : undefined,
+    settled && focusIndex >= 0 ? focusId : undefined,
     () => void leave(() => scrollToRow(list, focusId)),
     onFocused,
   );
@@ -113,7 +116,9 @@ export function MessageList<Item extends TranscriptItem>(props: MessageListProps
     return () => onAway?.(false);
   }, [away, onAway]);
 
-  const drawEnd = useEffectEvent(() => away || list.current?.scrollToEnd({ animated: false }));
+  const drawEnd = useEffectEvent(
+    () => away || focusIndex >= 0 || list.current?.scrollToEnd({ animated: false }),
+  );
   useEffect(() => {
     const timer = setTimeout(() => drawEnd(), SCROLL_IGNORED_MS);
     return () => clearTimeout(timer);
@@ -160,7 +165,7 @@ export function MessageList<Item extends TranscriptItem>(props: MessageListProps
         ListHeaderComponent={<OlderMessages query={query} />}
         ListFooterComponent={<NewerMessages query={query} />}
         initialScrollIndex={hasNewer ? firstIndex : undefined}
-        onLoad={() => setDrawn(true)}
+        onLoad={onLoad}
         // Never disabled: turned on again, FlashList and iOS measure from an old anchor, and jump.
         maintainVisibleContentPosition={{ startRenderingFromBottom: true }}
         onStartReached={loadOlder}

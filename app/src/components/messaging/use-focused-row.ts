@@ -37,3 +37,14 @@ export function useFocusedRow(
   }, [reachableId]);
   return fadedId ? undefined : reachableId;
 }
+
+/** A new FlashList scrolls to its first row for a moment after it has loaded, and would undo a jump. */
+export function useSettled(afterMs: number) {
+  const [stage, setStage] = useState<'loading' | 'loaded' | 'settled'>('loading');
+  useEffect(() => {
+    if (stage !== 'loaded') return;
+    const timer = setTimeout(() => setStage('settled'), afterMs);
+    return () => clearTimeout(timer);
+  }, [stage, afterMs]);
+  return { settled: stage === 'settled', onLoad: () => setStage('loaded') };
+}
