@@ -42,7 +42,7 @@ export function sendMarksNow(): void {
 
 /** Tells the server at once after a quiet spell, and otherwise every few seconds. */
 export function queueMark(channel: Channel, throughId: string): void {
-  unsent.set(channel, throughId);
+  if (Number(throughId) > Number(unsent.get(channel) ?? 0)) unsent.set(channel, throughId);
   if (pause) return;
   sendMarksNow();
   pause = setTimeout(sendMarksNow, SEND_EVERY_MS);

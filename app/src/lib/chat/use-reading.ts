@@ -4,7 +4,8 @@ import { useEffect, useState } from 'react';
 
 import { useAppInFront } from '../use-app-in-front';
 import { useConnection } from '../socket/hooks';
-import { chatStates } from './chatboxes';
+import { chatboxOf, chatStates } from './chatboxes';
+import type { ChatChange } from './history';
 import { queueMark, sendMarksNow } from './read-marks';
 import { countOf } from './unread';
 import { useChatboxState } from './use-chatbox-state';
@@ -13,6 +14,11 @@ import { useChatboxState } from './use-chatbox-state';
 export interface Missed {
   afterId: string;
   count: number;
+}
+
+function markRead(channel: Channel, throughId: string): void {
+  chatStates.apply({ kind: 'read', channel, throughId });
+  queueMark(channel, throughId);
 }
 
 /**
@@ -38,11 +44,17 @@ export function useReading(channel: Channel, newestId: string | undefined, atEnd
   }
 
   const throughId = watching && Number(newestId) > Number(afterId) ? newestId : undefined;
+  useEffect(() => void (throughId && markRead(channel, throughId)), [channel, throughId]);
+  // Before it is drawn, or each message would draw the screen and the counts twice.
   useEffect(() => {
-    if (!throughId) return;
-    chatStates.apply({ kind: 'read', channel, throughId });
-    queueMark(channel, throughId);
-  }, [channel, throughId]);
+    if (!watching) return;
+    const { listeners } = chatboxOf(channel);
+    function markOnArrival(change: ChatChange): void {
+      if (change.kind === 'arrived') markRead(channel, change.messages.at(-1)!.id);
+    }
+    listeners.add(markOnArrival);
+    return () => void listeners.delete(markOnArrival);
+  }, [channel, watching]);
   useEffect(() => (focused && inFront ? sendMarksNow : undefined), [focused, inFront]);
 
   return { state, missed, unreadCount: count };
