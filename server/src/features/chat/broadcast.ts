@@ -61,7 +61,9 @@ function gatherer(hub: Hub, channel: Channel, settleRooms: () => Promise<void>) 
 
   return (news: News): void => {
     waiting.push(news);
-    if (!sending) void sendUntilQuiet();
+    // Only messages are worth gathering, and only a closed chatbox must wait for its rooms.
+    if (typeof news === 'function' && channel === 'public') send(waiting.splice(0));
+    else if (!sending) void sendUntilQuiet();
   };
 }
 
