@@ -12,6 +12,7 @@ const UNBRANDED = {
 
 // `rpg-community phone-build` writes this folder, and the .env.local that names it.
 const branding = process.env.RPG_BRANDING;
+// eslint-disable-next-line @typescript-eslint/no-require-imports -- the app has no Node types
 const identity: typeof UNBRANDED = branding ? require(`./${branding}/identity.json`) : UNBRANDED;
 const picture = (file: string) => `./${branding || 'assets'}/${file}.png`;
 

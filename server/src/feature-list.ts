@@ -8,7 +8,6 @@ import { banRoutes } from './features/bans/routes';
 import { bridgeRoutes } from './features/bridge/routes';
 import { characterRoutes } from './features/characters/routes';
 import { chatRoutes } from './features/chat/routes';
-import { communityRoutes } from './features/community/routes';
 import { crashRoutes } from './features/crashes/routes';
 import { erasureRoutes } from './features/erasure/routes';
 import { feedbackRoutes } from './features/feedback/routes';
@@ -31,7 +30,6 @@ import { websiteRoutes } from './features/website/routes';
 export const FEATURES: Feature[] = [
   accessRoutes,
   accountRoutes,
-  communityRoutes,
   presenceRoutes,
   chatRoutes,
   messageRoutes,

@@ -12,6 +12,7 @@ import { publishOpenApi } from './features/access/open-api';
 import { serveSockets } from './features/access/socket-calls';
 import { reviewSockets } from './features/access/socket-review';
 import { watchBrand } from './features/community/brand';
+import { communityRoutes } from './features/community/routes';
 import { serveWebApp } from './features/web/routes';
 
 const SHUTDOWN_GRACE = 5 * SECOND;
@@ -40,7 +41,6 @@ async function createApi(services: Services, webRoot: string): Promise<Api> {
   const api: Api = {
     fastify,
     gate,
-    brand: await watchBrand(services),
     sendFinders: new Map(),
     calls: [],
     reviewSockets: review.all,
@@ -61,7 +61,9 @@ async function createApi(services: Services, webRoot: string): Promise<Api> {
     return { ok: true };
   });
   for (const feature of FEATURES) await feature(api, services);
-  await serveWebApp(api, services, webRoot);
+  const brand = await watchBrand(services);
+  await communityRoutes(api, services, brand);
+  await serveWebApp(fastify, services, brand, webRoot);
   relayEvents(services);
   services.hub.io.attach(fastify.server);
   return api;

@@ -1,5 +1,8 @@
 import type { Load } from './check';
 
+/** The browser reports a violation only after it has failed the fetch. */
+const VIOLATION_LAG_MS = 50;
+
 /** Loads the picture as an image, since filter lists treat images and fetches differently. */
 export async function loadBanner(url: string, signal: AbortSignal): Promise<Load> {
   // A page opened before the owner moved the ads to a new host still has the old policy.
@@ -11,6 +14,7 @@ export async function loadBanner(url: string, signal: AbortSignal): Promise<Load
   try {
     if (await loadsAsImage(url, signal)) return { outcome: 'loaded', uri: url };
     const explained = await hasOtherCause(url, signal);
+    if (!explained) await new Promise((resolve) => setTimeout(resolve, VIOLATION_LAG_MS));
     if (signal.aborted) return { outcome: 'timeout' };
     return { outcome: explained || refusedByOurPolicy ? 'unusable' : 'unreachable' };
   } finally {

@@ -4,7 +4,6 @@ import type { FastifyInstance, FastifyRequest } from 'fastify';
 
 import type { WebsiteSendKind } from '../../core/db/tables/access';
 import type { Services } from '../../core/services';
-import type { Brand } from '../community/brand';
 import type { Caller } from './caller';
 import type { Gate } from './gate';
 
@@ -36,7 +35,6 @@ export interface Api {
   /** For the few routes outside the contract, which pass no gate: files, crash reports and the radio's sound. */
   fastify: FastifyInstance;
   gate: Gate;
-  brand: Brand;
   /** For the kinds of send that go to the website. */
   sendFinders: Map<WebsiteSendKind, SendFinder>;
   /** Every call mounted so far. */

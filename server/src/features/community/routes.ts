@@ -11,15 +11,17 @@ import { nothingHere } from '@rpg/contract/refusal';
 
 import { EVERYONE } from '../../core/hub';
 import { found } from '../../core/refusal';
-import type { Feature } from '../access/api';
-import { ICON_NAMES } from './brand';
+import type { Services } from '../../core/services';
+import type { Api } from '../access/api';
+import { type Brand, ICON_NAMES } from './brand';
 import { watchCatalogues } from './languages/catalogues';
 import { markTermsAccepted } from './queries';
 
 type IconRequest = { Params: { name: string }; Querystring: { v?: string } };
 
-export const communityRoutes: Feature = async (api, { files, hub, settings, store }) => {
-  const { brand, gate } = api;
+export async function communityRoutes(api: Api, services: Services, brand: Brand): Promise<void> {
+  const { files, hub, settings, store } = services;
+  const { gate } = api;
   const catalogues = await watchCatalogues(files);
 
   function describe(): Community {
@@ -68,4 +70,4 @@ export const communityRoutes: Feature = async (api, { files, hub, settings, stor
     });
     return icon;
   });
-};
+}

@@ -7,13 +7,13 @@ import { SERVICE_WORKER_PATH } from '@rpg/contract/community';
 import { phrase } from '@rpg/contract/phrase';
 import { nothingHere } from '@rpg/contract/refusal';
 import { WEB_INTEGRITY_META } from '@rpg/contract/session';
-import type { FastifyReply, FastifyRequest } from 'fastify';
+import type { FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
 
 import { packageVersion } from '../../core/package-files';
 import { Refusal } from '../../core/refusal';
 import type { Services } from '../../core/services';
-import type { Api } from '../access/api';
 import { issueWebToken } from '../access/integrity';
+import type { Brand } from '../community/brand';
 import { contentPolicy } from './content-policy';
 import { MANIFEST_PATH, manifestOf, withIdentity } from './identity';
 
@@ -24,8 +24,9 @@ const notBuilt = phrase('web.notBuilt', 'The web app is not built. Run `npm run 
 
 /** Serves the exported app. Any path that is not a file or a call is one of its screens. */
 export async function serveWebApp(
-  { fastify, brand }: Api,
+  fastify: FastifyInstance,
   { settings, secrets }: Services,
+  brand: Brand,
   root: string,
 ): Promise<void> {
   const version = packageVersion();
