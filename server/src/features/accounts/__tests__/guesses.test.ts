@@ -19,7 +19,7 @@ async function communityWithAnn() {
 }
 
 test('guesses from many addresses are slowed, and spare known devices and addresses', async () => {
-  const { community, attempt } = await communityWithAnn();
+  const { attempt } = await communityWithAnn();
   await attempt(200, { deviceKey: DEVICE });
 
   for (const username of ['ANN', 'Nobody']) {
