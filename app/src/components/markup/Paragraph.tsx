@@ -19,7 +19,6 @@ const fontSizeOf = ({ percent = 100 }: Format) =>
   Math.max(tiny.fontSize, Math.round((body.fontSize * percent) / 100));
 
 function decorationOf({ underline, strike, url }: Format): TextStyle['textDecorationLine'] {
-  // eslint-disable-next-line lingui/no-unlocalized-strings -- a style's value
   if (underline || url) return strike ? 'underline line-through' : 'underline';
   return strike && 'line-through';
 }

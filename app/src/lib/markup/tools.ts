@@ -1,5 +1,3 @@
-/* eslint-disable lingui/no-unlocalized-strings -- BBCode is the same in every language */
-
 export interface Selection {
   start: number;
   end: number;

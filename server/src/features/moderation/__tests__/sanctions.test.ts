@@ -64,8 +64,10 @@ test('a bulk removal blocks exactly what was counted, and its undoing restores e
   expect([count, bulkRemoval.count]).toEqual([2, 2]);
   expect(await chat()).toEqual(['Long ago', '', '', 'Innocent', '', 'After the count']);
   await expect
-    .poll(() => sockets.ann.heard('messages.moderated'))
-    .toMatchObject([{ ids: ['5', '2'], blocked: true }]);
+    .poll(() =>
+      sockets.ann.heard('messages.moderated').map(({ ids, blocked }) => [ids.sort(), blocked]),
+    )
+    .toEqual([[['2', '5'], true]]);
   expect(sockets.ann.heard('message.blocked')).toHaveLength(1);
   expect((await admin.post('/admin/users/id-Troll/bulk-removals', keyed(order))).status).toBe(409);
 
