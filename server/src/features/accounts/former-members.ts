@@ -3,6 +3,7 @@ import { randomUUID } from 'node:crypto';
 import { sql } from 'kysely';
 
 import type { Db, Tx } from '../../core/db/store';
+import type { Audience } from '../../core/db/tables/messages';
 import { closeAllSessions } from '../access/actions';
 import { setGroups } from '../access/groups/actions';
 import { queuePostsWhere } from '../forum/search/indexing';
@@ -57,6 +58,40 @@ async function sortPairsOf(db: Db, id: string): Promise<void> {
   }
 }
 
+/** The places where a member's id stands in a column that also holds other things. */
+async function moveEmbeddedIds(db: Db, id: string, formerId: string): Promise<void> {
+  for (const end of ['from', 'to'] as const) {
+    await db
+      .updateTable('characterEvents')
+      .set(end, formerId)
+      .where('kind', '=', 'transfer')
+      .where(end, '=', id)
+      .execute();
+  }
+  await db
+    .updateTable('reports')
+    .set({ subjectId: formerId })
+    .where('kind', '=', 'member')
+    .where('subjectId', '=', id)
+    .execute();
+
+  const messages = await db
+    .selectFrom('privateMessages')
+    .select(['id', 'audience'])
+    .where('audience', 'like', `%${JSON.stringify(id)}%`)
+    .execute();
+  for (const message of messages) {
+    const held = JSON.parse(message.audience!) as Audience;
+    const accountIds = held.accountIds.map((one) => (one === id ? formerId : one));
+    const audience = JSON.stringify({ ...held, accountIds });
+    await db
+      .updateTable('privateMessages')
+      .set({ audience })
+      .where('id', '=', message.id)
+      .execute();
+  }
+}
+
 /** Moves the holder of a reused id, with all that is theirs, to an id of their own. Nothing is deleted. */
 export async function freeReusedId(tx: Tx, id: string): Promise<void> {
   const { db, now } = tx;
@@ -88,12 +123,8 @@ export async function freeReusedId(tx: Tx, id: string): Promise<void> {
   }
   await sortPairsOf(db, formerId);
   await queuePostsWhere(tx, { authorId: formerId });
-  for (const end of ['from', 'to'] as const) {
-    await db
-      .updateTable('characterEvents')
-      .set(end, formerId)
-      .where('kind', '=', 'transfer')
-      .where(end, '=', id)
-      .execute();
-  }
+  // Search also finds a reply by who began its thread.
+  const begun = db.selectFrom('threads').select('id').where('authorId', '=', formerId);
+  for (const thread of await begun.execute()) await queuePostsWhere(tx, { threadId: thread.id });
+  await moveEmbeddedIds(db, id, formerId);
 }

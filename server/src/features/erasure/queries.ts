@@ -8,6 +8,7 @@ import { recipientOf } from '../notifications/queries';
 const OWN_TABLES = [
   'presence',
   'chatReads',
+  'chatMentions',
   'observedBans',
   'knownDevices',
   'usedCodes',

@@ -41,6 +41,11 @@ describe('a reused id', () => {
       bob.post('/feedback', { type: 'bug', subject: 'Bug', text: 'It is broken', clientKey: 'd' }),
       bob.post('/admin/pushes', { target: 'global', title: 'Hi', body: 'All', clientKey: 'e' }),
       ann.get(`/admin/users/${bob.id}`),
+      ann.post('/reports', {
+        subject: { kind: 'member', id: bob.id },
+        reason: 'spam',
+        clientKey: 'r',
+      }),
       community.ingest.put('/characters', {
         asOf,
         characters: [{ id: 'c', userId: bob.id, name: 'Rita', money: 1 }],
