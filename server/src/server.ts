@@ -42,6 +42,7 @@ async function createApi(services: Services, webRoot: string): Promise<Api> {
     fastify,
     gate,
     sendFinders: new Map(),
+    readableSubjects: new Map(),
     calls: [],
     reviewSockets: review.all,
     settleRooms: review.settle,

@@ -28,6 +28,9 @@ export type SendFinder = (
   key: { accountId: string; clientKey: string },
 ) => Promise<number | null>;
 
+/** Of these ids, those that the member may read now. */
+export type ReadableIds = (caller: Caller, ids: number[]) => Promise<number[]>;
+
 /** How a feature answers the contract's calls. Each passes the gate as its definition says. */
 export interface Api {
   http<C extends HttpCall>(call: C, handle: HttpHandler<C>): void;
@@ -37,6 +40,8 @@ export interface Api {
   gate: Gate;
   /** For the kinds of send that go to the website. */
   sendFinders: Map<WebsiteSendKind, SendFinder>;
+  /** By the first part of a notification's subject, such as `post` in `post:91`. */
+  readableSubjects: Map<string, ReadableIds>;
   /** Every call mounted so far. */
   calls: Call[];
   /** Passes this instance's sockets through the gate again, after a change that affects all. */

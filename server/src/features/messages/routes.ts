@@ -9,7 +9,7 @@ import type { Sender } from '../forum/writers/writer';
 import { deleteOwnCopy, fileConversation, markRead } from './actions';
 import { changePrivacy, privacyOf, relayTyping } from './privacy';
 import { readConversation, readInbox } from './reading/conversations';
-import { selectHeld } from './reading/queries';
+import { selectHeld, selectHeldIds } from './reading/queries';
 import { searchMessages } from './reading/search';
 import { type MessageDraft, sendOwnMessage, showSent } from './sending';
 import { createReaders } from './website/readers';
@@ -23,6 +23,11 @@ export const messageRoutes: Feature = (api, services) => {
   api.sendFinders.set('message', (action, key) =>
     withWebsite(services, (bridge) => findOnWebsite(bridge, action, key)),
   );
+
+  api.readableSubjects.set('pm', async (caller, ids) => {
+    const reader = await readerOf(caller);
+    return reader.ownOnly ? selectHeldIds(store.db, reader, ids) : ids;
+  });
 
   async function send(sender: Sender, draft: MessageDraft) {
     const message =

@@ -12,9 +12,13 @@ import type { Db, Tx } from '../../core/db/store';
 import { fromStoredPhrase } from '../../core/db/stored-phrase';
 import type { Caller } from '../access/caller';
 import * as queries from './queries';
-import { withoutUnreadable } from './readable';
+import { type ReadableSubjects, withoutUnreadable } from './readable';
 
-async function pageOf(db: Db, caller: Caller, rows: queries.ItemRow[]): Promise<List<InboxItem>> {
+async function pageOf(
+  subjects: ReadableSubjects,
+  caller: Caller,
+  rows: queries.ItemRow[],
+): Promise<List<InboxItem>> {
   const { items, next } = toPage(
     rows,
     NOTIFICATION_PAGE_SIZE,
@@ -28,11 +32,12 @@ async function pageOf(db: Db, caller: Caller, rows: queries.ItemRow[]): Promise<
     (row) => row.id,
   );
   const available = items.filter(({ kind }) => isKindAvailable(kind));
-  return { items: await withoutUnreadable(db, caller, available), next };
+  return { items: await withoutUnreadable(subjects, caller, available), next };
 }
 
 export async function inboxPage(
   db: Db,
+  subjects: ReadableSubjects,
   caller: Caller,
   after: number,
   now: number,
@@ -40,11 +45,16 @@ export async function inboxPage(
   // Read first: whatever is stored meanwhile then lies above it.
   const latestId = String(await queries.selectLatestId(db));
   const rows = await queries.selectOldestFirst(db, queries.viewOf(caller, after, now));
-  return { ...(await pageOf(db, caller, rows)), now: toIso(now), latestId };
+  return { ...(await pageOf(subjects, caller, rows)), now: toIso(now), latestId };
 }
 
-export const latestItems = async (db: Db, caller: Caller, now: number): Promise<List<InboxItem>> =>
-  pageOf(db, caller, await queries.selectNewestFirst(db, queries.viewOf(caller, 0, now)));
+export const latestItems = async (
+  db: Db,
+  subjects: ReadableSubjects,
+  caller: Caller,
+  now: number,
+): Promise<List<InboxItem>> =>
+  pageOf(subjects, caller, await queries.selectNewestFirst(db, queries.viewOf(caller, 0, now)));
 
 /** The cursor only rises, so a push counts a member once, whatever their devices repeat. */
 export async function confirmShown({ db, now }: Tx, caller: Caller, id: number): Promise<void> {

@@ -1,40 +1,48 @@
 import type { Db } from '../../core/db/store';
+import type { Api, ReadableIds } from '../access/api';
 import { postsWithThreads, publishedPosts } from '../access/boards/conditions';
 import type { Caller } from '../access/caller';
 import { chatAccessOf } from '../access/chatboxes';
 
-type Readable = (db: Db, caller: Caller, ids: number[]) => Promise<{ id: number }[]>;
+export type ReadableSubjects = Api['readableSubjects'];
 
-/** By the first part of a subject, such as `post` in `post:91`. */
-const READABLE: Record<string, Readable> = {
-  post: (db, { boards }, ids) =>
+const idsOf = (rows: { id: number }[]) => rows.map(({ id }) => id);
+
+export const readablePostIds =
+  (db: Db): ReadableIds =>
+  ({ boards }, ids) =>
     postsWithThreads(db)
       .select('posts.id')
       .where('posts.id', 'in', ids)
       .where(publishedPosts(boards))
-      .execute(),
-  chat: (db, caller, ids) =>
+      .execute()
+      .then(idsOf);
+
+export const readableChatIds =
+  (db: Db): ReadableIds =>
+  (caller, ids) =>
     db
       .selectFrom('chatMessages')
       .select('id')
       .where('id', 'in', ids)
       .where('channel', 'in', chatAccessOf(caller).channels)
-      .execute(),
-};
+      .execute()
+      .then(idsOf);
 
-/** Asked on delivery, as a thread may have moved or the member left a group since. */
+const idOf = ({ subject }: { subject: string }) => Number(subject.split(':')[1]);
+
+/** Asked on delivery, as a thread may have moved or the member lost a right since. */
 export async function withoutUnreadable<Row extends { subject: string }>(
-  db: Db,
+  subjects: ReadableSubjects,
   caller: Caller,
   rows: Row[],
 ): Promise<Row[]> {
-  const withheld = new Set<string>();
-  for (const [kind, selectReadable] of Object.entries(READABLE)) {
-    const subjects = rows.map((row) => row.subject).filter((one) => one.startsWith(`${kind}:`));
-    if (subjects.length === 0) continue;
-    subjects.forEach((subject) => withheld.add(subject));
-    const ids = subjects.map((subject) => Number(subject.slice(kind.length + 1)));
-    for (const { id } of await selectReadable(db, caller, ids)) withheld.delete(`${kind}:${id}`);
+  const withheld = new Set<Row>();
+  for (const [kind, readableOf] of subjects) {
+    const ofKind = rows.filter(({ subject }) => subject.startsWith(`${kind}:`));
+    if (ofKind.length === 0) continue;
+    const readable = await readableOf(caller, ofKind.map(idOf));
+    for (const row of ofKind) if (!readable.includes(idOf(row))) withheld.add(row);
   }
-  return rows.filter(({ subject }) => !withheld.has(subject));
+  return rows.filter((row) => !withheld.has(row));
 }

@@ -13,14 +13,19 @@ import type { Feature } from '../access/api';
 import { confirmShown, inboxPage, latestItems } from './inbox';
 import { changePrefs, prefsOf } from './prefs';
 import { deleteSpentMarks, markRead, withReadMarks } from './read-marks';
+import { readableChatIds, readablePostIds } from './readable';
 import { deleteExpired, deleteSpentGaps, selectConfirmedId } from './queries';
 
 export const notificationRoutes: Feature = (api, { clock, jobs, store }) => {
+  const subjects = api.readableSubjects
+    .set('post', readablePostIds(store.db))
+    .set('chat', readableChatIds(store.db));
+
   api.http(readInbox, ({ caller, query }) =>
-    inboxPage(store.db, caller, Number(query.after ?? 0), clock()),
+    inboxPage(store.db, subjects, caller, Number(query.after ?? 0), clock()),
   );
   api.http(readLatestNotifications, async ({ caller }) =>
-    withReadMarks(store.db, caller, await latestItems(store.db, caller, clock())),
+    withReadMarks(store.db, caller, await latestItems(store.db, subjects, caller, clock())),
   );
   api.http(markNotificationsRead, async ({ caller, body }) => {
     await store.write((tx) => markRead(tx, caller, body.ids));

@@ -6,6 +6,7 @@ import {
   withoutMessage,
   withReadMark,
 } from '../../../../../app/src/lib/messages/patches';
+import { freeReusedId } from '../../accounts/former-members';
 import { inboxOf, linkedMembers, noticesOf, pagesOf, read, search, textsOf, write } from './scene';
 
 const secondsAgo = (seconds) => ({ createdAt: Math.floor(Date.now() / 1000) - seconds });
@@ -109,6 +110,7 @@ test("without the website's right to read, a member has only the app's own messa
   expect((await search(bob, 'secret')).items).toEqual([]);
   expect((await bob.get(`/conversations/${fromCat.id}/messages`)).status).toBe(404);
   expect(JSON.stringify([socket.heard('pm.new'), await noticesOf(bob)])).not.toContain('too');
+  expect(await noticesOf(bob)).toMatchObject([{ body: 'From the app' }]);
 
   website.changeMember(bob, { messages: ['read'] });
   await follow();
@@ -151,6 +153,18 @@ test('erased messages never return, even once the website has forgotten their se
     expect((await rows(table)).map((row) => row.userId).sort()).toEqual([bob.id, cat.id]);
   expect(await noticesOf(bob)).toMatchObject([{ body: 'Stays' }]);
   expect((await inboxOf(bob)).items[0].standalone.to).toEqual(['Deleted member', 'Bob']);
+});
+
+test('an old message keeps the name of a recipient whose id has passed to a newcomer', async () => {
+  const { website, community, ann, bob, cat, follow } = await linkedMembers();
+  website.addMessage(ann, [bob, cat], 'To both');
+  await follow();
+  await community.services.store.write(async (tx) => {
+    await tx.db.updateTable('users').set({ idReused: 1 }).where('id', '=', cat.id).execute();
+    await freeReusedId(tx, cat.id);
+  });
+  await community.account('Newcomer', { id: cat.id });
+  expect((await inboxOf(bob)).items[0].standalone.to).toEqual(['Bob', 'Cat']);
 });
 
 test('after any actions on both sides, old pages and events make a fresh fetch, and that is the website', async () => {

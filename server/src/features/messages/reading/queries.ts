@@ -107,6 +107,11 @@ export const selectMessages = (
 export const selectHeld = (db: Db, reader: Reader, id: number) =>
   heldBy(db, reader).selectAll('message').where('message.id', '=', id).executeTakeFirst();
 
+export async function selectHeldIds(db: Db, reader: Reader, ids: number[]): Promise<number[]> {
+  const held = heldBy(db, reader).select('message.id').where('message.id', 'in', ids);
+  return (await held.execute()).map(({ id }) => id);
+}
+
 export const selectNewestHeld = (db: Db, reader: Reader, before: number, limit: number) =>
   heldBy(db, reader)
     .select(['id', 'message.conversationId', 'message.sequence', 'senderId', 'createdAt'])
