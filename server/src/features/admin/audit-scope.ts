@@ -8,7 +8,7 @@ import { selectReadableIds, selectReadableThreadIds } from '../moderation/conten
 
 const partsOf = ({ subject }: AuditEntry) => subject?.split(':') ?? [];
 
-/** Leaves out entries about characters, messages, posts and reports that the viewer may not see. */
+/** Leaves out entries about characters, game accounts, messages, posts and reports that the viewer may not see. */
 export async function visibleEntries(
   db: Db,
   viewer: Caller,
@@ -25,9 +25,9 @@ export async function visibleEntries(
   return entries.filter((entry) => {
     const { action, actor, target } = entry;
     const [kind = '', id] = partsOf(entry);
-    if (actor.id === viewer.id && kind !== 'character') return true;
+    if (kind === 'character' || kind === 'gameLink') return can(viewer.rights, 'characters');
+    if (actor.id === viewer.id) return true;
     if (action.startsWith('report.') && target?.id === viewer.id) return false;
-    if (kind === 'character') return can(viewer.rights, 'characters');
     if (kind === 'chatbox' && !readsChatbox(viewer, entry.subject!.slice('chatbox:'.length))) {
       return viewer.rights.fullAdmin;
     }

@@ -126,6 +126,8 @@ it('lets members unlink their own, and staff those of members whom they may act 
   ]);
   expect(await field(ann, '/notifications', 'body')).toEqual(['Staff removed your link to g1.']);
   expect(await field(root, '/admin/audit?topic=gameLinks', 'action')).toEqual(['gameLink.remove']);
+  const auditor = await community.staff('auditor', ['audit']);
+  expect(await itemsAt(auditor, '/admin/audit?topic=gameLinks')).toEqual([]);
 });
 
 it('erases links and codes, and keeps the characters away until a new link', async () => {
