@@ -6,6 +6,8 @@ export interface Toast {
   tone?: 'success' | 'danger';
   retry?: () => void;
   undo?: () => void;
+  /** The key of the send that failed. */
+  clientKey?: string;
   /** Set on a notification that the tray could not show. */
   news?: { open: () => void; onClosed: (wasShown: boolean) => void };
 }
@@ -17,7 +19,7 @@ let lastId = 0;
 /** The outcome of an action. It goes ahead of news, and replaces a toast that says the same. */
 export function showToast(
   message: string,
-  options: Pick<Toast, 'tone' | 'retry' | 'undo'> = {},
+  options: Pick<Toast, 'tone' | 'retry' | 'undo' | 'clientKey'> = {},
 ): void {
   // Undo is for the latest action alone, and does not wait behind reports of earlier ones.
   const isOutdated = (toast: Toast) =>
@@ -41,8 +43,9 @@ function remove(matches: (toast: Toast) => boolean, wereShown: boolean): void {
 
 export const closeToast = (id: number): void => remove((toast) => toast.id === id, true);
 
-/** Takes back the failures, as when what failed has been edited or is tried again. */
-export const dismissToast = (): void => remove(({ tone }) => tone === 'danger', false);
+/** Takes back the failure of one send, as when it has been edited or is tried again. */
+export const withdrawRetry = (clientKey: string): void =>
+  remove((toast) => toast.clientKey === clientKey, false);
 
 export const clearToasts = (): void => remove(() => true, false);
 

@@ -4,7 +4,7 @@ import { useEffect, useRef, useState } from 'react';
 
 import { failureMessage, isRefusal } from '../api/failure';
 import { toastFailure } from '../api/toast-failure';
-import { dismissToast, showToast } from '../toast';
+import { showToast, withdrawRetry } from '../toast';
 import { ALREADY_SENT, deliverDraft, type Delivery } from './deliver-draft';
 import type { Draft } from './use-draft';
 
@@ -34,14 +34,14 @@ export function useSubmitDraft<Values extends object, Result>(
   useEffect(() => {
     const { current } = status;
     if (!current.failedKey || current.failedKey === draft.clientKey) return;
+    withdrawRetry(current.failedKey);
     current.failedKey = null;
-    dismissToast();
   }, [draft.clientKey]);
 
   async function submit(): Promise<void> {
     const { current } = status;
     if (current.busy) return;
-    if (current.failedKey) dismissToast();
+    if (current.failedKey) withdrawRetry(current.failedKey);
     Object.assign(current, { busy: true, failedKey: null });
     setSending(true);
     setRefused(null);
@@ -66,7 +66,7 @@ export function useSubmitDraft<Values extends object, Result>(
           }
           if (!canRetry()) return toastFailure(error);
           current.failedKey = clientKey;
-          toastFailure(error, () => canRetry() && void submit());
+          toastFailure(error, () => canRetry() && void submit(), clientKey);
         },
       )
       .finally(() => {

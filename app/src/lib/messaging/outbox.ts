@@ -14,7 +14,8 @@ import {
   removeOutgoing,
 } from './outbox-store';
 import { type KeyedText, type Outgoing, remainder } from './outgoing';
-import { offerRetry, withdrawRetry } from './retry-offer';
+import { toastFailure } from '../api/toast-failure';
+import { withdrawRetry } from '../toast';
 import { isQueued, leaveQueue, waitForTurn } from './send-queue';
 
 export interface Outbox extends OutboxPlace {
@@ -71,7 +72,7 @@ function fail(outbox: Outbox, key: string, error: unknown): void {
   const message = isRefusal(error, 'conflict') ? { ...held, clientKey: newClientKey() } : held;
   if (message !== held) removeOutgoing(outbox, key);
   setAside(outbox, message);
-  offerRetry(message.clientKey, error, () => retry(outbox, message));
+  toastFailure(error, () => retry(outbox, message), message.clientKey);
   void clearStored(outbox);
 }
 
