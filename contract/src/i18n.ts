@@ -5,9 +5,19 @@ import { isolate } from './bidi';
 
 type Values = Record<string, unknown>;
 
+const fixedNames = new Map<string, () => { message: string }>();
+
+/** Declares a name that travels in English, where the app goes by it, and is worded when shown. */
+export function fixedName(english: string, word: () => { message: string }): string {
+  fixedNames.set(english, word);
+  return english;
+}
+
+export const shownName = (name: string): string => fixedNames.get(name)?.().message ?? name;
+
 // Lingui decodes escapes such as \u0041 in the finished sentence, so a backslash is given as one.
 const asText = (value: unknown): unknown =>
-  typeof value === 'string' ? isolate(value).replaceAll('\\', '\\u005c') : value;
+  typeof value === 'string' ? isolate(shownName(value)).replaceAll('\\', '\\u005c') : value;
 
 /** Every value placed in a sentence stays plain text, and is isolated from the words around it. */
 class Translator extends I18n {

@@ -1,5 +1,7 @@
 import { z } from 'zod';
 
+import { fixedName } from './i18n';
+import { phrase } from './phrase';
 import { timeSchema } from './shapes';
 
 export const roleSchema = z.enum(['player', 'admin']);
@@ -23,6 +25,9 @@ export const userSchema = z.object({
 export type User = z.infer<typeof userSchema>;
 
 /** The name of every erased member, which no other account is given. */
-export const DELETED_MEMBER_NAME = 'Deleted member';
+export const DELETED_MEMBER_NAME = fixedName(
+  'Deleted member',
+  phrase('member.deleted', 'Deleted member'),
+);
 
 export const isErased = (name: string): boolean => name === DELETED_MEMBER_NAME;

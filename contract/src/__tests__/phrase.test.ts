@@ -1,10 +1,11 @@
 import { afterEach, expect, it } from 'vitest';
 import { z } from 'zod';
 
-import { i18n } from '../i18n';
+import { i18n, shownName } from '../i18n';
 import { phrase, translate } from '../phrase';
 import { tooManyAttempts } from '../refusal';
 import { TEXT_LIMITS, textSchema } from '../text';
+import { DELETED_MEMBER_NAME } from '../user';
 import { problemOf } from '../validation';
 
 const wrote = phrase<{ name: string; count: number }>(
@@ -51,6 +52,14 @@ it.each([
 ])('places the name %j as text that cannot reach the words after it', (name, placed) =>
   expect(wrote({ name, count: 2 }).message).toBe(`${placed} wrote 2 lines.`),
 );
+
+it('words the name of an erased member, alone and in a sentence', () => {
+  const sent = wrote({ name: DELETED_MEMBER_NAME, count: 1 });
+  const messages = { 'member.deleted': 'Gelöschtes Mitglied', 'test.wrote': '{name} schrieb' };
+  i18n.loadAndActivate({ locale: 'de', messages });
+  expect([DELETED_MEMBER_NAME, 'Ann'].map(shownName)).toEqual(['Gelöschtes Mitglied', 'Ann']);
+  expect(translate(sent, sent.message)).toBe('Gelöschtes Mitglied schrieb');
+});
 
 it('states a wait in whole words', () =>
   expect([1, 45, 300].map((seconds) => tooManyAttempts(seconds).message)).toEqual([

@@ -1,4 +1,5 @@
 import { t } from '@lingui/core/macro';
+import { shownName } from '@rpg/contract/i18n';
 import type { Conversation } from '@rpg/contract/messages';
 import { isErased } from '@rpg/contract/user';
 import { router } from 'expo-router';
@@ -12,7 +13,7 @@ export function StandaloneNote({ conversation }: { conversation: Conversation })
   const isOwn = counterpartId === useMe().id;
   if (!standalone) return null;
   const { senderName, shared } = standalone;
-  const to = standalone.to.join(', ');
+  const to = standalone.to.map(shownName).join(', ');
   if (!shared) return <Notice tone="neutral" message={t`This message cannot be answered.`} />;
 
   const answer = {

@@ -1,5 +1,6 @@
 import { t } from '@lingui/core/macro';
 import { isolate } from '@rpg/contract/bidi';
+import { shownName } from '@rpg/contract/i18n';
 import { type ReactNode, useState } from 'react';
 import { Platform, Pressable, View } from 'react-native';
 
@@ -88,7 +89,7 @@ export function Bubble(props: BubbleProps) {
     >
       {named && (
         <Touchable
-          aria-label={named.name}
+          aria-label={shownName(named.name)}
           disabled={!named.onPress}
           onPress={named.onPress}
           style={styles.avatar}

@@ -1,5 +1,6 @@
 import { plural, t } from '@lingui/core/macro';
 import { isolate } from '@rpg/contract/bidi';
+import { shownName } from '@rpg/contract/i18n';
 import type { Report } from '@rpg/contract/reports';
 import { StyleSheet, View } from 'react-native';
 
@@ -40,9 +41,11 @@ export function ReportEvidence({ report }: { report: Report }) {
             <AppText variant="small" bold>
               {t(REASON_LABELS[reason])}
             </AppText>
-            {['', by ? isolate(by.name) : t`Reporter hidden`, formatRelative(createdAt, now)].join(
-              ' · ',
-            )}
+            {[
+              '',
+              by ? isolate(shownName(by.name)) : t`Reporter hidden`,
+              formatRelative(createdAt, now),
+            ].join(' · ')}
           </AppText>
           {!!note && <AppText variant="small">{t`“${note}”`}</AppText>}
         </View>

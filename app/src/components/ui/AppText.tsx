@@ -1,4 +1,5 @@
 import { withoutOverrides } from '@rpg/contract/bidi';
+import { shownName } from '@rpg/contract/i18n';
 import { use } from 'react';
 import { PixelRatio, Platform, StyleSheet, Text, type TextProps } from 'react-native';
 
@@ -37,7 +38,7 @@ export function AppText(props: AppTextProps) {
         style,
       ]}
     >
-      {typeof children === 'string' ? withoutOverrides(children) : children}
+      {typeof children === 'string' ? withoutOverrides(shownName(children)) : children}
     </Text>
   );
 }

@@ -1,3 +1,4 @@
+import { shownName } from '@rpg/contract/i18n';
 import { StyleSheet, Text, View } from 'react-native';
 
 import { edgeOf, toneColors } from '@/theme/palette';
@@ -14,7 +15,7 @@ function toneOf(name: string) {
 
 export function Initial({ name, size = 48 }: { name: string; size?: number }) {
   const { ink, tint } = toneColors(usePalette(), toneOf(name));
-  const letter = /[\p{L}\p{N}]/u.exec(name)?.[0] ?? Array.from(name)[0] ?? '?';
+  const letter = /[\p{L}\p{N}]/u.exec(shownName(name))?.[0] ?? Array.from(name)[0] ?? '?';
   return (
     <View
       aria-hidden

@@ -1,5 +1,6 @@
 import { plural, t } from '@lingui/core/macro';
 import { isolate } from '@rpg/contract/bidi';
+import { shownName } from '@rpg/contract/i18n';
 import { chatboxPath } from '@rpg/contract/chat';
 import {
   type InboxItem,
@@ -33,7 +34,7 @@ export interface TrayEntry {
 export type ShownEntry = Omit<TrayEntry, 'kind'>;
 
 export const titleOf = ({ title, titlePhrase }: InboxItem): string =>
-  translate(titlePhrase, isolate(title));
+  translate(titlePhrase, isolate(shownName(title)));
 
 export const bodyOf = ({ body, bodyPhrase }: InboxItem): string => translate(bodyPhrase, body);
 

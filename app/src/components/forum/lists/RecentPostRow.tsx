@@ -1,5 +1,6 @@
 import { t } from '@lingui/core/macro';
 import { isolate } from '@rpg/contract/bidi';
+import { shownName } from '@rpg/contract/i18n';
 import type { RecentPost } from '@rpg/contract/forum-shapes';
 import { excerpt } from '@rpg/contract/text';
 
@@ -31,7 +32,7 @@ export function RecentPostRow({ post, now, onOpen, compact }: RecentPostRowProps
       titleLines={compact ? 1 : 2}
       subtitle={excerpt(post.body)}
       subtitleLines={compact ? 1 : 2}
-      meta={`${isolate(post.authorName)} · ${formatRelative(post.createdAt, now)}`}
+      meta={`${isolate(shownName(post.authorName))} · ${formatRelative(post.createdAt, now)}`}
       onPress={onOpen}
     />
   );
