@@ -12,6 +12,7 @@ import { AppText } from '../ui/AppText';
 import { ConfirmDialog } from '../ui/ConfirmDialog';
 import { IconButton } from '../ui/IconButton';
 import { IconSquare } from '../ui/IconSquare';
+import { LinkedText } from '../ui/LinkedText';
 import { Notice } from '../ui/Notice';
 import { Panel } from '../ui/Panel';
 import { RowContent } from '../ui/RowContent';
@@ -56,7 +57,7 @@ function LinkCard({ link, onUnlink }: { link: GameLink; onUnlink?: () => void })
           tone="danger"
           icon="ban-outline"
           title={banTitle(ban)}
-          message={ban.reason ?? t`No reason was given.`}
+          message={ban.reason ? <LinkedText text={ban.reason} /> : t`No reason was given.`}
         />
       )}
     </Panel>

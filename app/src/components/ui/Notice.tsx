@@ -1,3 +1,4 @@
+import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { edgeOf, toneColors, type Tone } from '@/theme/palette';
@@ -10,7 +11,7 @@ import type { LabelledAction } from './PillButton';
 import { Touchable } from './Touchable';
 
 interface NoticeProps {
-  message: string;
+  message: ReactNode;
   tone?: Tone;
   title?: string;
   icon?: GlyphName;

@@ -2,8 +2,10 @@ import { cancelSend, findSend } from '@rpg/contract/sends';
 
 import { request } from '../api/client';
 import { isDropped, isRefusal } from '../api/failure';
+import { toastFailure } from '../api/toast-failure';
 import { newClientKey } from '../drafts/client-key';
 import { reconnectNow } from '../socket/connection';
+import { withdrawRetry } from '../toast';
 import {
   composedOf,
   findOutgoing,
@@ -14,8 +16,6 @@ import {
   removeOutgoing,
 } from './outbox-store';
 import { type KeyedText, type Outgoing, remainder } from './outgoing';
-import { toastFailure } from '../api/toast-failure';
-import { withdrawRetry } from '../toast';
 import { isQueued, leaveQueue, waitForTurn } from './send-queue';
 
 export interface Outbox extends OutboxPlace {

@@ -2,10 +2,10 @@ import { useEffect, useEffectEvent, useMemo, useSyncExternalStore } from 'react'
 
 import { draftStore } from '../drafts/store';
 import { useOnConnect } from '../socket/hooks';
+import { withdrawRetry } from '../toast';
 import { clearStored, type Outbox, reopen } from './outbox';
 import { composedOf, outgoingOf, putComposed } from './outbox-store';
 import { type Outgoing, seenKeys } from './outgoing';
-import { withdrawRetry } from '../toast';
 
 /** How long an answer may trail its event before the server is asked about the message. */
 const ANSWER_GRACE_MS = 2000;
