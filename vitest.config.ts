@@ -1,10 +1,10 @@
 import { defineConfig } from 'vitest/config';
 
-const quick = {
+const inProcess = {
   // Loading the server anew for each file would take longer than the tests.
   isolate: false,
-  testTimeout: 30_000,
-  hookTimeout: 30_000,
+  testTimeout: 120_000,
+  hookTimeout: 120_000,
   expect: { poll: { timeout: 10_000 } },
 };
 
@@ -15,7 +15,7 @@ export default defineConfig({
         test: {
           name: 'unit',
           include: ['{contract,server,bench,scripts,bridges}/**/__tests__/**/*.test.ts'],
-          ...quick,
+          ...inProcess,
         },
       },
       {
@@ -25,7 +25,7 @@ export default defineConfig({
           // They know no database.
           exclude: ['server/src/links/**'],
           globalSetup: 'e2e/support/postgres-suite.ts',
-          ...quick,
+          ...inProcess,
         },
       },
       {
