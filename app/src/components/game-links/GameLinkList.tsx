@@ -48,7 +48,7 @@ function LinkCard({ link, onUnlink }: { link: GameLink; onUnlink?: () => void })
           )
         }
       >
-        <AppText variant="meta" tone="muted" numberOfLines={1}>
+        <AppText variant="meta" tone="muted">
           {t`Linked ${date} · ID ${gameAccountId}`}
         </AppText>
       </RowContent>

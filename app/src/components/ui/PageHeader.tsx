@@ -66,7 +66,7 @@ export function PageHeader(props: PageHeaderProps) {
                 {title}
               </AppText>
               {!!subtitle && (
-                <AppText variant="meta" tone="onBrand" numberOfLines={1}>
+                <AppText variant="meta" tone="onBrand" numberOfLines={2}>
                   {subtitle}
                 </AppText>
               )}

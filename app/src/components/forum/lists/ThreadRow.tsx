@@ -33,7 +33,7 @@ export function ThreadRow({ thread, now, boardTitle }: ThreadRowProps) {
       title={thread.title}
       titleLines={2}
       subtitle={boardTitle ? t`${boardTitle} · by ${authorName}` : t`by ${authorName}`}
-      subtitleLines={1}
+      subtitleLines={2}
       meta={
         replies > 0
           ? t`${plural(replies, { one: '# reply', other: '# replies' })} · ${last}`
