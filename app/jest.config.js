@@ -9,7 +9,8 @@ module.exports = {
   preset: 'jest-expo',
   resolver: 'react-native-worklets/jest/resolver.js',
   testMatch: ['<rootDir>/src/**/__tests__/**/*.test.ts?(x)'],
-  testTimeout: 60_000,
+  // With an empty cache, a file's first test also compiles the whole app and its libraries.
+  testTimeout: 600_000,
   setupFiles: ['<rootDir>/src/testing/native-mocks.ts'],
   setupFilesAfterEnv: ['<rootDir>/src/testing/set-up.ts'],
   moduleNameMapper: {
