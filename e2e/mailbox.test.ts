@@ -100,7 +100,7 @@ it('deletes a message, then mutes and archives its conversation', async () => {
   await button(page, 'Mute this conversation').click();
   await shown(page, 'Muted').waitFor();
   await button(page, 'Options for Bob').click();
-  await button(page, 'Archive').click();
+  await button(page, 'Move to the archive').click();
   await shown(page, 'No conversations yet').waitFor();
   await write(bob, 'Ann', 'Quietly');
   await page.getByRole('tab', { name: 'Archive' }).click();

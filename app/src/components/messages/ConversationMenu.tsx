@@ -13,7 +13,7 @@ interface ConversationMenuProps {
 
 function actionsFor({ id, archived, muted, standalone }: Conversation, onArchived?: () => void) {
   const archive: SheetAction = {
-    label: archived ? t`Move to the inbox` : t`Archive`,
+    label: archived ? t`Move to the inbox` : t`Move to the archive`,
     icon: 'archive-outline',
     onPress: () => void setArchived(id, !archived, archived ? undefined : onArchived),
   };

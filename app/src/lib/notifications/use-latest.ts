@@ -12,7 +12,6 @@ import { callQuery } from '../query/options';
 import { queryClient } from '../query/query-client';
 import { useAppInFront } from '../use-app-in-front';
 import { placeOf } from './silence';
-import { LATEST_LINK } from './tray-plan';
 
 /** Never saved to disk: for admins it may hold payment data. */
 const latestQuery = callQuery(readLatestNotifications, {});
@@ -24,7 +23,7 @@ export const useUnreadNotificationCount = (): number =>
   useLatestNotifications().data?.items.filter(({ read, kind }) => !read && kind !== 'pm').length ??
   0;
 
-function markRead(ids: string[]): void {
+export function markRead(ids: string[]): void {
   queryClient.setQueryData(
     latestQuery.queryKey,
     (held) =>
@@ -38,11 +37,9 @@ function markRead(ids: string[]): void {
 }
 
 const isShownAt = (pathname: string, { link }: ListedNotification): boolean =>
-  pathname === LATEST_LINK ||
-  (!!link?.startsWith('/') &&
-    [placeOf(link), decodeURIComponent(placeOf(link))].includes(pathname));
+  !!link?.startsWith('/') && [placeOf(link), decodeURIComponent(placeOf(link))].includes(pathname);
 
-/** A notification is read once the list, or the screen that it leads to, is in front. */
+/** A notification is read once the screen that it leads to is in front. */
 export function useNotificationReadMarks(): void {
   const items = useLatestNotifications().data?.items;
   const pathname = usePathname();
