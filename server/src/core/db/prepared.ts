@@ -1,26 +1,47 @@
-import { type Compilable, type CompiledQuery, type Expression, sql } from 'kysely';
+import {
+  type Compilable,
+  type CompiledQuery,
+  type Expression,
+  sql,
+  type SqlBool,
+  SqliteAdapter,
+} from 'kysely';
 
 import type { Db } from './store';
 
 /** Names an argument in SQL. The builder never holds the values, so it cannot branch on one. */
-export type Params<Args> = <Name extends keyof Args>(name: Name) => Expression<Args[Name]>;
+export interface Params<Args> {
+  <Name extends keyof Args>(name: Name): Expression<Args[Name]>;
+  /** `column in (…)` for an argument that is a list, of any length. */
+  among: (column: string, name: keyof Args) => Expression<SqlBool>;
+}
 
 class Placeholder<Args> {
-  constructor(readonly name: keyof Args) {}
+  constructor(readonly valueIn: (args: Args) => unknown) {}
+}
+
+function paramsFor<Args>(db: Db): Params<Args> {
+  const bind = <Value>(valueIn: (args: Args) => Value) => sql<Value>`${new Placeholder(valueIn)}`;
+  const param = <Name extends keyof Args>(name: Name) => bind((args) => args[name]);
+  // SQLite has no arrays, so it is given the list as JSON.
+  const among: Params<Args>['among'] = (column, name) =>
+    db.getExecutor().adapter instanceof SqliteAdapter
+      ? sql`${sql.ref(column)} in (select value from json_each(${bind((args) => JSON.stringify(args[name]))}))`
+      : sql`${sql.ref(column)} = any(${param(name)})`;
+  return Object.assign(param, { among });
 }
 
 /** A query for hot paths, compiled once for each dialect instead of on every call. */
 export function prepared<Row, Args extends object = Record<string, never>>(
   build: (db: Db, param: Params<Args>) => Compilable<Row>,
 ): (db: Db, args: Args) => Promise<Row[]> {
-  const param: Params<Args> = (name) => sql`${new Placeholder<Args>(name)}`;
   const compiled = new Map<unknown, CompiledQuery<Row>>();
   return async (db, args) => {
     const dialect = db.getExecutor().adapter.constructor;
     let query = compiled.get(dialect);
-    if (!query) compiled.set(dialect, (query = build(db, param).compile()));
+    if (!query) compiled.set(dialect, (query = build(db, paramsFor(db)).compile()));
     const parameters = query.parameters.map((value) =>
-      value instanceof Placeholder ? args[value.name as keyof Args] : value,
+      value instanceof Placeholder ? value.valueIn(args) : value,
     );
     return (await db.executeQuery<Row>({ ...query, parameters })).rows;
   };

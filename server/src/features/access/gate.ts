@@ -94,10 +94,9 @@ export function createGate(services: Services) {
     }
     if (!call?.evenIfBanned) refuseIfBanned(row, now, secrets);
     const groupSettings = settings.current.groups;
-    const rights = rightsFrom(row, groupSettings);
-    const member = { ...row, rights };
+    const member = Object.assign(row, { groupSettings, rights: rightsFrom(row, groupSettings) });
     const boards = boardSources.map((source) => source(member));
-    return { ...member, groupSettings, boards: new BoardAccess(row.id, boards) };
+    return Object.assign(member, { boards: new BoardAccess(row.id, boards) });
   }
 
   /** Rate and permission. */

@@ -101,7 +101,7 @@ export function mountHttpCall<C extends HttpCall>(
       if (caller && call.lock === 'locked')
         await gate.checkWriteLock(caller, call, request.body ?? {});
       const input = { params: request.params, query: request.query, body: request.body };
-      return handle({ ...input, caller, address: request.ip } as never, request);
+      return handle({ caller, address: request.ip, ...input } as never, request);
     },
   });
 }

@@ -27,8 +27,9 @@ export const selectCaller = preparedOne((db, param: Params<{ sessionId: string; 
     .where('state', '=', 'active'),
 );
 
-export const selectUsernames = (db: Db, ids: string[]) =>
-  db.selectFrom('users').select(['id', 'username']).where('id', 'in', ids).execute();
+export const selectUsernames = prepared((db, param: Params<{ ids: string[] }>) =>
+  db.selectFrom('users').select(['id', 'username']).where(param.among('id', 'ids')),
+);
 
 export async function insertSession(
   db: Db,

@@ -47,9 +47,10 @@ export interface RightsColumns {
 export const NO_RIGHTS: Rights = { fullAdmin: false, permissions: [], groups: [] };
 
 export function rightsFrom({ role, groupIds }: RightsColumns, settings: GroupSettings): Rights {
-  const held = groupIds?.split(GROUP_SEPARATOR) ?? [];
-  const groups = [...settings.keys()].filter((id) => held.includes(id));
   const fullAdmin = role === 'admin';
+  if (groupIds === null && !fullAdmin) return NO_RIGHTS;
+  const held = new Set(groupIds?.split(GROUP_SEPARATOR));
+  const groups = [...settings.keys()].filter((id) => held.has(id));
   const granted = groups.flatMap((id) => settings.get(id)!.permissions);
   const permissions = PERMISSIONS.filter((name) => fullAdmin || granted.includes(name));
   return { fullAdmin, permissions, groups };

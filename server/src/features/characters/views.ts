@@ -112,7 +112,7 @@ export async function adminViewOf(
   const parties = summary.events.flatMap(({ kind, from, to }) =>
     kind === 'transfer' && from !== null && to !== null ? [from, to] : [],
   );
-  const members = await selectUsernames(db, [held.userId, ...parties]);
+  const members = await selectUsernames(db, { ids: [held.userId, ...parties] });
   const usernames = new Map(members.map(({ id, username }) => [id, username]));
   const nameOf = (id: string | null) => id && (usernames.get(id) ?? id);
   return {

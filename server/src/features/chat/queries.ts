@@ -42,8 +42,12 @@ export async function selectNewer(db: Db, access: ChatAccess, channel: Channel, 
   return seenWith(access, rows.reverse());
 }
 
+const byId = prepared((db, param: Params<{ ids: number[] }>) =>
+  messages(db).where(param.among('id', 'ids')),
+);
+
 export const selectMessages = async (db: Db, access: ChatAccess, ids: number[]) =>
-  ids.length === 0 ? [] : seenWith(access, await messages(db).where('id', 'in', ids).execute());
+  ids.length === 0 ? [] : seenWith(access, await byId(db, { ids }));
 
 export const insertMessage = preparedOne((db, param: Params<Omit<ChatRow, 'id' | 'blockedBy'>>) =>
   db
@@ -78,12 +82,13 @@ export const updateBlocker = (db: Db, ids: number[], blockedBy: string | null) =
     .returning(['id', 'channel'])
     .execute();
 
+const mentionsIn = prepared((db, param: Params<{ messageIds: number[] }>) =>
+  db
+    .selectFrom('chatMentions')
+    .select(['messageId', 'userId', 'name'])
+    .where(param.among('messageId', 'messageIds'))
+    .orderBy('userId'),
+);
+
 export const selectMentions = async (db: Db, messageIds: number[]) =>
-  messageIds.length === 0
-    ? []
-    : db
-        .selectFrom('chatMentions')
-        .select(['messageId', 'userId', 'name'])
-        .where('messageId', 'in', messageIds)
-        .orderBy('userId')
-        .execute();
+  messageIds.length === 0 ? [] : mentionsIn(db, { messageIds });

@@ -36,10 +36,9 @@ export async function lookUpMessages(db: Db, access: ChatAccess, rows: ChatRow[]
     const mentions = mentioned
       .filter(({ messageId }) => messageId === row.id)
       .map(({ userId, name }) => ({ userId, name }));
-    return {
-      ...toBareMessage(row, nameOf, access),
-      ...(original && { replyTo: quoteOf(toBareMessage(original, nameOf, access)) }),
-      ...(mentions.length > 0 && { mentions }),
-    };
+    const message = toBareMessage(row, nameOf, access);
+    if (original) message.replyTo = quoteOf(toBareMessage(original, nameOf, access));
+    if (mentions.length > 0) message.mentions = mentions;
+    return message;
   };
 }

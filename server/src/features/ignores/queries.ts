@@ -1,3 +1,4 @@
+import { type Params, preparedOne } from '../../core/db/prepared';
 import type { Db } from '../../core/db/store';
 import type { GroupSettings } from '../../core/settings/groups';
 import { membersWhoMeet } from '../access/rights';
@@ -14,7 +15,22 @@ export const selectIgnored = (db: Db, groups: GroupSettings, userId: string) =>
     .orderBy('users.nameKey')
     .execute();
 
-export const selectIgnore = (db: Db, groups: GroupSettings, userId: string, ignoredId: string) =>
+const storedIgnore = preparedOne((db, param: Params<{ userId: string; ignoredId: string }>) =>
+  db
+    .selectFrom('ignores')
+    .select('createdAt')
+    .where('userId', '=', param('userId'))
+    .where('ignoredId', '=', param('ignoredId')),
+);
+
+/** Most pairs have none, so who is staff is worked out only when there is one. */
+export const selectIgnore = async (
+  db: Db,
+  groups: GroupSettings,
+  userId: string,
+  ignoredId: string,
+) =>
+  (await storedIgnore(db, { userId, ignoredId })) &&
   inForce(db, groups)
     .select('createdAt')
     .where('userId', '=', userId)

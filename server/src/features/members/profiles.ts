@@ -12,7 +12,7 @@ import { selectIdsByPrefix, selectProfiles } from './queries';
 /** By id. An erased member is among them, under the name that their posts bear. */
 export async function lookUpProfiles(db: Db, viewer: RightsHolder, userIds: string[]) {
   const { groupSettings, rights } = viewer;
-  const rows = userIds.length > 0 ? await selectProfiles(db, [...new Set(userIds)]) : [];
+  const rows = userIds.length > 0 ? await selectProfiles(db, { ids: [...new Set(userIds)] }) : [];
   const groupIds = rows.map((row) => rightsFrom(row, groupSettings).groups);
   const show = await lookUpGroups(db, groupSettings, rights, groupIds.flat());
   return new Map(

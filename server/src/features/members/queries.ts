@@ -1,3 +1,4 @@
+import { type Params, prepared } from '../../core/db/prepared';
 import type { Db } from '../../core/db/store';
 import { STANDING } from '../../core/db/tables/search';
 import { GROUP_IDS } from '../access/groups/queries';
@@ -5,12 +6,12 @@ import { GROUP_IDS } from '../access/groups/queries';
 const MEMBERS_FOUND = 20;
 const AFTER_ANY_CHARACTER = '\u{10FFFF}';
 
-export const selectProfiles = (db: Db, ids: string[]) =>
+export const selectProfiles = prepared((db, param: Params<{ ids: string[] }>) =>
   db
     .selectFrom('users')
     .select(['id', 'username', 'role', 'rank', 'registeredAt', 'state', GROUP_IDS])
-    .where('id', 'in', ids)
-    .execute();
+    .where(param.among('id', 'ids')),
+);
 
 /** Present usernames only: former names and characters are for staff. */
 export const membersByPrefix = (db: Db, key: string) =>

@@ -36,7 +36,9 @@ export class BoardAccess {
   ) {}
 
   all(): Board[] {
-    return this.sources.flatMap((boards) => [...boards.values()]);
+    const all: Board[] = [];
+    for (const boards of this.sources) all.push(...boards.values());
+    return all;
   }
 
   get(id: string): Board | undefined {

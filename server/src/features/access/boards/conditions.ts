@@ -1,6 +1,6 @@
-import type { Board } from '@rpg/contract/forum-shapes';
 import { type Expression, expressionBuilder, type SqlBool } from 'kysely';
 
+import type { Params } from '../../../core/db/prepared';
 import type { Schema } from '../../../core/db/schema';
 import type { Db } from '../../../core/db/store';
 import type { BoardAccess } from './board-access';
@@ -9,58 +9,71 @@ const eb = expressionBuilder<Schema, 'threads' | 'posts' | 'deletedPosts'>();
 
 type OnBoard = 'threads' | 'deletedPosts';
 
-const isOn = (boards: Board[], table: OnBoard = 'threads'): Expression<SqlBool> =>
-  boards.length === 0
-    ? eb.lit(false)
-    : eb(
-        `${table}.categoryId`,
-        'in',
-        boards.map(({ id }) => id),
-      );
+/** A member's rights as the arguments of a prepared query. */
+export function boardArgsOf(access: BoardAccess) {
+  const boards = access.all();
+  return {
+    userId: access.userId,
+    readable: boards.map(({ id }) => id),
+    moderated: boards.filter((board) => board.canModerate).map(({ id }) => id),
+    ownThreads: boards.filter((board) => board.ownThreads).map(({ id }) => id),
+  };
+}
 
-export const moderatedThreads = (access: BoardAccess, table?: OnBoard): Expression<SqlBool> =>
-  isOn(
-    access.all().filter((board) => board.canModerate),
-    table,
-  );
+export type BoardArgs = ReturnType<typeof boardArgsOf>;
+
+/** Each condition takes the rights themselves, or a prepared query's names for them. */
+export type Reader = BoardAccess | Params<BoardArgs>;
+
+function isOn(
+  reader: Reader,
+  boards: Exclude<keyof BoardArgs, 'userId'>,
+  table: OnBoard = 'threads',
+): Expression<SqlBool> {
+  const column = `${table}.categoryId` as const;
+  if (typeof reader === 'function') return reader.among(column, boards);
+  const ids = boardArgsOf(reader)[boards];
+  return ids.length === 0 ? eb.lit(false) : eb(column, 'in', ids);
+}
+
+const idOf = (reader: Reader) => (typeof reader === 'function' ? reader('userId') : reader.userId);
+
+export const moderatedThreads = (reader: Reader, table?: OnBoard): Expression<SqlBool> =>
+  isOn(reader, 'moderated', table);
 
 /** For a query on `threads`: those that the member may open. It is `canRead` in SQL. */
-export function readableThreads(access: BoardAccess): Expression<SqlBool> {
-  const boards = access.all();
-  const isShared = eb.and([
-    eb.not(isOn(boards.filter((board) => board.ownThreads))),
-    eb('threads.postCount', '>', 0),
-  ]);
-  const isOwn = eb('threads.authorId', '=', access.userId);
+export function readableThreads(reader: Reader): Expression<SqlBool> {
+  const isShared = eb.and([eb.not(isOn(reader, 'ownThreads')), eb('threads.postCount', '>', 0)]);
+  const isOwn = eb('threads.authorId', '=', idOf(reader));
   return eb.and([
-    isOn(boards),
+    isOn(reader, 'readable'),
     eb.or([
-      moderatedThreads(access),
+      moderatedThreads(reader),
       eb.and([eb.or([isOwn, isShared]), eb('threads.hiddenBy', 'is', null)]),
     ]),
   ]);
 }
 
 /** Those that count in lists of many boards: readable, and neither hidden nor pending. */
-export const publishedThreads = (access: BoardAccess): Expression<SqlBool> =>
+export const publishedThreads = (reader: Reader): Expression<SqlBool> =>
   eb.and([
-    readableThreads(access),
+    readableThreads(reader),
     eb('threads.hiddenBy', 'is', null),
     eb('threads.postCount', '>', 0),
   ]);
 
 /** For a query on `posts` joined with `threads`: the same for posts. */
-export const publishedPosts = (access: BoardAccess): Expression<SqlBool> =>
-  eb.and([publishedThreads(access), eb('posts.hiddenBy', 'is', null), eb('posts.pending', '=', 0)]);
+export const publishedPosts = (reader: Reader): Expression<SqlBool> =>
+  eb.and([publishedThreads(reader), eb('posts.hiddenBy', 'is', null), eb('posts.pending', '=', 0)]);
 
 /** Those that the member is given in a thread, where a hidden one keeps its place. */
-export const readablePosts = (access: BoardAccess): Expression<SqlBool> =>
+export const readablePosts = (reader: Reader): Expression<SqlBool> =>
   eb.and([
-    readableThreads(access),
+    readableThreads(reader),
     eb.or([
       eb('posts.pending', '=', 0),
-      eb('posts.authorId', '=', access.userId).and('posts.pending', '=', 1),
-      moderatedThreads(access),
+      eb('posts.authorId', '=', idOf(reader)).and('posts.pending', '=', 1),
+      moderatedThreads(reader),
     ]),
   ]);
 

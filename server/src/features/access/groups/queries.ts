@@ -1,5 +1,6 @@
 import { sql } from 'kysely';
 
+import { type Params, prepared } from '../../../core/db/prepared';
 import type { Schema } from '../../../core/db/schema';
 import type { Db } from '../../../core/db/store';
 import type { GroupSource } from '../../../core/db/tables/groups';
@@ -33,8 +34,9 @@ export const deleteMemberships = (db: Db, source: GroupSource, userIds: string[]
 export const insertMemberships = (db: Db, rows: Schema['memberGroups'][]) =>
   db.insertInto('memberGroups').values(rows).execute();
 
-export const selectDetails = (db: Db, ids: string[]) =>
-  db.selectFrom('groupDetails').selectAll().where('id', 'in', ids).execute();
+export const selectDetails = prepared((db, param: Params<{ ids: string[] }>) =>
+  db.selectFrom('groupDetails').selectAll().where(param.among('id', 'ids')),
+);
 
 export const selectDetailsFrom = (db: Db, source: GroupSource) =>
   db.selectFrom('groupDetails').selectAll().where('source', '=', source).execute();

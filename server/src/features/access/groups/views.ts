@@ -15,7 +15,7 @@ export async function lookUpGroups(
   viewer: Rights,
   groupIds: readonly string[],
 ): Promise<(ids: readonly string[]) => Group[]> {
-  const rows = groupIds.length > 0 ? await selectDetails(db, [...new Set(groupIds)]) : [];
+  const rows = groupIds.length > 0 ? await selectDetails(db, { ids: [...new Set(groupIds)] }) : [];
   const details = new Map(rows.map((row) => [row.id, row]));
   return (ids) =>
     ids.flatMap((id) => {

@@ -6,6 +6,7 @@ import { cursorOf, toPage } from '../../../core/db/paging';
 import type { Db } from '../../../core/db/store';
 import type { ThreadRow } from '../../../core/db/tables/forum';
 import { type BoardAccess, seesOwnThreadsOnly } from '../../access/boards/board-access';
+import { boardArgsOf } from '../../access/boards/conditions';
 import { lookUpNames } from '../../access/usernames';
 import { lookUpMarks, lookUpBoardMarks } from '../unread/marks';
 import { selectBoardActivity } from '../unread/queries';
@@ -36,7 +37,8 @@ export async function showListedPosts(db: Db, rows: ListedPostRow[]): Promise<Re
 async function countThreads(db: Db, access: BoardAccess): Promise<Map<string, number>> {
   const ownOnly = access.where(seesOwnThreadsOnly);
   const shared = await queries.selectThreadCounts(db, {});
-  const own = ownOnly.all().length > 0 ? await queries.countOwnThreads(db, ownOnly) : [];
+  const own =
+    ownOnly.all().length > 0 ? await queries.countOwnThreads(db, boardArgsOf(ownOnly)) : [];
   const counts = [...shared.filter(({ categoryId }) => !ownOnly.get(categoryId)), ...own];
   return new Map(counts.map(({ categoryId, threads }) => [categoryId, threads]));
 }
@@ -50,29 +52,32 @@ export async function readCategories(db: Db, access: BoardAccess): Promise<Forum
     access.userId,
     await queries.selectThreadsById(db, access, latestIds),
   );
+  const latestOn = new Map(latest.map((thread) => [thread.categoryId, thread]));
   const unread = new Set<string>();
   for (const { categoryId, unreadId } of activity) {
     let board = unreadId === null ? undefined : access.get(categoryId);
     for (; board; board = access.get(board.parentId ?? '')) unread.add(board.id);
   }
   return access.all().map((board, index) => ({
-    ...board,
     order: index + 1,
     threadCount: counts.get(board.id) ?? 0,
     unread: unread.has(board.id),
-    latestThread: latest.find(({ categoryId }) => categoryId === board.id) ?? null,
+    latestThread: latestOn.get(board.id) ?? null,
+    ...board,
   }));
 }
 
+const argsOn = (access: BoardAccess, board: Board) => ({
+  categoryId: board.id,
+  ...boardArgsOf(access.where((other) => other === board)),
+});
+
 /** The website's global announcements head each of its boards. */
 async function pinnedOn(db: Db, access: BoardAccess, board: Board) {
-  const own = await queries.selectPinnedThreads(
-    db,
-    access.where((other) => other === board),
-  );
+  const own = await queries.selectPinnedThreads(db, argsOn(access, board));
   if (!board.onWebsite || board.heading) return own;
   const others = access.where((other) => other !== board);
-  const global = await queries.selectGlobalThreads(db, others);
+  const global = await queries.selectGlobalThreads(db, boardArgsOf(others));
   return [...own, ...global].sort((left, right) => right.pinned - left.pinned);
 }
 
@@ -83,10 +88,9 @@ export async function readThreads(
   before: string | undefined,
 ): Promise<List<ForumThread>> {
   const board = access.require(categoryId);
-  const here = access.where((other) => other === board);
   const pinned = before === undefined ? await pinnedOn(db, access, board) : [];
   const { items, next } = toPage(
-    await queries.selectUnpinnedThreads(db, here, cursorOf(before)),
+    await queries.selectUnpinnedThreads(db, { before: cursorOf(before), ...argsOn(access, board) }),
     THREADS_PER_PAGE,
     (row) => row,
     (row) => row.lastSequence,

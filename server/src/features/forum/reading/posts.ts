@@ -49,9 +49,9 @@ export async function readThreadPage(
   const { boards: access } = caller;
   const thread = await findThread(db, access, threadId);
   const scope = queries.scopeOf(access, thread);
-  const { through, ...marks } = (await lookUpMarks(db, caller.id, [thread]))(thread);
+  const marks = (await lookUpMarks(db, caller.id, [thread]))(thread);
   const firstUnread = marks.unread
-    ? await queries.selectFirstPostAfter(db, { ...scope, sequence: through })
+    ? await queries.selectFirstPostAfter(db, { sequence: marks.through, ...scope })
     : undefined;
 
   async function wantedPage(): Promise<number> {
@@ -66,7 +66,7 @@ export async function readThreadPage(
   const pageCount = Math.max(1, pageOfPost(await queries.selectPosition(db, scope)));
   const page = Math.min(pageCount, await wantedPage());
   const skipped = (page - 1) * POSTS_PER_PAGE;
-  const rows = await queries.selectPage(db, { ...scope, skipped });
+  const rows = await queries.selectPage(db, { skipped, ...scope });
   const authorIds = rows.map(({ authorId }) => authorId);
   const profiles = await lookUpProfiles(db, caller, [...peopleIn([thread]), ...authorIds]);
   const nameOf = (id: string) => profiles.get(id)?.username ?? id;

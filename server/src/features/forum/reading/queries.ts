@@ -6,91 +6,102 @@ import type { Db } from '../../../core/db/store';
 import { type PostRow, type ThreadRow, WITHDRAWN } from '../../../core/db/tables/forum';
 import type { BoardAccess } from '../../access/boards/board-access';
 import {
+  type BoardArgs,
+  boardArgsOf,
   moderatedThreads,
   postsWithThreads,
   publishedPosts,
   publishedThreads,
   readablePosts,
   readableThreads,
+  type Reader,
 } from '../../access/boards/conditions';
 
 export const VERSIONS_PER_PAGE = 10;
 
-const threads = (db: Db, access: BoardAccess) =>
-  db.selectFrom('threads').selectAll().where(readableThreads(access));
+type OnBoard = BoardArgs & { categoryId: string };
 
-export const selectPinnedThreads = (db: Db, access: BoardAccess) =>
-  threads(db, access)
+const threads = (db: Db, param: Params<BoardArgs>) =>
+  db.selectFrom('threads').selectAll().where(readableThreads(param));
+
+export const selectPinnedThreads = prepared((db, param: Params<OnBoard>) =>
+  threads(db, param)
+    .where('categoryId', '=', param('categoryId'))
     // A literal, as a partial index is not chosen for a bound parameter.
     .where('pinned', '>', sql.lit(0))
     .orderBy('pinned', 'desc')
-    .orderBy('lastSequence', 'desc')
-    .execute();
+    .orderBy('lastSequence', 'desc'),
+);
 
-export const selectGlobalThreads = (db: Db, access: BoardAccess) =>
-  threads(db, access).where('global', '=', sql.lit(1)).execute();
+export const selectGlobalThreads = prepared((db, param: Params<BoardArgs>) =>
+  threads(db, param).where('global', '=', sql.lit(1)),
+);
 
-export const selectUnpinnedThreads = (db: Db, access: BoardAccess, before: number) =>
-  threads(db, access)
-    .where('pinned', '=', 0)
-    .where('lastSequence', '<', before)
+export const selectUnpinnedThreads = prepared((db, param: Params<OnBoard & { before: number }>) =>
+  threads(db, param)
+    .where('categoryId', '=', param('categoryId'))
+    .where('pinned', '=', sql.lit(0))
+    .where('lastSequence', '<', param('before'))
     .orderBy('lastSequence', 'desc')
-    .limit(THREADS_PER_PAGE + 1)
-    .execute();
+    .limit(sql.lit(THREADS_PER_PAGE + 1)),
+);
+
+const threadsById = prepared((db, param: Params<{ ids: number[] }>) =>
+  db.selectFrom('threads').selectAll().where(param.among('id', 'ids')),
+);
 
 export const selectThreadsById = async (db: Db, access: BoardAccess, ids: number[]) =>
-  ids.length === 0
-    ? []
-    : (await db.selectFrom('threads').selectAll().where('id', 'in', ids).execute()).filter(
-        (thread) => access.canRead(thread),
-      );
+  (await threadsById(db, { ids })).filter((thread) => access.canRead(thread));
 
 export const selectThreadCounts = prepared((db) => db.selectFrom('threadCounts').selectAll());
 
-export const countOwnThreads = (db: Db, access: BoardAccess) =>
+export const countOwnThreads = prepared((db, param: Params<BoardArgs>) =>
   db
     .selectFrom('threads')
     .select(['categoryId', db.fn.countAll<number>().as('threads')])
-    .where('authorId', '=', access.userId)
-    .where(publishedThreads(access))
-    .groupBy('categoryId')
-    .execute();
+    .where('authorId', '=', param('userId'))
+    .where(publishedThreads(param))
+    .groupBy('categoryId'),
+);
 
 /** Posts of many threads, with what their rows in a list show. */
-export const listedPosts = (db: Db, access: BoardAccess) =>
+export const listedPosts = (db: Db, reader: Reader) =>
   postsWithThreads(db)
     .select(['posts.id', 'threadId', 'sequence', 'posts.authorId', 'posts.guestName'])
     .select(['createdAt', 'editedAt', 'preview', 'body', 'categoryId', 'title', 'titleHidden'])
-    .where(publishedPosts(access));
+    .where(publishedPosts(reader));
+
+const activeThreads = prepared((db, param: Params<BoardArgs>) =>
+  db
+    .selectFrom('threads')
+    .select(['id', 'lastSequence'])
+    .where(publishedThreads(param))
+    .where((eb) => eb('titleHidden', '=', 0).or('lastPostId', '<>', eb.ref('firstPostId')))
+    .orderBy('lastSequence', 'desc')
+    .limit(sql.lit(RECENT_POST_COUNT)),
+);
+
+const newestPosts = prepared(
+  (db, param: Params<BoardArgs & { threadIds: number[]; from: number }>) => {
+    const newest = db
+      .selectFrom('posts')
+      .select('id')
+      .where(param.among('threadId', 'threadIds'))
+      .where('sequence', '>=', param('from'))
+      .where('pending', '=', 0)
+      .where('hiddenBy', 'is', null)
+      .orderBy('sequence', 'desc')
+      .limit(sql.lit(RECENT_POST_COUNT));
+    return listedPosts(db, param).where('posts.id', 'in', newest).orderBy('sequence', 'desc');
+  },
+);
 
 /** The latest posts lie in the threads with the latest last posts, however few boards are open. */
 export async function selectRecentPosts(db: Db, access: BoardAccess) {
-  const active = await db
-    .selectFrom('threads')
-    .select(['id', 'lastSequence'])
-    .where(publishedThreads(access))
-    .where((eb) => eb('titleHidden', '=', 0).or('lastPostId', '<>', eb.ref('firstPostId')))
-    .orderBy('lastSequence', 'desc')
-    .limit(RECENT_POST_COUNT)
-    .execute();
-  if (active.length === 0) return [];
-  const newest = db
-    .selectFrom('posts')
-    .select('id')
-    .where(
-      'threadId',
-      'in',
-      active.map(({ id }) => id),
-    )
-    .where('sequence', '>=', active[RECENT_POST_COUNT - 1]?.lastSequence ?? 0)
-    .where('pending', '=', 0)
-    .where('hiddenBy', 'is', null)
-    .orderBy('sequence', 'desc')
-    .limit(RECENT_POST_COUNT);
-  return listedPosts(db, access)
-    .where('posts.id', 'in', newest)
-    .orderBy('sequence', 'desc')
-    .execute();
+  const boards = boardArgsOf(access);
+  const active = await activeThreads(db, boards);
+  const from = active[RECENT_POST_COUNT - 1]?.lastSequence ?? 0;
+  return newestPosts(db, { threadIds: active.map(({ id }) => id), from, ...boards });
 }
 
 interface Scope {
@@ -125,13 +136,13 @@ const countThrough = preparedOne((db, param: Params<Scope & { sequence: number }
 
 /** Without a sequence, that of the thread's last post. */
 export const selectPosition = async (db: Db, scope: Scope, sequence = Number.MAX_SAFE_INTEGER) =>
-  (await countThrough(db, { ...scope, sequence }))!.count;
+  (await countThrough(db, { sequence, ...scope }))!.count;
 
 export const selectPage = prepared((db, param: Params<Scope & { skipped: number }>) => {
   const start = postsIn(db, param)
     .select('sequence')
     .orderBy('sequence')
-    .limit(1)
+    .limit(sql.lit(1))
     .offset(param('skipped'));
   return postsIn(db, param)
     .selectAll()
@@ -146,21 +157,25 @@ export const selectFirstPostAfter = preparedOne((db, param: Params<Scope & { seq
     .where('sequence', '>', param('sequence'))
     .where('hiddenBy', 'is', null)
     .orderBy('sequence')
-    .limit(1),
+    .limit(sql.lit(1)),
 );
 
-export const selectExternalThreads = (db: Db, access: BoardAccess, ids: string[]) =>
-  threads(db, access).where('externalId', 'in', ids).execute();
+const externalThreads = prepared((db, param: Params<{ ids: string[] }>) =>
+  db.selectFrom('threads').selectAll().where(param.among('externalId', 'ids')),
+);
 
-/** Rights are checked on the few rows, which is quicker than compiling them into each query. */
-export async function selectExternalPosts(db: Db, access: BoardAccess, ids: string[]) {
-  const rows = await postsWithThreads(db)
+export const selectExternalThreads = async (db: Db, access: BoardAccess, ids: string[]) =>
+  (await externalThreads(db, { ids })).filter((thread) => access.canRead(thread));
+
+const externalPosts = prepared((db, param: Params<{ ids: string[] }>) =>
+  postsWithThreads(db)
     .select(['posts.id', 'posts.externalId', 'threadId', 'pending', 'categoryId', 'postCount'])
     .select(['threads.authorId', 'threads.hiddenBy'])
-    .where('posts.externalId', 'in', ids)
-    .execute();
-  return rows.filter((row) => !row.pending && access.canRead(row));
-}
+    .where(param.among('posts.externalId', 'ids')),
+);
+
+export const selectExternalPosts = async (db: Db, access: BoardAccess, ids: string[]) =>
+  (await externalPosts(db, { ids })).filter((row) => !row.pending && access.canRead(row));
 
 export const selectVersions = (db: Db, scope: Scope, postId: number, before: number) =>
   db

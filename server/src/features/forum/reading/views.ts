@@ -15,6 +15,8 @@ export type ListedPostRow = Authored &
   Pick<PostRow, 'sequence' | 'preview' | 'body'> &
   Pick<ThreadRow, 'categoryId' | 'title' | 'titleHidden'>;
 
+const NO_TEXT: PostText = { body: '', format: 'plain', tree: null };
+
 const accountOf = (id: string) => (id === NO_ACCOUNT ? null : id);
 
 export const authorNameOf = ({ authorId, guestName }: Authored, nameOf: NameOf): string =>
@@ -60,31 +62,40 @@ export const toThread = (
   lastPostAt: toIso(row.lastPostAt),
   postCount: row.postCount,
   pinned: row.pinned > 0,
+  unread: marks.unread,
+  following: marks.following,
   ...threadFlagsOf(row),
-  ...marks,
 });
 
-const headingOf = (row: Authored & Dated, nameOf: NameOf) => ({
+// Spelled out, because Node is slow to add fields to an object that begins with a spread.
+export function toPost(row: PostRow, position: number, nameOf: NameOf): ForumPost {
+  const hidden = row.hiddenBy !== null;
+  const { body, format, tree } = hidden ? NO_TEXT : textOf(row);
+  return {
+    id: String(row.id),
+    threadId: String(row.threadId),
+    authorId: accountOf(row.authorId),
+    authorName: authorNameOf(row, nameOf),
+    createdAt: toIso(row.createdAt),
+    editedAt: toIsoOrNull(row.editedAt),
+    body,
+    format,
+    tree,
+    position,
+    version: row.version,
+    websiteId: row.externalId,
+    hidden,
+    pending: row.pending === 1,
+  };
+}
+
+export const toListedPost = (row: ListedPostRow, nameOf: NameOf): RecentPost => ({
   id: String(row.id),
   threadId: String(row.threadId),
   authorId: accountOf(row.authorId),
   authorName: authorNameOf(row, nameOf),
   createdAt: toIso(row.createdAt),
   editedAt: toIsoOrNull(row.editedAt),
-});
-
-export const toPost = (row: PostRow, position: number, nameOf: NameOf): ForumPost => ({
-  ...headingOf(row, nameOf),
-  ...(row.hiddenBy === null ? textOf(row) : { body: '', format: 'plain', tree: null }),
-  position,
-  version: row.version,
-  websiteId: row.externalId,
-  hidden: row.hiddenBy !== null,
-  pending: row.pending === 1,
-});
-
-export const toListedPost = (row: ListedPostRow, nameOf: NameOf): RecentPost => ({
-  ...headingOf(row, nameOf),
   body: previewOf(row),
   hidden: false,
   categoryId: row.categoryId,

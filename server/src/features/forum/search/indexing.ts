@@ -15,10 +15,7 @@ const MAX_TERMS = 30_000;
 type Indexable = Awaited<ReturnType<typeof queries.selectIndexable>>[number];
 
 export const queuePosts = ({ db }: Tx, posts: { sequence: number }[]) =>
-  queries.insertQueued(
-    db,
-    posts.map(({ sequence }) => sequence),
-  );
+  queries.insertQueued(db, { sequences: posts.map(({ sequence }) => sequence) });
 
 export const queuePostsWhere = ({ db }: Tx, filter: queries.PostFilter) =>
   queries.insertQueuedWhere(db, filter);

@@ -1,16 +1,20 @@
 import { sql } from 'kysely';
 
+import { type Params, prepared } from '../../../core/db/prepared';
 import type { Db, Dialect } from '../../../core/db/store';
 import type { BoardAccess } from '../../access/boards/board-access';
 import { postsWithThreads } from '../../access/boards/conditions';
 import { listedPosts } from '../reading/queries';
 
-export const insertQueued = (db: Db, sequences: number[]) =>
+export const insertQueued = prepared((db, param: Params<{ sequences: number[] }>) =>
   db
     .insertInto('postsToIndex')
-    .values(sequences.map((sequence) => ({ sequence })))
-    .onConflict((conflict) => conflict.doNothing())
-    .execute();
+    .columns(['sequence'])
+    .expression(
+      db.selectFrom('posts').select('sequence').where(param.among('sequence', 'sequences')),
+    )
+    .onConflict((conflict) => conflict.doNothing()),
+);
 
 export type PostFilter = { threadId: number } | { authorId: string } | { id: number };
 

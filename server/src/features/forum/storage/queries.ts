@@ -1,4 +1,4 @@
-import type { Insertable, Updateable } from 'kysely';
+import { type Insertable, sql, type Updateable } from 'kysely';
 
 import { type Params, prepared, preparedOne } from '../../../core/db/prepared';
 import type { Schema } from '../../../core/db/schema';
@@ -27,7 +27,7 @@ export const selectFirstPost = preparedOne(
       .select('pending')
       .where('pending', '<=', param('mostPending'))
       .orderBy('sequence')
-      .limit(1),
+      .limit(sql.lit(1)),
 );
 
 export const selectLastPublishedPost = preparedOne((db, param: Params<{ id: number }>) =>
@@ -36,7 +36,7 @@ export const selectLastPublishedPost = preparedOne((db, param: Params<{ id: numb
     .where('hiddenBy', 'is', null)
     .where('pending', '=', 0)
     .orderBy('sequence', 'desc')
-    .limit(1),
+    .limit(sql.lit(1)),
 );
 
 export const countApprovedPosts = preparedOne((db, param: Params<{ id: number }>) =>
@@ -52,7 +52,7 @@ export const selectPostsAfter = (db: Db, threadId: number, sequence: number) =>
     .execute();
 
 const selectNewestPost = preparedOne((db) =>
-  db.selectFrom('posts').select('sequence').orderBy('sequence', 'desc').limit(1),
+  db.selectFrom('posts').select('sequence').orderBy('sequence', 'desc').limit(sql.lit(1)),
 );
 
 export const selectLatestSequence = async (db: Db): Promise<number> =>

@@ -15,7 +15,7 @@ export async function lookUpBoardMarks(db: Db, userId: string): Promise<BoardMar
 export async function lookUpMarks(db: Db, userId: string, threads: ThreadRow[]) {
   const ids = threads.map(({ id }) => id);
   const boardMarks = await lookUpBoardMarks(db, userId);
-  const rows = ids.length > 0 ? await selectThreadMarks(db, userId, ids) : [];
+  const rows = ids.length > 0 ? await selectThreadMarks(db, { userId, ids }) : [];
   const threadMarks = new Map(rows.map((row) => [row.id, row]));
   return ({ id, categoryId, lastSequence }: ThreadRow) => {
     const own = threadMarks.get(id);

@@ -39,7 +39,8 @@ async function lookUpRecipients(db: Db, audiences: Audience[]) {
   const named = ({ accountIds }: Audience) => accountIds.slice(0, RECIPIENTS_NAMED);
   const nameOf = await lookUpNames(db, audiences.flatMap(named));
   const groupIds = audiences.flatMap((audience) => audience.groupIds);
-  const groups = groupIds.length > 0 ? await selectDetails(db, [...new Set(groupIds)]) : [];
+  const groups =
+    groupIds.length > 0 ? await selectDetails(db, { ids: [...new Set(groupIds)] }) : [];
   return (audience: Audience): string[] => [
     ...groups.flatMap(({ id, title, hidden }) =>
       title && !hidden && audience.groupIds.includes(id) ? title : [],
