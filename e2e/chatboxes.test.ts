@@ -142,7 +142,7 @@ it("counts a group's unread lines on two devices, and forgets them when the memb
 
   const { id } = await say('Secret two', police);
   await say('@ann secret three', { ...police, replyToId: id });
-  for (const page of [phone, tablet]) await isCounted(page, 'Police, 2 new, 1 mention');
+  for (const page of [phone, tablet]) await isCounted(page, 'Police, 1 mention, 2 new');
   await button(tablet, 'Notifications, 1 new').waitFor();
   await screenshot(tablet, 'home-bell');
   await button(tablet, 'Open menu').click();

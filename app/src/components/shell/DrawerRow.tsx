@@ -1,9 +1,9 @@
-import { plural, t } from '@lingui/core/macro';
+import { plural } from '@lingui/core/macro';
 import { View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
 import { Badge } from '@/components/ui/Badge';
-import { cappedCount, CountPill, countedLabel } from '@/components/ui/CountPill';
+import { CountPill, countedLabel } from '@/components/ui/CountPill';
 import { Glyph } from '@/components/ui/Glyph';
 import { Touchable } from '@/components/ui/Touchable';
 import { themedStyles, usePalette } from '@/theme/themed-styles';
@@ -22,14 +22,10 @@ export interface DrawerRowProps extends Pick<Section, 'icon'> {
 export function DrawerRow({ label, icon, selected, count, mentions, onPress }: DrawerRowProps) {
   const styles = useStyles();
   const { accent, muted } = usePalette();
-  const counted = countedLabel(label, count);
+  const mentioned = mentions && plural(mentions, { one: '# mention', other: '# mentions' });
   return (
     <Touchable
-      aria-label={
-        mentions
-          ? t`${counted}, ${plural(mentions, { one: '# mention', other: '# mentions' })}`
-          : counted
-      }
+      aria-label={countedLabel(mentioned ? `${label}, ${mentioned}` : label, count)}
       aria-current={selected ? 'page' : undefined}
       accessibilityState={{ selected }}
       onPress={onPress}
@@ -43,9 +39,9 @@ export function DrawerRow({ label, icon, selected, count, mentions, onPress }: D
       <AppText tone={selected ? 'accent' : 'text'} bold={selected} style={styles.label}>
         {label}
       </AppText>
-      {!!mentions && (
+      {!!mentioned && (
         <View>
-          <Badge icon="at" tone="danger" label={cappedCount(mentions)} />
+          <Badge tone="danger" label={mentioned} />
         </View>
       )}
       <CountPill count={count} />

@@ -18,7 +18,7 @@ interface CountPillProps {
 export const countedLabel = (label: string, count: CountPillProps['count']): string =>
   count ? t`${label}, ${plural(count, { one: '# new', other: '# new' })}` : label;
 
-export const cappedCount = (count: number): string => (count > MOST ? `${MOST}+` : `${count}`);
+const cappedCount = (count: number): string => (count > MOST ? `${MOST}+` : `${count}`);
 
 export function CountPill({ count, onBrand }: CountPillProps) {
   const styles = useStyles();

@@ -1,4 +1,3 @@
-import { t } from '@lingui/core/macro';
 import type { ForumCategory, ForumThread } from '@rpg/contract/forum-shapes';
 import { router } from 'expo-router';
 import { StyleSheet, View } from 'react-native';
@@ -33,7 +32,6 @@ function LastPostRow({ thread, now }: { thread: ForumThread; now: number }) {
   const byline = lastPostByline(thread, now);
   return (
     <Touchable
-      aria-label={t`Last post: ${title}, ${byline}`}
       onPress={() =>
         router.push(unread ? threadLink(id) : postLink({ id: lastPostId, threadId: id }))
       }

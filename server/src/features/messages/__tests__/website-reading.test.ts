@@ -237,4 +237,4 @@ test('after any actions on both sides, old pages and events make a fresh fetch, 
       );
     }
   }
-}, 60_000);
+});

@@ -110,7 +110,7 @@ describe('the relay', () => {
     slow.response.resume();
     await slow.ended;
     expect(slow.heard().length).toBeLessThan(sent);
-  }, 90_000);
+  });
 
   it('opens only to a live ticket, which opens nothing else', async () => {
     const { community, station, member, idle } = await relayed(SHOUTCAST);

@@ -193,7 +193,7 @@ test('the pages of any search hold exactly the members that a plain scan finds',
     { numRuns: 30, seed: 5 },
   );
   expect(await hits({ q: '' })).toHaveLength(members.length + 1);
-}, 60_000);
+});
 
 test('it does not matter how words are joined, or which apostrophe is typed', async () => {
   const { accounts, names } = await searchable();
