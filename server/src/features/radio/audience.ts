@@ -1,7 +1,7 @@
 import type { ServerResponse } from 'node:http';
 import { setTimeout as delay } from 'node:timers/promises';
 
-import type { AudioPart } from '../../links/radio/stream';
+import type { AudioPart } from '../../links/radio/parts';
 
 /** A write costs the same whatever its size, so sound goes out in batches. */
 const BATCH_MS = 250;

@@ -1,5 +1,5 @@
 // The layout of a page is in RFC 3533, section 6.
-import type { StreamPart } from './stream';
+import type { StreamPart } from './parts';
 import { cleanTitle } from './title';
 
 const CAPTURE = Buffer.from('OggS\0');

@@ -2,8 +2,9 @@ import type { IncomingMessage } from 'node:http';
 
 import { stationAddresses } from './addresses';
 import { listenTo } from './connect';
+import type { StreamPart } from './parts';
 import { firstEntry, isHls, isPlaylist, looksLikeHls } from './playlist';
-import { type StreamPart, streamParts } from './stream';
+import { streamParts } from './stream';
 
 export interface StationStream {
   contentType: string;
