@@ -99,6 +99,9 @@ const ADMIN: Stop[] = [
   ['new push', [/^New push/], 'Preview'],
   ['member picker', [/^Choose a member/], 'Bea_Blocker'],
   ['ad figures', ['/panel/ads'], 'Click rate'],
+  ['flagged members', ['/panel/ad-locks'], 'Exempt'],
+  ['ad lock of a member', ['/panel/ad-lock/2004'], /^The campus network/],
+  ['bans from the app', ['/panel/bans'], 'Nobody is banned from the app'],
   ['audit log', ['/panel/audit'], /^Moe_Mockup muted/],
 ];
 
