@@ -110,7 +110,7 @@ export const RESULTS = {
 
 export type Result<A extends Action> = z.output<(typeof RESULTS)[A]>;
 
-/** docs/bridge-protocol.md lists the reasons. */
+/** docs/contributing/bridge-protocol.md lists the reasons. */
 export const refusalSchema = z.object({
   refused: z.string(),
   /** The website's own words, as plain text. */
