@@ -4,7 +4,7 @@ import { withEntitlementsPlist } from 'expo/config-plugins';
 const UNBRANDED = {
   name: 'RPG Community',
   id: 'community.rpg.app',
-  version: '1.0.0',
+  version: '2.0.0',
   buildNumber: 1,
   color: '#0055c7',
   darkColor: '#0c3577',

@@ -67,7 +67,7 @@ program
   .command('build-token')
   .description("print a phone build's integrity token, for EXPO_PUBLIC_INTEGRITY_TOKEN")
   .argument(...DIR)
-  .requiredOption('--app-version <version>', 'the version in app.config.ts, such as 1.0.0')
+  .requiredOption('--app-version <version>', 'the version in app.config.ts, such as 2.0.0')
   .action(lazily(async () => (await import('./build-token')).buildToken));
 
 program
@@ -76,7 +76,7 @@ program
   .argument(...DIR)
   .argument('<out>', "a checkout's app folder, or any folder to copy there")
   .requiredOption('--url <address>', "the server's https:// address")
-  .requiredOption('--app-version <version>', 'the version to publish, such as 1.0.0')
+  .requiredOption('--app-version <version>', 'the version to publish, such as 2.0.0')
   .action(lazily(async () => (await import('./phone-build')).writePhoneBuild));
 
 program
