@@ -56,7 +56,7 @@ async function createApi(services: Services, webRoot: string): Promise<Api> {
     },
   };
 
-  await publishOpenApi(fastify);
+  publishOpenApi(api);
   fastify.get('/health', async () => {
     await services.store.db.selectFrom('sharedValues').select('key').limit(1).execute();
     return { ok: true };

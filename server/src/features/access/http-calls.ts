@@ -58,10 +58,12 @@ export function createHttpServer({ settings, log }: Services): FastifyInstance {
   return fastify;
 }
 
-function securityOf({ access }: HttpCall): Record<string, string[]> {
-  if (access === 'ingest') return { ingestKey: [] };
-  return access === 'build' ? { integrity: [] } : { integrity: [], session: [] };
-}
+export const shapesOf = ({ params, query, body, answer }: HttpCall) => ({
+  ...(params && { params }),
+  ...(query && { querystring: query }),
+  ...(body && { body }),
+  response: { 200: answer, default: refusalSchema },
+});
 
 export function mountHttpCall<C extends HttpCall>(
   fastify: FastifyInstance,
@@ -69,19 +71,12 @@ export function mountHttpCall<C extends HttpCall>(
   call: C,
   handle: HttpHandler<C>,
 ): void {
-  const { access, params, query, body } = call;
+  const { access } = call;
   fastify.route({
     method: call.method,
     url: fullPath(call),
     bodyLimit: call.bodyLimit ?? (access === 'ingest' ? INGEST_BODY_LIMIT : BODY_LIMIT),
-    schema: {
-      summary: call.summary,
-      security: [securityOf(call)],
-      ...(params && { params }),
-      ...(query && { querystring: query }),
-      ...(body && { body }),
-      response: { 200: call.answer, default: refusalSchema },
-    },
+    schema: shapesOf(call),
     // Before the body is read, so that a stranger costs no parsing.
     async onRequest(request, reply) {
       const { headers } = request;

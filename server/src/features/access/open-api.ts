@@ -1,12 +1,22 @@
-import swagger from '@fastify/swagger';
+import { type Call, fullPath, type HttpCall } from '@rpg/contract/call';
 import { INTEGRITY_HEADER } from '@rpg/contract/session';
-import type { FastifyInstance } from 'fastify';
-import { jsonSchemaTransform } from 'fastify-type-provider-zod';
+import Fastify from 'fastify';
 
 import { packageVersion } from '../../core/package-files';
+import type { Api } from './api';
+import { shapesOf } from './http-calls';
+import { ZOD_SCHEMAS } from './zod-schemas';
 
-/** Must come before the routes, which it describes from their contract shapes. */
-export async function publishOpenApi(fastify: FastifyInstance): Promise<void> {
+function securityOf({ access }: HttpCall): Record<string, string[]> {
+  if (access === 'ingest') return { ingestKey: [] };
+  return access === 'build' ? { integrity: [] } : { integrity: [], session: [] };
+}
+
+/** The plugin must come before the routes, so it gets a Fastify of its own, which never listens. */
+async function describeCalls(calls: Call[]): Promise<object> {
+  const { default: swagger } = await import('@fastify/swagger');
+  const { jsonSchemaTransform } = await import('fastify-type-provider-zod');
+  const fastify = Fastify({ schemaController: ZOD_SCHEMAS });
   await fastify.register(swagger, {
     openapi: {
       info: { title: 'RPG Community', version: packageVersion() },
@@ -20,5 +30,16 @@ export async function publishOpenApi(fastify: FastifyInstance): Promise<void> {
     },
     transform: jsonSchemaTransform,
   });
-  fastify.get('/openapi.json', { schema: { hide: true } }, async () => fastify.swagger());
+  for (const call of calls.filter((any) => 'path' in any)) {
+    const schema = { summary: call.summary, security: [securityOf(call)], ...shapesOf(call) };
+    fastify.route({ method: call.method, url: fullPath(call), schema, handler() {} });
+  }
+  await fastify.ready();
+  return fastify.swagger();
+}
+
+/** Few servers are ever asked for it, so it is made on the first request. */
+export function publishOpenApi({ fastify, calls }: Api): void {
+  let description: Promise<object> | undefined;
+  fastify.get('/openapi.json', () => (description ??= describeCalls(calls)));
 }

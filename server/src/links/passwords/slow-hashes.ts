@@ -3,14 +3,16 @@ import { once } from 'node:events';
 import { availableParallelism } from 'node:os';
 import { Worker } from 'node:worker_threads';
 
-import { hashRaw as hashArgon2, parseOptions as argon2OptionsOf } from '@node-rs/argon2';
-import { hash as hashBcrypt, verify as verifyBcrypt } from '@node-rs/bcrypt';
 import pLimit from 'p-limit';
 
 import { sameSecret, type BytesCheck } from './digests';
 
 /** Leaves half the cores to chat and one of libuv's four threads to files, and bounds memory. */
 export const inTurn = pLimit(Math.min(3, Math.ceil(availableParallelism() / 2)));
+
+// Most communities use one of the two, and a bridged one neither.
+export const loadArgon2 = () => import('@node-rs/argon2');
+const loadBcrypt = () => import('@node-rs/bcrypt');
 
 // Far above what websites use. A hash beyond these would hold a thread for minutes.
 const MAX_BCRYPT_COST = 16;
@@ -29,7 +31,7 @@ const PHPASS_ALPHABET = `./0123456789${LETTERS}`;
 export function bcryptCheck(hash: string): BytesCheck | null {
   const cost = Number(BCRYPT.exec(hash)?.[1]);
   if (!(cost >= 4 && cost <= MAX_BCRYPT_COST)) return null;
-  return (password) => inTurn(() => verifyBcrypt(password, hash));
+  return (password) => inTurn(async () => (await loadBcrypt()).verify(password, hash));
 }
 
 /** Hashes with the version, cost and salt that open a bcrypt hash, as PHP's `crypt` does. */
@@ -38,15 +40,17 @@ export async function bcryptLike(model: string, password: Buffer): Promise<strin
     .slice(7, 29)
     .replace(/./g, (digit) => BASE64_ALPHABET.charAt(BCRYPT_ALPHABET.indexOf(digit)));
   const cost = Number(model.slice(4, 6));
-  const made = await inTurn(() => hashBcrypt(password, cost, Buffer.from(salt, 'base64')));
+  const { hash } = await loadBcrypt();
+  const made = await inTurn(() => hash(password, cost, Buffer.from(salt, 'base64')));
   return model.slice(0, 4) + made.slice(4);
 }
 
 /** The library's own `verify` takes UTF-8 alone, and so no password in a code page. */
 async function fitsArgon2(hash: string, password: Buffer): Promise<boolean> {
   const [salt = '', digest = ''] = hash.split('$').slice(-2);
-  const options = { ...argon2OptionsOf(hash), salt: Buffer.from(salt, 'base64') };
-  const made = await inTurn(() => hashArgon2(password, options));
+  const { hashRaw, parseOptions } = await loadArgon2();
+  const options = { ...parseOptions(hash), salt: Buffer.from(salt, 'base64') };
+  const made = await inTurn(() => hashRaw(password, options));
   return timingSafeEqual(made, Buffer.from(digest, 'base64'));
 }
 

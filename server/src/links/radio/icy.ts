@@ -1,4 +1,4 @@
-import { decodeHTMLStrict } from 'entities';
+import { decodeHTMLStrict } from 'entities/decode';
 import iconv from 'iconv-lite';
 
 import { cleanTitle } from './title';

@@ -4,7 +4,6 @@ import { stationAddresses } from './addresses';
 import { listenTo } from './connect';
 import type { StreamPart } from './parts';
 import { firstEntry, isHls, isPlaylist, looksLikeHls } from './playlist';
-import { streamParts } from './stream';
 
 export interface StationStream {
   contentType: string;
@@ -74,6 +73,8 @@ export async function openStation<Result>(
   { encoding, signal: stop, onDirectUrl }: OpenOptions,
   read: (stream: StationStream) => Promise<Result>,
 ): Promise<Result | null> {
+  // It brings the tables of every code page, which a community without a radio never needs.
+  const { streamParts } = await import('./stream');
   const silence = new AbortController();
   const timer = setTimeout(() => silence.abort(), SILENCE_MS);
   const signal = stop ? AbortSignal.any([silence.signal, stop]) : silence.signal;
