@@ -1,6 +1,6 @@
 import { LOAD_TIMEOUT_MS, runCheck } from '../check';
 
-// The failure model. docs/ads.md repeats it with the result: change both together.
+// The failure model. docs/contributing/ad-check.md repeats it with the result: change both.
 const NETWORKS = [
   { share: 0.5, loss: 0.01, stall: 0.005, secondsUp: 600, secondsDown: 2 },
   { share: 0.35, loss: 0.08, stall: 0.02, secondsUp: 90, secondsDown: 3 },
