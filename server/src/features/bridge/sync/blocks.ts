@@ -1,7 +1,8 @@
 import { MAX_BLOCKS } from '../../../links/bridge/protocol';
 import { haltOnMassDisappearance } from '../../website/halt';
-import { blockOf, mirrorBlock } from './answers';
+import { mirrorBlock } from './answers';
 import type { AnyCollection, Mirroring } from './collection';
+import { blockOf } from './exchange';
 import * as queries from './queries';
 
 export async function lastBlockOf({ bridge, site }: Mirroring, { name }: AnyCollection) {

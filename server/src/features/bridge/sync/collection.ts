@@ -22,6 +22,8 @@ export interface Slice extends Mirroring {
    */
   claim(collection: AnyCollection, ids: number[]): Promise<number[]>;
   readAgain(collection: AnyCollection, ids: number[]): void;
+  /** Leaves part of a large record to a write of its own. Such writes follow at once, in order. */
+  later(id: number, work: (slice: Slice) => Promise<void>): void;
 }
 
 /**

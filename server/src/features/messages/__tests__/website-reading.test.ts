@@ -1,5 +1,5 @@
 import fc from 'fast-check';
-import { expect, test } from 'vitest';
+import { expect, test, vi } from 'vitest';
 
 import {
   withMessage,
@@ -72,6 +72,36 @@ test('a message to several stands apart, takes no reply and names no blind copy'
   await cat.delete(`/messages/${page.items[0].id}`);
   expect((await cat.get(path)).status).toBe(404);
   expect((await bob.get(path)).status).toBe(200);
+});
+
+test('a message to a large group is delivered and removed at most 50 copies to a write', async () => {
+  let crowd;
+  const { website, community, ann, cat, follow } = await linkedMembers((site) => {
+    crowd = Array.from({ length: 120 }, (_, n) => site.addMember(`Member${n}`));
+  });
+  const { store } = community.services;
+  const countCopies = async (db) =>
+    (await db.selectFrom('mailboxes').select('userId').execute()).length;
+  let largest = 0;
+  for (const name of ['write', 'writeSlice'] as const) {
+    const write = store[name].bind(store);
+    vi.spyOn(store, name).mockImplementation((work) =>
+      write(async (tx) => {
+        const [before, result] = [await countCopies(tx.db), await work(tx)];
+        largest = Math.max(largest, Math.abs((await countCopies(tx.db)) - before));
+        return result;
+      }),
+    );
+  }
+
+  const { id } = website.addMessage(ann, [...crowd, cat], 'For everyone');
+  await follow();
+  expect(await countCopies(store.db)).toBe(122);
+  expect(await noticesOf(cat)).toMatchObject([{ title: 'Ann, to several members' }]);
+  website.actions.deleteMessages({ accountId: ann.accountId, ids: [id] });
+  await follow();
+  expect([await countCopies(store.db), await noticesOf(cat)]).toEqual([0, []]);
+  expect(largest).toBe(50);
 });
 
 test("a deleted sender's message shows, and a recalled one goes", async () => {

@@ -19,8 +19,8 @@ export const accountsNamedBy = ({ author, soleRecipientId, mailboxes }: BridgeMe
 ];
 
 /** By id, erased ones included. A member who only shares an id with one of them is left out. */
-export async function lookUpAccounts(db: Db, records: BridgeMessage[]) {
-  const ids = [...new Set(records.flatMap(accountsNamedBy))].filter((id) => id !== null);
+export async function lookUpAccounts(db: Db, accountIds: (string | null)[]) {
+  const ids = [...new Set(accountIds)].filter((id) => id !== null);
   const accounts = new Map<string | null, Account>();
   for (const some of chunks(ids, MAX_IDS)) {
     for (const account of await selectAccounts(db, some))

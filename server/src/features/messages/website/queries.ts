@@ -1,5 +1,6 @@
 import type { Updateable } from 'kysely';
 
+import { type Params, preparedOne } from '../../../core/db/prepared';
 import type { Schema } from '../../../core/db/schema';
 import type { Db } from '../../../core/db/store';
 import { heldBy, SET } from '../reading/queries';
@@ -41,6 +42,14 @@ export const selectCopies = (db: Db, sequence: number) =>
     .select(['userId', 'unread'])
     .where('sequence', '=', sequence)
     .execute();
+
+export const selectCopy = preparedOne((db, param: Params<{ userId: string; sequence: number }>) =>
+  db
+    .selectFrom('mailboxes')
+    .select('unread')
+    .where('userId', '=', param('userId'))
+    .where('sequence', '=', param('sequence')),
+);
 
 /** The sequences in use from this one up, as far as a free one is likely to be. */
 export const selectSequencesFrom = (db: Db, sequence: number) =>
