@@ -56,6 +56,7 @@ export const banMember = httpCall({
   path: '/admin/users/:id/bans',
   access: ['bans'],
   lock: 'open',
+  publishes: ['reason'],
   params: externalParams,
   body: z.object({
     minutes: z.int().min(1).max(MAX_BAN_MINUTES).nullable(),

@@ -17,6 +17,8 @@ interface CallBase {
   answer: z.ZodType;
   /** Which of the website's restrictions refuses a `locked` write. By default `post`. */
   restriction?: WriteRestriction;
+  /** The fields of an `open` write that put text before other members. A mute refuses them. */
+  publishes?: readonly string[];
 }
 
 interface HttpBase extends CallBase {

@@ -63,6 +63,7 @@ export const changeChatbox = httpCall({
   path: '/chat/:channel',
   access: ['moderate'],
   lock: 'open',
+  publishes: ['notice'],
   params: channelParams,
   body: z.object({
     slowModeSeconds: z.int().min(0).max(SLOWEST_SECONDS).optional(),

@@ -84,6 +84,7 @@ export const declineErasure = httpCall({
   path: '/admin/feedback/:id/decline',
   access: ['support'],
   lock: 'open',
+  publishes: ['reason'],
   params: serialParams,
   body: z.object({ reason: textSchema(TEXT_LIMITS.reason) }),
   answer: feedbackSchema,

@@ -122,8 +122,9 @@ export const changeThread = httpCall({
   method: 'PATCH',
   path: '/forum/threads/:id',
   access: 'member',
-  // The lock applies when an author changes the title, and not to moderation.
+  // An author's new title is refused like a `locked` write.
   lock: 'open',
+  publishes: ['title'],
   params: serialParams,
   body: z
     .object({

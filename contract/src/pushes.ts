@@ -61,6 +61,7 @@ export const sendPush = httpCall({
   path: '/admin/pushes',
   access: ['push', 'push.everyone'],
   lock: 'open',
+  publishes: ['title', 'body'],
   body: pushRequestSchema,
   answer: pushSchema,
 });

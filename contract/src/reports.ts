@@ -121,6 +121,7 @@ export const closeReport = httpCall({
   method: 'POST',
   path: '/admin/reports/:id/close',
   ...adminWrite,
+  publishes: ['mute'],
   params: serialParams,
   body: resolutionSchema.extend({ clientKey: clientKeySchema }),
   answer: reportSchema,

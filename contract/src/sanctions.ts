@@ -117,6 +117,7 @@ export const muteMember = httpCall({
   method: 'POST',
   path: '/admin/users/:id/mutes',
   ...adminWrite,
+  publishes: ['reason'],
   params: externalParams,
   body: muteOrderSchema.extend({ clientKey: clientKeySchema }),
   answer: muteSchema,

@@ -1,20 +1,11 @@
 import { hash, timingSafeEqual } from 'node:crypto';
 
 import type { Call, WriteLock } from '@rpg/contract/call';
-import { termsNotAccepted } from '@rpg/contract/community';
 import { accountErased } from '@rpg/contract/erasure';
 import type { Requirement } from '@rpg/contract/groups';
 import { phrase } from '@rpg/contract/phrase';
 import { signInAgain } from '@rpg/contract/refusal';
-import { isRestricted } from '@rpg/contract/restrictions';
-import {
-  adBlockerActive,
-  type Grant,
-  type IntegrityClaims,
-  type Me,
-  type SessionClaims,
-  youAreMuted,
-} from '@rpg/contract/session';
+import type { Grant, IntegrityClaims, Me, SessionClaims } from '@rpg/contract/session';
 
 import { SECOND } from '../../core/clock';
 import { Refusal } from '../../core/refusal';
@@ -30,9 +21,10 @@ import { lookUpGroups } from './groups/views';
 import { requireAcceptedBuild } from './integrity';
 import { selectCaller, selectReceipt } from './queries';
 import { rateLimit } from './rate-limit';
-import { restrictedRefusal, restrictionsOf } from './restrictions';
+import { restrictionsOf } from './restrictions';
 import { requireRight, rightsFrom } from './rights';
 import { signToken, tokenReader } from './tokens';
+import { writeRefusal } from './write-lock';
 
 /** What a request or a socket's handshake presents. */
 export interface Visitor {
@@ -161,22 +153,19 @@ export function createGate(services: Services) {
     loadCaller,
     authorize,
 
-    /** Restriction, mute, ad-block lock and terms. A retry of what is already stored passes: it writes nothing. */
+    /** A retry of what is already stored passes, as it writes nothing. */
     async checkWriteLock(
       caller: Caller,
-      { restriction = 'post' }: Pick<Call, 'restriction'>,
-      { clientKey }: { clientKey?: string },
+      call: Pick<Call, 'lock' | 'restriction' | 'publishes'>,
+      body: { clientKey?: string },
     ): Promise<void> {
-      const mute = muteOf(caller, clock());
-      const restricted = isRestricted(restrictionsOf(caller), restriction);
-      if (!mute && !restricted && !isAdLocked(caller) && !needsTerms(caller)) return;
+      const standing = { now: clock(), isAdLocked, needsTerms };
+      const refusal = writeRefusal(caller, call, body, standing);
+      if (!refusal) return;
+      const { clientKey } = body;
       const receipt =
         clientKey && (await selectReceipt(store.db, { authorId: caller.id, clientKey }));
-      if (receipt && !receipt.awaits) return;
-      if (restricted) throw restrictedRefusal(restriction);
-      if (mute) throw new Refusal('muted', youAreMuted({ reason: mute.reason }));
-      if (isAdLocked(caller)) throw new Refusal('adblock', adBlockerActive());
-      throw new Refusal('forbidden', termsNotAccepted());
+      if (!receipt || receipt.awaits) throw refusal;
     },
 
     enforceAdLockWhile(condition: () => boolean): void {

@@ -93,8 +93,7 @@ export function mountHttpCall<C extends HttpCall>(
     },
     async handler(request) {
       const { caller } = request;
-      if (caller && call.lock === 'locked')
-        await gate.checkWriteLock(caller, call, request.body ?? {});
+      if (caller && call.lock) await gate.checkWriteLock(caller, call, request.body ?? {});
       const input = { params: request.params, query: request.query, body: request.body };
       return handle({ caller, address: request.ip, ...input } as never, request);
     },

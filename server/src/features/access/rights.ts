@@ -8,6 +8,7 @@ import {
   type Powers,
   type Requirement,
 } from '@rpg/contract/groups';
+import { notOnYourself } from '@rpg/contract/moderation';
 import { memberOutranksYou, permissionMissing } from '@rpg/contract/session';
 import type { Role } from '@rpg/contract/user';
 
@@ -86,6 +87,18 @@ export async function requireAuthorityOver(
 ): Promise<void> {
   if (mayActOn(rights, await rightsOf(db, groupSettings, userId))) return;
   throw new Refusal('forbidden', memberOutranksYou());
+}
+
+/** Only a full admin takes back what someone else did to them. `doneBy` is null when nothing was. */
+export async function requireAuthorityToUndo(
+  db: Db,
+  actor: RightsHolder & { id: string },
+  userId: string,
+  doneBy: string | null,
+): Promise<void> {
+  if (userId === actor.id && (doneBy ?? actor.id) !== actor.id && !actor.rights.fullAdmin)
+    throw new Refusal('forbidden', notOnYourself());
+  await requireAuthorityOver(db, actor, userId);
 }
 
 /** A query of the `id` of everyone who meets a staff requirement, active or not. */

@@ -27,7 +27,7 @@ export function serveSockets({ hub, log, settings }: Services, gate: Gate, revie
     await gate.authorize(caller, call);
     const parsed = call.body.safeParse(payload);
     if (!parsed.success) throw invalidInput(parsed.error);
-    if (call.lock === 'locked') await gate.checkWriteLock(caller, call, parsed.data as object);
+    await gate.checkWriteLock(caller, call, parsed.data as object);
     return call.answer.parse(await handle({ caller, body: parsed.data } as never));
   }
 

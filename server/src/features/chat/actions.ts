@@ -16,7 +16,7 @@ import { found, Refusal } from '../../core/refusal';
 import { createOnce } from '../access/actions';
 import type { Caller } from '../access/caller';
 import { chatAccessOf, requireChatbox } from '../access/chatboxes';
-import { requireAuthorityOver } from '../access/rights';
+import { requireAuthorityToUndo } from '../access/rights';
 import { recordAudit } from '../audit/actions';
 import { chatModerated, chatStored } from './broadcast';
 import { recordMentions, withdrawMentions } from './mentions';
@@ -90,7 +90,8 @@ export async function setChatBlocked(
 ): Promise<ChatMessage> {
   const held = await readMessage(tx.db, moderator, id);
   if (held.channel === 'admin') throw new Refusal('forbidden', noBlockingHere());
-  await requireAuthorityOver(tx.db, moderator, held.authorId);
+  const undoes = blocked ? null : (held.blockedBy ?? null);
+  await requireAuthorityToUndo(tx.db, moderator, held.authorId, undoes);
   if ((held.status === 'blocked') === blocked) return held;
 
   await queries.updateBlocker(tx.db, [id], blocked ? moderator.id : null);

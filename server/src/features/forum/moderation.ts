@@ -15,7 +15,7 @@ import type { ThreadRow } from '../../core/db/tables/forum';
 import { Refusal } from '../../core/refusal';
 import type { BoardAccess } from '../access/boards/board-access';
 import type { Caller } from '../access/caller';
-import { requireAuthorityOver } from '../access/rights';
+import { requireAuthorityToUndo } from '../access/rights';
 import { recordAudit } from '../audit/actions';
 import { contextOf, refuseOn } from './actions';
 import { findPost, findThread } from './reading/find';
@@ -78,8 +78,10 @@ export async function reviseThread(
   const steps = stepsOf(thread, input, caller.id);
   const change: Partial<ThreadFields> = Object.assign({}, ...steps.map(([, fields]) => fields));
   // Hiding and retitling act on the author's words. The rest only keeps the board in order.
-  if ('hiddenBy' in change || 'title' in change)
-    await requireAuthorityOver(tx.db, caller, thread.authorId);
+  if ('hiddenBy' in change || 'title' in change) {
+    const undoes = change.hiddenBy === null ? thread.hiddenBy : null;
+    await requireAuthorityToUndo(tx.db, caller, thread.authorId, undoes);
+  }
 
   for (const [action] of steps) {
     if (action === 'thread.retitle' && thread.authorId === caller.id) continue;
@@ -102,7 +104,7 @@ export async function setPostHidden(
 ): Promise<void> {
   const { post, thread } = await findPost(tx.db, caller.boards, id);
   requireTool(caller.boards, thread.categoryId, hidingTool(hidden));
-  await requireAuthorityOver(tx.db, caller, post.authorId);
+  await requireAuthorityToUndo(tx.db, caller, post.authorId, hidden ? null : post.hiddenBy);
   if ((post.hiddenBy !== null) === hidden) return;
   await updatePost(tx, post, { hiddenBy: hidden ? caller.id : null });
   await recordAudit(tx, {

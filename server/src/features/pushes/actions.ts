@@ -46,10 +46,16 @@ const toPush = (row: queries.PushRow, now: number): PushMessage => ({
   figures: figuresOf(row, now),
 });
 
-export async function audienceOf(db: Db, userId?: string | null): Promise<PushAudience> {
+async function audienceOf(db: Db, userId?: string | null): Promise<PushAudience> {
   if (!userId) return queries.countEveryone(db);
   found(await queries.selectActiveMember(db, userId), memberNotFound);
   return { audience: 1, optedOut: (await prefsOf(db, userId)).push ? 0 : 1 };
+}
+
+/** Whether one member takes pushes is told only to those who may send them one. */
+export function previewAudience(db: Db, caller: Caller, userId?: string): Promise<PushAudience> {
+  if (userId) requireRight(caller, [PUSH_PERMISSIONS.user]);
+  return audienceOf(db, userId);
 }
 
 export function createPush(tx: Tx, caller: Caller, request: PushRequest): Promise<PushMessage> {

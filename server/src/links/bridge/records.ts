@@ -1,3 +1,4 @@
+import { BOARD_TOOLS } from '@rpg/contract/forum-shapes';
 import { z } from 'zod';
 
 /** Seconds since 1970. */
@@ -64,15 +65,7 @@ export const BOARD_RIGHTS = [
   'attachments',
   'post',
   'reply',
-  'edit',
-  'delete',
-  'report',
-  'approve',
-  'hide',
-  'lock',
-  'pin',
-  'move',
-  'retitle',
+  ...BOARD_TOOLS,
 ] as const;
 
 /** Members who have the same rights. */

@@ -24,7 +24,7 @@ export const writingRoutes: Feature = (api, services) => {
       idOf(call),
     );
     if (body.title && authorId === caller.id)
-      await api.gate.checkWriteLock(caller, { restriction: 'post' }, {});
+      await api.gate.checkWriteLock(caller, { lock: 'locked' }, {});
     return ofBoard(call, categoryId).changeThread(call, id, body);
   });
   api.http(calls.readPostSource, async (call) =>

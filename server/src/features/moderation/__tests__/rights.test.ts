@@ -106,3 +106,53 @@ test('a board that a moderator cannot read stays out of their reports, activity 
   ]);
   expect((await moe.get('/admin/users/id-Cop/bulk-removal?kind=post&hours=1')).body.count).toBe(0);
 });
+
+test('a muted moderator puts no text before members, and still keeps order', async () => {
+  const { community, admin, ann, startThread, report, queue } = await moderationScene();
+  const moe = await community.staff('Moe', ['moderate', 'push', 'bans', 'support']);
+  const { id, threadId } = await startThread('Hello', 'There');
+  await report('post', id);
+  await ann.put('/me/erasure-request');
+  const [[{ id: reportId }], [request]] = [
+    await queue(),
+    (await admin.get('/admin/feedback')).body.items,
+  ];
+  const push = { target: 'user', targetUserId: ann.id, title: 'Hear', body: 'me' };
+  await moe.post('/admin/pushes', { ...push, clientKey: 'before' });
+  await admin.post('/admin/users/id-Moe/mutes', keyed(MUTE));
+
+  const publishing = [
+    await moe.patch('/chat/public', { notice: 'Hear me' }),
+    await moe.patch(`/forum/threads/${threadId}`, { title: 'Hear me' }),
+    await moe.post('/admin/pushes', keyed(push)),
+    await moe.post('/admin/users/id-Ann/mutes', keyed(MUTE)),
+    await moe.post('/admin/users/id-Ann/bans', keyed(MUTE)),
+    await moe.post(`/admin/reports/${reportId}/close`, keyed({ mute: MUTE })),
+    await moe.post(`/admin/feedback/${request.id}/decline`, { reason: 'Hear me' }),
+  ];
+  expect(publishing.map(({ body }) => body.error)).toEqual(publishing.map(() => 'muted'));
+  const allowed = [
+    await moe.patch('/chat/public', { slowModeSeconds: 5, notice: null }),
+    await moe.patch(`/forum/threads/${threadId}`, { locked: true }),
+    await moe.post(`/admin/reports/${reportId}/close`, keyed({ hide: true })),
+    await moe.post('/admin/pushes', { ...push, clientKey: 'before' }),
+  ];
+  expect(allowed.map(({ status }) => status)).toEqual([200, 200, 200, 200]);
+});
+
+test('a moderator restores their own words only if they hid them themselves', async () => {
+  const { community, admin, troll, sockets, say, startThread } = await moderationScene();
+  const [post, message] = [await startThread('Hello', 'There'), await say('Rude')];
+  await community.staff('Troll', ['moderate']);
+  const setHidden = async (member, socket, hidden) => [
+    (await socket.ask(hidden ? 'message.block' : 'message.unblock', { id: message.id })).error,
+    (await member.put(`/forum/posts/${post.id}/hidden`, { hidden })).body.error,
+    (await member.put(`/admin/posts/${post.id}/hidden`, { hidden })).body.error,
+    (await member.patch(`/forum/threads/${post.threadId}`, { hidden })).body.error,
+  ];
+
+  await setHidden(troll, sockets.troll, true);
+  expect(await setHidden(troll, sockets.troll, false)).toEqual(Array(4).fill(undefined));
+  await setHidden(admin, sockets.admin, true);
+  expect(await setHidden(troll, sockets.troll, false)).toEqual(Array(4).fill('forbidden'));
+});

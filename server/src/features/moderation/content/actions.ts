@@ -6,11 +6,9 @@ import { cursorOf, toPage } from '../../../core/db/paging';
 import type { Db, Tx } from '../../../core/db/store';
 import { found } from '../../../core/refusal';
 import type { Caller } from '../../access/caller';
-import { requireAuthorityOver } from '../../access/rights';
 import { setChatBlocked } from '../../chat/actions';
 import { setMessagesBlocked } from '../../chat/moderation';
 import { setPostHidden, setPostsHidden } from '../../forum/moderation';
-import { requireAuthorityToUndo } from '../authority';
 import { selectContent, selectContentBy, type ContentRow } from './queries';
 
 const PAGE_SIZE = 10;
@@ -46,8 +44,7 @@ export async function setHidden(
   { kind, id }: { kind: PublicKind; id: number },
   hidden: boolean,
 ): Promise<void> {
-  const { authorId } = found(await selectContent(tx.db, admin, kind, id), contentNotFound);
-  await (hidden ? requireAuthorityOver : requireAuthorityToUndo)(tx.db, admin, authorId);
+  found(await selectContent(tx.db, admin, kind, id), contentNotFound);
   await (kind === 'chat' ? setChatBlocked : setPostHidden)(tx, admin, id, hidden);
 }
 

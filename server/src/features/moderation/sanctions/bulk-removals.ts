@@ -14,10 +14,9 @@ import type { Db, Tx } from '../../../core/db/store';
 import type { BulkRemovalRow } from '../../../core/db/tables/moderation';
 import { found } from '../../../core/refusal';
 import type { Caller } from '../../access/caller';
-import { requireAuthorityOver } from '../../access/rights';
+import { requireAuthorityOver, requireAuthorityToUndo } from '../../access/rights';
 import { recordAudit } from '../../audit/actions';
 import { tellModerators } from '../announce';
-import { requireAuthorityToUndo } from '../authority';
 import { setAllHidden } from '../content/actions';
 import { selectReadableIds, selectVisible } from '../content/queries';
 import * as queries from './queries';
@@ -94,7 +93,7 @@ export async function applyBulkRemoval(
 
 export async function undoBulkRemoval(tx: Tx, admin: Caller, id: number): Promise<BulkRemoval> {
   const bulkRemoval = found(await queries.selectBulkRemoval(tx.db, id), bulkRemovalNotFound);
-  await requireAuthorityToUndo(tx.db, admin, bulkRemoval.userId);
+  await requireAuthorityToUndo(tx.db, admin, bulkRemoval.userId, bulkRemoval.adminId);
   if (bulkRemoval.revokedAt === null) {
     await queries.markBulkRemovalRevoked(tx.db, id, admin.id, tx.now);
     const items = await queries.selectRemovedItems(tx.db, id);

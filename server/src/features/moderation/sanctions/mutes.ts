@@ -14,10 +14,9 @@ import type { Tx } from '../../../core/db/store';
 import { found, Refusal } from '../../../core/refusal';
 import { accessChanged } from '../../access/actions';
 import type { Caller } from '../../access/caller';
-import { requireAuthorityOver } from '../../access/rights';
+import { requireAuthorityOver, requireAuthorityToUndo } from '../../access/rights';
 import { recordAudit } from '../../audit/actions';
 import { tellModerators } from '../announce';
-import { requireAuthorityToUndo } from '../authority';
 import * as queries from './queries';
 import { readMute, toMute } from './views';
 
@@ -66,8 +65,11 @@ export async function applyMute(
 /** Lifting a mute that has ended or been replaced does nothing, least of all to its successor. */
 export async function liftMute(tx: Tx, admin: Caller, id: number): Promise<Mute> {
   const { db, now } = tx;
-  const { userId, revokedAt, until } = found(await queries.selectMute(db, id), muteNotFound);
-  await requireAuthorityToUndo(db, admin, userId);
+  const { userId, adminId, revokedAt, until } = found(
+    await queries.selectMute(db, id),
+    muteNotFound,
+  );
+  await requireAuthorityToUndo(db, admin, userId, adminId);
   if (revokedAt === null && until > now) {
     await queries.markMuteRevoked(db, id, { revokedBy: admin.id, revokedAt: now });
     await queries.updateMuted(db, userId, null, null);

@@ -20,6 +20,9 @@ it('lets each permission reach only its own target, and nobody who holds more', 
   expect(await send(herald, ann.id)).toBe('forbidden');
   expect(await send(herald)).toBe('sent');
   expect((await herald.get('/admin/pushes')).body.items).toMatchObject([{ title: 'global' }]);
+  const reach = async (sender) =>
+    (await sender.get(`/admin/push-audience?userId=${ann.id}`)).status;
+  expect([await reach(helper), await reach(herald)]).toEqual([200, 403]);
 });
 
 it('sends a refusal and an audit detail as codes, with the English beside them', async () => {
