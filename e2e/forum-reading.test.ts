@@ -168,7 +168,7 @@ it('keeps a scrolled list still while threads are bumped, and marks a board read
   const marks = page.getByRole('img', { name: 'Unread' });
   expect(await marks.count()).toBe(16);
   await button(page, 'Mark all read').click();
-  await button(page, 'Yes').click();
+  await button(page, 'Mark as read').click();
   await expect.poll(() => marks.count()).toBe(0);
   await page.goto('/unread');
   await shown(page, 'You have read everything').waitFor();

@@ -74,7 +74,10 @@ it("fills a new thread with the board's template, and starts it once after a los
   await button(page, 'Save').click();
   await page.getByRole('heading', { name: 'Settled' }).waitFor();
   await choose(page, 'Options for post 1', 'Delete');
-  await button(page, 'Yes').click();
+  await page
+    .getByRole('dialog', { name: 'Delete this thread?' })
+    .getByRole('button', { name: 'Delete' })
+    .click();
   await shown(page, 'No threads yet').waitFor();
 });
 

@@ -6,5 +6,11 @@ import { CHROME_FONT_SCALE } from './tokens';
 /** True inside a bar that cannot scroll, where text grows no further than `CHROME_FONT_SCALE`. */
 export const InChrome = createContext(false);
 
-/** Whether the system's text is so large that words need the whole width of a row. */
-export const useLargeText = (): boolean => useWindowDimensions().fontScale > CHROME_FONT_SCALE;
+/** The least width, in points of unscaled text, in which a row holds more than its words. */
+const ROOMY_WIDTH = 290;
+
+/** Whether the system's text is so large, for this screen, that words need the whole width of a row. */
+export function useLargeText(): boolean {
+  const { width, fontScale } = useWindowDimensions();
+  return fontScale > CHROME_FONT_SCALE || width / fontScale < ROOMY_WIDTH;
+}

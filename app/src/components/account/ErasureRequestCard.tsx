@@ -55,7 +55,6 @@ export function ErasureRequestCard() {
         title={t`Ask the admins to erase your data?`}
         message={t`Once they have erased it, nobody can bring it back.`}
         yesLabel={t`Send request`}
-        noLabel={t`Cancel`}
         danger
         onYes={confirm}
         onNo={() => setConfirming(false)}

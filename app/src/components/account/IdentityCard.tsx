@@ -24,7 +24,7 @@ export function IdentityCard({ user, groups = [] }: { user: User; groups?: Group
     <Panel rows>
       <View style={styles.head}>
         <Initial name={user.username} size={72} />
-        <AppText role="heading" variant="title" center selectable>
+        <AppText role="heading" variant="title" chrome center selectable>
           {user.username}
         </AppText>
         {!!user.rank && (

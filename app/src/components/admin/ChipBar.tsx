@@ -1,12 +1,19 @@
-import type { ReactNode } from 'react';
+import type { ReactNode, Ref } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 
 import { space } from '@/theme/tokens';
 
+interface ChipBarProps {
+  label: string;
+  ref?: Ref<ScrollView>;
+  children: ReactNode;
+}
+
 /** One line of chips that scrolls to the screen's edges. */
-export function ChipBar({ label, children }: { label: string; children: ReactNode }) {
+export function ChipBar({ label, ref, children }: ChipBarProps) {
   return (
     <ScrollView
+      ref={ref}
       horizontal
       role="group"
       aria-label={label}

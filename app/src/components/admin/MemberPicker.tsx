@@ -6,12 +6,12 @@ import { StyleSheet, View } from 'react-native';
 
 import { Field } from '@/components/ui/Field';
 import { MoreButton } from '@/components/ui/MoreButton';
+import { Panel } from '@/components/ui/Panel';
 import { QueryView } from '@/components/ui/QueryView';
 import { Sheet } from '@/components/ui/Sheet';
 import { searchLabel } from '@/lib/admin/member-labels';
 import { useMemberSearch } from '@/lib/admin/use-member-search';
 import { useCan } from '@/lib/session/use-me';
-import { space } from '@/theme/tokens';
 
 import { MemberRow } from './MemberRow';
 
@@ -46,16 +46,18 @@ function Results({ onPick }: Pick<MemberPickerProps, 'onPick'>) {
           isEmpty={() => members.length === 0}
           empty={{ icon: 'search-outline', title: t`Nobody matches`, hint: t`Try fewer letters.` }}
         >
-          {() =>
-            members.map((member) => (
-              <MemberRow
-                key={member.id}
-                plain
-                member={member}
-                onPress={() => onPick({ id: member.id, name: member.username })}
-              />
-            ))
-          }
+          {() => (
+            <Panel rows>
+              {members.map((member) => (
+                <MemberRow
+                  key={member.id}
+                  plain
+                  member={member}
+                  onPress={() => onPick({ id: member.id, name: member.username })}
+                />
+              ))}
+            </Panel>
+          )}
         </QueryView>
         <MoreButton query={query} />
       </View>
@@ -76,4 +78,4 @@ export function MemberPicker({ visible, onClose, onPick, title }: MemberPickerPr
 }
 
 // Taller than any phone, so that the field stays at the top while the results change under it.
-const styles = StyleSheet.create({ results: { minHeight: 900, marginHorizontal: -space.lg } });
+const styles = StyleSheet.create({ results: { minHeight: 900 } });

@@ -1,5 +1,5 @@
 import { t } from '@lingui/core/macro';
-import type { MemberFilter } from '@rpg/contract/search';
+import { MEMBER_FILTERS } from '@rpg/contract/search';
 import { router } from 'expo-router';
 import { useState } from 'react';
 
@@ -8,6 +8,7 @@ import { FILTER_LABELS, searchLabel } from '@/lib/admin/member-labels';
 import { memberLink } from '@/lib/admin/places';
 import { useMemberSearch } from '@/lib/admin/use-member-search';
 import { useCan } from '@/lib/session/use-me';
+import { useRouteParams } from '@/lib/use-route-params';
 
 import { FilterChips } from './FilterChips';
 import { MemberRow } from './MemberRow';
@@ -15,7 +16,9 @@ import { MemberRow } from './MemberRow';
 export function MemberSearch() {
   const label = searchLabel(useCan('characters'));
   const [text, setText] = useState('');
-  const [filter, setFilter] = useState<MemberFilter>();
+  const params = useRouteParams<{ filter?: string }>();
+  const linkedFilter = MEMBER_FILTERS.find((known) => known === params.filter);
+  const [filter, setFilter] = useState(linkedFilter);
   const { query, members } = useMemberSearch(text, filter);
   return (
     <ListPage
@@ -26,7 +29,7 @@ export function MemberSearch() {
         label,
         value: text,
         onChangeText: setText,
-        autoFocus: true,
+        autoFocus: !linkedFilter,
       }}
       header={
         <FilterChips label={t`Filter`} labels={FILTER_LABELS} value={filter} onChange={setFilter} />

@@ -3,11 +3,12 @@ import { router } from 'expo-router';
 import { Platform } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
+import { CardRow } from '@/components/ui/CardRow';
 import type { GlyphName } from '@/components/ui/Glyph';
 import { IconSquare } from '@/components/ui/IconSquare';
 import { Notice } from '@/components/ui/Notice';
+import { Panel } from '@/components/ui/Panel';
 import { PillButton } from '@/components/ui/PillButton';
-import { RowContent } from '@/components/ui/RowContent';
 import { Sheet } from '@/components/ui/Sheet';
 import { useCheckAgain } from '@/lib/ads/use-check-again';
 import { useMe } from '@/lib/session/use-me';
@@ -54,14 +55,17 @@ function Explanation({ onClose }: Pick<AdLockSheetProps, 'onClose'>) {
           ? t`Ads pay for this community, and something stopped ours from loading. You can still read everything, and your drafts are kept. The likely causes:`
           : t`Ads pay for this community, and something stopped ours from loading. The likely causes:`}
       </AppText>
-      {causes().map(({ icon, title, advice }) => (
-        <RowContent
-          key={title}
-          leading={<IconSquare icon={icon} />}
-          title={title}
-          subtitle={advice}
-        />
-      ))}
+      <Panel rows>
+        {causes().map(({ icon, title, advice }) => (
+          <CardRow
+            plain
+            key={title}
+            leading={<IconSquare icon={icon} />}
+            title={title}
+            subtitle={advice}
+          />
+        ))}
+      </Panel>
       {problem && <Notice tone="warning" message={problem} />}
       <PillButton label={t`Check again`} icon="refresh-outline" busy={checking} onPress={check} />
       <PillButton label={t`Contact the admins`} variant="quiet" onPress={contact} />

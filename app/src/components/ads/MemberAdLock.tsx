@@ -62,6 +62,7 @@ export function MemberAdLock({ userId }: { userId: string }) {
         visible={asking === 'revoke'}
         title={t`Revoke the exemption?`}
         message={t`If the member still blocks ads, writing is disabled at once.`}
+        yesLabel={t`Revoke`}
         danger
         onYes={() => {
           close();

@@ -55,7 +55,6 @@ export function BanRow({ ban, named }: { ban: AppBan; named?: boolean }) {
         title={t`Lift the ban on ${name}?`}
         message={t`They can sign in again, unless the website bans them too.`}
         yesLabel={t`Lift the ban`}
-        noLabel={t`Cancel`}
         onYes={() => {
           setAsking(false);
           lift();

@@ -16,6 +16,8 @@ export function BlockDialog({ message, onClose }: { message: ChatMessage; onClos
       visible
       title={blocks ? t`Block this message?` : t`Unblock this message?`}
       message={t`${name}: ${text}`}
+      yesLabel={t`Yes`}
+      noLabel={t`No`}
       danger={blocks}
       onNo={onClose}
       onYes={() => {

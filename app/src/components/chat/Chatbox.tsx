@@ -22,8 +22,9 @@ import { ChatRow } from './ChatRow';
 import { ReplyNote, SlowModeNote } from './ComposerNotes';
 import { ConnectionBadge } from './ConnectionBadge';
 import { MentionSuggestions } from './MentionSuggestions';
+import { PinnedNotice } from './PinnedNotice';
 import { QuotedMessage } from './QuotedMessage';
-import { useChatboxBanner } from './use-chatbox-banner';
+import { useMissedChip } from './use-missed-chip';
 
 interface ChatboxProps {
   channel: Channel;
@@ -38,7 +39,7 @@ export function Chatbox({ channel, title, placeholder, hint }: ChatboxProps) {
   const moderates = useCan('moderate');
   const { list, messages, latest, outbox, ignored, atEnd, jumpTo } = useChat(channel);
   const { state, missed, unreadCount } = useReading(channel, latest?.[0]?.id, atEnd);
-  const banner = useChatboxBanner({ notice: state?.notice, missed, atEnd, onJump: jumpTo });
+  const missedChip = useMissedChip({ missed, atEnd, onJump: jumpTo });
   useLinkedMessage(jumpTo);
   useSilenced(chatboxPath(channel));
 
@@ -79,7 +80,8 @@ export function Chatbox({ channel, title, placeholder, hint }: ChatboxProps) {
               }
             : { icon: 'people-outline', label: t`Who is online`, onPress: () => setSheet('online') }
         }
-        banner={banner}
+        banner={state?.notice && <PinnedNotice notice={state.notice} />}
+        floating={missedChip}
         isOwn={({ authorId }) => authorId === me.id}
         firstUnreadId={
           missed && firstUnreadIn(messages, missed.afterId, me.id, !!list.query.hasNextPage)

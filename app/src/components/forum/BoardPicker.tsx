@@ -1,14 +1,13 @@
 import { t } from '@lingui/core/macro';
 import type { Board } from '@rpg/contract/forum-shapes';
-import { StyleSheet, View } from 'react-native';
 
 import { CardRow } from '@/components/ui/CardRow';
 import { IconSquare } from '@/components/ui/IconSquare';
+import { Panel } from '@/components/ui/Panel';
 import { QueryView } from '@/components/ui/QueryView';
 import { Sheet } from '@/components/ui/Sheet';
 import { pathTo } from '@/lib/forum/boards';
 import { useCategories } from '@/lib/forum/use-forum';
-import { space } from '@/theme/tokens';
 
 interface BoardPickerProps {
   title: string;
@@ -32,7 +31,7 @@ export function BoardPicker({ title, offers = () => true, onPick, onClose }: Boa
         empty={{ icon: 'albums-outline', title: t`There is no board to choose` }}
       >
         {({ items }) => (
-          <View style={styles.rows}>
+          <Panel rows>
             {items.filter(offers).map((board) => (
               <CardRow
                 key={board.id}
@@ -43,11 +42,9 @@ export function BoardPicker({ title, offers = () => true, onPick, onClose }: Boa
                 onPress={() => pick(board)}
               />
             ))}
-          </View>
+          </Panel>
         )}
       </QueryView>
     </Sheet>
   );
 }
-
-const styles = StyleSheet.create({ rows: { marginHorizontal: -space.lg } });

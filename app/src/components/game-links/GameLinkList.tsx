@@ -78,7 +78,6 @@ function UnlinkDialog(props: {
       title={t`Unlink ${name}?`}
       message={props.warning}
       yesLabel={t`Unlink`}
-      noLabel={t`Cancel`}
       danger
       busy={busy}
       onYes={() => unlink(props.link)}

@@ -24,6 +24,7 @@ export function ProfileCard({ profile }: { profile: PublicProfile }) {
       <AppText
         role="heading"
         variant="title"
+        chrome
         center
         selectable
         style={!!colour && { color: readableColor(colour, palette) }}

@@ -3,6 +3,7 @@ import type { Conversation } from '@rpg/contract/messages';
 import { excerpt } from '@rpg/contract/text';
 import { StyleSheet, View } from 'react-native';
 
+import { AppText } from '@/components/ui/AppText';
 import { Badge } from '@/components/ui/Badge';
 import { CountPill } from '@/components/ui/CountPill';
 import { Glyph } from '@/components/ui/Glyph';
@@ -11,6 +12,7 @@ import { RowContent } from '@/components/ui/RowContent';
 import { formatRelative } from '@/lib/format/time';
 import { useIsTyping } from '@/lib/messages/typing';
 import { useMe } from '@/lib/session/use-me';
+import { useLargeText } from '@/theme/large-text';
 import { space } from '@/theme/tokens';
 
 import { ConversationFace } from './ConversationFace';
@@ -33,26 +35,32 @@ export function ConversationRow({ conversation, now, onOpen, onMenu }: Conversat
         leading={<ConversationFace name={counterpartName} shared={shared} />}
         title={counterpartName}
         titleLines={1}
-        subtitle={useIsTyping(id) ? t`Typing…` : line}
-        subtitleLines={1}
-        meta={formatRelative(lastAt, now)}
-        trailing={
-          (muted || unread > 0) && (
-            <View style={styles.marks}>
-              {muted && (
-                <View role="img" aria-label={t`Muted`}>
-                  <Glyph name="notifications-off-outline" />
-                </View>
-              )}
-              {unread > 0 && (
-                <View role="img" aria-label={plural(unread, { other: '# unread' })}>
-                  <CountPill count={unread} />
-                </View>
-              )}
-            </View>
-          )
+        aside={
+          <AppText variant="meta" tone={unread > 0 && !muted ? 'accent' : 'muted'}>
+            {formatRelative(lastAt, now)}
+          </AppText>
         }
       >
+        <View style={styles.marks}>
+          <AppText
+            variant="small"
+            tone={unread > 0 ? 'text' : 'muted'}
+            numberOfLines={useLargeText() ? 2 : 1}
+            style={styles.line}
+          >
+            {useIsTyping(id) ? t`Typing…` : line}
+          </AppText>
+          {muted && (
+            <View role="img" aria-label={t`Muted`}>
+              <Glyph name="notifications-off-outline" size={16} />
+            </View>
+          )}
+          {unread > 0 && (
+            <View role="img" aria-label={plural(unread, { other: '# unread' })}>
+              <CountPill count={unread} />
+            </View>
+          )}
+        </View>
         {shared && (
           <View style={styles.marks}>
             <Badge label={t`To several members`} tone="warning" />
@@ -65,4 +73,5 @@ export function ConversationRow({ conversation, now, onOpen, onMenu }: Conversat
 
 const styles = StyleSheet.create({
   marks: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
+  line: { flex: 1 },
 });

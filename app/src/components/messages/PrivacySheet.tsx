@@ -1,11 +1,10 @@
 import { t } from '@lingui/core/macro';
-import { StyleSheet, View } from 'react-native';
 
+import { Panel } from '@/components/ui/Panel';
 import { QueryState } from '@/components/ui/QueryView';
 import { Sheet } from '@/components/ui/Sheet';
 import { SwitchRow } from '@/components/ui/SwitchRow';
 import { useMessagePrivacy } from '@/lib/messages/use-privacy';
-import { space } from '@/theme/tokens';
 
 export function PrivacySheet({ onClose }: { onClose: () => void }) {
   const { query, unsaved, change } = useMessagePrivacy();
@@ -13,7 +12,7 @@ export function PrivacySheet({ onClose }: { onClose: () => void }) {
     <Sheet visible title={t`Message privacy`} onClose={onClose}>
       <QueryState query={query} compact>
         {(saved) => (
-          <View style={styles.rows}>
+          <Panel rows>
             <SwitchRow
               icon="chatbubble-ellipses-outline"
               label={t`Show when I am typing`}
@@ -28,11 +27,9 @@ export function PrivacySheet({ onClose }: { onClose: () => void }) {
               value={unsaved.seen ?? saved.seen}
               onChange={(seen) => change({ seen })}
             />
-          </View>
+          </Panel>
         )}
       </QueryState>
     </Sheet>
   );
 }
-
-const styles = StyleSheet.create({ rows: { marginHorizontal: -space.lg } });

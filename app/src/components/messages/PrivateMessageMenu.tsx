@@ -58,7 +58,6 @@ export function PrivateMessageMenu(props: PrivateMessageMenuProps) {
             : t`It leaves your mailbox for good. Anyone else who has it keeps their copy.`
         }
         yesLabel={t`Delete`}
-        noLabel={t`Cancel`}
         danger
         busy={busy}
         onYes={() => void confirm()}

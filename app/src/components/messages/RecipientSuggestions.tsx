@@ -47,5 +47,5 @@ export function RecipientSuggestions({ typed, onPick }: RecipientSuggestionsProp
 }
 
 const styles = StyleSheet.create({
-  rows: { marginHorizontal: -space.lg, marginVertical: -space.sm },
+  rows: { marginHorizontal: -space.lg, marginTop: -space.xs },
 });

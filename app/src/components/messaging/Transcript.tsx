@@ -22,6 +22,8 @@ interface TranscriptProps<Item>
   composer: ComposerProps;
   /** Stands between the header and the messages. */
   banner?: ReactNode;
+  /** Lies over the messages. */
+  floating?: ReactNode;
   /** Stands above the composer. */
   note?: ReactNode;
   /** Leaves only the note, while a message would have nowhere to go. */
@@ -32,7 +34,7 @@ interface TranscriptProps<Item>
 export function Transcript<Item extends TranscriptItem>(props: TranscriptProps<Item>) {
   const { query, items, renderItem, isOwn, onAway, renderQuote, ...others } = props;
   const { focusId, onFocused, onLatest, firstUnreadId, unreadCount, ...rest } = others;
-  const { empty, composer, banner, note, readOnly, ...frame } = rest;
+  const { empty, composer, banner, floating, note, readOnly, ...frame } = rest;
   const { outbox } = composer;
   const outgoing = useOutgoing(outbox, items.filter(isOwn));
   // A jump to another part of the history starts a new list, as no row is left to anchor the old.
@@ -68,11 +70,14 @@ export function Transcript<Item extends TranscriptItem>(props: TranscriptProps<I
                 <StaleLine query={query} />
               </View>
             )}
-            <MessageList
-              key={listed.jumps}
-              {...{ query, items, renderItem, renderQuote, isOwn, onAway, outbox, outgoing }}
-              {...{ focusId, onFocused, onLatest, firstUnreadId, unreadCount }}
-            />
+            <View style={styles.messages}>
+              <MessageList
+                key={listed.jumps}
+                {...{ query, items, renderItem, renderQuote, isOwn, onAway, outbox, outgoing }}
+                {...{ focusId, onFocused, onLatest, firstUnreadId, unreadCount }}
+              />
+              {floating}
+            </View>
           </>
         )
       }
@@ -81,6 +86,7 @@ export function Transcript<Item extends TranscriptItem>(props: TranscriptProps<I
 }
 
 const styles = StyleSheet.create({
-  banner: { ...contentColumn, paddingHorizontal: space.lg, paddingTop: space.sm, gap: space.sm },
+  banner: { ...contentColumn, paddingHorizontal: space.lg, paddingTop: space.sm },
+  messages: { flex: 1 },
   stale: { ...contentColumn, paddingHorizontal: space.lg, paddingVertical: space.sm },
 });

@@ -1,16 +1,15 @@
 import { t } from '@lingui/core/macro';
 import type { MuteOrder } from '@rpg/contract/sanctions';
 import { TEXT_LIMITS } from '@rpg/contract/text';
-import { StyleSheet, View } from 'react-native';
 
 import { Chip } from '@/components/ui/Chip';
 import { Field } from '@/components/ui/Field';
+import { Panel } from '@/components/ui/Panel';
 import { SwitchRow } from '@/components/ui/SwitchRow';
 import { Wrap } from '@/components/ui/Wrap';
 import { formatMoment } from '@/lib/format/time';
 import { formatMuteLength } from '@/lib/moderation/labels';
 import { MUTE_CHOICES, outlasts } from '@/lib/moderation/use-sanction-forms';
-import { space } from '@/theme/tokens';
 
 interface MuteFieldsProps {
   values: MuteOrder;
@@ -35,7 +34,7 @@ export function MuteFields({ values, edit, reasonError, mutedUntil }: MuteFields
         ))}
       </Wrap>
       {outlasts(mutedUntil, values.minutes) && (
-        <View style={styles.row}>
+        <Panel rows>
           <SwitchRow
             icon="time-outline"
             label={t`Shorten the mute in force`}
@@ -47,7 +46,7 @@ export function MuteFields({ values, edit, reasonError, mutedUntil }: MuteFields
             value={values.shorten ?? false}
             onChange={(shorten) => edit({ shorten })}
           />
-        </View>
+        </Panel>
       )}
       <Field
         label={t`Reason`}
@@ -60,5 +59,3 @@ export function MuteFields({ values, edit, reasonError, mutedUntil }: MuteFields
     </>
   );
 }
-
-const styles = StyleSheet.create({ row: { marginHorizontal: -space.lg } });

@@ -105,9 +105,13 @@ export function ReportCard({ report, onAct }: ReportCardProps) {
           <AppText variant="meta" tone="muted" style={styles.closer}>
             {closingLine(closed)}
           </AppText>
-          {canAct && <ModerationButton label={t`Reopen`} action={undoClosing(report)} />}
-          {canAct && content && (
-            <ModerationButton label={toggleLabel(content)} action={toggleHidden(content)} />
+          {canAct && (
+            <View style={styles.undoing}>
+              <ModerationButton label={t`Reopen`} action={undoClosing(report)} />
+              {content && (
+                <ModerationButton label={toggleLabel(content)} action={toggleHidden(content)} />
+              )}
+            </View>
           )}
         </View>
       )}
@@ -123,8 +127,9 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
-    justifyContent: 'flex-end',
+    columnGap: space.lg,
     paddingHorizontal: space.lg,
   },
+  undoing: { maxWidth: '100%', flexDirection: 'row', flexWrap: 'wrap', columnGap: space.xl },
   closer: { flexGrow: 1, maxWidth: '100%', paddingVertical: space.md },
 });

@@ -3,6 +3,7 @@ import type { Report } from '@rpg/contract/reports';
 import { StyleSheet, View } from 'react-native';
 
 import { Notice } from '@/components/ui/Notice';
+import { Panel } from '@/components/ui/Panel';
 import { PillButton } from '@/components/ui/PillButton';
 import { Sheet } from '@/components/ui/Sheet';
 import { SwitchRow } from '@/components/ui/SwitchRow';
@@ -29,7 +30,7 @@ export function ResolutionSheet({ report, onClose }: ResolutionSheetProps) {
 
   return (
     <Sheet visible onClose={onClose} title={t`Deal with ${name}`}>
-      <View style={styles.switches}>
+      <Panel rows>
         {content?.hidden === false && (
           <SwitchRow
             icon="eye-off-outline"
@@ -39,7 +40,7 @@ export function ResolutionSheet({ report, onClose }: ResolutionSheetProps) {
           />
         )}
         <SwitchRow
-          icon="albums-outline"
+          icon="layers-outline"
           label={words.hideTheirRecent}
           hint={counted ?? (preview.isError ? t`Could not count them` : t`Counting…`)}
           value={values.bulkRemoval}
@@ -63,7 +64,7 @@ export function ResolutionSheet({ report, onClose }: ResolutionSheetProps) {
             <MuteFields {...form} mutedUntil={author.mutedUntil} />
           </View>
         )}
-      </View>
+      </Panel>
       {form.problem && <Notice tone="danger" message={form.problem} />}
       <PillButton
         variant="danger"
@@ -83,6 +84,5 @@ function muteHint({ canBeMuted, mutedUntil }: Report['author']): string | undefi
 }
 
 const styles = StyleSheet.create({
-  switches: { marginHorizontal: -space.lg },
   choices: { paddingHorizontal: space.lg, gap: space.sm },
 });

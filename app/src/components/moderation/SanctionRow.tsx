@@ -51,7 +51,7 @@ export function SanctionRow({
   return (
     <CardRow
       plain
-      leading={<IconSquare icon="albums-outline" tone={revoked ? 'neutral' : 'danger'} />}
+      leading={<IconSquare icon="layers-outline" tone={revoked ? 'neutral' : 'danger'} />}
       title={wordsFor(kind).hiddenCount(count)}
       meta={history(sanction)}
       trailing={

@@ -7,6 +7,7 @@ import { IconSquare } from '@/components/ui/IconSquare';
 import { Panel } from '@/components/ui/Panel';
 import { RowContent } from '@/components/ui/RowContent';
 import { UserText } from '@/components/ui/UserText';
+import { Wrap } from '@/components/ui/Wrap';
 import { KIND_WORDING } from '@/lib/notifications/kinds';
 
 import { KIND_ICONS } from './kind-icons';
@@ -23,18 +24,20 @@ interface NoticeCardProps {
 export function NoticeCard({ kind, title, body, when, isNew, onPress }: NoticeCardProps) {
   return (
     <Panel onPress={onPress}>
-      <RowContent
-        leading={<IconSquare icon={KIND_ICONS[kind]} />}
-        title={title}
-        trailing={isNew && <Badge label={t`New`} tone="accent" />}
-        meta={`${t(KIND_WORDING[kind].label)} · ${when}`}
-      >
+      <RowContent leading={<IconSquare icon={KIND_ICONS[kind]} />} title={title}>
         {/* A card that can be pressed cannot hold links as well. */}
         {onPress ? (
           <AppText variant="small">{body}</AppText>
         ) : (
           <UserText variant="small" text={body} />
         )}
+        <Wrap>
+          {isNew && <Badge label={t`New`} tone="accent" />}
+          <AppText
+            variant="meta"
+            tone="muted"
+          >{`${t(KIND_WORDING[kind].label)} · ${when}`}</AppText>
+        </Wrap>
       </RowContent>
     </Panel>
   );

@@ -26,5 +26,5 @@ export function NotificationBell() {
 }
 
 const styles = StyleSheet.create({
-  count: { position: 'absolute', top: -space.sm, right: -space.sm, pointerEvents: 'none' },
+  count: { position: 'absolute', top: -space.xs, right: -space.sm, pointerEvents: 'none' },
 });

@@ -1,11 +1,11 @@
 import { plural } from '@lingui/core/macro';
-import { View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
-import { Badge } from '@/components/ui/Badge';
 import { CountPill, countedLabel } from '@/components/ui/CountPill';
 import { Glyph } from '@/components/ui/Glyph';
+import { IconSquare } from '@/components/ui/IconSquare';
 import { Touchable } from '@/components/ui/Touchable';
+import { useLargeText } from '@/theme/large-text';
 import { themedStyles, usePalette } from '@/theme/themed-styles';
 import { radius, space } from '@/theme/tokens';
 
@@ -22,6 +22,7 @@ export interface DrawerRowProps extends Pick<Section, 'icon'> {
 export function DrawerRow({ label, icon, selected, count, mentions, onPress }: DrawerRowProps) {
   const styles = useStyles();
   const { accent, muted } = usePalette();
+  const large = useLargeText();
   const mentioned = mentions && plural(mentions, { one: '# mention', other: '# mentions' });
   return (
     <Touchable
@@ -31,19 +32,17 @@ export function DrawerRow({ label, icon, selected, count, mentions, onPress }: D
       onPress={onPress}
       style={[styles.row, selected && styles.selected]}
     >
-      <Glyph
-        name={selected ? icon : `${icon}-outline`}
-        size={22}
-        color={selected ? accent : muted}
-      />
+      {!large && (
+        <Glyph
+          name={selected ? icon : `${icon}-outline`}
+          size={22}
+          color={selected ? accent : muted}
+        />
+      )}
       <AppText tone={selected ? 'accent' : 'text'} bold={selected} style={styles.label}>
         {label}
       </AppText>
-      {!!mentioned && (
-        <View>
-          <Badge tone="danger" label={mentioned} />
-        </View>
-      )}
+      {!!mentioned && <IconSquare icon="at" tone="danger" size={24} round />}
       <CountPill count={count} />
     </Touchable>
   );

@@ -32,15 +32,19 @@ export function StatusSummary({ status, view }: StatusSummaryProps) {
         titleLines={2}
         trailing={<Badge label={view.label} tone={view.tone} icon="ellipse" />}
       />
-      <View style={styles.count}>
-        <AppText variant="display">{formatNumber(status.players)}</AppText>
-        <AppText variant="small" tone="muted">
-          {playersLabel(status)}
-        </AppText>
-      </View>
-      <View aria-hidden style={styles.track}>
-        <View style={[styles.fill, view.note !== null && styles.outdated, fill]} />
-      </View>
+      {status.players !== null && (
+        <>
+          <View style={styles.count}>
+            <AppText variant="display">{formatNumber(status.players)}</AppText>
+            <AppText variant="small" tone="muted">
+              {playersLabel(status)}
+            </AppText>
+          </View>
+          <View aria-hidden style={styles.track}>
+            <View style={[styles.fill, view.note !== null && styles.outdated, fill]} />
+          </View>
+        </>
+      )}
       {view.note !== null && (
         <AppText variant="meta" tone="warning">
           {view.note}

@@ -1,5 +1,6 @@
 import { Platform, StyleSheet, View } from 'react-native';
 
+import { useLargeText } from '@/theme/large-text';
 import { space } from '@/theme/tokens';
 
 import { AppText } from './AppText';
@@ -23,6 +24,7 @@ export function ActionSheet({
   children,
   ...sheet
 }: SheetProps & { actions: SheetAction[] }) {
+  const large = useLargeText();
   const choose = (action: SheetAction) => {
     sheet.onClose();
     if (Platform.OS === 'ios') setTimeout(action.onPress, IOS_DISMISS_MS);
@@ -41,7 +43,12 @@ export function ActionSheet({
               onPress={() => choose(action)}
               style={styles.action}
             >
-              <IconSquare icon={icon} tone={disabled ? 'neutral' : danger ? 'danger' : 'accent'} />
+              {!large && (
+                <IconSquare
+                  icon={icon}
+                  tone={disabled ? 'neutral' : danger ? 'danger' : 'accent'}
+                />
+              )}
               <AppText tone={disabled ? 'muted' : danger ? 'danger' : 'text'} style={styles.label}>
                 {label}
               </AppText>

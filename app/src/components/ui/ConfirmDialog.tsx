@@ -14,20 +14,21 @@ interface ConfirmDialogProps {
   message?: string;
   onYes: () => void;
   onNo: () => void;
-  yesLabel?: string;
+  /** Names the action, so that the button can be read alone. */
+  yesLabel: string;
   noLabel?: string;
   danger?: boolean;
   busy?: boolean;
 }
 
 export function ConfirmDialog(props: ConfirmDialogProps) {
-  const { visible, title, message, onYes, onNo, yesLabel = t`Yes`, noLabel = t`No` } = props;
+  const { visible, title, message, onYes, onNo, yesLabel, noLabel = t`Cancel` } = props;
   const styles = useStyles();
   return (
     <Overlay visible={visible} label={title} onClose={onNo} style={styles.centred}>
       <View onAccessibilityEscape={onNo} style={styles.dialog}>
         <ScrollView contentContainerStyle={styles.words}>
-          <AppText role="heading" variant="title">
+          <AppText role="heading" variant="title" chrome>
             {title}
           </AppText>
           {!!message && <AppText tone="muted">{message}</AppText>}
@@ -48,7 +49,7 @@ export function ConfirmDialog(props: ConfirmDialogProps) {
 }
 
 const useStyles = themedStyles((palette) => ({
-  centred: { alignItems: 'center', justifyContent: 'center', paddingHorizontal: space.xl },
+  centred: { alignItems: 'center', justifyContent: 'center', paddingHorizontal: space.lg },
   dialog: {
     width: '100%',
     maxWidth: 400,

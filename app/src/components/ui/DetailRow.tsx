@@ -25,26 +25,27 @@ export function DetailRow({ label, value, icon, hint, onPress, danger, count }: 
   const large = useLargeText();
   const shown = value === null ? UNKNOWN : value;
   const isText = typeof shown === 'string' || typeof shown === 'number';
+  const isFact = value !== undefined && !onPress;
   const content = (
     <>
       {icon && !large && <IconSquare icon={icon} size={32} tone={danger ? 'danger' : 'accent'} />}
-      <View style={styles.pair}>
-        <View style={styles.part}>
-          <AppText tone={danger ? 'danger' : isText && !onPress ? 'muted' : 'text'}>
+      <View style={styles.words}>
+        <View style={styles.pair}>
+          <AppText tone={danger ? 'danger' : isFact ? 'muted' : 'text'} style={styles.part}>
             {label}
           </AppText>
-          {!!hint && (
-            <AppText variant="meta" tone="muted">
-              {hint}
+          {isText ? (
+            <AppText bold style={styles.part}>
+              {shown}
             </AppText>
+          ) : (
+            shown
           )}
         </View>
-        {isText ? (
-          <AppText bold style={styles.part}>
-            {shown}
+        {!!hint && (
+          <AppText variant="meta" tone="muted">
+            {hint}
           </AppText>
-        ) : (
-          shown
         )}
       </View>
       <CountPill count={count} />
@@ -70,9 +71,9 @@ const styles = StyleSheet.create({
     paddingHorizontal: space.lg,
     paddingVertical: space.md,
   },
+  words: { flex: 1 },
   // A value that does not fit beside its label goes under it.
   pair: {
-    flex: 1,
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',

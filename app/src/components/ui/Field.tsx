@@ -4,6 +4,7 @@ import { useState, type Ref } from 'react';
 import { TextInput, View, type TextInputProps } from 'react-native';
 
 import { formatNumber } from '@/lib/format/number';
+import { useLargeText } from '@/theme/large-text';
 import { themedStyles, usePalette } from '@/theme/themed-styles';
 import { space, typeScale } from '@/theme/tokens';
 
@@ -25,13 +26,14 @@ interface FieldProps extends TextInputProps {
 export function Field({ label, error, hint, limit, secret, style, ...input }: FieldProps) {
   const styles = useStyles();
   const palette = usePalette();
+  const large = useLargeText();
   const [focused, setFocused] = useState(false);
   const [revealed, setRevealed] = useState(false);
   const length = limit ? textLength(input.value) : 0;
   const note = error || hint;
 
   const foot = (!!note || limit) && (
-    <View style={styles.foot}>
+    <View style={[styles.foot, large && !!note && styles.stacked]}>
       <AppText
         role={error ? 'alert' : undefined}
         accessibilityLiveRegion="polite"
@@ -42,7 +44,11 @@ export function Field({ label, error, hint, limit, secret, style, ...input }: Fi
         {note}
       </AppText>
       {limit && (
-        <AppText variant="meta" tone={length > limit.max ? 'danger' : 'muted'}>
+        <AppText
+          variant="meta"
+          tone={length > limit.max ? 'danger' : 'muted'}
+          style={styles.counter}
+        >
           {`${formatNumber(length)} / ${formatNumber(limit.max)}`}
         </AppText>
       )}
@@ -106,5 +112,7 @@ const useStyles = themedStyles((palette) => ({
   },
   long: { minHeight: 120, textAlignVertical: 'top' },
   foot: { flexDirection: 'row', gap: space.md },
-  note: { flex: 1 },
+  stacked: { flexDirection: 'column', gap: 0 },
+  note: { flexGrow: 1, flexShrink: 1 },
+  counter: { flexShrink: 0, textAlign: 'right' },
 }));

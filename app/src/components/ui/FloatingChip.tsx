@@ -1,5 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 
+import { InChrome } from '@/theme/large-text';
 import { space } from '@/theme/tokens';
 
 import { Chip } from './Chip';
@@ -9,7 +10,9 @@ import type { LabelledAction } from './PillButton';
 export function FloatingChip({ edge, ...action }: LabelledAction & { edge: 'top' | 'bottom' }) {
   return (
     <View style={[styles.layer, { [edge]: space.xs }]}>
-      <Chip {...action} selected icon={edge === 'top' ? 'arrow-up' : 'arrow-down'} />
+      <InChrome value>
+        <Chip {...action} selected icon={edge === 'top' ? 'arrow-up' : 'arrow-down'} />
+      </InChrome>
     </View>
   );
 }
@@ -17,8 +20,8 @@ export function FloatingChip({ edge, ...action }: LabelledAction & { edge: 'top'
 const styles = StyleSheet.create({
   layer: {
     position: 'absolute',
-    left: 0,
-    right: 0,
+    left: space.lg,
+    right: space.lg,
     alignItems: 'center',
     pointerEvents: 'box-none',
   },

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { useLargeText } from '@/theme/large-text';
 import { edgeOf, toneColors, type Tone } from '@/theme/palette';
 import { usePalette } from '@/theme/themed-styles';
 import { radius, space } from '@/theme/tokens';
@@ -28,10 +29,11 @@ const ICONS: Record<Tone, GlyphName> = {
 
 export function Notice({ message, tone = 'accent', title, icon, action }: NoticeProps) {
   const { ink, tint } = toneColors(usePalette(), tone);
+  const large = useLargeText();
   const inked = { color: ink };
   return (
     <View style={[styles.notice, edgeOf(ink), { backgroundColor: tint }]}>
-      <Glyph name={icon ?? ICONS[tone]} color={ink} />
+      {!large && <Glyph name={icon ?? ICONS[tone]} color={ink} />}
       <View style={styles.words}>
         {!!title && (
           <AppText variant="small" bold style={inked}>

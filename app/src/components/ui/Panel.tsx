@@ -1,4 +1,4 @@
-import { Children, isValidElement, type ReactNode } from 'react';
+import { Children, isValidElement, use, type ReactNode } from 'react';
 import { StyleSheet, View, type ViewProps } from 'react-native';
 
 import { withTick } from '@/lib/haptics';
@@ -6,6 +6,7 @@ import { themedStyles } from '@/theme/themed-styles';
 import { radius, space } from '@/theme/tokens';
 
 import { Touchable } from './Touchable';
+import { InSheet } from './in-sheet';
 
 interface PanelProps {
   children: ReactNode;
@@ -19,12 +20,18 @@ interface PanelProps {
   testID?: string;
 }
 
+/** A card. In a sheet it draws no second card, and its content lines up with the sheet's. */
 export function Panel({ children, style, rows, onPress, onLongPress, label, testID }: PanelProps) {
   const styles = useStyles();
-  const box = { testID, style: [styles.card, !rows && styles.padded, style] };
+  const inSheet = use(InSheet);
+  const ground = inSheet ? styles.fullWidth : styles.card;
+  const box = { testID, style: [ground, !rows && styles.padded, style] };
   const content = rows
     ? Children.toArray(children).map((row, index) => (
-        <View key={isValidElement(row) ? row.key : index} style={index > 0 && styles.divided}>
+        <View
+          key={isValidElement(row) ? row.key : index}
+          style={index > 0 && !inSheet && styles.divided}
+        >
           {row}
         </View>
       ))
@@ -48,6 +55,7 @@ export function Panel({ children, style, rows, onPress, onLongPress, label, test
 
 const useStyles = themedStyles((palette) => ({
   card: { backgroundColor: palette.card, borderRadius: radius.lg, boxShadow: palette.cardShadow },
+  fullWidth: { marginHorizontal: -space.lg },
   padded: { padding: space.lg },
   divided: { borderTopWidth: StyleSheet.hairlineWidth, borderTopColor: palette.border },
 }));

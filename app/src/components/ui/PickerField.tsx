@@ -39,7 +39,12 @@ export function PickerField<Value extends string>(props: PickerFieldProps<Value>
 
 const useStyles = themedStyles((palette) => ({
   picker: { minHeight: 48, color: palette.text, backgroundColor: palette.sunken },
-  select: { borderWidth: 0, marginHorizontal: space.sm, fontSize: typeScale.body.fontSize },
+  select: {
+    borderWidth: 0,
+    marginHorizontal: space.sm,
+    fontFamily: 'System',
+    fontSize: typeScale.body.fontSize,
+  },
   // iOS draws a wheel, 216 high unless told otherwise.
   wheel: { height: 120, fontSize: typeScale.body.fontSize, color: palette.text },
 }));

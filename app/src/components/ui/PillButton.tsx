@@ -1,7 +1,7 @@
 import { ActivityIndicator, type ViewProps } from 'react-native';
 
 import { themedStyles, usePalette } from '@/theme/themed-styles';
-import { radius, space } from '@/theme/tokens';
+import { radius, space, TOUCH_SIZE } from '@/theme/tokens';
 
 import { AppText } from './AppText';
 import { Glyph, type GlyphName } from './Glyph';
@@ -68,7 +68,8 @@ const useStyles = themedStyles((palette) => ({
   primary: { backgroundColor: palette.brand, boxShadow: palette.buttonShadow },
   secondary: { backgroundColor: palette.accentTint },
   danger: { backgroundColor: palette.dangerFill },
-  quiet: { paddingHorizontal: space.md },
+  // Its words line up with the text around it.
+  quiet: { minWidth: TOUCH_SIZE, paddingHorizontal: 0 },
   flat: { backgroundColor: palette.border },
   label: { flexShrink: 1 },
 }));

@@ -13,7 +13,12 @@ export interface RowContentProps {
   meta?: string | null;
   /** Decoration, which large text leaves no room for. */
   leading?: ReactNode;
+  /** Ends the title's line: a time or an amount. */
+  aside?: ReactNode;
+  /** A badge or a button, which large text moves under the words. */
   trailing?: ReactNode;
+  /** A dot, which stays beside the words. */
+  mark?: ReactNode;
   chevron?: boolean;
   /** 0, the default, is no limit. */
   titleLines?: number;
@@ -23,16 +28,27 @@ export interface RowContentProps {
 
 /** An icon or a face, the words, and what follows them: the inside of a row, or a card's head. */
 export function RowContent(props: RowContentProps) {
-  const { title, subtitle, meta, leading, trailing, titleLines = 0, subtitleLines = 0 } = props;
+  const { title, subtitle, meta, leading, aside, trailing, mark } = props;
+  const { titleLines = 0, subtitleLines = 0 } = props;
   const large = useLargeText();
   const growth = large ? 2 : 1;
+  const heading = (
+    <AppText variant="heading" numberOfLines={titleLines * growth} style={styles.title}>
+      {title}
+    </AppText>
+  );
   return (
     <View style={styles.row}>
       {!large && leading}
       <View style={styles.words}>
-        <AppText variant="heading" numberOfLines={titleLines * growth}>
-          {title}
-        </AppText>
+        {aside ? (
+          <View style={[styles.titleLine, titleLines * growth !== 1 && styles.wrapping]}>
+            {heading}
+            <View style={styles.aside}>{aside}</View>
+          </View>
+        ) : (
+          heading
+        )}
         {!!subtitle && (
           <AppText variant="small" tone="muted" numberOfLines={subtitleLines * growth}>
             {subtitle}
@@ -47,6 +63,7 @@ export function RowContent(props: RowContentProps) {
         {large && !!trailing && <View style={styles.below}>{trailing}</View>}
       </View>
       {!large && trailing}
+      {mark}
       {props.chevron && <Glyph name="chevron-forward" size={18} />}
     </View>
   );
@@ -55,5 +72,14 @@ export function RowContent(props: RowContentProps) {
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: space.md },
   words: { flex: 1, gap: space.xxs },
+  titleLine: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    columnGap: space.sm,
+  },
+  wrapping: { flexWrap: 'wrap' },
+  title: { flexShrink: 1 },
+  aside: { maxWidth: '100%' },
   below: { alignItems: 'flex-start', marginTop: space.xs },
 });

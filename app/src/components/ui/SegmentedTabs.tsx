@@ -50,6 +50,7 @@ export function SegmentedTabs<Value extends string | number>(props: SegmentedTab
 const useStyles = themedStyles((palette) => ({
   track: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
     padding: space.xs,
     borderRadius: radius.lg,
   },

@@ -9,6 +9,7 @@ import { contentColumn, radius, space } from '@/theme/tokens';
 import { AppText } from './AppText';
 import { IconButton } from './IconButton';
 import { Overlay } from './Overlay';
+import { InSheet } from './in-sheet';
 import { useSheetSlide } from './use-sheet-slide';
 
 export interface SheetProps {
@@ -41,7 +42,7 @@ function SlidingCard({ title, onClose, children }: Omit<SheetProps, 'visible'>) 
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={[styles.content, { paddingBottom: bottom + space.lg }]}
       >
-        {children}
+        <InSheet value>{children}</InSheet>
       </ScrollView>
     </Animated.View>
   );

@@ -59,7 +59,8 @@ interface ToastHostProps {
 export function ToastHost({ inModal = false, style }: ToastHostProps) {
   const styles = useStyles();
   const toast = useToast();
-  if (!useIsTopLayer(inModal) || !toast) return null;
+  // News waits for a sheet or a dialog to close, as it would move the buttons under the thumb.
+  if (!useIsTopLayer(inModal) || !toast || (inModal && toast.news)) return null;
   return (
     <View style={[styles.room, style]}>
       <ToastCard toast={toast} />

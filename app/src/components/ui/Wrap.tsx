@@ -18,6 +18,6 @@ const styles = StyleSheet.create({
     flexWrap: 'wrap',
     alignItems: 'center',
     columnGap: space.sm,
-    rowGap: space.xxs,
+    rowGap: space.xs,
   },
 });

@@ -58,6 +58,7 @@ export const ICON_NAMES = [
   'information-circle',
   'key',
   'language',
+  'layers',
   'library',
   'link',
   'list',

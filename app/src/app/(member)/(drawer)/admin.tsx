@@ -1,6 +1,7 @@
 import { t } from '@lingui/core/macro';
 import { meets } from '@rpg/contract/groups';
 import { OVERVIEW_FIGURES } from '@rpg/contract/admin';
+import { router } from 'expo-router';
 
 import { LinkHealth } from '@/components/admin/overview/LinkHealth';
 import { PanelQueues } from '@/components/admin/overview/PanelQueues';
@@ -17,7 +18,7 @@ import { failingLinks } from '@/lib/admin/link-labels';
 import { panelAccess } from '@/lib/admin/panel-access';
 import { useOverview } from '@/lib/admin/queries';
 import { queryPhase } from '@/lib/query-phase';
-import { useMe } from '@/lib/session/use-me';
+import { useCan, useMe } from '@/lib/session/use-me';
 
 export default function AdminOverviewScreen() {
   const me = useMe();
@@ -25,15 +26,23 @@ export default function AdminOverviewScreen() {
   const overview = query.data;
   const phase = queryPhase(query);
   const failing = overview && failingLinks(overview.links);
+  const seesMembers = useCan('members');
+  const counter = (label: string, filter: 'online' | 'muted' | 'adLocked') => ({
+    label,
+    value: overview?.[filter],
+    onPress: seesMembers
+      ? () => router.push({ pathname: '/panel/search', params: { filter } })
+      : undefined,
+  });
   const counters = [
-    { label: t`Online`, value: overview?.online },
-    meets(me, OVERVIEW_FIGURES.muted) && { label: t`Muted`, value: overview?.muted },
-    meets(me, OVERVIEW_FIGURES.adLocked) && { label: t`Ad-locked`, value: overview?.adLocked },
+    counter(t`Online`, 'online'),
+    meets(me, OVERVIEW_FIGURES.muted) && counter(t`Muted`, 'muted'),
+    meets(me, OVERVIEW_FIGURES.adLocked) && counter(t`Ad-locked`, 'adLocked'),
   ];
   return (
     <Page
       title={t`Admin panel`}
-      counters={counters.filter((counter) => counter !== false)}
+      counters={counters.filter((shown) => shown !== false)}
       headerExtra={meets(me, panelAccess('search')) && <SearchButton />}
       onRefresh={query.refetch}
     >

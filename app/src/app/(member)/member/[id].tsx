@@ -60,7 +60,12 @@ export default function ProfileScreen() {
         items={itemsOf(posts.data)}
         keyOf={(post) => post.id}
         renderItem={(post) => (
-          <RecentPostRow post={post} now={now} onOpen={() => router.push(postLink(post))} />
+          <RecentPostRow
+            withoutAuthor
+            post={post}
+            now={now}
+            onOpen={() => router.push(postLink(post))}
+          />
         )}
         empty={{ icon: 'newspaper-outline', title: t`No posts to show`, compact: true }}
         footer={

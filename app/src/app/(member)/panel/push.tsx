@@ -38,7 +38,6 @@ export default function PushComposerScreen() {
         title={t`Send to everyone?`}
         message={form.toConfirm ? describeReach(form.toConfirm) : undefined}
         yesLabel={t`Send`}
-        noLabel={t`Cancel`}
         onYes={form.confirm}
         onNo={form.cancel}
       />

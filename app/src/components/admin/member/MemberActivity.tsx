@@ -42,7 +42,7 @@ export function MemberActivity({ member, canAct }: { member: Person; canAct: boo
             {canAct && contents.some(({ hidden }) => !hidden) && (
               <Panel rows>
                 <DetailRow
-                  icon="albums-outline"
+                  icon="layers-outline"
                   label={words.hideRecent}
                   onPress={() => setRemoving(true)}
                 />

@@ -17,7 +17,9 @@ export function SearchButton() {
   return (
     <Touchable onPress={() => router.push('/panel/search')} style={styles.button}>
       <Glyph name="search-outline" />
-      <AppText tone="muted">{label}</AppText>
+      <AppText tone="muted" numberOfLines={1}>
+        {label}
+      </AppText>
     </Touchable>
   );
 }

@@ -190,7 +190,7 @@ it('lets a locked admin grant and revoke an exemption', async () => {
   expect((await bob.get('/me')).body.adLocked).toBe(false);
 
   await press(/Revoke the exemption/);
-  await press('Yes');
+  await press('Revoke');
   await screen.findByText('Exemption revoked by ann', {}, PATIENT);
   expect((await bob.get('/me')).body.adLocked).toBe(true);
 });

@@ -152,6 +152,7 @@ export function PostEditor(props: PostEditorProps) {
       <ConfirmDialog
         visible={discarding}
         title={t`Discard this draft?`}
+        yesLabel={t`Discard`}
         danger
         onYes={discard}
         onNo={() => setDiscarding(false)}

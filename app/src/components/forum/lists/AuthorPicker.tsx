@@ -7,10 +7,10 @@ import { StyleSheet, View } from 'react-native';
 import { CardRow } from '@/components/ui/CardRow';
 import { Field } from '@/components/ui/Field';
 import { Initial } from '@/components/ui/Initial';
+import { Panel } from '@/components/ui/Panel';
 import { QueryView } from '@/components/ui/QueryView';
 import { Sheet } from '@/components/ui/Sheet';
 import { useMembersNamed } from '@/lib/forum/use-forum';
-import { space } from '@/theme/tokens';
 
 interface AuthorPickerProps {
   onPick: (author: Person) => void;
@@ -47,7 +47,7 @@ export function AuthorPicker({ onPick, onClose }: AuthorPickerProps) {
           }}
         >
           {({ items }) => (
-            <View style={styles.rows}>
+            <Panel rows>
               {items.map(({ id, username, rank }) => (
                 <CardRow
                   key={id}
@@ -58,7 +58,7 @@ export function AuthorPicker({ onPick, onClose }: AuthorPickerProps) {
                   onPress={() => pick({ id, name: username })}
                 />
               ))}
-            </View>
+            </Panel>
           )}
         </QueryView>
       </View>
@@ -67,7 +67,4 @@ export function AuthorPicker({ onPick, onClose }: AuthorPickerProps) {
 }
 
 // Taller than any phone, so that the field stays at the top while the results change under it.
-const styles = StyleSheet.create({
-  results: { minHeight: 900 },
-  rows: { marginHorizontal: -space.lg },
-});
+const styles = StyleSheet.create({ results: { minHeight: 900 } });

@@ -14,6 +14,7 @@ import { formatRelative } from '@/lib/format/time';
 import { boardsUnder } from '@/lib/forum/boards';
 import { lastPostByline, threadCountLabel } from '@/lib/forum/labels';
 import { categoryLink, postLink, threadLink } from '@/lib/forum/places';
+import { useLargeText } from '@/theme/large-text';
 import { space } from '@/theme/tokens';
 
 import { NewMark } from './NewMark';
@@ -30,6 +31,8 @@ const ICON_SIZE = 40;
 function LastPostRow({ thread, now }: { thread: ForumThread; now: number }) {
   const { id, title, unread, lastPostId } = thread;
   const byline = lastPostByline(thread, now);
+  const large = useLargeText();
+  const lines = large ? 2 : 1;
   return (
     <Touchable
       onPress={() =>
@@ -37,14 +40,16 @@ function LastPostRow({ thread, now }: { thread: ForumThread; now: number }) {
       }
       style={styles.row}
     >
-      <View style={styles.lead}>
-        <Initial name={thread.lastPosterName} size={28} />
-      </View>
+      {!large && (
+        <View style={styles.lead}>
+          <Initial name={thread.lastPosterName} size={28} />
+        </View>
+      )}
       <View style={styles.words}>
-        <AppText variant="small" bold={unread} numberOfLines={1}>
+        <AppText variant="small" bold={unread} numberOfLines={lines}>
           {title}
         </AppText>
-        <AppText variant="meta" tone="muted" numberOfLines={1}>
+        <AppText variant="meta" tone="muted" numberOfLines={lines}>
           {byline}
         </AppText>
       </View>
@@ -71,8 +76,7 @@ function SubBoardRow({ board, now }: { board: ForumCategory; now: number }) {
           {[...facts, latest?.title].filter(Boolean).join(' · ')}
         </AppText>
       </View>
-      {board.unread && <NewMark />}
-      <Glyph name="chevron-forward" size={18} />
+      {board.unread ? <NewMark /> : <Glyph name="chevron-forward" size={18} />}
     </Touchable>
   );
 }
@@ -107,8 +111,8 @@ export function BoardCard({ board, boards, now }: BoardCardProps) {
         subtitle={board.description}
         subtitleLines={2}
         meta={threadCountLabel(threadCount)}
-        trailing={unread && <NewMark />}
-        chevron
+        mark={unread && <NewMark />}
+        chevron={!unread}
         onPress={() => router.push(categoryLink(board.id))}
       />
       {latestThread && <LastPostRow thread={latestThread} now={now} />}

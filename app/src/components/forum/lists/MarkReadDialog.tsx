@@ -17,6 +17,7 @@ export function MarkReadDialog({ visible, board, onClose }: MarkReadDialogProps)
     <ConfirmDialog
       visible={visible}
       title={board ? t`Mark all of ${name} as read?` : t`Mark the whole forum as read?`}
+      yesLabel={t`Mark as read`}
       onYes={() => {
         onClose();
         void markRead(board?.id);

@@ -3,6 +3,7 @@ import { isolate } from '@rpg/contract/bidi';
 import { shownName } from '@rpg/contract/i18n';
 import type { RecentPost } from '@rpg/contract/forum-shapes';
 import { excerpt } from '@rpg/contract/text';
+import { router } from 'expo-router';
 
 import { CardRow } from '@/components/ui/CardRow';
 import { Initial } from '@/components/ui/Initial';
@@ -13,6 +14,7 @@ export const noRecentPosts = (): EmptyStateProps => ({
   icon: 'newspaper-outline',
   title: t`No posts yet`,
   hint: t`Open the forum and start the first thread.`,
+  action: { label: t`Open the forum`, onPress: () => router.navigate('/forum') },
 });
 
 interface RecentPostRowProps {
@@ -21,18 +23,21 @@ interface RecentPostRowProps {
   onOpen: () => void;
   /** One of several in a card. */
   compact?: boolean;
+  /** On the author's own page. */
+  withoutAuthor?: boolean;
 }
 
-export function RecentPostRow({ post, now, onOpen, compact }: RecentPostRowProps) {
+export function RecentPostRow({ post, now, onOpen, compact, withoutAuthor }: RecentPostRowProps) {
+  const when = formatRelative(post.createdAt, now);
   return (
     <CardRow
       plain={compact}
-      leading={<Initial name={post.authorName} size={compact ? 40 : 48} />}
+      leading={!withoutAuthor && <Initial name={post.authorName} size={compact ? 40 : 48} />}
       title={post.threadTitle}
       titleLines={compact ? 1 : 2}
       subtitle={excerpt(post.body)}
       subtitleLines={compact ? 1 : 2}
-      meta={`${isolate(shownName(post.authorName))} · ${formatRelative(post.createdAt, now)}`}
+      meta={withoutAuthor ? when : `${isolate(shownName(post.authorName))} · ${when}`}
       onPress={onOpen}
     />
   );

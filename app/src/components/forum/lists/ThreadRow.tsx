@@ -2,6 +2,7 @@ import { plural, t } from '@lingui/core/macro';
 import type { ForumThread } from '@rpg/contract/forum-shapes';
 import { router } from 'expo-router';
 
+import { AppText } from '@/components/ui/AppText';
 import { Badge } from '@/components/ui/Badge';
 import { CardRow } from '@/components/ui/CardRow';
 import { IconSquare } from '@/components/ui/IconSquare';
@@ -32,25 +33,24 @@ export function ThreadRow({ thread, now, boardTitle }: ThreadRowProps) {
       }
       title={thread.title}
       titleLines={2}
-      subtitle={boardTitle ? t`${boardTitle} · by ${authorName}` : t`by ${authorName}`}
-      subtitleLines={2}
       meta={
         replies > 0
           ? t`${plural(replies, { one: '# reply', other: '# replies' })} · ${last}`
           : t`No replies yet · ${when}`
       }
       onPress={() => router.push(listedThreadLink(thread))}
-      trailing={unread && <NewMark />}
+      mark={unread && <NewMark />}
     >
-      {(pinned || locked || following || hidden || pending) && (
-        <Wrap>
-          {pinned && <Badge label={t`Pinned`} tone="neutral" icon="pin" />}
-          {locked && <Badge label={t`Locked`} tone="warning" icon="lock-closed" />}
-          {following && <Badge label={t`Following`} tone="neutral" icon="bookmark" />}
-          {hidden && <Badge label={t`Hidden`} tone="danger" icon="eye-off" />}
-          {pending && <Badge label={t`Awaits approval`} tone="warning" icon="hourglass" />}
-        </Wrap>
-      )}
+      <Wrap>
+        <AppText variant="small" tone="muted" numberOfLines={2}>
+          {boardTitle ? t`${boardTitle} · by ${authorName}` : t`by ${authorName}`}
+        </AppText>
+        {pinned && <Badge label={t`Pinned`} tone="neutral" icon="pin" />}
+        {locked && <Badge label={t`Locked`} tone="warning" icon="lock-closed" />}
+        {following && <Badge label={t`Following`} tone="neutral" icon="bookmark" />}
+        {hidden && <Badge label={t`Hidden`} tone="danger" icon="eye-off" />}
+        {pending && <Badge label={t`Awaits approval`} tone="warning" icon="hourglass" />}
+      </Wrap>
     </CardRow>
   );
 }

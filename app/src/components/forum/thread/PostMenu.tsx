@@ -131,6 +131,7 @@ export function PostMenu({ page, postId, onClose }: PostMenuProps) {
           visible
           title={subject.position === 1 ? t`Delete this thread?` : t`Delete this post?`}
           message={t`This cannot be undone.`}
+          yesLabel={t`Delete`}
           danger
           onYes={() => void remove(subject)}
           onNo={endStep}

@@ -78,6 +78,22 @@ it('shows a toast once, above an open sheet, and keeps it when the sheet closes'
   expect(screen.queryByText('Not sent.')).not.toBeOnTheScreen();
 });
 
+it('keeps news from moving the buttons of an open sheet, and shows it afterwards', () => {
+  const app = (open) => (
+    <>
+      <Sheet visible={open} title="Report" onClose={() => {}} />
+      <ToastHost />
+    </>
+  );
+  render(app(true), { wrapper });
+  act(() => void showNews('Restart at nine.', () => {}));
+  expect(screen.queryByText('Restart at nine.')).not.toBeOnTheScreen();
+
+  screen.rerender(app(false));
+  expect(screen.getByText('Restart at nine.')).toBeOnTheScreen();
+  fireEvent.press(screen.getByLabelText('Dismiss'));
+});
+
 it('queues toasts, with the outcome of an action ahead of news that then keeps its turn', async () => {
   render(<ToastHost />, { wrapper });
   const showing = () => screen.queryByText(/\.$/);
