@@ -16,7 +16,9 @@ const isMap = (value) => value?.constructor === Object;
 
 it('has each key and its default in docs/settings.md, and no other', () => {
   const page = readFileSync(packageFile('docs', 'settings.md'), 'utf8');
-  const rows = [...page.matchAll(/^\| `([a-z][\w.]*)` +\| (.*?) *\|/gm)];
+  const rows = [
+    ...page.split('## `community.yaml`')[1].matchAll(/^\| `([a-z][\w.]*)` +\| (.*?) *\|/gm),
+  ];
   const documented = Object.fromEntries(rows.map(([, key, fallback]) => [key, fallback]));
   // The game's database has the same keys as the website's, which the page lists once.
   const leaves = leavesOf(z.toJSONSchema(settingsSchema, { io: 'input' }));
