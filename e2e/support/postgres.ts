@@ -1,5 +1,5 @@
 import { execFile, execFileSync } from 'node:child_process';
-import { chownSync, existsSync, mkdtempSync, readdirSync, rmSync } from 'node:fs';
+import { chownSync, existsSync, mkdtempSync, readdirSync, readFileSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { dirname, join } from 'node:path';
 import { promisify } from 'node:util';
@@ -25,8 +25,8 @@ function unprivileged() {
   return { uid: id('-u'), gid: id('-g') };
 }
 
-/** A PostgreSQL of its own on a free loopback port. */
-export async function startPostgres() {
+/** A PostgreSQL of its own on a free loopback port. With `realistic` it flushes and vacuums, as an owner's does. */
+export async function startPostgres({ realistic = false } = {}) {
   const folder = programFolder();
   const user = unprivileged();
   const dir = mkdtempSync(join(tmpdir(), 'rpg-postgres-'));
@@ -37,7 +37,8 @@ export async function startPostgres() {
   await run('initdb', '-U', 'postgres', '-A', 'trust', '-E', 'UTF8', '--no-locale', '--no-sync');
   const port = await freePort();
   // An ordinary role cannot drop a database by force while autovacuum is in it.
-  const options = `-p ${port} -h 127.0.0.1 -k ${dir} -c fsync=off -c max_connections=500 -c autovacuum=off`;
+  const shortcuts = realistic ? '' : '-c fsync=off -c max_connections=500 -c autovacuum=off';
+  const options = `-p ${port} -h 127.0.0.1 -k ${dir} ${shortcuts}`;
   const resume = () => run('pg_ctl', 'start', '-l', 'log', '-o', options);
   const crash = () => run('pg_ctl', 'stop', '-m', 'immediate');
   await resume();
@@ -45,16 +46,18 @@ export async function startPostgres() {
   const address = ['-h', '127.0.0.1', '-p', String(port), '-U', 'postgres'];
   await promisify(execFile)(join(folder, 'createuser'), [...address, '--createdb', 'community']);
 
+  const pidFile = join(dir, 'data', 'postmaster.pid');
   const url = `postgres://community@127.0.0.1:${port}/postgres`;
 
   return {
     url,
     /** The URL of a fresh, empty database. */
     database: async () => (await createTestDatabase(url)).url!,
+    pid: () => parseInt(readFileSync(pidFile, 'utf8')),
     crash,
     resume,
     async stop() {
-      if (existsSync(join(dir, 'data', 'postmaster.pid'))) await crash();
+      if (existsSync(pidFile)) await crash();
       rmSync(dir, { recursive: true, force: true });
     },
   };
