@@ -1,4 +1,13 @@
 import { defineConfig } from 'vitest/config';
+import { BaseSequencer, type TestSpecification } from 'vitest/node';
+
+/** The short files go last, so that no worker idles while another finishes a long one. */
+class SystemTestsFirst extends BaseSequencer {
+  override async sort(files: TestSpecification[]) {
+    const rank = ({ project }: TestSpecification) => Number(project.name !== 'system');
+    return (await super.sort(files)).sort((left, right) => rank(left) - rank(right));
+  }
+}
 
 const inProcess = {
   // Loading the server anew for each file would take longer than the tests.
@@ -10,6 +19,7 @@ const inProcess = {
 
 export default defineConfig({
   test: {
+    sequence: { sequencer: SystemTestsFirst },
     projects: [
       {
         test: {
@@ -22,8 +32,8 @@ export default defineConfig({
         test: {
           name: 'postgres',
           include: ['server/**/__tests__/**/*.test.ts'],
-          // They know no database.
-          exclude: ['server/src/links/**'],
+          // They know no database, or start their servers on SQLite.
+          exclude: ['server/src/links/**', 'server/src/cli/__tests__/commands.test.ts'],
           globalSetup: 'e2e/support/postgres-suite.ts',
           ...inProcess,
         },

@@ -11,6 +11,7 @@ module.exports = {
   testMatch: ['<rootDir>/src/**/__tests__/**/*.test.ts?(x)'],
   // With an empty cache, a file's first test also compiles the whole app and its libraries.
   testTimeout: 600_000,
+  testSequencer: '<rootDir>/jest.sequencer.js',
   setupFiles: ['<rootDir>/src/testing/native-mocks.ts'],
   setupFilesAfterEnv: ['<rootDir>/src/testing/set-up.ts'],
   moduleNameMapper: {

@@ -10,7 +10,7 @@ import { createLog } from '../core/log';
 import { issueBuildToken } from '../features/access/integrity';
 import { openServer } from '../server';
 import { connectSocket, httpClient } from './client';
-import { createTestDatabase } from './database';
+import { createMigratedDatabase } from './database';
 
 export const PASSWORD = 'correct horse';
 const STORED_PASSWORD = { scheme: 'bcrypt', hash: hashSync(PASSWORD, 4) };
@@ -28,7 +28,7 @@ export interface CommunityOptions {
 /** A real server on a free loopback port, with its own data folder and database. */
 export async function startCommunity(options: CommunityOptions = {}) {
   const dir = mkdtempSync(join(tmpdir(), 'rpg-test-'));
-  const database = await createTestDatabase();
+  const database = options.env?.DATABASE_URL ? undefined : await createMigratedDatabase(dir);
   const write = (name: string, content: string | Buffer) => {
     mkdirSync(dirname(join(dir, name)), { recursive: true });
     writeFileSync(join(dir, name), content);
@@ -56,7 +56,7 @@ export async function startCommunity(options: CommunityOptions = {}) {
     },
   });
   const env = {
-    DATABASE_URL: database.url,
+    DATABASE_URL: database?.url,
     RPG_RATE_LIMITS: options.rateLimits ? 'on' : 'off',
     ...options.env,
   };
@@ -173,7 +173,7 @@ export async function startCommunity(options: CommunityOptions = {}) {
     restart,
     async stop() {
       await pause();
-      await database.drop();
+      await database?.drop();
       rmSync(dir, { recursive: true, force: true });
     },
   };
