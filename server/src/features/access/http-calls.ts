@@ -71,7 +71,7 @@ export function mountHttpCall<C extends HttpCall>(
   call: C,
   handle: HttpHandler<C>,
 ): void {
-  const { access } = call;
+  const { access, lock, evenIfBanned } = call;
   fastify.route({
     method: call.method,
     url: fullPath(call),
@@ -89,7 +89,7 @@ export function mountHttpCall<C extends HttpCall>(
       };
       if (access === 'ingest') await gate.admitIngest(visitor);
       else if (access === 'build') await gate.admitGuest(visitor);
-      else request.caller = await gate.admitMember(visitor, { ...call, access });
+      else request.caller = await gate.admitMember(visitor, { access, lock, evenIfBanned });
     },
     async handler(request) {
       const { caller } = request;

@@ -47,13 +47,19 @@ export interface RightsColumns {
 
 export const NO_RIGHTS: Rights = { fullAdmin: false, permissions: [], groups: [] };
 
+/** Of the `GROUP_IDS` column, the groups that community.yaml lists, in its order. */
+export function listedGroupsOf(groupIds: string | null, settings: GroupSettings): string[] {
+  const held = groupIds?.split(GROUP_SEPARATOR).filter((id) => settings.has(id)) ?? [];
+  return held.length > 1 ? [...settings.keys()].filter((id) => held.includes(id)) : held;
+}
+
 export function rightsFrom({ role, groupIds }: RightsColumns, settings: GroupSettings): Rights {
   const fullAdmin = role === 'admin';
   if (groupIds === null && !fullAdmin) return NO_RIGHTS;
-  const held = new Set(groupIds?.split(GROUP_SEPARATOR));
-  const groups = [...settings.keys()].filter((id) => held.has(id));
-  const granted = groups.flatMap((id) => settings.get(id)!.permissions);
-  const permissions = PERMISSIONS.filter((name) => fullAdmin || granted.includes(name));
+  const groups = listedGroupsOf(groupIds, settings);
+  const isGranted = (name: Permission) =>
+    groups.some((id) => settings.get(id)!.permissions.includes(name));
+  const permissions = PERMISSIONS.filter((name) => fullAdmin || isGranted(name));
   return { fullAdmin, permissions, groups };
 }
 

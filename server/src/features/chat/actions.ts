@@ -65,12 +65,10 @@ export function postChat(
     await requireSlowModePause(tx, caller, channel);
     const values = { channel, authorId, text, createdAt: tx.now, replyToId };
     const { id } = (await queries.insertMessage(tx.db, values))!;
-    const row = { ...values, id, blockedBy: null };
+    const row = { id, blockedBy: null, authorName: caller.username, ...values };
     const mentions = await recordMentions(tx, caller, row);
     const message =
-      replyToId || mentions > 0
-        ? await readMessage(tx.db, caller, id)
-        : toBareMessage(row, () => caller.username, chatAccessOf(caller));
+      replyToId || mentions > 0 ? await readMessage(tx.db, caller, id) : toBareMessage(row);
     tx.afterCommit((hub) => hub.raise(chatStored, message));
     return message;
   }

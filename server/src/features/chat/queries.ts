@@ -3,11 +3,13 @@ import { CHAT_PAGE_SIZE, type Channel } from '@rpg/contract/chat';
 import { type Params, prepared, preparedOne } from '../../core/db/prepared';
 import type { Db } from '../../core/db/store';
 import type { ChatAccess } from '../access/chatboxes';
+import { usernameOf } from '../access/usernames';
 
 const messages = (db: Db) =>
   db
     .selectFrom('chatMessages')
-    .select(['id', 'channel', 'authorId', 'text', 'createdAt', 'blockedBy', 'replyToId']);
+    .select(['id', 'channel', 'authorId', 'text', 'createdAt', 'blockedBy', 'replyToId'])
+    .select(usernameOf('chatMessages.authorId').as('authorName'));
 
 const older = prepared((db, param: Params<{ channel: Channel; before: number }>) =>
   messages(db)
@@ -49,17 +51,18 @@ const byId = prepared((db, param: Params<{ ids: number[] }>) =>
 export const selectMessages = async (db: Db, access: ChatAccess, ids: number[]) =>
   ids.length === 0 ? [] : seenWith(access, await byId(db, { ids }));
 
-export const insertMessage = preparedOne((db, param: Params<Omit<ChatRow, 'id' | 'blockedBy'>>) =>
-  db
-    .insertInto('chatMessages')
-    .values({
-      channel: param('channel'),
-      authorId: param('authorId'),
-      text: param('text'),
-      createdAt: param('createdAt'),
-      replyToId: param('replyToId'),
-    })
-    .returning('id'),
+export const insertMessage = preparedOne(
+  (db, param: Params<Omit<ChatRow, 'id' | 'blockedBy' | 'authorName'>>) =>
+    db
+      .insertInto('chatMessages')
+      .values({
+        channel: param('channel'),
+        authorId: param('authorId'),
+        text: param('text'),
+        createdAt: param('createdAt'),
+        replyToId: param('replyToId'),
+      })
+      .returning('id'),
 );
 
 export const selectLastSentAt = async (db: Db, channel: Channel, authorId: string) =>

@@ -21,7 +21,7 @@ import { notifyLastPoster } from './notifications';
 import { findPost, findThread } from './reading/find';
 import { showThread } from './reading/lists';
 import { readPost } from './reading/posts';
-import { scopeOf, selectPosition } from './reading/queries';
+import { scopeOf, selectPosition } from './reading/thread-queries';
 import { threadFlagsOf } from './reading/views';
 import { deletePost, nextSequence, storePosts, updatePost } from './storage/posts';
 import { deleteVersionsBy } from './storage/queries';

@@ -14,7 +14,7 @@ import { pendingReaderOf, type ThreadVisibility } from '../access/boards/board-a
 import { stateOf } from '../access/socket-review';
 import { lookUpNames } from '../access/usernames';
 
-import { titleOf, toPost } from './reading/views';
+import { authorNameOf, titleOf, toPost } from './reading/views';
 import { countApprovedThrough } from './storage/queries';
 
 interface ForumEvent {
@@ -97,7 +97,7 @@ export function announcePost(
 /** Carries the post, so that phones drop a hidden text without asking the server first. */
 export async function announceModeration(tx: Tx, row: PostRow, thread: ThreadRow): Promise<void> {
   const position = await countApprovedThrough(tx.db, row);
-  const post = toPost(row, position, await lookUpNames(tx.db, [row.authorId]));
+  const post = toPost(row, position, authorNameOf(row, await lookUpNames(tx.db, [row.authorId])));
   const title = { threadTitle: titleOf(thread), titleHidden: thread.titleHidden === 1 };
   publish(tx, postModerated, { post, ...title }, [thread, thread], row);
 }

@@ -9,9 +9,8 @@ const eb = expressionBuilder<Schema, 'threads' | 'posts' | 'deletedPosts'>();
 
 type OnBoard = 'threads' | 'deletedPosts';
 
-/** A member's rights as the arguments of a prepared query. */
-export function boardArgsOf(access: BoardAccess) {
-  const boards = access.all();
+/** A member's rights as the arguments of a prepared query, on all their boards or on some. */
+export function boardArgsOf(access: BoardAccess, boards = access.all()) {
   return {
     userId: access.userId,
     readable: boards.map(({ id }) => id),

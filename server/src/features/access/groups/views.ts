@@ -17,11 +17,14 @@ export async function lookUpGroups(
 ): Promise<(ids: readonly string[]) => Group[]> {
   const rows = groupIds.length > 0 ? await selectDetails(db, { ids: [...new Set(groupIds)] }) : [];
   const details = new Map(rows.map((row) => [row.id, row]));
+  function isShown(id: string): boolean {
+    const listed = settings.get(id);
+    const hidden = listed?.hidden ?? details.get(id)?.hidden === 1;
+    return listed !== undefined && (!hidden || viewer.fullAdmin || viewer.groups.includes(id));
+  }
   return (ids) =>
-    ids.flatMap((id) => {
-      const [listed, own] = [settings.get(id), details.get(id)];
-      const hidden = listed?.hidden ?? own?.hidden === 1;
-      if (!listed || (hidden && !viewer.fullAdmin && !viewer.groups.includes(id))) return [];
+    ids.filter(isShown).map((id) => {
+      const [listed, own] = [settings.get(id)!, details.get(id)];
       const title = listed.title ?? own?.title ?? (id === MODERATORS ? 'Moderator' : id);
       return { id, title, colour: listed.colour ?? own?.colour ?? null };
     });

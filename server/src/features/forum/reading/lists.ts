@@ -1,38 +1,26 @@
 import { THREADS_PER_PAGE } from '@rpg/contract/forum';
+import { threadNotFound } from '@rpg/contract/forum-rules';
 import type { Board, ForumCategory, ForumThread, RecentPost } from '@rpg/contract/forum-shapes';
 import type { List } from '@rpg/contract/shapes';
 
 import { cursorOf, toPage } from '../../../core/db/paging';
 import type { Db } from '../../../core/db/store';
 import type { ThreadRow } from '../../../core/db/tables/forum';
+import { found } from '../../../core/refusal';
 import { type BoardAccess, seesOwnThreadsOnly } from '../../access/boards/board-access';
 import { boardArgsOf } from '../../access/boards/conditions';
-import { lookUpNames } from '../../access/usernames';
-import { lookUpMarks, lookUpBoardMarks } from '../unread/marks';
 import { selectBoardActivity } from '../unread/queries';
 import * as queries from './queries';
-import { type ListedPostRow, toListedPost, toThread } from './views';
+import { toListedPost, toThread } from './views';
 
-export const peopleIn = (threads: ThreadRow[]): string[] =>
-  threads.flatMap((thread) => [thread.authorId, thread.lastPosterId]);
-
-/** Adds the names, and the member's unread and following marks. */
-export async function showThreads(db: Db, userId: string, rows: ThreadRow[]) {
-  const marksOf = await lookUpMarks(db, userId, rows);
-  const nameOf = await lookUpNames(db, peopleIn(rows));
-  return rows.map((row) => toThread(row, marksOf(row), nameOf));
+/** In the order of `ids`, which were found by the member's rights. */
+export async function showThreads(db: Db, userId: string, ids: number[]): Promise<ForumThread[]> {
+  const rows = ids.length > 0 ? await queries.selectThreadsById(db, { userId, ids }) : [];
+  return rows.sort((left, right) => ids.indexOf(left.id) - ids.indexOf(right.id)).map(toThread);
 }
 
 export const showThread = async (db: Db, userId: string, row: ThreadRow): Promise<ForumThread> =>
-  (await showThreads(db, userId, [row]))[0]!;
-
-export async function showListedPosts(db: Db, rows: ListedPostRow[]): Promise<RecentPost[]> {
-  const nameOf = await lookUpNames(
-    db,
-    rows.map(({ authorId }) => authorId),
-  );
-  return rows.map((row) => toListedPost(row, nameOf));
-}
+  found((await showThreads(db, userId, [row.id]))[0], threadNotFound);
 
 async function countThreads(db: Db, access: BoardAccess): Promise<Map<string, number>> {
   const ownOnly = access.where(seesOwnThreadsOnly);
@@ -45,13 +33,9 @@ async function countThreads(db: Db, access: BoardAccess): Promise<Map<string, nu
 
 export async function readCategories(db: Db, access: BoardAccess): Promise<ForumCategory[]> {
   const counts = await countThreads(db, access);
-  const activity = await selectBoardActivity(db, access, await lookUpBoardMarks(db, access.userId));
+  const activity = await selectBoardActivity(db, access);
   const latestIds = activity.flatMap(({ latestId }) => latestId ?? []);
-  const latest = await showThreads(
-    db,
-    access.userId,
-    await queries.selectThreadsById(db, access, latestIds),
-  );
+  const latest = await showThreads(db, access.userId, latestIds);
   const latestOn = new Map(latest.map((thread) => [thread.categoryId, thread]));
   const unread = new Set<string>();
   for (const { categoryId, unreadId } of activity) {
@@ -69,7 +53,7 @@ export async function readCategories(db: Db, access: BoardAccess): Promise<Forum
 
 const argsOn = (access: BoardAccess, board: Board) => ({
   categoryId: board.id,
-  ...boardArgsOf(access.where((other) => other === board)),
+  ...boardArgsOf(access, [board]),
 });
 
 /** The website's global announcements head each of its boards. */
@@ -92,11 +76,11 @@ export async function readThreads(
   const { items, next } = toPage(
     await queries.selectUnpinnedThreads(db, { before: cursorOf(before), ...argsOn(access, board) }),
     THREADS_PER_PAGE,
-    (row) => row,
+    toThread,
     (row) => row.lastSequence,
   );
-  return { items: await showThreads(db, access.userId, [...pinned, ...items]), next };
+  return { items: [...pinned.map(toThread), ...items], next };
 }
 
 export const readRecentPosts = async (db: Db, access: BoardAccess): Promise<RecentPost[]> =>
-  showListedPosts(db, await queries.selectRecentPosts(db, access));
+  (await queries.selectRecentPosts(db, access)).map(toListedPost);

@@ -1,5 +1,5 @@
 import { pageOfPost, POSTS_PER_PAGE, type PostVersion } from '@rpg/contract/forum';
-import { moderatorsOnly } from '@rpg/contract/forum-rules';
+import { moderatorsOnly, threadNotFound } from '@rpg/contract/forum-rules';
 import type { ForumPost, ThreadPage } from '@rpg/contract/forum-shapes';
 import type { List } from '@rpg/contract/shapes';
 
@@ -7,16 +7,15 @@ import { toIso } from '../../../core/clock';
 import { cursorOf, toPage } from '../../../core/db/paging';
 import type { Db } from '../../../core/db/store';
 import type { PostRow, ThreadRow } from '../../../core/db/tables/forum';
-import { Refusal } from '../../../core/refusal';
+import { found, Refusal } from '../../../core/refusal';
 import type { BoardAccess } from '../../access/boards/board-access';
 import type { Caller } from '../../access/caller';
+import { lookUpGroups } from '../../access/groups/views';
+import { listedGroupsOf } from '../../access/rights';
 import { lookUpNames } from '../../access/usernames';
-import { lookUpProfiles } from '../../members/profiles';
-import { lookUpMarks } from '../unread/marks';
-import { findPost, findPostIn, findThread } from './find';
-import { peopleIn } from './lists';
-import * as queries from './queries';
-import { toPost, toThread } from './views';
+import { findPost, findPostIn } from './find';
+import * as queries from './thread-queries';
+import { authorNameOf, toPost, toThread } from './views';
 import { withWebsiteParts } from './website-parts';
 
 function requireModerator(access: BoardAccess, categoryId: string): void {
@@ -35,8 +34,22 @@ export async function showPost(
   thread: ThreadRow,
 ): Promise<ForumPost> {
   const position = await queries.selectPosition(db, queries.scopeOf(access, thread), post.sequence);
-  const shown = toPost(post, position, await lookUpNames(db, [post.authorId]));
+  const shown = toPost(post, position, authorNameOf(post, await lookUpNames(db, [post.authorId])));
   return (await withWebsiteParts(db, access, thread, [shown]))[0]!;
+}
+
+/** Each once, and only those who have a rank or a group to show. */
+async function authorsOf(
+  db: Db,
+  { groupSettings, rights }: Caller,
+  rows: { authorId: string; rank: string | null; groupIds: string | null }[],
+): Promise<ThreadPage['authors']> {
+  const authors = [...new Map(rows.map((row) => [row.authorId, row])).values()];
+  const groups = authors.map(({ groupIds }) => listedGroupsOf(groupIds, groupSettings));
+  const show = await lookUpGroups(db, groupSettings, rights, groups.flat());
+  return authors
+    .map(({ authorId: id, rank }, index) => ({ id, rank, group: show(groups[index]!)[0] ?? null }))
+    .filter(({ rank, group }) => (rank ?? group) !== null);
 }
 
 /** A page past the end gives the last one. */
@@ -47,38 +60,29 @@ export async function readThreadPage(
   place: { page?: number; post?: string },
 ): Promise<ThreadPage> {
   const { boards: access } = caller;
-  const thread = await findThread(db, access, threadId);
+  const thread = found(await queries.selectOpenedThread(db, access, threadId), threadNotFound);
   const scope = queries.scopeOf(access, thread);
-  const marks = (await lookUpMarks(db, caller.id, [thread]))(thread);
-  const firstUnread = marks.unread
-    ? await queries.selectFirstPostAfter(db, { sequence: marks.through, ...scope })
-    : undefined;
+  const firstUnreadId = thread.unread ? thread.firstUnreadId : null;
 
   async function wantedPage(): Promise<number> {
     if (!place.post) return place.page ?? 1;
-    const post =
-      place.post === 'unread'
-        ? firstUnread
-        : await findPostIn(db, access, threadId, Number(place.post));
-    return post ? pageOfPost(await queries.selectPosition(db, scope, post.sequence)) : Infinity;
+    const id = place.post === 'unread' ? firstUnreadId : Number(place.post);
+    if (id === null) return Infinity;
+    const { sequence } = await findPostIn(db, access, threadId, id);
+    return pageOfPost(await queries.selectPosition(db, scope, sequence));
   }
 
-  const pageCount = Math.max(1, pageOfPost(await queries.selectPosition(db, scope)));
+  const pageCount = Math.max(1, pageOfPost(thread.postsGiven));
   const page = Math.min(pageCount, await wantedPage());
   const skipped = (page - 1) * POSTS_PER_PAGE;
   const rows = await queries.selectPage(db, { skipped, ...scope });
-  const authorIds = rows.map(({ authorId }) => authorId);
-  const profiles = await lookUpProfiles(db, caller, [...peopleIn([thread]), ...authorIds]);
-  const nameOf = (id: string) => profiles.get(id)?.username ?? id;
-  const posts = rows.map((row, index) => toPost(row, skipped + index + 1, nameOf));
+  const posts = rows.map((row, index) => toPost(row, skipped + index + 1, row.authorName));
   return {
     board: access.require(thread.categoryId),
-    thread: toThread(thread, marks, nameOf),
+    thread: toThread(thread),
     items: await withWebsiteParts(db, access, thread, posts),
-    authors: [...profiles.values()]
-      .map(({ id, rank, groups }) => ({ id, rank, group: groups[0] ?? null }))
-      .filter(({ id, rank, group }) => (rank ?? group) !== null && authorIds.includes(id)),
-    firstUnreadId: firstUnread ? String(firstUnread.id) : null,
+    authors: await authorsOf(db, caller, rows),
+    firstUnreadId: firstUnreadId === null ? null : String(firstUnreadId),
     page,
     pageCount,
   };

@@ -1,9 +1,8 @@
-import { POSTS_PER_PAGE, RECENT_POST_COUNT, THREADS_PER_PAGE } from '@rpg/contract/forum';
+import { RECENT_POST_COUNT, THREADS_PER_PAGE } from '@rpg/contract/forum';
 import { type Expression, sql, type SqlBool } from 'kysely';
 
-import { type Params, prepared, preparedOne } from '../../../core/db/prepared';
+import { type Params, prepared } from '../../../core/db/prepared';
 import type { Db } from '../../../core/db/store';
-import { type PostRow, type ThreadRow, WITHDRAWN } from '../../../core/db/tables/forum';
 import type { BoardAccess } from '../../access/boards/board-access';
 import {
   type BoardArgs,
@@ -16,17 +15,20 @@ import {
   readableThreads,
   type Reader,
 } from '../../access/boards/conditions';
+import { authorName, shownThreads } from './columns';
 
-export const VERSIONS_PER_PAGE = 10;
+/** Most members find their recent posts among this many of the forum's newest. */
+const NEWEST_POSTS_TRIED = 300;
 
 type OnBoard = BoardArgs & { categoryId: string };
 
-const threads = (db: Db, param: Params<BoardArgs>) =>
-  db.selectFrom('threads').selectAll().where(readableThreads(param));
+const threadsOn = (db: Db, param: Params<OnBoard>) =>
+  shownThreads(db, param('userId'), param('categoryId'))
+    .where('categoryId', '=', param('categoryId'))
+    .where(readableThreads(param));
 
 export const selectPinnedThreads = prepared((db, param: Params<OnBoard>) =>
-  threads(db, param)
-    .where('categoryId', '=', param('categoryId'))
+  threadsOn(db, param)
     // A literal, as a partial index is not chosen for a bound parameter.
     .where('pinned', '>', sql.lit(0))
     .orderBy('pinned', 'desc')
@@ -34,24 +36,21 @@ export const selectPinnedThreads = prepared((db, param: Params<OnBoard>) =>
 );
 
 export const selectGlobalThreads = prepared((db, param: Params<BoardArgs>) =>
-  threads(db, param).where('global', '=', sql.lit(1)),
+  shownThreads(db, param('userId')).where(readableThreads(param)).where('global', '=', sql.lit(1)),
 );
 
 export const selectUnpinnedThreads = prepared((db, param: Params<OnBoard & { before: number }>) =>
-  threads(db, param)
-    .where('categoryId', '=', param('categoryId'))
+  threadsOn(db, param)
     .where('pinned', '=', sql.lit(0))
     .where('lastSequence', '<', param('before'))
     .orderBy('lastSequence', 'desc')
     .limit(sql.lit(THREADS_PER_PAGE + 1)),
 );
 
-const threadsById = prepared((db, param: Params<{ ids: number[] }>) =>
-  db.selectFrom('threads').selectAll().where(param.among('id', 'ids')),
+/** For ids that were found by the member's rights. */
+export const selectThreadsById = prepared((db, param: Params<{ userId: string; ids: number[] }>) =>
+  shownThreads(db, param('userId')).where(param.among('id', 'ids')),
 );
-
-export const selectThreadsById = async (db: Db, access: BoardAccess, ids: number[]) =>
-  (await threadsById(db, { ids })).filter((thread) => access.canRead(thread));
 
 export const selectThreadCounts = prepared((db) => db.selectFrom('threadCounts').selectAll());
 
@@ -67,9 +66,23 @@ export const countOwnThreads = prepared((db, param: Params<BoardArgs>) =>
 /** Posts of many threads, with what their rows in a list show. */
 export const listedPosts = (db: Db, reader: Reader) =>
   postsWithThreads(db)
-    .select(['posts.id', 'threadId', 'sequence', 'posts.authorId', 'posts.guestName'])
-    .select(['createdAt', 'editedAt', 'preview', 'body', 'categoryId', 'title', 'titleHidden'])
+    .select(['posts.id', 'threadId', 'posts.authorId', authorName(), 'createdAt', 'editedAt'])
+    .select(['preview', 'categoryId', 'title', 'titleHidden'])
+    .select(sql<string>`case when "preview" is null then "body" else '' end`.as('unpreviewed'))
     .where(publishedPosts(reader));
+
+const amongNewestPosts = prepared((db, param: Params<BoardArgs>) => {
+  const oldestTried = db
+    .selectFrom('posts')
+    .select('sequence')
+    .orderBy('sequence', 'desc')
+    .limit(sql.lit(1))
+    .offset(sql.lit(NEWEST_POSTS_TRIED));
+  return listedPosts(db, param)
+    .where('sequence', '>', db.fn.coalesce(oldestTried, sql.lit(0)))
+    .orderBy('sequence', 'desc')
+    .limit(sql.lit(RECENT_POST_COUNT));
+});
 
 const activeThreads = prepared((db, param: Params<BoardArgs>) =>
   db
@@ -81,7 +94,7 @@ const activeThreads = prepared((db, param: Params<BoardArgs>) =>
     .limit(sql.lit(RECENT_POST_COUNT)),
 );
 
-const newestPosts = prepared(
+const newestPostsIn = prepared(
   (db, param: Params<BoardArgs & { threadIds: number[]; from: number }>) => {
     const newest = db
       .selectFrom('posts')
@@ -96,69 +109,15 @@ const newestPosts = prepared(
   },
 );
 
-/** The latest posts lie in the threads with the latest last posts, however few boards are open. */
 export async function selectRecentPosts(db: Db, access: BoardAccess) {
   const boards = boardArgsOf(access);
+  const newest = await amongNewestPosts(db, boards);
+  if (newest.length === RECENT_POST_COUNT) return newest;
+  // The latest posts lie in the threads with the latest last posts, however quiet the boards are.
   const active = await activeThreads(db, boards);
   const from = active[RECENT_POST_COUNT - 1]?.lastSequence ?? 0;
-  return newestPosts(db, { threadIds: active.map(({ id }) => id), from, ...boards });
+  return newestPostsIn(db, { threadIds: active.map(({ id }) => id), from, ...boards });
 }
-
-interface Scope {
-  threadId: number;
-  userId: string;
-  mostPending: PostRow['pending'];
-}
-
-/** One member's view of one thread. It is empty unless they may read the thread. */
-export const scopeOf = (access: BoardAccess, thread: ThreadRow): Scope => ({
-  threadId: access.canRead(thread) ? thread.id : 0,
-  userId: access.userId,
-  mostPending: access.get(thread.categoryId)?.canModerate ? WITHDRAWN : 0,
-});
-
-/** Read from the index alone, so that counting and skipping stay quick in a long thread. */
-const postsIn = (db: Db, param: Params<Scope>) =>
-  db
-    .selectFrom('posts')
-    .where('threadId', '=', param('threadId'))
-    .where((eb) =>
-      eb('pending', '<=', param('mostPending')).or(
-        eb('authorId', '=', param('userId')).and('pending', '=', 1),
-      ),
-    );
-
-const countThrough = preparedOne((db, param: Params<Scope & { sequence: number }>) =>
-  postsIn(db, param)
-    .select(db.fn.countAll<number>().as('count'))
-    .where('sequence', '<=', param('sequence')),
-);
-
-/** Without a sequence, that of the thread's last post. */
-export const selectPosition = async (db: Db, scope: Scope, sequence = Number.MAX_SAFE_INTEGER) =>
-  (await countThrough(db, { sequence, ...scope }))!.count;
-
-export const selectPage = prepared((db, param: Params<Scope & { skipped: number }>) => {
-  const start = postsIn(db, param)
-    .select('sequence')
-    .orderBy('sequence')
-    .limit(sql.lit(1))
-    .offset(param('skipped'));
-  return postsIn(db, param)
-    .selectAll()
-    .where('sequence', '>=', start)
-    .orderBy('sequence')
-    .limit(sql.lit(POSTS_PER_PAGE));
-});
-
-export const selectFirstPostAfter = preparedOne((db, param: Params<Scope & { sequence: number }>) =>
-  postsIn(db, param)
-    .select(['id', 'sequence'])
-    .where('sequence', '>', param('sequence'))
-    .where('hiddenBy', 'is', null)
-    .orderBy('sequence')
-    .limit(sql.lit(1)),
-);
 
 const externalThreads = prepared((db, param: Params<{ ids: string[] }>) =>
   db.selectFrom('threads').selectAll().where(param.among('externalId', 'ids')),
@@ -176,18 +135,6 @@ const externalPosts = prepared((db, param: Params<{ ids: string[] }>) =>
 
 export const selectExternalPosts = async (db: Db, access: BoardAccess, ids: string[]) =>
   (await externalPosts(db, { ids })).filter((row) => !row.pending && access.canRead(row));
-
-export const selectVersions = (db: Db, scope: Scope, postId: number, before: number) =>
-  db
-    .selectFrom('postVersions')
-    .innerJoin('posts', 'posts.id', 'postId')
-    .selectAll('postVersions')
-    .where('postId', '=', postId)
-    .where('threadId', '=', scope.threadId)
-    .where('postVersions.version', '<', before)
-    .orderBy('postVersions.version', 'desc')
-    .limit(VERSIONS_PER_PAGE + 1)
-    .execute();
 
 /**
  * The posts that our reports and moderation deal with, which leaves the website's to the website.

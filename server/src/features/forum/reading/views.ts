@@ -6,14 +6,21 @@ import { excerpt } from '@rpg/contract/text';
 import { toIso, toIsoOrNull } from '../../../core/clock';
 import { NO_ACCOUNT, type PostRow, type ThreadRow } from '../../../core/db/tables/forum';
 import type { NameOf } from '../../access/usernames';
+import type { ShownThreadRow } from './columns';
 
 type Authored = Pick<PostRow, 'authorId' | 'guestName'>;
-type Dated = Pick<PostRow, 'id' | 'threadId' | 'createdAt' | 'editedAt'>;
+type PostHead = Pick<PostRow, 'id' | 'threadId' | 'authorId' | 'createdAt' | 'editedAt'>;
 
-export type ListedPostRow = Authored &
-  Dated &
-  Pick<PostRow, 'sequence' | 'preview' | 'body'> &
-  Pick<ThreadRow, 'categoryId' | 'title' | 'titleHidden'>;
+type ShownPostRow = PostHead &
+  Pick<PostRow, 'body' | 'format' | 'tree' | 'version' | 'externalId' | 'hiddenBy' | 'pending'>;
+
+type ListedPostRow = PostHead &
+  Pick<ThreadRow, 'categoryId' | 'title' | 'titleHidden'> & {
+    authorName: string;
+    preview: string | null;
+    /** The body, of a post that has no preview. */
+    unpreviewed: string;
+  };
 
 const NO_TEXT: PostText = { body: '', format: 'plain', tree: null };
 
@@ -35,7 +42,9 @@ export const textOf = (post: Pick<PostRow, 'body' | 'format' | 'tree'>): PostTex
 });
 
 /** What the contract's rules ask about a thread. */
-export const threadFlagsOf = (row: ThreadRow) => ({
+export const threadFlagsOf = (
+  row: Pick<ThreadRow, 'authorId' | 'titleHidden' | 'locked' | 'hiddenBy' | 'postCount'>,
+) => ({
   authorId: accountOf(row.authorId),
   titleHidden: row.titleHidden === 1,
   locked: row.locked === 1,
@@ -43,39 +52,32 @@ export const threadFlagsOf = (row: ThreadRow) => ({
   pending: row.postCount === 0 && row.hiddenBy === null,
 });
 
-export const toThread = (
-  row: ThreadRow,
-  marks: Pick<ForumThread, 'unread' | 'following'>,
-  nameOf: NameOf,
-): ForumThread => ({
+export const toThread = (row: ShownThreadRow): ForumThread => ({
   id: String(row.id),
   categoryId: row.categoryId,
   title: titleOf(row),
-  authorName: authorNameOf(row, nameOf),
+  authorName: row.authorName,
   firstPostId: String(row.firstPostId),
   lastPostId: String(row.lastPostId),
   lastPosterId: accountOf(row.lastPosterId),
-  lastPosterName: authorNameOf(
-    { authorId: row.lastPosterId, guestName: row.lastGuestName },
-    nameOf,
-  ),
+  lastPosterName: row.lastPosterName,
   lastPostAt: toIso(row.lastPostAt),
   postCount: row.postCount,
   pinned: row.pinned > 0,
-  unread: marks.unread,
-  following: marks.following,
+  unread: Boolean(row.unread),
+  following: Boolean(row.following),
   ...threadFlagsOf(row),
 });
 
 // Spelled out, because Node is slow to add fields to an object that begins with a spread.
-export function toPost(row: PostRow, position: number, nameOf: NameOf): ForumPost {
+export function toPost(row: ShownPostRow, position: number, authorName: string): ForumPost {
   const hidden = row.hiddenBy !== null;
   const { body, format, tree } = hidden ? NO_TEXT : textOf(row);
   return {
     id: String(row.id),
     threadId: String(row.threadId),
     authorId: accountOf(row.authorId),
-    authorName: authorNameOf(row, nameOf),
+    authorName,
     createdAt: toIso(row.createdAt),
     editedAt: toIsoOrNull(row.editedAt),
     body,
@@ -89,14 +91,14 @@ export function toPost(row: PostRow, position: number, nameOf: NameOf): ForumPos
   };
 }
 
-export const toListedPost = (row: ListedPostRow, nameOf: NameOf): RecentPost => ({
+export const toListedPost = (row: ListedPostRow): RecentPost => ({
   id: String(row.id),
   threadId: String(row.threadId),
   authorId: accountOf(row.authorId),
-  authorName: authorNameOf(row, nameOf),
+  authorName: row.authorName,
   createdAt: toIso(row.createdAt),
   editedAt: toIsoOrNull(row.editedAt),
-  body: previewOf(row),
+  body: previewOf({ preview: row.preview, body: row.unpreviewed }),
   hidden: false,
   categoryId: row.categoryId,
   threadTitle: titleOf(row),

@@ -60,7 +60,7 @@ export async function resolveLinks(db: Db, access: BoardAccess, trees: (MarkupNo
 export async function withWebsiteParts(
   db: Db,
   access: BoardAccess,
-  thread: ThreadRow,
+  thread: Pick<ThreadRow, 'externalId' | 'categoryId' | 'poll' | 'firstPostId'>,
   posts: ForumPost[],
 ): Promise<ForumPost[]> {
   if (thread.externalId === null) return posts;

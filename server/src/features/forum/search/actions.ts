@@ -6,8 +6,7 @@ import type { List } from '@rpg/contract/shapes';
 import { cursorOf, toPage } from '../../../core/db/paging';
 import type { Store } from '../../../core/db/store';
 import { type BoardAccess, seesOwnThreadsOnly } from '../../access/boards/board-access';
-import { showListedPosts } from '../reading/lists';
-import { textOf } from '../reading/views';
+import { textOf, toListedPost } from '../reading/views';
 import { indexSomePosts } from './indexing';
 import { markMatches, snippetOf } from './marking';
 import { selectFoundPosts, selectMatches } from './queries';
@@ -43,7 +42,7 @@ export async function searchPosts(
   const all = authorId ? [...keys, authorKey(authorId)] : keys;
   const boards = categoryId ? access.within(categoryId) : access;
   const { rows, next } = await findPosts(store, boards, all, before);
-  const items = (await showListedPosts(store.db, rows)).map((post, index) => ({
+  const items = rows.map(toListedPost).map((post, index) => ({
     ...post,
     markedTitle: markMatches(post.threadTitle, keys),
     markedBody: markMatches(snippetOf(plainText(nodesOf(textOf(rows[index]!))), keys), keys),
@@ -58,5 +57,5 @@ export async function readPostsBy(
   before: string | undefined,
 ): Promise<List<RecentPost>> {
   const { rows, next } = await findPosts(store, access, [authorKey(authorId)], before);
-  return { items: await showListedPosts(store.db, rows), next };
+  return { items: rows.map(toListedPost), next };
 }

@@ -89,7 +89,7 @@ export const selectFoundPosts = async (db: Db, access: BoardAccess, sequences: n
   sequences.length === 0
     ? []
     : listedPosts(db, access)
-        .select(['format', 'tree'])
+        .select(['body', 'format', 'tree'])
         .where('sequence', 'in', sequences)
         .orderBy('sequence', 'desc')
         .execute();

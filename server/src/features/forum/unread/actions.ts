@@ -10,7 +10,7 @@ import { roomOf } from '../../../core/hub';
 import type { BoardAccess } from '../../access/boards/board-access';
 import { showThreads } from '../reading/lists';
 import { selectLatestSequence } from '../storage/queries';
-import { lookUpBoardMarks } from './marks';
+import { ALL_BOARDS } from './marks';
 import * as queries from './queries';
 
 /** Begins a cursor that is still among the followed threads. */
@@ -32,7 +32,7 @@ export async function markReadThrough(tx: Tx, userId: string, post: PostRow): Pr
 
 export async function markAllRead(tx: Tx, access: BoardAccess, categoryId?: string): Promise<void> {
   const { userId } = access;
-  const boards = categoryId ? access.within(categoryId).all() : [{ id: queries.ALL_BOARDS }];
+  const boards = categoryId ? access.within(categoryId).all() : [{ id: ALL_BOARDS }];
   // The one mark for every board replaces all the others.
   if (!categoryId) await queries.deleteReadMarks(tx.db, userId);
   const ids = boards.map(({ id }) => id);
@@ -56,9 +56,8 @@ export async function readUnreadThreads(
   access: BoardAccess,
   cursor: string | undefined,
 ): Promise<List<ForumThread>> {
-  const marks = await lookUpBoardMarks(db, access.userId);
   const select = (followed: boolean, before?: string) =>
-    queries.selectUnreadThreads(db, access, marks, { followed, before: cursorOf(before) });
+    queries.selectUnreadThreads(db, access, { followed, before: cursorOf(before) });
 
   const amongFollowed = cursor?.startsWith(FOLLOWED) ?? true;
   const followed = amongFollowed ? await select(true, cursor?.slice(FOLLOWED.length)) : [];
@@ -68,7 +67,11 @@ export async function readUnreadThreads(
   const shown = rows.slice(0, THREADS_PER_PAGE);
   const prefix = followed.length >= THREADS_PER_PAGE ? FOLLOWED : '';
   return {
-    items: await showThreads(db, access.userId, shown),
+    items: await showThreads(
+      db,
+      access.userId,
+      shown.map(({ id }) => id),
+    ),
     next: rows.length > shown.length ? `${prefix}${shown.at(-1)!.lastSequence}` : null,
   };
 }

@@ -1,25 +1,38 @@
-import type { Db } from '../../../core/db/store';
-import { SEQUENCE_PER_MS, type ThreadRow } from '../../../core/db/tables/forum';
-import { ALL_BOARDS, type BoardMarks, selectBoardReads, selectThreadMarks } from './queries';
+import { type Expression, expressionBuilder, sql } from 'kysely';
 
-/** What was posted before a member joined counts as read. */
-export async function lookUpBoardMarks(db: Db, userId: string): Promise<BoardMarks> {
-  const rows = await selectBoardReads(db, { userId });
-  const marks = new Map(rows.map(({ categoryId, through }) => [categoryId, through]));
-  const joinedAt = Math.min(rows[0]?.registeredAt ?? Infinity, rows[0]?.firstSeenAt ?? 0);
-  const everywhere = Math.max(joinedAt * SEQUENCE_PER_MS, marks.get(ALL_BOARDS) ?? 0);
-  return (categoryId) => Math.max(everywhere, marks.get(categoryId) ?? 0);
+import type { Schema } from '../../../core/db/schema';
+import { SEQUENCE_PER_MS } from '../../../core/db/tables/forum';
+
+export const ALL_BOARDS = '';
+
+const eb = expressionBuilder<Schema, 'threads'>();
+
+/** The sequence through which a member has read all of a board. What came before they joined counts as read. */
+export const boardMark = (userId: Expression<string>, categoryId: Expression<string>) =>
+  sql<number>`(select max("through") from (
+    select ${sql.lit(SEQUENCE_PER_MS)} * case
+      when "registeredAt" < "firstSeenAt" then "registeredAt" else "firstSeenAt" end as "through"
+    from "users" where "users"."id" = ${userId}
+    union all
+    select "through" from "boardReads" where "boardReads"."userId" = ${userId}
+      and ("boardReads"."categoryId" = ${sql.lit(ALL_BOARDS)} or "boardReads"."categoryId" = ${categoryId})
+  ) as "reads")`;
+
+const ownRow = (table: 'threadReads' | 'threadFollows', userId: Expression<string>) =>
+  eb
+    .selectFrom(`${table as 'threadReads'} as own`)
+    .where('own.userId', '=', userId)
+    .whereRef('own.threadId', '=', 'threads.id');
+
+/** For a query on `threads`: whether the member has yet to read a sequence of the thread. */
+export function isUnread(
+  sequence: 'threads.lastSequence' | 'posts.sequence',
+  userId: Expression<string>,
+  mark: Expression<number>,
+) {
+  const own = ownRow('threadReads', userId).select('own.through');
+  return sql<boolean>`(${sql.ref(sequence)} > ${mark} and ${sql.ref(sequence)} > coalesce(${own}, 0))`;
 }
 
-/** Gives, for any of these threads, how far the member has read it and whether they follow it. */
-export async function lookUpMarks(db: Db, userId: string, threads: ThreadRow[]) {
-  const ids = threads.map(({ id }) => id);
-  const boardMarks = await lookUpBoardMarks(db, userId);
-  const rows = ids.length > 0 ? await selectThreadMarks(db, { userId, ids }) : [];
-  const threadMarks = new Map(rows.map((row) => [row.id, row]));
-  return ({ id, categoryId, lastSequence }: ThreadRow) => {
-    const own = threadMarks.get(id);
-    const through = Math.max(boardMarks(categoryId), own?.through ?? 0);
-    return { through, unread: lastSequence > through, following: own?.followedId === id };
-  };
-}
+export const isFollowed = (userId: Expression<string>) =>
+  eb.exists(ownRow('threadFollows', userId).select('own.threadId'));

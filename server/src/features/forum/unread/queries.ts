@@ -1,68 +1,25 @@
 import { THREADS_PER_PAGE } from '@rpg/contract/forum';
-import { type Expression, expressionBuilder, sql } from 'kysely';
+import { expressionBuilder, sql } from 'kysely';
 
 import { type Params, prepared } from '../../../core/db/prepared';
 import type { Schema } from '../../../core/db/schema';
 import type { Db } from '../../../core/db/store';
 import type { BoardAccess } from '../../access/boards/board-access';
 import { type BoardArgs, boardArgsOf, publishedThreads } from '../../access/boards/conditions';
-
-/** The sequence through which a member has read all of a board. */
-export type BoardMarks = (categoryId: string) => number;
-
-export const ALL_BOARDS = '';
-
-export const selectBoardReads = prepared((db, param: Params<{ userId: string }>) =>
-  db
-    .selectFrom('users')
-    .leftJoin('boardReads', 'boardReads.userId', 'users.id')
-    .select(['registeredAt', 'firstSeenAt', 'categoryId', 'through'])
-    .where('users.id', '=', param('userId')),
-);
+import { boardMark, isUnread } from './marks';
 
 const eb = expressionBuilder<Schema, 'threads'>();
 
-const ownRow = (table: 'threadReads' | 'threadFollows', userId: Expression<string>) =>
-  eb
-    .selectFrom(`${table as 'threadReads'} as own`)
-    .where('own.userId', '=', userId)
-    .whereRef('own.threadId', '=', 'threads.id');
-
-export const selectThreadMarks = prepared((db, param: Params<{ userId: string; ids: number[] }>) =>
-  db
-    .selectFrom('threads')
-    .select([
-      'id',
-      ownRow('threadReads', param('userId')).select('own.through').as('through'),
-      ownRow('threadFollows', param('userId')).select('own.threadId').as('followedId'),
-    ])
-    .where(param.among('id', 'ids')),
-);
-
-/** `everywhere` is the member's mark for every board. */
-type MarkArgs = BoardArgs & { everywhere: number };
-
-const markArgsOf = (access: BoardAccess, marks: BoardMarks): MarkArgs => ({
-  everywhere: marks(ALL_BOARDS),
-  ...boardArgsOf(access),
-});
-
 /** The boards that have threads, so that each is searched only from its own mark onwards. */
-const withMarks = (db: Db, param: Params<MarkArgs>) =>
+const withMarks = (db: Db, param: Params<BoardArgs>) =>
   db.with(
     (table) => table('marks').materialized(),
     (from) =>
       from
         .selectFrom('threadCounts')
-        .leftJoin('boardReads', (join) =>
-          join
-            .on('boardReads.userId', '=', param('userId'))
-            .onRef('boardReads.categoryId', '=', 'threadCounts.categoryId')
-            .on('boardReads.through', '>', param('everywhere')),
-        )
-        .select('threadCounts.categoryId')
-        .select(({ fn }) => fn.coalesce('boardReads.through', param('everywhere')).as('through'))
-        .where(param.among('threadCounts.categoryId', 'readable')),
+        .select('categoryId')
+        .select(boardMark(param('userId'), sql.ref('threadCounts.categoryId')).as('through'))
+        .where(param.among('categoryId', 'readable')),
   );
 
 const isOnBoard = (param: Params<BoardArgs>) =>
@@ -71,18 +28,13 @@ const isOnBoard = (param: Params<BoardArgs>) =>
     publishedThreads(param),
   ]);
 
-function isUnread(param: Params<BoardArgs>) {
-  const caughtUp = ownRow('threadReads', param('userId'))
-    .select('own.threadId')
-    .whereRef('own.through', '>=', 'threads.lastSequence');
-  return eb.and([
-    eb('threads.lastSequence', '>', sql.ref<number>('marks.through')),
+const isUnreadOnBoard = (param: Params<BoardArgs>) =>
+  eb.and([
     isOnBoard(param),
-    eb.not(eb.exists(caughtUp)),
+    isUnread('threads.lastSequence', param('userId'), sql.ref('marks.through')),
   ]);
-}
 
-const boardActivity = prepared((db, param: Params<MarkArgs>) => {
+const boardActivity = prepared((db, param: Params<BoardArgs>) => {
   const latest = db
     .selectFrom('threads')
     .select('id')
@@ -93,16 +45,16 @@ const boardActivity = prepared((db, param: Params<MarkArgs>) => {
     .select([
       'categoryId',
       latest.where(isOnBoard(param)).$asScalar().$castTo<number | null>().as('latestId'),
-      latest.where(isUnread(param)).$asScalar().$castTo<number | null>().as('unreadId'),
+      latest.where(isUnreadOnBoard(param)).$asScalar().$castTo<number | null>().as('unreadId'),
     ]);
 });
 
 /** For each board, its latest thread and its latest unread one. */
-export const selectBoardActivity = (db: Db, access: BoardAccess, marks: BoardMarks) =>
-  boardActivity(db, markArgsOf(access, marks));
+export const selectBoardActivity = (db: Db, access: BoardAccess) =>
+  boardActivity(db, boardArgsOf(access));
 
 const unreadThreads = (followed: boolean) =>
-  prepared((db, param: Params<MarkArgs & { before: number }>) => {
+  prepared((db, param: Params<BoardArgs & { before: number }>) => {
     const follows = db
       .selectFrom('threadFollows')
       .select('threadId')
@@ -115,14 +67,14 @@ const unreadThreads = (followed: boolean) =>
           .crossJoin('threads')
           .crossJoin('marks')
           .whereRef('threads.id', '=', 'follows.threadId')
-          .selectAll('threads')
+          .select(['threads.id', 'threads.lastSequence'])
       : marked
           .selectFrom('marks')
           .crossJoin('threads')
           .where('threads.id', 'not in', follows)
-          .selectAll('threads');
+          .select(['threads.id', 'threads.lastSequence']);
     return threads
-      .where(isUnread(param))
+      .where(isUnreadOnBoard(param))
       .where(eb('threads.lastSequence', '<', param('before')))
       .orderBy(sql.ref('threads.lastSequence'), 'desc')
       .limit(sql.lit(THREADS_PER_PAGE + 1));
@@ -133,9 +85,8 @@ const [followedUnread, otherUnread] = [unreadThreads(true), unreadThreads(false)
 export const selectUnreadThreads = (
   db: Db,
   access: BoardAccess,
-  marks: BoardMarks,
   { followed, before }: { followed: boolean; before: number },
-) => (followed ? followedUnread : otherUnread)(db, { before, ...markArgsOf(access, marks) });
+) => (followed ? followedUnread : otherUnread)(db, { before, ...boardArgsOf(access) });
 
 export const raiseThreadRead = prepared((db, param: Params<Schema['threadReads']>) =>
   db
