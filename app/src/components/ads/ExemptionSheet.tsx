@@ -1,10 +1,9 @@
 import { plural, t } from '@lingui/core/macro';
 import { MAX_EXEMPTION_DAYS } from '@rpg/contract/ads';
-import { TEXT_LIMITS } from '@rpg/contract/text';
 
+import { ReasonField } from '@/components/admin/ReasonField';
 import { AppText } from '@/components/ui/AppText';
 import { Chip } from '@/components/ui/Chip';
-import { Field } from '@/components/ui/Field';
 import { PillButton } from '@/components/ui/PillButton';
 import { Sheet } from '@/components/ui/Sheet';
 import { Wrap } from '@/components/ui/Wrap';
@@ -13,7 +12,7 @@ import { useExemptionForm } from '@/lib/ads/use-lock-admin';
 const LENGTHS = [1, 7, 30, 90, MAX_EXEMPTION_DAYS];
 
 export function ExemptionSheet({ userId, onClose }: { userId: string; onClose: () => void }) {
-  const { draft, send, sending, error } = useExemptionForm(userId, onClose);
+  const { draft, send, sending, problem, reasonError } = useExemptionForm(userId, onClose);
   return (
     <Sheet visible onClose={onClose} title={t`Exempt from the lock`}>
       <AppText variant="small" tone="muted">
@@ -29,14 +28,7 @@ export function ExemptionSheet({ userId, onClose }: { userId: string; onClose: (
           />
         ))}
       </Wrap>
-      <Field
-        label={t`Reason`}
-        value={draft.values.reason}
-        onChangeText={(reason) => draft.edit({ reason })}
-        limit={TEXT_LIMITS.reason}
-        error={error}
-        multiline
-      />
+      <ReasonField draft={draft} error={reasonError ?? problem} />
       <PillButton label={t`Grant exemption`} busy={sending} onPress={send} />
     </Sheet>
   );

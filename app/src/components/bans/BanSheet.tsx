@@ -1,10 +1,9 @@
 import { plural, t } from '@lingui/core/macro';
 import type { Person } from '@rpg/contract/moderation';
-import { TEXT_LIMITS } from '@rpg/contract/text';
 
+import { ReasonField } from '@/components/admin/ReasonField';
 import { AppText } from '@/components/ui/AppText';
 import { Chip } from '@/components/ui/Chip';
-import { Field } from '@/components/ui/Field';
 import { Notice } from '@/components/ui/Notice';
 import { PillButton } from '@/components/ui/PillButton';
 import { Sheet } from '@/components/ui/Sheet';
@@ -48,15 +47,7 @@ export function BanSheet({
           />
         ))}
       </Wrap>
-      <Field
-        label={t`Reason`}
-        hint={t`The member sees this.`}
-        value={draft.values.reason}
-        onChangeText={(reason) => draft.edit({ reason })}
-        limit={TEXT_LIMITS.reason}
-        error={reasonError}
-        multiline
-      />
+      <ReasonField draft={draft} error={reasonError} shownToMember />
       {problem && <Notice tone="danger" message={problem} />}
       <PillButton
         variant="danger"

@@ -2,9 +2,7 @@ import { t } from '@lingui/core/macro';
 import { HISTORY_PERIODS, type HistoryPeriod, type StatusHistory } from '@rpg/contract/status';
 import { useMemo, useState } from 'react';
 
-import { LineChart } from '@/components/charts/LineChart';
 import { DetailRow } from '@/components/ui/DetailRow';
-import { EmptyState } from '@/components/ui/EmptyState';
 import { Panel } from '@/components/ui/Panel';
 import { QueryView } from '@/components/ui/QueryView';
 import { SectionTitle } from '@/components/ui/SectionTitle';
@@ -15,6 +13,7 @@ import { playerPoints } from '@/lib/status/player-points';
 import { useStatusHistory } from '@/lib/status/use-server-status';
 
 import { Outages } from './Outages';
+import { PlayersChart } from './PlayersChart';
 
 function Figures({ history, period }: { history: StatusHistory; period: HistoryPeriod }) {
   const { samples, peak, outageCount } = history;
@@ -22,27 +21,14 @@ function Figures({ history, period }: { history: StatusHistory; period: HistoryP
     () => playerPoints(samples, HISTORY_PERIODS[period].stepMs),
     [samples, period],
   );
-  if (points.length === 0 && outageCount === 0) {
-    return (
-      <EmptyState
-        compact
-        icon="pulse-outline"
-        title={t`No player counts yet`}
-        hint={t`They are recorded once the game server answers.`}
-      />
-    );
-  }
   return (
     <>
-      <Panel>
-        <LineChart
-          label={period === 'day' ? t`Players over 24 hours` : t`Players over 7 days`}
-          points={points}
-          from={Date.parse(history.from)}
-          to={Date.parse(history.to)}
-          fromZero
-        />
-      </Panel>
+      <PlayersChart
+        period={period}
+        points={points}
+        from={Date.parse(history.from)}
+        to={Date.parse(history.to)}
+      />
       {peak && (
         <Panel rows>
           <DetailRow
@@ -53,7 +39,9 @@ function Figures({ history, period }: { history: StatusHistory; period: HistoryP
           />
         </Panel>
       )}
-      <Outages history={history} hasGaps={points.some(({ value }) => value === null)} />
+      {(points.length > 0 || outageCount > 0) && (
+        <Outages history={history} hasGaps={points.some(({ value }) => value === null)} />
+      )}
     </>
   );
 }

@@ -9,14 +9,11 @@ import {
   readMemberLock,
   revokeExemption,
 } from '@rpg/contract/ads';
-import { TEXT_LIMITS, textProblem } from '@rpg/contract/text';
 import { keepPreviousData, useInfiniteQuery, useMutation, useQuery } from '@tanstack/react-query';
-import { useState } from 'react';
 
 import { request } from '../api/client';
 import { toastFailure } from '../api/toast-failure';
-import { useDraft } from '../drafts/use-draft';
-import { useSubmitDraft } from '../drafts/use-submit-draft';
+import { useReasonForm } from '../drafts/use-reason-form';
 import { callQuery, pagedQuery } from '../query/options';
 import { queryClient } from '../query/query-client';
 import { refreshCalls } from '../query/refresh';
@@ -47,26 +44,13 @@ function accept(id: string, lock: MemberLock, message: string): void {
 
 const BLANK = { days: 30, reason: '' };
 
-export function useExemptionForm(id: string, onGranted: () => void) {
-  const draft = useDraft(`exemption:${id}`, BLANK, { memoryOnly: true });
-  const [tried, setTried] = useState(false);
-  const { submit, sending, problem } = useSubmitDraft(draft, {
+export const useExemptionForm = (id: string, onGranted: () => void) =>
+  useReasonForm(`exemption:${id}`, BLANK, {
     send: async (body) =>
       accept(id, await request(grantExemption, { params: { id }, body }), t`Exemption granted.`),
     onSent: onGranted,
     inline: ['invalid', 'not_found'],
   });
-  const reasonError = textProblem(draft.values.reason, TEXT_LIMITS.reason);
-  return {
-    draft,
-    sending,
-    error: (tried ? reasonError : null) ?? problem,
-    send() {
-      setTried(true);
-      if (!reasonError) void submit();
-    },
-  };
-}
 
 export function useRevokeExemption(id: string) {
   const { mutate, isPending } = useMutation({

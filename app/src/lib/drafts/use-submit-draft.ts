@@ -8,7 +8,7 @@ import { showToast, withdrawRetry } from '../toast';
 import { ALREADY_SENT, deliverDraft, type Delivery } from './deliver-draft';
 import type { Draft } from './use-draft';
 
-interface Submission<Values, Result> extends Delivery<Values, Result> {
+export interface Submission<Values, Result> extends Delivery<Values, Result> {
   /** For the screen's own next step. Skipped if the screen has closed meanwhile. */
   onSent?: (result: Result) => void;
   /** Refusals that come back as `problem`, to show beside a field, and not as a toast. */

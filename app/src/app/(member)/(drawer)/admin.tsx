@@ -6,7 +6,7 @@ import { router } from 'expo-router';
 import { LinkHealth } from '@/components/admin/overview/LinkHealth';
 import { PanelQueues } from '@/components/admin/overview/PanelQueues';
 import { PanelTools } from '@/components/admin/overview/PanelTools';
-import { PlayersChart } from '@/components/admin/overview/PlayersChart';
+import { PlayersToday } from '@/components/admin/overview/PlayersToday';
 import { SearchButton } from '@/components/admin/overview/SearchButton';
 import { ErrorState } from '@/components/ui/ErrorState';
 import { LoadingState } from '@/components/ui/LoadingState';
@@ -63,7 +63,7 @@ export default function AdminOverviewScreen() {
       {overview && (
         <>
           <SectionTitle title={t`Players in the last 24 hours`} />
-          <PlayersChart overview={overview} />
+          <PlayersToday overview={overview} />
         </>
       )}
       {overview && overview.links.length > 0 && (
