@@ -7,8 +7,18 @@ import { externalParams, timeSchema } from './shapes';
 import { playerSampleSchema } from './status';
 import { userSchema } from './user';
 
+export const LINK_NAMES = [
+  'accounts',
+  'bridge',
+  'characters',
+  'game',
+  'radio',
+  'live',
+  'ads',
+] as const;
+
 const linkSchema = z.object({
-  name: z.enum(['accounts', 'bridge', 'characters', 'game', 'radio', 'live', 'ads']),
+  name: z.enum(LINK_NAMES),
   /** `unused` until the link is first tried. */
   state: z.enum(['working', 'failing', 'unused']),
   lastSuccessAt: timeSchema.nullable(),

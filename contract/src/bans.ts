@@ -13,7 +13,7 @@ import {
 } from './shapes';
 import { TEXT_LIMITS, textSchema } from './text';
 
-export const MAX_BAN_MINUTES = 10 * 365 * 24 * 60;
+const MAX_BAN_MINUTES = 10 * 365 * 24 * 60;
 
 /** A ban that staff gave in the app. It adds to the website's, which only the website changes. */
 const appBanSchema = z.object({

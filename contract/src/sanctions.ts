@@ -12,7 +12,7 @@ import {
 } from './shapes';
 import { TEXT_LIMITS, textSchema } from './text';
 
-export const MAX_MUTE_MINUTES = 365 * 24 * 60;
+const MAX_MUTE_MINUTES = 365 * 24 * 60;
 /** One bulk removal takes the newest this many. A second one takes the rest. */
 export const BULK_REMOVAL_LIMIT = 200;
 

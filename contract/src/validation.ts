@@ -2,7 +2,7 @@ import type { z } from 'zod';
 
 import { type Phrase, phrase } from './phrase';
 
-export const notValid = phrase('input.invalid', 'That is not valid. Check it and try again.');
+const notValid = phrase('input.invalid', 'That is not valid. Check it and try again.');
 export const tooLong = phrase<{ max: number }>(
   'input.tooLong',
   'Use at most {max, plural, one {# character} other {# characters}}.',

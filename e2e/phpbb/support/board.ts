@@ -9,7 +9,7 @@ export const PASSWORD = ' Pass <&"word> é';
 export const GROUPS = { registered: 2, moderators: 4, administrators: 5, newlyRegistered: 7 };
 
 export const php = (code: string, input?: unknown) => runPhp(inject('phpbb').dir, code, input);
-export const { bridge, post, start, tell, takeChanges } = callsTo(() => inject('phpbb'));
+export const { bridge, post, start, takeChanges } = callsTo(() => inject('phpbb'));
 
 /** The board outlives a run, so names must differ between runs. */
 export const unique = (name: string) => `${name}${randomBytes(4).toString('hex')}`;

@@ -19,7 +19,7 @@ const hiddenFields = (html: string): Fields =>
 const formIn = (html: string, id: string) =>
   new RegExp(`<form[^>]* id="${id}"[^]*?</form>`).exec(html)?.[0];
 
-export const wordsOf = (html: string) =>
+const wordsOf = (html: string) =>
   html
     .replace(/^[^]*id="(page-body|main)"/, '')
     .replace(/<[^>]*>/g, ' ')

@@ -1,15 +1,8 @@
+import type { LINK_NAMES } from '@rpg/contract/admin';
+
 import type { Db, Tx } from './db/store';
 import { sharedValue } from './db/shared-value';
 
-export const LINK_NAMES = [
-  'accounts',
-  'bridge',
-  'characters',
-  'game',
-  'radio',
-  'live',
-  'ads',
-] as const;
 export type LinkName = (typeof LINK_NAMES)[number];
 
 export interface LinkHealth {

@@ -1,8 +1,9 @@
 import { z } from 'zod';
 
 import type { CharacterPageSettings } from './character-page';
+import { secret } from './connections';
 import { codePage, flag, looseText } from './fields';
-import { schemes, secret, sql, type WebsiteSettings } from './website';
+import { schemes, sql, type WebsiteSettings } from './website';
 
 export const gameAccountSettings = z
   .strictObject({

@@ -1,17 +1,13 @@
 import { isIP } from 'node:net';
 
-import ipaddr from 'ipaddr.js';
-
-// Mesh VPNs such as Tailscale use the carrier-grade range.
-const PRIVATE_RANGES = ['loopback', 'private', 'uniqueLocal', 'linkLocal', 'carrierGradeNat'];
+import { isLocalHost } from '../local-host';
 
 export const PLAIN_TEXT_PROBLEM = 'This is a public address, and the link is not encrypted.';
 export const HOOK_FIX = 'Use https://, or set `tunnel: true` if a tunnel protects it.';
 export const DATABASE_FIX = 'Set `tls: true`, or `tunnel: true` if a tunnel protects it.';
 
 /** False for a host name, which must be looked up first. */
-export const isPublicAddress = (host: string): boolean =>
-  isIP(host) !== 0 && !PRIVATE_RANGES.includes(ipaddr.process(host).range());
+export const isPublicAddress = (host: string): boolean => isIP(host) !== 0 && !isLocalHost(host);
 
 /** The host to which the hook's passwords travel readable, or null. */
 export function plainHookHost({ url, tunnel }: { url: string; tunnel: boolean }): string | null {

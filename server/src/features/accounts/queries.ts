@@ -8,6 +8,22 @@ import type { Db } from '../../core/db/store';
 export const selectUsers = (db: Db, ids: string[]) =>
   db.selectFrom('users').selectAll().where('id', 'in', ids).execute();
 
+export const selectActiveMember = (db: Db, id: string) =>
+  db
+    .selectFrom('users')
+    .select(['id', 'username'])
+    .where('id', '=', id)
+    .where('state', '=', 'active')
+    .executeTakeFirst();
+
+export const selectUnerasedMember = (db: Db, id: string) =>
+  db
+    .selectFrom('users')
+    .select(['id', 'username', 'role', 'mutedUntil'])
+    .where('id', '=', id)
+    .where('state', '<>', 'erased')
+    .executeTakeFirst();
+
 const activeByNewestClaim = (db: Db) =>
   db
     .selectFrom('users')

@@ -1,10 +1,10 @@
-import { type LinkReport, type Overview, OVERVIEW_FIGURES } from '@rpg/contract/admin';
+import { LINK_NAMES, type LinkReport, type Overview, OVERVIEW_FIGURES } from '@rpg/contract/admin';
 import { meets } from '@rpg/contract/groups';
 import type { MemberFilter } from '@rpg/contract/search';
 
 import { DAY, toIso, toIsoOrNull } from '../../core/clock';
 import type { Db } from '../../core/db/store';
-import { LINK_NAMES, type LinkName, readLinkHealth } from '../../core/link-health';
+import { type LinkName, readLinkHealth } from '../../core/link-health';
 import type { Services } from '../../core/services';
 import type { Caller } from '../access/caller';
 import { readSite } from '../bridge/bridge';

@@ -1,3 +1,4 @@
+import type { AuditAction } from '@rpg/contract/audit';
 import { textOf, type Wording } from '@rpg/contract/phrase';
 
 import type { Tx } from '../../core/db/store';
@@ -6,8 +7,7 @@ import { insertAuditEntry } from './queries';
 
 export interface AuditEntry {
   actorId: string;
-  /** Such as `chat.block`. */
-  action: string;
+  action: AuditAction;
   targetUserId?: string;
   /** Such as `chat:12`. */
   subject?: string;

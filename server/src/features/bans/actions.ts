@@ -17,6 +17,7 @@ import { found, Refusal } from '../../core/refusal';
 import { accessChanged, createOnce } from '../access/actions';
 import type { Caller } from '../access/caller';
 import { requireAuthorityOver } from '../access/rights';
+import { selectUnerasedMember } from '../accounts/queries';
 import { recordAudit } from '../audit/actions';
 import * as queries from './queries';
 import { isInForce, toBans } from './views';
@@ -42,7 +43,7 @@ export function applyBan(
 ): Promise<AppBan> {
   const { db, now } = tx;
   async function create(): Promise<AppBan> {
-    found(await queries.selectUnerasedMember(db, userId), memberNotFound);
+    found(await selectUnerasedMember(db, userId), memberNotFound);
     if (userId === caller.id) throw new Refusal('invalid', cannotBanSelf());
     await requireAuthorityOver(db, caller, userId);
     // A second ban must not shorten the first unnoticed.

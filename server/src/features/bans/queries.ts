@@ -29,14 +29,6 @@ export const selectInForce = (db: Db, now: number, before: number, limit: number
     .limit(limit)
     .execute();
 
-export const selectUnerasedMember = (db: Db, id: string) =>
-  db
-    .selectFrom('users')
-    .select('id')
-    .where('id', '=', id)
-    .where('state', '<>', 'erased')
-    .executeTakeFirst();
-
 export const insertBan = (db: Db, row: Insertable<Schema['appBans']>) =>
   db.insertInto('appBans').values(row).returningAll().executeTakeFirstOrThrow();
 

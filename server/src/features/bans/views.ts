@@ -9,7 +9,8 @@ import type { Db } from '../../core/db/store';
 import type { AppBanRow } from '../../core/db/tables/bans';
 import type { Caller } from '../access/caller';
 import { lookUpRights, type Rights, rightsOf } from '../access/rights';
-import { lookUpNames } from '../access/usernames';
+import { selectUnerasedMember } from '../accounts/queries';
+import { peopleOf } from '../audit/people';
 import * as queries from './queries';
 
 const PAGE_SIZE = 50;
@@ -27,13 +28,12 @@ export async function toBans(
   now: number,
 ): Promise<AppBan[]> {
   const people = rows.flatMap(({ userId, bannedBy, liftedBy }) => [userId, bannedBy, liftedBy]);
-  const nameOf = await lookUpNames(db, people);
+  const person = await peopleOf(db, people);
   const rightsBy = await lookUpRights(
     db,
     caller.groupSettings,
     rows.map(({ userId }) => userId),
   );
-  const person = (id: string) => ({ id, name: nameOf(id) });
   return rows.map((row) => ({
     id: String(row.id),
     member: person(row.userId),
@@ -60,7 +60,7 @@ export async function bansOf(
   const canBan =
     caller.id !== userId &&
     !items.some(({ inForce }) => inForce) &&
-    (await queries.selectUnerasedMember(db, userId)) !== undefined &&
+    (await selectUnerasedMember(db, userId)) !== undefined &&
     mayChangeBanOf(caller, await rightsOf(db, caller.groupSettings, userId));
   return { items, next: null, canBan };
 }

@@ -11,6 +11,7 @@ import type { IngestResult } from '@rpg/contract/ingest';
 import { externalIdSchema } from '@rpg/contract/shapes';
 import type { z } from 'zod';
 
+import { chunks } from '../../core/chunks';
 import type { Db, Tx } from '../../core/db/store';
 import type { FeedSource } from '../../core/db/tables/characters';
 import { permissionRoom } from '../../core/hub';
@@ -104,8 +105,8 @@ export const charactersOf = async (
 export async function reassignCharacters(tx: Tx, gameAccountId: string, userId: string) {
   const characters = await selectCharactersOn(tx.db, gameAccountId);
   const transitions = characters.map((held) => afterLinkChange(held, userId, tx.now));
-  for (let start = 0; start < transitions.length; start += UPDATES_PER_WRITE) {
-    await storeTransitions(tx, transitions.slice(start, start + UPDATES_PER_WRITE));
+  for (const some of chunks(transitions, UPDATES_PER_WRITE)) {
+    await storeTransitions(tx, some);
   }
 }
 

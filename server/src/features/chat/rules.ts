@@ -1,3 +1,4 @@
+import type { AuditAction } from '@rpg/contract/audit';
 import type { ParsedInput } from '@rpg/contract/call';
 import type { Channel } from '@rpg/contract/chat';
 import {
@@ -65,7 +66,11 @@ export async function changeRules(
   const read = async () => (await lookUpRules(tx.db, [channel]))(channel);
   const held = await read();
 
-  async function apply(change: Updateable<Schema['chatboxes']>, action: string, detail?: Wording) {
+  async function apply(
+    change: Updateable<Schema['chatboxes']>,
+    action: AuditAction,
+    detail?: Wording,
+  ) {
     await tx.db
       .insertInto('chatboxes')
       .values({ ...change, channel })

@@ -14,7 +14,7 @@ const NO_PICTURE = 'this is not a PNG, JPEG or WebP picture, or it is damaged. E
 /** A logo lighter than this would be lost on white. */
 const LIGHT = 0.6;
 
-export const LOGO_SIDE = 1024;
+const LOGO_SIDE = 1024;
 
 export interface Logo {
   /** A PNG that fits in a square of `LOGO_SIDE`. */

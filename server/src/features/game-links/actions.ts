@@ -1,3 +1,4 @@
+import type { AuditAction } from '@rpg/contract/audit';
 import { characterFeedMoved, NO_OWNER } from '@rpg/contract/characters';
 import * as words from '@rpg/contract/game-links';
 import type { Phrase } from '@rpg/contract/phrase';
@@ -9,6 +10,7 @@ import { permissionRoom, roomOf } from '../../core/hub';
 import { found, Refusal } from '../../core/refusal';
 import type { Caller } from '../access/caller';
 import { requireAuthorityOver } from '../access/rights';
+import { selectActiveMember } from '../accounts/queries';
 import { recordAudit } from '../audit/actions';
 import { reassignCharacters } from '../characters/actions';
 import { selectLinks } from '../characters/feed/queries';
@@ -34,7 +36,7 @@ async function linksChanged(tx: Tx, userId: string, proved: boolean): Promise<vo
 async function reportLoss(
   tx: Tx,
   { id, userId, name, gameAccountId }: GameLinkRow,
-  by: { actorId: string; action: string; why: (data: { account: string }) => Phrase },
+  by: { actorId: string; action: AuditAction; why: (data: { account: string }) => Phrase },
 ): Promise<void> {
   const subject = `gameLink:${id}`;
   await recordAudit(tx, { actorId: by.actorId, action: by.action, targetUserId: userId, subject });
@@ -51,7 +53,7 @@ async function reportLoss(
 /** Links the accounts to the member, and takes them from whoever held them. */
 export async function linkAccounts(tx: Tx, userId: string, proof: Proof) {
   const { db, now } = tx;
-  const member = found(await queries.selectActiveMember(db, userId), memberNotFound);
+  const member = found(await selectActiveMember(db, userId), memberNotFound);
   const own = (await queries.selectLinksOf(db, [userId])).map((link) => link.gameAccountId);
   const fresh = [...new Set(proof.gameAccountIds)].filter((id) => !own.includes(id));
   if (own.length + fresh.length > words.MAX_GAME_LINKS) {
@@ -74,7 +76,7 @@ export async function linkAccounts(tx: Tx, userId: string, proof: Proof) {
     await linksChanged(tx, link.userId, false);
   }
   await linksChanged(tx, userId, true);
-  return member;
+  return { userId, username: member.username };
 }
 
 async function unlink(tx: Tx, { id, userId, gameAccountId }: GameLinkRow): Promise<void> {

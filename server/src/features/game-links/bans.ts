@@ -2,6 +2,7 @@ import { gameLinksChanged } from '@rpg/contract/game-links';
 import { externalIdSchema } from '@rpg/contract/shapes';
 import { excerpt, isStorable, TEXT_LIMITS } from '@rpg/contract/text';
 
+import { chunks } from '../../core/chunks';
 import { fromIsoOrNull } from '../../core/clock';
 import { sharedValue } from '../../core/db/shared-value';
 import type { Tx } from '../../core/db/store';
@@ -41,8 +42,8 @@ async function inSlices(
   ids: string[],
   write: (tx: Tx, some: string[]) => Promise<void>,
 ): Promise<void> {
-  for (let start = 0; start < ids.length; start += SLICE_SIZE) {
-    await store.writeSlice((tx) => write(tx, ids.slice(start, start + SLICE_SIZE)));
+  for (const some of chunks(ids, SLICE_SIZE)) {
+    await store.writeSlice((tx) => write(tx, some));
   }
 }
 

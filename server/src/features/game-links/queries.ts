@@ -40,14 +40,6 @@ export const deleteLink = (db: Db, id: number) =>
 export const deleteLinksOf = (db: Db, userId: string) =>
   db.deleteFrom('gameLinks').where('userId', '=', userId).execute();
 
-export const selectActiveMember = (db: Db, id: string) =>
-  db
-    .selectFrom('users')
-    .select(['id as userId', 'username'])
-    .where('id', '=', id)
-    .where('state', '=', 'active')
-    .executeTakeFirst();
-
 export const insertCode = (db: Db, row: Schema['gameLinkCodes']) =>
   db.insertInto('gameLinkCodes').values(row).execute();
 

@@ -8,7 +8,9 @@ import {
 import { excerpt } from '@rpg/contract/text';
 
 import type { Tx } from '../../core/db/store';
-import type { Broadcast } from '../../links/owncast';
+import { recordLinkResult } from '../../core/link-health';
+import type { Services } from '../../core/services';
+import { type Broadcast, readBroadcast } from '../../links/owncast';
 import { parseAsOf } from '../access/ingest';
 import {
   type Audience,
@@ -50,7 +52,7 @@ export async function acceptEvent(tx: Tx, event: OutsideEvent): Promise<EventOut
 }
 
 /** A broadcast is known by its start, so no failed poll or restart announces it again. */
-export async function noteBroadcast(
+async function noteBroadcast(
   tx: Tx,
   broadcast: Broadcast | null,
   channel: { name: string; address: string },
@@ -64,5 +66,20 @@ export async function noteBroadcast(
     link: channel.address,
     subject: OWNCAST_SUBJECT,
     createdAt: Math.min(broadcast.startedAt, tx.now),
+  });
+}
+
+export async function pollOwncast(
+  { settings, store }: Services,
+  stopping: AbortSignal,
+): Promise<void> {
+  const { live, name } = settings.current;
+  if (!live) return;
+  const result = await readBroadcast(live.owncast, stopping).catch((error: Error) => error);
+  if (stopping.aborted) return;
+  await store.write(async (tx) => {
+    if (result instanceof Error) return recordLinkResult(tx, 'live', result.message);
+    await noteBroadcast(tx, result, { name, address: live.owncast });
+    await recordLinkResult(tx, 'live', null);
   });
 }

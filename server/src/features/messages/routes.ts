@@ -2,40 +2,24 @@ import * as calls from '@rpg/contract/messages';
 import { DONE } from '@rpg/contract/shapes';
 
 import type { Feature } from '../access/api';
-import { bridgeOf } from '../bridge/bridge';
-import { withWebsite } from '../bridge/writing/ask';
 import { resolveLinks } from '../forum/reading/website-parts';
-import type { Sender } from '../forum/writers/writer';
-import { deleteOwnCopy, fileConversation, markRead } from './actions';
+import { fileConversation, markRead } from './actions';
 import { changePrivacy, privacyOf, relayTyping } from './privacy';
 import { readConversation, readInbox } from './reading/conversations';
-import { selectHeld, selectHeldIds } from './reading/queries';
+import { selectHeldIds } from './reading/queries';
 import { searchMessages } from './reading/search';
-import { type MessageDraft, sendOwnMessage, showSent } from './sending';
 import { createReaders } from './website/readers';
-import { deleteOnWebsite, findOnWebsite, sendOnWebsite } from './website/writing';
+import { messageWriters } from './writers';
 
 export const messageRoutes: Feature = (api, services) => {
   const { clock, hub, store } = services;
   const readerOf = createReaders(services);
-  const sends = { store, finders: api.sendFinders };
-
-  api.sendFinders.set('message', (action, key) =>
-    withWebsite(services, (bridge) => findOnWebsite(bridge, action, key)),
-  );
+  const { send, remove } = messageWriters(api, services);
 
   api.readableSubjects.set('pm', async (caller, ids) => {
     const reader = await readerOf(caller);
     return reader.ownOnly ? selectHeldIds(store.db, reader, ids) : ids;
   });
-
-  async function send(sender: Sender, draft: MessageDraft) {
-    const message =
-      (bridgeOf(services) &&
-        (await withWebsite(services, (bridge) => sendOnWebsite(bridge, sends, sender, draft)))) ??
-      (await store.write((tx) => sendOwnMessage(tx, sender.caller, draft)));
-    return showSent(store.db, message, clock());
-  }
 
   api.http(calls.listConversations, async ({ caller, query }) =>
     readInbox(store.db, await readerOf(caller), query),
@@ -68,13 +52,7 @@ export const messageRoutes: Feature = (api, services) => {
     return store.write((tx) => fileConversation(tx, reader, Number(params.id), body));
   });
   api.http(calls.deletePrivateMessage, async ({ caller, address, params }) => {
-    const reader = await readerOf(caller);
-    const externalId = (await selectHeld(store.db, reader, Number(params.id)))?.externalId;
-    if (externalId)
-      await withWebsite(services, (bridge) =>
-        deleteOnWebsite(bridge, { caller, address }, externalId),
-      );
-    else await store.write((tx) => deleteOwnCopy(tx, reader, Number(params.id)));
+    await remove({ caller, address }, await readerOf(caller), Number(params.id));
     return DONE;
   });
   api.http(calls.readMessagePrivacy, ({ caller }) => privacyOf(store.db, caller.id));

@@ -3,18 +3,15 @@ import * as reports from '@rpg/contract/reports';
 import * as sanctions from '@rpg/contract/sanctions';
 import { DONE } from '@rpg/contract/shapes';
 
-import { Refusal } from '../../core/refusal';
-import { createOnce } from '../access/actions';
 import type { Feature } from '../access/api';
 import { rateLimit } from '../access/rate-limit';
 import { boardWriters } from '../forum/writers/choose';
 import { recordOf } from './actions';
-import { resolveReport, undoClosing } from './reports/closing';
-import { recordReport } from './reports/filing';
-import { countVisibleReports, readReport, readReports } from './reports/views';
-import { applyMute, liftMute } from './sanctions/mutes';
-import { applyBulkRemoval, countRecent, undoBulkRemoval } from './sanctions/bulk-removals';
-import { readMute, readBulkRemoval } from './sanctions/views';
+import { resolveOnce, undoClosing } from './reports/closing';
+import { fileOnce } from './reports/filing';
+import { countVisibleReports, readReports } from './reports/views';
+import { liftMute, muteOnce } from './sanctions/mutes';
+import { countRecent, removeOnce, undoBulkRemoval } from './sanctions/bulk-removals';
 import { setHidden, contentBy } from './content/actions';
 
 const reportRoutes: Feature = (api, services) => {
@@ -23,20 +20,12 @@ const reportRoutes: Feature = (api, services) => {
   const writers = boardWriters(api, services);
 
   api.http(reports.fileReport, async (call) => {
-    const { caller } = call;
-    const { clientKey, ...filing } = call.body;
+    const { caller, body } = call;
     await reporting.spend(caller.id);
-    const postId = Number(filing.subject.id);
-    const writer = filing.subject.kind === 'post' ? await writers.ofPost(call, postId) : null;
-    if (writer?.report) return writer.report(call, postId, filing).then(() => DONE);
-    await store.write((tx) =>
-      createOnce(
-        tx,
-        { authorId: caller.id, clientKey, content: ['report', filing] },
-        () => recordReport(tx, caller, filing),
-        async (id) => ({ id: String(id) }),
-      ),
-    );
+    const postId = Number(body.subject.id);
+    const writer = body.subject.kind === 'post' ? await writers.ofPost(call, postId) : null;
+    if (writer?.report) await writer.report(call, postId, body);
+    else await store.write((tx) => fileOnce(tx, caller, body));
     return DONE;
   });
 
@@ -52,15 +41,8 @@ const reportRoutes: Feature = (api, services) => {
     store.write((tx) => undoClosing(tx, caller, Number(params.id))),
   );
 
-  api.http(reports.closeReport, ({ caller, params, body: { clientKey, ...resolution } }) =>
-    store.write((tx) =>
-      createOnce(
-        tx,
-        { authorId: caller.id, clientKey, content: ['resolution', params.id, resolution] },
-        () => resolveReport(tx, caller, Number(params.id), resolution),
-        (id) => readReport(tx.db, caller, id, tx.now),
-      ),
-    ),
+  api.http(reports.closeReport, ({ caller, params, body }) =>
+    store.write((tx) => resolveOnce(tx, caller, params.id, body)),
   );
 };
 
@@ -84,34 +66,16 @@ const sanctionRoutes: Feature = (api, { store, clock }) => {
     countRecent(store.db, caller, params.id, query, clock()),
   );
 
-  api.http(sanctions.removeInBulk, ({ caller, params, body: { clientKey, ...order } }) =>
-    store.write((tx) =>
-      createOnce(
-        tx,
-        { authorId: caller.id, clientKey, content: ['bulkRemoval', params.id, order] },
-        async () => {
-          const bulkRemoval = await applyBulkRemoval(tx, caller, params.id, order);
-          if (!bulkRemoval) throw new Refusal('conflict', sanctions.nothingToRemove());
-          return bulkRemoval;
-        },
-        (id) => readBulkRemoval(tx.db, id),
-      ),
-    ),
+  api.http(sanctions.removeInBulk, ({ caller, params, body }) =>
+    store.write((tx) => removeOnce(tx, caller, params.id, body)),
   );
 
   api.http(sanctions.revokeBulkRemoval, ({ caller, params }) =>
     store.write((tx) => undoBulkRemoval(tx, caller, Number(params.id))),
   );
 
-  api.http(sanctions.muteMember, ({ caller, params, body: { clientKey, ...order } }) =>
-    store.write((tx) =>
-      createOnce(
-        tx,
-        { authorId: caller.id, clientKey, content: ['mute', params.id, order] },
-        () => applyMute(tx, caller, params.id, order),
-        (id) => readMute(tx.db, id, tx.now),
-      ),
-    ),
+  api.http(sanctions.muteMember, ({ caller, params, body }) =>
+    store.write((tx) => muteOnce(tx, caller, params.id, body)),
   );
 
   api.http(sanctions.revokeMute, ({ caller, params }) =>

@@ -6,6 +6,7 @@ import {
 } from '@rpg/contract/notifications';
 import { textOf, type Wording } from '@rpg/contract/phrase';
 
+import { chunks } from '../../core/chunks';
 import { MINUTE } from '../../core/clock';
 import type { Tx } from '../../core/db/store';
 import { toStoredPhrase } from '../../core/db/stored-phrase';
@@ -81,8 +82,7 @@ export async function reviseNotifications(
 /** Takes notifications out of the inbox, and so off the screens that already show them. */
 export async function withdrawNotifications(tx: Tx, subjects: string[]): Promise<void> {
   const recipients = new Set<string>();
-  for (let start = 0; start < subjects.length; start += SUBJECTS_PER_STATEMENT) {
-    const some = subjects.slice(start, start + SUBJECTS_PER_STATEMENT);
+  for (const some of chunks(subjects, SUBJECTS_PER_STATEMENT)) {
     for (const row of await queries.deleteBySubjects(tx.db, some)) recipients.add(row.recipient);
   }
   tx.afterCommit((hub) => recipients.forEach((recipient) => announceChange(hub, recipient)));

@@ -20,6 +20,7 @@ import { found } from '../../core/refusal';
 import { createOnce } from '../access/actions';
 import type { Caller } from '../access/caller';
 import { requireAuthorityOver, requireRight } from '../access/rights';
+import { selectActiveMember } from '../accounts/queries';
 import { recordAudit } from '../audit/actions';
 import { notify } from '../notifications/actions';
 import { prefsOf } from '../notifications/prefs';
@@ -48,7 +49,7 @@ const toPush = (row: queries.PushRow, now: number): PushMessage => ({
 
 async function audienceOf(db: Db, userId?: string | null): Promise<PushAudience> {
   if (!userId) return queries.countEveryone(db);
-  found(await queries.selectActiveMember(db, userId), memberNotFound);
+  found(await selectActiveMember(db, userId), memberNotFound);
   return { audience: 1, optedOut: (await prefsOf(db, userId)).push ? 0 : 1 };
 }
 

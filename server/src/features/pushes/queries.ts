@@ -31,14 +31,6 @@ export const insertPush = (db: Db, row: Insertable<Schema['pushes']>) =>
 export const linkNotification = (db: Db, id: number, notificationId: number | null) =>
   db.updateTable('pushes').set({ notificationId }).where('id', '=', id).execute();
 
-export const selectActiveMember = (db: Db, id: string) =>
-  db
-    .selectFrom('users')
-    .select('id')
-    .where('id', '=', id)
-    .where('state', '=', 'active')
-    .executeTakeFirst();
-
 /** Counts all and subtracts the few who have left, so that no account row is read. */
 export async function countEveryone(db: Db): Promise<PushAudience> {
   const count = db.fn.countAll().as('count');

@@ -3,6 +3,7 @@ import { setImmediate as nextTurn } from 'node:timers/promises';
 import { externalIdSchema } from '@rpg/contract/shapes';
 import { excerpt, isStorable } from '@rpg/contract/text';
 
+import { chunks } from '../../core/chunks';
 import type { Services } from '../../core/services';
 import type { SiteGroup } from '../../links/website/account-source';
 import { setGroupDetails } from '../access/groups/actions';
@@ -35,8 +36,7 @@ export const withFittedText = (account: FedAccount): FedAccount => ({
 export async function mirrorAccounts({ store }: Services, accounts: FedAccount[], feed: Feed) {
   const outcomes: Outcome[] = [];
   const newcomers: FedAccount[] = [];
-  for (let start = 0; start < accounts.length; start += SLICE_SIZE) {
-    const slice = accounts.slice(start, start + SLICE_SIZE);
+  for (const slice of chunks(accounts, SLICE_SIZE)) {
     const hasId = slice.map(({ id }) => externalIdSchema.safeParse(id).success);
     const records = slice.filter((_, index) => hasId[index]).map(withFittedText);
     const plan = await planAccounts(store.db, records, feed);
@@ -66,11 +66,8 @@ export async function deactivateMissing(
 ): Promise<string | null> {
   const gone = { missing: ids.length, total, empty };
   const halt = await store.write((tx) => haltOnMassDisappearance(tx, 'accounts', gone));
-  for (let start = 0; !halt && start < ids.length; start += SLICE_SIZE) {
-    await store.writeSlice((tx) =>
-      deactivateAccounts(tx, ids.slice(start, start + SLICE_SIZE), asOf),
-    );
-  }
+  for (const some of chunks(halt ? [] : ids, SLICE_SIZE))
+    await store.writeSlice((tx) => deactivateAccounts(tx, some, asOf));
   return halt;
 }
 

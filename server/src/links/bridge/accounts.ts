@@ -1,3 +1,4 @@
+import { chunks } from '../../core/chunks';
 import { SECOND, toIsoOrNull } from '../../core/clock';
 import type { BridgeSettings } from '../../core/settings/website';
 import { secondFactorObstacle } from '../passwords/one-time-code';
@@ -9,7 +10,7 @@ import type {
 } from '../website/account-source';
 import { LinkFailure } from '../website/failure';
 import { WebsiteRefusal } from './client';
-import { type BridgeCall, chunks, connect } from './connection';
+import { type BridgeCall, connect } from './connection';
 import { MAX_IDS } from './protocol';
 import type { BridgeAccount } from './records';
 

@@ -27,10 +27,6 @@ export const connect =
     }
   };
 
-export function* chunks<Item>(items: Item[], size: number): Generator<Item[]> {
-  for (let start = 0; start < items.length; start += size) yield items.slice(start, start + size);
-}
-
 export async function readRightsClasses(call: BridgeCall): Promise<RightsClass[]> {
   const classes: RightsClass[] = [];
   let after: string | undefined;

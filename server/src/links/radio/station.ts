@@ -131,7 +131,7 @@ export async function openStation<Result>(
 }
 
 /** How long a stream gets to name its title. */
-export const TITLE_WAIT_MS = 8000;
+const TITLE_WAIT_MS = 8000;
 
 /** Listens just long enough to hear the title. Throws when phones could not play the stream. */
 export async function readStation(address: string, options: OpenOptions = {}) {

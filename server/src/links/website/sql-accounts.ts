@@ -2,6 +2,7 @@ import type { StoredPassword } from '@rpg/contract/accounts';
 import type { Restriction } from '@rpg/contract/restrictions';
 import { decodeHTMLStrict } from 'entities/decode';
 
+import { chunks } from '../../core/chunks';
 import { RECHECK_BATCH, type SiteAccount, type SiteGroup } from './account-source';
 import { type Ban, collectBans } from './bans';
 import { flagOf, type Row, textOf, timeOf } from './cells';
@@ -108,8 +109,7 @@ export async function* accountsWithIds(
   now: number,
   ids: string[],
 ) {
-  for (let start = 0; start < ids.length; start += RECHECK_BATCH) {
-    const asked = ids.slice(start, start + RECHECK_BATCH);
+  for (const asked of chunks(ids, RECHECK_BATCH)) {
     const details = await detailsOf(source, reader, now, asked);
     const rows = await reader.rows(among(source.accounts, 'id', asked), asked);
     yield rows.map((row) => accountOf(source, reader, row, details));

@@ -107,5 +107,3 @@ export async function startWebsite() {
     },
   };
 }
-
-export type TestWebsite = Awaited<ReturnType<typeof startWebsite>>;

@@ -2,6 +2,7 @@ import { isDeepStrictEqual } from 'node:util';
 
 import { GAME_GROUP_PREFIX, groupIdSchema } from '@rpg/contract/groups';
 
+import { chunks } from '../../../core/chunks';
 import { toFlag } from '../../../core/db/flag';
 import type { Db, Tx } from '../../../core/db/store';
 import type { GroupSource } from '../../../core/db/tables/groups';
@@ -27,12 +28,6 @@ export interface GroupDetails {
 /** So that a website cannot grant a game's group, nor the game a website's. */
 const belongsTo = (source: GroupSource, id: string): boolean =>
   groupIdSchema.safeParse(id).success && id.startsWith(GAME_GROUP_PREFIX) === (source === 'game');
-
-async function insertAll<Row>(rows: Row[], insert: (some: Row[]) => Promise<unknown>) {
-  for (let start = 0; start < rows.length; start += ROWS_PER_INSERT) {
-    await insert(rows.slice(start, start + ROWS_PER_INSERT));
-  }
-}
 
 /** Those that `setGroups` would change, found by reading alone. Of two for one member, the later stands. */
 export async function changedMemberships(
@@ -64,7 +59,7 @@ export async function setGroups(
     groups.map((groupId) => ({ userId, groupId, source })),
   );
   await queries.deleteMemberships(tx.db, source, userIds);
-  await insertAll(rows, (some) => queries.insertMemberships(tx.db, some));
+  for (const some of chunks(rows, ROWS_PER_INSERT)) await queries.insertMemberships(tx.db, some);
   await accessChanged(tx, userIds);
 }
 
@@ -99,6 +94,7 @@ export async function setGroupDetails(
   );
   if (isDeepStrictEqual(wanted, byId(await queries.selectDetailsFrom(tx.db, source)))) return;
   await queries.deleteDetails(tx.db, source);
-  await insertAll([...wanted.values()], (some) => queries.insertDetails(tx.db, some));
+  for (const some of chunks([...wanted.values()], ROWS_PER_INSERT))
+    await queries.insertDetails(tx.db, some);
   tx.afterCommit((hub) => hub.raise(everyonesAccessChanged, null));
 }

@@ -1,6 +1,6 @@
+import { chunks } from '../../../core/chunks';
 import type { Db } from '../../../core/db/store';
 import { readGroups, toSiteAccount } from '../../../links/bridge/accounts';
-import { chunks } from '../../../links/bridge/connection';
 import { MAX_IDS } from '../../../links/bridge/protocol';
 import { SLICE_SIZE } from '../../access/ingest';
 import { applyAccounts, deactivateAccounts, LINKED_SOURCES } from '../../accounts/actions';
@@ -10,7 +10,7 @@ import type { Bridge } from '../bridge';
 import { selectBannedIds, selectOrigins } from './queries';
 
 /** Which of these ids of the website's are the same members here. A namesake by ingest is not. */
-export async function lookUpMembers(db: Db, accountIds: (string | null)[]): Promise<Set<string>> {
+async function lookUpMembers(db: Db, accountIds: (string | null)[]): Promise<Set<string>> {
   const ids = [...new Set(accountIds)].filter((id) => id !== null);
   const rows = ids.length > 0 ? await selectOrigins(db, ids) : [];
   const members = rows.filter(

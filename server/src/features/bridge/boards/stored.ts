@@ -1,5 +1,4 @@
 import { sharedValue } from '../../../core/db/shared-value';
-import type { Db } from '../../../core/db/store';
 import type { BridgeBoard, RightsClass } from '../../../links/bridge/records';
 
 export type ClassRights = Pick<RightsClass, 'boards' | 'messages'>;
@@ -10,7 +9,3 @@ export const storedBoards = sharedValue<BridgeBoard[]>('bridge.boards');
 export const storedRights = sharedValue<Classes>('bridge.rights');
 /** When the reading began that the stored rights came from. */
 export const rightsReadAt = sharedValue<number>('bridge.rightsReadAt');
-
-/** What the website lets members of a class do with private messages. */
-export const messageRightsOf = async (db: Db, rightsClass: string | null) =>
-  (await storedRights.read(db))?.[rightsClass ?? '']?.messages ?? [];

@@ -3,9 +3,10 @@ import { isDeepStrictEqual } from 'node:util';
 import type { Restriction } from '@rpg/contract/restrictions';
 import pLimit, { type LimitFunction } from 'p-limit';
 
+import { chunks } from '../../../core/chunks';
 import { MINUTE } from '../../../core/clock';
 import type { Store, Tx } from '../../../core/db/store';
-import { chunks, readRightsClasses } from '../../../links/bridge/connection';
+import { readRightsClasses } from '../../../links/bridge/connection';
 import type { RightsClass } from '../../../links/bridge/records';
 import { accessChanged } from '../../access/actions';
 import { SLICE_SIZE } from '../../access/ingest';

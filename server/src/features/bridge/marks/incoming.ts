@@ -1,7 +1,7 @@
+import { chunks } from '../../../core/chunks';
 import type { Schema } from '../../../core/db/schema';
 import type { Tx } from '../../../core/db/store';
 import type { ThreadRow } from '../../../core/db/tables/forum';
-import { chunks } from '../../../links/bridge/connection';
 import type { BridgeReadMarks } from '../../../links/bridge/records';
 import { tellDevices } from '../../forum/unread/actions';
 import { selectSignedIn } from '../accounts/queries';

@@ -1,7 +1,7 @@
 import { setImmediate as nextTurn } from 'node:timers/promises';
 
+import { chunks } from '../../../core/chunks';
 import type { Tx } from '../../../core/db/store';
-import { chunks } from '../../../links/bridge/connection';
 import { BLOCK_SIZE, MAX_IDS } from '../../../links/bridge/protocol';
 import { LinkFailure } from '../../../links/website/failure';
 import type { BridgedKind } from '../../website/halt';

@@ -7,7 +7,7 @@ import { POSTS, THREADS } from '../threads/collections';
 import type { AnyCollection } from './collection';
 
 /** Posts come first, as they bring their threads. */
-export const COLLECTIONS: AnyCollection[] = [POSTS, THREADS, MESSAGES];
+const COLLECTIONS: AnyCollection[] = [POSTS, THREADS, MESSAGES];
 
 /** Reads again what the entries name. It is run again if the server stops before they are acknowledged. */
 export type ChangeHandler = (bridge: Bridge, ids: number[]) => Promise<unknown>;

@@ -1,6 +1,6 @@
+import { chunks } from '../../../core/chunks';
 import type { Db } from '../../../core/db/store';
 import type { UserRow } from '../../../core/db/tables/accounts';
-import { chunks } from '../../../links/bridge/connection';
 import { MAX_IDS } from '../../../links/bridge/protocol';
 import type { BridgeMessage } from '../../../links/bridge/records';
 import { LINKED_SOURCES } from '../../accounts/actions';

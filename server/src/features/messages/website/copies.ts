@@ -1,8 +1,8 @@
 import { mailboxChanged } from '@rpg/contract/messages';
 import { DELETED_MEMBER_NAME } from '@rpg/contract/user';
 
+import { chunks } from '../../../core/chunks';
 import { roomOf } from '../../../core/hub';
-import { chunks } from '../../../links/bridge/connection';
 import { type Classes, storedRights } from '../../bridge/boards/stored';
 import type { Slice } from '../../bridge/sync/collection';
 import { selectIgnore } from '../../ignores/queries';

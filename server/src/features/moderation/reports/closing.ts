@@ -1,3 +1,4 @@
+import type { AuditAction } from '@rpg/contract/audit';
 import {
   actionWasTaken,
   alreadyClosed,
@@ -12,6 +13,7 @@ import {
 import type { Tx } from '../../../core/db/store';
 import type { ReportRow } from '../../../core/db/tables/moderation';
 import { Refusal } from '../../../core/refusal';
+import { createOnce } from '../../access/actions';
 import type { Caller } from '../../access/caller';
 import { requireAuthorityOver } from '../../access/rights';
 import { recordAudit } from '../../audit/actions';
@@ -47,14 +49,14 @@ async function tellReporters(tx: Tx, { id, authorId }: ReportRow, acted: boolean
   }
 }
 
-async function record(tx: Tx, admin: Caller, row: ReportRow, action: string): Promise<void> {
+async function record(tx: Tx, admin: Caller, row: ReportRow, action: AuditAction): Promise<void> {
   const subject = `${row.kind}:${row.subjectId}`;
   await recordAudit(tx, { actorId: admin.id, action, targetUserId: row.authorId, subject });
   await announceReport(tx, admin, row.authorId);
 }
 
 /** Carries out the whole resolution and closes the report, or does none of it. */
-export async function resolveReport(
+async function resolveReport(
   tx: Tx,
   admin: Caller,
   id: number,
@@ -86,6 +88,19 @@ export async function resolveReport(
   await record(tx, admin, row, acted ? 'report.settle' : 'report.dismiss');
   return readReport(db, admin, id, now);
 }
+
+export const resolveOnce = (
+  tx: Tx,
+  admin: Caller,
+  reportId: string,
+  { clientKey, ...resolution }: Resolution & { clientKey: string },
+): Promise<Report> =>
+  createOnce(
+    tx,
+    { authorId: admin.id, clientKey, content: ['resolution', reportId, resolution] },
+    () => resolveReport(tx, admin, Number(reportId), resolution),
+    (id) => readReport(tx.db, admin, id, tx.now),
+  );
 
 /** A subject has one open report, so any that was filed since joins this one. */
 export async function undoClosing(tx: Tx, admin: Caller, id: number): Promise<Report> {

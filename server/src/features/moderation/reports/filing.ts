@@ -8,8 +8,9 @@ import {
 
 import type { Db, Tx } from '../../../core/db/store';
 import { found, Refusal } from '../../../core/refusal';
+import { createOnce } from '../../access/actions';
 import type { Caller } from '../../access/caller';
-import { selectMember } from '../sanctions/queries';
+import { selectUnerasedMember } from '../../accounts/queries';
 import { selectContent } from '../content/queries';
 import * as queries from './queries';
 import { announceReport } from './visibility';
@@ -19,7 +20,7 @@ type Filing = Omit<ParsedInput<typeof fileReport>['body'], 'clientKey'>;
 /** The subject's author and text now, if it is something that the reporter can see. */
 async function evidenceOf(db: Db, { kind, id }: ReportSubject, reporter: Caller) {
   if (kind === 'member') {
-    const member = await selectMember(db, id);
+    const member = await selectUnerasedMember(db, id);
     return member && { authorId: member.id, text: member.username };
   }
   if (kind === 'pm') return queries.selectReceivedMessage(db, Number(id), reporter.id);
@@ -29,11 +30,7 @@ async function evidenceOf(db: Db, { kind, id }: ReportSubject, reporter: Caller)
 }
 
 /** Returns the id of the report that the filing joined. */
-export async function recordReport(
-  tx: Tx,
-  reporter: Caller,
-  given: Filing,
-): Promise<{ id: string }> {
+async function recordReport(tx: Tx, reporter: Caller, given: Filing): Promise<{ id: string }> {
   const { db, now } = tx;
   const reporterId = reporter.id;
   const { subject, reason, note = null } = given;
@@ -53,3 +50,15 @@ export async function recordReport(
   }
   return { id: String(reportId) };
 }
+
+export const fileOnce = (
+  tx: Tx,
+  reporter: Caller,
+  { clientKey, ...filing }: Filing & { clientKey: string },
+) =>
+  createOnce(
+    tx,
+    { authorId: reporter.id, clientKey, content: ['report', filing] },
+    () => recordReport(tx, reporter, filing),
+    async (id) => ({ id: String(id) }),
+  );

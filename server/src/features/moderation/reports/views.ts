@@ -16,9 +16,9 @@ import type { ReportRow } from '../../../core/db/tables/moderation';
 import { found } from '../../../core/refusal';
 import type { Caller } from '../../access/caller';
 import { rightsOf } from '../../access/rights';
+import { selectUnerasedMember } from '../../accounts/queries';
 import { type People, peopleOf } from '../../audit/people';
 import { mayMute } from '../authority';
-import { selectMember } from '../sanctions/queries';
 import { readMute, readBulkRemoval } from '../sanctions/views';
 import { toContent } from '../content/actions';
 import { selectContent } from '../content/queries';
@@ -55,7 +55,7 @@ async function outcomeOf(
 
 async function toReport(db: Db, viewer: Caller, row: ReportRow, now: number): Promise<Report> {
   const reports = await queries.selectFilings(db, row.id);
-  const author = await selectMember(db, row.authorId);
+  const author = await selectUnerasedMember(db, row.authorId);
   const person = await peopleOf(db, [
     row.authorId,
     row.closedBy,

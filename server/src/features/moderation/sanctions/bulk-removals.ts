@@ -1,18 +1,20 @@
 import type { Answer, ParsedInput } from '@rpg/contract/call';
 import {
-  type previewBulkRemoval,
-  type BulkRemoval,
   BULK_REMOVAL_LIMIT,
+  type BulkRemoval,
   bulkRemovalNotFound,
   type BulkRemovalOrder,
   itemCount,
+  nothingToRemove,
+  type previewBulkRemoval,
 } from '@rpg/contract/sanctions';
 
 import { HOUR } from '../../../core/clock';
 import { cursorOf } from '../../../core/db/paging';
 import type { Db, Tx } from '../../../core/db/store';
 import type { BulkRemovalRow } from '../../../core/db/tables/moderation';
-import { found } from '../../../core/refusal';
+import { found, Refusal } from '../../../core/refusal';
+import { createOnce } from '../../access/actions';
 import type { Caller } from '../../access/caller';
 import { requireAuthorityOver, requireAuthorityToUndo } from '../../access/rights';
 import { recordAudit } from '../../audit/actions';
@@ -89,6 +91,22 @@ export async function applyBulkRemoval(
   );
   await carryOut(tx, admin, bulkRemoval, itemIds, true);
   return toBulkRemoval(db, bulkRemoval);
+}
+
+export function removeOnce(
+  tx: Tx,
+  admin: Caller,
+  userId: string,
+  { clientKey, ...order }: BulkRemovalOrder & { clientKey: string },
+): Promise<BulkRemoval> {
+  async function create(): Promise<BulkRemoval> {
+    const bulkRemoval = await applyBulkRemoval(tx, admin, userId, order);
+    if (!bulkRemoval) throw new Refusal('conflict', nothingToRemove());
+    return bulkRemoval;
+  }
+
+  const send = { authorId: admin.id, clientKey, content: ['bulkRemoval', userId, order] };
+  return createOnce(tx, send, create, (id) => readBulkRemoval(tx.db, id));
 }
 
 export async function undoBulkRemoval(tx: Tx, admin: Caller, id: number): Promise<BulkRemoval> {

@@ -12,9 +12,10 @@ import {
 import { MINUTE } from '../../../core/clock';
 import type { Tx } from '../../../core/db/store';
 import { found, Refusal } from '../../../core/refusal';
-import { accessChanged } from '../../access/actions';
+import { accessChanged, createOnce } from '../../access/actions';
 import type { Caller } from '../../access/caller';
 import { requireAuthorityOver, requireAuthorityToUndo } from '../../access/rights';
+import { selectUnerasedMember } from '../../accounts/queries';
 import { recordAudit } from '../../audit/actions';
 import { tellModerators } from '../announce';
 import * as queries from './queries';
@@ -28,7 +29,7 @@ export async function applyMute(
   { minutes, reason, shorten }: MuteOrder,
 ): Promise<Mute> {
   const { db, now } = tx;
-  const member = found(await queries.selectMember(db, userId), memberNotFound);
+  const member = found(await selectUnerasedMember(db, userId), memberNotFound);
   await requireAuthorityOver(db, admin, userId);
   if (member.role === 'admin') throw new Refusal('invalid', adminNotMutable());
   if (userId === admin.id) throw new Refusal('forbidden', notOnYourself());
@@ -61,6 +62,19 @@ export async function applyMute(
   tellModerators(tx);
   return toMute(db, row, now);
 }
+
+export const muteOnce = (
+  tx: Tx,
+  admin: Caller,
+  userId: string,
+  { clientKey, ...order }: MuteOrder & { clientKey: string },
+): Promise<Mute> =>
+  createOnce(
+    tx,
+    { authorId: admin.id, clientKey, content: ['mute', userId, order] },
+    () => applyMute(tx, admin, userId, order),
+    (id) => readMute(tx.db, id, tx.now),
+  );
 
 /** Lifting a mute that has ended or been replaced does nothing, least of all to its successor. */
 export async function liftMute(tx: Tx, admin: Caller, id: number): Promise<Mute> {

@@ -6,14 +6,6 @@ import type { Db } from '../../../core/db/store';
 
 const RECORD_LENGTH = 20;
 
-export const selectMember = (db: Db, id: string) =>
-  db
-    .selectFrom('users')
-    .select(['id', 'username', 'role', 'mutedUntil'])
-    .where('id', '=', id)
-    .where('state', '!=', 'erased')
-    .executeTakeFirst();
-
 export const updateMuted = (
   db: Db,
   id: string,
