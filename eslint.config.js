@@ -19,6 +19,11 @@ const BOTTOM_FEATURES = ['access', 'audit', 'notifications'];
 const zones = [
   ...downward('app/src', ['app', 'components', 'lib', 'theme']),
   ...downward('server/src', ['cli', 'demo', 'features', 'links', 'core']),
+  {
+    target: ['app/src/app', 'app/src/components'],
+    from: 'app/src/lib/api/client.ts',
+    message: "Call the server from a hook or function of the feature's lib folder.",
+  },
   { target: 'contract', from: ['app', 'server'] },
   { target: 'app', from: 'server' },
   { target: 'server', from: 'app' },

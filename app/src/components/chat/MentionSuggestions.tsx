@@ -1,11 +1,10 @@
 import { t } from '@lingui/core/macro';
 import { isolate } from '@rpg/contract/bidi';
 import type { Channel } from '@rpg/contract/chat';
-import { suggestMentions, SUGGESTIONS_LISTED } from '@rpg/contract/chatboxes';
+import { SUGGESTIONS_LISTED } from '@rpg/contract/chatboxes';
 import { mentionBefore } from '@rpg/contract/mentions';
 import type { Person } from '@rpg/contract/moderation';
-import { isStorable, searchKey } from '@rpg/contract/text';
-import { keepPreviousData, useQuery } from '@tanstack/react-query';
+import { searchKey } from '@rpg/contract/text';
 import { useState } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 
@@ -14,7 +13,7 @@ import { AppText } from '@/components/ui/AppText';
 import { Initial } from '@/components/ui/Initial';
 import { Touchable } from '@/components/ui/Touchable';
 import { cursorAfterEdit, withMention } from '@/lib/chat/typed-mention';
-import { callQuery } from '@/lib/query/options';
+import { useReadersNamed } from '@/lib/chat/use-readers-named';
 import { space, TOUCH_SIZE } from '@/theme/tokens';
 
 interface MentionSuggestionsProps extends Typing {
@@ -26,20 +25,11 @@ interface MentionSuggestionsProps extends Typing {
 export function MentionSuggestions({ channel, speakers, text, replace }: MentionSuggestionsProps) {
   const [typed, setTyped] = useState({ text, cursor: 0 });
   if (typed.text !== text) setTyped({ text, cursor: cursorAfterEdit(typed.text, text) });
-  // Once no name begins so, the rest of the sentence asks the server nothing.
-  const [unknown, setUnknown] = useState<string>();
-
   const q = mentionBefore(typed.text, typed.cursor)?.name;
-  const asking = q !== undefined && isStorable(q) && !(unknown && q.startsWith(unknown));
-  const { data, isPlaceholderData } = useQuery({
-    ...callQuery(suggestMentions, { params: { channel }, query: { q } }),
-    enabled: asking,
-    placeholderData: keepPreviousData,
-  });
-  if (asking && q && !isPlaceholderData && data?.items.length === 0) setUnknown(q);
+  const readers = useReadersNamed(channel, q);
   if (q === undefined) return null;
 
-  const matches = [...speakers(), ...(data?.items ?? [])].filter(({ name }) =>
+  const matches = [...speakers(), ...readers].filter(({ name }) =>
     searchKey(name).startsWith(searchKey(q) + (q.endsWith(' ') ? ' ' : '')),
   );
   const members = [...new Map(matches.map((member) => [member.id, member])).values()];

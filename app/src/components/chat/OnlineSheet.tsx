@@ -1,7 +1,5 @@
 import { plural, t } from '@lingui/core/macro';
 import type { Channel } from '@rpg/contract/chat';
-import { changePresence, listOnline, readPresence } from '@rpg/contract/chatboxes';
-import { useMutation, useQuery } from '@tanstack/react-query';
 import { router } from 'expo-router';
 
 import { AppText } from '@/components/ui/AppText';
@@ -12,40 +10,25 @@ import { Panel } from '@/components/ui/Panel';
 import { QueryState } from '@/components/ui/QueryView';
 import { Sheet } from '@/components/ui/Sheet';
 import { SwitchRow } from '@/components/ui/SwitchRow';
-import { request } from '@/lib/api/client';
-import { toastFailure } from '@/lib/api/toast-failure';
+import { useHiding, useOnlineMembers } from '@/lib/chat/use-presence';
 import { profileLink } from '@/lib/forum/places';
-import { usePolledQuery } from '@/lib/polling';
-import { callQuery } from '@/lib/query/options';
-import { refreshCalls } from '@/lib/query/refresh';
-
-const POLL_MS = 15_000;
 
 function HidingSwitch() {
-  const { data } = useQuery({ ...callQuery(readPresence, {}), staleTime: 0 });
-  const { mutate, isPending, variables } = useMutation({
-    mutationFn: (hidden: boolean) => request(changePresence, { body: { hidden } }),
-    onSuccess: () => refreshCalls(readPresence, listOnline),
-    onError: (error, hidden): void => toastFailure(error, () => mutate(hidden)),
-  });
+  const { hidden, busy, setHidden } = useHiding();
   return (
     <SwitchRow
       icon="eye-off-outline"
       label={t`Hide that I am online`}
       hint={t`Staff who look you up can still see it.`}
-      value={isPending ? variables : !!data?.hidden}
-      disabled={!data || isPending}
-      onChange={mutate}
+      value={hidden}
+      disabled={busy}
+      onChange={setHidden}
     />
   );
 }
 
 export function OnlineSheet({ channel, onClose }: { channel: Channel; onClose: () => void }) {
-  const query = usePolledQuery({
-    ...callQuery(listOnline, { params: { channel } }),
-    staleTime: 0,
-    refetchInterval: POLL_MS,
-  });
+  const query = useOnlineMembers(channel);
   const others = query.data ? query.data.count - query.data.items.length : 0;
 
   function openProfile(id: string): void {

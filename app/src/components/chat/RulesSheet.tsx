@@ -1,8 +1,6 @@
 import { t } from '@lingui/core/macro';
-import type { CallInput } from '@rpg/contract/call';
-import { changeChatbox, type ChatboxRules } from '@rpg/contract/chatboxes';
-import { TEXT_LIMITS, textProblem } from '@rpg/contract/text';
-import { useMutation } from '@tanstack/react-query';
+import type { ChatboxRules } from '@rpg/contract/chatboxes';
+import { TEXT_LIMITS } from '@rpg/contract/text';
 
 import { AppText } from '@/components/ui/AppText';
 import { Chip } from '@/components/ui/Chip';
@@ -10,38 +8,16 @@ import { Field } from '@/components/ui/Field';
 import { PillButton } from '@/components/ui/PillButton';
 import { Sheet } from '@/components/ui/Sheet';
 import { Wrap } from '@/components/ui/Wrap';
-import { request } from '@/lib/api/client';
-import { toastFailure } from '@/lib/api/toast-failure';
-import { chatStates } from '@/lib/chat/chatboxes';
 import { formatPause } from '@/lib/chat/format-pause';
-import { useDraft } from '@/lib/drafts/use-draft';
+import { useRulesForm } from '@/lib/chat/use-rules-form';
 
 const PAUSES = [0, 5, 15, 30, 60, 300];
 
-type Change = CallInput<typeof changeChatbox>['body'];
-
 /** Where a moderator sets a chatbox's slow mode and its notice. */
 export function RulesSheet({ rules, onClose }: { rules: ChatboxRules; onClose: () => void }) {
-  const { channel, slowModeSeconds, notice } = rules;
-  const draft = useDraft(
-    `chat-notice/${channel}`,
-    { text: notice?.text ?? '' },
-    { memoryOnly: true },
-  );
+  const { slowModeSeconds, notice } = rules;
+  const { draft, problem, change, isPending, saving } = useRulesForm(rules, onClose);
   const { text } = draft.values;
-  const problem = textProblem(text, TEXT_LIMITS.chat);
-
-  const { mutate, isPending, variables } = useMutation({
-    mutationFn: (body: Change) => request(changeChatbox, { params: { channel }, body }),
-    onSuccess(values, change) {
-      chatStates.apply({ kind: 'settled', channel, values });
-      if (change.notice === undefined) return;
-      draft.discard();
-      onClose();
-    },
-    onError: (error, change): void => toastFailure(error, () => mutate(change)),
-  });
-  const saving = isPending ? variables : {};
 
   return (
     <Sheet visible title={t`Slow mode and notice`} onClose={onClose}>
@@ -53,7 +29,7 @@ export function RulesSheet({ rules, onClose }: { rules: ChatboxRules; onClose: (
             label={seconds === 0 ? t`Off` : formatPause(seconds)}
             selected={seconds === (saving.slowModeSeconds ?? slowModeSeconds)}
             disabled={isPending}
-            onPress={() => mutate({ slowModeSeconds: seconds })}
+            onPress={() => change({ slowModeSeconds: seconds })}
           />
         ))}
       </Wrap>
@@ -72,14 +48,14 @@ export function RulesSheet({ rules, onClose }: { rules: ChatboxRules; onClose: (
         icon="pin-outline"
         busy={!!saving.notice}
         disabled={!!problem || text.trim() === notice?.text}
-        onPress={() => mutate({ notice: text })}
+        onPress={() => change({ notice: text })}
       />
       {notice && (
         <PillButton
           variant="quiet"
           label={t`Remove the notice`}
           busy={saving.notice === null}
-          onPress={() => mutate({ notice: null })}
+          onPress={() => change({ notice: null })}
         />
       )}
     </Sheet>

@@ -1,21 +1,15 @@
 import { t } from '@lingui/core/macro';
-import { readCommunity } from '@rpg/contract/community';
-import { useMutation } from '@tanstack/react-query';
 import { Platform } from 'react-native';
 
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Notice } from '@/components/ui/Notice';
 import { Page } from '@/components/ui/Page';
 import { PillButton } from '@/components/ui/PillButton';
-import { request } from '@/lib/api/client';
 import { failureMessage, isRefusal } from '@/lib/api/failure';
-import { updateNotice } from '@/lib/session/state';
+import { useBuildCheck } from '@/lib/session/use-build-check';
 
 export function UpdateNotice({ message }: { message: string }) {
-  const check = useMutation({
-    mutationFn: () => request(readCommunity),
-    onSuccess: () => updateNotice.set(null),
-  });
+  const check = useBuildCheck();
   const stillRefused = isRefusal(check.error, 'update_required');
 
   return (

@@ -11,7 +11,6 @@ export interface SearchBoxProps {
   label: string;
   value: string;
   onChangeText: (text: string) => void;
-  onSubmitEditing?: () => void;
   autoFocus?: boolean;
 }
 

@@ -1,6 +1,5 @@
 import { t } from '@lingui/core/macro';
-import { acceptTerms, termsNotAccepted } from '@rpg/contract/community';
-import { useMutation } from '@tanstack/react-query';
+import { termsNotAccepted } from '@rpg/contract/community';
 import { useState } from 'react';
 
 import { LegalLinks } from '@/components/session/LegalLinks';
@@ -8,16 +7,12 @@ import { AppText } from '@/components/ui/AppText';
 import { Notice } from '@/components/ui/Notice';
 import { PillButton } from '@/components/ui/PillButton';
 import { Sheet } from '@/components/ui/Sheet';
-import { request } from '@/lib/api/client';
 import { failureMessage } from '@/lib/api/failure';
-import { updateMe } from '@/lib/session/lifecycle';
+import { useAcceptTerms } from '@/lib/writing/use-accept-terms';
 
 export function TermsNote() {
   const [reading, setReading] = useState(false);
-  const { mutate, isPending, error } = useMutation({
-    mutationFn: () => request(acceptTerms),
-    onSuccess: ({ needsTerms }) => updateMe({ needsTerms }),
-  });
+  const { mutate, isPending, error } = useAcceptTerms();
   return (
     <>
       <Notice

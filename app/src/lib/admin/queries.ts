@@ -1,5 +1,6 @@
 import { readMemberDetails, readOverview } from '@rpg/contract/admin';
 import { type AuditFilter, listAudit } from '@rpg/contract/audit';
+import { listCrashes } from '@rpg/contract/crashes';
 import { useInfiniteQuery, useQuery } from '@tanstack/react-query';
 import { useIsFocused } from 'expo-router';
 
@@ -28,3 +29,5 @@ export const useMemberDetails = (id: string) =>
 
 export const useAuditLog = (filter: AuditFilter) =>
   useInfiniteQuery({ ...pagedQuery(listAudit, { query: filter }), staleTime: 0, gcTime: 0 });
+
+export const useCrashes = () => useInfiniteQuery(pagedQuery(listCrashes, {}));

@@ -1,13 +1,13 @@
 import { plural, t } from '@lingui/core/macro';
-import { CRASH_RETENTION_DAYS, listCrashes } from '@rpg/contract/crashes';
-import { useInfiniteQuery } from '@tanstack/react-query';
+import { CRASH_RETENTION_DAYS } from '@rpg/contract/crashes';
 
 import { CrashCard } from '@/components/crashes/CrashCard';
 import { ListPage } from '@/components/ui/ListPage';
-import { itemsOf, pagedQuery } from '@/lib/query/options';
+import { useCrashes } from '@/lib/admin/queries';
+import { itemsOf } from '@/lib/query/options';
 
 export default function CrashesScreen() {
-  const query = useInfiniteQuery(pagedQuery(listCrashes, {}));
+  const query = useCrashes();
   const days = CRASH_RETENTION_DAYS;
   return (
     <ListPage
