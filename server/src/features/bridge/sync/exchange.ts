@@ -8,7 +8,7 @@ import type { BridgedKind } from '../../website/halt';
 import { admitAccounts } from '../accounts/sync';
 import { type Bridge, siteOf } from '../bridge';
 import { styleOf } from '../text/style';
-import type { Answer, AnyCollection, Collection, Mirroring, Slice } from './collection';
+import type { Answer, AnyCollection, Mirroring, Slice } from './collection';
 import * as queries from './queries';
 
 // Two answers about one record can arrive in either order, on any instance. So each notes what it
