@@ -6,7 +6,7 @@ import type { Db, Tx } from '../../core/db/store';
 import type { Audience } from '../../core/db/tables/messages';
 import { closeAllSessions } from '../access/actions';
 import { setGroups } from '../access/groups/actions';
-import { queuePostsWhere } from '../forum/search/indexing';
+import { queuePostsBy, queuePostsIn } from '../forum/search/indexing';
 
 /** Begins the id under which a member's data is kept once their id has passed to a newcomer. */
 export const FORMER_PREFIX = 'former:';
@@ -122,9 +122,9 @@ export async function freeReusedId(tx: Tx, id: string): Promise<void> {
     );
   }
   await sortPairsOf(db, formerId);
-  await queuePostsWhere(tx, { authorId: formerId });
+  await queuePostsBy(tx, formerId);
   // Search also finds a reply by who began its thread.
   const begun = db.selectFrom('threads').select('id').where('authorId', '=', formerId);
-  for (const thread of await begun.execute()) await queuePostsWhere(tx, { threadId: thread.id });
+  for (const thread of await begun.execute()) await queuePostsIn(tx, thread.id);
   await moveEmbeddedIds(db, id, formerId);
 }

@@ -1,10 +1,12 @@
 import { sql } from 'kysely';
 
+import { type Params, prepared } from '../../../core/db/prepared';
 import type { Db } from '../../../core/db/store';
 import { LINKED_SOURCES } from '../../accounts/actions';
 
-export const selectOrigins = (db: Db, ids: string[]) =>
-  db.selectFrom('users').select(['id', 'source', 'state']).where('id', 'in', ids).execute();
+export const selectOrigins = prepared((db, param: Params<{ ids: string[] }>) =>
+  db.selectFrom('users').select(['id', 'source', 'state']).where(param.among('id', 'ids')),
+);
 
 export const selectBannedIds = (db: Db) =>
   db

@@ -12,7 +12,7 @@ import { selectBannedIds, selectOrigins } from './queries';
 /** Which of these ids of the website's are the same members here. A namesake by ingest is not. */
 async function lookUpMembers(db: Db, accountIds: (string | null)[]): Promise<Set<string>> {
   const ids = [...new Set(accountIds)].filter((id) => id !== null);
-  const rows = ids.length > 0 ? await selectOrigins(db, ids) : [];
+  const rows = ids.length > 0 ? await selectOrigins(db, { ids }) : [];
   const members = rows.filter(
     (row) => row.state === 'erased' || LINKED_SOURCES.includes(row.source),
   );
@@ -44,7 +44,7 @@ export async function admitAccounts(bridge: Bridge, accountIds: (string | null)[
   const { store } = bridge;
   const named = [...new Set(accountIds)].filter((id) => id !== null);
   for (const some of chunks(named, MAX_IDS)) {
-    const known = new Set((await selectOrigins(store.db, some)).map(({ id }) => id));
+    const known = new Set((await selectOrigins(store.db, { ids: some })).map(({ id }) => id));
     const ids = some.filter((id) => !known.has(id));
     if (ids.length === 0) continue;
     const feed = feedOf(bridge, 'bridge');

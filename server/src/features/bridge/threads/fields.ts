@@ -27,7 +27,7 @@ export type AuthorOf = (author: BridgeAuthor, held?: Authored) => Authored;
 
 export async function lookUpAuthors(db: Db, accountIds: (string | null)[]): Promise<AuthorOf> {
   const ids = [...new Set(accountIds)].filter((id) => id !== null);
-  const rows = new Map((await selectOrigins(db, ids)).map((row) => [row.id, row]));
+  const rows = new Map((await selectOrigins(db, { ids })).map((row) => [row.id, row]));
   const isErased = (id: string) => rows.get(id)?.state === 'erased';
   return ({ accountId, name }, held) => {
     // Deleting the account on the website would otherwise bring an erased name back, as a guest's.

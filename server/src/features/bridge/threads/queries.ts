@@ -1,15 +1,22 @@
-import { type Params, preparedOne } from '../../../core/db/prepared';
+import { type Params, prepared, preparedOne } from '../../../core/db/prepared';
 import type { Db } from '../../../core/db/store';
 
 const asText = (ids: number[]) => ids.map(String);
 
-/** By the website's ids. */
-export const selectMirroredThreads = (db: Db, ids: number[]) =>
-  db.selectFrom('threads').selectAll().where('externalId', 'in', asText(ids)).execute();
+const selectThreads = prepared((db, param: Params<{ ids: string[] }>) =>
+  db.selectFrom('threads').selectAll().where(param.among('externalId', 'ids')),
+);
+
+const selectPosts = prepared((db, param: Params<{ ids: string[] }>) =>
+  db.selectFrom('posts').selectAll().where(param.among('externalId', 'ids')),
+);
 
 /** By the website's ids. */
-export const selectMirroredPosts = (db: Db, ids: number[]) =>
-  db.selectFrom('posts').selectAll().where('externalId', 'in', asText(ids)).execute();
+export const selectMirroredThreads = (db: Db, ids: number[]) =>
+  selectThreads(db, { ids: asText(ids) });
+
+/** By the website's ids. */
+export const selectMirroredPosts = (db: Db, ids: number[]) => selectPosts(db, { ids: asText(ids) });
 
 const idsOf = (rows: { externalId: string | null }[]) => rows.map((row) => Number(row.externalId));
 
@@ -36,8 +43,9 @@ export async function countMirroredPosts(db: Db): Promise<number> {
   return count;
 }
 
-export const selectTakenSequences = (db: Db, sequences: number[]) =>
-  db.selectFrom('posts').select('sequence').where('sequence', 'in', sequences).execute();
+export const selectTakenSequences = prepared((db, param: Params<{ sequences: number[] }>) =>
+  db.selectFrom('posts').select('sequence').where(param.among('sequence', 'sequences')),
+);
 
 export const selectPublishedBefore = preparedOne(
   (db, param: Params<{ threadId: number; sequence: number }>) =>

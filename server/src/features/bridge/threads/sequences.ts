@@ -25,10 +25,9 @@ export async function sequencesFor(
     return { id, sequence: second * PER_SECOND + ((id * 2) % PER_SECOND) };
   });
   for (let step = 2; wishes.length > 0; step *= 2) {
-    const taken = await selectTakenSequences(
-      db,
-      wishes.map(({ sequence }) => sequence),
-    );
+    const taken = await selectTakenSequences(db, {
+      sequences: wishes.map(({ sequence }) => sequence),
+    });
     for (const { sequence } of taken) used.add(sequence);
     wishes = wishes.flatMap(({ id, sequence }) => {
       if (used.has(sequence)) return { id, sequence: sequence + step };

@@ -14,11 +14,14 @@ const MAX_TERMS = 30_000;
 
 type Indexable = Awaited<ReturnType<typeof queries.selectIndexable>>[number];
 
-export const queuePosts = ({ db }: Tx, posts: { sequence: number }[]) =>
-  queries.insertQueued(db, { sequences: posts.map(({ sequence }) => sequence) });
+export const queuePosts = ({ db }: Tx, posts: { id: number }[]) =>
+  queries.insertQueuedById(db, { values: posts.map(({ id }) => id) });
 
-export const queuePostsWhere = ({ db }: Tx, filter: queries.PostFilter) =>
-  queries.insertQueuedWhere(db, filter);
+export const queuePostsIn = ({ db }: Tx, threadId: number) =>
+  queries.insertQueuedByThread(db, { values: [threadId] });
+
+export const queuePostsBy = ({ db }: Tx, authorId: string) =>
+  queries.insertQueuedByAuthor(db, { values: [authorId] });
 
 /** At once, so that words which were edited out or hidden find nothing meanwhile. */
 export const unindexPost = ({ db }: Tx, { sequence }: { sequence: number }) =>
@@ -38,11 +41,12 @@ function termsOf(post: Indexable): string {
 }
 
 async function indexSlice({ db }: Tx): Promise<void> {
-  const queued = (await queries.selectQueued(db, POSTS_PER_SLICE)).map(({ sequence }) => sequence);
+  const waiting = await queries.selectQueued(db, { limit: POSTS_PER_SLICE });
+  const queued = waiting.map(({ sequence }) => sequence);
   if (queued.length === 0) return;
   const rows: { sequence: number; terms: string }[] = [];
   let characters = 0;
-  for (const post of await queries.selectIndexable(db, queued)) {
+  for (const post of await queries.selectIndexable(db, { sequences: queued })) {
     // FTS5 starts a new segment whenever its ids fall, so the rows go in rising.
     rows.unshift({ sequence: post.sequence, terms: termsOf(post) });
     if ((characters += post.body.length) > CHARACTERS_PER_SLICE) break;
@@ -57,7 +61,7 @@ async function indexSlice({ db }: Tx): Promise<void> {
 
 /** Indexes the newest of the waiting posts. Answers whether there were any. */
 export async function indexSomePosts(store: Store): Promise<boolean> {
-  if ((await queries.selectQueued(store.db, 1)).length === 0) return false;
+  if ((await queries.selectQueued(store.db, { limit: 1 })).length === 0) return false;
   await store.writeSlice(indexSlice);
   return true;
 }

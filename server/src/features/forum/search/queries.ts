@@ -2,58 +2,57 @@ import { sql } from 'kysely';
 
 import { type Params, prepared } from '../../../core/db/prepared';
 import type { Db, Dialect } from '../../../core/db/store';
+import type { PostRow } from '../../../core/db/tables/forum';
 import type { BoardAccess } from '../../access/boards/board-access';
 import { postsWithThreads } from '../../access/boards/conditions';
 import { listedPosts } from '../reading/queries';
 
-export const insertQueued = prepared((db, param: Params<{ sequences: number[] }>) =>
-  db
-    .insertInto('postsToIndex')
-    .columns(['sequence'])
-    .expression(
-      db.selectFrom('posts').select('sequence').where(param.among('sequence', 'sequences')),
-    )
-    .onConflict((conflict) => conflict.doNothing()),
-);
+const queuedBy = <Column extends keyof PostRow>(column: Column) =>
+  prepared((db, param: Params<{ values: PostRow[Column][] }>) =>
+    db
+      .insertInto('postsToIndex')
+      .columns(['sequence'])
+      .expression(db.selectFrom('posts').select('sequence').where(param.among(column, 'values')))
+      .onConflict((conflict) => conflict.doNothing()),
+  );
 
-export type PostFilter = { threadId: number } | { authorId: string } | { id: number };
+export const insertQueuedById = queuedBy('id');
+export const insertQueuedByThread = queuedBy('threadId');
+export const insertQueuedByAuthor = queuedBy('authorId');
 
-export const insertQueuedWhere = (db: Db, filter: PostFilter) =>
-  db
-    .insertInto('postsToIndex')
-    .columns(['sequence'])
-    .expression(
-      db
-        .selectFrom('posts')
-        .select('sequence')
-        .where((eb) => eb.and(filter)),
-    )
-    .onConflict((conflict) => conflict.doNothing())
-    .execute();
-
-export const selectQueued = (db: Db, limit: number) =>
+export const selectQueued = prepared((db, param: Params<{ limit: number }>) =>
   db
     .selectFrom('postsToIndex')
     .select('sequence')
     .orderBy('sequence', 'desc')
-    .limit(limit)
-    .execute();
+    .limit(param('limit')),
+);
+
+type Sequences = Params<{ sequences: number[] }>;
 
 /** Those of these posts that search may find. */
-export const selectIndexable = (db: Db, sequences: number[]) =>
+export const selectIndexable = prepared((db, param: Sequences) =>
   postsWithThreads(db)
     .select(['posts.id', 'sequence', 'posts.authorId', 'body', 'format', 'tree'])
     .select(['categoryId', 'threads.authorId as starterId', 'title', 'firstPostId'])
-    .where('sequence', 'in', sequences)
+    .where(param.among('sequence', 'sequences'))
     .where('posts.hiddenBy', 'is', null)
     .where('threads.hiddenBy', 'is', null)
     .where('pending', '=', 0)
-    .orderBy('sequence', 'desc')
-    .execute();
+    .orderBy('sequence', 'desc'),
+);
+
+const deleteFrom = (table: 'postsToIndex' | 'postTerms') =>
+  prepared((db, param: Sequences) =>
+    db.deleteFrom(table).where(param.among('sequence', 'sequences')),
+  );
+
+const deleteQueued = deleteFrom('postsToIndex');
+const deleteTerms = deleteFrom('postTerms');
 
 export async function deleteEntries(db: Db, sequences: number[]): Promise<void> {
-  await db.deleteFrom('postsToIndex').where('sequence', 'in', sequences).execute();
-  await db.deleteFrom('postTerms').where('sequence', 'in', sequences).execute();
+  await deleteQueued(db, { sequences });
+  await deleteTerms(db, { sequences });
 }
 
 export const insertTerms = (db: Db, rows: { sequence: number; terms: string }[]) =>

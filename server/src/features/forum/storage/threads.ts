@@ -2,7 +2,7 @@ import type { Tx } from '../../../core/db/store';
 import { type ThreadRow, WITHDRAWN } from '../../../core/db/tables/forum';
 import { announceThread } from '../events';
 import { reviseThreadNotifications, withdrawThreadNotifications } from '../notifications';
-import { queuePostsWhere } from '../search/indexing';
+import { queuePosts, queuePostsIn } from '../search/indexing';
 import * as queries from './queries';
 
 export type ThreadFields = Pick<
@@ -37,10 +37,9 @@ async function save(tx: Tx, before: ThreadRow, change: Partial<ThreadRow>): Prom
   await recount(tx, before, after);
   if (changed('categoryId')) await queries.moveDeletedPosts(tx.db, after.id, after.categoryId);
 
-  if (changed('categoryId', 'authorId', 'hiddenBy'))
-    await queuePostsWhere(tx, { threadId: after.id });
+  if (changed('categoryId', 'authorId', 'hiddenBy')) await queuePostsIn(tx, after.id);
   else if (changed('title', 'firstPostId') && before.firstPostId !== 0)
-    for (const { firstPostId: id } of [before, after]) await queuePostsWhere(tx, { id });
+    await queuePosts(tx, [{ id: before.firstPostId }, { id: after.firstPostId }]);
 
   if (changed('hiddenBy', 'titleHidden') && (after.hiddenBy !== null || after.titleHidden))
     await withdrawThreadNotifications(tx, after);
