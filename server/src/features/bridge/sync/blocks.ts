@@ -47,7 +47,7 @@ export async function checkBlocks(
   return firstBlock - 1;
 }
 
-async function checkAllBlocks(mirroring: Mirroring, collection: AnyCollection) {
+export async function checkAllBlocks(mirroring: Mirroring, collection: AnyCollection) {
   for (let block = await lastBlockOf(mirroring, collection); block >= 0;)
     block = await checkBlocks(mirroring, collection, block);
 }
