@@ -33,6 +33,8 @@ export interface Emission {
   payload: unknown;
 }
 
+const emitted = signal<Emission>('emitted');
+
 /** Carries events to sockets, and signals to every instance that shares the database. */
 export class Hub {
   readonly io = new Server({
@@ -43,16 +45,17 @@ export class Hub {
   });
 
   private readonly listeners = new EventEmitter();
-  private clustered = false;
+
+  /** Takes a signal to the other instances, where there can be any. */
+  forward?: (name: string, payload: unknown) => void;
 
   /** A command replaces this, as it has no sockets of its own. */
-  send = ({ rooms, except, name, payload }: Emission): void =>
-    void this.io.to(rooms).except(except).emit(name, payload);
+  send = (emission: Emission): void => this.raise(emitted, emission);
 
-  joinCluster(adapter: Parameters<Server['adapter']>[0]): void {
-    this.io.adapter(adapter);
-    this.io.on('signal', (name: string, payload: unknown) => this.listeners.emit(name, payload));
-    this.clustered = true;
+  constructor() {
+    this.on(emitted, ({ rooms, except, name, payload }) =>
+      this.io.local.to(rooms).except(except).emit(name, payload),
+    );
   }
 
   emit<Payload>(
@@ -81,8 +84,12 @@ export class Hub {
   }
 
   raise<Payload>({ signal: name }: Signal<Payload>, payload: NoInfer<Payload>): void {
+    this.raiseHere(name, payload);
+    this.forward?.(name, payload);
+  }
+
+  raiseHere(name: string, payload: unknown): void {
     this.listeners.emit(name, payload);
-    if (this.clustered) this.io.serverSideEmit('signal', name, payload);
   }
 
   on<Payload>({ signal: name }: Signal<Payload>, listener: (payload: Payload) => void): void {

@@ -9,6 +9,7 @@ import { SECOND } from '../clock';
 import { type Hub, signal } from '../hub';
 import { isOutage } from './outage';
 import { createServingPool, sendHeartbeats } from './postgres-pool';
+import { shareSignals } from './postgres-signals';
 
 const RETRY_PAUSE = SECOND;
 /** The adapter's default is one more than NOTIFY takes. Larger events go through a table. */
@@ -97,18 +98,20 @@ export function shareEvents(connectionString: string, hub: Hub, report: (error: 
     }));
   }
 
-  hub.joinCluster(
+  hub.io.adapter(
     createAdapter({ query, connect } as pg.Pool, {
       errorHandler: report,
       payloadThreshold: NOTIFY_MAX_BYTES,
     }),
   );
+  const signals = shareSignals(hub, report);
 
   return async (): Promise<void> => {
     stopping = true;
     // If it is closed before LISTEN has finished, the adapter never releases the connection.
     await listening?.then((client) => client.query('select 1')).catch(() => {});
     peers.announce(false);
+    signals.flush();
     peers.forgetAll();
     await hub.io.sockets.adapter.close();
     await inOrder(() => pool.end());

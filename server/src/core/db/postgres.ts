@@ -1,12 +1,18 @@
-import { Kysely, PostgresDialect, sql } from 'kysely';
+import { Kysely, PostgresDialect } from 'kysely';
 import type pg from 'pg';
 
 import type { Hub } from '../hub';
 import type { Log } from '../log';
+import { inTransaction, readerOver } from './postgres-driver';
 import { shareEvents } from './postgres-events';
-import { createMaintenancePool, createServingPool, sendHeartbeats } from './postgres-pool';
+import {
+  createMaintenancePool,
+  createServingPool,
+  PLAN_ONCE,
+  sendHeartbeats,
+} from './postgres-pool';
 import type { Schema } from './schema';
-import type { Connection, Engine } from './store';
+import type { Connection, Db, Engine } from './store';
 
 const WRITE_LOCK = 7_270_001;
 const LEADER_LOCK = 7_270_002;
@@ -44,18 +50,12 @@ function electLeader(pool: pg.Pool) {
   return { isLeader, resign };
 }
 
-function connectThrough(pool: pg.Pool): Connection {
-  const db = new Kysely<Schema>({ dialect: new PostgresDialect({ pool }) });
-  return {
-    dialect: 'postgres',
-    reader: db,
-    exclusively: (work) =>
-      db.transaction().execute(async (transaction) => {
-        await sql`select pg_advisory_xact_lock(${WRITE_LOCK})`.execute(transaction);
-        await work(transaction);
-      }),
-  };
-}
+const connectThrough = (pool: pg.Pool, reader: Db): Connection => ({
+  dialect: 'postgres',
+  reader,
+  exclusively: (work) =>
+    inTransaction(pool, `begin; select pg_advisory_xact_lock(${WRITE_LOCK})`, work),
+});
 
 /** For work whose statements may take minutes. */
 export async function maintainPostgres<Result>(
@@ -63,23 +63,25 @@ export async function maintainPostgres<Result>(
   work: (connection: Connection) => Promise<Result>,
 ): Promise<Result> {
   const pool = createMaintenancePool(connectionString);
-  return work(connectThrough(pool)).finally(() => pool.end());
+  const reader = new Kysely<Schema>({ dialect: new PostgresDialect({ pool }) });
+  return work(connectThrough(pool, reader)).finally(() => pool.end());
 }
 
 /** The database must be migrated. */
 export function openPostgres(connectionString: string, hub: Hub, log: Log): Engine {
-  const pool = createServingPool(connectionString, 10);
+  const pool = createServingPool(connectionString, 7);
+  const preparedPool = createServingPool(connectionString, 3, PLAN_ONCE);
   const leadership = electLeader(pool);
   const stopSharing = shareEvents(connectionString, hub, (error) =>
     log.error({ err: error }, 'sharing events failed'),
   );
 
   return {
-    ...connectThrough(pool),
+    ...connectThrough(pool, readerOver(pool, preparedPool)),
     isLeader: leadership.isLeader,
     async close() {
       leadership.resign();
-      await Promise.all([stopSharing(), pool.end()]);
+      await Promise.all([stopSharing(), pool.end(), preparedPool.end()]);
     },
   };
 }

@@ -1,13 +1,6 @@
-import {
-  type Compilable,
-  type CompiledQuery,
-  type Expression,
-  sql,
-  type SqlBool,
-  SqliteAdapter,
-} from 'kysely';
+import { type Compilable, type Expression, sql, type SqlBool, SqliteAdapter } from 'kysely';
 
-import type { Db } from './store';
+import type { Db, Statement } from './store';
 
 /** Names an argument in SQL. The builder never holds the values, so it cannot branch on one. */
 export interface Params<Args> {
@@ -31,15 +24,18 @@ function paramsFor<Args>(db: Db): Params<Args> {
   return Object.assign(param, { among });
 }
 
-/** A query for hot paths, compiled once for each dialect instead of on every call. */
+let statements = 0;
+
+/** A quick query for hot paths, compiled once for each dialect instead of on every call. */
 export function prepared<Row, Args extends object = Record<string, never>>(
   build: (db: Db, param: Params<Args>) => Compilable<Row>,
 ): (db: Db, args: Args) => Promise<Row[]> {
-  const compiled = new Map<unknown, CompiledQuery<Row>>();
+  const compiled = new Map<unknown, Statement<Row>>();
+  const name = `prepared ${++statements}`;
   return async (db, args) => {
     const dialect = db.getExecutor().adapter.constructor;
     let query = compiled.get(dialect);
-    if (!query) compiled.set(dialect, (query = build(db, paramsFor(db)).compile()));
+    if (!query) compiled.set(dialect, (query = { ...build(db, paramsFor(db)).compile(), name }));
     const parameters = query.parameters.map((value) =>
       value instanceof Placeholder ? value.valueIn(args) : value,
     );

@@ -1,10 +1,18 @@
-import type { Kysely } from 'kysely';
+import type { CompiledQuery, Kysely } from 'kysely';
 
 import type { Hub } from '../hub';
 import type { Schema } from './schema';
 
 export type Db = Kysely<Schema>;
 export type Dialect = 'sqlite' | 'postgres';
+
+/** A compiled query, with what saves PostgreSQL time. */
+export interface Statement<Row = unknown> extends CompiledQuery<Row> {
+  /** Under a name, each connection parses it only once. */
+  name?: string;
+  /** It only sets or releases a savepoint, so its answer need not be awaited. */
+  isSavepoint?: true;
+}
 
 /** One write. It commits whole or not at all, and no other write runs beside it. */
 export interface Tx {

@@ -6,13 +6,14 @@ import type { Clock } from '../clock';
 import type { Hub } from '../hub';
 import type { Log } from '../log';
 import { isOutage } from './outage';
-import type { Db, Engine, Tx } from './store';
+import type { Db, Engine, Statement, Tx } from './store';
 
 /** A batch takes no new write after this long, so that reads get their turn. */
 const BATCH_BUDGET_MS = 10;
 
-const SAVEPOINT = CompiledQuery.raw('savepoint one_write');
-const RELEASE = CompiledQuery.raw('release savepoint one_write');
+const savepoint = (sql: string): Statement => ({ ...CompiledQuery.raw(sql), isSavepoint: true });
+const SAVEPOINT = savepoint('savepoint one_write');
+const RELEASE = savepoint('release savepoint one_write');
 const UNDO = CompiledQuery.raw('rollback to savepoint one_write');
 
 /** The two queues take turns, so that a member's write waits for one commit of bulk work at most. */
