@@ -50,3 +50,23 @@ export function preparedOne<Row, Args extends object>(
   const run = prepared(build);
   return async (db, args) => (await run(db, args))[0];
 }
+
+type Columns<Values> = { [Name in keyof Values]-?: Expression<Exclude<Values[Name], undefined>> };
+
+/** An insert or update of the columns that `values` gives, compiled once for each set of them. */
+export function preparedByColumns<Values extends object, Row>(
+  build: (db: Db, columns: Columns<Values>) => Compilable<Row>,
+): (db: Db, values: Values) => Promise<Row[]> {
+  const variants = new Map<string, (db: Db, values: Values) => Promise<Row[]>>();
+  const prepareFor = (names: (keyof Values)[]) =>
+    prepared((db, param: Params<Values>) =>
+      build(db, Object.fromEntries(names.map((name) => [name, param(name)])) as Columns<Values>),
+    );
+  return (db, values) => {
+    const given = Object.keys(values) as (keyof Values)[];
+    const names = given.filter((name) => values[name] !== undefined);
+    const key = names.join();
+    if (!variants.has(key)) variants.set(key, prepareFor(names));
+    return variants.get(key)!(db, values);
+  };
+}

@@ -1,22 +1,40 @@
 import { CHAT_PAGE_SIZE, type Channel } from '@rpg/contract/chat';
+import { sql } from 'kysely';
 
 import { type Params, prepared, preparedOne } from '../../core/db/prepared';
 import type { Db } from '../../core/db/store';
 import type { ChatAccess } from '../access/chatboxes';
 import { usernameOf } from '../access/usernames';
 
-const messages = (db: Db) =>
+const COLUMNS = [
+  ...(['id', 'channel', 'authorId', 'text', 'createdAt', 'blockedBy', 'replyToId'] as const),
+  usernameOf('chatMessages.authorId').as('authorName'),
+];
+
+const messages = (db: Db) => db.selectFrom('chatMessages').select(COLUMNS);
+
+type Place = { channels: [Channel]; before: number };
+
+/**
+ * The chatbox is a list of one and part of the order, which only its index can give. Otherwise
+ * PostgreSQL's plan for every chatbox walks through all messages to find a quiet one's.
+ */
+const newestFirst = (db: Db, param: Params<Place>) =>
   db
     .selectFrom('chatMessages')
-    .select(['id', 'channel', 'authorId', 'text', 'createdAt', 'blockedBy', 'replyToId'])
-    .select(usernameOf('chatMessages.authorId').as('authorName'));
-
-const older = prepared((db, param: Params<{ channel: Channel; before: number }>) =>
-  messages(db)
-    .where('channel', '=', param('channel'))
+    .where(param.among('channel', 'channels'))
     .where('id', '<', param('before'))
-    .orderBy('id', 'desc')
-    .limit((eb) => eb.lit(CHAT_PAGE_SIZE + 1)),
+    .orderBy('channel', 'desc')
+    .orderBy('id', 'desc');
+
+const older = prepared((db, param: Params<Place>) =>
+  newestFirst(db, param)
+    .select(COLUMNS)
+    .limit(sql.lit(CHAT_PAGE_SIZE + 1)),
+);
+
+export const selectLastBefore = preparedOne((db, param: Params<Place>) =>
+  newestFirst(db, param).select('id').limit(sql.lit(1)),
 );
 
 export type ChatRow = Awaited<ReturnType<typeof older>>[number];
@@ -31,7 +49,7 @@ const seenWith = (access: ChatAccess, rows: ChatRow[]): ChatRow[] =>
 
 /** Newest first, and one more than a page. */
 export const selectOlder = async (db: Db, access: ChatAccess, channel: Channel, before: number) =>
-  seenWith(access, await older(db, { channel, before }));
+  seenWith(access, await older(db, { channels: [channel], before }));
 
 /** The page that follows a message, newest first. */
 export async function selectNewer(db: Db, access: ChatAccess, channel: Channel, after: number) {

@@ -6,25 +6,16 @@ import {
   type UnreadIds,
 } from '@rpg/contract/chatboxes';
 
-import { type Params, prepared, preparedOne } from '../../core/db/prepared';
+import { type Params, prepared } from '../../core/db/prepared';
 import type { Db, Tx } from '../../core/db/store';
 import { roomOf } from '../../core/hub';
 import type { Caller } from '../access/caller';
 import { chatAccessOf, requireChatbox } from '../access/chatboxes';
 import { selectIgnored } from '../ignores/queries';
+import { selectLastBefore } from './queries';
 import { lookUpRules } from './rules';
 
 type Mark = { userId: string; channel: Channel; throughId: number };
-
-const selectNewestUpTo = preparedOne((db, param: Params<Omit<Mark, 'userId'>>) =>
-  db
-    .selectFrom('chatMessages')
-    .select('id')
-    .where('channel', '=', param('channel'))
-    .where('id', '<=', param('throughId'))
-    .orderBy('id', 'desc')
-    .limit(1),
-);
 
 const raiseMark = prepared((db, param: Params<Mark>) =>
   db
@@ -42,7 +33,7 @@ const raiseMark = prepared((db, param: Params<Mark>) =>
 /** The mark only rises, and never past the newest message. */
 export async function markRead(tx: Tx, reader: Caller, channel: Channel, throughId: number) {
   requireChatbox(reader, channel);
-  const newest = await selectNewestUpTo(tx.db, { channel, throughId });
+  const newest = await selectLastBefore(tx.db, { channels: [channel], before: throughId + 1 });
   if (!newest) return;
   const raised = await raiseMark(tx.db, { userId: reader.id, channel, throughId: newest.id });
   if (raised.length === 0) return;

@@ -20,7 +20,7 @@ import type { BoardAccess } from '../access/boards/board-access';
 import { notifyLastPoster } from './notifications';
 import { findPost, findThread } from './reading/find';
 import { showThread } from './reading/lists';
-import { readPost } from './reading/posts';
+import { readPost, showPost } from './reading/posts';
 import { scopeOf, selectPosition } from './reading/thread-queries';
 import { threadFlagsOf } from './reading/views';
 import { deletePost, nextSequence, storePosts, updatePost } from './storage/posts';
@@ -116,7 +116,7 @@ export function reply(
     requireRepliable(access, thread, body);
     const post = await addPost(tx, access, thread, body);
     await notifyLastPoster(tx, groups, thread, post);
-    return recall(post.id);
+    return showPost(tx.db, access, post, thread);
   }
 
   const content = ['post', threadId, body];

@@ -26,8 +26,12 @@ export async function notifyLastPoster(
 ): Promise<void> {
   const userId = thread.lastPosterId;
   if (userId === NO_ACCOUNT || userId === post.authorId || post.pending) return;
-  if (await selectIgnore(tx.db, groups, userId, post.authorId)) return;
-  const name = authorNameOf(post, await lookUpNames(tx.db, [post.authorId]));
+  const [ignore, nameOf] = await Promise.all([
+    selectIgnore(tx.db, groups, userId, post.authorId),
+    lookUpNames(tx.db, [post.authorId]),
+  ]);
+  if (ignore) return;
+  const name = authorNameOf(post, nameOf);
   await notify(tx, {
     kind: 'forumReply',
     audience: { userId },

@@ -33,8 +33,11 @@ export async function showPost(
   post: PostRow,
   thread: ThreadRow,
 ): Promise<ForumPost> {
-  const position = await queries.selectPosition(db, queries.scopeOf(access, thread), post.sequence);
-  const shown = toPost(post, position, authorNameOf(post, await lookUpNames(db, [post.authorId])));
+  const [position, nameOf] = await Promise.all([
+    queries.selectPosition(db, queries.scopeOf(access, thread), post.sequence),
+    lookUpNames(db, [post.authorId]),
+  ]);
+  const shown = toPost(post, position, authorNameOf(post, nameOf));
   return (await withWebsiteParts(db, access, thread, [shown]))[0]!;
 }
 

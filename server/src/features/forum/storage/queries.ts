@@ -1,6 +1,6 @@
 import { type Insertable, sql, type Updateable } from 'kysely';
 
-import { type Params, prepared, preparedOne } from '../../../core/db/prepared';
+import { type Params, prepared, preparedByColumns, preparedOne } from '../../../core/db/prepared';
 import type { Schema } from '../../../core/db/schema';
 import type { Db } from '../../../core/db/store';
 import type { PostRow, ThreadRow } from '../../../core/db/tables/forum';
@@ -61,8 +61,9 @@ export const selectLatestSequence = async (db: Db): Promise<number> =>
 export const insertThread = (db: Db, thread: Insertable<Schema['threads']>) =>
   db.insertInto('threads').values(thread).returningAll().executeTakeFirstOrThrow();
 
-export const updateThread = (db: Db, id: number, change: Updateable<Schema['threads']>) =>
-  db.updateTable('threads').set(change).where('id', '=', id).execute();
+export const updateThread = preparedByColumns<Partial<ThreadRow> & { id: number }, unknown>(
+  (db, { id, ...change }) => db.updateTable('threads').set(change).where('id', '=', id),
+);
 
 export async function deleteThread(db: Db, id: number): Promise<void> {
   await db.deleteFrom('threadReads').where('threadId', '=', id).execute();
@@ -81,8 +82,14 @@ export const addToThreadCount = prepared((db, param: Params<Schema['threadCounts
     ),
 );
 
+const insertPost = preparedByColumns<Insertable<Schema['posts']>, PostRow>((db, post) =>
+  db.insertInto('posts').values(post).returningAll(),
+);
+
 export const insertPosts = (db: Db, posts: Insertable<Schema['posts']>[]) =>
-  db.insertInto('posts').values(posts).returningAll().execute();
+  posts.length === 1
+    ? insertPost(db, posts[0]!)
+    : db.insertInto('posts').values(posts).returningAll().execute();
 
 export const updatePost = (db: Db, id: number, change: Updateable<Schema['posts']>) =>
   db.updateTable('posts').set(change).where('id', '=', id).execute();

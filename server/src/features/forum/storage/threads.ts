@@ -33,7 +33,7 @@ async function recount({ db }: Tx, before: ThreadRow, after: ThreadRow | null): 
 async function save(tx: Tx, before: ThreadRow, change: Partial<ThreadRow>): Promise<ThreadRow> {
   const after = { ...before, ...change };
   const changed = (...keys: (keyof ThreadRow)[]) => keys.some((key) => before[key] !== after[key]);
-  await queries.updateThread(tx.db, before.id, change);
+  await queries.updateThread(tx.db, { id: before.id, ...change });
   await recount(tx, before, after);
   if (changed('categoryId')) await queries.moveDeletedPosts(tx.db, after.id, after.categoryId);
 
@@ -77,15 +77,19 @@ export async function updateThread(
 export async function summariseThread(tx: Tx, thread: ThreadRow): Promise<ThreadRow | null> {
   const { db } = tx;
   const { id } = thread;
+  const [firstApproved, lastPublished, approved] = await Promise.all([
+    queries.selectFirstPost(db, { id, mostPending: 0 }),
+    queries.selectLastPublishedPost(db, { id }),
+    queries.countApprovedPosts(db, { id }),
+  ]);
   const first =
-    (await queries.selectFirstPost(db, { id, mostPending: 0 })) ??
-    (await queries.selectFirstPost(db, { id, mostPending: WITHDRAWN }));
+    firstApproved ?? (await queries.selectFirstPost(db, { id, mostPending: WITHDRAWN }));
   if (!first) {
     await queries.deleteThread(db, id);
     await recount(tx, thread, null);
     return null;
   }
-  const last = (await queries.selectLastPublishedPost(db, { id })) ?? first;
+  const last = lastPublished ?? first;
   return save(tx, thread, {
     firstPostId: first.id,
     titleHidden: first.hiddenBy === null || first.pending ? 0 : 1,
@@ -94,6 +98,6 @@ export async function summariseThread(tx: Tx, thread: ThreadRow): Promise<Thread
     lastPosterId: last.authorId,
     lastGuestName: last.guestName,
     lastPostAt: last.createdAt,
-    postCount: (await queries.countApprovedPosts(db, { id }))!.count,
+    postCount: approved!.count,
   });
 }
