@@ -12,7 +12,7 @@ const CHARACTERS_PER_SLICE = 40_000;
 /** Keeps a post within the size of a `tsvector`. */
 const MAX_TERMS = 30_000;
 
-type Indexable = Awaited<ReturnType<typeof queries.selectIndexable>>[number];
+export type Indexable = Awaited<ReturnType<typeof queries.selectIndexable>>[number];
 
 export const queuePosts = ({ db }: Tx, posts: { id: number }[]) =>
   queries.insertQueuedById(db, { values: posts.map(({ id }) => id) });
@@ -27,7 +27,7 @@ export const queuePostsBy = ({ db }: Tx, authorId: string) =>
 export const unindexPost = ({ db }: Tx, { sequence }: { sequence: number }) =>
   queries.deleteEntries(db, [sequence]);
 
-function termsOf(post: Indexable): string {
+export function termsOf(post: Indexable): string {
   const { categoryId, starterId, authorId } = post;
   const keys = new Set([
     boardKey(categoryId),
