@@ -11,7 +11,11 @@ export interface TextPiece {
 export const LONGEST_LINK = 2048;
 
 const NEWER_DOMAINS = 'app blog club dev fun games link live online site store tech top wiki xyz';
-const finder = new LinkifyIt().tlds(NEWER_DOMAINS.split(' '), true);
+// Making it compiles large patterns, which most screens never need.
+let finder: LinkifyIt | undefined;
+const linkFinder = () => (finder ??= new LinkifyIt().tlds(NEWER_DOMAINS.split(' '), true));
+/** Every link has a scheme, or a dot inside a word. */
+const MAY_HOLD_LINK = /:\/\/|[^\s.]\.[^\s.]/;
 
 // The finder reads on through these, although no address that people share holds them.
 const LINK_ENDS = [
@@ -45,7 +49,7 @@ function urlOf({ schema, raw }: Match): string | null {
 }
 
 const matchesIn = (word: string): Match[] =>
-  (word.length <= LONGEST_LINK && /[.:]/.test(word) && finder.match(word)) || [];
+  (word.length <= LONGEST_LINK && MAY_HOLD_LINK.test(word) && linkFinder().match(word)) || [];
 
 /** Cuts text into plain pieces and http(s) links. Only its direction controls are left out. */
 export function splitLinks(typed: string): TextPiece[] {
@@ -53,7 +57,7 @@ export function splitLinks(typed: string): TextPiece[] {
   const pieces: TextPiece[] = [];
   let plainFrom = 0;
   let wordAt = 0;
-  for (const word of text.split(BOUNDARY)) {
+  for (const word of MAY_HOLD_LINK.test(text) ? text.split(BOUNDARY) : []) {
     for (const match of matchesIn(word)) {
       const url = urlOf(match);
       if (!url) continue;

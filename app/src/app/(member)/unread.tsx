@@ -4,6 +4,7 @@ import { useState } from 'react';
 import { MarkReadDialog } from '@/components/forum/lists/MarkReadDialog';
 import { ThreadRow } from '@/components/forum/lists/ThreadRow';
 import { ListPage } from '@/components/ui/ListPage';
+import { fetchThreadAhead } from '@/lib/forum/ahead';
 import { useBoardTitles, useUnreadThreads } from '@/lib/forum/use-forum';
 import { itemsOf } from '@/lib/query/options';
 import { useNow } from '@/lib/use-now';
@@ -30,6 +31,7 @@ export default function UnreadScreen() {
         query={unread}
         items={threads}
         keyOf={({ id }) => id}
+        fetchAhead={fetchThreadAhead}
         renderItem={(thread) => (
           <ThreadRow thread={thread} boardTitle={titles.get(thread.categoryId)} now={now} />
         )}

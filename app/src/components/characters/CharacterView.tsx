@@ -4,12 +4,13 @@ import type {
   CharacterOwner,
   CharacterSummary,
 } from '@rpg/contract/characters';
-import { useState } from 'react';
+import { memo, useState } from 'react';
 
 import { detailText, ownerText } from '@/lib/characters/labels';
 import { useCommunity } from '@/lib/community/use-community';
 import { formatMoney } from '@/lib/format/number';
 import { formatDate } from '@/lib/format/time';
+import { useSteps } from '@/lib/use-steps';
 
 import { DetailRow } from '../ui/DetailRow';
 import { Panel } from '../ui/Panel';
@@ -33,16 +34,25 @@ interface CharacterViewProps {
   onOpenOwner?: (owner: CharacterOwner) => void;
 }
 
-export function CharacterView({ summary, onOpenOwner }: CharacterViewProps) {
+export const CharacterView = memo(function CharacterView(props: CharacterViewProps) {
+  // The card and the chart fill a phone's screen, so the rest follows a frame later.
+  const isWhole = useSteps(2) > 1;
+  return (
+    <>
+      <CharacterCard character={props.summary.character} />
+      <HistoryChart summary={props.summary} />
+      {isWhole && <Records {...props} />}
+    </>
+  );
+});
+
+function Records({ summary, onOpenOwner }: CharacterViewProps) {
   const { character, events } = summary;
   const { currency } = useCommunity();
   const adminView = 'owner' in summary ? summary : null;
   const [record, setRecord] = useState('timeline');
   return (
     <>
-      <CharacterCard character={character} />
-      <HistoryChart summary={summary} />
-
       {adminView && adminView.jumps.length > 0 && (
         <>
           <SectionTitle title={t`Largest jumps in 30 days`} />

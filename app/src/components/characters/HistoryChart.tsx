@@ -1,6 +1,6 @@
 import { t } from '@lingui/core/macro';
 import type { CharacterSummary } from '@rpg/contract/characters';
-import { useMemo, useState } from 'react';
+import { memo, useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import {
@@ -38,7 +38,7 @@ function chartLabel(key: FigureKey, range: ChartRange): string {
 }
 
 /** One figure at a time: its chart, and its change over each window. */
-export function HistoryChart({ summary }: { summary: CharacterSummary }) {
+export const HistoryChart = memo(function HistoryChart({ summary }: { summary: CharacterSummary }) {
   const { points, changes, now } = summary;
   const { currency } = useCommunity();
   const [figure, setFigure] = useState<FigureKey>('money');
@@ -91,6 +91,6 @@ export function HistoryChart({ summary }: { summary: CharacterSummary }) {
       })}
     </Panel>
   );
-}
+});
 
 const styles = StyleSheet.create({ chart: { gap: space.md, padding: space.lg } });

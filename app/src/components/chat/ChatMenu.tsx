@@ -2,6 +2,7 @@ import { t } from '@lingui/core/macro';
 import type { ChatMessage } from '@rpg/contract/chat';
 import { isErased } from '@rpg/contract/user';
 import { router } from 'expo-router';
+import { memo } from 'react';
 
 import { MessageMenu } from '@/components/messaging/MessageMenu';
 import type { SheetAction } from '@/components/ui/ActionSheet';
@@ -16,7 +17,12 @@ interface ChatMenuProps {
   onClose: () => void;
 }
 
-export function ChatMenu({ message, onReply, onBlock, onClose }: ChatMenuProps) {
+export const ChatMenu = memo(function ChatMenu({
+  message,
+  onReply,
+  onBlock,
+  onClose,
+}: ChatMenuProps) {
   const own = useMe().id === message?.authorId;
   const locked = useWriteLock() !== null;
   const visible = message?.status === 'visible';
@@ -49,4 +55,4 @@ export function ChatMenu({ message, onReply, onBlock, onClose }: ChatMenuProps) 
       onClose={onClose}
     />
   );
-}
+});

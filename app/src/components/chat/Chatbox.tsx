@@ -1,11 +1,13 @@
 import { plural, t } from '@lingui/core/macro';
-import { type Channel, chatboxPath, quoteOf } from '@rpg/contract/chat';
+import { type Channel, chatboxPath, type ChatMessage, quoteOf } from '@rpg/contract/chat';
 import type { Person } from '@rpg/contract/moderation';
 import { TEXT_LIMITS } from '@rpg/contract/text';
-import { useState } from 'react';
+import { useCallback, useMemo, useState } from 'react';
 
 import { MemberSheet } from '@/components/members/MemberSheet';
+import type { Typing } from '@/components/messaging/Composer';
 import { Transcript } from '@/components/messaging/Transcript';
+import type { IconButtonProps } from '@/components/ui/IconButton';
 import { firstUnreadIn, speakersIn } from '@/lib/chat/history';
 import { useChat } from '@/lib/chat/use-chat';
 import { useLinkedMessage } from '@/lib/chat/use-linked-message';
@@ -14,6 +16,7 @@ import { useSlowModeWait } from '@/lib/chat/use-slow-mode';
 import { setReplyTo } from '@/lib/messaging/use-outbox';
 import { useSilenced } from '@/lib/notifications/use-silenced';
 import { useCan, useMe } from '@/lib/session/use-me';
+import { useStableCallback } from '@/lib/use-stable-callback';
 
 import { BlockDialog } from './BlockDialog';
 import { type ChatboxSheet, ChatboxSheets } from './ChatboxSheets';
@@ -33,6 +36,13 @@ interface ChatboxProps {
   /** Shown while it is empty. */
   hint: string;
 }
+
+const CONNECTION_BADGE = <ConnectionBadge />;
+
+const headerAction = (moderates: boolean, open: (sheet: ChatboxSheet) => void): IconButtonProps =>
+  moderates
+    ? { icon: 'options-outline', label: t`Chatbox options`, onPress: () => open('options') }
+    : { icon: 'people-outline', label: t`Who is online`, onPress: () => open('online') };
 
 export function Chatbox({ channel, title, placeholder, hint }: ChatboxProps) {
   const me = useMe();
@@ -63,6 +73,31 @@ export function Chatbox({ channel, title, placeholder, hint }: ChatboxProps) {
     return <QuotedMessage id={quotedId} quote={quoted && quoteOf(quoted)} onJump={jumpTo} />;
   }
 
+  // These keep their identity, so that an incoming message draws its own row and little else.
+  const action = useMemo(() => headerAction(moderates, setSheet), [moderates]);
+  const renderItem = useCallback(
+    (message: ChatMessage, justAfter: ChatMessage | undefined) => (
+      <ChatRow
+        message={message}
+        readerId={me.id}
+        ignored={ignored}
+        continues={justAfter?.authorId === message.authorId}
+        onAuthor={setAuthor}
+        onJump={jumpTo}
+        onMenu={setMenuId}
+        onBlock={onBlock}
+      />
+    ),
+    [me.id, ignored, jumpTo, onBlock],
+  );
+  const speakers = useStableCallback(() => speakersIn(messages, me.id));
+  const renderSuggestions = useCallback(
+    (typing: Typing) => <MentionSuggestions {...typing} channel={channel} speakers={speakers} />,
+    [channel, speakers],
+  );
+  const replyTo = useCallback((id: string) => setReplyTo(outbox, id), [outbox]);
+  const closeMenu = useCallback(() => setMenuId(null), []);
+
   const online = state?.online;
   return (
     <>
@@ -70,16 +105,8 @@ export function Chatbox({ channel, title, placeholder, hint }: ChatboxProps) {
         {...list}
         title={title}
         subtitle={online ? plural(online, { other: '# online' }) : ' '}
-        aside={<ConnectionBadge />}
-        action={
-          moderates
-            ? {
-                icon: 'options-outline',
-                label: t`Chatbox options`,
-                onPress: () => setSheet('options'),
-              }
-            : { icon: 'people-outline', label: t`Who is online`, onPress: () => setSheet('online') }
-        }
+        aside={CONNECTION_BADGE}
+        action={action}
         banner={state?.notice && <PinnedNotice notice={state.notice} />}
         floating={missedChip}
         isOwn={({ authorId }) => authorId === me.id}
@@ -88,18 +115,7 @@ export function Chatbox({ channel, title, placeholder, hint }: ChatboxProps) {
         }
         unreadCount={unreadCount}
         empty={{ icon: 'chatbubbles-outline', title: t`No messages yet`, hint }}
-        renderItem={(message, justAfter) => (
-          <ChatRow
-            message={message}
-            readerId={me.id}
-            ignored={ignored}
-            continues={justAfter?.authorId === message.authorId}
-            onAuthor={setAuthor}
-            onJump={jumpTo}
-            onMenu={setMenuId}
-            onBlock={onBlock}
-          />
-        )}
+        renderItem={renderItem}
         renderQuote={renderQuote}
         note={
           <>
@@ -114,22 +130,11 @@ export function Chatbox({ channel, title, placeholder, hint }: ChatboxProps) {
           placeholder,
           waiting: wait > 0,
           newestId: latest?.[0]?.id,
-          renderSuggestions: (typing) => (
-            <MentionSuggestions
-              {...typing}
-              channel={channel}
-              speakers={() => speakersIn(messages, me.id)}
-            />
-          ),
+          renderSuggestions,
         }}
       />
       {toBlock && <BlockDialog message={toBlock} onClose={() => setBlockId(null)} />}
-      <ChatMenu
-        message={inMenu}
-        onReply={(id) => setReplyTo(outbox, id)}
-        onBlock={onBlock}
-        onClose={() => setMenuId(null)}
-      />
+      <ChatMenu message={inMenu} onReply={replyTo} onBlock={onBlock} onClose={closeMenu} />
       <ChatboxSheets channel={channel} rules={state} open={sheet} onOpen={setSheet} />
       <MemberSheet member={author} onClose={() => setAuthor(null)} />
     </>

@@ -89,7 +89,7 @@ export function ConversationView({ id, messageId }: { id: string; messageId?: st
             message={message}
             own={isOwn(message)}
             subject={subjects.get(message.id)}
-            onMenu={() => setChosen(message)}
+            onMenu={setChosen}
           />
         )}
         empty={{ icon: 'mail-outline', title: t`No messages yet`, hint: t`Write the first one.` }}

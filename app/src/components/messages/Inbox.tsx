@@ -8,6 +8,7 @@ import type { EmptyStateProps } from '@/components/ui/EmptyState';
 import { IconButton } from '@/components/ui/IconButton';
 import { ListPage } from '@/components/ui/ListPage';
 import { SegmentedTabs } from '@/components/ui/SegmentedTabs';
+import { fetchConversationAhead } from '@/lib/messages/queries';
 import { type Folder, useFolder, useMessageSearch, useUnreadTotal } from '@/lib/messages/use-inbox';
 import { itemsOf } from '@/lib/query/options';
 import { useNow } from '@/lib/use-now';
@@ -91,6 +92,9 @@ export function Inbox() {
             />
           )
         }
+        fetchAhead={async (item) => {
+          if (!('markedText' in item)) await fetchConversationAhead(item.id);
+        }}
         empty={EMPTY[searching ? 'search' : folder]()}
         trailer={<AdSlot />}
       />

@@ -1,5 +1,6 @@
 import { t } from '@lingui/core/macro';
 import type { PrivateMessage } from '@rpg/contract/messages';
+import { memo } from 'react';
 import { View } from 'react-native';
 
 import { Markup } from '@/components/markup/Markup';
@@ -11,10 +12,15 @@ interface PrivateBubbleProps {
   message: PrivateMessage;
   own: boolean;
   subject: string | undefined;
-  onMenu: () => void;
+  onMenu: (message: PrivateMessage) => void;
 }
 
-export function PrivateBubble({ message, own, subject, onMenu }: PrivateBubbleProps) {
+export const PrivateBubble = memo(function PrivateBubble({
+  message,
+  own,
+  subject,
+  onMenu,
+}: PrivateBubbleProps) {
   const styles = useStyles();
   const { id, text, tree, createdAt, read } = message;
   return (
@@ -24,7 +30,7 @@ export function PrivateBubble({ message, own, subject, onMenu }: PrivateBubblePr
       own={own}
       heading={subject}
       note={own && read ? t`Seen` : undefined}
-      onPress={onMenu}
+      onPress={() => onMenu(message)}
     >
       {tree && (
         <View style={own && styles.ground}>
@@ -34,7 +40,7 @@ export function PrivateBubble({ message, own, subject, onMenu }: PrivateBubblePr
       )}
     </Bubble>
   );
-}
+});
 
 // Formatted text has its colours chosen for a card.
 const useStyles = themedStyles((palette) => ({

@@ -1,7 +1,7 @@
 import { t } from '@lingui/core/macro';
 import type { WriteRestriction } from '@rpg/contract/restrictions';
 import { type TextLimit, textLength, textProblem } from '@rpg/contract/text';
-import { type ReactNode, useEffect, useRef, useState } from 'react';
+import { memo, type ReactNode, useEffect, useRef, useState } from 'react';
 import {
   Platform,
   StyleSheet,
@@ -35,7 +35,8 @@ export interface ComposerProps {
   disabled?: boolean;
   /** The member may type, but not send yet. A note says why. */
   waiting?: boolean;
-  newestId?: string;
+  /** The id of the newest message, which is asked for at each send. */
+  newestId: () => string | undefined;
   onType?: () => void;
   /** Stands right above the field, and follows what is typed. */
   renderSuggestions?: (typing: Typing) => ReactNode;
@@ -51,11 +52,11 @@ function isSendKey({ nativeEvent }: TextInputKeyPressEvent): boolean {
 }
 
 /** For a page's footer, which rides the keyboard. */
-export function Composer(props: ComposerProps) {
+export const Composer = memo(function Composer(props: ComposerProps) {
   const { outbox, restriction, limit, placeholder, disabled, waiting, newestId } = props;
   const locked = useWriteLock(restriction) !== null || !!disabled;
   const { text, type } = useComposerText(outbox);
-  const submit = () => sendComposed(outbox, newestId);
+  const submit = () => sendComposed(outbox, newestId());
 
   const input = useRef<TextInput>(null);
   const replyToId = useReplyToId(outbox);
@@ -121,7 +122,7 @@ export function Composer(props: ComposerProps) {
       )}
     </>
   );
-}
+});
 
 const styles = StyleSheet.create({
   bar: { flexDirection: 'row', alignItems: 'flex-end', gap: space.sm },

@@ -2,6 +2,7 @@ import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import {
   type ReactElement,
   type ReactNode,
+  useCallback,
   useEffect,
   useEffectEvent,
   useMemo,
@@ -35,6 +36,11 @@ import { useFollowing } from './use-following';
 /** FlashList ignores scroll events for 100 ms after its top changes, and a phone sends no more. */
 const SCROLL_IGNORED_MS = 200;
 const ROWS_ABOVE_FOCUS = 4;
+/** How far past the screen rows are drawn, in points, once those in sight have been. */
+const DRAW_DISTANCE = 250;
+
+const keyOf = ({ key }: TranscriptRow<unknown>) => key;
+const kindOf = ({ kind }: TranscriptRow<unknown>) => kind;
 
 export interface MessageListProps<Item> {
   query: QueryLike;
@@ -86,7 +92,7 @@ export function MessageList<Item extends TranscriptItem>(props: MessageListProps
     () => list.current?.getNativeScrollRef()?.scrollToEnd({ animated: false }),
     hasNewer,
   );
-  const { settled, onLoad } = useSettled(SCROLL_IGNORED_MS);
+  const { settled, onCommitLayoutEffect } = useSettled(SCROLL_IGNORED_MS);
   const highlightedId = useFocusedRow(
     settled && focusIndex >= 0 ? focusId : undefined,
     () => void leave(() => scrollToRow(list, focusId)),
@@ -137,6 +143,28 @@ export function MessageList<Item extends TranscriptItem>(props: MessageListProps
     }
   }
 
+  // FlashList draws every row again when `renderRow` changes, as `renderQuote` does with each message.
+  const quoteOf = outgoing.length > 0 ? renderQuote : undefined;
+  const renderRow = useCallback(
+    ({ item: row }: { item: TranscriptRow<Item> }) => (
+      <View style={[styles.row, row.key === highlightedId && styles.focused]}>
+        {row.kind === 'unread' && <UnreadDivider />}
+        {row.kind === 'day' && <DaySeparator at={row.at} />}
+        {row.kind === 'message' &&
+          renderItem(row.item, formerTops.includes(row.key) ? undefined : row.justAfter)}
+        {row.kind === 'outgoing' && (
+          <OutgoingBubble
+            outbox={outbox}
+            message={row.message}
+            justMoved={outgoingMoved}
+            quote={row.message.replyToId ? quoteOf?.(row.message.replyToId) : undefined}
+          />
+        )}
+      </View>
+    ),
+    [styles, highlightedId, renderItem, formerTops, outbox, outgoingMoved, quoteOf],
+  );
+
   return (
     <View style={styles.frame} onLayout={follow}>
       <FlashList
@@ -144,28 +172,14 @@ export function MessageList<Item extends TranscriptItem>(props: MessageListProps
         testID="transcript"
         data={rows}
         CellRendererComponent={ListCell}
-        keyExtractor={(row) => row.key}
-        getItemType={(row) => row.kind}
-        renderItem={({ item: row }) => (
-          <View style={[styles.row, row.key === highlightedId && styles.focused]}>
-            {row.kind === 'unread' && <UnreadDivider />}
-            {row.kind === 'day' && <DaySeparator at={row.at} />}
-            {row.kind === 'message' &&
-              renderItem(row.item, formerTops.includes(row.key) ? undefined : row.justAfter)}
-            {row.kind === 'outgoing' && (
-              <OutgoingBubble
-                outbox={outbox}
-                message={row.message}
-                justMoved={outgoingMoved}
-                quote={row.message.replyToId ? renderQuote?.(row.message.replyToId) : undefined}
-              />
-            )}
-          </View>
-        )}
+        keyExtractor={keyOf}
+        getItemType={kindOf}
+        drawDistance={settled ? DRAW_DISTANCE : 0}
+        renderItem={renderRow}
         ListHeaderComponent={<OlderMessages query={query} />}
         ListFooterComponent={<NewerMessages query={query} />}
         initialScrollIndex={hasNewer ? firstIndex : undefined}
-        onLoad={onLoad}
+        onCommitLayoutEffect={onCommitLayoutEffect}
         // Never disabled: turned on again, FlashList and iOS measure from an old anchor, and jump.
         maintainVisibleContentPosition={{ startRenderingFromBottom: true }}
         onStartReached={loadOlder}

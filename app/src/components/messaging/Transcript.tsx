@@ -8,6 +8,7 @@ import { StaleLine } from '@/components/ui/StaleLine';
 import { queryPhase } from '@/lib/query-phase';
 import { overlap, type TranscriptItem } from '@/lib/messaging/transcript-rows';
 import { useOutgoing } from '@/lib/messaging/use-outbox';
+import { useStableCallback } from '@/lib/use-stable-callback';
 import { contentColumn, space } from '@/theme/tokens';
 
 import { Composer, type ComposerProps } from './Composer';
@@ -19,7 +20,7 @@ interface TranscriptProps<Item>
     Omit<MessageListProps<Item>, 'outbox' | 'outgoing'>,
     Omit<PageFrameProps, 'overlap' | 'onRefresh' | 'footer'> {
   empty: EmptyStateProps;
-  composer: ComposerProps;
+  composer: Omit<ComposerProps, 'newestId'> & { newestId: string | undefined };
   /** Stands between the header and the messages. */
   banner?: ReactNode;
   /** Lies over the messages. */
@@ -36,6 +37,7 @@ export function Transcript<Item extends TranscriptItem>(props: TranscriptProps<I
   const { focusId, onFocused, onLatest, firstUnreadId, unreadCount, ...rest } = others;
   const { empty, composer, banner, floating, note, readOnly, ...frame } = rest;
   const { outbox } = composer;
+  const newestId = useStableCallback(() => composer.newestId);
   const outgoing = useOutgoing(outbox, items.filter(isOwn));
   // A jump to another part of the history starts a new list, as no row is left to anchor the old.
   const [listed, setListed] = useState({ items, jumps: 0 });
@@ -48,7 +50,7 @@ export function Transcript<Item extends TranscriptItem>(props: TranscriptProps<I
   ) : (
     <>
       {note}
-      <Composer newestId={items[0]?.id} {...composer} />
+      <Composer {...composer} newestId={newestId} />
     </>
   );
 

@@ -46,5 +46,7 @@ export function useSettled(afterMs: number) {
     const timer = setTimeout(() => setStage('settled'), afterMs);
     return () => clearTimeout(timer);
   }, [stage, afterMs]);
-  return { settled: stage === 'settled', onLoad: () => setStage('loaded') };
+  // Not `onLoad`, which comes after a frame that would show only the newest row.
+  const onCommitLayoutEffect = stage === 'loading' ? () => setStage('loaded') : undefined;
+  return { settled: stage === 'settled', onCommitLayoutEffect };
 }

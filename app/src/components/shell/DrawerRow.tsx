@@ -1,4 +1,5 @@
 import { plural } from '@lingui/core/macro';
+import { memo } from 'react';
 
 import { AppText } from '@/components/ui/AppText';
 import { CountPill, countedLabel } from '@/components/ui/CountPill';
@@ -19,7 +20,14 @@ export interface DrawerRowProps extends Pick<Section, 'icon'> {
   onPress: () => void;
 }
 
-export function DrawerRow({ label, icon, selected, count, mentions, onPress }: DrawerRowProps) {
+export const DrawerRow = memo(function DrawerRow({
+  label,
+  icon,
+  selected,
+  count,
+  mentions,
+  onPress,
+}: DrawerRowProps) {
   const styles = useStyles();
   const { accent, muted } = usePalette();
   const large = useLargeText();
@@ -46,7 +54,7 @@ export function DrawerRow({ label, icon, selected, count, mentions, onPress }: D
       <CountPill count={count} />
     </Touchable>
   );
-}
+});
 
 const useStyles = themedStyles((palette) => ({
   row: {

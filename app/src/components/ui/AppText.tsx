@@ -4,10 +4,11 @@ import { use } from 'react';
 import { PixelRatio, Platform, StyleSheet, Text, type TextProps } from 'react-native';
 
 import { InChrome } from '@/theme/large-text';
-import { usePalette } from '@/theme/themed-styles';
+import { themedStyles } from '@/theme/themed-styles';
 import { CHROME_FONT_SCALE, typeScale } from '@/theme/tokens';
 
-type TextTone = 'text' | 'muted' | 'onBrand' | 'accent' | 'danger' | 'success' | 'warning';
+const TONES = ['text', 'muted', 'onBrand', 'accent', 'danger', 'success', 'warning'] as const;
+type TextTone = (typeof TONES)[number];
 
 export interface AppTextProps extends TextProps {
   variant?: keyof typeof typeScale;
@@ -20,7 +21,7 @@ export interface AppTextProps extends TextProps {
 
 export function AppText(props: AppTextProps) {
   const { variant = 'body', tone = 'text', bold, center, chrome, style, children, ...text } = props;
-  const color = usePalette()[tone];
+  const tones = useTones();
   const capped = use(InChrome) || chrome;
   // Android scales a line height past the cap, so there the font's own serves.
   const overCap = capped && PixelRatio.getFontScale() > CHROME_FONT_SCALE;
@@ -31,7 +32,7 @@ export function AppText(props: AppTextProps) {
       style={[
         variants[variant],
         styles.breakable,
-        { color },
+        tones[tone],
         bold && styles.bold,
         center && styles.center,
         overCap && styles.natural,
@@ -44,6 +45,11 @@ export function AppText(props: AppTextProps) {
 }
 
 const variants = StyleSheet.create(typeScale);
+
+// A style from a sheet is worked out once, and any other at each draw.
+const useTones = themedStyles((palette) =>
+  Object.fromEntries(TONES.map((tone) => [tone, { color: palette[tone] }])),
+);
 
 const styles = StyleSheet.create({
   // A phone breaks a word that is too long for its box. A browser would widen the box.

@@ -1,4 +1,5 @@
 import { shownName } from '@rpg/contract/i18n';
+import { memo } from 'react';
 import { StyleSheet, Text, View } from 'react-native';
 
 import { edgeOf, toneColors } from '@/theme/palette';
@@ -13,7 +14,7 @@ function toneOf(name: string) {
   return TONES[sum % TONES.length] ?? 'accent';
 }
 
-export function Initial({ name, size = 48 }: { name: string; size?: number }) {
+export const Initial = memo(function Initial({ name, size = 48 }: { name: string; size?: number }) {
   const { ink, tint } = toneColors(usePalette(), toneOf(name));
   const letter = /[\p{L}\p{N}]/u.exec(shownName(name))?.[0] ?? Array.from(name)[0] ?? '?';
   return (
@@ -26,7 +27,7 @@ export function Initial({ name, size = 48 }: { name: string; size?: number }) {
       </Text>
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   disc: { alignItems: 'center', justifyContent: 'center', borderRadius: radius.pill },

@@ -1,5 +1,5 @@
 import { t } from '@lingui/core/macro';
-import { type ReactElement, type ReactNode, useRef } from 'react';
+import { type ReactElement, type ReactNode, useRef, useState } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
 
 import { queryPhase, type QueryLike } from '@/lib/query-phase';
@@ -7,6 +7,7 @@ import { useRefreshOnFocus } from '@/lib/query/use-refresh-on-focus';
 import { space } from '@/theme/tokens';
 
 import type { EmptyStateProps } from './EmptyState';
+import { FetchAheadInSight, type FetchAheadProps, keysInSight } from './FetchAhead';
 import { FloatingChip } from './FloatingChip';
 import { MoreButton } from './MoreButton';
 import { PageFrame, type PageFrameProps } from './PageFrame';
@@ -24,10 +25,14 @@ interface ListPageProps<Item> extends PageFrameProps {
   trailer?: ReactNode;
   /** New rows arrive at the top by themselves. They wait while the member has scrolled down. */
   live?: boolean;
+  /** Fetches what a row in sight leads to, before it is tapped. */
+  fetchAhead?: FetchAheadProps<Item>['fetchRow'];
 }
 
 export function ListPage<Item>(props: ListPageProps<Item>) {
-  const { query, items: latest, renderItem, keyOf, empty, header, trailer, live, ...frame } = props;
+  const { query, items: latest, renderItem, keyOf, empty, header, trailer, ...rest } = props;
+  const { live, fetchAhead, ...frame } = rest;
+  const [inSight] = useState(keysInSight);
   const list = useRef<FlatList<Item>>(null);
   const { items, hasNews, follow } = useSteadyRows(latest ?? [], keyOf, !!live);
   const rowStyle = useRowsJustMoved(items.map(keyOf)) && styles.untouchable;
@@ -67,12 +72,22 @@ export function ListPage<Item>(props: ListPageProps<Item>) {
             data={items}
             keyExtractor={(item) => keyOf(item)}
             renderItem={({ item }) => <View style={rowStyle}>{renderItem(item)}</View>}
+            onViewableItemsChanged={fetchAhead && inSight.report}
             initialNumToRender={20}
             onEndReached={pagesByItself ? loadMore : undefined}
             onEndReachedThreshold={0.5}
             ListHeaderComponent={top || null}
             ListFooterComponent={end || null}
           />
+          {fetchAhead && (
+            <FetchAheadInSight
+              inSight={inSight}
+              fetchRow={fetchAhead}
+              rows={items}
+              keyOf={keyOf}
+              version={query.dataUpdatedAt}
+            />
+          )}
           {hasNews && (
             <FloatingChip
               label={t`New posts`}

@@ -1,6 +1,6 @@
 import { t } from '@lingui/core/macro';
 import { router, useNavigation, type Href } from 'expo-router';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { Animated, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -43,7 +43,7 @@ function BackButton({ fallback }: { fallback: Href }) {
   return <IconButton icon="chevron-back" label={t`Back`} variant="onBrand" onPress={leave} />;
 }
 
-export function PageHeader(props: PageHeaderProps) {
+export const PageHeader = memo(function PageHeader(props: PageHeaderProps) {
   const { title, subtitle, back, bare, action, search, counters, overlap, lift, children } = props;
   const insets = useSafeAreaInsets();
   const padding = {
@@ -81,7 +81,7 @@ export function PageHeader(props: PageHeaderProps) {
       </View>
     </InChrome>
   );
-}
+});
 
 const styles = StyleSheet.create({
   band: { flex: 1, borderBottomLeftRadius: radius.xl, borderBottomRightRadius: radius.xl },

@@ -1,12 +1,13 @@
 import type { ForumPost, ThreadPage } from '@rpg/contract/forum-shapes';
 import { markThreadRead } from '@rpg/contract/forum-unread';
-import { focusManager } from '@tanstack/react-query';
 import { useIsFocused } from 'expo-router';
-import { useEffect, useEffectEvent, useRef, useSyncExternalStore } from 'react';
+import { useEffect, useEffectEvent, useRef } from 'react';
 
 import { request } from '../api/client';
 import { isTemporary } from '../api/failure';
 import { onSessionWipe } from '../session/wipe';
+import { useAppInFront } from '../use-app-in-front';
+import { dropAhead } from './ahead';
 import { refreshLists } from './cache';
 
 /** A post that only flew past has not been read. */
@@ -18,6 +19,7 @@ onSessionWipe(() => unsent.clear());
 
 async function send(id: string, throughId: string): Promise<void> {
   unsent.set(id, throughId);
+  dropAhead(id);
   try {
     await request(markThreadRead, { params: { id }, body: { throughId } });
     refreshLists();
@@ -29,11 +31,9 @@ async function send(id: string, throughId: string): Promise<void> {
 
 export const sendWaitingMarks = (): void => unsent.forEach((postId, id) => void send(id, postId));
 
-const watchApp = (listener: () => void) => focusManager.subscribe(listener);
-
 /** Marks the thread read through `seenId`, once that has stayed on a screen that is in front. */
 export function useReadMark(page: ThreadPage | undefined, seenId: string | undefined): void {
-  const appInFront = useSyncExternalStore(watchApp, () => focusManager.isFocused());
+  const appInFront = useAppInFront();
   const watching = useIsFocused() && appInFront && !!page?.firstUnreadId;
   const marked = useRef<ForumPost | null>(null);
 

@@ -10,6 +10,7 @@ import { readMarksChanged } from '@rpg/contract/forum-unread';
 
 import { request } from '../api/client';
 import { useOnConnect, useServerEvent } from '../socket/hooks';
+import { dropAhead } from './ahead';
 import {
   cachedThreadIds,
   dropClosedForumScreens,
@@ -56,6 +57,7 @@ async function forgetLostThreads(): Promise<void> {
 export function useForumSync(): void {
   useServerEvent(threadChanged, ({ threadId, change, postId }) => {
     if (change === 'delete' && postId) forgetPost({ id: postId, threadId });
+    dropAhead(threadId);
     refreshSoon(threadId);
   });
   useServerEvent(threadRemoved, ({ threadId }) => {
@@ -71,8 +73,12 @@ export function useForumSync(): void {
     dropClosedForumScreens();
     setTimeout(refreshForum, Math.random() * spreadMs);
   });
-  useServerEvent(readMarksChanged, () => refreshSoon());
+  useServerEvent(readMarksChanged, ({ threadId }) => {
+    dropAhead(threadId ?? undefined);
+    refreshSoon();
+  });
   useOnConnect(() => {
+    dropAhead();
     refreshForum();
     sendWaitingMarks();
     // The next connection tries again.

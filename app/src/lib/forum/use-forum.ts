@@ -3,9 +3,9 @@ import { MAX_SEARCH_LENGTH, searchForum, type SearchResult } from '@rpg/contract
 import { findMembers, listMemberPosts, readProfile } from '@rpg/contract/members';
 import type { List } from '@rpg/contract/shapes';
 import { keepPreviousData, useInfiniteQuery, useQuery } from '@tanstack/react-query';
-import { useIsFocused } from 'expo-router';
 
 import { callQuery, pagedQuery } from '../query/options';
+import { useScreenInFront } from '../use-screen-in-front';
 import { useSettled } from '../use-settled';
 import { categoriesQuery, recentPostsQuery, threadsQuery, unreadThreadsQuery } from './queries';
 
@@ -13,18 +13,18 @@ const TYPING_PAUSE_MS = 250;
 
 // Screens stay mounted behind others. They follow the cache there, but only the front one fetches.
 
-export const useCategories = () => useQuery({ ...categoriesQuery, enabled: useIsFocused() });
+export const useCategories = () => useQuery({ ...categoriesQuery, enabled: useScreenInFront() });
 
 export const useBoardTitles = () =>
   new Map(useCategories().data?.items.map(({ id, title }) => [id, title]));
 
-export const useRecentPosts = () => useQuery({ ...recentPostsQuery, enabled: useIsFocused() });
+export const useRecentPosts = () => useQuery({ ...recentPostsQuery, enabled: useScreenInFront() });
 
 export const useThreads = (categoryId: string) =>
-  useInfiniteQuery({ ...threadsQuery(categoryId), enabled: useIsFocused() });
+  useInfiniteQuery({ ...threadsQuery(categoryId), enabled: useScreenInFront() });
 
 export const useUnreadThreads = () =>
-  useInfiniteQuery({ ...unreadThreadsQuery, enabled: useIsFocused() });
+  useInfiniteQuery({ ...unreadThreadsQuery, enabled: useScreenInFront() });
 
 export const useProfile = (id: string) => useQuery(callQuery(readProfile, { params: { id } }));
 

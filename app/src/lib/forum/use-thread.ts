@@ -1,12 +1,14 @@
 import { readThreadPage } from '@rpg/contract/forum';
+import type { ThreadPage } from '@rpg/contract/forum-shapes';
 import { useQuery } from '@tanstack/react-query';
-import { useIsFocused } from 'expo-router';
 import { useId } from 'react';
 
 import { request } from '../api/client';
 import { isRefusal } from '../api/failure';
 import type { QueryLike } from '../query-phase';
 import { queryClient } from '../query/query-client';
+import { useScreenInFront } from '../use-screen-in-front';
+import { takeFetchedAhead } from './ahead';
 import { cachedPages } from './cache';
 import type { ThreadPlace } from './places';
 import { threadPageQuery } from './queries';
@@ -18,10 +20,17 @@ export interface Opening {
   reason?: 'link' | 'unread' | 'missingPost';
 }
 
+function openingOn({ page, firstUnreadId }: ThreadPage, post: string): Opening {
+  if (post !== 'unread') return { page, postId: post, reason: 'link' };
+  return firstUnreadId ? { page, postId: firstUnreadId, reason: 'unread' } : { page: 1 };
+}
+
 function knownOpening(threadId: string, place: ThreadPlace): Opening | undefined {
+  const ahead = takeFetchedAhead(threadId, place);
   if ('page' in place) return place;
-  const held = cachedPages(threadId).find(({ items }) => items.some(({ id }) => id === place.post));
-  return held && { page: held.page, postId: place.post, reason: 'link' };
+  const held =
+    ahead ?? cachedPages(threadId).find(({ items }) => items.some(({ id }) => id === place.post));
+  return held && openingOn(held, place.post);
 }
 
 async function findOpening(id: string, place: ThreadPlace): Promise<Opening> {
@@ -30,9 +39,7 @@ async function findOpening(id: string, place: ThreadPlace): Promise<Opening> {
   try {
     const found = await request(readThreadPage, { params: { id }, query: { post } });
     queryClient.setQueryData(threadPageQuery(id, found.page).queryKey, found);
-    const { page, firstUnreadId } = found;
-    if (post !== 'unread') return { page, postId: post, reason: 'link' };
-    return firstUnreadId ? { page, postId: firstUnreadId, reason: 'unread' } : { page: 1 };
+    return openingOn(found, post);
   } catch (error) {
     // The page's own query then tells a lost thread from a lost post.
     if (post === 'unread') return { page: cachedPages(id)[0]?.page ?? 1 };
@@ -51,7 +58,7 @@ export function useThread(id: string, place: ThreadPlace) {
   });
   const page = useQuery({
     ...threadPageQuery(id, opening.data?.page ?? 0),
-    enabled: useIsFocused() && opening.data !== undefined,
+    enabled: useScreenInFront() && opening.data !== undefined,
     refetchOnMount: 'always',
   });
   const query: QueryLike<typeof page.data & {}> = opening.data

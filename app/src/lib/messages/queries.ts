@@ -3,6 +3,7 @@ import { infiniteQueryOptions, type QueryKey } from '@tanstack/react-query';
 
 import { request } from '../api/client';
 import { callKey, callQuery, pagedQuery } from '../query/options';
+import { queryClient } from '../query/query-client';
 
 export const inboxQuery = pagedQuery(listConversations, { query: {} }, { persist: true });
 export const archiveQuery = pagedQuery(listConversations, { query: { folder: 'archive' } });
@@ -30,3 +31,7 @@ export const conversationQuery = (id: string, around?: string) =>
     getPreviousPageParam: ({ newer }): Place | null => (newer ? { after: newer } : null),
     ...(around ? { gcTime: 0 } : { meta: { persist: true }, gcTime: Infinity }),
   });
+
+/** Events keep a held conversation true, or outdate it. Fetching marks nothing as read. */
+export const fetchConversationAhead = (id: string): Promise<void> =>
+  queryClient.prefetchInfiniteQuery({ ...conversationQuery(id), pages: 1, staleTime: Infinity });

@@ -16,6 +16,31 @@ export type TranscriptRow<Item> =
 
 const PAUSE_MS = 5 * 60_000;
 
+interface Link {
+  previous: TranscriptItem | undefined;
+  opensDay: boolean;
+  row: Extract<TranscriptRow<TranscriptItem>, { kind: 'message' }>;
+}
+
+// A message keeps its row while its neighbour stays, so the list draws only what has changed.
+const links = new WeakMap<TranscriptItem, Link>();
+
+function linkOf(item: TranscriptItem, previous: TranscriptItem | undefined): Link {
+  const known = links.get(item);
+  if (known && known.previous === previous) return known;
+  const at = Date.parse(item.createdAt);
+  const previousAt = previous ? Date.parse(previous.createdAt) : at;
+  const opensDay = !isSameDay(previousAt, at);
+  const justAfter = opensDay || at - previousAt > PAUSE_MS ? undefined : previous;
+  const link: Link = {
+    previous,
+    opensDay,
+    row: { kind: 'message', key: item.id, item, justAfter },
+  };
+  links.set(item, link);
+  return link;
+}
+
 /**
  * Oldest first, with a row where the day changes. The oldest message gets one only at the very
  * beginning: otherwise it would vanish when the page before arrives, and the list would jump.
@@ -29,18 +54,12 @@ export function transcriptRows<Item extends TranscriptItem>(
   const rows: TranscriptRow<Item>[] = [];
   let previous: Item | undefined;
   for (const item of [...newestFirst].reverse()) {
-    const opensDay = previous ? !isSameDay(previous.createdAt, item.createdAt) : !hasOlder;
-    if (opensDay) rows.push({ kind: 'day', key: `day-${item.id}`, at: item.createdAt });
+    const { opensDay, row } = linkOf(item, previous);
+    if (previous ? opensDay : !hasOlder)
+      rows.push({ kind: 'day', key: `day-${item.id}`, at: item.createdAt });
     const opensUnread = item.id === firstUnreadId;
     if (opensUnread) rows.push({ kind: 'unread', key: `unread-${item.id}` });
-    const paused =
-      !previous || Date.parse(item.createdAt) - Date.parse(previous.createdAt) > PAUSE_MS;
-    rows.push({
-      kind: 'message',
-      key: item.id,
-      item,
-      justAfter: opensDay || opensUnread || paused ? undefined : previous,
-    });
+    rows.push((opensUnread ? { ...row, justAfter: undefined } : row) as TranscriptRow<Item>);
     previous = item;
   }
   for (const message of outgoing) rows.push({ kind: 'outgoing', key: message.clientKey, message });

@@ -4,6 +4,7 @@ import { router } from 'expo-router';
 import { AdSlot } from '@/components/ads/AdSlot';
 import { noRecentPosts, RecentPostRow } from '@/components/forum/lists/RecentPostRow';
 import { ListPage } from '@/components/ui/ListPage';
+import { fetchPostAhead } from '@/lib/forum/ahead';
 import { postLink } from '@/lib/forum/places';
 import { useRecentPosts } from '@/lib/forum/use-forum';
 import { useNow } from '@/lib/use-now';
@@ -18,6 +19,7 @@ export default function RecentPostsScreen() {
       query={recent}
       items={recent.data?.items}
       keyOf={({ id }) => id}
+      fetchAhead={fetchPostAhead}
       renderItem={(post) => (
         <RecentPostRow post={post} now={now} onOpen={() => router.push(postLink(post))} />
       )}

@@ -12,6 +12,7 @@ import { ListPage } from '@/components/ui/ListPage';
 import { Notice } from '@/components/ui/Notice';
 import { PillButton } from '@/components/ui/PillButton';
 import { WriteLockNote } from '@/components/writing/WriteLockNote';
+import { fetchThreadAhead } from '@/lib/forum/ahead';
 import { boardsUnder } from '@/lib/forum/boards';
 import { threadCountLabel } from '@/lib/forum/labels';
 import { categoryLink } from '@/lib/forum/places';
@@ -75,6 +76,7 @@ export default function CategoryScreen() {
         query={threads}
         items={itemsOf(threads.data)}
         keyOf={(thread) => thread.id}
+        fetchAhead={fetchThreadAhead}
         renderItem={(thread) => <ThreadRow thread={thread} now={now} />}
         header={header}
         empty={subBoards.length > 0 ? undefined : empty}

@@ -1,9 +1,11 @@
 import { t } from '@lingui/core/macro';
 import { router } from 'expo-router';
 
+import { FetchAhead } from '@/components/ui/FetchAhead';
 import { Panel } from '@/components/ui/Panel';
 import { QueryView } from '@/components/ui/QueryView';
 import { SectionTitle } from '@/components/ui/SectionTitle';
+import { fetchPostAhead } from '@/lib/forum/ahead';
 import { postLink } from '@/lib/forum/places';
 import { useRecentPosts } from '@/lib/forum/use-forum';
 import { useNow } from '@/lib/use-now';
@@ -15,6 +17,7 @@ const SHOWN = 5;
 export function LatestPosts() {
   const recent = useRecentPosts();
   const now = useNow();
+  const shown = recent.data?.items.slice(0, SHOWN) ?? [];
   return (
     <>
       <SectionTitle
@@ -27,9 +30,9 @@ export function LatestPosts() {
         isEmpty={({ items }) => items.length === 0}
         empty={noRecentPosts()}
       >
-        {({ items }) => (
+        {() => (
           <Panel rows label={t`Latest posts`}>
-            {items.slice(0, SHOWN).map((post) => (
+            {shown.map((post) => (
               <RecentPostRow
                 key={post.id}
                 post={post}
@@ -41,6 +44,7 @@ export function LatestPosts() {
           </Panel>
         )}
       </QueryView>
+      <FetchAhead rows={shown} fetchRow={fetchPostAhead} version={recent.dataUpdatedAt} />
     </>
   );
 }

@@ -1,6 +1,7 @@
 import { plural, t } from '@lingui/core/macro';
 import type { ForumThread } from '@rpg/contract/forum-shapes';
 import { router } from 'expo-router';
+import { memo } from 'react';
 
 import { AppText } from '@/components/ui/AppText';
 import { Badge } from '@/components/ui/Badge';
@@ -21,7 +22,7 @@ interface ThreadRowProps {
   boardTitle?: string;
 }
 
-export function ThreadRow({ thread, now, boardTitle }: ThreadRowProps) {
+export const ThreadRow = memo(function ThreadRow({ thread, now, boardTitle }: ThreadRowProps) {
   const { authorName, unread, pinned, locked, following, hidden, pending } = thread;
   const replies = thread.postCount - 1;
   const last = lastPostByline(thread, now);
@@ -53,4 +54,4 @@ export function ThreadRow({ thread, now, boardTitle }: ThreadRowProps) {
       </Wrap>
     </CardRow>
   );
-}
+});

@@ -1,4 +1,5 @@
 import { t } from '@lingui/core/macro';
+import { memo } from 'react';
 import { Pressable, View } from 'react-native';
 
 import { Markup } from '@/components/markup/Markup';
@@ -19,11 +20,12 @@ interface PostCardProps extends BylineProps {
   /** The post that a link led to. */
   marked: boolean;
   canModerate: boolean;
-  onOpenMenu: () => void;
+  onOpenMenu: (postId: string) => void;
 }
 
-export function PostCard(props: PostCardProps) {
-  const { post, author, heading, marked, canModerate, onOpenMenu } = props;
+export const PostCard = memo(function PostCard(props: PostCardProps) {
+  const { post, author, heading, marked, canModerate } = props;
+  const openMenu = () => props.onOpenMenu(post.id);
   const styles = useStyles();
   const { position } = post;
   const hasMenu = !post.hidden || canModerate;
@@ -32,8 +34,8 @@ export function PostCard(props: PostCardProps) {
     <Pressable
       accessible={false}
       tabIndex={-1}
-      onPress={hasMenu ? onOpenMenu : undefined}
-      onLongPress={hasMenu ? withTick(onOpenMenu) : undefined}
+      onPress={hasMenu ? openMenu : undefined}
+      onLongPress={hasMenu ? withTick(openMenu) : undefined}
     >
       {({ pressed }) => (
         <Panel
@@ -46,7 +48,7 @@ export function PostCard(props: PostCardProps) {
               <IconButton
                 icon="ellipsis-horizontal"
                 label={t`Options for post ${position}`}
-                onPress={onOpenMenu}
+                onPress={openMenu}
               />
             )}
           </View>
@@ -72,7 +74,7 @@ export function PostCard(props: PostCardProps) {
       )}
     </Pressable>
   );
-}
+});
 
 const useStyles = themedStyles((palette) => ({
   card: { gap: space.sm, paddingTop: space.md },

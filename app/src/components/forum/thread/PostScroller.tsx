@@ -16,6 +16,7 @@ import { space } from '@/theme/tokens';
 import { PostCard } from './PostCard';
 import { PostMenu } from './PostMenu';
 import { ThreadNotes, UnreadDivider } from './ThreadNotes';
+import { useDrawnPosts } from './use-drawn-posts';
 import { usePostScroll } from './use-post-scroll';
 
 // The header has two lines for the title.
@@ -37,15 +38,18 @@ export function PostScroller(props: PostScrollerProps) {
   const { threadId, query, opening, visit, frame, onTurn, onGoTo } = props;
   const { data: page } = query;
   const posts = page?.items ?? [];
+  const rows = useDrawnPosts(page, opening?.postId);
+  const waiting = rows.filter(({ heldHeight }) => heldHeight).length;
   const rowIds = [HEAD, ...posts.map(({ id }) => id)];
-  const { scroller, scrolling, measureRow, release, seenId } = usePostScroll(
+  const { scroller, scrolling, rowProps, release, seenId } = usePostScroll(
     rowIds,
     // The notes above a page's first post stay in sight.
     opening?.postId === posts[0]?.id ? HEAD : opening?.postId,
     visit,
+    waiting,
   );
   const [menuPostId, setMenuPostId] = useState<string | null>(null);
-  useReadMark(page, seenId);
+  useReadMark(page, waiting === 0 ? seenId : undefined);
 
   // The first post that came while the thread was open, until the member gets to it.
   const [arrivedId, setArrivedId] = useState<string | null>(null);
@@ -74,31 +78,38 @@ export function PostScroller(props: PostScrollerProps) {
         }}
         contentContainerStyle={[frame.contentContainerStyle, styles.gapless]}
       >
-        <View onLayout={(event) => measureRow(HEAD, event)} style={styles.head}>
+        <View {...rowProps(HEAD)} style={styles.head}>
           {/* With the gap, this puts room above whatever follows, and none if nothing does. */}
           <View />
           <QueryState query={query}>
             {(loaded) => <ThreadNotes page={loaded} missingPost={missingPost} />}
           </QueryState>
         </View>
-        {page?.items.map((post) => {
-          const { id, position } = post;
-          const { title } = page.thread;
-          const reason = id === opening?.postId ? opening.reason : undefined;
-          return (
-            <View key={id} onLayout={(event) => measureRow(id, event)} style={styles.row}>
-              {reason === 'unread' && position > 1 && <UnreadDivider />}
-              <PostCard
-                post={post}
-                author={page.authors.find((author) => author.id === post.authorId)}
-                heading={position === 1 && title.length > LONGEST_HEADER_TITLE ? title : undefined}
-                marked={reason === 'link'}
-                canModerate={page.board.canModerate}
-                onOpenMenu={() => setMenuPostId(id)}
-              />
-            </View>
-          );
-        })}
+        {page &&
+          rows.map(({ post, heldHeight }) => {
+            const { id, position } = post;
+            const { title } = page.thread;
+            const reason = id === opening?.postId ? opening.reason : undefined;
+            return (
+              <View key={id} {...rowProps(id)} style={styles.row}>
+                {reason === 'unread' && position > 1 && <UnreadDivider />}
+                {heldHeight ? (
+                  <View style={{ height: heldHeight }} />
+                ) : (
+                  <PostCard
+                    post={post}
+                    author={page.authors.find((author) => author.id === post.authorId)}
+                    heading={
+                      position === 1 && title.length > LONGEST_HEADER_TITLE ? title : undefined
+                    }
+                    marked={reason === 'link'}
+                    canModerate={page.board.canModerate}
+                    onOpenMenu={setMenuPostId}
+                  />
+                )}
+              </View>
+            );
+          })}
         {hasNextPage && (
           <PillButton
             label={t`Read on`}

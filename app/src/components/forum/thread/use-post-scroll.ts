@@ -1,5 +1,5 @@
-import { useEffect, useEffectEvent, useRef, useState } from 'react';
-import type { LayoutChangeEvent, ScrollView, ScrollViewProps } from 'react-native';
+import { useEffectEvent, useLayoutEffect, useRef, useState } from 'react';
+import type { LayoutChangeEvent, ScrollView, ScrollViewProps, View } from 'react-native';
 
 /** How much of a post's foot may still be out of sight when it counts as seen. */
 const FOOT = 32;
@@ -7,13 +7,19 @@ const FOOT = 32;
 /**
  * Holds a target row at the top while the page settles, until the member moves, and knows the
  * last row whose end has been reached. A browser reports a row's size but not its moves, so
- * places are summed from heights: the rows must have no gaps.
+ * places are summed from heights: the rows must have no gaps. `waiting` counts the rows not drawn yet.
  */
-export function usePostScroll(rowIds: string[], targetId: string | undefined, visit: string) {
+export function usePostScroll(
+  rowIds: string[],
+  targetId: string | undefined,
+  visit: string,
+  waiting: number,
+) {
   const scroller = useRef<ScrollView>(null);
   const [seenId, setSeenId] = useState<string>();
   const state = useRef({
     heights: new Map<string, number>(),
+    rows: new Map<string, View | null>(),
     holding: true,
     offset: 0,
     viewport: 0,
@@ -34,18 +40,26 @@ export function usePostScroll(rowIds: string[], targetId: string | undefined, vi
 
   function settle(): void {
     const y = heldOffset();
-    if (state.current.holding && !Number.isNaN(y))
+    // In a browser even a scroll that goes nowhere lays the page out.
+    const isThere = y === 0 && state.current.offset === 0;
+    if (state.current.holding && !Number.isNaN(y) && !isThere)
       scroller.current?.scrollTo({ y, animated: false });
     look();
   }
 
   const release = () => void (state.current.holding = false);
 
-  const arrive = useEffectEvent(settle);
-  useEffect(() => {
-    state.current.holding = true;
-    arrive();
-  }, [visit, targetId]);
+  // Layout events come after the frame, which would first show another post in the target's place.
+  const settleAtOnce = useEffectEvent(() => {
+    const { rows, heights } = state.current;
+    for (const id of rowIds.slice(0, Math.max(0, rowIds.indexOf(targetId ?? '')))) {
+      const row = rows.get(id);
+      if (row?.offsetWidth) heights.set(id, row.offsetHeight);
+    }
+    settle();
+  });
+  useLayoutEffect(() => void (state.current.holding = true), [visit, targetId]);
+  useLayoutEffect(() => settleAtOnce(), [visit, targetId, waiting]);
 
   const measureRow = (id: string, { nativeEvent: { layout } }: LayoutChangeEvent) => {
     // On the web a screen behind another is laid out with no size.
@@ -53,6 +67,11 @@ export function usePostScroll(rowIds: string[], targetId: string | undefined, vi
     state.current.heights.set(id, layout.height);
     settle();
   };
+
+  const rowProps = (id: string) => ({
+    ref: (row: View | null) => void state.current.rows.set(id, row),
+    onLayout: (event: LayoutChangeEvent) => measureRow(id, event),
+  });
 
   const scrolling: ScrollViewProps = {
     // A browser does this by itself.
@@ -80,5 +99,5 @@ export function usePostScroll(rowIds: string[], targetId: string | undefined, vi
     },
   };
 
-  return { scroller, scrolling, measureRow, release, seenId };
+  return { scroller, scrolling, rowProps, release, seenId };
 }
