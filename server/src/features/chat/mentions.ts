@@ -1,34 +1,25 @@
 import { type Channel, chatboxPath, mentionedYou } from '@rpg/contract/chat';
-import { SUGGESTIONS_LISTED } from '@rpg/contract/chatboxes';
 import { findMentions, MENTIONS_PER_MESSAGE, possibleNames } from '@rpg/contract/mentions';
 import type { Person } from '@rpg/contract/moderation';
 import { NOTIFICATION_MAX_AGE_MS } from '@rpg/contract/notifications';
 import { excerpt, searchKey } from '@rpg/contract/text';
-import { sql } from 'kysely';
 
 import type { Db, Tx } from '../../core/db/store';
 import type { Caller } from '../access/caller';
 import { readsChatbox, requireChatbox } from '../access/chatboxes';
-import { adminsAndMembersOf, GROUP_IDS } from '../access/groups/queries';
-import { membersWhoMeet, rightsFrom } from '../access/rights';
+import { rightsFrom } from '../access/rights';
 import { selectIgnore } from '../ignores/queries';
-import { membersByPrefix } from '../members/queries';
 import { notify, withdrawNotifications } from '../notifications/actions';
+import * as queries from './mention-queries';
 import type { ChatRow } from './queries';
 
 const subjectOf = (id: number) => `chat:${id}`;
 
-/** Where two accounts share a name, the later claim comes last and so wins. */
+/** Where two accounts share a name, the later claim wins. */
 async function membersNamedIn(db: Db, text: string) {
   const keys = possibleNames(text);
   if (keys.length === 0) return [];
-  const rows = await db
-    .selectFrom('users')
-    .select(['id', 'nameKey', 'role', GROUP_IDS])
-    .where('nameKey', 'in', keys)
-    .where('state', '=', 'active')
-    .orderBy('claimedAt')
-    .execute();
+  const rows = await queries.selectNamed(db, keys);
   return findMentions(text, new Map(rows.map((row) => [row.nameKey, row])));
 }
 
@@ -45,10 +36,7 @@ export async function recordMentions(tx: Tx, author: Caller, message: ChatRow): 
   }
 
   for (const [userId, name] of names) {
-    await tx.db
-      .insertInto('chatMentions')
-      .values({ messageId: id, userId, channel, name })
-      .execute();
+    await queries.insertMention(tx.db, { messageId: id, userId, channel, name });
     if (userId === author.id) continue;
     if (await selectIgnore(tx.db, groupSettings, userId, author.id)) continue;
     await notify(tx, {
@@ -68,13 +56,11 @@ export const withdrawMentions = (tx: Tx, messageIds: number[]): Promise<void> =>
 
 /** For an erasure: the messages stay, but their notifications name the author. */
 export async function withdrawMentionsBy(tx: Tx, authorId: string): Promise<void> {
-  const messages = await tx.db
-    .selectFrom('chatMessages')
-    .select('id')
-    .where('authorId', '=', authorId)
-    .where('createdAt', '>=', tx.now - NOTIFICATION_MAX_AGE_MS)
-    .where('text', 'like', '%@%')
-    .execute();
+  const messages = await queries.selectMentioningSince(
+    tx.db,
+    authorId,
+    tx.now - NOTIFICATION_MAX_AGE_MS,
+  );
   await withdrawMentions(
     tx,
     messages.map(({ id }) => id),
@@ -88,27 +74,5 @@ export async function suggestReaders(
   text: string,
 ): Promise<Person[]> {
   requireChatbox(caller, channel);
-  const key = searchKey(text);
-  if (channel === 'public') {
-    return membersByPrefix(db, key)
-      .select('username as name')
-      .where('users.id', '<>', caller.id)
-      .limit(SUGGESTIONS_LISTED)
-      .execute();
-  }
-  // Read from the few readers, and not from all the names that begin so.
-  const readers =
-    channel === 'admin'
-      ? membersWhoMeet(db, caller.groupSettings, 'staff')
-      : adminsAndMembersOf(db, [channel]);
-  return db
-    .selectFrom('users')
-    .select(['id', 'username as name'])
-    .where('id', 'in', readers)
-    .where('id', '<>', caller.id)
-    .where('state', '=', 'active')
-    .where(sql<boolean>`substr("searchKey", 1, ${sql.lit([...key].length)}) = ${key}`)
-    .orderBy('searchKey')
-    .limit(SUGGESTIONS_LISTED)
-    .execute();
+  return queries.selectReadersByPrefix(db, caller, channel, searchKey(text));
 }

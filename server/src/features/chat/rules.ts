@@ -9,11 +9,8 @@ import {
 } from '@rpg/contract/chatboxes';
 import { can } from '@rpg/contract/groups';
 import type { Wording } from '@rpg/contract/phrase';
-import type { Updateable } from 'kysely';
 
 import { SECOND, toIso } from '../../core/clock';
-import { type Params, preparedOne } from '../../core/db/prepared';
-import type { Schema } from '../../core/db/schema';
 import type { Db, Tx } from '../../core/db/store';
 import { Refusal } from '../../core/refusal';
 import type { Caller } from '../access/caller';
@@ -22,18 +19,11 @@ import { lookUpNames } from '../access/usernames';
 import { recordAudit } from '../audit/actions';
 import { rulesChanged } from './broadcast';
 import { selectLastSentAt } from './queries';
-
-const selectPause = preparedOne((db, param: Params<{ channel: Channel }>) =>
-  db.selectFrom('chatboxes').select('slowModeSeconds').where('channel', '=', param('channel')),
-);
+import { type RuleChange, selectPause, selectRules, upsertRules } from './rule-queries';
 
 /** Looks up the slow mode and the notice of chatboxes that the caller reads. */
 export async function lookUpRules(db: Db, channels: Channel[]) {
-  const rows = await db
-    .selectFrom('chatboxes')
-    .selectAll()
-    .where('channel', 'in', channels)
-    .execute();
+  const rows = await selectRules(db, channels);
   const nameOf = await lookUpNames(
     db,
     rows.map(({ pinnedBy }) => pinnedBy),
@@ -66,16 +56,8 @@ export async function changeRules(
   const read = async () => (await lookUpRules(tx.db, [channel]))(channel);
   const held = await read();
 
-  async function apply(
-    change: Updateable<Schema['chatboxes']>,
-    action: AuditAction,
-    detail?: Wording,
-  ) {
-    await tx.db
-      .insertInto('chatboxes')
-      .values({ ...change, channel })
-      .onConflict((conflict) => conflict.column('channel').doUpdateSet(change))
-      .execute();
+  async function apply(change: RuleChange, action: AuditAction, detail?: Wording) {
+    await upsertRules(tx.db, channel, change);
     await recordAudit(tx, { actorId: moderator.id, action, subject: `chatbox:${channel}`, detail });
   }
 

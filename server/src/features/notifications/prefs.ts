@@ -10,10 +10,11 @@ import {
 import type { Db, Tx } from '../../core/db/store';
 import { Refusal } from '../../core/refusal';
 import type { Caller } from '../access/caller';
+import { insertGap, selectSwitchedOff, upsertPref } from './pref-queries';
 import * as queries from './queries';
 
 export async function prefsOf(db: Db, userId: string): Promise<NotificationPref> {
-  const off = new Set((await queries.selectSwitchedOff(db, userId)).map(({ kind }) => kind));
+  const off = new Set((await selectSwitchedOff(db, userId)).map(({ kind }) => kind));
   const toggles = NOTIFICATION_KINDS.map((kind) => [kind, isKindAvailable(kind) && !off.has(kind)]);
   return { userId, ...(Object.fromEntries(toggles) as NotificationToggles) };
 }
@@ -27,7 +28,7 @@ async function switchOff({ db, now }: Tx, caller: Caller, kind: NotificationKind
     const pending = queries.viewOf(caller, sinceId, now);
     await queries.countPushesOptedOut(db, { ...pending, through: latestId });
   }
-  await queries.upsertPref(db, { userId: caller.id, kind, enabled: 0, sinceId });
+  await upsertPref(db, { userId: caller.id, kind, enabled: 0, sinceId });
 }
 
 async function switchOn(
@@ -37,8 +38,8 @@ async function switchOn(
   afterId: number,
 ): Promise<void> {
   const throughId = await queries.selectLatestId(db);
-  if (throughId > afterId) await queries.insertGap(db, { userId, kind, afterId, throughId });
-  await queries.upsertPref(db, { userId, kind, enabled: 1, sinceId: 0 });
+  if (throughId > afterId) await insertGap(db, { userId, kind, afterId, throughId });
+  await upsertPref(db, { userId, kind, enabled: 1, sinceId: 0 });
 }
 
 export async function changePrefs(
@@ -46,7 +47,7 @@ export async function changePrefs(
   caller: Caller,
   wanted: Partial<NotificationToggles>,
 ): Promise<NotificationPref> {
-  const switchedOff = await queries.selectSwitchedOff(tx.db, caller.id);
+  const switchedOff = await selectSwitchedOff(tx.db, caller.id);
   for (const kind of NOTIFICATION_KINDS) {
     const off = switchedOff.find((pref) => pref.kind === kind);
     if (!isKindAvailable(kind)) {

@@ -11,10 +11,12 @@ import { DONE } from '@rpg/contract/shapes';
 
 import type { Feature } from '../access/api';
 import { confirmShown, inboxPage, latestItems } from './inbox';
+import { deleteSpentMarks } from './mark-queries';
+import { deleteSpentGaps } from './pref-queries';
 import { changePrefs, prefsOf } from './prefs';
-import { deleteSpentMarks, markRead, withReadMarks } from './read-marks';
+import { markRead, withReadMarks } from './read-marks';
 import { readableChatIds, readablePostIds } from './readable';
-import { deleteExpired, deleteSpentGaps, selectConfirmedId } from './queries';
+import { deleteExpired, selectConfirmedId } from './queries';
 
 export const notificationRoutes: Feature = (api, { clock, jobs, store }) => {
   const subjects = api.readableSubjects

@@ -4,7 +4,7 @@ import { expect, it } from 'vitest';
 import { HOUR } from '../../../core/clock';
 import { testCommunity } from '../../../testing/test-community';
 import { notify } from '../actions';
-import { deleteExpired, deleteSpentGaps } from '../queries';
+import { deleteExpired, deleteSpentGaps } from '../pref-queries';
 
 async function setUp() {
   const community = await testCommunity();
