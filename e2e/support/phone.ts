@@ -6,7 +6,7 @@ import { afterAll, expect, onTestFinished } from 'vitest';
 import { PASSWORD } from '../../server/src/testing/community';
 import { findChromium, findProgram } from './programs';
 
-export interface PhoneOptions extends BrowserContextOptions {
+interface PhoneOptions extends BrowserContextOptions {
   /** Where to open the app. */
   path?: string;
   /** Chromium's command-line arguments. */

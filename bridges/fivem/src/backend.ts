@@ -8,7 +8,7 @@ const TIMEOUT_MS = 10_000;
 const PRIVATE_HOST =
   /^(localhost|\[::1]|(127|10)(\.\d+){3}|(192\.168|172\.(1[6-9]|2\d|3[01]))(\.\d+){2})$/;
 
-export interface Backend {
+interface Backend {
   url: string;
   ingestKey: string;
 }

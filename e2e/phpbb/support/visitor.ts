@@ -118,8 +118,6 @@ export async function visitAs({ username, password }: { username: string; passwo
   };
 }
 
-export type Visitor = Awaited<ReturnType<typeof visitAs>>;
-
 /** A founder in the admin panel. */
 export async function visitAdminPanel(founder: { username: string; password: string }) {
   const visitor = await visitAs(founder);

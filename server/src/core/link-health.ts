@@ -5,7 +5,7 @@ import { sharedValue } from './db/shared-value';
 
 export type LinkName = (typeof LINK_NAMES)[number];
 
-export interface LinkHealth {
+interface LinkHealth {
   lastSuccessAt: number | null;
   lastErrorAt: number | null;
   lastError: string | null;

@@ -41,7 +41,7 @@ function knownPart(schema: Schema, value: unknown): unknown {
   return value;
 }
 
-export type Reading<Value> = { data: Value } | { problem: 'unknownKind' | 'malformed' };
+type Reading<Value> = { data: Value } | { problem: 'unknownKind' | 'malformed' };
 
 /**
  * Reads what a later server sent. Unknown fields are dropped, and so is a list's item of an unknown

@@ -9,7 +9,7 @@ export interface Size {
 }
 
 /** Points and offsets count from the middle of the screen. */
-export interface Zoom extends Point {
+interface Zoom extends Point {
   scale: number;
 }
 

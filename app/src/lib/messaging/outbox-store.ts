@@ -45,7 +45,7 @@ export const removeOutgoing = ({ draftName }: OutboxPlace, clientKey: string): v
   putDraft(prefixOf(draftName) + clientKey, null);
 
 /** The composer's text, with the failed message that it began as. */
-export interface Composed extends KeyedText {
+interface Composed extends KeyedText {
   returned?: KeyedText;
 }
 

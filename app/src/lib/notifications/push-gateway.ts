@@ -8,7 +8,7 @@ import { type ArrivalHandler, arrivalHandlers } from './drain';
 
 type PushTarget = 'global' | { userId: string };
 
-export interface PushGateway {
+interface PushGateway {
   /** Makes this device receive the notifications of the session that `token` names. */
   register(token: string): Promise<void>;
   /** Returns the way to stop listening. */

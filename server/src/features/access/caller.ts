@@ -22,7 +22,7 @@ export const PROFILE_COLUMNS = [
   GROUP_IDS,
 ] as const;
 
-export type ProfileRow = BanColumns &
+type ProfileRow = BanColumns &
   RightsColumns &
   Pick<UserRow, 'id' | 'username' | 'rank' | 'registeredAt' | 'lastLoginAt' | 'adblockFlag'>;
 

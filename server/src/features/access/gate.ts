@@ -27,7 +27,7 @@ import { signToken, tokenReader } from './tokens';
 import { writeRefusal } from './write-lock';
 
 /** What a request or a socket's handshake presents. */
-export interface Visitor {
+interface Visitor {
   address: string;
   token?: unknown;
   integrity?: unknown;

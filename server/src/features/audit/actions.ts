@@ -5,7 +5,7 @@ import type { Tx } from '../../core/db/store';
 import { toStoredPhrase } from '../../core/db/stored-phrase';
 import { insertAuditEntry } from './queries';
 
-export interface AuditEntry {
+interface AuditEntry {
   actorId: string;
   action: AuditAction;
   targetUserId?: string;

@@ -10,7 +10,7 @@ import { rightsFrom, type RightsHolder } from '../access/rights';
 import { selectIdsByPrefix, selectProfiles } from './queries';
 
 /** By id. An erased member is among them, under the name that their posts bear. */
-export async function lookUpProfiles(db: Db, viewer: RightsHolder, userIds: string[]) {
+async function lookUpProfiles(db: Db, viewer: RightsHolder, userIds: string[]) {
   const { groupSettings, rights } = viewer;
   const rows = userIds.length > 0 ? await selectProfiles(db, { ids: [...new Set(userIds)] }) : [];
   const groupIds = rows.map((row) => rightsFrom(row, groupSettings).groups);

@@ -14,7 +14,7 @@ export interface Disappearance {
   empty: boolean;
 }
 
-export interface Halt {
+interface Halt {
   missing: number;
   total: number;
   accepted: boolean;

@@ -5,7 +5,7 @@ import type { QueryOptions } from 'gamedig';
 import { queryFivem } from './fivem';
 import { resolveGameType } from './game-types';
 
-export interface GameAddress {
+interface GameAddress {
   type: string;
   host: string;
   port?: number;
@@ -15,7 +15,7 @@ export interface GameAddress {
   withNames?: boolean;
 }
 
-export interface GameAnswer {
+interface GameAnswer {
   name: string | null;
   players: number | null;
   maxPlayers: number | null;

@@ -4,7 +4,7 @@ import { encoderFor } from './code-page';
 import { hashPassword } from './hash';
 import { SCHEMES, type Verifier } from './schemes';
 
-export interface PasswordContext {
+interface PasswordContext {
   /** As the website stores it: SMF hashes the name with the password. */
   username: string;
   pepper?: string;

@@ -32,7 +32,7 @@ export interface Board extends BridgeBoard {
   rights: BoardRight[];
 }
 
-export type Send = { kind: 'cancelled' } | { kind: 'post' | 'message'; id: number; digest: string };
+type Send = { kind: 'cancelled' } | { kind: 'post' | 'message'; id: number; digest: string };
 
 export class Refused extends Error {
   constructor(readonly answer: RefusalAnswer) {

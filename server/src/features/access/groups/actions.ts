@@ -12,12 +12,12 @@ import * as queries from './queries';
 const ROWS_PER_INSERT = 1000;
 
 /** All of one member's groups from one source. */
-export interface Membership {
+interface Membership {
   userId: string;
   groups: readonly string[];
 }
 
-export interface GroupDetails {
+interface GroupDetails {
   id: string;
   title: string;
   /** Six hexadecimal digits, with or without `#`. Anything else counts as none. */

@@ -10,7 +10,7 @@ import type { EventRow, PointRow } from './transition';
 /** The digest of an erased member's character, which stays away until someone links it. */
 export const ERASED_DIGEST = 'erased';
 
-export type ReportRow = Schema['characterReports'];
+type ReportRow = Schema['characterReports'];
 
 /** For an upsert: each column takes the value of the row that was to be inserted. */
 const replacing = <Row extends object>(row: Row, key: (keyof Row)[]) =>

@@ -58,7 +58,7 @@ export async function deleteEntries(db: Db, sequences: number[]): Promise<void> 
 export const insertTerms = (db: Db, rows: { sequence: number; terms: string }[]) =>
   db.insertInto('postTerms').values(rows).execute();
 
-export interface Match {
+interface Match {
   /** A post holds all of these. */
   all: string[];
   /** And one of these. */

@@ -12,7 +12,7 @@ const WORD = new RegExp(
 );
 const ASCII = /^\w+$/;
 
-export interface Term {
+interface Term {
   key: string;
   start: number;
   end: number;

@@ -11,7 +11,7 @@ import * as queries from './queries';
 /** Leaves room between two milliseconds for messages that are stored in the same one. */
 export const SEQUENCES_PER_MS = 100;
 
-export type Placed = Pick<MessageRow, 'id' | 'conversationId' | 'sequence' | 'audience'>;
+type Placed = Pick<MessageRow, 'id' | 'conversationId' | 'sequence' | 'audience'>;
 
 /** Each recipient of a message to several reads, and so withdraws, their own notification. */
 export const notificationSubject = (message: Pick<Placed, 'id' | 'audience'>, userId: string) =>

@@ -41,7 +41,7 @@ export const selectDeactivated = (db: Db, nameKey: string) =>
     .orderBy('claimedAt', 'desc')
     .executeTakeFirst();
 
-export interface ConversationKey {
+interface ConversationKey {
   firstId: string;
   secondId: string;
   standaloneId: string;

@@ -34,7 +34,7 @@ export interface WantedCopy {
   state: 'unread' | 'read' | 'gone';
 }
 
-export interface Mirrored {
+interface Mirrored {
   row: MessageRow;
   /** It went to several members. */
   shared?: boolean;
