@@ -4,7 +4,8 @@ import { expect, it } from 'vitest';
 import { HOUR } from '../../../core/clock';
 import { testCommunity } from '../../../testing/test-community';
 import { notify } from '../actions';
-import { deleteExpired, deleteSpentGaps } from '../pref-queries';
+import { deleteSpentGaps } from '../pref-queries';
+import { deleteExpired } from '../queries';
 
 async function setUp() {
   const community = await testCommunity();
