@@ -165,6 +165,12 @@ test('a folder takes no database but its own, and leaves the wrong one untouched
   await client.connect();
   const tables = client.query(`select 1 from pg_tables where schemaname = 'public'`);
   expect((await tables.finally(() => client.end())).rows).toEqual([]);
+
+  const [numbered, arrived] = [signal('numbered'), []];
+  other.hub.on(numbered, (text) => arrived.push(text));
+  const burst = Array.from({ length: 1000 }, (_, n) => `${n % 3} ${'ж'.repeat(n % 40)}`);
+  for (const text of burst) services.hub.raise(numbered, text);
+  await expect.poll(() => arrived).toEqual(burst);
 });
 
 test('a copy whose command ended before its folder was ready can be made again', async () => {
@@ -183,7 +189,7 @@ test('a copy whose command ended before its folder was ready can be made again',
   await expectUnchangedOn(url);
 });
 
-test('events on both sides of the size that NOTIFY takes reach another instance', async () => {
+test('events of any size reach another instance, and a burst of small ones in order', async () => {
   const { dir, env, services } = await testCommunity({
     env: { DATABASE_URL: await postgres.database() },
   });
@@ -197,4 +203,10 @@ test('events on both sides of the size that NOTIFY takes reach another instance'
   const sizes = Array.from({ length: 200 }, (_, n) => 7800 + n);
   for (const size of sizes) services.hub.raise(probe, 'x'.repeat(size));
   await expect.poll(() => sizes.filter((size) => !heard.has(size))).toEqual([]);
+
+  const [numbered, arrived] = [signal('numbered'), []];
+  other.hub.on(numbered, (text) => arrived.push(text));
+  const burst = Array.from({ length: 1000 }, (_, n) => `${n % 3} ${'ж'.repeat(n % 40)}`);
+  for (const text of burst) services.hub.raise(numbered, text);
+  await expect.poll(() => arrived).toEqual(burst);
 });

@@ -1,7 +1,8 @@
+import { sql } from 'kysely';
 import { expect, test } from 'vitest';
 
 import { testCommunity } from '../../testing/test-community';
-import { type Params, prepared } from '../db/prepared';
+import { type Params, prepared, preparedByColumns, preparedOne } from '../db/prepared';
 
 test('one prepared query takes lists of any length and any text', async () => {
   const { store } = (await testCommunity()).services;
@@ -21,4 +22,33 @@ test('one prepared query takes lists of any length and any text', async () => {
   expect(await select(store.db, { ids, except: [2 ** 20] })).toEqual(rows.slice(1));
   for (const row of rows)
     expect(await select(store.db, { ids: [row.categoryId], except: [] })).toEqual([row]);
+});
+
+test('reads that are asked together get their own answers, even beside one that fails', async () => {
+  const { store } = (await testCommunity()).services;
+  const magnitude = preparedOne((db, param: Params<{ of: string }>) =>
+    db.selectNoFrom(sql`abs(cast(${param('of')} as bigint))`.as('value')),
+  );
+  const overflowing = String(-(2n ** 63n));
+  const answers = await Promise.allSettled(
+    ['-1', overflowing, '3'].map((of) => magnitude(store.db, { of })),
+  );
+  expect(answers).toMatchObject([
+    { value: { value: 1 } },
+    { status: 'rejected' },
+    { value: { value: 3 } },
+  ]);
+});
+
+test('a statement prepared by columns leaves out those that are not given', async () => {
+  const { store } = (await testCommunity()).services;
+  const insert = preparedByColumns((db, columns) =>
+    db.insertInto('chatboxes').values(columns).returningAll(),
+  );
+  const rows = await store.write(async ({ db }) => [
+    ...(await insert(db, { channel: 'a', slowModeSeconds: 5 })),
+    ...(await insert(db, { channel: 'b', slowModeSeconds: undefined })),
+    ...(await insert(db, { channel: 'c', slowModeSeconds: 7 })),
+  ]);
+  expect(rows.map(({ slowModeSeconds }) => slowModeSeconds)).toEqual([5, 0, 7]);
 });

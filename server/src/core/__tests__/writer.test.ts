@@ -1,7 +1,9 @@
+import fc from 'fast-check';
 import { expect, test } from 'vitest';
 
 import { testCommunity } from '../../testing/test-community';
 import { sharedValue } from '../db/shared-value';
+import { together } from '../db/together';
 
 test('a failed write leaves no row and no event, and spares the writes committed with it', async () => {
   const { store } = (await testCommunity()).services;
@@ -23,6 +25,47 @@ test('a failed write leaves no row and no event, and spares the writes committed
     undefined,
     1,
   ]);
+});
+
+test('in any mix of writes, exactly the acknowledged ones are stored', async () => {
+  const { store } = (await testCommunity()).services;
+  const insert = (db, key) => db.insertInto('sharedValues').values({ key, value: '1' }).execute();
+  const refuse = () => Promise.reject(new Error('Refused'));
+  const kinds = {
+    stores: insert,
+    'does nothing': async () => {},
+    'is refused at once': refuse,
+    'is refused late': (db, key) => insert(db, key).then(refuse),
+    'breaks a constraint': (db, key) => insert(db, key).then(() => insert(db, key)),
+    'ignores its error': (db, key) => kinds['breaks a constraint'](db, key).catch(() => {}),
+    'is refused while it stores': (db, key) =>
+      together([
+        refuse(),
+        sharedValue(key)
+          .read(db)
+          .then(() => insert(db, key)),
+      ]),
+  };
+  let keys = 0;
+
+  async function check(kind: string): Promise<void> {
+    const key = `key ${keys++}`;
+    const write = store.write(({ db }) => kinds[kind](db, key));
+    const isAcknowledged = await write.then(
+      () => true,
+      () => false,
+    );
+    // Only SQLite can carry on after a failed statement.
+    if (kind !== 'ignores its error')
+      expect(isAcknowledged).toBe(['stores', 'does nothing'].includes(kind));
+    const isStored = (await sharedValue(key).read(store.db)) === 1;
+    expect(isStored).toBe(isAcknowledged && kind !== 'does nothing');
+  }
+  const mixes = fc.array(fc.constantFrom(...Object.keys(kinds)), { minLength: 2 });
+  await fc.assert(
+    fc.asyncProperty(mixes, async (mix) => void (await Promise.all(mix.map(check)))),
+    { seed: 1, numRuns: 30 },
+  );
 });
 
 test('a write overtakes waiting slices of bulk work, and is answered before they run', async () => {

@@ -1,5 +1,6 @@
 import {
   AbortedTransactionError,
+  CompiledQuery,
   type DatabaseConnection,
   DummyDriver,
   Kysely,
@@ -78,17 +79,21 @@ export function readerOver(pool: pg.Pool, preparedPool: pg.Pool): Db {
 
 /** Savepoints go out with the statement that follows them. If one fails, nothing is committed. */
 function withinTransaction(client: pg.PoolClient): Execute {
+  const savepoints: string[] = [];
   let isAborted = false;
   let savepointFailure: unknown;
   return async (statement) => {
     if (savepointFailure) throw savepointFailure;
-    const answer = send(client, statement);
     if (statement.isSavepoint && !isAborted) {
-      answer.catch((error: unknown) => (savepointFailure ??= error));
+      savepoints.push(statement.sql);
       return { rows: [] };
     }
+    if (savepoints.length > 0) {
+      const sent = send(client, CompiledQuery.raw(savepoints.splice(0).join(';')));
+      sent.catch((error: unknown) => (savepointFailure ??= error));
+    }
     try {
-      const result = await answer;
+      const result = await send(client, statement);
       isAborted = false;
       return result;
     } catch (error) {

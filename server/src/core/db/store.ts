@@ -10,7 +10,7 @@ export type Dialect = 'sqlite' | 'postgres';
 export interface Statement<Row = unknown> extends CompiledQuery<Row> {
   /** Under a name, each connection parses it only once. */
   name?: string;
-  /** It only sets or releases a savepoint, so its answer need not be awaited. */
+  /** It only sets or releases a savepoint, so it can wait for the next statement. */
   isSavepoint?: true;
 }
 

@@ -12,6 +12,7 @@ import type { List } from '@rpg/contract/shapes';
 
 import { cursorOf, toPage } from '../../core/db/paging';
 import type { Db, Tx } from '../../core/db/store';
+import { together } from '../../core/db/together';
 import { found, Refusal } from '../../core/refusal';
 import { createOnce } from '../access/actions';
 import type { Caller } from '../access/caller';
@@ -21,7 +22,7 @@ import { recordAudit } from '../audit/actions';
 import { chatModerated, chatStored } from './broadcast';
 import { recordMentions, withdrawMentions } from './mentions';
 import * as queries from './queries';
-import { requireSlowModePause } from './rules';
+import { lookUpWait, requireNoWait } from './rules';
 import { lookUpMessages, toBareMessage } from './views';
 
 async function readMessage(db: Db, caller: Caller, id: number): Promise<ChatMessage> {
@@ -51,7 +52,7 @@ async function requireQuotable(db: Db, caller: Caller, channel: Channel, id: num
   if (rows[0]?.channel !== channel) throw new Refusal('not_found', chatMessageNotFound());
 }
 
-export function postChat(
+export async function postChat(
   tx: Tx,
   caller: Caller,
   { channel, text, clientKey, replyToId: quoted }: ParsedInput<typeof sendChat>['body'],
@@ -59,10 +60,11 @@ export function postChat(
   requireChatbox(caller, channel);
   const authorId = caller.id;
   const replyToId = quoted ? Number(quoted) : null;
+  const wait = lookUpWait(tx, caller, channel);
 
   async function create(): Promise<ChatMessage> {
     if (replyToId) await requireQuotable(tx.db, caller, channel, replyToId);
-    await requireSlowModePause(tx, caller, channel);
+    requireNoWait(await wait);
     const values = { channel, authorId, text, createdAt: tx.now, replyToId };
     const { id } = (await queries.insertMessage(tx.db, values))!;
     const row = { id, blockedBy: null, authorName: caller.username, ...values };
@@ -74,9 +76,12 @@ export function postChat(
   }
 
   const content = ['chat', channel, text, ...(replyToId ? [replyToId] : [])];
-  return createOnce(tx, { authorId, clientKey, content }, create, (id) =>
-    readMessage(tx.db, caller, id),
-  );
+  const recall = (id: number) => readMessage(tx.db, caller, id);
+  const [message] = await together([
+    createOnce(tx, { authorId, clientKey, content }, create, recall),
+    wait,
+  ]);
+  return message;
 }
 
 /** Does nothing when the message is already in that state, so the first blocker is kept. */

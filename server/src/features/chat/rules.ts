@@ -37,11 +37,15 @@ export async function lookUpRules(db: Db, channels: Channel[]) {
   };
 }
 
-export async function requireSlowModePause({ db, now }: Tx, author: Caller, channel: Channel) {
+/** The seconds for which slow mode still holds this author back. */
+export async function lookUpWait({ db, now }: Tx, author: Caller, channel: Channel) {
   const pause = (await selectPause(db, { channel }))?.slowModeSeconds;
-  if (!pause || can(author.rights, 'moderate')) return;
+  if (!pause || can(author.rights, 'moderate')) return 0;
   const lastSentAt = (await selectLastSentAt(db, channel, author.id)) ?? 0;
-  const seconds = Math.min(pause, Math.ceil((lastSentAt - now) / SECOND + pause));
+  return Math.min(pause, Math.ceil((lastSentAt - now) / SECOND + pause));
+}
+
+export function requireNoWait(seconds: number): void {
   if (seconds <= 0) return;
   throw new Refusal('rate_limited', slowModeWait({ seconds }), { retryAfterSec: seconds });
 }

@@ -13,6 +13,7 @@ import { tooLong } from '@rpg/contract/validation';
 
 import type { Db, Tx } from '../../core/db/store';
 import type { PostRow, ThreadRow } from '../../core/db/tables/forum';
+import { together } from '../../core/db/together';
 import { Refusal } from '../../core/refusal';
 import type { GroupSettings } from '../../core/settings/groups';
 import { createOnce } from '../access/actions';
@@ -66,18 +67,13 @@ export async function findEditable(db: Db, access: BoardAccess, id: number) {
   return { post, thread };
 }
 
-async function addPost(tx: Tx, access: BoardAccess, thread: ThreadRow, body: string) {
-  const stored = await storePosts(tx, thread, [
-    {
-      sequence: await nextSequence(tx),
-      authorId: access.userId,
-      createdAt: tx.now,
-      text: { body, format: 'bbcode', tree: null },
-    },
-  ]);
-  const post = stored.posts[0]!;
-  await markReadThrough(tx, access.userId, post);
-  return post;
+async function addPost(
+  tx: Tx,
+  thread: ThreadRow,
+  { body, ...post }: { authorId: string; sequence: number; body: string },
+) {
+  const text = { body, format: 'bbcode', tree: null } as const;
+  return (await storePosts(tx, thread, [{ createdAt: tx.now, text, ...post }])).posts[0]!;
 }
 
 export function startThread(
@@ -93,7 +89,8 @@ export function startThread(
   async function create(): Promise<ForumThread> {
     requirePostable(access, categoryId, body);
     const thread = await storeThread(tx, { categoryId, title, authorId });
-    await addPost(tx, access, thread, body);
+    const post = await addPost(tx, thread, { authorId, sequence: await nextSequence(tx), body });
+    await markReadThrough(tx, authorId, post);
     await setFollowing(tx, authorId, thread.id, true);
     return recall(thread.id);
   }
@@ -109,18 +106,26 @@ export function reply(
   threadId: number,
   { body, clientKey }: NewReply,
 ): Promise<ForumPost> {
+  const authorId = access.userId;
   const recall = (id: number) => readPost(tx.db, access, id);
 
   async function create(): Promise<ForumPost> {
-    const thread = await findThread(tx.db, access, threadId);
+    const [thread, sequence] = await together([
+      findThread(tx.db, access, threadId),
+      nextSequence(tx),
+    ]);
     requireRepliable(access, thread, body);
-    const post = await addPost(tx, access, thread, body);
-    await notifyLastPoster(tx, groups, thread, post);
-    return showPost(tx.db, access, post, thread);
+    const post = await addPost(tx, thread, { authorId, sequence, body });
+    const [shown] = await together([
+      showPost(tx.db, access, post, thread),
+      markReadThrough(tx, authorId, post),
+      notifyLastPoster(tx, groups, thread, post),
+    ]);
+    return shown;
   }
 
   const content = ['post', threadId, body];
-  return createOnce(tx, { authorId: access.userId, clientKey, content }, create, recall);
+  return createOnce(tx, { authorId, clientKey, content }, create, recall);
 }
 
 /** The same text again is no edit and no conflict, which makes a retry safe. */

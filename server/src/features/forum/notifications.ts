@@ -8,6 +8,7 @@ import {
   SEQUENCE_PER_MS,
   type ThreadRow,
 } from '../../core/db/tables/forum';
+import { together } from '../../core/db/together';
 import type { GroupSettings } from '../../core/settings/groups';
 import { lookUpNames } from '../access/usernames';
 import { selectIgnore } from '../ignores/queries';
@@ -26,7 +27,7 @@ export async function notifyLastPoster(
 ): Promise<void> {
   const userId = thread.lastPosterId;
   if (userId === NO_ACCOUNT || userId === post.authorId || post.pending) return;
-  const [ignore, nameOf] = await Promise.all([
+  const [ignore, nameOf] = await together([
     selectIgnore(tx.db, groups, userId, post.authorId),
     lookUpNames(tx.db, [post.authorId]),
   ]);

@@ -7,6 +7,7 @@ import { toIso } from '../../../core/clock';
 import { cursorOf, toPage } from '../../../core/db/paging';
 import type { Db } from '../../../core/db/store';
 import type { PostRow, ThreadRow } from '../../../core/db/tables/forum';
+import { together } from '../../../core/db/together';
 import { found, Refusal } from '../../../core/refusal';
 import type { BoardAccess } from '../../access/boards/board-access';
 import type { Caller } from '../../access/caller';
@@ -33,7 +34,7 @@ export async function showPost(
   post: PostRow,
   thread: ThreadRow,
 ): Promise<ForumPost> {
-  const [position, nameOf] = await Promise.all([
+  const [position, nameOf] = await together([
     queries.selectPosition(db, queries.scopeOf(access, thread), post.sequence),
     lookUpNames(db, [post.authorId]),
   ]);

@@ -4,6 +4,7 @@ import { excerpt } from '@rpg/contract/text';
 
 import type { Tx } from '../../../core/db/store';
 import { type PostRow, SEQUENCE_PER_MS, type ThreadRow } from '../../../core/db/tables/forum';
+import { together } from '../../../core/db/together';
 import { announceBulkModeration, announceModeration, announcePost } from '../events';
 import { reviseReplyNotification, withdrawReplyNotifications } from '../notifications';
 import { queuePosts, unindexPost } from '../search/indexing';
@@ -60,8 +61,7 @@ export async function storePosts(
       threadId: thread.id,
     })),
   );
-  await queuePosts(tx, rows);
-  const after = (await summariseThread(tx, thread))!;
+  const after = (await together([summariseThread(tx, thread), queuePosts(tx, rows)]))[0]!;
   // Old posts are history being filled in, which would only flood the sockets.
   for (const post of rows)
     if (isFresh(post.createdAt, tx.now)) announcePost(tx, 'post', post, after, after);

@@ -1,5 +1,6 @@
 import type { Tx } from '../../../core/db/store';
 import { type ThreadRow, WITHDRAWN } from '../../../core/db/tables/forum';
+import { together } from '../../../core/db/together';
 import { announceThread } from '../events';
 import { reviseThreadNotifications, withdrawThreadNotifications } from '../notifications';
 import { queuePosts, queuePostsIn } from '../search/indexing';
@@ -77,7 +78,7 @@ export async function updateThread(
 export async function summariseThread(tx: Tx, thread: ThreadRow): Promise<ThreadRow | null> {
   const { db } = tx;
   const { id } = thread;
-  const [firstApproved, lastPublished, approved] = await Promise.all([
+  const [firstApproved, lastPublished, approved] = await together([
     queries.selectFirstPost(db, { id, mostPending: 0 }),
     queries.selectLastPublishedPost(db, { id }),
     queries.countApprovedPosts(db, { id }),
