@@ -1,4 +1,4 @@
-import { characterRecordSchema, moneyOf } from '@rpg/contract/characters';
+import { characterRecordSchema, moneyOf } from '@rpg/contract/character-records';
 
 import { describeIssue } from '../core/refusal';
 import { RowCount } from '../features/website/health';

@@ -1,11 +1,7 @@
 import { setImmediate as nextTurn } from 'node:timers/promises';
 
-import {
-  type Character,
-  characterFeedMoved,
-  characterNotFound,
-  characterRecordSchema,
-} from '@rpg/contract/characters';
+import { characterRecordSchema } from '@rpg/contract/character-records';
+import { type Character, characterFeedMoved, characterNotFound } from '@rpg/contract/characters';
 import { can } from '@rpg/contract/groups';
 import type { IngestResult } from '@rpg/contract/ingest';
 import { externalIdSchema } from '@rpg/contract/shapes';

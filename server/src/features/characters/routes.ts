@@ -1,6 +1,6 @@
 import { listAllSections, listSections } from '@rpg/contract/character-sections';
+import { ingestCharacters } from '@rpg/contract/character-records';
 import {
-  ingestCharacters,
   listCharacterHistory,
   listCharacters,
   listWholeCharacterHistory,

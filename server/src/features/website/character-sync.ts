@@ -1,4 +1,4 @@
-import type { CharacterRecord } from '@rpg/contract/characters';
+import type { CharacterRecord } from '@rpg/contract/character-records';
 
 import type { Db } from '../../core/db/store';
 import type { Services } from '../../core/services';

@@ -1,4 +1,4 @@
-import type { CharacterRecord } from '@rpg/contract/characters';
+import type { CharacterRecord } from '@rpg/contract/character-records';
 import { gameAccountKey } from '@rpg/contract/game-links';
 
 import { parsedOf, plainTextOf, textOf, timeOf, wholeOf, type Row } from './cells';

@@ -1,5 +1,5 @@
 import { accountRecordSchema } from '@rpg/contract/accounts';
-import { characterRecordSchema } from '@rpg/contract/characters';
+import { characterRecordSchema } from '@rpg/contract/character-records';
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
 

@@ -1,9 +1,5 @@
-import {
-  type CharacterEvent,
-  type CharacterRecord,
-  moneyOf,
-  NO_OWNER,
-} from '@rpg/contract/characters';
+import { type CharacterRecord, moneyOf } from '@rpg/contract/character-records';
+import { type CharacterEvent, NO_OWNER } from '@rpg/contract/characters';
 import { GAME_GROUP_PREFIX } from '@rpg/contract/groups';
 import { searchKey } from '@rpg/contract/text';
 import type { Insertable } from 'kysely';
