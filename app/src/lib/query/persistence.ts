@@ -1,6 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
-import type { Query } from '@tanstack/react-query';
+import type { Query, QueryCacheNotifyEvent } from '@tanstack/react-query';
 import {
   persistQueryClientRestore,
   persistQueryClientSave,
@@ -16,6 +16,12 @@ const VERSION = 2;
 
 const keyOf = ({ meta }: Pick<Query, 'meta'>): string | null =>
   meta?.persist ? KEYS[meta.persist === 'live' ? 'live' : 'settled'] : null;
+
+/** The start of a fetch changes nothing on disk, and saving then would delay the screen's draw. */
+const changesData = (event: QueryCacheNotifyEvent): boolean =>
+  event.type === 'updated'
+    ? ['success', 'setState'].includes(event.action.type)
+    : ['added', 'removed'].includes(event.type) && event.query.state.data !== undefined;
 
 let savers: (() => void)[] = [];
 
@@ -48,8 +54,8 @@ async function keepUnder(key: string, ownerId: string): Promise<() => void> {
     shouldDehydrateMutation: () => false,
     shouldDehydrateQuery: (query: Query) => keyOf(query) === key && query.state.data !== undefined,
   };
-  const unsubscribe = queryClient.getQueryCache().subscribe(({ type, query }) => {
-    if (!['added', 'updated', 'removed'].includes(type) || keyOf(query) !== key) return;
+  const unsubscribe = queryClient.getQueryCache().subscribe((event) => {
+    if (!changesData(event) || keyOf(event.query) !== key) return;
     void persistQueryClientSave({ ...shared, dehydrateOptions });
   });
   return () => {
