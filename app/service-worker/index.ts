@@ -1,4 +1,4 @@
-import { clientsClaim } from 'workbox-core';
+import { clientsClaim, type RouteHandlerCallback } from 'workbox-core';
 import { matchPrecache, precacheAndRoute } from 'workbox-precaching';
 import { NavigationRoute, registerRoute } from 'workbox-routing';
 import { NetworkOnly } from 'workbox-strategies';
@@ -21,7 +21,6 @@ precacheAndRoute([
 
 const storedPage = () => matchPrecache(`${SHELL_PATH}?stored`);
 
-// The server's page comes first, so that a reload always brings the latest version.
 const serverOrStored = new NetworkOnly({
   networkTimeoutSeconds: PATIENCE_SEC,
   plugins: [
@@ -33,7 +32,12 @@ const serverOrStored = new NetworkOnly({
     },
   ],
 });
-registerRoute(new NavigationRoute(serverOrStored, { denylist: [NOT_A_SCREEN] }));
+
+// A launch does not wait for the network. A reload, which bypasses caches, brings the latest page.
+const page: RouteHandlerCallback = async (load) =>
+  (load.request.cache === 'default' && (await storedPage())) || serverOrStored.handle(load);
+
+registerRoute(new NavigationRoute(page, { denylist: [NOT_A_SCREEN] }));
 
 async function openTapped(link: string): Promise<void> {
   const [tab] = await self.clients.matchAll({ type: 'window' });
