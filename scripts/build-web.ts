@@ -1,8 +1,9 @@
 import { execFile } from 'node:child_process';
+import { readdirSync } from 'node:fs';
 import { readdir, readFile, writeFile } from 'node:fs/promises';
-import { join } from 'node:path';
+import { join, sep } from 'node:path';
 import { promisify } from 'node:util';
-import { brotliCompress, constants, gzip } from 'node:zlib';
+import { brotliCompress, gzip } from 'node:zlib';
 
 import type { BuildTarget } from './build-target';
 import { buildServiceWorker } from './build-service-worker';
@@ -11,16 +12,21 @@ import { trimIconFont } from './icon-font';
 
 // index.html is left out because the server writes the integrity token into it.
 const COMPRESSIBLE = /\.(js|css|json|svg|ttf|ico)$/;
-// The top level, 11, is much slower for little gain.
-const BROTLI = { params: { [constants.BROTLI_PARAM_QUALITY]: 10 } };
 
 async function precompress(file: string): Promise<void> {
   const content = await readFile(file);
   await Promise.all([
-    promisify(brotliCompress)(content, BROTLI).then((bytes) => writeFile(`${file}.br`, bytes)),
+    promisify(brotliCompress)(content).then((bytes) => writeFile(`${file}.br`, bytes)),
     promisify(gzip)(content, { level: 9 }).then((bytes) => writeFile(`${file}.gz`, bytes)),
   ]);
 }
+
+/** The web entry names every route to the router before it has loaded them all. */
+const routeFiles = (): string[] =>
+  readdirSync(join(APP_DIR, 'src/app'), { recursive: true, encoding: 'utf8' })
+    .filter((file) => file.endsWith('.tsx'))
+    .map((file) => `./${file.replaceAll(sep, '/')}`)
+    .sort();
 
 /** One web build serves every community, so a phone build's settings must stay out of it. */
 function exportEnvironment(): NodeJS.ProcessEnv {
@@ -30,6 +36,7 @@ function exportEnvironment(): NodeJS.ProcessEnv {
   return {
     ...Object.fromEntries(inherited),
     NODE_ENV: 'production',
+    EXPO_PUBLIC_ROUTE_FILES: JSON.stringify(routeFiles()),
     EXPO_NO_DOTENV: '1',
     EXPO_NO_TELEMETRY: '1',
     EXPO_OFFLINE: '1',

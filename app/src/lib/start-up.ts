@@ -4,6 +4,7 @@ import './language/set-up';
 import { preventAutoHideAsync } from 'expo-splash-screen';
 
 import { setUpCrashReports } from './crashes/reporting';
+import { afterFirstContent } from './first-content';
 import { restoreLanguage } from './language/current';
 import { setUpPictures } from './markup/pictures';
 import { setUpNotifications } from './notifications/set-up';
@@ -19,4 +20,4 @@ onSessionWipe(clearToasts);
 setUpNotifications();
 setUpPictures();
 setUpRadio();
-registerServiceWorker();
+afterFirstContent(registerServiceWorker);

@@ -1,4 +1,5 @@
 import { Stack } from 'expo-router';
+import { useDeferredValue } from 'react';
 
 import { WithRadioBar } from '@/components/radio/RadioBar';
 import { AppStack } from '@/components/shell/AppStack';
@@ -12,10 +13,11 @@ export const unstable_settings = { anchor: '(drawer)' };
 
 export default function MemberLayout() {
   const session = useSession();
+  const isDrawn = useDeferredValue(true, false);
   if (session.status !== 'signedIn') return null;
   return (
     <MeContext key={claimsOf(session.token)?.sid} value={session.me}>
-      <BackgroundWork />
+      {isDrawn && <BackgroundWork />}
       <WithRadioBar>
         <AppStack>
           <Stack.Screen name="(drawer)" />

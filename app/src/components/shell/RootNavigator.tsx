@@ -5,6 +5,7 @@ import { useEffect } from 'react';
 import { UpdateNotice } from '@/components/session/UpdateNotice';
 import { useAppearance } from '@/lib/community/use-appearance';
 import { useLinkAfterSignIn } from '@/lib/deep-link';
+import { useFirstContentWatch } from '@/lib/first-content';
 import { useLanguage } from '@/lib/language/current';
 import { updateNotice } from '@/lib/session/state';
 import { useSession } from '@/lib/session/use-session';
@@ -20,6 +21,7 @@ export function RootNavigator() {
   const loading = status === 'loading' || (status === 'signedOut' && !hasAppearance);
 
   useLinkAfterSignIn(loading ? 'loading' : status);
+  useFirstContentWatch(!loading);
   useEffect(() => {
     if (!loading) void hideAsync();
   }, [loading]);

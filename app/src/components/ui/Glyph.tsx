@@ -15,6 +15,9 @@ interface GlyphProps {
   color?: string;
 }
 
+/** Otherwise the first icon asks for it, and it competes with the first screen's data. */
+export const loadIconFont = (): void => void Ionicons.loadFont().catch(() => undefined);
+
 export function Glyph({ name, size = 20, color }: GlyphProps) {
   const palette = usePalette();
   // The box holds the icon's place while its font loads.

@@ -15,7 +15,7 @@ const KEY = 'rpg.community';
 const PATIENCE_MS = 2000;
 
 /** Answers whether this device knew the community. */
-async function restore(): Promise<boolean> {
+export async function restoreAppearance(): Promise<boolean> {
   const [text] = await Promise.all([
     AsyncStorage.getItem(KEY).catch(() => null),
     restoreLanguage(),
@@ -37,7 +37,7 @@ export function useAppearance(): boolean {
   const [isReady, setReady] = useState(false);
 
   useEffect(() => {
-    void restore().then((wasKnown) => wasKnown && setReady(true));
+    void restoreAppearance().then((wasKnown) => wasKnown && setReady(true));
     const timer = setTimeout(setReady, PATIENCE_MS, true);
     return () => clearTimeout(timer);
   }, []);

@@ -1,5 +1,7 @@
 import type { captureException, SeverityLevel } from '@sentry/browser';
 
+import { afterFirstContent } from '../first-content';
+
 // Sentry is large, so it loads after the first screen, or at the first error.
 const LOAD_DELAY_MS = 2000;
 
@@ -21,7 +23,7 @@ export function setUpCrashReports(): void {
   window.addEventListener('error', ({ error }) => error && reportCrash(error));
   window.addEventListener('unhandledrejection', ({ reason }) => report(reason, 'error'));
   window.addEventListener('online', loadClient);
-  setTimeout(loadClient, LOAD_DELAY_MS);
+  afterFirstContent(() => setTimeout(loadClient, LOAD_DELAY_MS));
 }
 
 export const reportCrash = (error: unknown): void => report(error, 'fatal');

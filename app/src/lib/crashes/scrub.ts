@@ -1,6 +1,6 @@
 import type { ErrorEvent, Exception, StackFrame } from '@sentry/browser';
-import * as Device from 'expo-device';
-import { Platform } from 'react-native';
+
+import { deviceContexts } from './device';
 
 type StackParser = (stack: string) => StackFrame[];
 
@@ -38,10 +38,7 @@ export function scrubEvent(event: ErrorEvent, parse?: StackParser): ErrorEvent {
     level,
     release,
     environment,
-    contexts: {
-      device: { model: Platform.OS === 'web' ? 'Browser' : (Device.modelName ?? undefined) },
-      os: { name: Device.osName ?? undefined, version: Device.osVersion ?? undefined },
-    },
+    contexts: deviceContexts(),
     exception: { values: exception?.values?.map((one) => scrubException(one, parse)) },
   };
 }

@@ -1,6 +1,7 @@
 import { PAGE_KEYS } from '@rpg/contract/pages';
 import { useEffect } from 'react';
 
+import { useAfterFirstContent } from '../first-content';
 import { queryClient } from '../query/query-client';
 import { useOnConnect } from '../socket/hooks';
 import { infoPageQuery, vehiclesQuery } from './queries';
@@ -15,6 +16,9 @@ function fetchReading(): void {
 
 /** Fetches the pages and vehicle guides ahead, so that they open offline without an earlier visit. */
 export function useOfflineReading(): void {
-  useEffect(fetchReading, []);
-  useOnConnect(fetchReading);
+  const isDue = useAfterFirstContent();
+  useEffect(() => {
+    if (isDue) fetchReading();
+  }, [isDue]);
+  useOnConnect(() => isDue && fetchReading());
 }

@@ -1,19 +1,29 @@
 import { t } from '@lingui/core/macro';
-import { Drawer } from 'expo-router/drawer';
+import { useIsFocused } from 'expo-router';
+import { Drawer, type DrawerContentComponentProps, useDrawerStatus } from 'expo-router/drawer';
 import { useWindowDimensions } from 'react-native';
 
+import { AfterFirstContent } from '@/components/shell/AfterFirstContent';
 import { DrawerMenu } from '@/components/shell/DrawerMenu';
 import { Restricted } from '@/components/shell/Restricted';
 import { sectionAccess } from '@/components/shell/sections';
 import { usePalette } from '@/theme/themed-styles';
 
-export default function DrawerLayout() {
+function Menu(props: DrawerContentComponentProps) {
+  return (
+    <AfterFirstContent isInView={useDrawerStatus() === 'open'}>
+      <DrawerMenu {...props} />
+    </AfterFirstContent>
+  );
+}
+
+function Sections() {
   const palette = usePalette();
   const width = Math.min(320, useWindowDimensions().width - 56);
   return (
     <Drawer
       backBehavior="firstRoute"
-      drawerContent={(props) => <DrawerMenu {...props} />}
+      drawerContent={(props) => <Menu {...props} />}
       screenLayout={({ route, children }) => (
         <Restricted to={sectionAccess(route.name)}>{children}</Restricted>
       )}
@@ -29,4 +39,11 @@ export default function DrawerLayout() {
       <Drawer.Screen name="index" />
     </Drawer>
   );
+}
+
+const SECTIONS = <Sections />;
+
+/** A link opens its screen on top of this one. */
+export default function DrawerLayout() {
+  return <AfterFirstContent isInView={useIsFocused()}>{SECTIONS}</AfterFirstContent>;
 }

@@ -1,0 +1,1 @@
+export const otherRoutes = require.context('../src/app', true, /\.tsx$/);
