@@ -68,9 +68,10 @@ export const spoiledCopiesOf = (example: unknown): string[] =>
     BAD_VALUES.map((bad) => JSON.stringify(body).replace(SLOT, () => bad)),
   );
 
-export function badBodiesFor(schema?: z.ZodType): string[] {
-  if (!schema) return [];
-  return spoiledCopiesOf(exampleFor(schema)).map((body) =>
-    body.replace(/"clientKey":"Some[^"]*"/, `"clientKey":"${randomUUID()}"`),
-  );
-}
+/** Each under a key of its own, or all but the first would be retries. */
+export const badBodiesFor = (example: unknown): string[] =>
+  example === undefined
+    ? []
+    : spoiledCopiesOf(example).map((body) =>
+        body.replace(/"clientKey":"[\w-]{36}"/, `"clientKey":"${randomUUID()}"`),
+      );

@@ -58,6 +58,14 @@ export function connectSocket(url: string, auth: object, options = {}): Promise<
   };
   return new Promise((resolve, reject) => {
     socket.once('connect', () => resolve(Object.assign(socket, extras)));
+    socket.once('disconnect', (reason) => reject(new Error(`disconnected: ${reason}`)));
     socket.once('connect_error', (error: any) => reject(error.data ?? error));
   });
+}
+
+/** The body of an answer that must be a success. */
+export async function accepted(request: Promise<Reply>): Promise<any> {
+  const { status, body } = await request;
+  if (status !== 200) throw new Error(`Refused: ${JSON.stringify(body)}`);
+  return body;
 }

@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
+import { accepted } from '../../../testing/client';
 import { testCommunity } from '../../../testing/test-community';
 
 export const GROUPS = {
@@ -29,27 +30,21 @@ export const tryToStart = (member, board, title = 'A title', body = 'Opening') =
 export const tryToReply = (member, thread, body = 'A reply') =>
   member.post(`/forum/threads/${thread.id}/posts`, { body, clientKey: randomUUID() });
 
-async function answerOf(request) {
-  const { status, body } = await request;
-  if (status !== 200) throw new Error(`Refused: ${JSON.stringify(body)}`);
-  return body;
-}
-
 export const start = (member, board, title?, body?) =>
-  answerOf(tryToStart(member, board, title, body));
-export const reply = (member, thread, body?) => answerOf(tryToReply(member, thread, body));
+  accepted(tryToStart(member, board, title, body));
+export const reply = (member, thread, body?) => accepted(tryToReply(member, thread, body));
 export const change = (member, thread, body) => member.patch(`/forum/threads/${thread.id}`, body);
 export const hide = (member, postId, hidden = true) =>
   member.put(`/forum/posts/${postId}/hidden`, { hidden });
 export const pageOf = (member, thread, query = '') =>
-  answerOf(member.get(`/forum/threads/${thread.id}/posts${query}`));
-export const itemsOf = async (member, path) => (await answerOf(member.get(path))).items;
+  accepted(member.get(`/forum/threads/${thread.id}/posts${query}`));
+export const itemsOf = async (member, path) => (await accepted(member.get(path))).items;
 
 export async function allPages(member, path) {
-  const pages = [await answerOf(member.get(path))];
+  const pages = [await accepted(member.get(path))];
   const join = path.includes('?') ? '&' : '?';
   while (pages.at(-1).next)
-    pages.push(await answerOf(member.get(`${path}${join}before=${pages.at(-1).next}`)));
+    pages.push(await accepted(member.get(`${path}${join}before=${pages.at(-1).next}`)));
   return pages.flatMap(({ items }) => items);
 }
 
