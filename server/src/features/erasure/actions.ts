@@ -20,6 +20,7 @@ import { eraseGameLinks } from '../game-links/actions';
 import { eraseModeration } from '../moderation/actions';
 import { eraseNotificationsOf, withdrawNotifications } from '../notifications/actions';
 import * as queries from './queries';
+import { eraseAttributions } from './quotes';
 
 type Source = 'ingest' | 'command';
 
@@ -103,6 +104,7 @@ async function eraseProfile(tx: Tx, userId: string, source: Source): Promise<voi
  */
 export async function eraseMember(store: Store, userId: string, source: Source): Promise<void> {
   await overwriteMessages(store, userId);
+  await eraseAttributions(store, userId);
   for (const deleteSome of queries.LARGE_SETS) {
     while ((await store.writeSlice(({ db }) => deleteSome(db, userId))) > 0);
   }
