@@ -1,11 +1,17 @@
 import { BOARD_TOOLS } from '@rpg/contract/forum-shapes';
+import { isStorable } from '@rpg/contract/text';
 import { z } from 'zod';
 
+/** In the year 2286. A later time could not be shown or ordered, and fails every list that holds it. */
+const LATEST_TIME = 9_999_999_999;
 /** Seconds since 1970. */
-const time = z.int().min(0);
+const time = z
+  .int()
+  .min(0)
+  .overwrite((seconds) => Math.min(seconds, LATEST_TIME));
 /** Threads, posts and messages have rising numbers. Accounts, groups and boards have any text. */
 const serial = z.int().min(1);
-const key = z.string().min(1).max(128);
+const key = z.string().min(1).max(128).refine(isStorable);
 
 /** A later bridge may send values that this release does not know. */
 const someOf = <const Value extends string>(known: readonly Value[]) =>
@@ -70,7 +76,7 @@ export const BOARD_RIGHTS = [
 
 /** Members who have the same rights. */
 export const rightsClassSchema = z.object({
-  key: z.string(),
+  key: z.string().refine(isStorable),
   accountIds: z.array(key),
   boards: z.record(key, someOf(BOARD_RIGHTS)),
   messages: someOf(['read', 'send', 'delete']),

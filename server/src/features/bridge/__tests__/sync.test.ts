@@ -327,3 +327,15 @@ test('after random changes, with or without entries, the mirror equals the websi
   );
   expect(community.logged.filter(({ level }) => level >= 50)).toEqual([]);
 });
+
+test('a time beyond any calendar spoils no list, and an id that cannot be stored is named', async () => {
+  const { website, community, app, ann, board } = await linkedScene();
+  const admin = await community.admin('root');
+  website.addThread(ann, board, 'Far ahead', 'Text', { createdAt: 2 ** 50, editedAt: 2 ** 50 });
+  await followWebsite(community);
+  expect(await itemsOf(app.bob, '/forum/recent')).toMatchObject([{ threadTitle: 'Far ahead' }]);
+
+  website.addPost(ann, 1, 'Text', { author: { accountId: 'a\0', name: 'Ann' } });
+  await followWebsite(community);
+  expect(JSON.stringify(await bridgeReport(admin))).toContain('posts.0.author.accountId');
+});
