@@ -3,6 +3,7 @@ import type { RecentPost } from '@rpg/contract/forum-shapes';
 import { nodesOf, plainText } from '@rpg/contract/markup/post';
 import type { List } from '@rpg/contract/shapes';
 
+import { isOutage } from '../../../core/db/outage';
 import { cursorOf, toPage } from '../../../core/db/paging';
 import type { Store } from '../../../core/db/store';
 import { type BoardAccess, seesOwnThreadsOnly } from '../../access/boards/board-access';
@@ -15,6 +16,16 @@ import { authorKey, boardKey, queryKeys, starterKey } from './terms';
 const RESULTS_PER_PAGE = 20;
 const INDEXING_PATIENCE_MS = 40;
 
+/** So that what was posted a moment ago is found. On a full disk, the index serves as it is. */
+async function catchUpIndex(store: Store): Promise<void> {
+  const deadline = performance.now() + INDEXING_PATIENCE_MS;
+  try {
+    while ((await indexSomePosts(store)) && performance.now() < deadline);
+  } catch (error) {
+    if (!isOutage(error)) throw error;
+  }
+}
+
 /** The index knows each post's board, so the boards that a member cannot read cost them nothing. */
 async function findPosts(store: Store, access: BoardAccess, all: string[], before?: string) {
   const any = access
@@ -23,9 +34,7 @@ async function findPosts(store: Store, access: BoardAccess, all: string[], befor
       seesOwnThreadsOnly(board) ? starterKey(board.id, access.userId) : boardKey(board.id),
     );
   if (all.length === 0 || any.length === 0) return { rows: [], next: null };
-  // So that what was posted a moment ago is found.
-  const deadline = performance.now() + INDEXING_PATIENCE_MS;
-  while ((await indexSomePosts(store)) && performance.now() < deadline);
+  await catchUpIndex(store);
   const match = { all, any, before: cursorOf(before), limit: RESULTS_PER_PAGE + 1 };
   const sequences = await selectMatches(store.db, store.dialect, match);
   const { items, next } = toPage(sequences, RESULTS_PER_PAGE, Number, Number);
