@@ -5,9 +5,10 @@ import { join } from 'node:path';
 
 import { expect, onTestFinished, test } from 'vitest';
 
-import { testCommunity } from '../server/src/testing/test-community';
+import { fullCommunity } from '../server/src/testing/test-community';
 import { say } from './support/chat';
 import { COMMAND } from './support/instance';
+import { callEach, workloadOn } from './support/workload';
 
 /** Room for the write-ahead log to be copied into the database, until neither file can grow. */
 const ROOM = 6 * 1024 * 1024;
@@ -29,8 +30,9 @@ async function serveCramped({ dir, port, url }, log: number) {
 }
 
 test('a full disk refuses writes, serves reads, and loses nothing that was acknowledged', async () => {
-  const community = await testCommunity({ env: { DATABASE_URL: '' } });
-  const ann = await community.member('Ann');
+  const full = await fullCommunity({ env: { DATABASE_URL: '' } });
+  const { community, ann } = full;
+  const workload = workloadOn(full);
   const opening = { title: 'Filling up', body: 'Opening', clientKey: 'opening' };
   const thread = (await ann.post('/forum/categories/general/threads', opening)).body;
   const path = `/forum/threads/${thread.id}/posts`;
@@ -65,7 +67,10 @@ test('a full disk refuses writes, serves reads, and loses nothing that was ackno
   }
 
   const first = await serveCramped(community, log);
-  await Promise.all(Array.from({ length: 8 }, writeUntilRefused));
+  async function writeEveryKind() {
+    while (!(await workload.writeEach()).includes(false));
+  }
+  await Promise.all([writeEveryKind(), ...Array.from({ length: 8 }, writeUntilRefused)]);
   expect(acknowledged.length).toBeGreaterThan(100);
   await expectAllAcknowledged();
 
@@ -75,15 +80,23 @@ test('a full disk refuses writes, serves reads, and loses nothing that was ackno
   const socket = await ann.connect();
   expect((await say(socket, 'No room')).error).toBe('unavailable');
   await expectAllAcknowledged();
+  expect(await workload.writeEach()).not.toContain(true);
+  const reads = await callEach(full, ({ method }) => method === 'GET');
+  // A look at a member's data is not given without its audit entry.
+  expect(reads).toEqual({ 200: expect.anything(), 503: ['GET /api/admin/users/:id'] });
+  expect(await callEach(full, ({ method }) => method !== 'GET')).not.toHaveProperty('500');
 
   second.setRoom('unlimited');
+  expect(await workload.writeEach()).not.toContain(false);
   expect((await say(socket, 'Room again')).status).toBe('visible');
   expect((await write()).status).toBe(200);
+  const settings = readFileSync(join(community.dir, 'community.yaml'));
   community.writeFile('community.yaml', 'A mistake: that the server logs');
   await expect.poll(() => readFileSync(logFile, 'utf8').slice(ROOM)).toContain('community.yaml');
 
   await second.kill();
-  community.setSettings({});
+  community.writeFile('community.yaml', settings);
   await community.restart();
   await expectAllAcknowledged();
+  await workload.expectEachStoredOnce();
 });

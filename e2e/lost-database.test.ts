@@ -5,10 +5,11 @@ import { afterAll, beforeAll, expect, test } from 'vitest';
 
 import { instanceHeartbeat } from '../server/src/core/db/postgres-events';
 import { SECRETS_FILE } from '../server/src/core/secrets';
-import { testCommunity } from '../server/src/testing/test-community';
+import { fullCommunity, testCommunity } from '../server/src/testing/test-community';
 import { heardTexts, say } from './support/chat';
 import { type Postgres, startPostgres } from './support/postgres';
 import { startRelay } from './support/relay';
+import { callEach, workloadOn } from './support/workload';
 
 const LONG = { timeout: 60_000 };
 
@@ -90,4 +91,24 @@ test('an instance cut off in a write gives up both locks, and the others have th
   await expect.poll(() => listener.connected, LONG).toBe(false);
   expect(await statusOf(stalled)).toBe(503);
   expect((await bob.get('/conversations')).body.items).toMatchObject([{ unread: 0 }]);
+});
+
+test('a database that crashes under writes of every kind refuses each call with 503, and loses none', async () => {
+  const full = await fullCommunity({ env: { DATABASE_URL: await postgres.database() } });
+  const { writers, writeEach, written, expectEachStoredOnce } = workloadOn(full);
+  await full.community.restart();
+
+  const writing = writers.map(async (write) => {
+    while (await write());
+  });
+  await expect.poll(() => written.length, LONG).toBeGreaterThan(30);
+  await postgres.crash();
+  await Promise.all(writing);
+  const answered = await callEach(full).finally(postgres.resume);
+  expect(answered).not.toHaveProperty('500');
+  expect(answered[503].length).toBeGreaterThan(100);
+
+  await expect.poll(writeEach, LONG).not.toContain(false);
+  await expect.poll(full.community.services.store.isLeader, LONG).toBe(true);
+  await expectEachStoredOnce();
 });

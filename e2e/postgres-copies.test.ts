@@ -9,9 +9,11 @@ import { afterAll, beforeAll, expect, onTestFinished, test } from 'vitest';
 
 import { writeBackup } from '../server/src/core/db/backup';
 import { copyToPostgres } from '../server/src/core/db/move';
+import { restoreBackup } from '../server/src/core/db/restore';
 import { signal } from '../server/src/core/hub';
 import { openServices } from '../server/src/core/services';
-import { testCommunity } from '../server/src/testing/test-community';
+import { emptyAmong, readTables } from '../server/src/testing/tables';
+import { fullCommunity, testCommunity } from '../server/src/testing/test-community';
 import { COMMAND } from './support/instance';
 import { type Postgres, startPostgres } from './support/postgres';
 
@@ -130,6 +132,37 @@ test.each(['PostgreSQL', 'SQLite'])(
     await expectUnchangedOn(url);
   },
 );
+
+test('every row of every table survives a move, and a backup of either database restored on either', async () => {
+  const { community } = await fullCommunity({ env: { DATABASE_URL: '' } });
+  await community.pause();
+  const outside = mkdtempSync(join(tmpdir(), 'rpg-copies-'));
+  onTestFinished(() => rmSync(outside, { recursive: true }));
+
+  async function tablesIn(dir, DATABASE_URL) {
+    const services = await openServices({ dir, env: { DATABASE_URL } });
+    const tables = await readTables(services.store.db).finally(services.close);
+    // It ties one folder to one database.
+    const sharedValues = tables.sharedValues.filter(({ key }) => key !== 'database');
+    return { ...tables, sharedValues };
+  }
+  const original = await tablesIn(community.dir, '');
+  expect(emptyAmong(original), 'tables that testing/full-community leaves empty').toEqual([]);
+
+  const moved = await postgres.database();
+  await writeBackup(community.dir, join(outside, 'sqlite'));
+  await copyToPostgres(community.dir, moved);
+  expect(await tablesIn(community.dir, moved)).toEqual(original);
+  await writeBackup(community.dir, join(outside, 'postgres'), moved);
+
+  for (const source of ['sqlite', 'postgres']) {
+    for (const url of ['', await postgres.database()]) {
+      const dir = mkdtempSync(join(outside, 'restored-'));
+      await restoreBackup(join(outside, source), dir, url);
+      expect(await tablesIn(dir, url), `${source} to ${url || 'sqlite'}`).toEqual(original);
+    }
+  }
+});
 
 test('a backup refuses a database that holds no community', async () => {
   const dir = mkdtempSync(join(tmpdir(), 'rpg-unserved-'));

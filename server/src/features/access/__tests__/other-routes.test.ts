@@ -19,6 +19,9 @@ const BAD_PATHS = [
   ...['../private.txt', '%2e%2e%2fprivate.txt', '..%5cprivate.txt', '/app.js', 'app.js/a.js'],
   ...['folder.d', 'folder.d/', '.hidden.js', '%', `${'a/'.repeat(3000)}a.js`, 'a'.repeat(20_000)],
 ];
+const BAD_QUERIES = ['ticket', 'v', 'sentry_key'].flatMap((name) =>
+  [...BAD_URL_PARTS, 'e30.e30.', `1&${name}=2`].map((part) => `${name}=${part}`),
+);
 const BAD_HEADERS = [
   { range: 'bytes=900-1' },
   { range: 'bytes=99999-' },
@@ -104,6 +107,7 @@ test('no route outside the contract fails on a bad path, header or body', async 
     const fill = (part) =>
       /[:*]/.test(pattern) ? pattern.replace(/:\w+|\*/, () => part) : `${pattern}?${part}`;
     await Promise.all(BAD_PATHS.map((part) => send(method, fill(part))));
+    await Promise.all(BAD_QUERIES.map((query) => send(method, `${fill('logo.png')}?&${query}`)));
     await Promise.all(BAD_HEADERS.map((headers) => send(method, fill('app.js'), headers)));
     for (const body of ['{"a":', '['.repeat(100_000), 'x'.repeat(300_000)]) {
       const headers = { 'content-type': 'application/json', 'content-length': body.length };
