@@ -54,6 +54,12 @@ export async function startPostgres({ realistic = false } = {}) {
     /** The URL of a fresh, empty database. */
     database: async () => (await createTestDatabase(url)).url!,
     pid: () => parseInt(readFileSync(pidFile, 'utf8')),
+    /** As plain statements, without the commands that only psql reads. */
+    async dump(database: string) {
+      const options = ['--no-owner', '--rows-per-insert=1000', database];
+      const { stdout } = await promisify(execFile)(join(folder, 'pg_dump'), options);
+      return stdout.replace(/^\\(un)?restrict .*$/gm, '');
+    },
     crash,
     resume,
     async stop() {

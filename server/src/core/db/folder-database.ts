@@ -61,6 +61,9 @@ export async function requireOwnPostgres(dir: string, db: Db): Promise<void> {
   const usesSqlite = new OwnerError(
     `${dir} keeps its community in SQLite. Unset DATABASE_URL, or run move-to-postgres.`,
   );
+  // On a folder of 1.0.0, one command without DATABASE_URL makes an empty SQLite file and its record.
+  if (record && hasTables && !identity)
+    throw new OwnerError(`${dir} is tied to SQLite, and not to that database. ${OVERRULE}`);
   if (record) throw usesSqlite;
   if (!existsSync(join(dir, DATABASE_FILE))) return;
   // A move by 1.0.0 left the SQLite file behind, and wrote no record.

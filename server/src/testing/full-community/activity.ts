@@ -80,6 +80,8 @@ export async function fillRecords({ community, ann, root }: Scene) {
   await linkCodeOf(ann);
   for (const [name, money, age] of [
     ['Secret Walker', 5, DAY / 2],
+    ['Secret Walker', 6, DAY / 2],
+    ['Secret Walker', 7, DAY / 2],
     ['Secret Rider', 2 ** 40, 0],
   ] as const) {
     const characters = [{ id: 'c1', gameAccountId: 'g1', name, money, groups: ['medics'] }];
