@@ -5,12 +5,24 @@ import axe from 'axe-core';
 import { expect, onTestFinished, test } from 'vitest';
 
 import { darkPalette, lightPalette } from '../app/src/theme/palette';
+import { sentencesInSource } from '../scripts/catalogue';
 import { startDemo } from '../server/src/cli/start-demo';
 import { webCommunity } from './support/community';
-import { button, memberPhone, openPhone, shown, submitSignIn } from './support/phone';
-import { TOURS, walkTo } from './support/tour';
+import { button, memberPhone, openPhone, shown } from './support/phone';
+import {
+  collectServerText,
+  inEitherSpelling,
+  loadPseudoLanguage,
+  plainPieces,
+} from './support/pseudo-language';
+import { addNewcomer, TOURS, walkTo } from './support/tour';
 
 const ROUTES = join(import.meta.dirname, '../app/src/app');
+
+/** Contact shows the device's own name for its system. */
+const SYSTEM_NAMES = ['Linux', 'Mac OS', 'Windows'];
+
+const squeezed = (text: string) => text.replace(/\s+/g, ' ');
 
 /** Each route file with the paths that it serves, in the order in which the router tries them. */
 function routePatterns() {
@@ -45,34 +57,48 @@ async function graveFaults(page, options) {
     .map(({ id, nodes }) => `${id} in ${nodes[0]!.html}: ${nodes[0]!.failureSummary}`);
 }
 
+async function signIn(page, username, password) {
+  await page.getByLabel(inEitherSpelling('Username')).fill(username);
+  await page.getByLabel(inEitherSpelling('Password')).fill(password);
+  await button(page, 'Šîĝñ îñ').click();
+  await button(page, inEitherSpelling(/^(Open menu|Sign out)$/))
+    .first()
+    .waitFor();
+}
+
+// One walk serves both checks, as loading the screens takes most of the time.
 test(
-  'every screen of the demo, light and dark, is free of serious faults of access',
-  { timeout: 600_000 },
+  'every screen, light and dark, is free of serious faults of access and of untranslated words',
+  { timeout: 900_000 },
   async () => {
+    const sentences = await sentencesInSource();
     const demo = await startDemo({ host: '127.0.0.1', port: 0 });
     onTestFinished(demo.close);
+    await addNewcomer(demo);
     const routes = routePatterns();
     const unvisited = new Set(routes.map(({ file }) => file));
     const faults: string[] = [];
+    const serverText = new Set(SYSTEM_NAMES);
+    const firstSeenOn = new Map<string, string>();
 
     async function walk({ username, stops, blocksAds }: (typeof TOURS)[number]) {
       const page = await openPhone(demo, {
         async prepare(fresh) {
+          collectServerText(fresh, serverText);
+          await loadPseudoLanguage(fresh, sentences);
           await fresh.addInitScript(axe.source);
           if (blocksAds)
             await fresh.route('**/ads/banners/**', (ad) => ad.abort('blockedbyclient'));
         },
       });
-      if (username) {
-        await submitSignIn(page, username, demo.password);
-        await button(page, /^(Open menu|Sign out)$/)
-          .first()
-          .waitFor();
-      }
+      await button(page, 'Šîĝñ îñ').waitFor();
+      if (username) await signIn(page, username, demo.password);
       for (const stop of stops) {
         await walkTo(page, stop);
         const { pathname } = new URL(page.url());
         unvisited.delete(routes.find(({ pattern }) => pattern.test(pathname))!.file);
+        for (const piece of await plainPieces(page))
+          if (!firstSeenOn.has(piece)) firstSeenOn.set(piece, stop[0]);
 
         // Only colours differ between the schemes.
         for (const [colorScheme, options] of [
@@ -87,8 +113,12 @@ test(
       await page.close();
     }
 
-    await Promise.all(TOURS.map(walk));
-    expect(faults).toEqual([]);
+    const walks = await Promise.allSettled(TOURS.map(walk));
+    const written = squeezed([...serverText].join(' | '));
+    const bare = [...firstSeenOn].filter(([piece]) => !written.includes(squeezed(piece)));
+    expect.soft(faults).toEqual([]);
+    expect.soft(bare.map(([piece, stop]) => `${stop}: ${piece}`)).toEqual([]);
+    expect(walks.filter(({ status }) => status === 'rejected')).toEqual([]);
     expect([...unvisited]).toEqual([]);
   },
 );

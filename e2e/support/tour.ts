@@ -1,16 +1,22 @@
+import { hashSync } from '@node-rs/bcrypt';
 import type { Page } from 'playwright-core';
 
-/**
- * A step opens a path, or taps the first button, tab or switch whose name matches. `shows` is text
- * that appears only once the stop has its content.
- */
-export type Stop = [name: string, steps: (string | RegExp)[], shows: string | RegExp];
+import type { Demo } from '../../server/src/cli/start-demo';
+import { httpClient } from '../../server/src/testing/client';
+import { inEitherSpelling } from './pseudo-language';
+
+/** Opens a path, taps the first button or tab whose name matches, or types in the first field. */
+type Step = string | RegExp | { type: string };
+
+/** `shows` is text that appears only once the stop has its content. */
+export type Stop = [name: string, steps: Step[], shows: string | RegExp];
 
 const ANY_BUBBLE = /\d:\d\d\s[AP]M$/;
 
 const GUEST: Stop[] = [
   ['sign-in', ['/sign-in'], 'Pretend Harbour Roleplay'],
   ['sign-in with errors', [/^Sign in$/], /^Enter your password/],
+  ['language sheet', [/^English$/], 'Automatic'],
 ];
 
 const BANNED: Stop[] = [['banned', ['/banned'], /^Deathmatching/]];
@@ -24,16 +30,21 @@ const PLAYER: Stop[] = [
   ['chat message menu', [ANY_BUBBLE], /^Message from /],
   ['report sheet', [/^Report$/], 'Details (optional)'],
   ['who is online', ['/chat', /^Who is online/], 'Moe_Mockup'],
+  ['mention suggestions', [/^Close$/, { type: 'Hello @mo' }], 'Moe_Mockup'],
   ['group chatbox', ['/chatbox/coast-guard'], /^Slow mode/],
   ['pinned notice', [/^Pinned notice/], /^Pinned by/],
   ['inbox', ['/messages'], 'Sam_Sample'],
   ['message privacy', [/^Message privacy$/], 'Show when I am typing'],
   ['conversation', [/^Close$/, /^Sam_Sample/], /^The sea floor/],
   ['member sheet', [/^Options for Sam/], 'Report member'],
+  ['private message menu', [/^Close$/, ANY_BUBBLE], 'Copy text'],
+  ['message search', [/^Close$/, /^Back$/, { type: 'regatta' }], 'Dex_Dummy'],
   ['new message with errors', ['/conversation/new', /^Send$/], 'Enter a username.'],
   ['forum', ['/forum'], 'Marketplace'],
-  ['category', [/^General discussion/], 'Welcome to Pretend Harbour'],
+  ['mark read dialog', [/^Mark all read$/], 'Mark as read'],
+  ['category', [/^Cancel$/, /^General discussion/], 'Welcome to Pretend Harbour'],
   ['new thread', [/^New thread/], 'Your post'],
+  ['discard dialog', [{ type: 'A title' }, /^Discard/], 'Discard this draft?'],
   ['thread', ['/category/roleplay', /^The harbour log/], /^Page \d of/],
   ['page sheet', [/^Page \d of/], 'Go to page'],
   ['reply', [/^Close$/, /^Reply$/], 'Post reply'],
@@ -73,16 +84,36 @@ const PLAYER: Stop[] = [
   ['not found', ['/nowhere'], 'There is nothing at this address'],
 ];
 
+const NEWCOMER_NAME = 'Ned_Newcomer';
+
+const NEWCOMER: Stop[] = [
+  ['first home', [], 'Latest posts'],
+  ['empty inbox', [/^Messages/], 'No conversations yet'],
+  ['no characters', [/^Open menu/, /^Characters$/], 'No characters yet.'],
+  ['missing thread', ['/thread/999999'], /^It may have been removed/],
+];
+
+const MODERATOR: Stop[] = [
+  ["moderator's panel", ['/admin'], 'Reports'],
+  ["moderator's reports", [/^Reports/], 'Take action'],
+  ["moderator's view of a member", [/^Stan_Spammer/], 'Block recent messages'],
+  ["moderator's post menu", ['/category/help', /^Free heli/, /^Options for post 1$/], 'Hide post'],
+];
+
 const ADMIN: Stop[] = [
   ['block dialog', ['/chat', ANY_BUBBLE], /lock this message\?$/],
   ['slow mode and notice', ['/chat', /^Chatbox options/, /^Slow mode and/], 'Pin the notice'],
   ['admin chatbox', ['/admin-chat'], 'Moe_Mockup'],
   ['move sheet', ['/category/general', /^Vote: should/, /^Thread options/, /^Move$/], 'Move to'],
+  ['title sheet', [/^Close$/, /^Thread options/, /^Change the title/], 'Save'],
   ['admin panel', ['/admin'], 'Links'],
-  ['member search', [/^Find a member/], 'Bea_Blocker'],
+  ['ad-locked members', [/Ad-locked$/], 'Bea_Blocker'],
+  ['member search', [/^Back$/, /^Find a member/], 'Bea_Blocker'],
   ['member', ['/panel/member/2001'], 'Devices that block ads'],
   ['mute sheet', [/^Mute$/], 'The member sees this.'],
-  ['member activity', [/^Close$/, /^Activity$/], 'JOIN MY FACTION'],
+  ['ban sheet', [/^Close$/, /^Ban from the app$/], 'For good'],
+  ['member characters', [/^Close$/, /^Characters$/], /^No characters/],
+  ['member activity', [/^Activity$/], 'JOIN MY FACTION'],
   ['member record', [/^Record$/], 'Past moderation'],
   ['bulk removal sheet', ['/panel/member/2002?tab=activity', /^Block recent/], 'Block 2 messages'],
   ['exempt member', ['/panel/member/2004'], /^The campus network/],
@@ -117,17 +148,40 @@ export const TOURS = [
   { username: null, stops: GUEST },
   { username: 'Rex_Rulebreak', stops: BANNED },
   { username: 'Penny_Pretend', stops: PLAYER },
+  { username: NEWCOMER_NAME, stops: NEWCOMER },
+  { username: 'Mia_Madeup', stops: MODERATOR },
   { username: 'Ada_Pretend', stops: ADMIN },
   { username: 'Bea_Blocker', stops: AD_LOCKED, blocksAds: true },
   { username: 'Flo_Flooder', stops: MUTED },
 ];
 
+/** Everyone in the demo has a past, so the tour brings a member who has none. */
+export async function addNewcomer({ url, ingestKey, password }: Demo) {
+  const now = new Date().toISOString();
+  const account = {
+    id: '3001',
+    username: NEWCOMER_NAME,
+    role: 'player',
+    banned: false,
+    registeredAt: now,
+    password: { scheme: 'bcrypt', hash: hashSync(password, 4) },
+  };
+  const ingest = httpClient(() => `${url}/ingest`, { authorization: `Bearer ${ingestKey}` });
+  await ingest.put('/accounts', { asOf: now, accounts: [account] });
+}
+
+async function take(page: Page, step: Step) {
+  if (typeof step === 'string') return page.goto(step);
+  if ('type' in step)
+    return page.getByRole('textbox').or(page.getByRole('searchbox')).first().fill(step.type);
+  const name = inEitherSpelling(step);
+  return page.getByRole('button', { name }).or(page.getByRole('tab', { name })).first().click();
+}
+
+/** Works in English and in the pseudo-language. */
 export async function walkTo(page: Page, [, steps, shows]: Stop) {
-  for (const name of steps) {
-    if (typeof name === 'string') await page.goto(name);
-    else
-      await page.getByRole('button', { name }).or(page.getByRole('tab', { name })).first().click();
-  }
-  await page.getByText(shows, { exact: true }).filter({ visible: true }).first().waitFor();
-  await page.getByRole('progressbar', { name: 'Loading' }).first().waitFor({ state: 'hidden' });
+  for (const step of steps) await take(page, step);
+  await page.getByText(inEitherSpelling(shows)).filter({ visible: true }).first().waitFor();
+  const loading = page.getByRole('progressbar', { name: inEitherSpelling('Loading') });
+  await loading.first().waitFor({ state: 'hidden' });
 }
