@@ -97,7 +97,9 @@ test('an admin who is demoted with the panel open is put out of it', async () =>
   const community = await webCommunity();
   await community.account('Ada', { role: 'admin' });
   await community.account('Quietone');
-  const admin = await memberPhone(community, 'Ada', { path: '/panel/search' });
+  const admin = await memberPhone(community, 'Ada', { path: '/admin' });
+  await button(admin, '0 Muted').click();
+  await button(admin, 'Search all members').click();
   await shown(admin, 'Quietone').waitFor();
   await community.account('Ada', { role: 'player' });
   await shown(admin, 'This part is for admins').waitFor();

@@ -65,8 +65,12 @@ describe('the chatbox', () => {
     await screenshot(player, 'chat-light');
     await screenshot(admin, 'chat-admin-dark');
 
+    // With the clock stopped, the tap on Yes is the second half of a double tap.
+    await admin.clock.pauseAt(Date.now() + 60_000);
     await shown(admin, 'Cheap gold for sale').click();
-    await shown(admin, 'Unblock this message?').waitFor();
+    await button(admin, 'Yes').click({ force: true });
+    expect(await shown(admin, 'Unblock this message?').count()).toBe(1);
+    await admin.clock.resume();
     await button(admin, 'Yes').click();
     await shown(player, 'Cheap gold for sale').waitFor();
   });

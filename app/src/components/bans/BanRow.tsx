@@ -40,7 +40,7 @@ export function BanRow({ ban, named }: { ban: AppBan; named?: boolean }) {
         trailing={
           ban.canLift && (
             <PillButton
-              variant="secondary"
+              variant="quiet"
               label={t`Lift`}
               busy={lifting}
               onPress={() => setAsking(true)}

@@ -2,9 +2,8 @@ import { plural } from '@lingui/core/macro';
 import { memo } from 'react';
 
 import { AppText } from '@/components/ui/AppText';
-import { CountPill, countedLabel } from '@/components/ui/CountPill';
+import { CountPill, countedLabel, MentionPill } from '@/components/ui/CountPill';
 import { Glyph } from '@/components/ui/Glyph';
-import { IconSquare } from '@/components/ui/IconSquare';
 import { Touchable } from '@/components/ui/Touchable';
 import { useLargeText } from '@/theme/large-text';
 import { themedStyles, usePalette } from '@/theme/themed-styles';
@@ -50,7 +49,7 @@ export const DrawerRow = memo(function DrawerRow({
       <AppText tone={selected ? 'accent' : 'text'} bold={selected} style={styles.label}>
         {label}
       </AppText>
-      {!!mentioned && <IconSquare icon="at" tone="danger" size={24} round />}
+      {!!mentioned && <MentionPill />}
       <CountPill count={count} />
     </Touchable>
   );

@@ -1,10 +1,11 @@
 import { plural, t } from '@lingui/core/macro';
 import { View } from 'react-native';
 
-import { themedStyles } from '@/theme/themed-styles';
+import { themedStyles, usePalette } from '@/theme/themed-styles';
 import { radius, space } from '@/theme/tokens';
 
 import { AppText } from './AppText';
+import { Glyph } from './Glyph';
 
 const MOST = 99;
 
@@ -32,6 +33,16 @@ export function CountPill({ count, onBrand }: CountPillProps) {
   );
 }
 
+/** Stands before a count when one of the messages names the member. */
+export function MentionPill() {
+  const styles = useStyles();
+  return (
+    <View style={[styles.pill, styles.mention]}>
+      <Glyph name="at" size={18} color={usePalette().onBrand} />
+    </View>
+  );
+}
+
 const useStyles = themedStyles((palette) => ({
   pill: {
     minWidth: 24,
@@ -41,6 +52,7 @@ const useStyles = themedStyles((palette) => ({
     borderRadius: radius.pill,
     backgroundColor: palette.brand,
   },
+  mention: { alignItems: 'center', paddingHorizontal: 0, backgroundColor: palette.dangerFill },
   white: { backgroundColor: palette.onBrand },
   blue: { color: palette.brand },
 }));

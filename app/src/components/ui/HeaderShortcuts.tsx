@@ -1,6 +1,5 @@
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
-import { useLargeText } from '@/theme/large-text';
 import { themedStyles, usePalette } from '@/theme/themed-styles';
 import { radius, space } from '@/theme/tokens';
 
@@ -16,10 +15,14 @@ export interface Shortcut extends LabelledAction {
   count?: number;
 }
 
+/** On a narrower screen, icons would push the third shortcut to a line of its own. */
+const WIDTH_FOR_ICONS = 340;
+
 export function HeaderShortcuts({ shortcuts }: { shortcuts: Shortcut[] }) {
   const styles = useStyles();
   const { onBrand } = usePalette();
-  const large = useLargeText();
+  const { width, fontScale } = useWindowDimensions();
+  const withIcons = width / fontScale >= WIDTH_FOR_ICONS;
   return (
     <View style={styles.row}>
       {shortcuts.map(({ label, icon, count, onPress }) => (
@@ -29,7 +32,7 @@ export function HeaderShortcuts({ shortcuts }: { shortcuts: Shortcut[] }) {
           onPress={() => onPress()}
           style={styles.shortcut}
         >
-          {!count && !large && <Glyph name={icon} size={18} color={onBrand} />}
+          {!count && withIcons && <Glyph name={icon} size={18} color={onBrand} />}
           <AppText variant="small" tone="onBrand" bold>
             {label}
           </AppText>

@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { formatAsOf } from '@/lib/format/time';
 import { useOnline } from '@/lib/network/use-online';
 import { queryPhase, type QueryLike } from '@/lib/query-phase';
+import { edgeOf } from '@/theme/palette';
 import { themedStyles, usePalette } from '@/theme/themed-styles';
 import { radius, space } from '@/theme/tokens';
 
@@ -18,7 +19,7 @@ export function StaleLine({ query }: { query: QueryLike }) {
   if (queryPhase(query) !== 'stale') return null;
   const asOf = formatAsOf(query.dataUpdatedAt);
   return (
-    <View role="status" style={styles.line}>
+    <View role="status" style={[styles.line, edgeOf(warning)]}>
       <Glyph name="cloud-offline-outline" size={16} color={warning} />
       <AppText variant="meta" tone="warning" style={styles.words}>
         {online ? t`Could not refresh. Shown ${asOf}.` : t`You are offline. Shown ${asOf}.`}
