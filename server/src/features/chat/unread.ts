@@ -46,18 +46,21 @@ const toUnreadIds = (rows: { id: number }[]): UnreadIds => ({
   more: rows.length > UNREAD_IDS_LISTED,
 });
 
-async function unreadAfter(db: Db, { userId, channel, throughId }: Mark, uncounted: string[]) {
+async function unreadAfter(db: Db, mark: Mark, uncounted: string[], since: number) {
+  const { userId, channel, throughId } = mark;
   const counted = db
     .selectFrom('chatMessages')
     .select('id')
     .where('blockedBy', 'is', null)
     .where('authorId', 'not in', uncounted)
     .limit(UNREAD_IDS_LISTED + 1);
-  const unread = await counted
+  const newest = await counted
+    .select('createdAt')
     .where('channel', '=', channel)
     .where('id', '>', throughId)
     .orderBy('id', 'desc')
     .execute();
+  const unread = newest.filter(({ createdAt }) => createdAt >= since);
   const mentions =
     unread.length === 0
       ? []
@@ -86,9 +89,11 @@ export async function chatboxesOf(
   const states: ChatboxState[] = [];
   for (const channel of channels) {
     const throughId = marks.find((mark) => mark.channel === channel)?.throughId ?? 0;
+    // A newcomer has not missed what was said before they joined.
+    const since = throughId === 0 ? (reader.registeredAt ?? 0) : 0;
     states.push({
       ...rulesOf(channel),
-      ...(await unreadAfter(db, { userId, channel, throughId }, uncounted)),
+      ...(await unreadAfter(db, { userId, channel, throughId }, uncounted, since)),
       readThroughId: String(throughId),
       online: onlineIn(channel),
     });

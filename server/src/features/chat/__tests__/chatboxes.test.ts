@@ -79,6 +79,17 @@ test('pages lead forwards from any line without a gap', async () => {
   expect([...second, ...first].map(({ id }) => id)).toEqual(ids.slice(0, -1));
 });
 
+test('what was said before a member registered is not unread', async () => {
+  const community = await chatCommunity();
+  const ann = await join(community, 'Ann');
+  await ann.say('Before');
+  community.clock.advance(MINUTE);
+  const registeredAt = new Date(community.clock.now()).toISOString();
+  const newcomer = await join(community, 'Ned', { registeredAt });
+  const { id } = await ann.say('Welcome');
+  expect((await newcomer.state()).unread).toEqual({ ids: [id], more: false });
+});
+
 test("unread leaves out one's own, blocked and ignored lines, and is the same on each device", async () => {
   const community = await chatCommunity();
   const [ann, bob, gus] = [
