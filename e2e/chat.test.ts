@@ -47,7 +47,10 @@ describe('the chatbox', () => {
     await say('Who is flying to the desert strip tonight? I have two seats left in the Dodo.');
     community.clock.advance(DAY_MS);
     await say('The route is at https://example.org/routes/desert-strip');
-    const admin = await chatPhone(community, 'Boss', { colorScheme: 'dark' });
+    const admin = await chatPhone(community, 'Boss', {
+      colorScheme: 'dark',
+      prepare: (page) => page.clock.install(),
+    });
     const player = await chatPhone(community, 'Ann');
     await write(player, 'Count me in');
     await write(player, 'Cheap gold for sale');
@@ -66,7 +69,7 @@ describe('the chatbox', () => {
     await screenshot(admin, 'chat-admin-dark');
 
     // With the clock stopped, the tap on Yes is the second half of a double tap.
-    await admin.clock.pauseAt(Date.now() + 60_000);
+    await admin.clock.pauseAt((await admin.evaluate(() => Date.now())) + 1000);
     await shown(admin, 'Cheap gold for sale').click();
     await button(admin, 'Yes').click({ force: true });
     expect(await shown(admin, 'Unblock this message?').count()).toBe(1);

@@ -102,9 +102,10 @@ it('replies and mentions from the composer, and shows the line before the next f
   await button(page, 'Reply').click();
   await expect.poll(() => page.evaluate('document.activeElement.ariaLabel')).toBe('Message');
   await page.keyboard.type('Ask @sam l');
-  await button(page, 'Mention Sam Lee').waitFor();
+  const suggestion = page.getByRole('group', { name: 'Members to mention' }).getByText('Sam Lee');
+  await suggestion.waitFor();
   await screenshot(page, 'chat-mention');
-  await button(page, 'Mention Sam Lee').click();
+  await suggestion.click();
   await page.keyboard.type('please');
   expect(await composer(page).inputValue()).toBe('Ask @Sam Lee please');
 

@@ -35,7 +35,7 @@ it('suggests a recipient, and shows typing and "Seen" until they are turned off'
   await page.waitForURL(/conversation\/\d+/);
 
   const bobPage = await memberPhone(community, 'Bob', { path: '/messages', colorScheme: 'dark' });
-  await button(bobPage, /^Ann Hello/).click();
+  await button(bobPage, /^Ann .* Hello/).click();
   await shown(page, /· Seen$/).waitFor();
   await field(bobPage, 'Message').fill('Hi! See https://example.com/boats');
   await shown(page, 'Typing…').waitFor();
@@ -88,7 +88,7 @@ it('deletes a message, then mutes and archives its conversation', async () => {
   await write(bob, 'Ann', 'Keep this');
   await write(bob, 'Ann', 'Forget this');
   const page = await memberPhone(community, 'Ann', { path: '/messages' });
-  await button(page, /^Bob Forget this/).click();
+  await button(page, /^Bob .* Forget this/).click();
   await button(page, /^Forget this/).click();
   await button(page, 'Delete for me').click();
   await screenshot(page, 'pm-delete');
@@ -104,9 +104,9 @@ it('deletes a message, then mutes and archives its conversation', async () => {
   await shown(page, 'No conversations yet').waitFor();
   await write(bob, 'Ann', 'Quietly');
   await page.getByRole('tab', { name: 'Archive' }).click();
-  await button(page, /^Bob Quietly.*Muted 1 unread$/).waitFor();
+  await button(page, /^Bob .* Quietly.*Muted 1 unread$/).waitFor();
   await screenshot(page, 'pm-archive');
-  await button(page, /^Bob Quietly/).click({ delay: 700 });
+  await button(page, /^Bob .* Quietly/).click({ delay: 700 });
   await button(page, 'Move to the inbox').click();
   await expect.poll(async () => (await inboxOf(ann)).items).toMatchObject([{ muted: true }]);
 });
@@ -129,7 +129,7 @@ it("shows the website's messages, and keeps the text of one that it refuses", as
   const page = await openPhone(community, { path: '/messages' });
   await submitSignIn(page, 'Ann', WEBSITE_PASSWORD);
 
-  await button(page, /^Deleted member Farewell/).waitFor();
+  await button(page, /^Deleted member .* Farewell/).waitFor();
   await screenshot(page, 'pm-website-inbox');
   await button(page, /^Cat → Ann, Bob .*To several members/).click();
   await button(page, 'Write to Cat alone').waitFor();
@@ -137,7 +137,7 @@ it("shows the website's messages, and keeps the text of one that it refuses", as
   await screenshot(page, 'pm-website-several');
 
   await button(page, 'Back').click();
-  await button(page, /^Bob You: Deal/).click();
+  await button(page, /^Bob .* You: Deal/).click();
   await shown(page, 'deed.pdf').waitFor();
   website.refuse('sendMessage', { refused: 'flood', retryAfterSec: 9 });
   await field(page, 'Message').fill('When can I fetch it?');

@@ -38,10 +38,10 @@ describe('private messages', () => {
     await field(bobPage, 'Recipient').fill('ANN');
     await field(bobPage, 'Your message').fill('Is the truck still for sale?');
     await button(bobPage, 'Send').click();
-    await button(annPage, /^bob Is the truck.* 1 unread$/).waitFor();
+    await button(annPage, /^bob .* Is the truck.* 1 unread$/).waitFor();
     await bobPage.waitForURL(/conversation\/\d+/);
     await reply(bobPage, 'I can pay <b>today</b>.');
-    await button(annPage, /^bob I can pay.* 2 unread$/).waitFor();
+    await button(annPage, /^bob .* I can pay.* 2 unread$/).waitFor();
     await screenshot(annPage, 'inbox');
     await button(annPage, 'Open menu').click();
     await button(annPage, 'Private messages, 2 new').click();
@@ -55,7 +55,7 @@ describe('private messages', () => {
     await screenshot(bobPage, 'conversation-dark');
 
     await button(bobPage, 'Back').click();
-    await button(bobPage, /^ann Yes\. Meet me/).waitFor();
+    await button(bobPage, /^ann .* Yes\. Meet me/).waitFor();
     await screenshot(bobPage, 'inbox-dark');
   });
 
@@ -241,7 +241,7 @@ describe('private messages', () => {
     await shown(page, 'You are not ignoring anyone').waitFor();
     await button(bobPage, 'Send').click();
     await openSection(page, 'Private messages');
-    await button(page, /^bob Hey again.* 1 unread$/).waitFor();
+    await button(page, /^bob .* Hey again.* 1 unread$/).waitFor();
   });
 
   it("shows nothing of other members' conversation", async () => {

@@ -42,14 +42,14 @@ export function MentionSuggestions({ channel, speakers, text, replace }: Mention
   }
 
   return (
-    <ScrollView keyboardShouldPersistTaps="always" style={styles.list}>
+    <ScrollView
+      role="group"
+      aria-label={t`Members to mention`}
+      keyboardShouldPersistTaps="always"
+      style={styles.list}
+    >
       {members.slice(0, SUGGESTIONS_LISTED).map(({ id, name }) => (
-        <Touchable
-          key={id}
-          aria-label={t`Mention ${name}`}
-          onPress={() => choose(name)}
-          style={styles.row}
-        >
+        <Touchable key={id} onPress={() => choose(name)} style={styles.row}>
           <Initial name={name} size={30} />
           <AppText numberOfLines={1} style={styles.name}>
             {isolate(name)}
