@@ -1,6 +1,7 @@
 import { expect, it } from 'vitest';
 
 import { readLinkHealth } from '../server/src/core/link-health';
+import { spoiledCopiesOf } from '../server/src/testing/bad-input';
 import { testCommunity } from '../server/src/testing/test-community';
 import { check } from './support/check';
 import { ESX_BELONGINGS, GAME_PASSWORD, QBCORE_BELONGINGS, SC_RP } from './support/game-tables';
@@ -70,6 +71,15 @@ it("links by the game's password, with the faction and the sum of cash and bank"
   expect(wrong.error).toBe('bad_credentials');
   for (const name of ['Nobody', 'Jose', '😀', '0', "O'Neil\\"]) {
     expect(await prove(ann, name)).toEqual(wrong);
+  }
+  for (const body of spoiledCopiesOf({ username: 'Rita', password: 'not-this-one' })) {
+    const headers = { ...ann.headers, 'content-type': 'application/json' };
+    const { status } = await fetch(`${community.url}/api/me/game-links`, {
+      method: 'POST',
+      headers,
+      body,
+    });
+    expect(status, body.slice(0, 100)).toBeLessThan(500);
   }
   expect(await itemsAt(ann, '/characters')).toEqual([]);
 

@@ -29,6 +29,10 @@ export async function gatherMembers(options: CommunityOptions) {
     await syncWebsite(community);
   }
   await changeAnn({ ban: { reason: 'secret ban', until: null } });
+  const refused = await community.guest.post('/session', {
+    username: 'SecretFormer',
+    password: PASSWORD,
+  });
   await changeAnn({ ban: null, username: 'SecretAnn' });
   await accepted(
     community.guest.post('/session', { username: 'SecretAnn', password: PASSWORD, code: '123456' }),
@@ -38,6 +42,7 @@ export async function gatherMembers(options: CommunityOptions) {
     site,
     community,
     changeAnn,
+    banToken: refused.body.banToken as string,
     ann: await community.signIn('SecretAnn'),
     bob: await community.signIn('Bob'),
     cat: await community.signIn('Cat'),

@@ -33,6 +33,7 @@ function idsIn(full: FullCommunity, onWebsite: boolean): Values {
 
 const exceptionsIn = (full: FullCommunity, ids: Values, onWebsite: boolean): Values => ({
   'POST /api/session': { username: 'Cat', password: PASSWORD },
+  'POST /api/session/ban': { banToken: full.banToken },
   'POST /api/session/revoke': { sessionId: randomUUID() },
   'GET /api/forum/search': { q: 'boats' },
   'GET /api/languages/:code': { code: 'de' },

@@ -9,8 +9,8 @@ const NOT_JSON = ['{"a":', '\uFEFF\0', '{"__proto__":{"role":"admin"}}'];
 const OVER_ANY_LIMIT = String(17 * 1024 * 1024);
 const ALSO_ON_WEBSITE = /^\/(forum|conversations|messages|reports)\b/;
 
-/** One needs the game's database, and the other a token that only a ban gives. */
-const OUT_OF_REACH = ['POST /api/me/game-links', 'POST /api/session/ban'];
+/** It needs the game's database, so e2e/game-links.test.ts spoils its input. */
+const OUT_OF_REACH = ['POST /api/me/game-links'];
 
 const faultsOf = ({ logged }) =>
   logged.filter(({ level }) => level >= 50).map(({ call, err }) => [call, err?.message]);
