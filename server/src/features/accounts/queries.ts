@@ -84,10 +84,12 @@ export const deactivateUsers = (db: Db, ids: string[], asOf: number) =>
     .returning('id')
     .execute();
 
-export async function selectKnownDevices(db: Db, digests: string[]): Promise<string[]> {
-  const rows = db.selectFrom('knownDevices').select('digest').where('digest', 'in', digests);
-  return (await rows.execute()).map(({ digest }) => digest);
-}
+const knownDevices = prepared((db, param: Params<{ digests: string[] }>) =>
+  db.selectFrom('knownDevices').select('digest').where(param.among('digest', 'digests')),
+);
+
+export const selectKnownDevices = async (db: Db, digests: string[]): Promise<string[]> =>
+  (await knownDevices(db, { digests })).map(({ digest }) => digest);
 
 export const upsertKnownDevices = (db: Db, rows: Schema['knownDevices'][]) =>
   db

@@ -10,6 +10,7 @@ import type { UserRow } from '../../core/db/tables/accounts';
 import { Refusal } from '../../core/refusal';
 import type { Services } from '../../core/services';
 import { secondFactorObstacle } from '../../links/passwords/one-time-code';
+import { createSignInQueue } from '../../links/passwords/sign-in-queue';
 import { verifyOrStall } from '../../links/passwords/verify';
 import type { SignInAttempt } from '../../links/website/account-source';
 import { openSession } from '../access/actions';
@@ -17,7 +18,6 @@ import { refuseIfBanned } from '../access/bans';
 import { findBySignInName } from './actions';
 import { insertUsedCode, keepNewestDevices, selectUsers, upsertKnownDevices } from './queries';
 import { createSignInLimits, deviceDigests, type SignInRefusal } from './sign-in-limits';
-import { createSignInQueue } from './sign-in-queue';
 
 /** The account whose password was right, and the fingerprint of that password. */
 type Identity = Pick<UserRow, 'id' | 'source' | 'fingerprint'>;
@@ -54,10 +54,11 @@ export function createSignIn(services: Services, websiteCheck: () => WebsiteChec
   // Two queues, so that a website that hangs holds up none of the accounts that we check ourselves.
   const [localQueue, websiteQueue] = [createSignInQueue(QUEUE), createSignInQueue(QUEUE)];
 
-  async function checkLocally(given: Credentials, user?: UserRow): Promise<SignInResult> {
+  async function checkLocally(given: SignInAttempt, user?: UserRow): Promise<SignInResult> {
     const stored = JSON.parse(user?.password ?? 'null');
     const right = await verifyOrStall(given.password, stored, {
       username: user?.signInName ?? user?.username ?? '',
+      rank: given.rank,
       pepper: user?.source === 'ingest' ? settings.current.website.pepper : undefined,
     });
     if (!right || !user) return { refusal: 'bad_credentials' };
@@ -66,7 +67,8 @@ export function createSignIn(services: Services, websiteCheck: () => WebsiteChec
     return refusal ? { refusal } : { identity: user };
   }
 
-  async function check(given: SignInAttempt, rank: number): Promise<SignInResult> {
+  async function check(given: SignInAttempt & { rank: number }): Promise<SignInResult> {
+    const { rank } = given;
     const known = await findBySignInName(store.db, given.username);
     const askWebsite = known[0]?.password ? null : websiteCheck();
     if (!askWebsite) return localQueue(rank, () => checkLocally(given, known[0]));
@@ -104,7 +106,7 @@ export function createSignIn(services: Services, websiteCheck: () => WebsiteChec
   }
 
   return async function signIn(given: Credentials, address: string): Promise<string> {
-    const result = await withinLimits(given, address, (rank) => check({ ...given, address }, rank));
+    const result = await withinLimits(given, address, (rank) => check({ ...given, address, rank }));
     if (result.refusal) throw REFUSALS[result.refusal]();
     return store.write((tx) => admit(tx, result.identity, given, address));
   };

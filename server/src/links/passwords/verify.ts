@@ -3,6 +3,8 @@ import type { StoredPassword } from '@rpg/contract/accounts';
 import { encoderFor } from './code-page';
 import { hashPassword } from './hash';
 import { SCHEMES, type Verifier } from './schemes';
+import { createSignInQueue } from './sign-in-queue';
+import { inTurn } from './slow-hashes';
 
 interface PasswordContext {
   /** As the website stores it: SMF hashes the name with the password. */
@@ -29,16 +31,18 @@ export async function verifyPassword(
   return false;
 }
 
+/** More sign-ins run than can hash at once, so here too a member overtakes a flood. */
+const byRank = createSignInQueue({ running: inTurn.concurrency, waiting: Infinity });
+
 /** Where there is no hash to check, one is made all the same, so that the answer is no quicker. */
-export async function verifyOrStall(
+export const verifyOrStall = (
   password: string,
   stored: StoredPassword | null,
-  context: PasswordContext,
-): Promise<boolean> {
-  if (stored) return verifyPassword(password, stored, context);
-  await hashPassword(password);
-  return false;
-}
+  { rank = 0, ...context }: PasswordContext & { rank?: number },
+): Promise<boolean> =>
+  byRank(rank, () =>
+    stored ? verifyPassword(password, stored, context) : hashPassword(password).then(() => false),
+  );
 
 /** Why no password could ever fit, in words for the owner, or null. It never quotes the hash. */
 export async function storedPasswordProblem(stored: StoredPassword): Promise<string | null> {

@@ -27,8 +27,8 @@ export const SIGN_IN_OBSTACLES = [
 
 export type SignInObstacle = (typeof SIGN_IN_OBSTACLES)[number];
 
-/** `address` is the member's IP address. */
-export type SignInAttempt = Credentials & { address?: string };
+/** `address` is the member's IP address, and `rank` their place in the queue of sign-ins. */
+export type SignInAttempt = Credentials & { address?: string; rank?: number };
 
 export type SignInAnswer =
   { account: SiteAccount } | { refusal: SignInObstacle | 'bad_credentials' | 'unknown_name' };

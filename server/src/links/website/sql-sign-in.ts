@@ -91,13 +91,13 @@ export function findAccountNamed(
 
 export async function checkSignInBySql(
   source: AccountQueries,
-  { username, password, code, address }: SignInAttempt,
+  { username, password, code, address, rank }: SignInAttempt,
   knownIds: string[],
   reading: Reading,
 ): Promise<SignInAnswer> {
   const name = cleanText(username);
   const found = await findAccountNamed(source, { name, address }, knownIds, reading);
-  const context = { username: found?.storedName ?? name, pepper: source.pepper };
+  const context = { username: found?.storedName ?? name, pepper: source.pepper, rank };
   const right = await verifyOrStall(password, found?.password ?? null, context);
   if (!found) return { refusal: 'unknown_name' };
   if (!right) return { refusal: 'bad_credentials' };

@@ -1,4 +1,4 @@
-import { expect, onTestFinished, test } from 'vitest';
+import { expect, onTestFinished, test, vi } from 'vitest';
 
 import { inTurn } from '../../../links/passwords/slow-hashes';
 import { PASSWORD } from '../../../testing/community';
@@ -26,10 +26,13 @@ test('in a flood of sign-ins chat goes on, the excess is turned away, and a memb
   await Promise.all(Array.from({ length: 40 }, (_, n) => community.account(`Target ${n}`)));
   const release = occupyHashing();
 
+  const writes = vi.spyOn(community.services.store, 'write');
   const answers = [];
+  let checkedBeforeMember = 0;
   const flood = Array.from({ length: 400 }, async (_, n) => {
     const { body } = await signInFrom(community, `203.0.113.${n % 5}`, `Target ${(n / 10) | 0}`);
     answers.push(body.error);
+    if (body.error === 'bad_credentials' && writes.mock.calls.length === 0) checkedBeforeMember++;
   });
   await expect.poll(() => answers).toEqual(Array(400 - ADMITTED).fill('unavailable'));
 
@@ -38,10 +41,13 @@ test('in a flood of sign-ins chat goes on, the excess is turned away, and a memb
 
   const member = signInFrom(community, '198.51.100.7', 'Target 0', PASSWORD);
   await expect.poll(() => answers).toHaveLength(400 - ADMITTED + 1);
+  writes.mockClear();
   release();
   expect((await member).status).toBe(200);
   await Promise.all(flood);
   expect(answers.filter((error) => error === 'bad_credentials')).toHaveLength(ADMITTED - 1);
+  // Its session was stored ahead of most of the 24 that were already being checked.
+  expect(checkedBeforeMember).toBeLessThan(15);
 });
 
 test('the addresses of one IPv6 network share a limit, which spares the member', async () => {
