@@ -6,7 +6,7 @@ import { callKey, callQuery } from '../query/options';
 import { queryClient } from '../query/query-client';
 import { connectionStore } from '../socket/connection';
 import { listedThreadLink, placeOf, type ThreadPlace } from './places';
-import { threadPageQuery } from './queries';
+import { FRESH, threadPageQuery } from './queries';
 
 // Pages that were fetched before a tap. Their keys begin like those of opened pages, so every
 // change and every lost right reaches them too. They never go to the disk.
@@ -24,25 +24,38 @@ function holds({ page, items, firstUnreadId }: ThreadPage, place: ThreadPlace): 
   return items.some(({ id }) => id === postId);
 }
 
-/** A copy that holds the place, and that no event has outdated or can have missed. */
+/** A copy that holds the place, and that no event has outdated or can have missed for long. */
 function trueCopy(id: string, place: ThreadPlace): Query['state'] | undefined {
-  if (connectionStore.get() !== 'connected') return undefined;
+  const oldest = connectionStore.get() === 'connected' ? 0 : Date.now() - FRESH.staleTime;
   return queryClient
     .getQueryCache()
     .findAll({ queryKey: aheadKey(id) })
     .map(({ state }) => state)
-    .find(({ data, isInvalidated }) => data && !isInvalidated && holds(data as ThreadPage, place));
+    .filter(({ isInvalidated, dataUpdatedAt }) => !isInvalidated && dataUpdatedAt > oldest)
+    .find(({ data }) => holds(data as ThreadPage, place));
+}
+
+function aheadQuery(id: string, place: ThreadPlace) {
+  const input = { params: { id }, query: place };
+  const queryKey = [...callKey(readThreadPage), { ...input, ahead: true }];
+  return { ...callQuery(readThreadPage, input), queryKey, gcTime: KEPT_MS, retry: false };
 }
 
 async function fetchAhead(id: string, place: ThreadPlace): Promise<void> {
-  if (trueCopy(id, place)) return;
-  const input = { params: { id }, query: place };
-  await queryClient.prefetchQuery({
-    ...callQuery(readThreadPage, input),
-    queryKey: [...callKey(readThreadPage), { ...input, ahead: true }],
-    gcTime: KEPT_MS,
-    retry: false,
-  });
+  if (!trueCopy(id, place)) await queryClient.prefetchQuery(aheadQuery(id, place));
+}
+
+/** For a thread that is about to open. Its screen joins the request. */
+export const fetchThreadAt = (id: string, place: ThreadPlace): Promise<void> =>
+  'page' in place
+    ? queryClient.prefetchQuery(threadPageQuery(id, place.page))
+    : fetchAhead(id, place);
+
+/** Waits for a fetch of this place that is under way, if there is one. */
+export async function joinFetchAhead(id: string, place: ThreadPlace) {
+  const { queryKey } = aheadQuery(id, place);
+  if (queryClient.isFetching({ queryKey }) > 0) await fetchAhead(id, place);
+  return takeFetchedAhead(id, place);
 }
 
 export const fetchThreadAhead = (thread: ForumThread): Promise<void> =>

@@ -15,7 +15,7 @@ import { forgetThread } from './cache';
 
 const KEPT = { persist: true };
 // A screen that is opened again asks again, in case an event was missed.
-const FRESH = { staleTime: 2000 };
+export const FRESH = { staleTime: 2000 };
 
 export const categoriesQuery = { ...callQuery(listCategories, {}, KEPT), ...FRESH };
 export const recentPostsQuery = { ...callQuery(listRecentPosts, {}, KEPT), ...FRESH };

@@ -8,7 +8,7 @@ import { isRefusal } from '../api/failure';
 import type { QueryLike } from '../query-phase';
 import { queryClient } from '../query/query-client';
 import { useScreenInFront } from '../use-screen-in-front';
-import { takeFetchedAhead } from './ahead';
+import { joinFetchAhead, takeFetchedAhead } from './ahead';
 import { cachedPages } from './cache';
 import type { ThreadPlace } from './places';
 import { threadPageQuery } from './queries';
@@ -36,6 +36,8 @@ function knownOpening(threadId: string, place: ThreadPlace): Opening | undefined
 async function findOpening(id: string, place: ThreadPlace): Promise<Opening> {
   if ('page' in place) return place;
   const { post } = place;
+  const ahead = await joinFetchAhead(id, place);
+  if (ahead) return openingOn(ahead, post);
   try {
     const found = await request(readThreadPage, { params: { id }, query: { post } });
     queryClient.setQueryData(threadPageQuery(id, found.page).queryKey, found);

@@ -4,7 +4,7 @@ import { signInAs, testCommunity } from '@/testing/phone';
 
 import { dropAdminData } from '../../query/query-client';
 import { connectionStore, keepConnected } from '../../socket/connection';
-import { fetchThreadAhead, takeFetchedAhead } from '../ahead';
+import { fetchThreadAhead, joinFetchAhead, takeFetchedAhead } from '../ahead';
 import { cachedPages, cachedThreadIds, forgetThread } from '../cache';
 
 it('drops a page that was fetched ahead with the right to read it, and trusts none offline', async () => {
@@ -25,8 +25,13 @@ it('drops a page that was fetched ahead with the right to read it, and trusts no
     expect(cachedPages(thread.id)).toEqual([]);
   }
 
-  await fetchThreadAhead(thread);
+  // A screen that opens meanwhile joins the request.
+  void fetchThreadAhead(thread);
+  expect((await joinFetchAhead(thread.id, { post: 'unread' })).items[0].body).toBe('xyzzy');
+
   // Without the socket, nothing would say that it is outdated.
   disconnect();
+  const later = Date.now() + 5000;
+  jest.spyOn(Date, 'now').mockReturnValue(later);
   expect(takeFetchedAhead(thread.id, { post: 'unread' })).toBeUndefined();
 });
