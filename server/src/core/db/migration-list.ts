@@ -33,4 +33,5 @@ export const MIGRATIONS: Record<string, () => Promise<Change>> = {
   '018': () => import('./migrations/018-outages'),
   '019': () => import('./migrations/019-game-links'),
   '020': () => import('./migrations/020-terms'),
+  '021': () => import('./migrations/021-member-lists'),
 };

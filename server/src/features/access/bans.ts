@@ -55,11 +55,12 @@ export function banOf(user: BanColumns, now: number): Ban | null {
 
 export const isBanned = (user: BanColumns, now: number): boolean => banOf(user, now) !== null;
 
-/** `isBanned` as a condition on `users`. Each part matches a partial index. */
-export const bannedCondition = (now: number) => sql<SqlBool>`(
-  ("banned" = 1 and coalesce("banUntil", ${now + 1}) > ${now})
-  or ("appBanReason" is not null and coalesce("appBanUntil", ${now + 1}) > ${now})
-  or ("gameBanReason" is not null and coalesce("gameBanUntil", ${now + 1}) > ${now}))`;
+/** The parts of `isBanned` as conditions on `users`. Each matches a partial index. */
+export const banConditions = (now: number) => [
+  sql<SqlBool>`("banned" = 1 and coalesce("banUntil", ${now + 1}) > ${now})`,
+  sql<SqlBool>`("appBanReason" is not null and coalesce("appBanUntil", ${now + 1}) > ${now})`,
+  sql<SqlBool>`("gameBanReason" is not null and coalesce("gameBanUntil", ${now + 1}) > ${now})`,
+];
 
 /** A key of its own, so that a ban's token never passes for a session's. */
 export const banKeyOf = ({ sessionKey }: Secrets): string => `ban:${sessionKey}`;

@@ -10,7 +10,7 @@ import type { Caller } from '../access/caller';
 import { readSite } from '../bridge/bridge';
 import { importProgress } from '../bridge/sync/rounds';
 import { countVisibleReports } from '../moderation/reports/views';
-import { countMembers, memberSet } from '../search/queries';
+import { countMembers, memberSet } from '../search/filters';
 import { playerSamplesSince } from '../status/actions';
 import { countCrashesSince, countNewFeedback } from './queries';
 

@@ -60,7 +60,9 @@ export const selectFlaggedOrExempt = (
   db
     .selectFrom('users')
     .select(['id', 'username', 'adExemptUntil'])
-    .where((eb) => eb.or([eb('adblockFlag', '=', sql.lit(1)), eb('adExemptUntil', '>', now)]))
+    // The first condition is that of the index which holds them in order.
+    .where(sql<boolean>`("adblockFlag" = 1 or "adExemptUntil" is not null)`)
+    .where(sql<boolean>`("adblockFlag" = 1 or coalesce("adExemptUntil", 0) > ${now})`)
     .where('state', '=', 'active')
     .$if(afterId !== undefined, (query) =>
       query.where(

@@ -18,8 +18,9 @@ import { Refusal } from '../../core/refusal';
 import { type Caller, toUser } from '../access/caller';
 import { membersWhoMeet } from '../access/rights';
 import { onlineSince } from '../presence/queries';
+import { memberSet, rowConditionOf } from './filters';
 import { matchingNames } from './matching';
-import { isMember, memberSet, type Search, selectNames, selectProfiles } from './queries';
+import { isMember, type Search, selectNames, selectProfiles } from './queries';
 import type { Name } from './ranking';
 
 const USERNAMES = [STANDING.username, STANDING.formerUsername];
@@ -126,7 +127,8 @@ export async function findMembers(
   const standings = can(viewer.rights, 'characters')
     ? [...USERNAMES, ...CHARACTER_NAMES]
     : USERNAMES;
-  const search: Search = { db, dialect, wanted: searchKey(typed), standings, among };
+  const rowCondition = rowConditionOf(filter, now);
+  const search: Search = { db, dialect, wanted: searchKey(typed), standings, among, rowCondition };
 
   // Text of nothing but accents has an empty key, yet is not a wish to see everyone.
   const page =

@@ -1,13 +1,14 @@
 import { setImmediate as nextTurn } from 'node:timers/promises';
 
 import { STANDING } from '../../core/db/tables/search';
-import { type Search, selectMatchingNames, selectTier } from './queries';
+import { countMembers } from './filters';
+import { type Search, selectListed, selectMatchingNames, selectTier } from './queries';
 import { bestOfEachMember, byRank, type Name, tierOf, TIERS } from './ranking';
 
 /** Up to this many members, reading all their names beats walking the index past everyone else. */
 const FEW_MEMBERS = 1500;
 const FIRST_READ = 48;
-const LARGEST_READ = 1536;
+const LARGEST_READ = 384;
 
 async function* tierByTier(search: Search, start: Name | undefined): AsyncGenerator<Name> {
   const { wanted } = search;
@@ -37,17 +38,15 @@ async function* tierByTier(search: Search, start: Name | undefined): AsyncGenera
   }
 }
 
-/** Each matching member's best name, in the order of the results, from after `start`. */
+/** Each matching member's best name, in the order of the results, from after `start`. Gives a page at least. */
 export async function* matchingNames(search: Search, start?: Name): AsyncGenerator<Name> {
-  const members = await search.among?.limit(FEW_MEMBERS + 1).execute();
-  if (!members || members.length > FEW_MEMBERS) return yield* tierByTier(search, start);
-  if (members.length === 0) return;
+  const { db, among, rowCondition, wanted } = search;
+  if (rowCondition && wanted === '')
+    return yield* await selectListed(search, rowCondition, start, FIRST_READ);
+  if (!among || (await countMembers(db, among.limit(FEW_MEMBERS + 1))) > FEW_MEMBERS)
+    return yield* tierByTier(search, start);
 
-  const { wanted } = search;
-  const names = await selectMatchingNames(
-    search,
-    members.map(({ id }) => id),
-  );
+  const names = await selectMatchingNames(search, among);
   yield* bestOfEachMember(names, wanted).filter(
     (name) => !start || byRank(wanted)(name, start) > 0,
   );

@@ -1,18 +1,13 @@
-import type { MemberFilter } from '@rpg/contract/search';
-import { type SelectQueryBuilder, sql, type SqlBool } from 'kysely';
+import { type Expression, sql, type SqlBool } from 'kysely';
 
-import type { Schema } from '../../core/db/schema';
 import type { Db, Dialect } from '../../core/db/store';
 import { PIECE_SIZES, STANDING } from '../../core/db/tables/search';
-import { bannedCondition } from '../access/bans';
 import { PROFILE_COLUMNS } from '../access/caller';
-import { onlineSince } from '../presence/queries';
+import type { MemberSet } from './filters';
 import type { Name, Tier } from './ranking';
 
 const LAST_CHARACTER = '\u{10FFFF}';
 const NAME_COLUMNS = ['n.id', 'n.userId', 'n.standing', 'n.key'] as const;
-
-export type MemberSet = SelectQueryBuilder<Schema, never, { id: string }>;
 
 export interface Search {
   db: Db;
@@ -22,29 +17,13 @@ export interface Search {
   /** The kinds of name that the viewer may search by. */
   standings: number[];
   among: MemberSet | undefined;
-}
-
-/** Each reads a partial index, whose condition must be a literal for the planner to see it. */
-export function memberSet(db: Db, filter: Exclude<MemberFilter, 'admins'>, now: number): MemberSet {
-  if (filter === 'online') {
-    return db.selectFrom('presence').select('userId as id').where('seenAt', '>', onlineSince(now));
-  }
-  const conditions = {
-    banned: bannedCondition(now),
-    muted: sql<SqlBool>`"mutedUntil" > ${now}`,
-    adLocked: sql<SqlBool>`"adblockFlag" = 1 and coalesce("adExemptUntil", 0) <= ${now}`,
-  };
-  return db.selectFrom('users').select('id').where(conditions[filter]);
-}
-
-export async function countMembers(db: Db, members: MemberSet): Promise<number> {
-  const counted = db.selectFrom(members.as('m')).select(db.fn.countAll<number>().as('count'));
-  return (await counted.executeTakeFirstOrThrow()).count;
+  /** The same members as a condition on `users`, if there is one. */
+  rowCondition?: Expression<SqlBool>;
 }
 
 /** Not LIKE, so that `%` and `_` are ordinary characters. */
 function matches({ dialect, wanted }: Search, comparison: '> 0' | '> 1' = '> 0') {
-  if (wanted === '') return sql<SqlBool>`"n"."standing" = ${sql.lit(STANDING.username)}`;
+  if (wanted === '') return sql<SqlBool>`"n"."standing" + 0 = ${sql.lit(STANDING.username)}`;
   const position = sql.raw(dialect === 'sqlite' ? 'instr' : 'strpos');
   return sql<SqlBool>`${position}("n"."key", ${wanted}) ${sql.raw(comparison)}`;
 }
@@ -104,18 +83,45 @@ export function selectTier(search: Search, tier: Tier, after: Name | undefined, 
   const { among } = search;
   // Not `exists`, for which PostgreSQL would hash the whole set on every read.
   const passes = among
-    ? sql<SqlBool>`(select 1 from ${among} as "m" where "m"."id" = "n"."userId") is not null`
+    ? sql<SqlBool>`(select 1 from ${among} as "m" where "m"."id" = "n"."userId" limit 1) is not null`
     : sql<SqlBool>`true`;
   const names =
     tier.match === 'inside' ? namesInside(search, after) : namesStarting(search, tier, after);
   return names.select(NAME_COLUMNS).select(passes.as('passes')).limit(limit).execute();
 }
 
+/** The usernames of those who meet a condition, in order. */
+export function selectListed(
+  { db, dialect }: Search,
+  condition: Expression<SqlBool>,
+  after: Name | undefined,
+  limit: number,
+): Promise<Name[]> {
+  // The two are equal, but on PostgreSQL only the second sorts by its bytes.
+  const key = sql.ref<string>(dialect === 'sqlite' ? 'users.searchKey' : 'n.key');
+  return db
+    .selectFrom('users')
+    .crossJoin('searchNames as n')
+    .select(NAME_COLUMNS)
+    .whereRef('n.userId', '=', 'users.id')
+    .where(sql<SqlBool>`"n"."standing" + 0 = ${sql.lit(STANDING.username)}`)
+    .where(condition)
+    .where(key, '>=', after?.key ?? '')
+    .where(sql<SqlBool>`(${key}, "n"."id") > (${after?.key ?? ''}, ${after?.id ?? 0})`)
+    .orderBy(key)
+    .orderBy('n.id')
+    .limit(limit)
+    .execute();
+}
+
 /**
  * A character whose account has not arrived belongs to nobody who could be listed.
  * `+ 0` keeps the planner on the index by member.
  */
-export const selectMatchingNames = (search: Search, userIds: string[]): Promise<Name[]> =>
+export const selectMatchingNames = (
+  search: Search,
+  userIds: string[] | MemberSet,
+): Promise<Name[]> =>
   search.db
     .selectFrom('users')
     .crossJoin('searchNames as n')
