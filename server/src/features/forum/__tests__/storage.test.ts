@@ -175,3 +175,24 @@ test(
     await fc.assert(property, { seed: 15, numRuns: 25, endOnFailure: true });
   },
 );
+
+test("recent posts are a member's newest, however many newer ones they cannot read", async () => {
+  const community = await forumCommunity();
+  const [ann, ada] = [await community.member('Ann'), await community.admin('Ada')];
+  let written = 0;
+  const write = (categoryId, count) =>
+    community.services.store.write(async (tx) => {
+      const thread = await storeThread(tx, { categoryId, title: 'A title', authorId: ada.id });
+      const posts = Array.from({ length: count }, () =>
+        postAt(LONG_AGO + ++written, ada.id, `Post ${written}`),
+      );
+      await storePosts(tx, thread, posts);
+    });
+  const newest = Array.from({ length: 30 }, (_, n) => `Post ${40 - n}`);
+
+  await write('general', 40);
+  for (const count of [100, 180, 100]) {
+    await write('pd', count);
+    expect((await itemsOf(ann, '/forum/recent')).map(({ body }) => body)).toEqual(newest);
+  }
+});

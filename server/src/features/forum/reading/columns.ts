@@ -34,7 +34,7 @@ export const shownThreads = (
     .select([
       nameIn('threads.authorId', 'threads.guestName').as('authorName'),
       nameIn('threads.lastPosterId', 'threads.lastGuestName').as('lastPosterName'),
-      isUnread('threads.lastSequence', userId, boardMark(userId, categoryId)).as('unread'),
+      isUnread(userId, boardMark(userId, categoryId)).as('unread'),
       isFollowed(userId).as('following'),
     ]);
 

@@ -7,7 +7,7 @@ import { type PostRow, WITHDRAWN } from '../../../core/db/tables/forum';
 import type { BoardAccess, ThreadVisibility } from '../../access/boards/board-access';
 import { type BoardArgs, boardArgsOf, moderatedThreads } from '../../access/boards/conditions';
 import { GROUP_IDS } from '../../access/groups/queries';
-import { boardMark, isUnread } from '../unread/marks';
+import { boardMark, readThrough } from '../unread/marks';
 import { authorName, shownThreads } from './columns';
 
 export const VERSIONS_PER_PAGE = 10;
@@ -58,7 +58,7 @@ const openedThread = preparedOne((db, param: Params<BoardArgs & { id: number }>)
   };
   const posts = postsIn(db, (name) => scope[name]);
   const firstUnread = posts
-    .where(isUnread('posts.sequence', userId, boardMark(userId, sql.ref('threads.categoryId'))))
+    .where('sequence', '>', readThrough(userId, boardMark(userId, sql.ref('threads.categoryId'))))
     .where('hiddenBy', 'is', null)
     .orderBy('sequence')
     .limit(sql.lit(1));

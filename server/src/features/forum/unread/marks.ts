@@ -24,15 +24,12 @@ const ownRow = (table: 'threadReads' | 'threadFollows', userId: Expression<strin
     .where('own.userId', '=', userId)
     .whereRef('own.threadId', '=', 'threads.id');
 
-/** For a query on `threads`: whether the member has yet to read a sequence of the thread. */
-export function isUnread(
-  sequence: 'threads.lastSequence' | 'posts.sequence',
-  userId: Expression<string>,
-  mark: Expression<number>,
-) {
-  const own = ownRow('threadReads', userId).select('own.through');
-  return sql<boolean>`(${sql.ref(sequence)} > ${mark} and ${sql.ref(sequence)} > coalesce(${own}, 0))`;
-}
+/** For a query on `threads`: how far the member has read each, given their mark on its board. */
+export const readThrough = (userId: Expression<string>, mark: Expression<number>) =>
+  sql<number>`coalesce(${ownRow('threadReads', userId).select('own.through').where('own.through', '>', mark)}, ${mark})`;
+
+export const isUnread = (userId: Expression<string>, mark: Expression<number>) =>
+  eb('threads.lastSequence', '>', readThrough(userId, mark));
 
 export const isFollowed = (userId: Expression<string>) =>
   eb.exists(ownRow('threadFollows', userId).select('own.threadId'));

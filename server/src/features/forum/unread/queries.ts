@@ -31,7 +31,9 @@ const isOnBoard = (param: Params<BoardArgs>) =>
 const isUnreadOnBoard = (param: Params<BoardArgs>) =>
   eb.and([
     isOnBoard(param),
-    isUnread('threads.lastSequence', param('userId'), sql.ref('marks.through')),
+    // The next condition implies this one, which bounds the search of the index.
+    eb('threads.lastSequence', '>', sql.ref<number>('marks.through')),
+    isUnread(param('userId'), sql.ref('marks.through')),
   ]);
 
 const boardActivity = prepared((db, param: Params<BoardArgs>) => {
