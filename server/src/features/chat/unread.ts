@@ -6,7 +6,6 @@ import {
   type UnreadIds,
 } from '@rpg/contract/chatboxes';
 
-import { type Params, prepared } from '../../core/db/prepared';
 import type { Db, Tx } from '../../core/db/store';
 import { roomOf } from '../../core/hub';
 import type { Caller } from '../access/caller';
@@ -14,21 +13,13 @@ import { chatAccessOf, requireChatbox } from '../access/chatboxes';
 import { selectIgnored } from '../ignores/queries';
 import { selectLastBefore } from './queries';
 import { lookUpRules } from './rules';
-
-type Mark = { userId: string; channel: Channel; throughId: number };
-
-const raiseMark = prepared((db, param: Params<Mark>) =>
-  db
-    .insertInto('chatReads')
-    .values({ userId: param('userId'), channel: param('channel'), throughId: param('throughId') })
-    .onConflict((conflict) =>
-      conflict
-        .columns(['userId', 'channel'])
-        .doUpdateSet({ throughId: param('throughId') })
-        .where('chatReads.throughId', '<', param('throughId')),
-    )
-    .returning('throughId'),
-);
+import {
+  type Mark,
+  raiseMark,
+  selectMarks,
+  selectUnread,
+  selectUnreadMentions,
+} from './unread-queries';
 
 /** The mark only rises, and never past the newest message. */
 export async function markRead(tx: Tx, reader: Caller, channel: Channel, throughId: number) {
@@ -47,30 +38,9 @@ const toUnreadIds = (rows: { id: number }[]): UnreadIds => ({
 });
 
 async function unreadAfter(db: Db, mark: Mark, uncounted: string[], since: number) {
-  const { userId, channel, throughId } = mark;
-  const counted = db
-    .selectFrom('chatMessages')
-    .select('id')
-    .where('blockedBy', 'is', null)
-    .where('authorId', 'not in', uncounted)
-    .limit(UNREAD_IDS_LISTED + 1);
-  const newest = await counted
-    .select('createdAt')
-    .where('channel', '=', channel)
-    .where('id', '>', throughId)
-    .orderBy('id', 'desc')
-    .execute();
+  const newest = await selectUnread(db, mark, uncounted);
   const unread = newest.filter(({ createdAt }) => createdAt >= since);
-  const mentions =
-    unread.length === 0
-      ? []
-      : await counted
-          .innerJoin('chatMentions as mention', 'mention.messageId', 'chatMessages.id')
-          .where('mention.userId', '=', userId)
-          .where('mention.channel', '=', channel)
-          .where('mention.messageId', '>', throughId)
-          .orderBy('mention.messageId', 'desc')
-          .execute();
+  const mentions = unread.length === 0 ? [] : await selectUnreadMentions(db, mark, uncounted);
   return { unread: toUnreadIds(unread), mentions: toUnreadIds(mentions) };
 }
 
@@ -82,7 +52,7 @@ export async function chatboxesOf(
   const { id: userId, groupSettings } = reader;
   const { channels } = chatAccessOf(reader);
   const rulesOf = await lookUpRules(db, channels);
-  const marks = await db.selectFrom('chatReads').selectAll().where('userId', '=', userId).execute();
+  const marks = await selectMarks(db, userId);
   const ignored = await selectIgnored(db, groupSettings, userId);
   const uncounted = [userId, ...ignored.map((member) => member.userId)];
 
