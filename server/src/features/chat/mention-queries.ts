@@ -1,6 +1,5 @@
 import type { Channel } from '@rpg/contract/chat';
 import { SUGGESTIONS_LISTED } from '@rpg/contract/chatboxes';
-import { searchKey } from '@rpg/contract/text';
 import { sql } from 'kysely';
 
 import type { Schema } from '../../core/db/schema';
