@@ -2,11 +2,15 @@ import type { Page } from 'playwright-core';
 import { expect, test } from 'vitest';
 
 import { webCommunity } from './support/community';
-import { button, memberPhone, openSection, shown } from './support/phone';
+import { button, memberPhone, openSection, screenshot, shown } from './support/phone';
 import { countDownloads } from './support/downloads';
 
 const BUDGET_BYTES = 900_000;
+const FIRST_SCRIPT_BYTES = 520_000;
+const SECOND_SCRIPT = /other-routes-/;
 const PATIENCE = { timeout: 30_000 };
+
+const isSecondScript = (request) => SECOND_SCRIPT.test(request.url());
 
 async function postingCommunity() {
   const community = await webCommunity();
@@ -48,11 +52,48 @@ test('Home draws from the cache while the server answers nothing, and other scre
 
   await page.route('**/api/**', () => {});
   await page.routeWebSocket(/socket\.io/, () => {});
-  await page.reload();
+  await Promise.all([page.waitForEvent('requestfinished', isSecondScript), page.reload()]);
   await shown(page, 'Welcome, ann').waitFor();
   await shown(page, 'Convoy at nine').waitFor();
 
   await page.context().setOffline(true);
   await openSection(page, 'Contact');
   await button(page, /^Send/).waitFor();
+});
+
+test('the forum and chat need only the first script, and other screens follow once the second arrives', async () => {
+  const page = await memberPhone(await postingCommunity(), 'ann', {
+    prepare: (page) => page.route(SECOND_SCRIPT, (route) => route.abort()),
+  });
+  const script = await page.request.get(await page.getAttribute('body > script', 'src'));
+  expect(script.headers()['content-encoding']).toBe('br');
+  expect(Number(script.headers()['content-length'])).toBeLessThan(FIRST_SCRIPT_BYTES);
+
+  await openSection(page, 'Chatbox');
+  await shown(page, 'Say hello below.').waitFor();
+  await page.goto('/category/general');
+  await shown(page, 'Convoy at nine').click();
+  await shown(page, 'Bring fuel.').waitFor();
+
+  await page.goto('/contact');
+  await shown(page, 'Could not load this').waitFor();
+  await screenshot(page, 'second-script-failed');
+  await page.unroute(SECOND_SCRIPT);
+  await button(page, 'Retry').click();
+  await button(page, /^Send/).waitFor();
+});
+
+test('the content at an address is the first thing asked for', async () => {
+  const page = await memberPhone(await postingCommunity(), 'ann');
+  const firstCalls = {
+    '/': '/api/forum/recent',
+    '/chat': '/api/chat/public/messages',
+    '/category/general': '/api/forum/categories/general/threads',
+    '/thread/1': '/api/forum/threads/1/posts',
+  };
+  for (const [address, call] of Object.entries(firstCalls)) {
+    await page.goto('/health');
+    const [first] = await Promise.all([page.waitForRequest(/\/api\//), page.goto(address)]);
+    expect(new URL(first.url()).pathname).toBe(call);
+  }
 });

@@ -1,7 +1,7 @@
 import { t } from '@lingui/core/macro';
 import { meets } from '@rpg/contract/groups';
 import { type DrawerContentComponentProps, useDrawerStatus } from 'expo-router/drawer';
-import { Fragment, useState } from 'react';
+import { Fragment, memo, useState } from 'react';
 import { Platform, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -23,7 +23,9 @@ import { DrawerLinks } from './DrawerLinks';
 import { DrawerRow } from './DrawerRow';
 import { SECTION_GROUPS } from './sections';
 
-export function DrawerMenu({ state, navigation }: DrawerContentComponentProps) {
+type DrawerMenuProps = Pick<DrawerContentComponentProps, 'state' | 'navigation'>;
+
+export const DrawerMenu = memo(function DrawerMenu({ state, navigation }: DrawerMenuProps) {
   const me = useMe();
   const community = useCommunity();
   const insets = useSafeAreaInsets();
@@ -109,7 +111,7 @@ export function DrawerMenu({ state, navigation }: DrawerContentComponentProps) {
       />
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   menu: { flex: 1 },

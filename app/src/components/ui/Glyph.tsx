@@ -1,5 +1,5 @@
 import Ionicons from '@expo/vector-icons/Ionicons';
-import type { ComponentProps } from 'react';
+import { type ComponentProps, memo } from 'react';
 import { View } from 'react-native';
 
 import { usePalette } from '@/theme/themed-styles';
@@ -18,7 +18,7 @@ interface GlyphProps {
 /** Otherwise the first icon asks for it, and it competes with the first screen's data. */
 export const loadIconFont = (): void => void Ionicons.loadFont().catch(() => undefined);
 
-export function Glyph({ name, size = 20, color }: GlyphProps) {
+export const Glyph = memo(function Glyph({ name, size = 20, color }: GlyphProps) {
   const palette = usePalette();
   // The box holds the icon's place while its font loads.
   return (
@@ -26,4 +26,4 @@ export function Glyph({ name, size = 20, color }: GlyphProps) {
       <Ionicons name={name} size={size} color={color ?? palette.muted} />
     </View>
   );
-}
+});

@@ -9,10 +9,10 @@ import { Restricted } from '@/components/shell/Restricted';
 import { sectionAccess } from '@/components/shell/sections';
 import { usePalette } from '@/theme/themed-styles';
 
-function Menu(props: DrawerContentComponentProps) {
+function Menu({ state, navigation }: DrawerContentComponentProps) {
   return (
     <AfterFirstContent isInView={useDrawerStatus() === 'open'}>
-      <DrawerMenu {...props} />
+      <DrawerMenu state={state} navigation={navigation} />
     </AfterFirstContent>
   );
 }

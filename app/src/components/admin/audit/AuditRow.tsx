@@ -1,3 +1,7 @@
+// Their sentences hold times, which only a loaded sentence shows in the reader's time zone.
+import '@rpg/contract/ads';
+import '@rpg/contract/bans';
+
 import { AUDIT_TOPICS, type AuditEntry, type AuditTopic } from '@rpg/contract/audit';
 import { translate } from '@rpg/contract/phrase';
 
