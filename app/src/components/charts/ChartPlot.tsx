@@ -32,16 +32,13 @@ export function ChartPlot({
 }: ChartPlotProps) {
   const { accent, border, card, muted } = usePalette();
   const fade = `fade${useId().replace(/\W/g, '')}`;
-  const box = [styles.plot, { height: height + AXIS_HEIGHT }];
-  // Until it has been measured.
-  if (width === 0) return <View style={box} />;
   const { valueTicks, timeTicks } = geometry;
   const labels = valueLabels(valueTicks.map(({ value }) => value)).map((label) =>
     writeValue(label),
   );
 
   return (
-    <View aria-hidden style={box}>
+    <View aria-hidden style={[styles.plot, { height: height + AXIS_HEIGHT }]}>
       <Svg width={width} height={height}>
         <Defs>
           <LinearGradient id={fade} x1="0" y1="0" x2="0" y2="1">
@@ -89,6 +86,11 @@ export function ChartPlot({
     </View>
   );
 }
+
+/** Holds a plot's place until its width is known. */
+export const EmptyPlot = ({ height }: { height: number }) => (
+  <View style={[styles.plot, { height: height + AXIS_HEIGHT }]} />
+);
 
 const styles = StyleSheet.create({
   plot: { marginTop: HEADROOM, pointerEvents: 'none', userSelect: 'none' },

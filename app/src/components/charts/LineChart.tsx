@@ -2,13 +2,13 @@ import { useMemo, useState } from 'react';
 import { type GestureResponderEvent, StyleSheet, View } from 'react-native';
 
 import { describeChart } from '@/lib/charts/describe';
-import { chartGeometry, type ChartPoint, nearestPoint } from '@/lib/charts/geometry';
+import { chartGeometry, type ChartPoint, isKnown, nearestPoint } from '@/lib/charts/geometry';
 import { formatNumber } from '@/lib/format/number';
 import { formatMoment } from '@/lib/format/time';
 import { space } from '@/theme/tokens';
 
 import { AppText } from '../ui/AppText';
-import { ChartPlot } from './ChartPlot';
+import { ChartPlot, EmptyPlot } from './ChartPlot';
 
 const PLOT_HEIGHT = 168;
 
@@ -35,10 +35,13 @@ export function LineChart(props: LineChartProps) {
   const unitSize = axisUnit?.size;
   const geometry = useMemo(
     () =>
-      chartGeometry(points, { from, to, width, height: PLOT_HEIGHT, curve, fromZero, unitSize }),
+      width > 0
+        ? chartGeometry(points, { from, to, width, height: PLOT_HEIGHT, curve, fromZero, unitSize })
+        : undefined,
     [points, from, to, width, curve, fromZero, unitSize],
   );
-  const shown = nearestPoint(geometry.placed, touchedX);
+  const marked = geometry && nearestPoint(geometry.placed, touchedX);
+  const shown = marked ?? points.filter(isKnown).at(-1);
   const description = describeChart(points, formatValue);
   if (!shown) return <AppText tone="muted">{description}</AppText>;
 
@@ -64,14 +67,18 @@ export function LineChart(props: LineChartProps) {
         onResponderMove={follow}
         onResponderTerminate={() => setTouchedX(Infinity)}
       >
-        <ChartPlot
-          geometry={geometry}
-          marked={shown}
-          width={width}
-          height={PLOT_HEIGHT}
-          span={to - from}
-          writeValue={axisUnit?.write}
-        />
+        {marked ? (
+          <ChartPlot
+            geometry={geometry}
+            marked={marked}
+            width={width}
+            height={PLOT_HEIGHT}
+            span={to - from}
+            writeValue={axisUnit?.write}
+          />
+        ) : (
+          <EmptyPlot height={PLOT_HEIGHT} />
+        )}
       </View>
       <AppText aria-hidden variant="meta" tone="muted">
         {description}

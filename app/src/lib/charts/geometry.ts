@@ -46,6 +46,9 @@ const TICKS = 3;
 const TIME_TICK_COUNTS = [3, 5, 8, 12];
 export const TIME_LABEL_WIDTH = 76;
 
+export const isKnown = (point: ChartPoint): point is ChartPoint & { value: number } =>
+  point.value !== null;
+
 function valueDomain(values: number[], fromZero = false): [number, number] {
   if (values.length === 0) return [0, 1];
   const low = Math.min(...values, ...(fromZero ? [0] : []));
@@ -73,7 +76,7 @@ function timeTicksOf(x: ScaleTime<number, number>, { from, to, width }: ChartFra
 
 /** Lays out whole-number values, given in time order. */
 export function chartGeometry(points: ChartPoint[], frame: ChartFrame): ChartGeometry {
-  const known = points.filter((point): point is PlacedPoint => point.value !== null);
+  const known = points.filter(isKnown);
   const { unitSize = 1 } = frame;
   const floor = frame.height - PLOT_INSET;
   const x = scaleTime([frame.from, frame.to], [VALUE_GUTTER, frame.width - PLOT_INSET]);
@@ -86,7 +89,6 @@ export function chartGeometry(points: ChartPoint[], frame: ChartFrame): ChartGeo
   ).nice(TICKS);
 
   const curve = frame.curve === 'step' ? curveStepAfter : curveLinear;
-  const isKnown = ({ value }: ChartPoint) => value !== null;
   const xOf = ({ at }: ChartPoint) => x(at);
   const yOf = ({ value }: ChartPoint) => y((value ?? 0) / unitSize);
 
