@@ -32,9 +32,8 @@ config.transformer.getTransformOptions = async (entries, bundle, dependenciesOf)
     );
   }
   const options = await getTransformOptions(entries, bundle, dependenciesOf);
-  // A module then runs when it is first used, and not at start. A browser starts no sooner for it.
-  const inlineRequires = bundle.platform !== 'web';
-  return { ...options, transform: { ...options.transform, inlineRequires } };
+  // A module then runs when it is first used, and not at start.
+  return { ...options, transform: { ...options.transform, inlineRequires: true } };
 };
 
 config.resolver.resolveRequest = (context, name, platform) => {

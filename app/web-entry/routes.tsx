@@ -30,18 +30,7 @@ const secondScript = {
   meta: { public: true },
 } as const;
 
-const OFTEN_TAPPED = /\)\/(chat|messages|(category|thread|conversation|character)\/\[id\])\.tsx$/;
-
-/** Runs the modules of the screens that a tap is likely to open, one to a task. */
-async function prepareScreens(): Promise<void> {
-  const { otherRoutes } = await queryClient.fetchQuery(secondScript);
-  for (const file of routeFiles.filter((name) => OFTEN_TAPPED.test(name))) {
-    await new Promise((resolve) => setTimeout(resolve));
-    otherRoutes(file);
-  }
-}
-
-afterFirstContent(() => void prepareScreens().catch(() => undefined));
+afterFirstContent(() => void queryClient.prefetchQuery(secondScript));
 
 function otherScreen(file: string): ComponentType {
   return function OtherScreen() {
