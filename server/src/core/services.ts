@@ -8,7 +8,7 @@ import { tryLock } from './file-lock';
 import { Hub } from './hub';
 import { Jobs } from './jobs';
 import { createLog, type Log } from './log';
-import { type OwnerFile, OwnerFiles, readOwnerFile } from './owner-file';
+import { type OwnerFile, OwnerFiles } from './owner-file';
 import { OwnerError } from './refusal';
 import { readSecrets, type Secrets } from './secrets';
 import { parseSettings, type Settings, SETTINGS_FILE } from './settings/settings';
@@ -46,23 +46,28 @@ function lockFolder(dir: string): () => void {
 /** Opens a data folder and its database. Commands use this without starting a server. */
 export async function openServices(options: ServiceOptions): Promise<Services> {
   const { dir, env = process.env, clock = Date.now } = options;
-  const { logLevel } = readOwnerFile(dir, SETTINGS_FILE, parseSettings).server;
-  const log = options.log ?? createLog(logLevel);
-  const secrets = readSecrets(dir, env);
+  const log = options.log ?? createLog('info');
+  const files = new OwnerFiles(dir, log);
+  const settings = files.watch(SETTINGS_FILE, parseSettings);
+  if (!options.log) log.level = settings.current.server.logLevel;
   const hub = new Hub();
   const databaseUrl = env.DATABASE_URL;
-  const unlock = options.serving && !databaseUrl ? lockFolder(dir) : undefined;
-  const store = await openStore({ dir, databaseUrl, clock, log, hub }).catch((error: unknown) => {
+  let secrets: Secrets, store: Store, unlock: (() => void) | undefined;
+  try {
+    secrets = readSecrets(dir, env);
+    if (options.serving && !databaseUrl) unlock = lockFolder(dir);
+    store = await openStore({ dir, databaseUrl, clock, log, hub });
+  } catch (error) {
+    files.close();
     unlock?.();
     throw error;
-  });
-  const files = new OwnerFiles(dir, log);
+  }
   const jobs = new Jobs(store, log);
   return {
     clock,
     log,
     files,
-    settings: files.watch(SETTINGS_FILE, parseSettings),
+    settings,
     secrets,
     store,
     hub,

@@ -1,7 +1,8 @@
 import { type RefusalCode, tooManyAttempts } from '@rpg/contract/refusal';
 import ipaddr from 'ipaddr.js';
 import { LRUCache } from 'lru-cache';
-import { RateLimiterMemory, type RateLimiterRes } from 'rate-limiter-flexible';
+import type { RateLimiterRes } from 'rate-limiter-flexible';
+import RateLimiterMemory from 'rate-limiter-flexible/lib/RateLimiterMemory.js';
 
 import { SECOND } from '../../core/clock';
 import { Refusal } from '../../core/refusal';
