@@ -9,6 +9,8 @@ import { Touchable } from '@/components/ui/Touchable';
 import { themedStyles, usePalette } from '@/theme/themed-styles';
 import { MONOSPACE, radius, space } from '@/theme/tokens';
 
+import { IN_FLOW } from './in-flow';
+
 interface BoxProps {
   /** So deep inside others that a phone has no width left to indent it. */
   flush: boolean;
@@ -99,9 +101,9 @@ export function CodeBox({ text }: { text: string }) {
 export const Rule = () => <View role="separator" style={useStyles().rule} />;
 
 const useStyles = themedStyles((palette) => ({
-  fill: { flex: 1 },
-  head: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
-  quote: { gap: space.xs, paddingVertical: space.sm, backgroundColor: palette.sunken },
+  fill: { ...IN_FLOW, flex: 1 },
+  head: { ...IN_FLOW, flexDirection: 'row', alignItems: 'center', gap: space.sm },
+  quote: { ...IN_FLOW, gap: space.xs, paddingVertical: space.sm, backgroundColor: palette.sunken },
   indentedQuote: {
     paddingLeft: space.sm + space.xxs,
     paddingRight: space.sm,
@@ -113,9 +115,9 @@ const useStyles = themedStyles((palette) => ({
   spoiler: { borderWidth: 1, borderColor: palette.border, borderRadius: radius.md },
   inset: { paddingHorizontal: space.md },
   revealed: { paddingBottom: space.md },
-  list: { gap: space.xs },
-  item: { flexDirection: 'row', gap: space.xs },
-  marker: { minWidth: 20, flexShrink: 0 },
+  list: { ...IN_FLOW, gap: space.xs },
+  item: { ...IN_FLOW, flexDirection: 'row', gap: space.xs },
+  marker: { ...IN_FLOW, minWidth: 20, flexShrink: 0 },
   code: {
     padding: space.md,
     borderRadius: radius.md,

@@ -10,6 +10,7 @@ import { FIRST_PORTION, portionOf } from '@/lib/markup/portion';
 import { space } from '@/theme/tokens';
 
 import { CodeBox, ListBox, QuoteBox, Rule, SpoilerBox } from './Boxes';
+import { IN_FLOW } from './in-flow';
 import { OutsideCard } from './OutsideCard';
 import { Paragraph } from './Paragraph';
 import { Picture } from './Picture';
@@ -108,4 +109,4 @@ export const Markup = memo(function Markup({ body, format, tree }: PostText) {
   );
 });
 
-const styles = StyleSheet.create({ blocks: { gap: space.sm } });
+const styles = StyleSheet.create({ blocks: { ...IN_FLOW, gap: space.sm } });

@@ -13,6 +13,8 @@ import { readableColor } from '@/theme/readable';
 import { usePalette } from '@/theme/themed-styles';
 import { typeScale } from '@/theme/tokens';
 
+import { IN_FLOW } from './in-flow';
+
 const { body, tiny } = typeScale;
 
 const fontSizeOf = ({ percent = 100 }: Format) =>
@@ -48,7 +50,7 @@ function Smiley({ url, text }: { url: string; text: string }) {
 }
 
 function RunText({ text, picture, format }: Run) {
-  const style = styleOf(format, usePalette());
+  const style = [styles.inFlow, styleOf(format, usePalette())];
   const { url, path } = format;
   if (picture) return <Smiley url={picture} text={text} />;
   return url ? (
@@ -72,7 +74,9 @@ export function Paragraph({ runs, align }: { runs: Run[]; align?: Alignment }) {
   const mixed = runs.some(({ format }) => fontSizeOf(format) !== largest);
   const lineHeight = Math.round((largest * body.lineHeight) / body.fontSize);
   return (
-    <AppText style={{ textAlign: align, lineHeight: mixed ? undefined : lineHeight }}>
+    <AppText
+      style={[styles.inFlow, { textAlign: align, lineHeight: mixed ? undefined : lineHeight }]}
+    >
       {runs.map((run, index) => (
         <RunText key={index} {...run} />
       ))}
@@ -80,4 +84,4 @@ export function Paragraph({ runs, align }: { runs: Run[]; align?: Alignment }) {
   );
 }
 
-const styles = StyleSheet.create({ smiley: { width: 20, height: 18 } });
+const styles = StyleSheet.create({ inFlow: { ...IN_FLOW }, smiley: { width: 20, height: 18 } });
