@@ -30,6 +30,12 @@ export interface Draft<Values extends object> {
 export const isSame = <Values extends object>(a: Values, b: Values) =>
   (Object.keys(a) as (keyof Values)[]).every((field) => a[field] === b[field]);
 
+/** A draft from an earlier release may hold fields that its form no longer has. */
+const valuesOf = <Values extends object>(initial: Values, held: HeldDraft | undefined): Values => ({
+  ...initial,
+  ...Object.fromEntries(Object.entries(held?.values ?? {}).filter(([field]) => field in initial)),
+});
+
 /** Text in the making, kept under `name` across screens and restarts until it is sent. */
 export function useDraft<Values extends object>(
   name: string,
@@ -37,7 +43,7 @@ export function useDraft<Values extends object>(
   { memoryOnly = false }: { memoryOnly?: boolean } = {},
 ): Draft<Values> {
   const held = () => draftStore.get().get(name);
-  const current = (): Values => ({ ...initial, ...held()?.values });
+  const current = () => valuesOf(initial, held());
   const hold = (values: Values) => {
     const clientKey = newClientKey();
     putDraft(name, { ...held(), values: values as HeldDraft['values'], clientKey, memoryOnly });
@@ -49,7 +55,7 @@ export function useDraft<Values extends object>(
   };
 
   const shown = useSyncExternalStore(draftStore.subscribe, held);
-  const values = { ...initial, ...shown?.values };
+  const values = valuesOf(initial, shown);
   return {
     values,
     dirty: !isSame(values, initial),

@@ -7,6 +7,7 @@ import { restoreSession } from '@/lib/session/lifecycle';
 import { useToast } from '@/lib/toast';
 import { closeApp, diskContents, signInAs, testCommunity } from '@/testing/phone';
 
+import { putDraft } from '../store';
 import { useDraft } from '../use-draft';
 import { useSubmitDraft } from '../use-submit-draft';
 
@@ -166,4 +167,10 @@ it('never writes a memory-only draft to the disk', async () => {
   form.edit({ text: 'Staff only' });
   expect(form.now().draft.values.text).toBe('Staff only');
   expect(await diskContents()).not.toContain('Staff only');
+});
+
+it('leaves out a field that only an earlier release had, such as the title in a reply of 1.0.0', () => {
+  putDraft('letter', { values: { title: '', text: 'Hello' }, clientKey: 'a' });
+  const { draft } = composer().now();
+  expect([draft.values, draft.seal().values]).toEqual(Array(2).fill({ to: '', text: 'Hello' }));
 });
