@@ -45,7 +45,9 @@ async function redrawIn(page, colorScheme) {
   const rgb = [1, 3, 5].map((at) => parseInt(ground.slice(at, at + 2), 16)).join(', ');
   const isRedrawn = `[...document.querySelectorAll('#root div')].some(
     (box) => getComputedStyle(box).backgroundColor === 'rgb(${rgb})')`;
-  await expect.poll(() => page.evaluate(isRedrawn)).toBe(true);
+  await expect
+    .poll(() => page.evaluate(isRedrawn), { message: `${page.url()} in ${colorScheme}` })
+    .toBe(true);
 }
 
 async function graveFaults(page, options) {

@@ -1,17 +1,16 @@
 import { useSyncExternalStore } from 'react';
-import { Appearance, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { palettesOf } from './brand-palette';
 import type { Palette } from './palette';
+import { followSystemScheme } from './system-scheme';
 
-// Not `useColorScheme`: on the web it asks at every render, and Chromium drops the change event
-// when it is asked first, which leaves the screen half light and half dark.
-let scheme = Appearance.getColorScheme();
+let isDark = false;
 let brandColor: string | null = null;
 let palettes = palettesOf(brandColor);
 const listeners = new Set<() => void>();
-Appearance.addChangeListener(({ colorScheme }) => {
-  scheme = colorScheme;
+followSystemScheme((dark) => {
+  isDark = dark;
   listeners.forEach((listener) => listener());
 });
 
@@ -26,7 +25,7 @@ function subscribe(listener: () => void): () => void {
   return () => listeners.delete(listener);
 }
 
-const currentPalette = () => (scheme === 'dark' ? palettes.dark : palettes.light);
+const currentPalette = () => (isDark ? palettes.dark : palettes.light);
 
 export const usePalette = (): Palette => useSyncExternalStore(subscribe, currentPalette);
 

@@ -59,5 +59,7 @@ const styles = StyleSheet.create({
     flexWrap: 'wrap',
     alignItems: 'center',
     justifyContent: 'space-between',
+    columnGap: space.md,
+    paddingTop: space.xs,
   },
 });
