@@ -69,7 +69,7 @@ export async function lookUpRights(
   settings: GroupSettings,
   userIds: string[],
 ): Promise<(userId: string) => Rights> {
-  const rows = userIds.length > 0 ? await selectRolesAndGroups(db, [...new Set(userIds)]) : [];
+  const rows = userIds.length > 0 ? await selectRolesAndGroups(db, { ids: userIds }) : [];
   const rights = new Map(rows.map((row) => [row.id, rightsFrom(row, settings)]));
   return (userId) => rights.get(userId) ?? NO_RIGHTS;
 }

@@ -6,7 +6,7 @@ import { cursorOf, toPage } from '../../core/db/paging';
 import type { Db } from '../../core/db/store';
 import { fromStoredPhrase } from '../../core/db/stored-phrase';
 import { peopleOf } from './people';
-import { selectAuditEntries } from './queries';
+import { selectAuditEntries, selectAuditIds } from './queries';
 
 const PAGE_SIZE = 50;
 
@@ -24,12 +24,11 @@ export async function readAuditLog(
   // A page of each action, merged: `action in (...)` would sort every entry of the topic.
   const actions = topic ? AUDIT_TOPICS[topic].flatMap(storedNames) : [undefined];
   const slices = await Promise.all(
-    actions.map((action) => selectAuditEntries(db, { ...slice, action })),
+    actions.map((action) => selectAuditIds(db, { ...slice, action })),
   );
-  const rows = slices
-    .flat()
-    .sort((a, b) => b.id - a.id)
-    .slice(0, slice.limit);
+  const ids = slices.flat().map(({ id }) => id);
+  const newest = ids.sort((a, b) => b - a).slice(0, slice.limit);
+  const rows = await selectAuditEntries(db, { ids: newest });
   const person = await peopleOf(
     db,
     rows.flatMap((row) => [row.actorId, row.targetUserId]),

@@ -13,8 +13,9 @@ export const GROUP_IDS = sql<string | null>`(
   select string_agg("groupId", ${sql.lit(GROUP_SEPARATOR)}) from "memberGroups"
   where "memberGroups"."userId" = "users"."id")`.as('groupIds');
 
-export const selectRolesAndGroups = (db: Db, userIds: string[]) =>
-  db.selectFrom('users').select(['id', 'role', GROUP_IDS]).where('id', 'in', userIds).execute();
+export const selectRolesAndGroups = prepared((db, param: Params<{ ids: string[] }>) =>
+  db.selectFrom('users').select(['id', 'role', GROUP_IDS]).where(param.among('id', 'ids')),
+);
 
 export const selectMemberships = (db: Db, source: GroupSource, userIds: string[]) =>
   db

@@ -1,6 +1,7 @@
 import type { ReportStatus, ReportSubject } from '@rpg/contract/reports';
-import type { Insertable, Updateable } from 'kysely';
+import { type Insertable, sql, type Updateable } from 'kysely';
 
+import { type Params, prepared, preparedOne } from '../../../core/db/prepared';
 import type { Schema } from '../../../core/db/schema';
 import type { Db } from '../../../core/db/store';
 import type { ReportScope } from './visibility';
@@ -95,23 +96,21 @@ export async function countReports(
   return (await counted.executeTakeFirstOrThrow()).count;
 }
 
-export const selectFilings = (db: Db, reportId: number) =>
+export const selectFilings = prepared((db, param: Params<{ reportId: number }>) =>
   db
     .selectFrom('reportFilings')
     .selectAll()
-    .where('reportId', '=', reportId)
+    .where('reportId', '=', param('reportId'))
     .orderBy('id')
-    .limit(REPORTS_SHOWN)
-    .execute();
+    .limit(sql.lit(REPORTS_SHOWN)),
+);
 
-export async function countReporters(db: Db, reportId: number): Promise<number> {
-  const { count } = await db
+export const countReporters = preparedOne((db, param: Params<{ reportId: number }>) =>
+  db
     .selectFrom('reportFilings')
     .select((eb) => eb.fn.count<number>('reporterId').distinct().as('count'))
-    .where('reportId', '=', reportId)
-    .executeTakeFirstOrThrow();
-  return count;
-}
+    .where('reportId', '=', param('reportId')),
+);
 
 export async function markClosed(
   db: Db,

@@ -54,7 +54,7 @@ async function outcomeOf(
 }
 
 async function toReport(db: Db, viewer: Caller, row: ReportRow, now: number): Promise<Report> {
-  const reports = await queries.selectFilings(db, row.id);
+  const reports = await queries.selectFilings(db, { reportId: row.id });
   const author = await selectUnerasedMember(db, row.authorId);
   const person = await peopleOf(db, [
     row.authorId,
@@ -75,7 +75,7 @@ async function toReport(db: Db, viewer: Caller, row: ReportRow, now: number): Pr
       mutedUntil: mutedUntil > now ? toIso(mutedUntil) : null,
     },
     content: await contentOf(db, viewer, row),
-    reporterCount: await queries.countReporters(db, row.id),
+    reporterCount: (await queries.countReporters(db, { reportId: row.id }))!.count,
     reports: reports.map(({ id, reporterId, reason, note, text, createdAt }) => ({
       id: String(id),
       by: isOwn ? null : person(reporterId),
