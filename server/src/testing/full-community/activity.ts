@@ -8,6 +8,7 @@ import { mirrorBans } from '../../features/game-links/bans';
 import { accepted } from '../client';
 import type { TestMember } from '../community';
 import { syncWebsite } from '../linked-community';
+import { now } from '../website/state';
 import type { Scene } from './members';
 
 const create = (member: TestMember, path: string, body: object) =>
@@ -151,7 +152,8 @@ export async function moderate(scene: Scene, { message, post, quoting, answer }:
 export async function leaveWorkWaiting(scene: Scene, { websiteThread, thread }: Written) {
   const { community, website, site, ann, bob } = scene;
   const { services } = community;
-  website.addPost(site.bob, 1, 'See you there');
+  // The website marks whole seconds as read, and Ann has posted in this one.
+  website.addPost(site.bob, 1, 'See you there', { createdAt: now() + 1 });
   website.state.accounts.get(ann.id)!.marks.threads['999'] = 1_700_000_000;
   await syncWebsite(community);
   await community.signIn(ann.username);
