@@ -11,7 +11,7 @@ export default [
   {
     files: ['app/src/{app,components,lib}/**/*.{ts,tsx}'],
     // Crash reports are read by developers.
-    ignores: ['**/__tests__/**', 'app/src/lib/crashes/{options,scrub}.ts'],
+    ignores: ['**/__tests__/**', 'app/src/lib/crashes/{device.web,options,scrub}.ts'],
     languageOptions: { parser: typescript.parser },
     plugins: { lingui },
     rules: {

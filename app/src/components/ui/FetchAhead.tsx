@@ -1,6 +1,6 @@
 import { useIsFocused } from 'expo-router';
 import { useEffect, useEffectEvent } from 'react';
-import type { ViewToken } from 'react-native';
+import { Platform, type ViewToken } from 'react-native';
 
 import { useConnection } from '@/lib/socket/hooks';
 import { createStore, useStore } from '@/lib/store';
@@ -22,6 +22,7 @@ export interface FetchAheadProps<Row> {
 
 /** Only some browsers tell. */
 const savesData = () =>
+  Platform.OS === 'web' &&
   (navigator as { connection?: { saveData?: boolean } }).connection?.saveData === true;
 
 /**
