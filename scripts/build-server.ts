@@ -1,11 +1,15 @@
 import { build } from 'esbuild';
 
+import manifest from '../package.json';
 import type { BuildTarget } from './build-target';
 import { ROOT } from './checkout';
 
+/** These come as hundreds of modules, which Node is slow to load one by one. */
+const BUNDLED = ['kysely', 'zod'];
+
 export const serverTarget: BuildTarget = {
   name: 'server',
-  inputs: ['server/src', 'contract/src', 'scripts/build-server.ts'],
+  inputs: ['server/src', 'contract/src', 'package-lock.json', 'scripts/build-server.ts'],
   async write(outdir) {
     await build({
       absWorkingDir: ROOT,
@@ -17,9 +21,7 @@ export const serverTarget: BuildTarget = {
       format: 'esm',
       platform: 'node',
       target: 'node20',
-      packages: 'external',
-      // The contract is part of this package.
-      alias: { '@rpg/contract': './contract/src' },
+      external: Object.keys(manifest.dependencies).filter((name) => !BUNDLED.includes(name)),
       logLevel: 'warning',
     });
   },
