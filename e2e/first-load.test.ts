@@ -62,8 +62,11 @@ test('Home draws from the cache while the server answers nothing, and other scre
 });
 
 test('the forum and chat need only the first script, and other screens follow once the second arrives', async () => {
+  // The app also tries again by itself, so the script stays out of reach until Retry is tapped.
+  let tapped = false;
   const page = await memberPhone(await postingCommunity(), 'ann', {
-    prepare: (page) => page.route(SECOND_SCRIPT, (route) => route.abort()),
+    prepare: (page) =>
+      page.route(SECOND_SCRIPT, (route) => (tapped ? route.continue() : route.abort())),
   });
   const script = await page.request.get(await page.getAttribute('body > script', 'src'));
   expect(script.headers()['content-encoding']).toBe('br');
@@ -78,7 +81,8 @@ test('the forum and chat need only the first script, and other screens follow on
   await page.goto('/contact');
   await shown(page, 'Could not load this').waitFor();
   await screenshot(page, 'second-script-failed');
-  await page.unroute(SECOND_SCRIPT);
+  await page.exposeFunction('noteTap', () => (tapped = true));
+  await page.evaluate(`addEventListener('pointerdown', () => noteTap(), true)`);
   await button(page, 'Retry').click();
   await button(page, /^Send/).waitFor();
 });

@@ -98,7 +98,6 @@ describe('private messages', () => {
     let socket;
     let cut = false;
     const page = await memberPhone(community, 'ann', {
-      path: '/messages',
       prepare: (opened) =>
         opened.routeWebSocket(/socket\.io/, (route) => {
           if (cut) return route.close();
@@ -106,6 +105,8 @@ describe('private messages', () => {
           route.connectToServer();
         }),
     });
+    await expect.poll(() => socket).toBeDefined();
+    await openSection(page, 'Private messages');
     await button(page, /^bob .* 1 unread$/).click();
     await shown(page, 'Letter 0').waitFor();
     await write('Letter 1');
