@@ -59,9 +59,9 @@ export function moneyOf({ money, wealth, details }: z.infer<typeof recordFieldsS
 }
 
 /** A record is whole: what it leaves out becomes unknown. */
-export const characterRecordSchema = recordFieldsSchema.superRefine((record, context) => {
+export const characterRecordSchema = recordFieldsSchema.check(({ value: record, issues }) => {
   const refuse = (field: string, message: string) =>
-    context.addIssue({ code: 'custom', path: [field], message });
+    issues.push({ code: 'custom', input: record, path: [field], message, continue: true });
   if (!record.userId && !record.gameAccountId) refuse('userId', 'Send userId or gameAccountId.');
   if (Number.isSafeInteger(moneyOf(record))) return;
   if (record.wealth?.length) refuse('wealth', 'Name details that hold amounts of money.');

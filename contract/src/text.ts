@@ -65,11 +65,11 @@ export const textProblem = (raw: string, limit: TextLimit): string | null =>
 export const textSchema = (limit: TextLimit) =>
   z
     .string()
-    .superRefine((raw, context) => {
+    .check(({ value: raw, issues }) => {
       const found = findProblem(raw, limit);
       if (!found) return;
       const params = { problem: () => found };
-      context.addIssue({ code: 'custom', message: found.message, params, continue: false });
+      issues.push({ code: 'custom', input: raw, message: found.message, params, continue: false });
     })
     .overwrite(cleanText)
     .describe(`${limit.min} to ${limit.max} code points after NFC and trimming`);

@@ -136,10 +136,10 @@ export async function applyAccounts(tx: Tx, records: FedAccount[], feed: Feed) {
     }
     await observeBan(tx, record.id, held, next);
     if (!held) {
-      added.push({ ...next, id: record.id, asOf, firstSeenAt: tx.now });
+      added.push({ id: record.id, asOf, firstSeenAt: tx.now, ...next });
       continue;
     }
-    await queries.updateUser(tx.db, held.id, { ...next, asOf });
+    await queries.updateUser(tx.db, held.id, { asOf, ...next });
     if (next.signInName === held.username) await queries.forgetName(tx.db, held.id, held.username);
     // Each kind of link marks the same password in its own way.
     const isComparable = held.fingerprint && held.source === next.source;

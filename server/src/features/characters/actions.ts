@@ -1,6 +1,6 @@
 import { setImmediate as nextTurn } from 'node:timers/promises';
 
-import { characterRecordSchema } from '@rpg/contract/character-records';
+import { type CharacterRecord, characterRecordSchema } from '@rpg/contract/character-records';
 import { type Character, characterFeedMoved, characterNotFound } from '@rpg/contract/characters';
 import { can } from '@rpg/contract/groups';
 import type { IngestResult } from '@rpg/contract/ingest';
@@ -30,11 +30,11 @@ const SCAN_SIZE = 2000;
 /** A changed character writes to five tables, so its slices are smaller than an account's. */
 const UPDATES_PER_WRITE = 50;
 
-const RECORD = characterRecordSchema.transform((record): Update => ({
+const reportOf = (record: CharacterRecord): Update => ({
   id: record.id,
   state: reportedColumns(record),
-}));
-const REMOVAL = externalIdSchema.transform((id): Update => ({ id, state: null }));
+});
+const removalOf = (id: string): Update => ({ id, state: null });
 
 export interface CharacterBatch extends Feed {
   characters?: unknown[];
@@ -49,15 +49,20 @@ export async function applyCharacters(
   const result: IngestResult = { accepted: 0, stale: 0, refused: [] };
   let changed = 0;
 
-  async function applyAll(items: unknown[], shape: z.ZodType<Update>, firstIndex: number) {
+  async function applyAll<Item>(
+    items: unknown[],
+    shape: z.ZodType<Item>,
+    updateOf: (item: Item) => Update,
+    firstIndex: number,
+  ) {
     for (let start = 0; start < items.length; start += UPDATES_PER_WRITE) {
       const slice = items.slice(start, start + UPDATES_PER_WRITE);
       const { accepted, stale, refused } = await applyBatch(
         store,
         slice,
         shape,
-        async (tx, updates) => {
-          const applied = await applyUpdates(tx, updates, feed);
+        async (tx, checked) => {
+          const applied = await applyUpdates(tx, checked.map(updateOf), feed);
           changed += applied.changed;
           return applied.outcomes;
         },
@@ -70,8 +75,8 @@ export async function applyCharacters(
     }
   }
 
-  await applyAll(characters, RECORD, 0);
-  await applyAll(removed, REMOVAL, characters.length);
+  await applyAll(characters, characterRecordSchema, reportOf, 0);
+  await applyAll(removed, externalIdSchema, removalOf, characters.length);
   if (changed > 0) hub.emit(permissionRoom('characters'), characterFeedMoved, null);
   return result;
 }

@@ -90,7 +90,7 @@ function accountOf(source: AccountQueries, reader: Reader, row: Row, details: De
       passwordMark: `${hash}\n${salt}`,
     },
     activated: !('is_activated' in row) || flagOf(row.is_activated),
-    password: hash ? { ...source.passwords, hash, salt } : null,
+    password: hash ? { hash, salt, ...source.passwords } : null,
     storedName: textOf(row.username) ?? '',
   };
 }

@@ -89,8 +89,14 @@ function detailsOf(row: Row, wealth: string[]): CharacterRecord['details'] {
   return details;
 }
 
-const characterOf = (row: Row, wealth: string[], utcOffsetMs: number): CharacterRecord => ({
+const characterOf = (
+  row: Row,
+  owner: Owner,
+  wealth: string[],
+  utcOffsetMs: number,
+): CharacterRecord => ({
   id: textOf(row.id) ?? '',
+  ...owner,
   name: textOf(row.name) ?? '',
   ...(wealth.length > 0 ? { wealth } : { money: wholeOf(row.money) ?? NaN }),
   level: wholeOf(row.level),
@@ -120,7 +126,7 @@ export async function readAllCharacters(
       requireOwnerColumn(source.characters, rows[0]!);
       const owned = rows.flatMap((row) => {
         const owner = ownerOf(row, claims);
-        return owner ? { ...characterOf(row, source.wealth, reader.utcOffsetMs), ...owner } : [];
+        return owner ? characterOf(row, owner, source.wealth, reader.utcOffsetMs) : [];
       });
       unowned += rows.length - owned.length;
       await take(owned);

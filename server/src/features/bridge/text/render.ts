@@ -37,7 +37,7 @@ const tag = (name: string, content: Piece[], value = ''): Tag => ({
   content,
 });
 
-const ready = (element: MarkupElement): Tag => ({ ...tag('', []), build: () => element });
+const ready = (element: MarkupElement): Tag => ({ build: () => element, ...tag('', []) });
 
 const attachmentOf = ({ id, name }: Written['attachments'][number], style: TextStyle) =>
   ready({ type: 'attachment', name: style.clean(name), url: style.addressOf('attachment', id) });
@@ -101,14 +101,13 @@ const BUILT_IN = new Map<string, Converter>(
       if (isVideoUrl(url) && textIn(children) === url) return ready({ type: 'video', url });
       const external = rendering.style.referenceIn(url);
       return {
-        ...tag('url', content),
         build: (nodes) => ({ type: 'link', url, children: nodes, ...(external && { external }) }),
+        ...tag('url', content),
       };
     },
 
     QUOTE({ attributes: { author, post_id: id }, children }, rendering) {
       return {
-        ...tag('quote', piecesOf(children, rendering)),
         build: (nodes) => ({
           type: 'quote',
           author: author ? rendering.style.clean(author) : null,
@@ -116,6 +115,7 @@ const BUILT_IN = new Map<string, Converter>(
           children: nodes,
           ...(id && { external: { kind: 'post', id } }),
         }),
+        ...tag('quote', piecesOf(children, rendering)),
       };
     },
 

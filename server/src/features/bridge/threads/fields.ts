@@ -57,8 +57,9 @@ function pollOf({ id, poll }: BridgeThread, style: TextStyle): string | null {
 const pinnedOf = ({ id, pin }: BridgeThread): number =>
   ({ none: 0, sticky: 1, announcement: 1 + id, global: 1 + id })[pin];
 
-export const threadFields = (thread: BridgeThread, style: TextStyle) => ({
+export const threadFields = (thread: BridgeThread, author: Authored, style: TextStyle) => ({
   externalId: String(thread.id),
+  ...author,
   categoryId: categoryIdOf(thread.boardId),
   title: style.clean(thread.title),
   pinned: pinnedOf(thread),

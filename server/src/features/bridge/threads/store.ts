@@ -32,10 +32,10 @@ const reviseThread = (
   updateThread(
     tx,
     held,
-    changesTo<Partial<ThreadFields>>(held, {
-      ...threadFields(thread, style),
-      ...authorOf(thread.author, held),
-    }),
+    changesTo<Partial<ThreadFields>>(
+      held,
+      threadFields(thread, authorOf(thread.author, held), style),
+    ),
   );
 
 /** A thread arrives with its first mirrored post, so this only updates. */
@@ -117,9 +117,7 @@ export async function mirrorPosts(
     if (row && hasMovedPosts) row = await selectThread(tx.db, row);
     if (!current.includes(thread.id)) return row;
     if (row) return reviseThread(slice, row, thread, authorOf);
-    begun.push(
-      await storeThread(tx, { ...threadFields(thread, style), ...authorOf(thread.author) }),
-    );
+    begun.push(await storeThread(tx, threadFields(thread, authorOf(thread.author), style)));
     return begun.at(-1);
   }
 
@@ -131,10 +129,10 @@ export async function mirrorPosts(
       continue;
     }
     const wanted = (post: BridgePost): NewPost => ({
-      ...postFields(post, thread),
-      ...authorOf(post.author, held.get(post.id)),
       sequence: sequences.get(post.id) ?? held.get(post.id)!.sequence,
       text: postText(post, style),
+      ...postFields(post, thread),
+      ...authorOf(post.author, held.get(post.id)),
     });
 
     const [first, ...others] = own.filter(({ id }) => !held.has(id)).map(wanted);
@@ -142,7 +140,7 @@ export async function mirrorPosts(
     for (const post of own) {
       const before = held.get(post.id);
       hasMovedPosts ||= before !== undefined && before.threadId !== row.id;
-      if (before) await revisePost(slice, before, { ...wanted(post), threadId: row.id });
+      if (before) await revisePost(slice, before, { threadId: row.id, ...wanted(post) });
     }
     for (const post of added)
       if (Number(post.externalId) > site.history.posts) await notifyOfReply(slice, post);

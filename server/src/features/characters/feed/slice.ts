@@ -75,7 +75,7 @@ export async function applyUpdates(
     if (isStale(update)) continue;
     const digest = digestOf(update.state);
     if (digest === reports.get(update.id)?.digest) unchanged.push(update.id);
-    else changed.push({ ...update, digest });
+    else changed.push({ digest, ...update });
   }
   await queries.touchReports(db, unchanged, asOf, source);
 

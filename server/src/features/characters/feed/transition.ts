@@ -97,13 +97,13 @@ export function afterReport(
 ): Transition {
   // A link may have been made after the game read these figures.
   const at = Math.max(asOf, held?.changedAt ?? asOf);
-  const present = { ...next, searchKey: searchKey(next.name), removedAt: null };
+  const present = { searchKey: searchKey(next.name), removedAt: null, ...next };
   const newOwnership = { ownership: (held?.ownership ?? 0) + 1, ownedSince: at, changedAt: at };
   const transferred = !held || changesHands(held, next);
 
   // Games give a deleted character's id to the next one made in its slot.
   if (!held || (held.removedAt !== null && (transferred || held.name !== next.name))) {
-    const row = { ...present, ...newOwnership, trackedSince: at };
+    const row = { trackedSince: at, ...present, ...newOwnership };
     return { held, row, points: [pointOf(row)], events: [] };
   }
 
