@@ -120,7 +120,7 @@ export class OwnerFiles {
 
   /** Tells the owner what a stricter parser finds in a file that stays in service. */
   warnOf(name: string, parse: OwnerParser<unknown>): void {
-    this.warnings.delete(name);
+    this.clearWarning(name);
     try {
       readOwnerFile(this.dir, name, parse);
     } catch (error) {
@@ -128,6 +128,10 @@ export class OwnerFiles {
       this.warnings.set(name, message);
       this.log.warn(message);
     }
+  }
+
+  clearWarning(name: string): void {
+    this.warnings.delete(name);
   }
 
   /** The edits that are not in service and the warnings, each naming its file and line. */

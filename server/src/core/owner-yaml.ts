@@ -5,7 +5,6 @@ import {
   isNode,
   isScalar,
   LineCounter,
-  parseDocument,
   type Scalar,
   visit,
   type YAMLError,
@@ -13,8 +12,8 @@ import {
 } from 'yaml';
 import type { z } from 'zod';
 
+import { parseBoundedYaml } from './bounded-yaml';
 import { LineError, type OwnerParser } from './owner-file';
-import { checkYamlSize } from './yaml-size';
 
 /** A tab or a no-break space, as copied from a web page, in the indentation or after the key. */
 const ODD_SPACE = /^[ -]*(\t|(\w+:)?\u00a0)/;
@@ -81,11 +80,8 @@ export const yamlParser =
     { needValue = [] as string[] } = {},
   ): OwnerParser<z.output<Shape>> =>
   (text) => {
-    checkYamlSize(text);
     const lineCounter = new LineCounter();
-    // Pretty errors quote the line, which may hold a password. The library's search for repeated
-    // keys compares every pair, so they are found below.
-    const document = parseDocument(text, { lineCounter, prettyErrors: false, uniqueKeys: false });
+    const document = parseBoundedYaml(text, lineCounter);
     function refuse(offset: number, problem: string): never {
       const { line } = lineCounter.linePos(offset);
       const hasOddSpace = ODD_SPACE.test(text.split('\n')[line - 1] ?? '');

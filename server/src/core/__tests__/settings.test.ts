@@ -68,6 +68,7 @@ it.each([
   ['# Ours\nname:A\n\n# Ads\nads: {}', 2, 'a space after the colon'],
   ['# Ours\nname:\u00a0A\n\n# Ads\nads: {}', 2, 'no-break space'],
   ["name: A\nwebsite:\n  pepper: 'abc\n\n# Ads\nads: {}\n", 3, 'Missing closing'],
+  ['name: A\n---\nads: {}', 2, 'A second document'],
   ["name: 'A\n\n# The game's money\ncurrency: '{amount}'\n", 1, 'Missing closing'],
 ])('names the line of the slip in %j, not the one where it shows', (text, line, cause) => {
   expect(() => parseSettings(text, 0)).toThrow(expect.objectContaining({ line }));

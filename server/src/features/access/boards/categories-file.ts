@@ -80,3 +80,6 @@ export const parseCategories = parserWith(placeProblem);
 /** Also fails on an unknown group, to tell the owner of it. */
 export const strictCategoriesParser = (groups: GroupSettings) =>
   parserWith((category, all) => placeProblem(category, all) ?? groupProblem(category, groups));
+
+export const namesUnknownGroup = (categories: Category[], groups: GroupSettings): boolean =>
+  categories.some((category) => groupProblem(category, groups));

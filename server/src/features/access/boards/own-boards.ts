@@ -11,6 +11,7 @@ import {
   CATEGORIES_FILE,
   type Category,
   parseCategories,
+  namesUnknownGroup,
   strictCategoriesParser,
 } from './categories-file';
 
@@ -79,7 +80,11 @@ export function ownBoards({ files, settings, hub }: Services): BoardSource {
 
   function reload(): void {
     answers.clear();
-    files.warnOf(CATEGORIES_FILE, strictCategoriesParser(settings.current.groups));
+    const { groups } = settings.current;
+    // The file is parsed again only to find the line.
+    if (namesUnknownGroup(categories.current, groups))
+      files.warnOf(CATEGORIES_FILE, strictCategoriesParser(groups));
+    else files.clearWarning(CATEGORIES_FILE);
   }
   reload();
   settings.onChange(reload);
