@@ -16,7 +16,8 @@ class checksums extends action
 		$first = (int) $request['firstBlock'];
 		$count = min((int) $request['count'], self::MAX_BLOCKS);
 		$sums = array_fill($first, $count, '');
-		foreach ($this->sources($request['kind']) as [$table, $id, $columns, $condition])
+		$sources = $this->sources($request['kind']);
+		foreach ($sources as [$table, $id, $columns, $condition])
 		{
 			$where = "$id BETWEEN " . $first * self::BLOCK_SIZE . ' AND ' . (($first + $count) * self::BLOCK_SIZE - 1) . " AND $condition";
 			foreach ($this->sum($table, $id, "$id, $columns", $where) as $block => $sum)
@@ -24,10 +25,12 @@ class checksums extends action
 				$sums[$block] .= "$sum;";
 			}
 		}
-		return ['checksums' => array_values($sums)];
+		[$table, $id] = $sources[0];
+		$next = $this->board->numbers("SELECT MAX($id) FROM $table WHERE $id < " . $first * self::BLOCK_SIZE)[0];
+		return ['checksums' => array_values($sums), 'next' => $next ?: null];
 	}
 
-	/** Each is a table, its id, the columns that the protocol shows, and a condition. */
+	/** Each is a table, its id, the columns that the protocol shows, and a condition. The records' own table is first. */
 	private function sources(string $kind): array
 	{
 		$forums = new forums($this->board);

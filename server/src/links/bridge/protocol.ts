@@ -66,26 +66,30 @@ export interface Requests {
 
 export type Action = keyof Requests;
 
-const forumRecords = z.object({
-  posts: z.array(records.postSchema),
-  threads: z.array(records.threadSchema),
-});
+const threads = records.distinct(records.threadSchema, 'id');
+const forumRecords = z.object({ posts: records.distinct(records.postSchema, 'id'), threads });
 const writtenPost = forumRecords.extend({ postId: z.int() });
-const messagePage = z.object({ messages: z.array(records.messageSchema), next });
+const messagePage = z.object({ messages: records.distinct(records.messageSchema, 'id'), next });
 const send = z.object({
   stored: z.object({ kind: z.enum(['post', 'message']), id: z.int() }).nullable(),
 });
 
 export const RESULTS = {
   site: records.siteSchema,
-  boards: z.object({ boards: z.array(records.boardSchema), leftOut: z.array(z.string()) }),
+  boards: z.object({
+    boards: records.distinct(records.boardSchema, 'id'),
+    leftOut: z.array(z.string()),
+  }),
   changes: z.object({ changes: z.array(records.changeSchema) }),
-  checksums: z.object({ checksums: z.array(z.string()) }),
-  accounts: z.object({ accounts: z.array(records.accountSchema), next: z.string().nullable() }),
+  checksums: z.object({ checksums: z.array(z.string()), next }),
+  accounts: z.object({
+    accounts: records.distinct(records.accountSchema, 'id'),
+    next: z.string().nullable(),
+  }),
   banned: z.object({ accountIds: z.array(z.string()) }),
-  groups: z.object({ groups: z.array(records.groupSchema) }),
+  groups: z.object({ groups: records.distinct(records.groupSchema, 'id') }),
   rights: z.object({ classes: z.array(records.rightsClassSchema), next: z.string().nullable() }),
-  threads: z.object({ threads: z.array(records.threadSchema), next }),
+  threads: z.object({ threads, next }),
   posts: forumRecords.extend({ next }),
   messages: messagePage,
   mailbox: z.object({ unreadIds: z.array(z.int()) }),

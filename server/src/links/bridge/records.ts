@@ -17,6 +17,12 @@ const key = z.string().min(1).max(128).refine(isStorable);
 const someOf = <const Value extends string>(known: readonly Value[]) =>
   z.array(z.string()).transform((sent) => known.filter((value) => sent.includes(value)));
 
+/** A join on the website can repeat a row. Its last copy counts, in the place of its first. */
+export const distinct = <Item extends z.ZodType>(item: Item, by: keyof z.output<Item>) =>
+  z.array(item).overwrite((sent) => [...new Map(sent.map((one) => [one[by], one])).values()]);
+
+const keys = z.array(key).overwrite((sent) => [...new Set(sent)]);
+
 export const siteSchema = z.object({
   product: z.string(),
   name: z.string(),
@@ -52,7 +58,7 @@ export const accountSchema = z.object({
   moderator: z.boolean(),
   rank: z.string().nullable(),
   registeredAt: time.nullable(),
-  groups: z.array(key),
+  groups: keys,
   ban: z.object({ reason: z.string(), until: time.nullable() }).nullable(),
   /** Changes when the password does. */
   passwordMark: z.string(),
@@ -88,7 +94,7 @@ export const rightsClassSchema = z.object({
 
 const textSchema = z.object({ format: z.string(), content: z.string() });
 const authorSchema = z.object({ accountId: key.nullable(), name: z.string() });
-const attachmentsSchema = z.array(z.object({ id: key, name: z.string() }));
+const attachmentsSchema = distinct(z.object({ id: key, name: z.string() }), 'id');
 const stateSchema = z.enum(['visible', 'pending', 'hidden']);
 
 export const threadSchema = z.object({
@@ -129,9 +135,9 @@ export const messageSchema = z.object({
   /** Null for a message to several members or to a group. */
   soleRecipientId: key.nullable(),
   /** Without blind copies. */
-  to: z.object({ accountIds: z.array(key), groupIds: z.array(key) }),
+  to: z.object({ accountIds: keys, groupIds: keys }),
   /** Who holds it now, the sender and blind copies included. Members never see this list. */
-  mailboxes: z.array(z.object({ accountId: key, unread: z.boolean() })),
+  mailboxes: distinct(z.object({ accountId: key, unread: z.boolean() }), 'accountId'),
 });
 
 /** What was written up to these times is read. */

@@ -61,6 +61,10 @@ export const readingActions = (state: WebsiteState) => ({
       );
       return block.length > 0 ? digest(block) : '';
     }),
+    next: [...state[kind].keys()].reduce<number | null>(
+      (highest, id) => (id < firstBlock * BLOCK_SIZE ? Math.max(highest ?? 0, id) : highest),
+      null,
+    ),
   }),
 
   accounts(wanted: Requests['accounts']) {

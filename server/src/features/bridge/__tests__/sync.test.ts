@@ -4,6 +4,7 @@ import fc from 'fast-check';
 import { expect, test, vi } from 'vitest';
 
 import { DAY } from '../../../core/clock';
+import { type Action, RESULTS } from '../../../links/bridge/protocol';
 import { followWebsite, syncWebsite } from '../../../testing/linked-community';
 import { testCommunity } from '../../../testing/test-community';
 import { testWebsite } from '../../../testing/website/test-website';
@@ -14,6 +15,7 @@ import { acceptPurge } from '../../website/halt';
 import { bridgeOf } from '../bridge';
 import { mirrorRecords } from '../sync/answers';
 import { CHECK_JOB, MARKS_JOB } from '../sync/jobs';
+import { checkMirror, LONGEST_REST } from '../sync/rounds';
 import { POSTS, writeToForum } from '../threads/collections';
 import {
   bodiesIn,
@@ -24,6 +26,7 @@ import {
   threadsOn,
   threadTitled,
   titlesOn,
+  websiteBoards,
 } from './linked-scene';
 
 const inboxOf = async (member) => (await itemsOf(member, '/notifications')).map(({ body }) => body);
@@ -338,4 +341,50 @@ test('a time beyond any calendar spoils no list, and an id that cannot be stored
   website.addPost(ann, 1, 'Text', { author: { accountId: 'a\0', name: 'Ann' } });
   await followWebsite(community);
   expect(JSON.stringify(await bridgeReport(admin))).toContain('posts.0.author.accountId');
+});
+
+test('the import and the rounds leap over ids that nobody has, at their usual pace', async () => {
+  const { website, community, app, board } = await linkedScene(({ website, board, ann }) => {
+    const { id } = website.addThread(ann, board, 'Topic', 'Low', { createdAt: secondsAgo(9) });
+    for (const lastId of [1_000_000_000, 2_000_000_000]) {
+      website.state.lastIds.posts = lastId;
+      website.addPost(ann, id, `After ${lastId}`);
+    }
+  });
+  expect(await bodiesIn(app.bob, board, 'Topic')).toHaveLength(3);
+
+  // Only the mirror still knows of the block in the middle.
+  website.state.posts.delete(1_000_000_001);
+  website.state.posts.get(1)!.text = format('Changed');
+  const bridge = bridgeOf(community.services)!;
+  for (let step = 0; step < 3; step++) expect((await checkMirror(bridge)).rest).toBe(LONGEST_REST);
+  expect(await bodiesIn(app.bob, board, 'Topic')).toEqual(['Changed', 'After 2000000000']);
+});
+
+test('of a record that an answer lists twice, the last one counts', async () => {
+  const { website, community, app, board, ann, bob } = await linkedScene();
+  const older = (item) => (item?.title ? { ...item, title: 'Older' } : item);
+  const twice = (name, value) =>
+    Array.isArray(value) && name !== 'checksums' ? [...value.map(older), ...value] : value;
+  for (const action of Object.keys(RESULTS) as Action[]) {
+    website.intercept(action, function repeat(run) {
+      website.intercept(action, repeat);
+      return JSON.parse(JSON.stringify(run(), twice));
+    });
+  }
+  website.state.groups.push({ id: '9', title: 'Pilots', colour: null, hidden: false });
+  website.state.note('groups');
+  website.addBoard({ title: 'Harbour' });
+  const cy = website.addMember('Cy', { groups: ['9'] });
+  website.addPost(cy, website.addThread(ann, board, 'Topic', 'First').id, 'Second');
+  const message = { subject: 'Hello', body: 'Psst', clientKey: randomUUID() };
+  website.actions.sendMessage({ ...ann, toAccountId: bob.accountId, ...message });
+
+  await followWebsite(community);
+  expect(website.state.changes).toEqual([]);
+  await syncWebsite(community);
+  expect((await websiteBoards(app.bob)).map(({ title }) => title)).toEqual(['Town', 'Harbour']);
+  expect(await bodiesIn(app.bob, board, 'Topic')).toEqual(['First', 'Second']);
+  expect(await itemsOf(app.bob, '/conversations')).toMatchObject([{ unread: 1 }]);
+  expect(community.logged.filter(({ level }) => level >= 40)).toEqual([]);
 });

@@ -12,7 +12,8 @@ export async function lastBlockOf({ bridge, site }: Mirroring, { name }: AnyColl
 
 /**
  * Reads again those blocks whose checksum has changed, from `last` down for as many as one request
- * takes. `onDone` hears of each block that is left behind. Returns the next one, or -1 after the first.
+ * takes. `onDone` hears of each block that is left behind. Returns the next one that either side has
+ * records in, or -1.
  */
 export async function checkBlocks(
   { bridge, style }: Mirroring,
@@ -24,7 +25,7 @@ export async function checkBlocks(
   const kind = collection.name;
   const firstBlock = Math.max(0, last - MAX_BLOCKS + 1);
   const count = last - firstBlock + 1;
-  const { checksums } = await bridge.call('checksums', { kind, firstBlock, count });
+  const { checksums, next } = await bridge.call('checksums', { kind, firstBlock, count });
   const rows = await queries.selectBlocks(store.db, kind, firstBlock, last);
 
   for (let block = last; block >= firstBlock; block--) {
@@ -44,7 +45,8 @@ export async function checkBlocks(
     });
     await onDone?.(block);
   }
-  return firstBlock - 1;
+  const heldBelow = await queries.selectLastBlock(store.db, kind, firstBlock);
+  return Math.min(firstBlock - 1, Math.max(next ? blockOf(next) : -1, heldBelow?.block ?? -1));
 }
 
 export async function checkAllBlocks(mirroring: Mirroring, collection: AnyCollection) {

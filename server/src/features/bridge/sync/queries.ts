@@ -1,7 +1,10 @@
+import { sql } from 'kysely';
+
 import { type Params, prepared, preparedOne } from '../../../core/db/prepared';
 import { deleteSome } from '../../../core/db/retention';
 import type { Schema } from '../../../core/db/schema';
 import type { Db } from '../../../core/db/store';
+import { MAX_BLOCKS } from '../../../links/bridge/protocol';
 
 const selectNewestUpdate = preparedOne((db) =>
   db.selectFrom('bridgeUpdates').select('id').orderBy('id', 'desc').limit(1),
@@ -53,8 +56,23 @@ const blocksOf = (db: Db, kind: string) =>
 export const selectBlocks = (db: Db, kind: string, first: number, last: number) =>
   blocksOf(db, kind).where('block', '>=', first).where('block', '<=', last).execute();
 
-export const selectLastBlock = (db: Db, kind: string) =>
-  blocksOf(db, kind).orderBy('block', 'desc').limit(1).executeTakeFirst();
+export const selectLastBlock = (db: Db, kind: string, before = Number.MAX_SAFE_INTEGER) =>
+  blocksOf(db, kind)
+    .where('block', '<', before)
+    .orderBy('block', 'desc')
+    .limit(1)
+    .executeTakeFirst();
+
+/** About how many requests for checksums cover the blocks that the mirror holds. */
+export async function countSteps(db: Db, kind: string): Promise<number> {
+  const step = sql`${sql.ref('block')} / ${sql.lit(MAX_BLOCKS)}`;
+  const { steps } = await db
+    .selectFrom('bridgeBlocks')
+    .select(db.fn.count<number>(step).distinct().as('steps'))
+    .where('kind', '=', kind)
+    .executeTakeFirstOrThrow();
+  return steps;
+}
 
 export const selectBlocksWithMissing = (db: Db, kind: string) =>
   blocksOf(db, kind).where('missing', '>', 0).execute();

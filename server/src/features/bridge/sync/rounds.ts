@@ -10,6 +10,7 @@ import { POSTS } from '../threads/collections';
 import { checkBlocks, lastBlockOf, removeMissing } from './blocks';
 import type { AnyCollection, Mirroring } from './collection';
 import { mirroredCollections } from './kinds';
+import { countSteps } from './queries';
 
 // Each collection is walked from its newest block to its oldest, again and again. The first round
 // is the import and takes no rest, and neither does the one after the text's style has changed.
@@ -21,6 +22,7 @@ interface Round {
   /** The key of the text's style. */
   style: string;
   isImport: boolean;
+  /** Those that are checked and those that are left, without the gaps that were skipped. */
   blocks: number;
   /** The block to check next, or -1 when the round is over. */
   next: number;
@@ -31,7 +33,7 @@ const roundOf = ({ name }: AnyCollection) => sharedValue<Round>(`bridge.round.${
 const isImporting = (round: Round | undefined, { style }: Mirroring): boolean =>
   round?.style !== style.key || (round.isImport && round.next >= 0);
 
-async function advance(mirroring: Mirroring, collection: AnyCollection): Promise<Round> {
+async function advance(mirroring: Mirroring, collection: AnyCollection): Promise<void> {
   const { store, log } = mirroring.bridge;
   const stored = roundOf(collection);
   let round = await stored.read(store.db);
@@ -41,14 +43,17 @@ async function advance(mirroring: Mirroring, collection: AnyCollection): Promise
     round = { style, isImport: round?.style !== style, blocks: next + 1, next };
   }
   const begun = round;
-  const save = (next: number) => store.writeSlice((tx) => stored.write(tx, { ...begun, next }));
-  const next = await checkBlocks(mirroring, collection, round.next, (block) => save(block - 1));
-  await save(next);
+  const save = (change: Partial<Round>) =>
+    store.writeSlice((tx) => stored.write(tx, { ...begun, ...change }));
+  const next = await checkBlocks(mirroring, collection, round.next, (block) =>
+    save({ next: block - 1 }),
+  );
+  const blocks = round.blocks - Math.max(0, round.next - MAX_BLOCKS - next);
+  await save({ next, blocks });
   if (round.isImport) {
-    const percent = Math.floor(100 * (1 - (next + 1) / Math.max(round.blocks, 1)));
+    const percent = Math.floor(100 * (1 - (next + 1) / Math.max(blocks, 1)));
     log.info({ link: 'bridge', percent }, `import: ${percent}% of the ${collection.name}`);
   }
-  return { ...round, next };
 }
 
 async function mirroringOf(bridge: Bridge): Promise<Mirroring> {
@@ -76,20 +81,20 @@ export async function checkMirror(bridge: Bridge): Promise<{ halt: string | null
   let mirroring = await mirroringOf(bridge);
   let due = await dueForImport(mirroring);
   if (due.length === 0) due = mirroredCollections(mirroring.site);
-  let blocks = 1;
   while (due.length > 0) {
-    for (const collection of due)
-      blocks = Math.max(blocks, (await advance(mirroring, collection)).blocks);
+    for (const collection of due) await advance(mirroring, collection);
     mirroring = await mirroringOf(bridge);
     due = await dueForImport(mirroring);
   }
 
   let halt: string | null = null;
+  let steps = 1;
   for (const collection of mirroredCollections(mirroring.site)) {
     const isHalted = (await readHalt(bridge.store.db, collection.name)) !== null;
     halt = (await removeMissing(mirroring, collection, isHalted)) ?? halt;
+    steps = Math.max(steps, await countSteps(bridge.store.db, collection.name));
   }
-  return { halt, rest: Math.min(LONGEST_REST, ROUND_TIME / Math.ceil(blocks / MAX_BLOCKS)) };
+  return { halt, rest: Math.min(LONGEST_REST, ROUND_TIME / steps) };
 }
 
 /** From 0 to 1, or null when no import is under way. */

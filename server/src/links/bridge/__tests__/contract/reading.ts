@@ -108,7 +108,7 @@ export function testReading(scene) {
     expect((await bridge('site')).lastIds).toMatchObject({ posts: postId, threads: thread.id });
   });
 
-  test('a change that raises no entry changes its block’s checksum', async () => {
+  test('a change that raises no entry changes its block’s checksum, and empty blocks name the next id', async () => {
     const { id, firstPostId } = await start(scene.ann, scene.boardId);
     const { messageId } = await tell(scene.ann, scene.bob);
     const items = { posts: firstPostId, threads: id, messages: messageId };
@@ -116,9 +116,12 @@ export function testReading(scene) {
       const sums = () =>
         bridge('checksums', { kind, firstBlock: Math.floor(itemId / 1000), count: 2 });
       const before = await sums();
-      expect(await sums()).toEqual({ checksums: [before.checksums[0], ''] });
+      expect(await sums()).toEqual({ ...before, checksums: [before.checksums[0], ''] });
       await website.changeSilently(kind, itemId);
       expect(await sums()).not.toEqual(before);
+      const nextBelow = async (firstBlock) =>
+        (await bridge('checksums', { kind, firstBlock, count: 1 })).next;
+      expect([await nextBelow(2_000_000), await nextBelow(0)]).toEqual([itemId, null]);
     }
   });
 
