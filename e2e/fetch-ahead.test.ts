@@ -1,11 +1,13 @@
 import { expect, it } from 'vitest';
 
+import { eraseMember } from '../server/src/features/erasure/actions';
 import { pageOf, reply } from '../server/src/features/forum/__tests__/scene';
 import { boardsWithThread, isOnScreen, numbered, post } from './support/forum';
 import { button, memberPhone, openSection, shown } from './support/phone';
 
 const THREAD_PAGES = /\/api\/forum\/threads\/\d+\/posts/;
 const MESSAGES = /\/api\/conversations\/\d+\/messages/;
+const PATIENCE = { timeout: 30_000 };
 
 const answered = async (page, address) => (await page.waitForResponse(address)).finished();
 
@@ -81,6 +83,47 @@ it('opens a listed conversation with no answer from the server, and reads it onl
   await shown(page, 'one').waitFor();
   await shown(page, 'two').waitFor();
   await expect.poll(unread).toBe(0);
+});
+
+it('corrects a listed conversation when a message is deleted elsewhere, and drops it when it is erased', async () => {
+  const { community, ann, bob } = await boardsWithThread(['First']);
+  const write = async (from, text) =>
+    (await from.post('/messages', { to: 'Ann', text, clientKey: text })).body;
+  const regretted = await write(bob, 'xyzzy');
+  await write(bob, 'Stays');
+  const cy = await community.member('Cy');
+  const erased = await write(cy, 'plugh');
+  await write(cy, 'Goes');
+  const page = await memberPhone(community, 'Ann', { path: '/messages' });
+  const saved = () => page.evaluate(`localStorage['rpg.cache']`);
+  // The list shows only the last lines, so these two came ahead.
+  await expect.poll(saved, PATIENCE).toMatch(/(?=.*xyzzy)(?=.*plugh)/);
+
+  await holdBack(page, MESSAGES);
+  await ann.delete(`/messages/${regretted.id}`);
+  await eraseMember(community.services.store, erased.senderId, 'command');
+  await expect.poll(saved, PATIENCE).not.toMatch(/xyzzy|plugh/);
+  await shown(page, 'Stays').click();
+  await page.getByRole('textbox').waitFor();
+  await shown(page, 'Stays').waitFor();
+  expect(await page.content()).not.toMatch(/xyzzy|plugh/);
+});
+
+it('fetches a listed conversation again after it has missed a change', async () => {
+  const { community, bob } = await boardsWithThread(['First']);
+  const write = (text) => bob.post('/messages', { to: 'Ann', text, clientKey: text });
+  await write('one');
+  const page = await memberPhone(community, 'Ann', { path: '/messages' });
+  await answered(page, MESSAGES);
+  await page.context().setOffline(true);
+  await write('two');
+  await write('three');
+  await page.context().setOffline(false);
+  await expect.poll(() => page.evaluate(`localStorage['rpg.cache']`), PATIENCE).toContain('"two"');
+
+  await holdBack(page, MESSAGES);
+  await shown(page, 'three').click();
+  await shown(page, 'two').waitFor();
 });
 
 it('fetches nothing ahead in a browser that saves data', async () => {

@@ -8,6 +8,7 @@ import { signIn } from '@/lib/api/client';
 import { closeDrafts } from '@/lib/drafts/store';
 import { emptySendQueue } from '@/lib/messaging/send-queue';
 import { networkIdentity } from '@/lib/network/identity';
+import { savesData } from '@/lib/network/saves-data';
 import { closeCache } from '@/lib/query/persistence';
 import { queryClient } from '@/lib/query/query-client';
 import { restoreSession } from '@/lib/session/lifecycle';
@@ -54,9 +55,12 @@ export async function diskContents() {
 /** What the system reports. To make calls fail as well, pause the community. */
 export const setNetwork = (isConnected: boolean, type = 'wifi') =>
   act(() =>
-    jest
-      .mocked(NetInfo.addEventListener)
-      .mock.lastCall?.[0]({ type, isConnected, isInternetReachable: isConnected } as any),
+    jest.mocked(NetInfo.addEventListener).mock.lastCall?.[0]({
+      type,
+      isConnected,
+      isInternetReachable: isConnected,
+      details: isConnected ? { isConnectionExpensive: type === 'cellular' } : null,
+    } as any),
   );
 
 afterEach(async () => {
@@ -68,4 +72,5 @@ afterEach(async () => {
   keychain.clear();
   onlineManager.setOnline(true);
   networkIdentity.set('unknown');
+  savesData.set(false);
 });

@@ -1,7 +1,8 @@
 import { useIsFocused } from 'expo-router';
 import { useEffect, useEffectEvent } from 'react';
-import { Platform, type ViewToken } from 'react-native';
+import type { ViewToken } from 'react-native';
 
+import { savesData } from '@/lib/network/saves-data';
 import { useConnection } from '@/lib/socket/hooks';
 import { createStore, useStore } from '@/lib/store';
 import { useAppInFront } from '@/lib/use-app-in-front';
@@ -20,11 +21,6 @@ export interface FetchAheadProps<Row> {
   version: number | string;
 }
 
-/** Only some browsers tell. */
-const savesData = () =>
-  Platform.OS === 'web' &&
-  (navigator as { connection?: { saveData?: boolean } }).connection?.saveData === true;
-
 /**
  * Fetches the screens behind a list's rows before they are tapped. One goes at a time, so that a tap
  * never waits behind many. It needs the socket, whose events keep the copies true. It is a
@@ -32,13 +28,14 @@ const savesData = () =>
  */
 export function FetchAhead<Row>({ rows, fetchRow, version }: FetchAheadProps<Row>) {
   const [focused, appInFront, connection] = [useIsFocused(), useAppInFront(), useConnection()];
-  const wanted = focused && appInFront && connection === 'connected';
+  const saving = useStore(savesData);
+  const wanted = focused && appInFront && connection === 'connected' && !saving;
   const fetchRows = useEffectEvent(async (isStopped: () => boolean) => {
     for (const row of rows.slice(0, ROWS_AT_MOST)) if (!isStopped()) await fetchRow(row);
   });
 
   useEffect(() => {
-    if (!wanted || savesData()) return;
+    if (!wanted) return;
     let stopped = false;
     const timer = setTimeout(() => void fetchRows(() => stopped), STILLNESS_MS);
     return () => {
