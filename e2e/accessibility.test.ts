@@ -1,6 +1,3 @@
-import { readdirSync } from 'node:fs';
-import { join } from 'node:path';
-
 import axe from 'axe-core';
 import { expect, onTestFinished, test } from 'vitest';
 
@@ -15,29 +12,13 @@ import {
   loadPseudoLanguage,
   plainPieces,
 } from './support/pseudo-language';
+import { appRoutes } from './support/routes';
 import { addNewcomer, TOURS, walkTo } from './support/tour';
-
-const ROUTES = join(import.meta.dirname, '../app/src/app');
 
 /** Contact shows the device's own name for its system. */
 const SYSTEM_NAMES = ['Linux', 'Mac OS', 'Windows'];
 
 const squeezed = (text: string) => text.replace(/\s+/g, ' ');
-
-/** Each route file with the paths that it serves, in the order in which the router tries them. */
-function routePatterns() {
-  const vagueness = (file) => (file.startsWith('+') ? 2 : file.includes('[') ? 1 : 0);
-  return (readdirSync(ROUTES, { recursive: true }) as string[])
-    .filter((file) => file.endsWith('.tsx') && !file.endsWith('_layout.tsx'))
-    .sort((a, b) => vagueness(a) - vagueness(b))
-    .map((file) => {
-      const path = file
-        .replace(/\(\w+\)\/|(index)?\.tsx$/g, '')
-        .replace(/\[\w+\]/, '[^/]+')
-        .replace('+not-found', '.*');
-      return { file, pattern: new RegExp(`^/${path}$`) };
-    });
-}
 
 async function redrawIn(page, colorScheme) {
   await page.emulateMedia({ colorScheme });
@@ -77,7 +58,7 @@ test(
     const demo = await startDemo({ host: '127.0.0.1', port: 0 });
     onTestFinished(demo.close);
     await addNewcomer(demo);
-    const routes = routePatterns();
+    const routes = appRoutes();
     const unvisited = new Set(routes.map(({ file }) => file));
     const faults: string[] = [];
     const serverText = new Set(SYSTEM_NAMES);
