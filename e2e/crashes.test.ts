@@ -3,13 +3,14 @@ import type { Page } from 'playwright-core';
 import { expect, test } from 'vitest';
 
 import { webCommunity } from './support/community';
-import { button, memberPhone, openPhone, screenshot, shown } from './support/phone';
+import { button, memberPhone, openPhone, openSection, screenshot, shown } from './support/phone';
 
 const FORCED_ERROR = `
   function sendDraft(text) { throw new TypeError(text); }
   function pressSend(text) { sendDraft(text); }
   globalThis.forceFatalError = (text) => void setTimeout(function onPress() { pressSend(text); });`;
 const DRAFT = 'Meet Rosalind\nat Rosalind (the docks)';
+const FIREFOX = 'Mozilla/5.0 (Android 15; Mobile; rv:140.0) Gecko/140.0 Firefox/140.0';
 const PATIENCE = { timeout: 30_000 };
 
 /** The test build is the release bundle with a way to fail added, which no other build has. */
@@ -40,7 +41,7 @@ async function monitored() {
 
 test('acceptance check 12: after a forced fatal error and a relaunch, a crash report exists', async () => {
   const { community, groups } = await monitored();
-  const page = await openPhone(community, testBuild);
+  const page = await openPhone(community, { ...testBuild, userAgent: FIREFOX });
   await button(page, 'Sign in').waitFor();
   await page.route(`**${CRASH_ENVELOPE_PATH}`, (route) => route.fulfill({ status: 502 }));
   await crash(page);
@@ -54,7 +55,7 @@ test('acceptance check 12: after a forced fatal error and a relaunch, a crash re
       count: 1,
       fatal: true,
       appVersion: expect.stringMatching(/^\d+\.\d+\.\d+/),
-      device: expect.stringMatching(/^Browser/),
+      device: 'Browser, Android 15; Mobile; rv:140.0',
       stack: expect.stringMatching(/^TypeError\n {2}at sendDraft /),
     },
   ]);
@@ -85,4 +86,30 @@ test('a lost answer gives one report, and neither the draft nor the token is sen
   // Every token begins with eyJ.
   expect(uploads.join()).not.toMatch(/Rosalind|docks|eyJ/);
   expect(await groups()).toMatchObject([{ count: 1 }]);
+});
+
+test('a linked screen that cannot be drawn can be left, and tried again', async () => {
+  const { community } = await monitored();
+  const page = await memberPhone(community, 'ann', {
+    path: '/erasure',
+    prepare: (fresh) =>
+      fresh.addInitScript(`{
+        const text = Object.getOwnPropertyDescriptor(Node.prototype, 'textContent');
+        Object.defineProperty(Node.prototype, 'textContent', { ...text, set(value) {
+          if (!globalThis.mended && /^(What stays|Updated)/.test(value)) throw new TypeError();
+          text.set.call(this, value);
+        } });
+      }`),
+  });
+  await button(page, 'Try again').click();
+  await shown(page, 'This screen could not be shown').waitFor();
+  await button(page, 'Back').click();
+
+  await openSection(page, 'Rules');
+  await button(page, 'Try again').waitFor();
+  await button(page, 'Open menu').waitFor();
+  await screenshot(page, 'crashed-screen');
+  await page.evaluate('globalThis.mended = true');
+  await button(page, 'Try again').click();
+  await shown(page, /^Updated/).waitFor();
 });

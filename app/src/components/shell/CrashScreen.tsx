@@ -7,14 +7,14 @@ import { EmptyState } from '@/components/ui/EmptyState';
 import { Page } from '@/components/ui/Page';
 import { reportCrash } from '@/lib/crashes/reporting';
 
-export function CrashScreen({ error, retry }: ErrorBoundaryProps) {
+function Crash({ error, retry, ...wayOut }: ErrorBoundaryProps & { bare?: boolean; back?: '/' }) {
   useEffect(() => {
     reportCrash(error);
     void hideAsync();
   }, [error]);
 
   return (
-    <Page title={t`Something went wrong`} bare>
+    <Page title={t`Something went wrong`} {...wayOut}>
       <EmptyState
         icon="bug-outline"
         tone="danger"
@@ -25,3 +25,10 @@ export function CrashScreen({ error, retry }: ErrorBoundaryProps) {
     </Page>
   );
 }
+
+/** In place of the whole app. */
+export const CrashScreen = (props: ErrorBoundaryProps) => <Crash {...props} bare />;
+
+/** These two take the place of one screen, so the rest of the app goes on and stays in reach. */
+export const CrashedSection = (props: ErrorBoundaryProps) => <Crash {...props} />;
+export const CrashedDetail = (props: ErrorBoundaryProps) => <Crash {...props} back="/" />;

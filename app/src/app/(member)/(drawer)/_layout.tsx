@@ -4,10 +4,13 @@ import { Drawer, type DrawerContentComponentProps, useDrawerStatus } from 'expo-
 import { useWindowDimensions } from 'react-native';
 
 import { AfterFirstContent } from '@/components/shell/AfterFirstContent';
+import { CrashedSection } from '@/components/shell/CrashScreen';
 import { DrawerMenu } from '@/components/shell/DrawerMenu';
 import { Restricted } from '@/components/shell/Restricted';
 import { sectionAccess } from '@/components/shell/sections';
 import { usePalette } from '@/theme/themed-styles';
+
+export const unstable_settings = { screenErrorBoundary: CrashedSection };
 
 function Menu({ state, navigation }: DrawerContentComponentProps) {
   return (
