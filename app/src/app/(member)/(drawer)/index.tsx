@@ -10,6 +10,7 @@ import { MiniPlayer } from '@/components/radio/MiniPlayer';
 import { HomeShortcuts } from '@/components/shell/HomeShortcuts';
 import { StatusCard } from '@/components/status/StatusCard';
 import { Page } from '@/components/ui/Page';
+import { PageBar } from '@/components/ui/page-bar';
 import { useCommunity } from '@/lib/community/use-community';
 import { queryClient } from '@/lib/query/query-client';
 import { useMe } from '@/lib/session/use-me';
@@ -18,24 +19,27 @@ export default function HomeScreen() {
   const { name } = useCommunity();
   const { username } = useMe();
   return (
-    <Page
-      title={name}
-      subtitle={t`Welcome, ${username}`}
-      aside={
-        <>
-          <CommunityLogo size={36} />
-          <NotificationBell />
-        </>
-      }
-      headerExtra={<HomeShortcuts />}
-      onRefresh={() => queryClient.refetchQueries({ type: 'active' })}
-    >
-      <StatusCard />
-      <NotificationInvitation />
-      <MiniPlayer />
-      <LatestPosts />
-      <CommunityLinks />
-      <AdSlot />
-    </Page>
+    // The mini-player stands in for the radio's bar.
+    <PageBar value={null}>
+      <Page
+        title={name}
+        subtitle={t`Welcome, ${username}`}
+        aside={
+          <>
+            <CommunityLogo size={36} />
+            <NotificationBell />
+          </>
+        }
+        headerExtra={<HomeShortcuts />}
+        onRefresh={() => queryClient.refetchQueries({ type: 'active' })}
+      >
+        <StatusCard />
+        <NotificationInvitation />
+        <MiniPlayer />
+        <LatestPosts />
+        <CommunityLinks />
+        <AdSlot />
+      </Page>
+    </PageBar>
   );
 }
