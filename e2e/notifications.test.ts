@@ -3,7 +3,7 @@ import { randomUUID } from 'node:crypto';
 import { expect, it } from 'vitest';
 
 import { webCommunity } from './support/community';
-import { button, memberPhone, openSection, screenshot, shown } from './support/phone';
+import { button, memberPhone, nextWrite, openSection, screenshot, shown } from './support/phone';
 
 /** A headless browser has no tray to look at, so this one stands in for it. */
 const TRAY = `
@@ -152,4 +152,22 @@ it('without a tray, a push shows as a toast that covers no button', async () => 
   await button(page, 'Latest notifications, 3 new').click();
   await shown(page, 'Court').waitFor();
   await screenshot(page, 'toast-over-list');
+});
+
+it("settings follow the site's permission, and a switch whose answer was lost shows what was saved", async () => {
+  const community = await webCommunity();
+  await community.account('ann');
+  const page = await memberPhone(community, 'ann', { fullBrowser: true, path: '/notifications' });
+  await button(page, 'Allow notifications').waitFor();
+  await page.context().grantPermissions([]);
+  await shown(page, 'Notifications are blocked').waitFor();
+  await page.context().grantPermissions(['notifications']);
+  await shown(page, 'Notifications are blocked').waitFor({ state: 'hidden' });
+
+  const mentions = page.getByRole('switch', { name: 'Mentions' });
+  const [saving] = await Promise.all([nextWrite(page, /notification-prefs/), mentions.click()]);
+  await saving.fetch();
+  await saving.abort();
+  await button(page, 'Retry').waitFor();
+  await expect.poll(() => mentions.isChecked(), { timeout: 30_000 }).toBe(false);
 });

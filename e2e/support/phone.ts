@@ -1,6 +1,12 @@
 import { join } from 'node:path';
 
-import { type Browser, type BrowserContextOptions, chromium, type Page } from 'playwright-core';
+import {
+  type Browser,
+  type BrowserContextOptions,
+  chromium,
+  type Page,
+  type Route,
+} from 'playwright-core';
 import { afterAll, expect, onTestFinished } from 'vitest';
 
 import { PASSWORD } from '../../server/src/testing/community';
@@ -96,6 +102,18 @@ export async function openSection(page: Page, label: string) {
   const menu = page.getByRole('navigation', { includeHidden: true });
   await menu.getByRole('button', { name: new RegExp(`^${label}(,|$)`) }).click();
   await menu.waitFor({ state: 'hidden' });
+}
+
+/** Holds the page's next write to this address, for the test to answer or drop. */
+export function nextWrite(page: Page, address: RegExp): Promise<Route> {
+  let isTaken = false;
+  return new Promise((resolve) => {
+    void page.route(address, (route) => {
+      if (isTaken || route.request().method() === 'GET') return route.fallback();
+      isTaken = true;
+      resolve(route);
+    });
+  });
 }
 
 /** Writes e2e/shots/NAME.png. */

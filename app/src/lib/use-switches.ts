@@ -2,6 +2,7 @@ import { type QueryKey, useMutation, useMutationState } from '@tanstack/react-qu
 
 import { toastFailure } from './api/toast-failure';
 import { queryClient } from './query/query-client';
+import { refresh } from './query/refresh';
 
 /**
  * Switches that the server keeps. `save` answers the new data of the query with this key. A switch
@@ -20,7 +21,11 @@ export function useSwitches<Change extends object>(
       await queryClient.cancelQueries({ queryKey });
       queryClient.setQueryData(queryKey, saved);
     },
-    onError: (error, change): void => toastFailure(error, () => mutate(change)),
+    onError(error, change): void {
+      toastFailure(error, () => mutate(change));
+      // It may have been saved, and only the answer lost.
+      void refresh(queryKey);
+    },
   });
   const waiting = useMutationState({
     filters: { mutationKey: queryKey, status: 'pending' },

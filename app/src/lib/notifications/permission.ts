@@ -22,3 +22,6 @@ export const askPermission = async (): Promise<PermissionState> =>
 
 /** Null where the platform has no way there. */
 export const openSystemSettings: (() => Promise<void>) | null = () => Linking.openSettings();
+
+/** A phone changes it only while the app is away. */
+export const watchPermission = (_onChange: () => void) => () => {};

@@ -11,3 +11,13 @@ export async function askPermission(): Promise<PermissionState> {
 }
 
 export const openSystemSettings = null;
+
+/** The site's settings change it while the page stays in front. Returns the way to stop. */
+export function watchPermission(onChange: () => void): () => void {
+  const stopping = new AbortController();
+  navigator.permissions?.query({ name: 'notifications' }).then(
+    (status) => status.addEventListener('change', onChange, { signal: stopping.signal }),
+    () => undefined,
+  );
+  return () => stopping.abort();
+}

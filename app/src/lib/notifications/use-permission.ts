@@ -1,7 +1,8 @@
 import { useQuery } from '@tanstack/react-query';
+import { useEffect } from 'react';
 
 import { queryClient } from '../query/query-client';
-import { askPermission, readPermission } from './permission';
+import { askPermission, readPermission, watchPermission } from './permission';
 
 const queryKey = ['notification-permission'];
 
@@ -10,11 +11,12 @@ const ask = async (): Promise<void> =>
 
 /** Read again whenever the app comes back, as from the system's settings. */
 export function usePermission() {
-  const { data } = useQuery({
+  const { data, refetch } = useQuery({
     queryKey,
     queryFn: readPermission,
     staleTime: 0,
     refetchOnWindowFocus: true,
   });
+  useEffect(() => watchPermission(() => void refetch()), [refetch]);
   return { permission: data, ask };
 }
