@@ -82,7 +82,7 @@ it.each(SCHEMES)(
 
     await page.context().setOffline(true);
     await submitSignIn(page, 'ann');
-    await shown(page, /No connection/).waitFor();
+    await page.getByRole('alert').getByText('No connection').waitFor();
     await screenshot(page, `sign-in-offline-${colorScheme}`);
     await page.context().setOffline(false);
     await button(page, 'Retry').click();

@@ -42,7 +42,7 @@ export function PasswordLinkForm({ onLinked }: { onLinked: () => void }) {
         returnKeyType="go"
         onSubmitEditing={form.submit}
       />
-      {!!form.trouble && <Notice tone="warning" message={form.trouble} />}
+      {!!form.trouble && <Notice tone="danger" message={form.trouble} />}
       <PillButton label={t`Link account`} busy={form.busy} onPress={form.submit} />
     </>
   );

@@ -30,7 +30,7 @@ export function SignInForm() {
       )}
       {form.trouble && (
         <Notice
-          tone="warning"
+          tone="danger"
           message={form.trouble.message}
           action={form.trouble.retry ? { label: t`Retry`, onPress: form.submit } : undefined}
         />
