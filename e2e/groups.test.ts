@@ -1,7 +1,7 @@
 import { expect, test } from 'vitest';
 
 import { webCommunity } from './support/community';
-import { button, memberPhone, screenshot, shown } from './support/phone';
+import { button, memberPhone, nextWrite, screenshot, shown } from './support/phone';
 
 const groups = {
   helpers: { title: 'Helper', permissions: ['members', 'push'], colour: '#1a9c4b' },
@@ -68,4 +68,39 @@ test('the admin list shows titles, and stops saying Online when the connection s
   await page.clock.fastForward(36_000);
   await shown(page, /as of/i).waitFor();
   expect(await shown(page, 'Online').count()).toBe(0);
+});
+
+test('a ban whose answer was lost can be lifted and given again, and a failed lifting is told on any screen', async () => {
+  const community = await webCommunity({ settings: { groups } });
+  await community.account('moe', { groups: ['wardens'] });
+  await community.account('ann');
+  const moe = await memberPhone(community, 'moe', { path: '/panel/member/id-ann' });
+  async function lift() {
+    await button(moe, 'Lift').click();
+    await button(moe, 'Lift the ban').click();
+  }
+
+  await shown(moe, 'Ban from the app').click();
+  await moe.getByLabel('Reason').fill('Selling accounts');
+  const [banning] = await Promise.all([
+    nextWrite(moe, /bans/),
+    button(moe, 'Ban for 1 day').click(),
+  ]);
+  await banning.fetch();
+  await banning.abort();
+  await button(moe, 'Retry').waitFor();
+  await button(moe, 'Close').click();
+  await lift();
+  await shown(moe, /^Was banned until/).waitFor();
+  await shown(moe, 'Ban from the app').click();
+  await button(moe, 'Ban for 1 day').click();
+  await shown(moe, /^Banned until/)
+    .first()
+    .waitFor();
+
+  const [lifting] = await Promise.all([nextWrite(moe, /bans/), lift()]);
+  await button(moe, 'Back').click();
+  await button(moe, 'Open menu').waitFor();
+  await lifting.abort();
+  await button(moe, 'Retry').waitFor();
 });

@@ -5,7 +5,7 @@ import { Field } from '@/components/ui/Field';
 
 interface ReasonFieldProps {
   draft: { values: { reason: string }; edit: (change: { reason: string }) => void };
-  error: string | null;
+  error?: string | null;
   shownToMember?: boolean;
 }
 

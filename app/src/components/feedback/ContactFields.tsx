@@ -21,7 +21,7 @@ const PROMPTS = {
   idea: msg`What would you like, and why?`,
 };
 
-export function ContactFields({ form: { values, edit, problems } }: { form: ContactForm }) {
+export function ContactFields({ form: { values, edit, errors } }: { form: ContactForm }) {
   return (
     <>
       <Panel style={styles.fields}>
@@ -36,7 +36,7 @@ export function ContactFields({ form: { values, edit, problems } }: { form: Cont
           value={values.subject}
           onChangeText={(subject) => edit({ subject })}
           limit={TEXT_LIMITS.feedbackSubject}
-          error={problems?.subject}
+          error={errors.subject}
         />
         <Field
           label={t`Text`}
@@ -44,7 +44,7 @@ export function ContactFields({ form: { values, edit, problems } }: { form: Cont
           value={values.text}
           onChangeText={(text) => edit({ text })}
           limit={TEXT_LIMITS.feedbackText}
-          error={problems?.text}
+          error={errors.text}
           multiline
         />
       </Panel>

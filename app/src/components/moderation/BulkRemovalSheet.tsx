@@ -19,7 +19,7 @@ interface BulkRemovalSheetProps {
 }
 
 export function BulkRemovalSheet({ member, kind, onClose }: BulkRemovalSheetProps) {
-  const { values, edit, preview, problem, sending, submit } = useBulkRemovalForm(
+  const { values, edit, preview, problem, sending, send } = useBulkRemovalForm(
     member.id,
     kind,
     onClose,
@@ -41,7 +41,7 @@ export function BulkRemovalSheet({ member, kind, onClose }: BulkRemovalSheetProp
             label={count === 0 ? t`Nothing in this period` : words.hideCount(count)}
             disabled={count === 0}
             busy={sending}
-            onPress={submit}
+            onPress={send}
           />
         )}
       </QueryView>

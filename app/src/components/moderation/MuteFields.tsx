@@ -14,7 +14,7 @@ import { MUTE_CHOICES, outlasts } from '@/lib/moderation/use-sanction-forms';
 interface MuteFieldsProps {
   values: MuteOrder;
   edit: (change: Partial<MuteOrder>) => void;
-  reasonError: string | null;
+  reasonError?: string | null;
   /** The end of the mute in force. */
   mutedUntil: string | null;
 }

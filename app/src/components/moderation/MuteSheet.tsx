@@ -38,7 +38,7 @@ export function MuteSheet({ member, onClose }: { member: Person; onClose: () => 
         label={t`Mute for ${length}`}
         disabled={!form.ready}
         busy={form.sending}
-        onPress={form.submit}
+        onPress={form.send}
       />
     </Sheet>
   );

@@ -71,7 +71,7 @@ export function ResolutionSheet({ report, onClose }: ResolutionSheetProps) {
         label={t`Apply and close report`}
         disabled={!form.ready}
         busy={form.sending}
-        onPress={form.submit}
+        onPress={form.send}
       />
     </Sheet>
   );

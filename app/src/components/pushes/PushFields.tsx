@@ -12,7 +12,7 @@ import { space } from '@/theme/tokens';
 import { TargetFields } from './TargetFields';
 
 export function PushFields({ form }: { form: PushForm }) {
-  const { values, edit, problems } = form;
+  const { values, edit, errors } = form;
   return (
     <>
       <Panel style={styles.fields}>
@@ -22,14 +22,14 @@ export function PushFields({ form }: { form: PushForm }) {
           value={values.title}
           onChangeText={(title) => edit({ title })}
           limit={TEXT_LIMITS.pushTitle}
-          error={problems?.title}
+          error={errors.title}
         />
         <Field
           label={t`Message`}
           value={values.body}
           onChangeText={(body) => edit({ body })}
           limit={TEXT_LIMITS.pushBody}
-          error={problems?.body}
+          error={errors.body}
           multiline
         />
       </Panel>

@@ -11,7 +11,7 @@ import type { PushForm } from '@/lib/pushes/use-push-form';
 const TARGET_LABELS = { user: msg`One member`, global: msg`Everyone` };
 
 export function TargetFields({ form }: { form: PushForm }) {
-  const { values, targets, edit, problems, memberOptedOut } = form;
+  const { values, targets, edit, errors, memberOptedOut } = form;
   const name = values.memberName;
   const [picking, setPicking] = useState(false);
   return (
@@ -38,7 +38,7 @@ export function TargetFields({ form }: { form: PushForm }) {
           </AppText>
         )
       )}
-      {!!problems?.member && <Notice tone="danger" message={problems.member} />}
+      {!!errors.member && <Notice tone="danger" message={errors.member} />}
       {memberOptedOut && (
         <Notice
           tone="warning"

@@ -56,7 +56,7 @@ export function useRevokeExemption(id: string) {
   const { mutate, isPending } = useMutation({
     mutationFn: () => request(revokeExemption, { params: { id } }),
     onSuccess: (lock) => accept(id, lock, t`Exemption revoked.`),
+    onError: (error): void => toastFailure(error, () => mutate()),
   });
-  const revoke = (): void => mutate(undefined, { onError: (error) => toastFailure(error, revoke) });
-  return { revoke, revoking: isPending };
+  return { revoke: () => mutate(), revoking: isPending };
 }

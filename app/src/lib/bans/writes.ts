@@ -33,8 +33,8 @@ export function useLiftBan({ id, member: { name } }: AppBan) {
   const { mutate, isPending } = useMutation({
     mutationFn: () => request(liftBan, { params: { id } }),
     onSuccess: () => showToast(t`The app’s ban on ${name} is lifted.`, { tone: 'success' }),
+    onError: (error): void => toastFailure(error, () => mutate()),
     onSettled: refreshBans,
   });
-  const lift = (): void => mutate(undefined, { onError: (error) => toastFailure(error, lift) });
-  return { lift, lifting: isPending };
+  return { lift: () => mutate(), lifting: isPending };
 }

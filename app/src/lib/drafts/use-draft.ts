@@ -25,6 +25,8 @@ export interface Draft<Values extends object> {
   setUnsettled: (sent: Sealed<Values> | undefined) => void;
   /** Clears the draft, unless it was edited after `seal` gave this key. */
   settle: (clientKey: string) => void;
+  /** Keeps the values, and parts them from a send that may have been stored. */
+  startOver: () => void;
 }
 
 export const isSame = <Values extends object>(a: Values, b: Values) =>
@@ -74,6 +76,11 @@ export function useDraft<Values extends object>(
     settle(clientKey) {
       if (held()?.clientKey === clientKey) putDraft(name, null);
       else if (held()?.unsettled?.clientKey === clientKey) setUnsettled(undefined);
+    },
+    startOver() {
+      if (!held()?.unsettled) return;
+      setUnsettled(undefined);
+      hold(current());
     },
   };
 }

@@ -1,9 +1,9 @@
 import { t } from '@lingui/core/macro';
 import { type ContactType, sendFeedback } from '@rpg/contract/feedback';
 import { TEXT_LIMITS, textProblem } from '@rpg/contract/text';
-import { useState } from 'react';
 
 import { request } from '../api/client';
+import { useCheckedSend } from '../drafts/use-checked-send';
 import { useDraft } from '../drafts/use-draft';
 import { useSubmitDraft } from '../drafts/use-submit-draft';
 import { showToast } from '../toast';
@@ -13,7 +13,6 @@ const BLANK = { type: 'bug' as ContactType, subject: '', text: '', attachDevice:
 
 export function useContactForm() {
   const draft = useDraft('contact', BLANK);
-  const [tried, setTried] = useState(false);
   const { submit, sending } = useSubmitDraft(draft, {
     send: ({ attachDevice, ...values }) =>
       request(sendFeedback, {
@@ -27,17 +26,7 @@ export function useContactForm() {
     subject: textProblem(values.subject, TEXT_LIMITS.feedbackSubject),
     text: textProblem(values.text, TEXT_LIMITS.feedbackText),
   };
-  return {
-    values,
-    edit: draft.edit,
-    problems: tried ? problems : null,
-    sending,
-    send() {
-      const isFaulty = Object.values(problems).some(Boolean);
-      setTried(isFaulty);
-      if (!isFaulty) void submit();
-    },
-  };
+  return { values, edit: draft.edit, sending, ...useCheckedSend(problems, submit) };
 }
 
 export type ContactForm = ReturnType<typeof useContactForm>;

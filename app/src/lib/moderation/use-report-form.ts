@@ -1,9 +1,9 @@
 import { t } from '@lingui/core/macro';
 import { fileReport, type ReportReason, type ReportSubject } from '@rpg/contract/reports';
 import { TEXT_LIMITS, textProblem } from '@rpg/contract/text';
-import { useState } from 'react';
 
 import { request } from '../api/client';
+import { useCheckedSend } from '../drafts/use-checked-send';
 import { useDraft } from '../drafts/use-draft';
 import { useSubmitDraft } from '../drafts/use-submit-draft';
 import { showToast } from '../toast';
@@ -17,7 +17,6 @@ function noteProblem({ reason, note }: typeof BLANK): string | null {
 
 export function useReportForm(subject: ReportSubject, onSent: () => void) {
   const draft = useDraft(`report:${subject.kind}:${subject.id}`, BLANK);
-  const [tried, setTried] = useState(false);
   const { submit, sending, problem } = useSubmitDraft(draft, {
     send: ({ reason, note, clientKey }) =>
       request(fileReport, {
@@ -31,16 +30,6 @@ export function useReportForm(subject: ReportSubject, onSent: () => void) {
     },
     inline: ['invalid', 'not_found', 'rate_limited'],
   });
-  const noteError = noteProblem(draft.values);
-
-  return {
-    draft,
-    sending,
-    problem,
-    noteError: tried ? noteError : null,
-    send() {
-      setTried(true);
-      if (!noteError) void submit();
-    },
-  };
+  const { errors, send } = useCheckedSend({ note: noteProblem(draft.values) }, submit);
+  return { draft, sending, problem, noteError: errors.note, send };
 }

@@ -7,13 +7,12 @@ import {
   removeInBulk,
   type BulkRemovalOrder,
 } from '@rpg/contract/sanctions';
-import { TEXT_LIMITS, textProblem } from '@rpg/contract/text';
-import { useState } from 'react';
 
 import { request } from '../api/client';
 import { serverNow } from '../api/server-clock';
 import { type Draft, useDraft } from '../drafts/use-draft';
-import { useSubmitDraft } from '../drafts/use-submit-draft';
+import { useStaffForm } from '../drafts/use-reason-form';
+import type { Submission } from '../drafts/use-submit-draft';
 import { formatMoment } from '../format/time';
 import { showToast } from '../toast';
 import { commonReason, wordsFor } from './labels';
@@ -44,27 +43,15 @@ function useSending<Values extends object>(
   draft: Draft<Values>,
   { send, onDone, reason }: Sending<Values>,
 ) {
-  const [tried, setTried] = useState(false);
-  const { submit, sending, problem } = useSubmitDraft(draft, {
+  const submission: Submission<Values, void> = {
     async send(values) {
       const outcome = await send(values).finally(() => void refreshModeration());
       showToast(outcome, { tone: 'success' });
     },
     onSent: onDone,
     inline: ['invalid', 'conflict', 'not_found', 'forbidden'],
-  });
-  const reasonError = reason === undefined ? null : textProblem(reason, TEXT_LIMITS.reason);
-  return {
-    values: draft.values,
-    edit: draft.edit,
-    sending,
-    problem,
-    reasonError: tried ? reasonError : null,
-    submit() {
-      setTried(true);
-      if (!reasonError) void submit();
-    },
   };
+  return { values: draft.values, edit: draft.edit, ...useStaffForm(draft, submission, reason) };
 }
 
 /** Whether the mute in force ends later than a new one would. */

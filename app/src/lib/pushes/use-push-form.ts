@@ -14,6 +14,7 @@ import { useState } from 'react';
 
 import { request } from '../api/client';
 import { toastFailure } from '../api/toast-failure';
+import { useCheckedSend } from '../drafts/use-checked-send';
 import { useDraft } from '../drafts/use-draft';
 import { useSubmitDraft } from '../drafts/use-submit-draft';
 import { pushGateway } from '../notifications/push-gateway';
@@ -66,7 +67,6 @@ export function usePushForm(preset: Person | null, onSent: () => void) {
     onSent,
     inline: ['not_found'],
   });
-  const [tried, setTried] = useState(false);
   const [toConfirm, setToConfirm] = useState<PushAudience | null>(null);
 
   const toOne = values.target === 'user' && values.memberId !== '';
@@ -80,23 +80,20 @@ export function usePushForm(preset: Person | null, onSent: () => void) {
     onError: (error): void => toastFailure(error, () => counting.mutate()),
   });
 
-  const problems = problemsOf(values);
+  const { errors, send: start } = useCheckedSend(problemsOf(values), () =>
+    values.target === 'global' ? counting.mutate() : submit(),
+  );
   return {
     values,
     targets,
     choosesMember: !preset && values.target === 'user',
     edit: draft.edit,
-    problems: tried ? { ...problems, member: problems.member ?? problem } : null,
+    errors: { ...errors, member: errors.member ?? problem },
     memberOptedOut: toOne && memberReach.data?.optedOut === 1,
     busy: sending || counting.isPending,
     /** A push to everyone waits here for `confirm`. */
     toConfirm,
-    start() {
-      setTried(true);
-      if (Object.values(problems).some(Boolean)) return;
-      if (values.target === 'global') counting.mutate();
-      else void submit();
-    },
+    start,
     confirm() {
       setToConfirm(null);
       void submit();
