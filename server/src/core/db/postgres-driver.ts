@@ -17,6 +17,9 @@ import type { Db, Statement } from './store';
 
 type Execute = (statement: Statement) => Promise<QueryResult<unknown>>;
 
+const COMMIT = CompiledQuery.raw('commit');
+const IN_FAILED_TRANSACTION = '25P02';
+
 class StatementDriver extends DummyDriver {
   private readonly connection: DatabaseConnection;
 
@@ -44,8 +47,9 @@ async function send(client: pg.PoolClient, { sql: text, parameters, name }: Stat
   const { stream } = client.connection;
   stream.cork();
   process.nextTick(() => stream.uncork());
-  const { rows, rowCount } = await client.query({ name, text, values: parameters as unknown[] });
-  return { rows, numAffectedRows: BigInt(rowCount ?? 0) };
+  const values = parameters as unknown[];
+  const { rows, rowCount, command } = await client.query({ name, text, values });
+  return { rows, numAffectedRows: BigInt(rowCount ?? 0), command };
 }
 
 /** A connection for all who ask in this turn of the event loop, held until they are answered. */
@@ -77,41 +81,66 @@ export function readerOver(pool: pg.Pool, preparedPool: pg.Pool): Db {
   });
 }
 
-/** Savepoints go out with the statement that follows them. If one fails, nothing is committed. */
-function withinTransaction(client: pg.PoolClient): Execute {
+/**
+ * Savepoints and deferred statements go out with the statement that follows them. If one fails,
+ * nothing is committed.
+ */
+function withinTransaction(client: pg.PoolClient) {
   const savepoints: string[] = [];
   let isAborted = false;
-  let savepointFailure: unknown;
-  return async (statement) => {
-    if (savepointFailure) throw savepointFailure;
-    if (statement.isSavepoint && !isAborted) {
-      savepoints.push(statement.sql);
+  let lateFailure: unknown;
+
+  function sendSavepoints(): void {
+    if (savepoints.length === 0) return;
+    const sent = send(client, CompiledQuery.raw(savepoints.splice(0).join(';')));
+    sent.catch((error: unknown) => (lateFailure ??= error));
+  }
+
+  function defer(statement: Statement): void {
+    sendSavepoints();
+    send(client, statement).catch((error: pg.DatabaseError) => {
+      // It only followed a statement that failed, which is dealt with by its own write.
+      if (error.code !== IN_FAILED_TRANSACTION) lateFailure ??= error;
+    });
+  }
+
+  const execute: Execute = async (statement) => {
+    if (lateFailure) throw lateFailure;
+    if (!isAborted && (statement.isSavepoint || statement.isDeferred)) {
+      if (statement.isSavepoint) savepoints.push(statement.sql);
+      else defer(statement);
       return { rows: [] };
     }
-    if (savepoints.length > 0) {
-      const sent = send(client, CompiledQuery.raw(savepoints.splice(0).join(';')));
-      sent.catch((error: unknown) => (savepointFailure ??= error));
-    }
+    sendSavepoints();
     try {
       const result = await send(client, statement);
       isAborted = false;
+      if (lateFailure) throw lateFailure;
       return result;
     } catch (error) {
       isAborted = true;
-      throw savepointFailure ?? error;
+      throw lateFailure ?? error;
     }
   };
+
+  async function commit(): Promise<void> {
+    // After a failed statement, PostgreSQL answers a commit by rolling back.
+    const { command } = await send(client, COMMIT);
+    if (command !== 'COMMIT') throw lateFailure ?? new AbortedTransactionError();
+  }
+
+  return { execute, commit };
 }
 
 /** `begin` is the SQL that opens the transaction. */
 export async function inTransaction(pool: pg.Pool, begin: string, work: (db: Db) => Promise<void>) {
   const client = await pool.connect();
-  const db = kyselyOver(pool, withinTransaction(client));
+  const { execute, commit } = withinTransaction(client);
+  const db = kyselyOver(pool, execute);
   try {
     await client.query(begin);
     await work(db).finally(() => db.destroy());
-    // After a failed statement, PostgreSQL answers a commit by rolling back.
-    if ((await client.query('commit')).command !== 'COMMIT') throw new AbortedTransactionError();
+    await commit();
   } catch (error) {
     await client.query('rollback').then(
       () => client.release(),

@@ -24,18 +24,22 @@ function paramsFor<Args>(db: Db): Params<Args> {
   return Object.assign(param, { among });
 }
 
+type Options = Pick<Statement, 'isDeferred'>;
+
 let statements = 0;
 
 /** A quick query for hot paths, compiled once for each dialect instead of on every call. */
 export function prepared<Row, Args extends object = Record<string, never>>(
   build: (db: Db, param: Params<Args>) => Compilable<Row>,
+  options?: Options,
 ): (db: Db, args: Args) => Promise<Row[]> {
   const compiled = new Map<unknown, Statement<Row>>();
   const name = `prepared ${++statements}`;
   return async (db, args) => {
     const dialect = db.getExecutor().adapter.constructor;
     let query = compiled.get(dialect);
-    if (!query) compiled.set(dialect, (query = { ...build(db, paramsFor(db)).compile(), name }));
+    if (!query)
+      compiled.set(dialect, (query = { name, ...options, ...build(db, paramsFor(db)).compile() }));
     const parameters = query.parameters.map((value) =>
       value instanceof Placeholder ? value.valueIn(args) : value,
     );
@@ -56,11 +60,14 @@ type Columns<Values> = { [Name in keyof Values]-?: Expression<Exclude<Values[Nam
 /** An insert or update of the columns that `values` gives, compiled once for each set of them. */
 export function preparedByColumns<Values extends object, Row>(
   build: (db: Db, columns: Columns<Values>) => Compilable<Row>,
+  options?: Options,
 ): (db: Db, values: Values) => Promise<Row[]> {
   const variants = new Map<string, (db: Db, values: Values) => Promise<Row[]>>();
   const prepareFor = (names: (keyof Values)[]) =>
-    prepared((db, param: Params<Values>) =>
-      build(db, Object.fromEntries(names.map((name) => [name, param(name)])) as Columns<Values>),
+    prepared(
+      (db, param: Params<Values>) =>
+        build(db, Object.fromEntries(names.map((name) => [name, param(name)])) as Columns<Values>),
+      options,
     );
   return (db, values) => {
     const given = Object.keys(values) as (keyof Values)[];

@@ -12,6 +12,11 @@ export interface Statement<Row = unknown> extends CompiledQuery<Row> {
   name?: string;
   /** It only sets or releases a savepoint, so it can wait for the next statement. */
   isSavepoint?: true;
+  /**
+   * It returns nothing and has no cause to fail, so the write goes on without its answer. Should
+   * it fail all the same, so does every write of its commit.
+   */
+  isDeferred?: true;
 }
 
 /** One write. It commits whole or not at all, and no other write runs beside it. */

@@ -6,10 +6,13 @@ import type { Clock } from '../clock';
 import type { Hub } from '../hub';
 import type { Log } from '../log';
 import { isOutage } from './outage';
-import type { Db, Engine, Statement, Tx } from './store';
+import type { Db, Dialect, Engine, Statement, Tx } from './store';
 
-/** A batch takes no new write after this long, so that reads get their turn. */
-const BATCH_BUDGET_MS = 10;
+/**
+ * A batch takes no new write after this long. On SQLite it holds up reads too. On PostgreSQL only
+ * other writes wait, and each commit costs several round trips.
+ */
+const BATCH_BUDGET_MS: Record<Dialect, number> = { sqlite: 10, postgres: 25 };
 
 const savepoint = (sql: string): Statement => ({ ...CompiledQuery.raw(sql), isSavepoint: true });
 const SAVEPOINT = savepoint('savepoint one_write');
@@ -68,7 +71,7 @@ export class Writer {
     const endings: (() => void)[] = [];
     try {
       await this.engine.exclusively(async (db) => {
-        const deadline = performance.now() + BATCH_BUDGET_MS;
+        const deadline = performance.now() + BATCH_BUDGET_MS[this.engine.dialect];
         do {
           const write = waiting.shift()!;
           batch.push(write);

@@ -97,15 +97,17 @@ export const selectReceipt = preparedOne(
       .where('clientKey', '=', param('clientKey')),
 );
 
-export const insertReceipt = prepared((db, param: Params<Schema['receipts']>) =>
-  db.insertInto('receipts').values({
-    authorId: param('authorId'),
-    clientKey: param('clientKey'),
-    digest: param('digest'),
-    resultId: param('resultId'),
-    awaits: param('awaits'),
-    createdAt: param('createdAt'),
-  }),
+export const insertReceipt = prepared(
+  (db, param: Params<Schema['receipts']>) =>
+    db.insertInto('receipts').values({
+      authorId: param('authorId'),
+      clientKey: param('clientKey'),
+      digest: param('digest'),
+      resultId: param('resultId'),
+      awaits: param('awaits'),
+      createdAt: param('createdAt'),
+    }),
+  { isDeferred: true },
 );
 
 export const settleReceipt = (

@@ -15,15 +15,15 @@ import type { Db, Tx } from '../../core/db/store';
 import type { PostRow, ThreadRow } from '../../core/db/tables/forum';
 import { together } from '../../core/db/together';
 import { Refusal } from '../../core/refusal';
-import type { GroupSettings } from '../../core/settings/groups';
 import { createOnce } from '../access/actions';
 import type { BoardAccess } from '../access/boards/board-access';
-import { notifyLastPoster } from './notifications';
+import type { Caller } from '../access/caller';
+import { lastPosterToNotify, notifyOfReply } from './notifications';
 import { findPost, findThread } from './reading/find';
 import { showThread } from './reading/lists';
-import { readPost, showPost } from './reading/posts';
+import { readPost } from './reading/posts';
 import { scopeOf, selectPosition } from './reading/thread-queries';
-import { threadFlagsOf } from './reading/views';
+import { threadFlagsOf, toPost } from './reading/views';
 import { deletePost, nextSequence, storePosts, updatePost } from './storage/posts';
 import { deleteVersionsBy } from './storage/queries';
 import { storeThread } from './storage/threads';
@@ -99,33 +99,37 @@ export function startThread(
   return createOnce(tx, { authorId, clientKey, content }, create, recall);
 }
 
-export function reply(
+export async function reply(
   tx: Tx,
-  access: BoardAccess,
-  groups: GroupSettings,
+  { id: authorId, username, boards: access, groupSettings }: Caller,
   threadId: number,
   { body, clientKey }: NewReply,
 ): Promise<ForumPost> {
-  const authorId = access.userId;
-  const recall = (id: number) => readPost(tx.db, access, id);
+  const { db } = tx;
+  const place = together([findThread(db, access, threadId), nextSequence(tx)]);
 
   async function create(): Promise<ForumPost> {
-    const [thread, sequence] = await together([
-      findThread(tx.db, access, threadId),
-      nextSequence(tx),
-    ]);
+    const [thread, sequence] = await place;
     requireRepliable(access, thread, body);
-    const post = await addPost(tx, thread, { authorId, sequence, body });
-    const [shown] = await together([
-      showPost(tx.db, access, post, thread),
-      markReadThrough(tx, authorId, post),
-      notifyLastPoster(tx, groups, thread, post),
+    const [post, notified] = await together([
+      addPost(tx, thread, { authorId, sequence, body }),
+      lastPosterToNotify(db, groupSettings, thread.lastPosterId, authorId),
     ]);
-    return shown;
+    const [position] = await together([
+      selectPosition(db, scopeOf(access, thread), sequence),
+      markReadThrough(tx, authorId, post),
+      notifyOfReply(tx, notified, thread, post, username),
+    ]);
+    return toPost(post, position, username);
   }
 
   const content = ['post', threadId, body];
-  return createOnce(tx, { authorId, clientKey, content }, create, recall);
+  const recall = (id: number) => readPost(db, access, id);
+  const [post] = await together([
+    createOnce(tx, { authorId, clientKey, content }, create, recall),
+    place,
+  ]);
+  return post;
 }
 
 /** The same text again is no edit and no conflict, which makes a retry safe. */

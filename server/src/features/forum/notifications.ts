@@ -1,14 +1,13 @@
 import { repliedIn } from '@rpg/contract/forum-rules';
 import { NOTIFICATION_MAX_AGE_MS } from '@rpg/contract/notifications';
 
-import type { Tx } from '../../core/db/store';
+import type { Db, Tx } from '../../core/db/store';
 import {
   NO_ACCOUNT,
   type PostRow,
   SEQUENCE_PER_MS,
   type ThreadRow,
 } from '../../core/db/tables/forum';
-import { together } from '../../core/db/together';
 import type { GroupSettings } from '../../core/settings/groups';
 import { lookUpNames } from '../access/usernames';
 import { selectIgnore } from '../ignores/queries';
@@ -18,21 +17,26 @@ import { selectPostsAfter } from './storage/queries';
 
 const subjectOf = ({ id }: { id: number }) => `post:${id}`;
 
-/** `thread` is as it was before the reply. Whether they may read it is decided on delivery. */
-export async function notifyLastPoster(
-  tx: Tx,
+/** The thread's last poster, unless a reply by this author is not to notify them. */
+export async function lastPosterToNotify(
+  db: Db,
   groups: GroupSettings,
+  userId: string,
+  authorId: string,
+): Promise<string | null> {
+  if (userId === NO_ACCOUNT || userId === authorId) return null;
+  return (await selectIgnore(db, groups, userId, authorId)) ? null : userId;
+}
+
+/** Whether the member may read it is decided on delivery. */
+export async function notifyOfReply(
+  tx: Tx,
+  userId: string | null,
   thread: ThreadRow,
   post: PostRow,
+  name: string,
 ): Promise<void> {
-  const userId = thread.lastPosterId;
-  if (userId === NO_ACCOUNT || userId === post.authorId || post.pending) return;
-  const [ignore, nameOf] = await together([
-    selectIgnore(tx.db, groups, userId, post.authorId),
-    lookUpNames(tx.db, [post.authorId]),
-  ]);
-  if (ignore) return;
-  const name = authorNameOf(post, nameOf);
+  if (userId === null) return;
   await notify(tx, {
     kind: 'forumReply',
     audience: { userId },

@@ -3,7 +3,9 @@ import { isFresh } from '@rpg/contract/notifications';
 import { SECOND } from '../../../core/clock';
 import type { PostRow, ThreadRow } from '../../../core/db/tables/forum';
 import type { BridgePost, BridgeThread } from '../../../links/bridge/records';
-import { notifyLastPoster } from '../../forum/notifications';
+import { lookUpNames } from '../../access/usernames';
+import { lastPosterToNotify, notifyOfReply } from '../../forum/notifications';
+import { authorNameOf } from '../../forum/reading/views';
 import { type NewPost, type PostChange, storePosts, updatePost } from '../../forum/storage/posts';
 import { selectThread } from '../../forum/storage/queries';
 import { storeThread, type ThreadFields, updateThread } from '../../forum/storage/threads';
@@ -58,14 +60,16 @@ export async function mirrorThreads(slice: Slice, threads: BridgeThread[]): Prom
     );
 }
 
-async function notifyOfReply({ tx, bridge }: Slice, post: PostRow): Promise<void> {
+async function notifyLastPoster({ tx, bridge }: Slice, post: PostRow): Promise<void> {
   if (post.pending || !isFresh(post.createdAt, tx.now)) return;
   const previous = await queries.selectPublishedBefore(tx.db, post);
   if (!previous) return;
   const thread = (await selectThread(tx.db, { id: post.threadId }))!;
   if (thread.hiddenBy !== null) return;
   const { groups } = bridge.settings.current;
-  await notifyLastPoster(tx, groups, { ...thread, lastPosterId: previous.authorId }, post);
+  const userId = await lastPosterToNotify(tx.db, groups, previous.authorId, post.authorId);
+  const name = authorNameOf(post, await lookUpNames(tx.db, [post.authorId]));
+  await notifyOfReply(tx, userId, thread, post, name);
 }
 
 async function revisePost(slice: Slice, held: PostRow, wanted: PostChange): Promise<void> {
@@ -75,7 +79,7 @@ async function revisePost(slice: Slice, held: PostRow, wanted: PostChange): Prom
   if (Object.keys(change).length === 0) return;
   const after = await updatePost(slice.tx, held, change);
   const isApproved = held.pending === 1 && held.editedAt === null && after.editedAt === null;
-  if (isApproved) await notifyOfReply(slice, after);
+  if (isApproved) await notifyLastPoster(slice, after);
 }
 
 /**
@@ -143,7 +147,7 @@ export async function mirrorPosts(
       if (before) await revisePost(slice, before, { threadId: row.id, ...wanted(post) });
     }
     for (const post of added)
-      if (Number(post.externalId) > site.history.posts) await notifyOfReply(slice, post);
+      if (Number(post.externalId) > site.history.posts) await notifyLastPoster(slice, post);
   }
   await applyWaitingMarks(tx, begun);
   return unplaced;

@@ -63,6 +63,7 @@ export const insertThread = (db: Db, thread: Insertable<Schema['threads']>) =>
 
 export const updateThread = preparedByColumns<Partial<ThreadRow> & { id: number }, unknown>(
   (db, { id, ...change }) => db.updateTable('threads').set(change).where('id', '=', id),
+  { isDeferred: true },
 );
 
 export async function deleteThread(db: Db, id: number): Promise<void> {

@@ -15,8 +15,7 @@ export function ownWriter(store: Store): BoardWriter {
   return {
     startThread: ({ caller }, categoryId, thread) =>
       store.write((tx) => startThread(tx, caller.boards, categoryId, thread)),
-    reply: ({ caller }, threadId, post) =>
-      store.write((tx) => reply(tx, caller.boards, caller.groupSettings, threadId, post)),
+    reply: ({ caller }, threadId, post) => store.write((tx) => reply(tx, caller, threadId, post)),
     changeThread: ({ caller }, id, edit) => store.write((tx) => reviseThread(tx, caller, id, edit)),
     async readSource({ caller }, id) {
       const { body, version } = (await findEditable(store.db, caller.boards, id)).post;
