@@ -182,6 +182,29 @@ describe('the chatbox', () => {
     await expect.poll(() => inView(480)).toBe(true);
   });
 
+  it('keeps its place, and draws no more rows, while another screen covers it', async () => {
+    const community = await webCommunity();
+    await community.account('Ann');
+    const say = await speaker(await community.member('Bob'));
+    const page = await chatPhone(community, 'Ann');
+    const { list, top, inView } = linesOn(page);
+    for (let line = 1; line <= 150; line++) await say(`Line ${line}`);
+    await expect.poll(() => inView(150)).toBe(true);
+    await list.hover();
+    const isDrawn = async () => (await shown(page, 'Line 120').count()) > 0;
+    await expect.poll(() => page.mouse.wheel(0, -200).then(isDrawn)).toBe(true);
+    let before = NaN;
+    const isStill = async () => before === (before = await top(120));
+    await expect.poll(isStill, { interval: 1000 }).toBe(true);
+
+    await openSection(page, 'Rules');
+    await say('Line 151');
+    await openSection(page, 'Chatbox');
+    await button(page, 'Go to the newest message, 1 new').waitFor();
+    await expect.poll(async () => Math.abs((await top(120)) - before)).toBeLessThan(2);
+    expect(await page.getByText(/^Line \d+$/).count()).toBeLessThan(50);
+  });
+
   it('does not jump when the member scrolls up again after the oldest messages went', async () => {
     const community = await webCommunity();
     await community.account('Ann');

@@ -12,6 +12,7 @@ import { useStableCallback } from '@/lib/use-stable-callback';
 import { contentColumn, space } from '@/theme/tokens';
 
 import { Composer, type ComposerProps } from './Composer';
+import { FreezeWhenHidden } from './FreezeWhenHidden';
 import { MessageList, type MessageListProps } from './MessageList';
 import { OlderMessages } from './OlderMessages';
 
@@ -73,11 +74,13 @@ export function Transcript<Item extends TranscriptItem>(props: TranscriptProps<I
               </View>
             )}
             <View style={styles.messages}>
-              <MessageList
-                key={listed.jumps}
-                {...{ query, items, renderItem, renderQuote, isOwn, onAway, outbox, outgoing }}
-                {...{ focusId, onFocused, onLatest, firstUnreadId, unreadCount }}
-              />
+              <FreezeWhenHidden>
+                <MessageList
+                  key={listed.jumps}
+                  {...{ query, items, renderItem, renderQuote, isOwn, onAway, outbox, outgoing }}
+                  {...{ focusId, onFocused, onLatest, firstUnreadId, unreadCount }}
+                />
+              </FreezeWhenHidden>
               {floating}
             </View>
           </>

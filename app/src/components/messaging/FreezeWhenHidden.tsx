@@ -1,0 +1,2 @@
+/** On a phone, a covered screen keeps its layout. */
+export { Fragment as FreezeWhenHidden } from 'react';
