@@ -1,6 +1,8 @@
 import { plural, t } from '@lingui/core/macro';
 import type { Conversation } from '@rpg/contract/messages';
 import { excerpt } from '@rpg/contract/text';
+import { router } from 'expo-router';
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
@@ -20,17 +22,23 @@ import { ConversationFace } from './ConversationFace';
 interface ConversationRowProps {
   conversation: Conversation;
   now: number;
-  onOpen: () => void;
-  onMenu: () => void;
+  onMenu: (conversation: Conversation) => void;
 }
 
-export function ConversationRow({ conversation, now, onOpen, onMenu }: ConversationRowProps) {
+export const ConversationRow = memo(function ConversationRow({
+  conversation,
+  now,
+  onMenu,
+}: ConversationRowProps) {
   const { id, counterpartName, lastSenderId, lastText, lastAt, unread, muted } = conversation;
   const shared = conversation.standalone?.shared;
   const text = excerpt(lastText);
   const line = lastSenderId === useMe().id ? t`You: ${text}` : text;
   return (
-    <Panel onPress={onOpen} onLongPress={onMenu}>
+    <Panel
+      onPress={() => router.push(`/conversation/${id}`)}
+      onLongPress={() => onMenu(conversation)}
+    >
       <RowContent
         leading={<ConversationFace name={counterpartName} shared={shared} />}
         title={counterpartName}
@@ -69,7 +77,7 @@ export function ConversationRow({ conversation, now, onOpen, onMenu }: Conversat
       </RowContent>
     </Panel>
   );
-}
+});
 
 const styles = StyleSheet.create({
   marks: { flexDirection: 'row', alignItems: 'center', gap: space.sm },

@@ -84,12 +84,7 @@ export function Inbox() {
           'markedText' in item ? (
             <FoundMessageRow found={item} />
           ) : (
-            <ConversationRow
-              conversation={item}
-              now={now}
-              onOpen={() => router.push(`/conversation/${item.id}`)}
-              onMenu={() => setChosen(item)}
-            />
+            <ConversationRow conversation={item} now={now} onMenu={setChosen} />
           )
         }
         fetchAhead={async (item) => {

@@ -5,6 +5,7 @@ import { AppText } from '@/components/ui/AppText';
 import { CountPill, countedLabel, MentionPill } from '@/components/ui/CountPill';
 import { Glyph } from '@/components/ui/Glyph';
 import { Touchable } from '@/components/ui/Touchable';
+import { useStableCallback } from '@/lib/use-stable-callback';
 import { useLargeText } from '@/theme/large-text';
 import { themedStyles, usePalette } from '@/theme/themed-styles';
 import { radius, space } from '@/theme/tokens';
@@ -19,14 +20,12 @@ export interface DrawerRowProps extends Pick<Section, 'icon'> {
   onPress: () => void;
 }
 
-export const DrawerRow = memo(function DrawerRow({
-  label,
-  icon,
-  selected,
-  count,
-  mentions,
-  onPress,
-}: DrawerRowProps) {
+/** The menu is drawn again as it opens and closes, and then only a row that has changed is. */
+export function DrawerRow({ onPress, ...row }: DrawerRowProps) {
+  return <Row {...row} onPress={useStableCallback(onPress)} />;
+}
+
+const Row = memo(function Row({ label, icon, selected, count, mentions, onPress }: DrawerRowProps) {
   const styles = useStyles();
   const { accent, muted } = usePalette();
   const large = useLargeText();

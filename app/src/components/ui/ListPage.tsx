@@ -73,7 +73,6 @@ export function ListPage<Item>(props: ListPageProps<Item>) {
             keyExtractor={(item) => keyOf(item)}
             renderItem={({ item }) => <View style={rowStyle}>{renderItem(item)}</View>}
             onViewableItemsChanged={fetchAhead && inSight.report}
-            initialNumToRender={20}
             onEndReached={pagesByItself ? loadMore : undefined}
             onEndReachedThreshold={0.5}
             ListHeaderComponent={top || null}

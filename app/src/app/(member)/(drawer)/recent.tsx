@@ -1,11 +1,9 @@
 import { t } from '@lingui/core/macro';
-import { router } from 'expo-router';
 
 import { AdSlot } from '@/components/ads/AdSlot';
 import { noRecentPosts, RecentPostRow } from '@/components/forum/lists/RecentPostRow';
 import { ListPage } from '@/components/ui/ListPage';
 import { fetchPostAhead } from '@/lib/forum/ahead';
-import { postLink } from '@/lib/forum/places';
 import { useRecentPosts } from '@/lib/forum/use-forum';
 import { useNow } from '@/lib/use-now';
 
@@ -20,9 +18,7 @@ export default function RecentPostsScreen() {
       items={recent.data?.items}
       keyOf={({ id }) => id}
       fetchAhead={fetchPostAhead}
-      renderItem={(post) => (
-        <RecentPostRow post={post} now={now} onOpen={() => router.push(postLink(post))} />
-      )}
+      renderItem={(post) => <RecentPostRow post={post} now={now} />}
       empty={noRecentPosts()}
       trailer={<AdSlot />}
     />

@@ -11,7 +11,6 @@ import { Page } from '@/components/ui/Page';
 import { PillButton } from '@/components/ui/PillButton';
 import { QueryState } from '@/components/ui/QueryView';
 import { SectionTitle } from '@/components/ui/SectionTitle';
-import { postLink } from '@/lib/forum/places';
 import { useMemberPosts, useProfile } from '@/lib/forum/use-forum';
 import { itemsOf } from '@/lib/query/options';
 import { useMe } from '@/lib/session/use-me';
@@ -59,14 +58,7 @@ export default function ProfileScreen() {
         query={posts}
         items={itemsOf(posts.data)}
         keyOf={(post) => post.id}
-        renderItem={(post) => (
-          <RecentPostRow
-            withoutAuthor
-            post={post}
-            now={now}
-            onOpen={() => router.push(postLink(post))}
-          />
-        )}
+        renderItem={(post) => <RecentPostRow withoutAuthor post={post} now={now} />}
         empty={{ icon: 'newspaper-outline', title: t`No posts to show`, compact: true }}
         footer={
           isSomeoneElse && (

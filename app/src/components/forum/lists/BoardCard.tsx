@@ -1,5 +1,6 @@
 import type { ForumCategory, ForumThread } from '@rpg/contract/forum-shapes';
 import { router } from 'expo-router';
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
@@ -81,7 +82,7 @@ function SubBoardRow({ board, now }: { board: ForumCategory; now: number }) {
   );
 }
 
-export function BoardCard({ board, boards, now }: BoardCardProps) {
+export const BoardCard = memo(function BoardCard({ board, boards, now }: BoardCardProps) {
   const subBoards = boardsUnder(boards, board.id);
   if (board.heading) {
     return (
@@ -121,7 +122,7 @@ export function BoardCard({ board, boards, now }: BoardCardProps) {
       ))}
     </Panel>
   );
-}
+});
 
 const styles = StyleSheet.create({
   row: {

@@ -6,7 +6,6 @@ import { Panel } from '@/components/ui/Panel';
 import { QueryView } from '@/components/ui/QueryView';
 import { SectionTitle } from '@/components/ui/SectionTitle';
 import { fetchPostAhead } from '@/lib/forum/ahead';
-import { postLink } from '@/lib/forum/places';
 import { useRecentPosts } from '@/lib/forum/use-forum';
 import { useNow } from '@/lib/use-now';
 
@@ -33,13 +32,7 @@ export function LatestPosts() {
         {() => (
           <Panel rows label={t`Latest posts`}>
             {shown.map((post) => (
-              <RecentPostRow
-                key={post.id}
-                post={post}
-                now={now}
-                compact
-                onOpen={() => router.push(postLink(post))}
-              />
+              <RecentPostRow key={post.id} post={post} now={now} compact />
             ))}
           </Panel>
         )}

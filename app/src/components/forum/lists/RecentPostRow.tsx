@@ -4,11 +4,13 @@ import { shownName } from '@rpg/contract/i18n';
 import type { RecentPost } from '@rpg/contract/forum-shapes';
 import { excerpt } from '@rpg/contract/text';
 import { router } from 'expo-router';
+import { memo } from 'react';
 
 import { CardRow } from '@/components/ui/CardRow';
 import { Initial } from '@/components/ui/Initial';
 import type { EmptyStateProps } from '@/components/ui/EmptyState';
 import { formatRelative } from '@/lib/format/time';
+import { postLink } from '@/lib/forum/places';
 
 export const noRecentPosts = (): EmptyStateProps => ({
   icon: 'newspaper-outline',
@@ -20,14 +22,18 @@ export const noRecentPosts = (): EmptyStateProps => ({
 interface RecentPostRowProps {
   post: RecentPost;
   now: number;
-  onOpen: () => void;
   /** One of several in a card. */
   compact?: boolean;
   /** On the author's own page. */
   withoutAuthor?: boolean;
 }
 
-export function RecentPostRow({ post, now, onOpen, compact, withoutAuthor }: RecentPostRowProps) {
+export const RecentPostRow = memo(function RecentPostRow({
+  post,
+  now,
+  compact,
+  withoutAuthor,
+}: RecentPostRowProps) {
   const when = formatRelative(post.createdAt, now);
   return (
     <CardRow
@@ -38,7 +44,7 @@ export function RecentPostRow({ post, now, onOpen, compact, withoutAuthor }: Rec
       subtitle={excerpt(post.body)}
       subtitleLines={compact ? 1 : 2}
       meta={withoutAuthor ? when : `${isolate(shownName(post.authorName))} · ${when}`}
-      onPress={onOpen}
+      onPress={() => router.push(postLink(post))}
     />
   );
-}
+});
