@@ -105,7 +105,6 @@ describe('private messages', () => {
           route.connectToServer();
         }),
     });
-    await expect.poll(() => socket).toBeDefined();
     await openSection(page, 'Private messages');
     await button(page, /^bob .* 1 unread$/).click();
     await shown(page, 'Letter 0').waitFor();

@@ -6,6 +6,7 @@ import {
   chromium,
   type Page,
   type Route,
+  type WebSocket,
 } from 'playwright-core';
 import { afterAll, expect, onTestFinished } from 'vitest';
 
@@ -83,16 +84,32 @@ export async function submitSignIn(page: Page, username: string, password = PASS
   await button(page, 'Sign in').click();
 }
 
-/** A phone on which an existing account has signed in through the form. */
+/** Resolves once `work` has made the app connect its socket. */
+async function untilConnected(page: Page, work: () => Promise<unknown>) {
+  let connected = false;
+  const watch = (socket: WebSocket) =>
+    socket.on('framereceived', ({ payload }) => (connected ||= String(payload).startsWith('40')));
+  page.on('websocket', watch);
+  await work();
+  await expect
+    .poll(() => connected, { message: 'The socket connects', timeout: 30_000 })
+    .toBe(true);
+  page.off('websocket', watch);
+}
+
+/**
+ * A phone on which an existing account has signed in through the form. Its socket is connected,
+ * which the app leaves until a screen is drawn.
+ */
 export async function memberPhone(
   community: { url: string },
   username: string,
   { path, password, ...options }: PhoneOptions & { password?: string } = {},
 ) {
   const page = await openPhone(community, options);
-  await submitSignIn(page, username, password);
+  await untilConnected(page, () => submitSignIn(page, username, password));
   await button(page, 'Open menu').waitFor();
-  if (path) await page.goto(path);
+  if (path) await untilConnected(page, () => page.goto(path));
   return page;
 }
 
