@@ -72,6 +72,21 @@ test('a double tap sends Contact once and handles one card of feedback', async (
   expect(await open()).toEqual(['First']);
 });
 
+test('a double tap that closes a sheet does not reach the page under it', async () => {
+  const community = await webCommunity();
+  await community.account('Ann');
+  const page = await memberPhone(community, 'Ann', withClock);
+  await button(page, /^Report this ad/).click();
+  await page.evaluate(`{
+    globalThis.pressed = [];
+    addEventListener('click', ({ target }) => pressed.push(target.textContent), true);
+  }`);
+  const reason = button(page, 'It is offensive');
+  await doubleTap(page, reason, () => reason.isHidden());
+  await shown(page, /^Thank you/).waitFor();
+  expect(await page.evaluate('pressed')).toEqual([expect.stringContaining('It is offensive'), '']);
+});
+
 test('the sheet shows a longer mute and keeps it unless told, and the record says that it was replaced', async () => {
   const community = await webCommunity();
   const [ada, ann, troll] = [

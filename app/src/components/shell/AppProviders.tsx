@@ -3,6 +3,7 @@ import { StatusBar } from 'expo-status-bar';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
+import { CatcherUnderOverlays } from '@/components/ui/SecondTapCatcher';
 import { KeyboardProvider } from '@/lib/keyboard';
 import { useDeviceSignals } from '@/lib/network/use-device-signals';
 import { queryClient } from '@/lib/query/query-client';
@@ -20,6 +21,7 @@ export function AppProviders({ children }: { children: ReactNode }) {
           {children}
         </QueryClientProvider>
       </KeyboardProvider>
+      <CatcherUnderOverlays />
     </View>
   );
 }

@@ -1,12 +1,13 @@
 import { usePathname } from 'expo-router';
 import { type ReactNode, useEffect, useState } from 'react';
-import { Modal, Pressable, StyleSheet, View, type ViewProps } from 'react-native';
+import { Modal, Pressable, StyleSheet, type ViewProps } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { KeyboardAvoidingView } from '@/lib/keyboard';
 import { InChrome } from '@/theme/large-text';
 import { themedStyles } from '@/theme/themed-styles';
 
+import { CatcherInOverlay } from './SecondTapCatcher';
 import { ToastHost } from './ToastHost';
 
 interface OverlayProps {
@@ -27,19 +28,6 @@ function CloseOnLeaving({ onClose }: Pick<OverlayProps, 'onClose'>) {
   return null;
 }
 
-/** The longest pause within a double tap on Android. A deliberate tap comes later. */
-const SECOND_TAP_MS = 300;
-
-/** Takes the second half of a double tap, which would answer a question that nobody has read. */
-function SecondTapCatcher() {
-  const [catching, setCatching] = useState(true);
-  useEffect(() => {
-    const timer = setTimeout(() => setCatching(false), SECOND_TAP_MS);
-    return () => clearTimeout(timer);
-  }, []);
-  return catching && <View collapsable={false} style={StyleSheet.absoluteFill} />;
-}
-
 /** The dimmed layer under a sheet or a dialog. A tap on it, Back and Escape all close it. */
 export function Overlay({ visible, label, onClose, style, children }: OverlayProps) {
   const styles = useStyles();
@@ -58,7 +46,7 @@ export function Overlay({ visible, label, onClose, style, children }: OverlayPro
         <ToastHost inModal style={{ marginTop: top }} />
         <InChrome value={false}>{children}</InChrome>
       </KeyboardAvoidingView>
-      <SecondTapCatcher />
+      <CatcherInOverlay />
       <CloseOnLeaving onClose={onClose} />
     </Modal>
   );
