@@ -1,6 +1,7 @@
 import { once } from 'node:events';
 import { get, request } from 'node:https';
 import { json } from 'node:stream/consumers';
+import { createGunzip } from 'node:zlib';
 
 import { expect, test } from 'vitest';
 
@@ -27,10 +28,16 @@ test("the guide's proxy carries calls, the socket and the radio over TLS", async
   await say(socket, 'Over TLS');
   await expect.poll(() => heardTexts(socket)).toEqual(['Over TLS']);
 
+  await say(socket, 'Long enough to compress. '.repeat(11));
+  const history = await ask('/api/chat/public/messages', {
+    headers: { ...headers, 'accept-encoding': 'gzip' },
+  });
+  expect(await json(history.pipe(createGunzip()))).toMatchObject({ items: { length: 2 } });
+
   // The stream never ends, so a proxy that buffered it would deliver nothing.
   const { streamUrl, relayPath } = await json(await ask('/api/radio', { headers }));
   expect(streamUrl).toBe(url + relayPath);
-  const player = await testPlayer(streamUrl, { ca }, get);
+  const player = await testPlayer(streamUrl, { ca, headers: { 'accept-encoding': 'gzip' } }, get);
   expect(player.response.headers['content-type']).toBe('audio/mpeg');
   await expect.poll(() => player.heard().length).toBeGreaterThan(32_000);
   const burst = player.heard().length;
