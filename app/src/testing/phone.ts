@@ -8,7 +8,6 @@ import { signIn } from '@/lib/api/client';
 import { closeDrafts } from '@/lib/drafts/store';
 import { emptySendQueue } from '@/lib/messaging/send-queue';
 import { networkIdentity } from '@/lib/network/identity';
-import { savesData } from '@/lib/network/saves-data';
 import { closeCache } from '@/lib/query/persistence';
 import { queryClient } from '@/lib/query/query-client';
 import { restoreSession } from '@/lib/session/lifecycle';
@@ -55,12 +54,9 @@ export async function diskContents() {
 /** What the system reports. To make calls fail as well, pause the community. */
 export const setNetwork = (isConnected: boolean, type = 'wifi') =>
   act(() =>
-    jest.mocked(NetInfo.addEventListener).mock.lastCall?.[0]({
-      type,
-      isConnected,
-      isInternetReachable: isConnected,
-      details: isConnected ? { isConnectionExpensive: type === 'cellular' } : null,
-    } as any),
+    jest
+      .mocked(NetInfo.addEventListener)
+      .mock.lastCall?.[0]({ type, isConnected, isInternetReachable: isConnected } as any),
   );
 
 afterEach(async () => {
@@ -72,5 +68,4 @@ afterEach(async () => {
   keychain.clear();
   onlineManager.setOnline(true);
   networkIdentity.set('unknown');
-  savesData.set(false);
 });

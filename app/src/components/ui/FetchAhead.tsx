@@ -1,8 +1,7 @@
 import { useIsFocused } from 'expo-router';
 import { useEffect, useEffectEvent } from 'react';
-import type { ViewToken } from 'react-native';
+import { Platform, type ViewToken } from 'react-native';
 
-import { savesData } from '@/lib/network/saves-data';
 import { useConnection } from '@/lib/socket/hooks';
 import { createStore, useStore } from '@/lib/store';
 import { useAppInFront } from '@/lib/use-app-in-front';
@@ -21,6 +20,11 @@ export interface FetchAheadProps<Row> {
   version: number | string;
 }
 
+/** Only some browsers tell. */
+const savesData = () =>
+  Platform.OS === 'web' &&
+  (navigator as { connection?: { saveData?: boolean } }).connection?.saveData === true;
+
 /**
  * Fetches the screens behind a list's rows before they are tapped. One goes at a time, so that a tap
  * never waits behind many. It needs the socket, whose events keep the copies true. It is a
@@ -28,14 +32,13 @@ export interface FetchAheadProps<Row> {
  */
 export function FetchAhead<Row>({ rows, fetchRow, version }: FetchAheadProps<Row>) {
   const [focused, appInFront, connection] = [useIsFocused(), useAppInFront(), useConnection()];
-  const saving = useStore(savesData);
-  const wanted = focused && appInFront && connection === 'connected' && !saving;
+  const wanted = focused && appInFront && connection === 'connected';
   const fetchRows = useEffectEvent(async (isStopped: () => boolean) => {
     for (const row of rows.slice(0, ROWS_AT_MOST)) if (!isStopped()) await fetchRow(row);
   });
 
   useEffect(() => {
-    if (!wanted) return;
+    if (!wanted || savesData()) return;
     let stopped = false;
     const timer = setTimeout(() => void fetchRows(() => stopped), STILLNESS_MS);
     return () => {

@@ -3,7 +3,6 @@ import { AppState } from 'react-native';
 
 import { serverUrl } from '../api/build-settings';
 import { networkIdentity } from './identity';
-import { savesData } from './saves-data';
 
 /** Reports whether the phone has a network, and again whenever the server comes into reach. */
 export function watchNetwork(report: (online: boolean, serverInReach: boolean) => void) {
@@ -17,8 +16,6 @@ export function watchNetwork(report: (online: boolean, serverInReach: boolean) =
     useNativeReachability: false,
   });
   const stop = NetInfo.addEventListener(({ type, details, isConnected, isInternetReachable }) => {
-    // Android: any network that it counts as metered. iOS: mobile data, and not Low Data Mode.
-    savesData.set(details?.isConnectionExpensive === true);
     report(isConnected !== false, isInternetReachable === true);
     const address = details && 'ipAddress' in details ? details.ipAddress : '';
     networkIdentity.set(`${isConnected} ${type} ${address}`);
