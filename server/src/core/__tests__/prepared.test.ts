@@ -2,6 +2,7 @@ import { sql } from 'kysely';
 import { expect, test } from 'vitest';
 
 import { testCommunity } from '../../testing/test-community';
+import { nextIdIn } from '../db/next-id';
 import { type Params, prepared, preparedByColumns, preparedOne } from '../db/prepared';
 
 test('one prepared query takes lists of any length and any text', async () => {
@@ -51,4 +52,22 @@ test('a statement prepared by columns leaves out those that are not given', asyn
     ...(await insert(db, { channel: 'c', slowModeSeconds: 7 })),
   ]);
   expect(rows.map(({ slowModeSeconds }) => slowModeSeconds)).toEqual([5, 0, 7]);
+});
+
+test('the next id is above that of a deleted row, and the database counts on from it', async () => {
+  const { store } = (await testCommunity()).services;
+  const nextId = nextIdIn('chatMessages');
+  const ids = await store.write(async (tx) => {
+    async function insertAndDelete(given) {
+      const message = { channel: 'public', authorId: '1', text: 'Hi', createdAt: 1, ...given };
+      await tx.db.insertInto('chatMessages').values(message).execute();
+      return (await tx.db.deleteFrom('chatMessages').returning('id').executeTakeFirst()).id;
+    }
+    return [
+      await insertAndDelete({ id: await nextId(tx) }),
+      await insertAndDelete({}),
+      await insertAndDelete({ id: await nextId(tx) }),
+    ];
+  });
+  expect(ids).toEqual([1, 2, 3]);
 });

@@ -60,14 +60,15 @@ export async function postChat(
   requireChatbox(caller, channel);
   const authorId = caller.id;
   const replyToId = quoted ? Number(quoted) : null;
-  const wait = lookUpWait(tx, caller, channel);
+  const lookUps = together([lookUpWait(tx, caller, channel), queries.nextMessageId(tx)]);
 
   async function create(): Promise<ChatMessage> {
     if (replyToId) await requireQuotable(tx.db, caller, channel, replyToId);
-    requireNoWait(await wait);
-    const values = { channel, authorId, text, createdAt: tx.now, replyToId };
-    const { id } = (await queries.insertMessage(tx.db, values))!;
-    const row = { id, blockedBy: null, authorName: caller.username, ...values };
+    const [wait, id] = await lookUps;
+    requireNoWait(wait);
+    const values = { id, channel, authorId, text, createdAt: tx.now, replyToId };
+    await queries.insertMessage(tx.db, values);
+    const row = { blockedBy: null, authorName: caller.username, ...values };
     const mentions = await recordMentions(tx, caller, row);
     const message =
       replyToId || mentions > 0 ? await readMessage(tx.db, caller, id) : toBareMessage(row);
@@ -79,7 +80,7 @@ export async function postChat(
   const recall = (id: number) => readMessage(tx.db, caller, id);
   const [message] = await together([
     createOnce(tx, { authorId, clientKey, content }, create, recall),
-    wait,
+    lookUps,
   ]);
   return message;
 }

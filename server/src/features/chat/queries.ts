@@ -1,6 +1,7 @@
 import { CHAT_PAGE_SIZE, type Channel } from '@rpg/contract/chat';
 import { sql } from 'kysely';
 
+import { nextIdIn } from '../../core/db/next-id';
 import { type Params, prepared, preparedOne } from '../../core/db/prepared';
 import type { Db } from '../../core/db/store';
 import type { ChatAccess } from '../access/chatboxes';
@@ -69,18 +70,19 @@ const byId = prepared((db, param: Params<{ ids: number[] }>) =>
 export const selectMessages = async (db: Db, access: ChatAccess, ids: number[]) =>
   ids.length === 0 ? [] : seenWith(access, await byId(db, { ids }));
 
-export const insertMessage = preparedOne(
-  (db, param: Params<Omit<ChatRow, 'id' | 'blockedBy' | 'authorName'>>) =>
-    db
-      .insertInto('chatMessages')
-      .values({
-        channel: param('channel'),
-        authorId: param('authorId'),
-        text: param('text'),
-        createdAt: param('createdAt'),
-        replyToId: param('replyToId'),
-      })
-      .returning('id'),
+export const nextMessageId = nextIdIn('chatMessages');
+
+export const insertMessage = prepared(
+  (db, param: Params<Omit<ChatRow, 'blockedBy' | 'authorName'>>) =>
+    db.insertInto('chatMessages').values({
+      id: param('id'),
+      channel: param('channel'),
+      authorId: param('authorId'),
+      text: param('text'),
+      createdAt: param('createdAt'),
+      replyToId: param('replyToId'),
+    }),
+  { isDeferred: true },
 );
 
 export const selectLastSentAt = async (db: Db, channel: Channel, authorId: string) =>

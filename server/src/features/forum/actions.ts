@@ -24,7 +24,7 @@ import { showThread } from './reading/lists';
 import { readPost } from './reading/posts';
 import { scopeOf, selectPosition } from './reading/thread-queries';
 import { threadFlagsOf, toPost } from './reading/views';
-import { deletePost, nextSequence, storePosts, updatePost } from './storage/posts';
+import { deletePost, insertPosts, nextSequence, publishPosts, updatePost } from './storage/posts';
 import { deleteVersionsBy } from './storage/queries';
 import { storeThread } from './storage/threads';
 import { markReadThrough, setFollowing } from './unread/actions';
@@ -67,13 +67,13 @@ export async function findEditable(db: Db, access: BoardAccess, id: number) {
   return { post, thread };
 }
 
-async function addPost(
+async function insertPost(
   tx: Tx,
   thread: ThreadRow,
   { body, ...post }: { authorId: string; sequence: number; body: string },
 ) {
   const text = { body, format: 'bbcode', tree: null } as const;
-  return (await storePosts(tx, thread, [{ createdAt: tx.now, text, ...post }])).posts[0]!;
+  return (await insertPosts(tx, thread, [{ createdAt: tx.now, text, ...post }]))[0]!;
 }
 
 export function startThread(
@@ -89,7 +89,8 @@ export function startThread(
   async function create(): Promise<ForumThread> {
     requirePostable(access, categoryId, body);
     const thread = await storeThread(tx, { categoryId, title, authorId });
-    const post = await addPost(tx, thread, { authorId, sequence: await nextSequence(tx), body });
+    const post = await insertPost(tx, thread, { authorId, sequence: await nextSequence(tx), body });
+    await publishPosts(tx, thread, [post]);
     await markReadThrough(tx, authorId, post);
     await setFollowing(tx, authorId, thread.id, true);
     return recall(thread.id);
@@ -112,11 +113,12 @@ export async function reply(
     const [thread, sequence] = await place;
     requireRepliable(access, thread, body);
     const [post, notified] = await together([
-      addPost(tx, thread, { authorId, sequence, body }),
+      insertPost(tx, thread, { authorId, sequence, body }),
       lastPosterToNotify(db, groupSettings, thread.lastPosterId, authorId),
     ]);
     const [position] = await together([
       selectPosition(db, scopeOf(access, thread), sequence),
+      publishPosts(tx, thread, [post]),
       markReadThrough(tx, authorId, post),
       notifyOfReply(tx, notified, thread, post, username),
     ]);

@@ -45,13 +45,9 @@ export async function nextSequence({ db, now }: Tx): Promise<number> {
   return next % 2 === 1 ? next : next + 1;
 }
 
-/** Adds up to 1,000 posts of any age, in any order. It checks no right and notifies nobody. */
-export async function storePosts(
-  tx: Tx,
-  thread: ThreadRow,
-  posts: [NewPost, ...NewPost[]],
-): Promise<{ thread: ThreadRow; posts: PostRow[] }> {
-  const rows = await queries.insertPosts(
+/** The first half of `storePosts`. The same write must pass the rows to `publishPosts`. */
+export const insertPosts = (tx: Tx, thread: ThreadRow, posts: NewPost[]): Promise<PostRow[]> =>
+  queries.insertPosts(
     tx.db,
     posts.map(({ text, ...post }) => ({
       // SQLite would store null for a column that only some of the rows give.
@@ -61,11 +57,24 @@ export async function storePosts(
       threadId: thread.id,
     })),
   );
+
+/** Brings the thread, the search and open apps up to date with its new posts. */
+export async function publishPosts(tx: Tx, thread: ThreadRow, rows: PostRow[]): Promise<ThreadRow> {
   const after = (await together([summariseThread(tx, thread), queuePosts(tx, rows)]))[0]!;
   // Old posts are history being filled in, which would only flood the sockets.
   for (const post of rows)
     if (isFresh(post.createdAt, tx.now)) announcePost(tx, 'post', post, after, after);
-  return { thread: after, posts: rows };
+  return after;
+}
+
+/** Adds up to 1,000 posts of any age, in any order. It checks no right and notifies nobody. */
+export async function storePosts(
+  tx: Tx,
+  thread: ThreadRow,
+  posts: [NewPost, ...NewPost[]],
+): Promise<{ thread: ThreadRow; posts: PostRow[] }> {
+  const rows = await insertPosts(tx, thread, posts);
+  return { thread: await publishPosts(tx, thread, rows), posts: rows };
 }
 
 const threadOf = async ({ db }: Tx, { threadId }: { threadId: number }): Promise<ThreadRow> =>
