@@ -4,7 +4,7 @@ import type { Db, Dialect } from '../../core/db/store';
 import { PIECE_SIZES, STANDING } from '../../core/db/tables/search';
 import { PROFILE_COLUMNS } from '../access/caller';
 import type { MemberSet } from './filters';
-import type { Name, Tier } from './ranking';
+import { isUsernameStart, type Name, type Tier } from './ranking';
 
 const LAST_CHARACTER = '\u{10FFFF}';
 const NAME_COLUMNS = ['n.id', 'n.userId', 'n.standing', 'n.key'] as const;
@@ -58,43 +58,69 @@ function namesInside(search: Search, after: Name | undefined) {
     .orderBy('p.rowid') as unknown as ReturnType<typeof namesStarting>;
 }
 
-function namesStarting(
-  { db, wanted }: Search,
-  { match, standing }: Exclude<Tier, { match: 'inside' }>,
-  after: Name | undefined,
-) {
-  const names = db.selectFrom('searchNames as n').where('n.standing', '=', standing);
-  if (match === 'whole') {
-    return names
-      .where('n.key', '=', wanted)
-      .where('n.id', '>', after?.id ?? 0)
-      .orderBy('n.id');
-  }
-  const { key, id } = after ?? { key: wanted, id: Number.MAX_SAFE_INTEGER };
-  return names
+const pastWholeMatches = ({ wanted }: Search) => ({
+  key: wanted,
+  id: Number.MAX_SAFE_INTEGER,
+});
+
+function namesStarting(search: Search, standing: number, after: Name | undefined) {
+  const { key, id } = after ?? pastWholeMatches(search);
+  return search.db
+    .selectFrom('searchNames as n')
+    .where('n.standing', '=', standing)
     .where(sql<SqlBool>`("n"."key", "n"."id") > (${key}, ${id})`)
-    .where('n.key', '<', wanted + LAST_CHARACTER)
+    .where('n.key', '<', search.wanted + LAST_CHARACTER)
     .orderBy('n.key')
     .orderBy('n.id');
 }
 
-/** The filter only marks the rows, so that `limit` bounds the work however few of them pass. */
-export function selectTier(search: Search, tier: Tier, after: Name | undefined, limit: number) {
-  const { among } = search;
+const namesEqual = ({ db, wanted, standings }: Search, after: Name | undefined) =>
+  db
+    .selectFrom('searchNames as n')
+    .where('n.standing', 'in', standings)
+    .where('n.key', '=', wanted)
+    .where(sql<SqlBool>`("n"."standing", "n"."id") > (${after?.standing ?? 0}, ${after?.id ?? 0})`)
+    .orderBy('n.standing')
+    .orderBy('n.id');
+
+function namesOfTier(search: Search, tier: Tier, after: Name | undefined) {
+  if (tier.match === 'start') return namesStarting(search, tier.standing, after);
+  return tier.match === 'whole' ? namesEqual(search, after) : namesInside(search, after);
+}
+
+/** Where it has no index, a filter only marks the rows, so that `limit` bounds the work however few pass. */
+export async function selectTier(
+  search: Search,
+  tier: Tier,
+  after: Name | undefined,
+  limit: number,
+) {
+  const { among, rowCondition } = search;
+  if (rowCondition && isUsernameStart(tier)) {
+    const listed = await selectListed(
+      search,
+      rowCondition,
+      after ?? pastWholeMatches(search),
+      limit,
+    );
+    return listed.map((name) => ({ passes: true, ...name }));
+  }
   // Not `exists`, for which PostgreSQL would hash the whole set on every read.
   const passes = among
     ? sql<SqlBool>`(select 1 from ${among} as "m" where "m"."id" = "n"."userId" limit 1) is not null`
     : sql<SqlBool>`true`;
-  const names =
-    tier.match === 'inside' ? namesInside(search, after) : namesStarting(search, tier, after);
-  return names.select(NAME_COLUMNS).select(passes.as('passes')).limit(limit).execute();
+  return namesOfTier(search, tier, after)
+    .select(NAME_COLUMNS)
+    .select(passes.as('passes'))
+    .limit(limit)
+    .execute();
 }
 
-/** The usernames of those who meet a condition, in order. */
+/** Of those who meet a condition, the usernames that start as wanted, in order. */
 export function selectListed(
-  { db, dialect }: Search,
+  { db, dialect, wanted }: Search,
   condition: Expression<SqlBool>,
-  after: Name | undefined,
+  after: Pick<Name, 'key' | 'id'> | undefined,
   limit: number,
 ): Promise<Name[]> {
   // The two are equal, but on PostgreSQL only the second sorts by its bytes.
@@ -107,6 +133,7 @@ export function selectListed(
     .where(sql<SqlBool>`"n"."standing" + 0 = ${sql.lit(STANDING.username)}`)
     .where(condition)
     .where(key, '>=', after?.key ?? '')
+    .where(key, '<', wanted + LAST_CHARACTER)
     .where(sql<SqlBool>`(${key}, "n"."id") > (${after?.key ?? ''}, ${after?.id ?? 0})`)
     .orderBy(key)
     .orderBy('n.id')

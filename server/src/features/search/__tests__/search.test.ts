@@ -197,6 +197,19 @@ test('the pages of any search hold exactly the members that a plain scan finds',
   expect(await hits({ q: '', filter: 'banned' })).toEqual(everyone.filter(filters.banned));
 });
 
+test('a filtered search keeps its order over pages that end in each kind of match', async () => {
+  const { accounts, characters, names } = await searchable();
+  const some = (count, nameOf) => Array.from({ length: count }, (_, n) => nameOf(n + 10));
+  const [owners, starting] = [some(35, (n) => `Owner${n}`), some(35, (n) => `Kay${n}`)];
+  const ranked = ['Ka', ...owners, ...starting, 'Player', ...some(35, (n) => `Oka${n}`)];
+  await accounts([...ranked.map((username) => ({ username, banned: true })), ...named('Kay1')]);
+  await characters([
+    ...[...owners, 'Kay1'].map((owner) => ({ id: owner, userId: `id-${owner}`, name: 'Ka' })),
+    ...['Player', 'Kay10'].map((owner) => ({ id: owner, userId: `id-${owner}`, name: 'Karl' })),
+  ]);
+  expect(await names('ka', { filter: 'banned' })).toEqual(ranked);
+});
+
 test('it does not matter how words are joined, or which apostrophe is typed', async () => {
   const { accounts, names } = await searchable();
   await accounts(named('John_Smith', 'john.smith', "O'Neil", 'Anne-Marie D’Arc'));
