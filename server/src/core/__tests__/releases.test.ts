@@ -177,6 +177,10 @@ describe.each(CASES)('a $kind written by $version', (release) => {
       '/forum/recent',
     ];
     for (const path of lists) expect((await admin.get(path)).body.items, path).not.toHaveLength(0);
+    const reports = [];
+    for (const status of ['open', 'closed'])
+      reports.push(...(await admin.get(`/admin/reports?status=${status}`)).body.items);
+    expect(reports.map(({ subject }) => subject.kind)).toContain('chat');
     const found = (await admin.get(`/admin/users?q=${username.slice(1, 6)}`)).body.items;
     expect(found).toMatchObject([{ username }]);
     const { id, format, word } = release.thread;

@@ -34,4 +34,5 @@ export const MIGRATIONS: Record<string, () => Promise<Change>> = {
   '019': () => import('./migrations/019-game-links'),
   '020': () => import('./migrations/020-terms'),
   '021': () => import('./migrations/021-member-lists'),
+  '022': () => import('./migrations/022-report-chatbox'),
 };

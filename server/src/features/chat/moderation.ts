@@ -5,12 +5,14 @@ import { bulkModerated } from './broadcast';
 import { withdrawMentions } from './mentions';
 import { updateBlocker } from './queries';
 
+export const moderatedChatboxes = (viewer: Caller) => ['public', ...chatGroupsOf(viewer)];
+
 /** The messages that the viewer can report or moderate, blocked ones included. */
 export const readableMessages = (db: Db, viewer: Caller) =>
   db
     .selectFrom('chatMessages')
-    .select(['id', 'authorId', 'text', 'createdAt', 'blockedBy as hiddenBy'])
-    .where('channel', 'in', ['public', ...chatGroupsOf(viewer)]);
+    .select(['id', 'channel', 'authorId', 'text', 'createdAt', 'blockedBy as hiddenBy'])
+    .where('channel', 'in', moderatedChatboxes(viewer));
 
 /** For ids from `readableMessages`. One event a chatbox tells of them, and the caller audits it. */
 export async function setMessagesBlocked(

@@ -20,6 +20,8 @@ export interface ModerationTables {
     id: Generated<number>;
     kind: SubjectKind;
     subjectId: string;
+    /** The chatbox of a chat message, which decides who may see the report. */
+    channel: string | null;
     authorId: string;
     /** Numbers the reports in the order of their closing. Null while open. */
     closing: number | null;

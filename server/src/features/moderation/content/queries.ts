@@ -11,6 +11,8 @@ export interface ContentRow {
   text: string;
   createdAt: number;
   hiddenBy: string | null;
+  /** Of a chat message. */
+  channel?: string;
   /** These three belong to posts. */
   threadId?: number;
   title?: string;

@@ -34,12 +34,13 @@ async function recordReport(tx: Tx, reporter: Caller, given: Filing): Promise<{ 
   const { db, now } = tx;
   const reporterId = reporter.id;
   const { subject, reason, note = null } = given;
-  const { authorId, text } = found(await evidenceOf(db, subject, reporter), subjectNotFound);
+  const evidence = found(await evidenceOf(db, subject, reporter), subjectNotFound);
+  const { authorId, text } = evidence;
   if (authorId === reporterId) throw new Refusal('invalid', reportingYourself());
 
   const { id: reportId } =
     (await queries.selectOpenReport(db, subject)) ??
-    (await queries.insertReport(db, subject, authorId));
+    (await queries.insertReport(db, subject, evidence));
   const filing = { reportId, reporterId, reason, note, text, createdAt: now };
   const saysNothingNew = (await queries.selectOwnFilings(db, filing)).some(
     (earlier) => earlier.reason === reason && earlier.note === note && earlier.text === text,

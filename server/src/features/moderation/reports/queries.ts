@@ -30,10 +30,14 @@ export const selectOpenReport = (db: Db, { kind, id }: ReportSubject) =>
     .where('closing', 'is', null)
     .executeTakeFirst();
 
-export const insertReport = (db: Db, { kind, id }: ReportSubject, authorId: string) =>
+export const insertReport = (
+  db: Db,
+  { kind, id }: ReportSubject,
+  { authorId, channel }: { authorId: string; channel?: string },
+) =>
   db
     .insertInto('reports')
-    .values({ kind, subjectId: id, authorId })
+    .values({ kind, subjectId: id, authorId, channel })
     .returning('id')
     .executeTakeFirstOrThrow();
 
