@@ -5,7 +5,7 @@ import { cellSchema } from './character-sections';
 import { detailsSchema } from './characters';
 import { gameAccountIdSchema } from './game-links';
 import { groupIdSchema } from './groups';
-import { INGEST_BATCH_LIMIT, ingestRecordsSchema, ingestResultSchema } from './ingest';
+import { INGEST_BATCH_LIMIT, ingestRecordsSchema, ingestResultSchema, uncheckedAs } from './ingest';
 import { externalIdSchema, storableSchema, timeInputSchema } from './shapes';
 import { TEXT_LIMITS, textSchema } from './text';
 
@@ -19,13 +19,14 @@ const moneySchema = z.int('Use a whole number between -9007199254740991 and 9007
 
 /** PHP and Lua write an empty map as `[]`. */
 const boundedMap = <Shape extends z.ZodType>(map: Shape, maxLength: number) =>
-  z.preprocess(
-    (given) => (Array.isArray(given) && given.length === 0 ? {} : given),
-    map.refine(
-      (entries) => JSON.stringify(entries).length <= maxLength,
-      `Use at most ${maxLength} characters of JSON.`,
-    ),
-  );
+  uncheckedAs(map)
+    .overwrite((given) => (Array.isArray(given) && given.length === 0 ? {} : given))
+    .pipe(
+      map.refine(
+        (entries) => JSON.stringify(entries).length <= maxLength,
+        `Use at most ${maxLength} characters of JSON.`,
+      ),
+    );
 
 const keySchema = storableSchema(100).min(1);
 const sentSectionsSchema = z.record(keySchema, z.array(z.record(keySchema, cellSchema)));

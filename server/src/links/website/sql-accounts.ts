@@ -21,8 +21,8 @@ export interface SqlAccount {
 /** What the further queries say, by account. */
 interface Details {
   bans: Map<string, Ban>;
-  groups: Map<string, string[]>;
-  restrictions: Map<string, Restriction[]>;
+  groups: AccountLists<string>;
+  restrictions: AccountLists<Restriction>;
 }
 
 const RESTRICTION_COLUMNS = {
@@ -44,26 +44,42 @@ export async function* rowsOf(reader: Reader, queries: Query[], ids?: string[]) 
   }
 }
 
-function addTo<Value>(lists: Map<string, Value[]>, { account_id: id }: Row, value: Value) {
-  const list = lists.get(String(id));
-  if (!list) lists.set(String(id), [value]);
-  else if (!list.includes(value)) list.push(value);
+/** A list for each account. Accounts with equal lists share one, as most are in the same few groups. */
+function accountLists<Value extends string>() {
+  const byAccount = new Map<string, Value[]>();
+  const distinct = new Map<string, Value[]>();
+  const of = (id: string): Value[] => [...(byAccount.get(id) ?? [])];
+
+  function add({ account_id: id }: Row, value: Value): void {
+    const list = [...new Set(of(String(id))).add(value)];
+    const key = JSON.stringify(list);
+    if (!distinct.has(key)) distinct.set(key, list);
+    byAccount.set(String(id), distinct.get(key)!);
+  }
+
+  return { of, add };
 }
 
+type AccountLists<Value extends string> = ReturnType<typeof accountLists<Value>>;
+
 async function detailsOf(source: AccountQueries, reader: Reader, now: number, ids?: string[]) {
-  const details: Details = { bans: new Map(), groups: new Map(), restrictions: new Map() };
+  const details: Details = {
+    bans: new Map(),
+    groups: accountLists(),
+    restrictions: accountLists(),
+  };
   for await (const rows of rowsOf(reader, source.bans, ids)) {
     collectBans(details.bans, rows, now, reader.utcOffsetMs);
   }
   for await (const rows of rowsOf(reader, source.groups, ids)) {
-    for (const row of rows) addTo(details.groups, row, textOf(row.group_id) ?? '');
+    for (const row of rows) details.groups.add(row, textOf(row.group_id) ?? '');
   }
   for await (const rows of rowsOf(reader, source.restrictions, ids)) {
     for (const row of rows) {
       const end = timeOf(row.ends_at, reader.utcOffsetMs);
       if (end !== null && Date.parse(end) <= now) continue;
       for (const [column, restriction] of Object.entries(RESTRICTION_COLUMNS)) {
-        if (flagOf(row[column])) addTo(details.restrictions, row, restriction);
+        if (flagOf(row[column])) details.restrictions.add(row, restriction);
       }
     }
   }
@@ -81,8 +97,8 @@ function accountOf(source: AccountQueries, reader: Reader, row: Row, details: De
       displayName: shown(source, row.display_name) || null,
       role: flagOf(row.is_admin) ? 'admin' : 'player',
       rank: shown(source, row.rank_title) || null,
-      groups: details.groups.get(id) ?? [],
-      restrictions: details.restrictions.get(id) ?? [],
+      groups: details.groups.of(id),
+      restrictions: details.restrictions.of(id),
       registeredAt: timeOf(row.registered_at, reader.utcOffsetMs),
       banned: ban !== undefined,
       banReason: shown(source, ban?.reason),

@@ -22,13 +22,12 @@ const NAMED_COLUMNS = new Set([
 /** `char2:abc`, `license:ABC` and `abc` are one licence. */
 const licenceOf = (cell: unknown) => (textOf(cell) ?? '').replace(/^.*:/, '').trim().toLowerCase();
 
-/** The accounts that claim each licence. */
-type Claims = Map<string, string[]>;
+/** The account that claims each licence, or null where two claims cancel out. */
+type Claims = Map<string, string | null>;
 
-function addClaims(claims: Claims, licence: string, ids: string[] = []): void {
-  if (licence && ids.length > 0) {
-    claims.set(licence, [...new Set([...(claims.get(licence) ?? []), ...ids])]);
-  }
+function addClaim(claims: Claims, licence: string, id: string | null | undefined): void {
+  if (!licence || id === undefined) return;
+  claims.set(licence, claims.has(licence) && claims.get(licence) !== id ? null : id);
 }
 
 const readClaims = (
@@ -40,32 +39,32 @@ const readClaims = (
     for await (const rows of reader.slices(query)) {
       for (const row of rows) {
         const id = textOf(row.account_id);
-        if (id) addClaims(claims, licenceOf(row.licence), [id]);
+        if (id) addClaim(claims, licenceOf(row.licence), id);
       }
     }
     return claims;
   });
 
 /** A claim on one of a player's licences counts for the other too. */
-async function withSameLicences(stated: Claims, reader: Reader, queries: Query[]): Promise<Claims> {
-  const claims = new Map(stated);
+async function addSameLicences(claims: Claims, reader: Reader, queries: Query[]): Promise<void> {
+  const implied: Claims = new Map();
   for await (const rows of rowsOf(reader, queries)) {
     for (const row of rows) {
       const [one, other] = [licenceOf(row.licence), licenceOf(row.other_licence)];
-      addClaims(claims, one, stated.get(other));
-      addClaims(claims, other, stated.get(one));
+      addClaim(implied, one, claims.get(other));
+      addClaim(implied, other, claims.get(one));
     }
   }
-  return claims;
+  for (const [licence, id] of implied) addClaim(claims, licence, id);
 }
 
 type Owner = { userId: string } | { gameAccountId: string };
 
-/** The member whom the owner's SQL names, or else the game account. Two claims cancel out. */
+/** The member whom the owner's SQL names, or else the game account. */
 function ownerOf(row: Row, claims: Claims | null): Owner | null {
   const licence = licenceOf(row.licence);
-  const [userId, rival] = claims ? (claims.get(licence) ?? []) : [textOf(row.account_id)];
-  if (userId && !rival) return { userId };
+  const userId = claims ? claims.get(licence) : textOf(row.account_id);
+  if (userId) return { userId };
   const gameAccountId = textOf(row.game_account_id) || (licence && `license:${licence}`);
   return gameAccountId ? { gameAccountId: gameAccountKey(gameAccountId) } : null;
 }
@@ -117,10 +116,10 @@ export async function readAllCharacters(
   signal: AbortSignal,
   take: (characters: CharacterRecord[]) => Promise<void> | void,
 ): Promise<{ unowned: number }> {
-  const stated = source.owners && (await readClaims(source.owners, signal));
+  const claims = source.owners && (await readClaims(source.owners, signal));
   const limits = { signal, timeoutSec: FULL_READ_TIMEOUT_SEC };
   return withDatabase(source.database, limits, async (reader) => {
-    const claims = stated && (await withSameLicences(stated, reader, source.sameLicences));
+    if (claims) await addSameLicences(claims, reader, source.sameLicences);
     let unowned = 0;
     for await (const rows of reader.slices(source.characters)) {
       requireOwnerColumn(source.characters, rows[0]!);
