@@ -1,7 +1,9 @@
 import { spawn } from 'node:child_process';
 import { once } from 'node:events';
-import { existsSync } from 'node:fs';
+import { existsSync, mkdtempSync, rmSync } from 'node:fs';
 import { type AddressInfo, createServer } from 'node:net';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
 
 import { expect, it, onTestFinished } from 'vitest';
 
@@ -15,6 +17,8 @@ async function freePort() {
 
 it('runs the demo beside Expo, and stops both together', { timeout: 240_000 }, async () => {
   const port = String(await freePort());
+  // Stopping Expo can leave Metro's cache half written, so no other run shares it.
+  const caches = mkdtempSync(join(tmpdir(), 'rpg-expo-'));
   const phone = spawn(
     process.execPath,
     ['--import', 'tsx', 'scripts/phone.ts', '--localhost', '--port', port],
@@ -26,14 +30,22 @@ it('runs the demo beside Expo, and stops both together', { timeout: 240_000 }, a
         EXPO_UNSTABLE_HEADLESS: '1',
         PHONE_HOST: '127.0.0.1',
         PORT: '0',
+        TMPDIR: caches,
       },
     },
   );
-  onTestFinished(() => void phone.kill());
+  const closed = once(phone, 'close');
+  onTestFinished(async () => {
+    phone.kill();
+    await closed;
+    rmSync(caches, { recursive: true });
+  });
   let output = '';
   phone.stdout.on('data', (text) => (output += text));
   phone.stderr.on('data', (text) => (output += text));
-  await expect.poll(() => output, { timeout: 200_000 }).toMatch(/Waiting on|Error|error:/);
+  // Metro also prints errors that it recovers from, so only an exit is a failure.
+  const settled = () => output.includes('Waiting on') || phone.exitCode !== null;
+  await expect.poll(settled, { timeout: 200_000 }).toBe(true);
 
   const [, url, dir] = /ready at (\S+)[^]*Data folder: (.*)[^]*Waiting on/.exec(output) ?? [];
   expect(url, output).toBeDefined();
@@ -43,6 +55,6 @@ it('runs the demo beside Expo, and stops both together', { timeout: 240_000 }, a
   expect(manifest).toContain('launchAsset');
 
   phone.kill();
-  await once(phone, 'close');
+  await closed;
   expect(existsSync(dir!)).toBe(false);
 });
