@@ -104,6 +104,21 @@ test('one command moves a community to PostgreSQL, where it reads the same and c
   await expectUnchangedOn(url);
 });
 
+test('a table that was small when it was moved is still read by its index', async () => {
+  const { community } = await furnished('');
+  const url = await postgres.database();
+  await community.pause();
+  await copyToPostgres(community.dir, url);
+
+  const client = new pg.Client(url);
+  await client.connect();
+  onTestFinished(() => client.end());
+  const { rows } = await client.query(
+    `explain select digest from receipts where "authorId" = 'Ann' and "clientKey" = 'next'`,
+  );
+  expect(rows[0]['QUERY PLAN']).toMatch(/^Index Scan using receipts_pkey/);
+});
+
 test.each(['PostgreSQL', 'SQLite'])(
   'a backup of PostgreSQL, taken in the middle of a write, restores on %s',
   async (target) => {

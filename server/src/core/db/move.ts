@@ -15,6 +15,8 @@ import type { Db } from './store';
 
 /** Keeps the widest table under PostgreSQL's 65,535 parameters. */
 const ROWS_PER_INSERT = 1000;
+/** A table that is known to be small gets plans without an index, which stay while it grows. */
+const FEWEST_ROWS_TO_ANALYZE = 1000;
 
 /** Fails while anything else has the file open, since its later writes would be left behind. */
 function openAlone(path: string): Database.Database {
@@ -59,7 +61,7 @@ async function copyTable(source: Database.Database, db: Db, name: string): Promi
   for (const row of select.iterate()) if (waiting.push(row) === ROWS_PER_INSERT) await insert();
   if (waiting.length > 0) await insert();
   await sql`alter table ${table} enable trigger user`.execute(db);
-  await sql`analyze ${table}`.execute(db);
+  if (copied >= FEWEST_ROWS_TO_ANALYZE) await sql`analyze ${table}`.execute(db);
   return copied;
 }
 
