@@ -3,7 +3,7 @@ import { randomUUID } from 'node:crypto';
 import { expect, test } from 'vitest';
 
 import { webCommunity } from './support/community';
-import { button, memberPhone, screenshot, shown } from './support/phone';
+import { button, memberPhone, nextWrite, screenshot, shown } from './support/phone';
 
 const keyed = (body) => ({ ...body, clientKey: randomUUID() });
 const tab = (page, name) => page.getByRole('tab', { name, exact: true });
@@ -111,6 +111,29 @@ test('the sheet shows a longer mute and keeps it unless told, and the record say
   await shown(page, /Replaced by a mute from Ada/).waitFor();
   await shown(page, 'Muted for 1 hour').waitFor();
   await screenshot(page, 'mute-replaced');
+});
+
+test('a mute whose answer was lost can be sent again from its sheet, and is given once', async () => {
+  const community = await webCommunity();
+  const ada = await community.admin('Ada');
+  await community.account('Troll');
+  const page = await memberPhone(community, 'Ada', { path: '/panel/member/id-Troll' });
+  // The app's idea of the server's time lags, as an answer's date has whole seconds.
+  community.clock.advance(10_000);
+  await button(page, 'Mute').click();
+  await page.getByLabel('Reason').fill('Flooding');
+  const send = button(page, 'Mute for 1 day');
+  const [muting] = await Promise.all([nextWrite(page, /mutes/), send.click()]);
+  await muting.fetch();
+  await muting.abort();
+  await shown(page, /^Already muted until/).waitFor();
+  expect(await page.getByRole('switch', { name: 'Shorten the mute in force' }).count()).toBe(0);
+  await screenshot(page, 'mute-lost-answer');
+
+  await send.click();
+  await shown(page, /^Muted until .*\.$/).waitFor();
+  const { items } = (await ada.get('/admin/audit')).body;
+  expect(items.filter(({ action }) => action.includes('mute'))).toHaveLength(1);
 });
 
 test('a request for erasure is confirmed, declined and carried out, and leaves no draft', async () => {

@@ -54,9 +54,9 @@ function useSending<Values extends object>(
   return { values: draft.values, edit: draft.edit, ...useStaffForm(draft, submission, reason) };
 }
 
-/** Whether the mute in force ends later than a new one would. */
+/** Whether the mute in force ends over a minute later than a new one would. `serverNow` lags. */
 export const outlasts = (mutedUntil: string | null, minutes: number): boolean =>
-  mutedUntil !== null && Date.parse(mutedUntil) > serverNow() + minutes * 60_000;
+  mutedUntil !== null && Date.parse(mutedUntil) > serverNow() + (minutes + 1) * 60_000;
 
 const changesMute = (mutedUntil: string | null, { minutes, shorten }: MuteOrder) =>
   shorten === true || !outlasts(mutedUntil, minutes);
