@@ -71,10 +71,11 @@ test('an ownThreads board shows and counts only the threads that a member starte
   const seenBy = async (member) => {
     const board = (await boardsOf(member)).find(({ id }) => id === 'complaints');
     const threads = await itemsOf(member, '/forum/categories/complaints/threads');
-    return [board.threadCount, board.latestThread.title, threads.length];
+    return [board.threadCount, board.latestThread.title, board.unread, threads.length];
   };
-  expect(await seenBy(bob)).toEqual([1, 'About Ann', 1]);
-  expect(await seenBy(helper)).toEqual([2, 'About Bob', 2]);
+  expect(await seenBy(ann)).toEqual([1, 'About Bob', true, 1]);
+  expect(await seenBy(bob)).toEqual([1, 'About Ann', false, 1]);
+  expect(await seenBy(helper)).toEqual([2, 'About Bob', true, 2]);
   expect((await pageOf(ann, thread)).items[1].body).toBe('Noted');
   expect((await tryToReply(bob, thread)).status).toBe(404);
 });

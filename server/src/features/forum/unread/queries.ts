@@ -4,7 +4,7 @@ import { expressionBuilder, sql } from 'kysely';
 import { type Params, prepared } from '../../../core/db/prepared';
 import type { Schema } from '../../../core/db/schema';
 import type { Db } from '../../../core/db/store';
-import type { BoardAccess } from '../../access/boards/board-access';
+import { type BoardAccess, seesOwnThreadsOnly } from '../../access/boards/board-access';
 import { type BoardArgs, boardArgsOf, publishedThreads } from '../../access/boards/conditions';
 import { boardMark, isUnread } from './marks';
 
@@ -36,24 +36,36 @@ const isUnreadOnBoard = (param: Params<BoardArgs>) =>
     isUnread(param('userId'), sql.ref('marks.through')),
   ]);
 
-const boardActivity = prepared((db, param: Params<BoardArgs>) => {
-  const latest = db
-    .selectFrom('threads')
-    .select('id')
-    .orderBy('lastSequence', 'desc')
-    .limit(sql.lit(1));
-  return withMarks(db, param)
-    .selectFrom('marks')
-    .select([
-      'categoryId',
-      latest.where(isOnBoard(param)).$asScalar().$castTo<number | null>().as('latestId'),
-      latest.where(isUnreadOnBoard(param)).$asScalar().$castTo<number | null>().as('unreadId'),
-    ]);
-});
+const boardActivity = (ownOnly: boolean) =>
+  prepared((db, param: Params<BoardArgs>) => {
+    const latest = db
+      .selectFrom('threads')
+      .select('id')
+      // The rights imply it. Without it, all of the board is searched for the member's few threads.
+      .$if(ownOnly, (threads) => threads.where('authorId', '=', param('userId')))
+      .orderBy('lastSequence', 'desc')
+      .limit(sql.lit(1));
+    return withMarks(db, param)
+      .selectFrom('marks')
+      .select([
+        'categoryId',
+        latest.where(isOnBoard(param)).$asScalar().$castTo<number | null>().as('latestId'),
+        latest.where(isUnreadOnBoard(param)).$asScalar().$castTo<number | null>().as('unreadId'),
+      ]);
+  });
+
+const [ownActivity, sharedActivity] = [boardActivity(true), boardActivity(false)];
 
 /** For each board, its latest thread and its latest unread one. */
-export const selectBoardActivity = (db: Db, access: BoardAccess) =>
-  boardActivity(db, boardArgsOf(access));
+export async function selectBoardActivity(db: Db, access: BoardAccess) {
+  const ownOnly = access.where(seesOwnThreadsOnly);
+  const shared = await sharedActivity(
+    db,
+    boardArgsOf(access.where((board) => !ownOnly.get(board.id))),
+  );
+  const own = ownOnly.all().length > 0 ? await ownActivity(db, boardArgsOf(ownOnly)) : [];
+  return [...shared, ...own];
+}
 
 const unreadThreads = (followed: boolean) =>
   prepared((db, param: Params<BoardArgs & { before: number }>) => {
